@@ -1,0 +1,53 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
+const TESTS = ['**/__tests__/**', 'e2e/**', 'bench/**'];
+const features = readdirSync(join(__dirname, 'src/features'));
+
+/** Each layer may import only from those after it. */
+const LAYERS = ['features', 'stores', 'shared', 'i18n', 'playback', 'domain'];
+const zones = [
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: `./src/${layer}`,
+    from: ['navigation', ...LAYERS.slice(0, index + 1)].map((above) => `./src/${above}`),
+  })),
+  { target: './src/i18n', from: ['./src/playback', './src/domain'] },
+  { target: './src/features', from: './src/navigation', except: ['./routes.ts'] },
+  ...features.map((name) => ({ target: `./src/features/${name}`, from: './src/features', except: [`./${name}`] })),
+  { target: './src', from: './server' },
+  { target: './server', from: './src', except: ['./domain'] },
+];
+
+module.exports = defineConfig([
+  { ignores: ['dist/', 'data/', 'ios/', 'android/', '.expo/', 'test-results/'] },
+  expo,
+  {
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }], eqeqeq: 'error' },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error', '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }] },
+  },
+  {
+    files: ['*.tsx', 'src/**/*.ts', 'src/**/*.tsx', 'server/**/*.ts'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/ban-ts-comment': 'error',
+      'max-lines': ['error', 300],
+    },
+  },
+  { files: ['src/**'], ignores: TESTS, rules: { 'no-console': 'error' } },
+  {
+    files: ['src/playback/**', 'src/domain/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo', 'expo-*', 'zustand'] }] },
+  },
+  {
+    files: ['*.js', '**/*.mjs'],
+    languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
+  },
+]);

@@ -1,0 +1,31 @@
+const SCREEN_TESTS = '<rootDir>/src/**/*.test.tsx';
+const PHONE_TESTS = '<rootDir>/src/**/*.phone.test.ts';
+
+/** Screens and device services run once as iOS and once as Android. */
+const phoneProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: [SCREEN_TESTS, PHONE_TESTS],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  moduleNameMapper: {
+    '^react-native-draggable-flatlist$': '<rootDir>/node_modules/react-native-draggable-flatlist/src/index.tsx',
+  },
+  setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.ts'],
+});
+
+const nodeProject = (displayName, testMatch) => ({
+  displayName,
+  testEnvironment: 'node',
+  testMatch,
+  testPathIgnorePatterns: ['\\.phone\\.test\\.ts$'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    nodeProject('rules', ['<rootDir>/src/**/*.test.ts']),
+    nodeProject('server', ['<rootDir>/server/**/*.test.ts']),
+    phoneProject('ios'),
+    phoneProject('android'),
+  ],
+};
