@@ -1,0 +1,55 @@
+import { createHash } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+
+import knownDurations from './durations.json';
+import { readVoices } from './readVoices';
+import { readHeader, type ScoreHeader } from './scoreHeader';
+import { durationMsOf } from './timing';
+
+export interface Score extends ScoreHeader {
+  id: string;
+  /** The length of the rendered file, tail included. */
+  durationMs: number;
+  path: string;
+  /** Changes whenever the score's text does. */
+  hash: string;
+}
+
+export interface ScoreFile {
+  id: string;
+  path: string;
+  abc: string;
+  hash: string;
+}
+
+const SCORES_FOLDER = join(__dirname, 'scores');
+/** By hash. It only saves parsing at start-up: a score that is not in it is measured instead. */
+const durations: Record<string, number> = knownDurations;
+
+export function readScoreFile(path: string): ScoreFile {
+  const abc = readFileSync(path, 'utf8').replaceAll('\r\n', '\n');
+  const hash = createHash('sha256').update(abc).digest('hex').slice(0, 16);
+  return { id: basename(path, '.abc'), path, abc, hash };
+}
+
+export function readScoreFiles(folder = SCORES_FOLDER): ScoreFile[] {
+  return readdirSync(folder)
+    .filter((name) => name.endsWith('.abc'))
+    .sort()
+    .map((name) => readScoreFile(join(folder, name)));
+}
+
+export function listScores(folder = SCORES_FOLDER): Score[] {
+  return readScoreFiles(folder).map(({ abc, ...file }) => {
+    try {
+      return {
+        ...file,
+        ...readHeader(abc),
+        durationMs: durations[file.hash] ?? durationMsOf(readVoices(abc)),
+      };
+    } catch (cause) {
+      throw new Error(`Cannot read the score ${file.path}: ${String(cause)}`, { cause });
+    }
+  });
+}
