@@ -1,0 +1,3 @@
+#!/usr/bin/env node
+require('../server/typescript');
+require('../server/cli');

@@ -1,0 +1,63 @@
+import { createMp3Encoder } from 'wasm-media-encoders';
+
+const RATE = 48_000;
+const WAV_HEADER_BYTES = 44;
+/** The tone swells in and out over this long, or the MP3 encoder would overshoot at its edges. */
+const EDGE_SAMPLES = RATE / 200;
+/** At this bit rate the encoder keeps the level; below it, it lowers it. */
+const MP3_KBITS = 320;
+
+export interface Tone {
+  /** The file's name without its extension, and so the track's title. */
+  title: string;
+  seconds: number;
+  hz?: number;
+  peakDbfs?: number;
+}
+
+/** The shape that Playwright's file chooser takes. */
+export interface ToneFile {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
+function sine({ seconds, hz = 1000, peakDbfs = -6 }: Tone): Float32Array {
+  const samples = new Float32Array(Math.round(seconds * RATE));
+  const peak = 10 ** (peakDbfs / 20);
+  return samples.map((_, index) => {
+    const edge = Math.min(1, index / EDGE_SAMPLES, (samples.length - index) / EDGE_SAMPLES);
+    return peak * edge * Math.sin((2 * Math.PI * hz * index) / RATE);
+  });
+}
+
+/** 16-bit mono. */
+export function wavTone(tone: Tone): ToneFile {
+  const pcm = Buffer.from(Int16Array.from(sine(tone), (sample) => Math.round(sample * 32767)).buffer);
+  const header = Buffer.alloc(WAV_HEADER_BYTES);
+  header.write('RIFF', 0);
+  header.writeUInt32LE(WAV_HEADER_BYTES - 8 + pcm.length, 4);
+  header.write('WAVEfmt ', 8);
+  header.writeUInt32LE(16, 16); // length of the format chunk
+  header.writeUInt16LE(1, 20); // PCM
+  header.writeUInt16LE(1, 22); // channels
+  header.writeUInt32LE(RATE, 24);
+  header.writeUInt32LE(RATE * 2, 28); // bytes a second
+  header.writeUInt16LE(2, 32); // bytes a frame
+  header.writeUInt16LE(16, 34); // bits a sample
+  header.write('data', 36);
+  header.writeUInt32LE(pcm.length, 40);
+  return { name: `${tone.title}.wav`, mimeType: 'audio/wav', buffer: Buffer.concat([header, pcm]) };
+}
+
+/** Constant bit rate, mono. The encoder pads it with about 25 ms of silence at each end. */
+export async function mp3Tone(tone: Tone): Promise<ToneFile> {
+  const encoder = await createMp3Encoder();
+  encoder.configure({ sampleRate: RATE, channels: 1, bitrate: MP3_KBITS });
+  const body = Buffer.from(encoder.encode([sine(tone)]));
+  return {
+    name: `${tone.title}.mp3`,
+    mimeType: 'audio/mpeg',
+    buffer: Buffer.concat([body, encoder.finalize()]),
+  };
+}
