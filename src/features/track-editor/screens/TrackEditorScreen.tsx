@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../../shared/components';
+
+export function TrackEditorScreen(): ReactElement {
+  return <Screen title="TrackEditor" back />;
+}

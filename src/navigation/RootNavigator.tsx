@@ -1,0 +1,43 @@
+import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { AddTracksScreen } from '../features/add-tracks/screens/AddTracksScreen';
+import { GoLiveScreen } from '../features/live/screens/GoLiveScreen';
+import { LiveScreen } from '../features/live/screens/LiveScreen';
+import { PurchaseScreen } from '../features/purchase/screens/PurchaseScreen';
+import { TrackEditorScreen } from '../features/track-editor/screens/TrackEditorScreen';
+import { WeddingFormScreen } from '../features/weddings/screens/WeddingFormScreen';
+import { WelcomeScreen } from '../features/welcome/screens/WelcomeScreen';
+import { commonText } from '../i18n/common';
+import { colors } from '../shared/constants';
+import { navigationRef } from './navigationRef';
+import type { RootStackParams } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+const theme: Theme = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, primary: colors.accent, background: colors.page, card: colors.sheet },
+};
+
+export function RootNavigator(): ReactElement {
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ formatter: () => commonText.appName }}>
+      <Stack.Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="WeddingForm" component={WeddingFormScreen} options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="AddTracks" component={AddTracksScreen} />
+        <Stack.Screen name="TrackEditor" component={TrackEditorScreen} />
+        <Stack.Screen name="Purchase" component={PurchaseScreen} options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen
+          name="GoLive"
+          component={GoLiveScreen}
+          options={{ presentation: 'transparentModal', animation: 'fade' }}
+        />
+        <Stack.Screen name="Live" component={LiveScreen} options={{ gestureEnabled: false, animation: 'fade' }} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,63 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { BackupsScreen } from '../features/backups/screens/BackupsScreen';
+import { MomentEditorScreen } from '../features/moment-editor/screens/MomentEditorScreen';
+import { ProSummaryScreen } from '../features/pro-summary/screens/ProSummaryScreen';
+import { ReadinessScreen } from '../features/readiness/screens/ReadinessScreen';
+import { RemindersScreen } from '../features/reminders/screens/RemindersScreen';
+import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+import { SyncScreen } from '../features/sync/screens/SyncScreen';
+import { TimelineScreen } from '../features/timeline/screens/TimelineScreen';
+import { TutorialsScreen } from '../features/tutorials/screens/TutorialsScreen';
+import { WeddingsScreen } from '../features/weddings/screens/WeddingsScreen';
+import type { SettingsStackParams, TabParams, TimelineStackParams, WeddingsStackParams } from './routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+const Weddings = createNativeStackNavigator<WeddingsStackParams>();
+const Timeline = createNativeStackNavigator<TimelineStackParams>();
+const Settings = createNativeStackNavigator<SettingsStackParams>();
+
+const OWN_HEADERS = { headerShown: false };
+
+function WeddingsStack(): ReactElement {
+  return (
+    <Weddings.Navigator screenOptions={OWN_HEADERS}>
+      <Weddings.Screen name="WeddingsList" component={WeddingsScreen} />
+      <Weddings.Screen name="ProSummary" component={ProSummaryScreen} />
+    </Weddings.Navigator>
+  );
+}
+
+function TimelineStack(): ReactElement {
+  return (
+    <Timeline.Navigator screenOptions={OWN_HEADERS}>
+      <Timeline.Screen name="TimelineHome" component={TimelineScreen} />
+      <Timeline.Screen name="MomentEditor" component={MomentEditorScreen} />
+    </Timeline.Navigator>
+  );
+}
+
+function SettingsStack(): ReactElement {
+  return (
+    <Settings.Navigator screenOptions={OWN_HEADERS}>
+      <Settings.Screen name="SettingsHome" component={SettingsScreen} />
+      <Settings.Screen name="Backups" component={BackupsScreen} />
+      <Settings.Screen name="Reminders" component={RemindersScreen} />
+      <Settings.Screen name="Sync" component={SyncScreen} />
+      <Settings.Screen name="Tutorials" component={TutorialsScreen} />
+    </Settings.Navigator>
+  );
+}
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator initialRouteName="Timeline" backBehavior="initialRoute" screenOptions={OWN_HEADERS} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Screen name="Weddings" component={WeddingsStack} />
+      <Tabs.Screen name="Timeline" component={TimelineStack} />
+      <Tabs.Screen name="Readiness" component={ReadinessScreen} />
+      <Tabs.Screen name="Settings" component={SettingsStack} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,59 @@
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+
+interface MomentAddress {
+  weddingId: string;
+  momentId: string;
+}
+
+export type WeddingsStackParams = {
+  WeddingsList: undefined;
+  ProSummary: undefined;
+};
+
+export type TimelineStackParams = {
+  TimelineHome: undefined;
+  MomentEditor: MomentAddress;
+};
+
+export type SettingsStackParams = {
+  SettingsHome: undefined;
+  Backups: undefined;
+  Reminders: undefined;
+  Sync: undefined;
+  Tutorials: undefined;
+};
+
+export type TabParams = {
+  Weddings: NavigatorScreenParams<WeddingsStackParams> | undefined;
+  Timeline: NavigatorScreenParams<TimelineStackParams> | undefined;
+  Readiness: undefined;
+  Settings: NavigatorScreenParams<SettingsStackParams> | undefined;
+};
+
+export type RootStackParams = {
+  Welcome: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  WeddingForm: { mode: 'create' | 'rename' | 'duplicate'; weddingId?: string };
+  AddTracks: MomentAddress;
+  TrackEditor: MomentAddress & { trackId: string };
+  Purchase: undefined;
+  GoLive: undefined;
+  Live: undefined;
+};
+
+/**
+ * `navigate` finds a name in the screen's own navigator or one above it. To reach a screen in another tab, spell out
+ * the way: `navigate('Timeline', { screen: 'MomentEditor', params, initial: false })`.
+ */
+type AllParams = RootStackParams & TabParams & WeddingsStackParams & TimelineStackParams & SettingsStackParams;
+
+export interface ScreenProps<Name extends keyof AllParams> {
+  route: RouteProp<AllParams, Name>;
+}
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends AllParams {}
+  }
+}

@@ -1,0 +1,56 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { format, parseISO } from 'date-fns';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { commonText } from '../../i18n/common';
+import { colors, spacing } from '../constants';
+import { AppText } from './AppText';
+import type { DateFieldProps } from './DateFieldProps';
+import { FieldFrame, inputLook } from './FieldFrame';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Touchable } from './Touchable';
+
+export function DateField({ value, onChange, ...words }: DateFieldProps): ReactElement {
+  const [picking, setPicking] = useState(false);
+  const day = value ? parseISO(value) : null;
+  const shown = day ? format(day, 'PPPP') : commonText.chooseDate;
+  const togglePicker = (): void => {
+    Keyboard.dismiss();
+    setPicking(!picking);
+  };
+  return (
+    <FieldFrame {...words}>
+      <View style={styles.line}>
+        <Touchable aria-label={words.label} aria-valuetext={shown} onPress={togglePicker} style={[inputLook, styles.line, styles.grow]}>
+          <Icon name="calendar-outline" />
+          <AppText tone={day ? undefined : 'neutral'} style={styles.grow}>
+            {shown}
+          </AppText>
+        </Touchable>
+        {day && <IconButton icon="close" label={commonText.clearDate} onPress={() => onChange(null)} />}
+      </View>
+      {picking && (
+        <DateTimePicker
+          testID="date-picker"
+          mode="date"
+          display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          themeVariant="dark"
+          accentColor={colors.accent}
+          value={day ?? new Date()}
+          onDismiss={() => setPicking(false)}
+          onValueChange={(_event, picked) => {
+            // Android's picker is a dialog that closes itself; the iOS calendar stays while months are turned.
+            if (Platform.OS === 'android') setPicking(false);
+            onChange(format(picked, 'yyyy-MM-dd'));
+          }}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import type { DateFieldProps } from './DateFieldProps';
+import { FieldFrame, inputLook, invalidLook } from './FieldFrame';
+
+export function DateField({ value, onChange, ...words }: DateFieldProps): ReactElement {
+  return (
+    <FieldFrame {...words}>
+      <input
+        type="date"
+        max="9999-12-31"
+        aria-label={words.label}
+        aria-invalid={!!words.error}
+        value={value ?? ''}
+        onChange={(event) => onChange(event.target.value || null)}
+        style={{
+          ...inputLook,
+          ...(words.error && invalidLook),
+          borderStyle: 'solid',
+          boxSizing: 'border-box',
+          colorScheme: 'dark',
+          fontFamily: 'system-ui, sans-serif',
+          width: '100%',
+        }}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { colors } from '../constants';
+import { FieldFrame, inputLook, invalidLook, type FieldWords } from './FieldFrame';
+
+export function Field({ label, hint, error, style, ...input }: FieldWords & TextInputProps): ReactElement {
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={!!error}
+        placeholderTextColor={colors.textSecondary}
+        selectionColor={colors.accent}
+        keyboardAppearance="dark"
+        {...input}
+        style={[inputLook, !!error && invalidLook, style]}
+      />
+    </FieldFrame>
+  );
+}

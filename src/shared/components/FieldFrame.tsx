@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing, tones } from '../constants';
+import { AppText } from './AppText';
+
+export interface FieldWords {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** A field's label above it, and its error or hint below. */
+export function FieldFrame({ label, hint, error, children }: FieldWords & { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.frame}>
+      <AppText variant="detail" tone="neutral" style={styles.label}>
+        {label}
+      </AppText>
+      {children}
+      {!!(error ?? hint) && (
+        <AppText key={error} variant="detail" tone={error ? 'error' : 'neutral'} role={error ? 'alert' : undefined}>
+          {error ?? hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+// 16 points, or Safari zooms the page when the field takes focus.
+export const inputLook = {
+  minHeight: 48,
+  padding: spacing.md,
+  borderRadius: radii.md,
+  borderWidth: 1,
+  borderColor: colors.border,
+  backgroundColor: colors.input,
+  color: colors.text,
+  fontSize: 16,
+};
+
+export const invalidLook = { borderColor: tones.error.text };
+
+const styles = StyleSheet.create({
+  frame: { gap: 6 },
+  label: { fontWeight: '500' },
+});

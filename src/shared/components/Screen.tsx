@@ -1,0 +1,98 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { commonText } from '../../i18n/common';
+import { colors, sizes, spacing } from '../constants';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface Props {
+  /** Left out, the screen has no header. */
+  title?: string;
+  subtitle?: string;
+  /** Shows "Back" in the header. */
+  back?: boolean;
+  /** Icon buttons at the end of the header. */
+  actions?: ReactNode;
+  /** False when the content brings its own list; give that list `screenContent` as its content style. */
+  scroll?: boolean;
+  /** Pinned below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Lets the content use a tablet's width rather than one reading column. */
+  wide?: boolean;
+  children?: ReactNode;
+}
+
+export function Screen({ title, subtitle, back, actions, scroll = true, footer, wide, children }: Props): ReactElement {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const column = [styles.column, { maxWidth: wide ? sizes.wideColumn : sizes.column }];
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: aboveTabBar ? 0 : insets.bottom,
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View role="main" style={[styles.fill, safeArea]}>
+        {title !== undefined && (
+          <View style={back && styles.ruled}>
+            <View style={[column, styles.header, back && styles.headerWithBack]}>
+              {back && <IconButton icon="chevron-back" size={24} label={commonText.back} onPress={() => navigation.goBack()} />}
+              <View style={styles.fill}>
+                <AppText variant={back ? 'heading' : 'title'} role="heading" numberOfLines={back ? 1 : 2}>
+                  {title}
+                </AppText>
+                {!!subtitle && (
+                  <AppText variant="detail" tone="neutral" numberOfLines={1}>
+                    {subtitle}
+                  </AppText>
+                )}
+              </View>
+              {actions}
+            </View>
+          </View>
+        )}
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[column, styles.grow, screenContent]}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fill]}>{children}</View>
+        )}
+        {!!footer && (
+          <View style={styles.footerRule}>
+            <View style={[column, styles.footer]}>{footer}</View>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export const screenContent = { padding: spacing.lg, gap: spacing.md };
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  column: { width: '100%', alignSelf: 'center' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: 56,
+    paddingTop: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+  },
+  headerWithBack: { paddingTop: 0, paddingLeft: spacing.xs },
+  ruled: { borderBottomWidth: 1, borderColor: colors.border },
+  footerRule: { borderTopWidth: 1, borderColor: colors.border },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});
