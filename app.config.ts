@@ -14,7 +14,10 @@ const config: ExpoConfig = {
   android: { package: APP_ID },
   web: { output: 'single', bundler: 'metro', themeColor: PAGE_COLOR },
   plugins: [
-    ['expo-audio', { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-audio',
+      { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
+    ],
   ],
 };
 

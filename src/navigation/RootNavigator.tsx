@@ -23,20 +23,36 @@ const theme: Theme = {
 
 export function RootNavigator(): ReactElement {
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={{ formatter: () => commonText.appName }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={{ formatter: () => commonText.appName }}
+    >
       <Stack.Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="WeddingForm" component={WeddingFormScreen} options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen
+          name="WeddingForm"
+          component={WeddingFormScreen}
+          options={{ animation: 'slide_from_bottom' }}
+        />
         <Stack.Screen name="AddTracks" component={AddTracksScreen} />
         <Stack.Screen name="TrackEditor" component={TrackEditorScreen} />
-        <Stack.Screen name="Purchase" component={PurchaseScreen} options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen
+          name="Purchase"
+          component={PurchaseScreen}
+          options={{ animation: 'slide_from_bottom' }}
+        />
         <Stack.Screen
           name="GoLive"
           component={GoLiveScreen}
           options={{ presentation: 'transparentModal', animation: 'fade' }}
         />
-        <Stack.Screen name="Live" component={LiveScreen} options={{ gestureEnabled: false, animation: 'fade' }} />
+        <Stack.Screen
+          name="Live"
+          component={LiveScreen}
+          options={{ gestureEnabled: false, animation: 'fade' }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -6,7 +6,12 @@ import { AppText, Icon, Touchable } from '../shared/components';
 import { colors, radii, sizes, spacing, tones } from '../shared/constants';
 import type { TabParams } from './routes';
 
-const ICONS = { Weddings: 'heart', Timeline: 'list', Readiness: 'shield-checkmark', Settings: 'settings' } as const;
+const ICONS = {
+  Weddings: 'heart',
+  Timeline: 'list',
+  Readiness: 'shield-checkmark',
+  Settings: 'settings',
+} as const;
 
 interface TabProps {
   label: string;
@@ -19,7 +24,13 @@ function Tab({ label, selected, onPress, children }: TabProps): ReactElement {
   return (
     <Touchable role="tab" aria-label={label} aria-selected={selected} onPress={onPress} style={styles.tab}>
       <View style={styles.glyph}>{children}</View>
-      <AppText variant="caption" tone={selected ? 'accent' : 'neutral'} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
+      <AppText
+        variant="caption"
+        tone={selected ? 'accent' : 'neutral'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -38,13 +49,20 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     };
     return (
       <Tab key={route.key} label={commonText.tabs[name]} selected={selected} onPress={open}>
-        <Icon name={selected ? ICONS[name] : `${ICONS[name]}-outline`} size={24} color={tones[selected ? 'accent' : 'neutral'].text} />
+        <Icon
+          name={selected ? ICONS[name] : `${ICONS[name]}-outline`}
+          size={24}
+          color={tones[selected ? 'accent' : 'neutral'].text}
+        />
       </Tab>
     );
   });
 
   return (
-    <View role={Platform.OS === 'web' ? 'navigation' : undefined} style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}>
+    <View
+      role={Platform.OS === 'web' ? 'navigation' : undefined}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
+    >
       <View role="tablist" aria-label={commonText.tabs.bar} style={styles.tabs}>
         {tabs.slice(0, 2)}
         <Tab label={commonText.tabs.GoLive} selected={false} onPress={() => navigation.navigate('GoLive')}>

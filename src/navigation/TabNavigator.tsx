@@ -53,7 +53,12 @@ function SettingsStack(): ReactElement {
 
 export function TabNavigator(): ReactElement {
   return (
-    <Tabs.Navigator initialRouteName="Timeline" backBehavior="initialRoute" screenOptions={OWN_HEADERS} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator
+      initialRouteName="Timeline"
+      backBehavior="initialRoute"
+      screenOptions={OWN_HEADERS}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tabs.Screen name="Weddings" component={WeddingsStack} />
       <Tabs.Screen name="Timeline" component={TimelineStack} />
       <Tabs.Screen name="Readiness" component={ReadinessScreen} />

@@ -45,7 +45,11 @@ export type RootStackParams = {
  * `navigate` finds a name in the screen's own navigator or one above it. To reach a screen in another tab, spell out
  * the way: `navigate('Timeline', { screen: 'MomentEditor', params, initial: false })`.
  */
-type AllParams = RootStackParams & TabParams & WeddingsStackParams & TimelineStackParams & SettingsStackParams;
+type AllParams = RootStackParams &
+  TabParams &
+  WeddingsStackParams &
+  TimelineStackParams &
+  SettingsStackParams;
 
 export interface ScreenProps<Name extends keyof AllParams> {
   route: RouteProp<AllParams, Name>;

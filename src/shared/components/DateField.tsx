@@ -22,7 +22,12 @@ export function DateField({ value, onChange, ...words }: DateFieldProps): ReactE
   return (
     <FieldFrame {...words}>
       <View style={styles.line}>
-        <Touchable aria-label={words.label} aria-valuetext={shown} onPress={togglePicker} style={[inputLook, styles.line, styles.grow]}>
+        <Touchable
+          aria-label={words.label}
+          aria-valuetext={shown}
+          onPress={togglePicker}
+          style={[inputLook, styles.line, styles.grow]}
+        >
           <Icon name="calendar-outline" />
           <AppText tone={day ? undefined : 'neutral'} style={styles.grow}>
             {shown}

@@ -39,7 +39,13 @@ function OpenDialog(props: Props): ReactElement {
   return (
     <Overlay label={title} onClose={onCancel}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View role="alertdialog" aria-label={title} aria-modal testID="dialog" style={[styles.panel, large && styles.large]}>
+        <View
+          role="alertdialog"
+          aria-label={title}
+          aria-modal
+          testID="dialog"
+          style={[styles.panel, large && styles.large]}
+        >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.words}>
             <AppText variant={large ? 'title' : 'heading'} role="heading">
               {title}
@@ -52,7 +58,13 @@ function OpenDialog(props: Props): ReactElement {
             {children}
           </ScrollView>
           <View style={[styles.buttons, !listening && styles.deaf]}>
-            <Button variant="quiet" label={commonText.cancel} large={large} onPress={() => listening && onCancel()} style={styles.button} />
+            <Button
+              variant="quiet"
+              label={commonText.cancel}
+              large={large}
+              onPress={() => listening && onCancel()}
+              style={styles.button}
+            />
             <Button
               variant={destructive ? 'destructive' : 'main'}
               label={confirmLabel}
@@ -69,7 +81,13 @@ function OpenDialog(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.lg, backgroundColor: colors.scrim },
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.scrim,
+  },
   panel: {
     width: '100%',
     maxWidth: 420,

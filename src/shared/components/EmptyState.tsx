@@ -15,7 +15,13 @@ interface Props {
   children?: ReactNode;
 }
 
-export function EmptyState({ title, hint, icon = 'musical-notes-outline', loading, children }: Props): ReactElement {
+export function EmptyState({
+  title,
+  hint,
+  icon = 'musical-notes-outline',
+  loading,
+  children,
+}: Props): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.halo}>

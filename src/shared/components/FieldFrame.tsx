@@ -10,7 +10,12 @@ export interface FieldWords {
 }
 
 /** A field's label above it, and its error or hint below. */
-export function FieldFrame({ label, hint, error, children }: FieldWords & { children: ReactNode }): ReactElement {
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  children,
+}: FieldWords & { children: ReactNode }): ReactElement {
   return (
     <View style={styles.frame}>
       <AppText variant="detail" tone="neutral" style={styles.label}>
@@ -18,7 +23,12 @@ export function FieldFrame({ label, hint, error, children }: FieldWords & { chil
       </AppText>
       {children}
       {!!(error ?? hint) && (
-        <AppText key={error} variant="detail" tone={error ? 'error' : 'neutral'} role={error ? 'alert' : undefined}>
+        <AppText
+          key={error}
+          variant="detail"
+          tone={error ? 'error' : 'neutral'}
+          role={error ? 'alert' : undefined}
+        >
           {error ?? hint}
         </AppText>
       )}

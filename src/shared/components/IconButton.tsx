@@ -17,7 +17,12 @@ interface Props {
 
 export function IconButton({ icon, label, onPress, tone, filled, disabled, size = 22 }: Props): ReactElement {
   return (
-    <Touchable aria-label={label} onPress={onPress} disabled={disabled} style={[styles.button, filled && styles.filled]}>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      disabled={disabled}
+      style={[styles.button, filled && styles.filled]}
+    >
       <Icon name={icon} size={size} color={tone ? tones[tone].text : colors.text} />
     </Touchable>
   );

@@ -24,7 +24,18 @@ interface Props {
 }
 
 export function Row(props: Props): ReactElement {
-  const { label, detail, value, icon, tone = 'accent', disabled, onPress, chevron = true, toggle, trailing } = props;
+  const {
+    label,
+    detail,
+    value,
+    icon,
+    tone = 'accent',
+    disabled,
+    onPress,
+    chevron = true,
+    toggle,
+    trailing,
+  } = props;
   const content = (
     <>
       {icon && (

@@ -25,7 +25,16 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Screen({ title, subtitle, back, actions, scroll = true, footer, wide, children }: Props): ReactElement {
+export function Screen({
+  title,
+  subtitle,
+  back,
+  actions,
+  scroll = true,
+  footer,
+  wide,
+  children,
+}: Props): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -43,7 +52,14 @@ export function Screen({ title, subtitle, back, actions, scroll = true, footer, 
         {title !== undefined && (
           <View style={back && styles.ruled}>
             <View style={[column, styles.header, back && styles.headerWithBack]}>
-              {back && <IconButton icon="chevron-back" size={24} label={commonText.back} onPress={() => navigation.goBack()} />}
+              {back && (
+                <IconButton
+                  icon="chevron-back"
+                  size={24}
+                  label={commonText.back}
+                  onPress={() => navigation.goBack()}
+                />
+              )}
               <View style={styles.fill}>
                 <AppText variant={back ? 'heading' : 'title'} role="heading" numberOfLines={back ? 1 : 2}>
                   {title}
@@ -59,7 +75,10 @@ export function Screen({ title, subtitle, back, actions, scroll = true, footer, 
           </View>
         )}
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[column, styles.grow, screenContent]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.grow, screenContent]}
+          >
             {children}
           </ScrollView>
         ) : (

@@ -20,7 +20,14 @@ interface Props {
   children: ReactNode;
 }
 
-export function Sheet({ visible = true, title, onClose, footer, inline, children }: Props): ReactElement | null {
+export function Sheet({
+  visible = true,
+  title,
+  onClose,
+  footer,
+  inline,
+  children,
+}: Props): ReactElement | null {
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
   if (!visible) return null;

@@ -23,7 +23,19 @@ interface Props {
 }
 
 export function StepperSlider(props: Props): ReactElement {
-  const { label, value, valueText, min, max, step = 1, decreaseLabel, increaseLabel, onChange, onCommit, disabled } = props;
+  const {
+    label,
+    value,
+    valueText,
+    min,
+    max,
+    step = 1,
+    decreaseLabel,
+    increaseLabel,
+    onChange,
+    onCommit,
+    disabled,
+  } = props;
   const stepBy = (delta: number): void => {
     const next = Math.min(max, Math.max(min, value + delta));
     onChange(next);
@@ -40,7 +52,13 @@ export function StepperSlider(props: Props): ReactElement {
         </AppText>
       </View>
       <View style={styles.line}>
-        <IconButton filled icon="remove" label={decreaseLabel} disabled={disabled || value <= min} onPress={() => stepBy(-step)} />
+        <IconButton
+          filled
+          icon="remove"
+          label={decreaseLabel}
+          disabled={disabled || value <= min}
+          onPress={() => stepBy(-step)}
+        />
         <Slider
           aria-label={label}
           aria-valuemin={min}
@@ -60,7 +78,13 @@ export function StepperSlider(props: Props): ReactElement {
           thumbTintColor={tones.accent.text}
           style={styles.slider}
         />
-        <IconButton filled icon="add" label={increaseLabel} disabled={disabled || value >= max} onPress={() => stepBy(step)} />
+        <IconButton
+          filled
+          icon="add"
+          label={increaseLabel}
+          disabled={disabled || value >= max}
+          onPress={() => stepBy(step)}
+        />
       </View>
     </View>
   );

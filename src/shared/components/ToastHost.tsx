@@ -29,7 +29,13 @@ export function ToastHost(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', left: spacing.lg, right: spacing.lg, alignItems: 'center', pointerEvents: 'none' },
+  host: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   toast: {
     width: '100%',
     maxWidth: 480,

@@ -1,5 +1,12 @@
 import type { ReactElement } from 'react';
-import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { opacity, sizes } from '../constants';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {

@@ -8,6 +8,12 @@ export const typography = {
   body: { fontSize: 15, lineHeight: 21, fontWeight: '400' },
   label: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
   detail: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
-  overline: { fontSize: 13, lineHeight: 18, fontWeight: '600', letterSpacing: 0.6, textTransform: 'uppercase' },
+  overline: {
+    fontSize: 13,
+    lineHeight: 18,
+    fontWeight: '600',
+    letterSpacing: 0.6,
+    textTransform: 'uppercase',
+  },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
 } as const satisfies Record<string, TextStyle>;

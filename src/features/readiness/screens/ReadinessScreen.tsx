@@ -2,5 +2,5 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../../shared/components';
 
 export function ReadinessScreen(): ReactElement {
-  return <Screen title="Readiness"  />;
+  return <Screen title="Readiness" />;
 }

@@ -2,5 +2,5 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../../shared/components';
 
 export function SettingsScreen(): ReactElement {
-  return <Screen title="Settings"  />;
+  return <Screen title="Settings" />;
 }

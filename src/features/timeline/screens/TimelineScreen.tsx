@@ -2,5 +2,5 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../../shared/components';
 
 export function TimelineScreen(): ReactElement {
-  return <Screen title="Timeline"  />;
+  return <Screen title="Timeline" />;
 }

@@ -2,5 +2,5 @@ import type { ReactElement } from 'react';
 import { Screen } from '../../../shared/components';
 
 export function WeddingsScreen(): ReactElement {
-  return <Screen title="Weddings"  />;
+  return <Screen title="Weddings" />;
 }

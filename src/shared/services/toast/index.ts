@@ -2,7 +2,9 @@ import { create } from 'zustand';
 
 type ToastTone = 'info' | 'success' | 'warning' | 'error';
 
-export const useToast = create<{ toast: { message: string; tone: ToastTone } | null }>(() => ({ toast: null }));
+export const useToast = create<{ toast: { message: string; tone: ToastTone } | null }>(() => ({
+  toast: null,
+}));
 
 /** Shows a short message over whichever screen is open. It replaces the one before. */
 export function showToast(message: string, tone: ToastTone = 'info'): void {

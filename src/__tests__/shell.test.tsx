@@ -1,0 +1,10 @@
+import { screen } from '@testing-library/react-native';
+import { press, renderApp } from './support/renderApp';
+
+jest.useFakeTimers();
+
+test('a tab opens its screen', async () => {
+  await renderApp();
+  await press('Settings', 'tab');
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
+});

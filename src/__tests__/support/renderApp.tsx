@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { App } from '../../../App';
+import { navigationRef } from '../../navigation/navigationRef';
+
+/** Starts the real app on whatever storage holds, as a second launch does. */
+export async function launchApp() {
+  render(<App />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+}
+
+/** Starts the real app on storage that holds only `stored` (key to value). */
+export async function renderApp(stored = {}) {
+  await AsyncStorage.clear();
+  for (const [key, value] of Object.entries(stored)) await AsyncStorage.setItem(key, JSON.stringify(value));
+  await launchApp();
+}
+
+export async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+/** Presses a button of the open dialog, once the dialog has begun to listen. Needs fake timers. */
+export async function answerDialog(name) {
+  const dialog = await screen.findByTestId('dialog');
+  await act(() => jest.advanceTimersByTimeAsync(400));
+  await act(async () => fireEvent.press(within(dialog).getByRole('button', { name })));
+}
