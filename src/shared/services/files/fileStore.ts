@@ -1,0 +1,107 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import { missingFileError } from './errors';
+import { checkedPath } from './paths';
+import type { ByteSource, FileContent, FileStore, OutsideFile } from './types';
+
+/** A finished file on its way to replacing another. Replacing deletes first, so it can be interrupted. */
+const REPLACEMENT = '~new';
+let draftCount = 0;
+
+function locate(path: string): File {
+  const file = new File(Paths.document, checkedPath(path));
+  if (!file.exists) {
+    const replacement = new File(Paths.document, path + REPLACEMENT);
+    if (replacement.exists) replacement.moveSync(file);
+  }
+  return file;
+}
+
+function locateExisting(path: string): File {
+  const file = locate(path);
+  if (!file.exists) throw missingFileError(path);
+  return file;
+}
+
+function locateOutside({ uri }: OutsideFile): File {
+  if (uri === undefined) throw new Error('A phone reads outside files by their address');
+  return new File(uri);
+}
+
+function newDraft(): File {
+  const drafts = new Directory(Paths.document, '.drafts');
+  // Whatever is there at the first write was left by a run that was killed.
+  if (draftCount === 0 && drafts.exists) drafts.delete();
+  drafts.create({ idempotent: true });
+  draftCount += 1;
+  return new File(drafts, String(draftCount));
+}
+
+async function publish(path: string, fill: (draft: File) => Promise<void>): Promise<void> {
+  const target = locate(path);
+  const draft = newDraft();
+  const draftUri = draft.uri;
+  try {
+    await fill(draft);
+    target.parentDirectory.create({ idempotent: true, intermediates: true });
+    draft.moveSync(new File(Paths.document, path + REPLACEMENT), { overwrite: true });
+    new File(Paths.document, path + REPLACEMENT).moveSync(target, { overwrite: true });
+  } finally {
+    const leftover = new File(draftUri);
+    if (leftover.exists) leftover.delete();
+  }
+}
+
+async function fillWith(draft: File, content: FileContent): Promise<void> {
+  draft.create();
+  if (typeof content === 'string' || ArrayBuffer.isView(content)) return draft.write(content);
+  const handle = draft.open(FileMode.WriteOnly);
+  try {
+    for await (const part of content) handle.writeBytes(part);
+  } finally {
+    handle.close();
+  }
+}
+
+function bytesOf(file: File): ByteSource {
+  const { size } = file;
+  return {
+    size,
+    async read(start, length) {
+      if (start >= size || length <= 0) return new Uint8Array(0);
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        handle.offset = start;
+        return handle.readBytes(Math.min(length, size - start));
+      } finally {
+        handle.close();
+      }
+    },
+  };
+}
+
+export const files: FileStore = {
+  write: (path, content) => publish(path, (draft) => fillWith(draft, content)),
+  copyIn: (path, file) => publish(path, (draft) => locateOutside(file).copy(draft)),
+  readText: async (path) => locateExisting(path).text(),
+  readBytes: async (path) => locateExisting(path).bytes(),
+  openBytes: async (path) => bytesOf(locateExisting(path)),
+  async openOutsideBytes(outside) {
+    const file = locateOutside(outside);
+    if (!file.exists) throw missingFileError(file.uri);
+    return bytesOf(file);
+  },
+  openUri: async (path) => ({ uri: locateExisting(path).uri, close: () => undefined }),
+  exists: async (path) => locate(path).exists,
+  async list(folder) {
+    const directory = new Directory(Paths.document, checkedPath(folder));
+    if (!directory.exists) return [];
+    const entries = directory.list().filter((entry) => entry instanceof File);
+    return [...new Set(entries.map(({ name }) => `${folder}/${name.replace(REPLACEMENT, '')}`))];
+  },
+  async remove(path) {
+    for (const file of [locate(path), new File(Paths.document, path + REPLACEMENT)]) {
+      if (file.exists) file.delete();
+    }
+  },
+};
