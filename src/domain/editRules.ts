@@ -1,0 +1,51 @@
+import { LIMITS } from './limits';
+import { allTracks, indexById } from './records';
+import { momentSchema, trackSchema, weddingSchema } from './schemas';
+import type { Moment, TrackRef, Wedding } from './schemas';
+import { fadeExcessMs, findTrimProblem } from './trims';
+import type { TrimProblem } from './trims';
+
+export type EditProblem =
+  | { kind: 'tooManyMoments' | 'tooManyTracks' }
+  | { kind: TrimProblem; track: TrackRef }
+  | { kind: 'fadesTooLong'; track: TrackRef; fadeOutSec: number; edited: 'fadeOut' | 'track' }
+  | { kind: 'invalid'; field: string };
+
+/** Why an edit must be refused. A wedding that arrived over a limit may stay there but not get worse. */
+export function findEditProblem(before: Wedding, after: Wedding): EditProblem | null {
+  if (after.moments.length > Math.max(LIMITS.moments, before.moments.length))
+    return { kind: 'tooManyMoments' };
+  if (allTracks(after).length > Math.max(LIMITS.tracks, allTracks(before).length))
+    return { kind: 'tooManyTracks' };
+
+  const oldMoments = indexById(before.moments);
+  for (const moment of after.moments) {
+    const old = oldMoments.get(moment.id);
+    const problem = moment === old ? null : findMomentProblem(old, moment);
+    if (problem) return problem;
+  }
+  return invalidField(weddingSchema.safeParse({ ...after, moments: [], deletions: {} }));
+}
+
+function findMomentProblem(old: Moment | undefined, moment: Moment): EditProblem | null {
+  const oldTracks = indexById(old?.tracks ?? []);
+  for (const track of moment.tracks) {
+    const oldTrack = oldTracks.get(track.id);
+    if (track !== oldTrack) {
+      const kind = findTrimProblem(track);
+      const problem = kind ? { kind, track } : invalidField(trackSchema.safeParse(track));
+      if (problem) return problem;
+    }
+    // A track that has just been added or whose audio was replaced is accepted however short it is.
+    if (!old || !oldTrack || oldTrack.sourceId !== track.sourceId) continue;
+    if (fadeExcessMs(track, moment.fadeOutSec) > fadeExcessMs(oldTrack, old.fadeOutSec)) {
+      const edited = track === oldTrack ? 'fadeOut' : 'track';
+      return { kind: 'fadesTooLong', track, fadeOutSec: moment.fadeOutSec, edited };
+    }
+  }
+  return invalidField(momentSchema.safeParse({ ...moment, tracks: [] }));
+}
+
+function invalidField({ error }: { error?: { issues: { path: PropertyKey[] }[] } }): EditProblem | null {
+  return error ? { kind: 'invalid', field: String(error.issues[0]?.path[0]) } : null;
+}

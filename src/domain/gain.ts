@@ -1,0 +1,27 @@
+import { GAIN_DB } from './limits';
+import type { TrackRef } from './schemas';
+
+const TARGET_PEAK_DBFS = -3;
+/** Stands for digital silence, whose true peak of minus infinity cannot be stored. */
+const SILENT_DBFS = -120;
+
+export const amplitudeOf = (decibels: number): number => 10 ** (decibels / 20);
+
+const toHundredths = (value: number): number => Math.round(value * 100) / 100 + 0;
+
+export const peakDbfsOf = (amplitude: number): number =>
+  Math.max(SILENT_DBFS, toHundredths(20 * Math.log10(amplitude)));
+
+export function normalisationGainDb(peakDbfs: number | null): number {
+  if (peakDbfs === null || peakDbfs <= SILENT_DBFS) return 0;
+  return Math.min(GAIN_DB.max, Math.max(GAIN_DB.min, toHundredths(TARGET_PEAK_DBFS - peakDbfs)));
+}
+
+export type GainKind = 'normalised' | 'limit' | 'silent' | 'unmeasured' | 'unboosted';
+
+export function gainKind({ peakDbfs, gainDb }: Pick<TrackRef, 'peakDbfs' | 'gainDb'>): GainKind {
+  if (peakDbfs === null) return 'unmeasured';
+  if (peakDbfs <= SILENT_DBFS) return 'silent';
+  if (gainDb === 0 && normalisationGainDb(peakDbfs) > 0) return 'unboosted';
+  return gainDb === GAIN_DB.max || gainDb === GAIN_DB.min ? 'limit' : 'normalised';
+}

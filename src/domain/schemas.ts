@@ -1,0 +1,86 @@
+import { z } from 'zod';
+import { CROSSFADE_SEC, FADE_IN_SEC, FADE_OUT_SEC, GAIN_DB, LIMITS } from './limits';
+
+export const idSchema = z.uuid();
+/** Always UTC with milliseconds, so that stamps compare as strings. */
+export const stampSchema = z.iso.datetime({ precision: 3 });
+export const weddingNameSchema = z.string().trim().min(1).max(LIMITS.weddingName);
+export const weddingDateSchema = z.iso.date().nullable();
+export const momentNameSchema = z.string().trim().min(1).max(LIMITS.momentName);
+
+const orderedRecord = { id: idSchema, position: z.int(), updatedAt: stampSchema };
+
+export const trackSchema = z
+  .object({
+    ...orderedRecord,
+    momentId: idSchema,
+    source: z.enum(['streaming', 'file', 'original']),
+    sourceId: z.string().min(1).max(1024),
+    title: z.string().max(LIMITS.trackText),
+    artist: z.string().max(LIMITS.trackText),
+    durationMs: z.int().positive(),
+    trimStartMs: z.int().nonnegative(),
+    trimEndMs: z.int().positive(),
+    fadeInSec: z.number().min(0).max(FADE_IN_SEC.max),
+    loop: z.boolean(),
+    peakDbfs: z.number().nullable(),
+    gainDb: z.number().min(GAIN_DB.min).max(GAIN_DB.max),
+    offlineState: z.enum(['ready', 'needsDownload', 'missing', 'unauthorised']),
+  })
+  .refine(
+    (track) =>
+      track.trimEndMs <= track.durationMs && track.trimEndMs - track.trimStartMs >= LIMITS.shortestSectionMs,
+    'The trimmed section must lie within the track and last at least 1 second.',
+  );
+
+export const momentSchema = z.object({
+  ...orderedRecord,
+  weddingId: idSchema,
+  name: momentNameSchema,
+  note: z.string().max(LIMITS.note),
+  fadeOutSec: z.int().min(FADE_OUT_SEC.min).max(FADE_OUT_SEC.max),
+  crossfadeSec: z.int().min(CROSSFADE_SEC.min).max(CROSSFADE_SEC.max),
+  loopMode: z.enum(['off', 'track', 'moment']),
+  tracks: z.array(trackSchema).max(LIMITS.tracks),
+});
+
+/**
+ * A wedding with its moments and tracks, each in playing order. Every record's `updatedAt` covers its own
+ * fields alone, and `deletions` holds when each removed moment or track went.
+ */
+export const weddingSchema = z.object({
+  id: idSchema,
+  name: weddingNameSchema,
+  date: weddingDateSchema,
+  isDemo: z.boolean(),
+  createdAt: stampSchema,
+  updatedAt: stampSchema,
+  syncEnabled: z.boolean(),
+  moments: z.array(momentSchema),
+  deletions: z.record(idSchema, stampSchema),
+});
+
+export const entitlementSchema = z.object({
+  tier: z.enum(['free', 'full', 'pro']),
+  proExpiresAt: stampSchema.nullable(),
+  trialUsed: z.boolean(),
+  /** What a lapsed Pro falls back to. */
+  ownsFullAccess: z.boolean(),
+});
+
+export const settingsSchema = z.object({
+  askBeforeFading: z.boolean(),
+  demoSeen: z.boolean(),
+  activeWeddingId: idSchema.nullable(),
+  /** The user's choice when there are more weddings than the tier can edit. */
+  editableWeddingId: idSchema.nullable(),
+});
+
+export type TrackRef = z.infer<typeof trackSchema>;
+export type Moment = z.infer<typeof momentSchema>;
+export type Wedding = z.infer<typeof weddingSchema>;
+export type Entitlement = z.infer<typeof entitlementSchema>;
+export type Settings = z.infer<typeof settingsSchema>;
+export type OfflineState = TrackRef['offlineState'];
+export type LoopMode = Moment['loopMode'];
+export type Tier = Entitlement['tier'];

@@ -1,0 +1,41 @@
+import type { Entitlement, Tier, Wedding } from './schemas';
+
+export const FREE_ENTITLEMENT: Entitlement = {
+  tier: 'free',
+  proExpiresAt: null,
+  trialUsed: false,
+  ownsFullAccess: false,
+};
+
+/** The tier in force, allowing for a Pro licence that has run out. */
+export function tierAt(entitlement: Entitlement, now: Date): Tier {
+  const { tier, proExpiresAt, ownsFullAccess } = entitlement;
+  const hasLapsed = tier === 'pro' && proExpiresAt !== null && proExpiresAt <= now.toISOString();
+  if (!hasLapsed) return tier;
+  return ownsFullAccess ? 'full' : 'free';
+}
+
+export const hasFullAccess = (tier: Tier): boolean => tier !== 'free';
+
+const counted = (weddings: Wedding[]): Wedding[] => weddings.filter((wedding) => !wedding.isDemo);
+
+export const canAddWedding = (tier: Tier, weddings: Wedding[]): boolean =>
+  tier === 'pro' || counted(weddings).length === 0;
+
+/** Below Pro one wedding is editable: the chosen one, or else the oldest. */
+export function canEditWedding(
+  wedding: Wedding,
+  tier: Tier,
+  weddings: Wedding[],
+  chosenId: string | null,
+): boolean {
+  if (tier === 'pro' || wedding.isDemo) return true;
+  const candidates = counted(weddings);
+  const editable =
+    candidates.find(({ id }) => id === chosenId) ??
+    candidates.reduce(
+      (oldest, other) => (other.createdAt + other.id < oldest.createdAt + oldest.id ? other : oldest),
+      wedding,
+    );
+  return editable.id === wedding.id;
+}
