@@ -1,0 +1,19 @@
+const STACK_FRAME = /^\s+at /;
+const ERROR_CLASS = /^\w*(Error|Exception)$/;
+const ERROR_CODE = /^E[A-Z_]+$/;
+
+/**
+ * An error's class, code and call stack. Messages quote weddings, tracks and files in ways that no filter could
+ * foresee, so none of the text is kept.
+ */
+export function anonymise(error: unknown): Error {
+  if (!(error instanceof Error)) return new Error(`Thrown ${typeof error}`);
+  const code = 'code' in error && ERROR_CODE.test(String(error.code)) ? ` ${error.code}` : '';
+  const anonymous = new Error((ERROR_CLASS.test(error.name) ? error.name : 'Error') + code);
+  const frames = (error.stack ?? '')
+    .split('\n')
+    .slice(error.message.split('\n').length)
+    .filter((line) => STACK_FRAME.test(line));
+  anonymous.stack = [String(anonymous), ...frames].join('\n');
+  return anonymous;
+}
