@@ -1,5 +1,12 @@
 const SCREEN_TESTS = '<rootDir>/src/**/*.test.tsx';
 const PHONE_TESTS = '<rootDir>/src/**/*.phone.test.ts';
+const ESM_ONLY_PACKAGES = [
+  'spessasynth_core',
+  'stb-vorbis',
+  'mpg123-decoder',
+  '@wasm-audio-decoders',
+  'simple-yenc',
+];
 
 /** Screens and device services run once as iOS and once as Android. */
 const phoneProject = (platform) => ({
@@ -8,7 +15,8 @@ const phoneProject = (platform) => ({
   testMatch: [SCREEN_TESTS, PHONE_TESTS],
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: {
-    '^react-native-draggable-flatlist$': '<rootDir>/node_modules/react-native-draggable-flatlist/src/index.tsx',
+    '^react-native-draggable-flatlist$':
+      '<rootDir>/node_modules/react-native-draggable-flatlist/src/index.tsx',
   },
   setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.ts'],
 });
@@ -24,7 +32,10 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     nodeProject('rules', ['<rootDir>/src/**/*.test.ts']),
-    nodeProject('server', ['<rootDir>/server/**/*.test.ts']),
+    {
+      ...nodeProject('server', ['<rootDir>/server/**/*.test.ts']),
+      transformIgnorePatterns: [`/node_modules/(?!${ESM_ONLY_PACKAGES.join('|')})`],
+    },
     phoneProject('ios'),
     phoneProject('android'),
   ],

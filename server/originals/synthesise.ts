@@ -12,6 +12,9 @@ const DRUM_CHANNEL = 9;
 const CONTROLLER = { volume: 7, pan: 10, reverb: 91 } as const;
 const MELODY_VOLUME = 104;
 const ACCOMPANIMENT_DB = -5;
+/** A guitar or harp melody dies away faster than the low strings under it, so it is given more room. */
+const UNDER_PLUCKED_MELODY_DB = -10;
+const PLUCKED_PROGRAMS = [24, 25, 26, 46];
 /** By program: evens out the sound font's instruments, whose levels at one velocity span 13 dB. */
 const TRIMS_DB: Record<number, number> = {
   0: 2,
@@ -40,8 +43,9 @@ const PANS = [60, 76, 50, 70, 56];
 
 const channelOf = (voice: number): number => (voice < DRUM_CHANNEL ? voice : voice + 1);
 
-function volumeOf(voice: number, program: number): number {
-  const decibels = (TRIMS_DB[program] ?? 0) + (voice === 0 ? 0 : ACCOMPANIMENT_DB);
+function volumeOf(voice: number, program: number, melodyProgram: number): number {
+  const under = PLUCKED_PROGRAMS.includes(melodyProgram) ? UNDER_PLUCKED_MELODY_DB : ACCOMPANIMENT_DB;
+  const decibels = (TRIMS_DB[program] ?? 0) + (voice === 0 ? 0 : under);
   // MIDI volume is a square law, hence 40.
   return Math.round(MELODY_VOLUME * 10 ** (decibels / 40));
 }
@@ -57,13 +61,14 @@ async function createSynthesiser(): Promise<SpessaSynthProcessor> {
 
 export async function synthesise(notes: PlayedNote[], durationMs: number): Promise<Stereo> {
   const synth = await createSynthesiser();
+  const melodyProgram = notes.find((note) => note.voice === 0)?.program ?? 0;
   const programs = new Map<number, number>();
   const strike = ({ voice, program, pitch, velocity }: PlayedNote): void => {
     const channel = channelOf(voice);
     if (programs.get(channel) !== program) {
       programs.set(channel, program);
       synth.programChange(channel, program);
-      synth.controllerChange(channel, CONTROLLER.volume, volumeOf(voice, program));
+      synth.controllerChange(channel, CONTROLLER.volume, volumeOf(voice, program, melodyProgram));
       synth.controllerChange(channel, CONTROLLER.pan, PANS[voice % PANS.length] ?? 64);
       synth.controllerChange(channel, CONTROLLER.reverb, REVERB_SEND);
     }
