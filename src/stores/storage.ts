@@ -1,51 +1,86 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
-import { create } from 'zustand';
+import type { z } from 'zod';
 import type { StoreApi } from 'zustand';
+import { decodeEnvelope, encodeEnvelope } from '../domain/storedFormat';
+import { files } from '../shared/services/files';
+import { keyValue } from '../shared/services/key-value';
+import { newId } from '../shared/utils/newId';
+import { clearUnreadable, isUnreadable, markUnreadable } from './storageHealth';
+import { forgetWrites, queueWrite, saveNow } from './writeQueue';
 
-const FORMAT_VERSION = 1;
+const SET_ASIDE = 'set-aside';
 
-interface StorageHealth {
-  /** Keys whose contents could not be read. They are never written to. */
-  unreadableKeys: string[];
-  hasFailedWrite: boolean;
-}
-
-export const useStorageHealth = create<StorageHealth>(() => ({ unreadableKeys: [], hasFailedWrite: false }));
-
-const envelopeSchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
-
+/** Null for text that cannot be read, which is reported and from then on never overwritten. */
 export function decodeStored<Value>(key: string, text: string, schema: z.ZodType<Value>): Value | null {
-  try {
-    return schema.parse(envelopeSchema.parse(JSON.parse(text)).data);
-  } catch {
-    useStorageHealth.setState(({ unreadableKeys }) => ({ unreadableKeys: [...unreadableKeys, key] }));
-    return null;
-  }
+  const decoded = decodeEnvelope(text, schema);
+  if (decoded.ok) return decoded.value;
+  markUnreadable(key, decoded.reason);
+  return null;
 }
 
-/** Writes a value, or removes the key for null. */
+/** Drops what this run knows of some keys, before they are loaded afresh. */
+export function forgetKeys(matches: (key: string) => boolean): void {
+  forgetWrites(matches);
+  clearUnreadable(matches);
+}
+
+/** Writes a value, or removes the key for null. A failure is shown and retried. */
 export async function writeStored(key: string, data: unknown): Promise<void> {
-  if (useStorageHealth.getState().unreadableKeys.includes(key)) return;
-  try {
-    if (data === null) await AsyncStorage.removeItem(key);
-    else await AsyncStorage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, data }));
-  } catch {
-    useStorageHealth.setState({ hasFailedWrite: true });
-  }
+  queueWrite(key, () => (data === null ? keyValue.remove(key) : keyValue.set(key, encodeEnvelope(data))));
+  await saveNow();
 }
 
-/** Keeps a whole store under one key. Returns the function that loads it at launch. */
+/** Moves an unreadable value into a file of its own, so that its key can be used again. */
+export async function setAside(key: string): Promise<void> {
+  const text = await keyValue.get(key);
+  if (text !== null) await files.write(`${SET_ASIDE}/${key.replace(/\W.*/, '')}-${newId()}.txt`, text);
+  await keyValue.remove(key);
+  clearUnreadable((other) => other === key);
+  await saveNow();
+}
+
+export const listSetAside = (): Promise<string[]> => files.list(SET_ASIDE);
+
+/** `theirs`, with the fields in which `ours` differs from `base`. */
+function withOurChanges<State>(theirs: State, base: State, ours: State): State {
+  if (!theirs || !base || !ours || typeof ours !== 'object' || Array.isArray(ours)) return ours;
+  const fields = Object.keys({ ...base, ...ours }) as (keyof State)[];
+  const changed = fields.filter((field) => ours[field] !== base[field]);
+  return { ...theirs, ...Object.fromEntries(changed.map((field) => [field, ours[field]])) };
+}
+
+/**
+ * Keeps a whole store under one key, and returns the function that loads it at launch. Only the fields that
+ * this tab changed are written, so that two tabs do not undo each other.
+ */
 export function persistStore<State>(
   key: string,
   store: StoreApi<State>,
   schema: z.ZodType<State>,
 ): () => Promise<void> {
   let stopSaving: (() => void) | undefined;
+  let saved = store.getInitialState();
+  /** The stored text, while it holds exactly `saved`. */
+  let savedText: string | null = null;
+
+  async function save(): Promise<void> {
+    const text = await keyValue.get(key);
+    const theirs = text === null || text === savedText ? null : decodeStored(key, text, schema);
+    if (isUnreadable(key)) return;
+    const ours = store.getState();
+    const merged = theirs === null ? ours : (schema.safeParse(withOurChanges(theirs, saved, ours)).data ?? ours);
+    const mergedText = encodeEnvelope(merged);
+    await keyValue.set(key, mergedText);
+    saved = ours;
+    savedText = merged === ours ? mergedText : null;
+  }
+
   return async () => {
     stopSaving?.();
-    const text = await AsyncStorage.getItem(key);
-    store.setState((text === null ? null : decodeStored(key, text, schema)) ?? store.getInitialState());
-    stopSaving = store.subscribe((state) => void writeStored(key, state));
+    forgetKeys((other) => other === key);
+    savedText = await keyValue.get(key);
+    saved = (savedText === null ? null : decodeStored(key, savedText, schema)) ?? store.getInitialState();
+    stopSaving?.();
+    store.setState(saved, true);
+    stopSaving = store.subscribe(() => queueWrite(key, save));
   };
 }

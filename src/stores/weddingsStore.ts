@@ -1,11 +1,23 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
+import { hasSameContent } from '../domain/backups';
+import { mergeWeddings } from '../domain/merge';
 import { weddingSchema } from '../domain/schemas';
 import type { Moment, Wedding } from '../domain/schemas';
+import { encodeEnvelope } from '../domain/storedFormat';
+import { keyValue } from '../shared/services/key-value';
+import { tabs } from '../shared/services/tabs';
 import { useSettings } from './settingsStore';
-import { decodeStored, writeStored } from './storage';
+import { decodeStored, forgetKeys } from './storage';
+import { isUnreadable, markUnreadable } from './storageHealth';
+import { isWaiting, queueWrite } from './writeQueue';
 
 const KEY_PREFIX = 'wedding:';
+
+/** Each key's text as this tab last read or wrote it. Any other text there is another tab's. */
+let knownTexts = new Map<string, string>();
+
+export const weddingIdOf = (key: string): string | null =>
+  key.startsWith(KEY_PREFIX) ? key.slice(KEY_PREFIX.length) : null;
 
 export const useWeddings = create<{ byId: Record<string, Wedding> }>(() => ({ byId: {} }));
 
@@ -22,28 +34,90 @@ export const useActiveWedding = (): Wedding | undefined =>
 export const useMoment = (weddingId: string, momentId: string): Moment | undefined =>
   useWeddings(({ byId }) => byId[weddingId]?.moments.find((moment) => moment.id === momentId));
 
+function decodeWedding(key: string, text: string): Wedding | null {
+  const wedding = decodeStored(key, text, weddingSchema);
+  if (!wedding || wedding.id === weddingIdOf(key)) return wedding;
+  markUnreadable(key, 'damaged');
+  return null;
+}
+
 export async function loadWeddings(): Promise<void> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  forgetKeys((key) => key.startsWith(KEY_PREFIX));
+  knownTexts = await keyValue.getAll(KEY_PREFIX);
   const byId: Record<string, Wedding> = {};
-  for (const [key, text] of await AsyncStorage.multiGet(keys)) {
-    const wedding = decodeStored(key, text ?? '', weddingSchema);
+  for (const [key, text] of knownTexts) {
+    const wedding = decodeWedding(key, text);
     if (wedding) byId[wedding.id] = wedding;
   }
   useWeddings.setState({ byId });
 }
 
-/** Stores a wedding as it is. A user's edit goes through `editWedding` instead. */
-export function putWedding(wedding: Wedding): void {
+function remember(wedding: Wedding): void {
   useWeddings.setState(({ byId }) => ({ byId: { ...byId, [wedding.id]: wedding } }));
-  void writeStored(KEY_PREFIX + wedding.id, wedding);
 }
 
-/** Forgets a wedding at once. A user's delete goes through `deleteWedding` instead. */
-export function dropWedding(id: string): void {
+function forget(id: string): void {
   const { [id]: _dropped, ...byId } = useWeddings.getState().byId;
   useWeddings.setState({ byId });
-  void writeStored(KEY_PREFIX + id, null);
   if (useSettings.getState().activeWeddingId === id) {
     useSettings.setState({ activeWeddingId: Object.keys(byId)[0] ?? null });
   }
 }
+
+/** Merges in what another tab stored. True if this tab has something that the stored copy lacks. */
+function takeIn(key: string, text: string): boolean {
+  if (text === knownTexts.get(key)) return false;
+  const theirs = decodeWedding(key, text);
+  if (!theirs) return false;
+  knownTexts.set(key, text);
+  const ours = getWedding(theirs.id);
+  // Theirs goes first so that its `offlineState`, the more recently checked, is kept.
+  const merged = ours ? mergeWeddings(theirs, ours) : theirs;
+  remember(merged);
+  return !hasSameContent(merged, theirs);
+}
+
+async function save(id: string): Promise<void> {
+  const key = KEY_PREFIX + id;
+  const storedText = knownTexts.has(key) && getWedding(id) ? await keyValue.get(key) : null;
+  if (storedText !== null && getWedding(id)) takeIn(key, storedText);
+  if (isUnreadable(key)) return;
+  const wedding = getWedding(id);
+  if (wedding) {
+    const text = encodeEnvelope(wedding);
+    await keyValue.set(key, text);
+    knownTexts.set(key, text);
+  } else {
+    await keyValue.remove(key);
+    knownTexts.delete(key);
+  }
+}
+
+const queueSave = (id: string): void => queueWrite(KEY_PREFIX + id, () => save(id));
+
+/** Stores a wedding as it is. A user's edit goes through `editWedding` instead. */
+export function putWedding(wedding: Wedding): void {
+  remember(wedding);
+  queueSave(wedding.id);
+}
+
+/** Forgets a wedding at once. A user's delete goes through `deleteWedding` instead. */
+export function dropWedding(id: string): void {
+  queueSave(id);
+  forget(id);
+}
+
+async function catchUp(key: string): Promise<void> {
+  const id = weddingIdOf(key);
+  if (id === null) return;
+  const text = await keyValue.get(key);
+  // An unsaved edit does its own merging, and outlives another tab's delete.
+  if (isWaiting(key)) return;
+  if (text === null) {
+    if (knownTexts.delete(key)) forget(id);
+  } else if (takeIn(key, text)) queueSave(id);
+}
+
+/** Shows other tabs' changes to weddings as they happen. One that is missed is merged at the next save. */
+export const followOtherTabs = (): (() => void) =>
+  tabs.listen((key) => void catchUp(key).catch(() => undefined));

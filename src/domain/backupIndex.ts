@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { triggerSchema } from './backups';
+import type { Backup } from './backups';
+import { allTracks } from './records';
+import { stampSchema } from './schemas';
+import { latestStamp } from './stamps';
+
+export const BACKUPS_KEPT = 30;
+
+const entrySchema = z.object({
+  /** Counts up within a wedding, so that the order survives a clock that is put back. */
+  serial: z.int().positive(),
+  createdAt: stampSchema,
+  trigger: triggerSchema,
+  /** Null where the file could not be read. */
+  contents: z.object({ moments: z.int(), tracks: z.int(), changedAt: stampSchema }).nullable(),
+});
+
+/** A summary of one wedding's backup files, from which it can always be rebuilt. */
+export const backupIndexSchema = z.object({
+  weddingName: z.string().nullable(),
+  /** Newest first. */
+  entries: z.array(entrySchema),
+  /** For each `sourceId`, the serial of the newest backup that plays it. The oldest backups go first. */
+  audio: z.record(z.string(), z.int()),
+});
+
+export type BackupEntry = z.infer<typeof entrySchema>;
+export type BackupIndex = z.infer<typeof backupIndexSchema>;
+type FileDetails = Omit<BackupEntry, 'contents'>;
+
+export const EMPTY_INDEX: BackupIndex = { weddingName: null, entries: [], audio: {} };
+
+export const fileNameOf = ({ serial, createdAt, trigger }: FileDetails): string =>
+  `${serial}-${Date.parse(createdAt)}-${trigger}.json`;
+
+export function parseFileName(name: string): FileDetails | null {
+  const [, serial, time, kind] = /^([1-9]\d{0,8})-(\d{1,14})-(\w+)\.json$/.exec(name) ?? [];
+  const trigger = triggerSchema.safeParse(kind).data;
+  return trigger ? { serial: Number(serial), createdAt: new Date(Number(time)).toISOString(), trigger } : null;
+}
+
+/** Adds a file to the index, with its backup or with null if that could not be read. */
+export function withEntry(index: BackupIndex, file: FileDetails, backup: Backup | null): BackupIndex {
+  const wedding = backup?.payload;
+  const tracks = wedding ? allTracks(wedding) : [];
+  const contents = wedding
+    ? { moments: wedding.moments.length, tracks: tracks.length, changedAt: latestStamp(wedding) }
+    : null;
+  const entries = [{ ...file, contents }, ...index.entries].sort((a, b) => b.serial - a.serial);
+  const audio = new Map(Object.entries(index.audio));
+  for (const { sourceId } of tracks) audio.set(sourceId, Math.max(file.serial, audio.get(sourceId) ?? 0));
+  const isNewest = entries.find((entry) => entry.contents)?.serial === file.serial;
+  const weddingName = wedding && isNewest ? wedding.name : index.weddingName;
+  return { weddingName, entries, audio: Object.fromEntries(audio) };
+}
+
+/** Keeps only some entries, and only the audio that those may need. */
+export function keepEntries(index: BackupIndex, keeps: (entry: BackupEntry) => boolean): BackupIndex {
+  const entries = index.entries.filter(keeps);
+  const oldest = entries.at(-1)?.serial ?? Infinity;
+  const audio = Object.fromEntries(Object.entries(index.audio).filter(([, serial]) => serial >= oldest));
+  return { ...index, entries, audio };
+}

@@ -1,0 +1,60 @@
+const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+export const backupsText = {
+  title: 'Backups',
+  about: (kept: number): string =>
+    `Made every day, after changes and before every delete. The latest ${kept} of each wedding are kept. A saved backup holds the running order, not the music files.`,
+  loading: 'Loading backups',
+  none: 'No backups yet',
+  noneHint: 'The first is made a minute after you change a wedding.',
+  listFailed: 'The backups could not be listed.',
+  tryAgain: 'Try again',
+  unnamedWedding: 'A wedding',
+  deleted: 'Deleted',
+  showBackups: 'Show backups',
+  hideBackups: 'Hide backups',
+  timePattern: 'EEE d MMM yyyy, HH:mm',
+  triggers: {
+    daily: 'Daily backup',
+    change: 'After changes',
+    preDeleteMoment: 'Before a moment was deleted',
+    preDeleteWedding: 'Before the wedding was deleted',
+  },
+  contents: (moments: number, tracks: number): string =>
+    `${counted(moments, 'moment')}, ${counted(tracks, 'track')}`,
+  restore: 'Restore as copy',
+  restoreFile: 'Restore from a file',
+  save: 'Save to Files',
+  fileName: (weddingName: string, time: string): string => `${weddingName} backup ${time}`,
+  restoredSuffix: ' (restored)',
+  restored: 'The copy has been added to your weddings.',
+  unreadable: {
+    damaged: "This backup can't be read.",
+    newer: "This backup can't be read. It was made by a newer version of the app, so update this one.",
+  },
+  tooLarge: (megabytes: number): string =>
+    `This backup can't be read. A backup file is at most ${megabytes} MB.`,
+  saveFailed: 'The backup could not be saved to Files. Free some space and try again.',
+  nothingDeleted: 'Nothing was deleted, because a backup could not be made first. Free some space and try again.',
+  storage: {
+    loadFailed: 'Your weddings could not be opened',
+    loadFailedHint: "This device's storage did not answer. Nothing has been changed.",
+    writeFailed: 'Your last change is not saved yet',
+    writeFailedHint: 'Keep the app open and free some space. Saving is tried again every few seconds.',
+    backupFailed: 'A backup could not be made',
+    backupFailedHint: 'Free some space. It is tried again in a minute.',
+    wedding: (name: string | null): string => `${name ? `“${name}”` : 'A wedding'} can't be read`,
+    otherData: "Some saved settings can't be read",
+    kept: {
+      damaged: 'The damaged data has been kept.',
+      newer: 'A newer version of the app saved this, and it has been left as it is. Update the app to open it.',
+    },
+    latestBackup: (time: string): string => `The latest backup is from ${time}.`,
+    noBackup: 'There is no backup of it that can be read.',
+    notSaving: 'For now, changes to these settings are not saved.',
+    restoreLatest: 'Restore latest backup',
+    setAside: 'Set it aside',
+    setAsideFailed: 'The damaged data could not be set aside. Free some space and try again.',
+    later: 'Not now',
+  },
+};

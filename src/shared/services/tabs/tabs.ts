@@ -1,0 +1,10 @@
+import type { Tabs } from './types';
+
+const doNothing = (): void => undefined;
+
+export const tabs: Tabs = {
+  announce: doNothing,
+  listen: () => doNothing,
+  isAlone: async () => true,
+  askBeforeClosing: () => doNothing,
+};

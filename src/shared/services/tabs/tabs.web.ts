@@ -1,0 +1,31 @@
+import type { Tabs } from './types';
+
+const NAME = 'wedding-music-tabs';
+
+const channel = new BroadcastChannel(NAME);
+
+// Held for as long as the tab lives. A page served over plain HTTP on the local network has no locks.
+void navigator.locks?.request(NAME, { mode: 'shared' }, () => new Promise(() => undefined));
+
+export const tabs: Tabs = {
+  announce: (key) => channel.postMessage(key),
+
+  listen(listener) {
+    const listening = new AbortController();
+    channel.addEventListener('message', ({ data }) => listener(String(data)), listening);
+    // An announcement can arrive before localStorage shows the change; this event never does.
+    window.addEventListener('storage', ({ key }) => key !== null && listener(key), listening);
+    return () => listening.abort();
+  },
+
+  async isAlone() {
+    const locks = await navigator.locks?.query();
+    return locks?.held?.filter(({ name }) => name === NAME).length === 1;
+  },
+
+  askBeforeClosing() {
+    const asking = new AbortController();
+    window.addEventListener('beforeunload', (event) => event.preventDefault(), asking);
+    return () => asking.abort();
+  },
+};

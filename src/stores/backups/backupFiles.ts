@@ -1,0 +1,94 @@
+import pLimit from 'p-limit';
+import { create } from 'zustand';
+import {
+  backupIndexSchema,
+  BACKUPS_KEPT,
+  EMPTY_INDEX,
+  fileNameOf,
+  keepEntries,
+  parseFileName,
+  withEntry,
+} from '../../domain/backupIndex';
+import type { BackupEntry, BackupIndex } from '../../domain/backupIndex';
+import { decodeBackup, encodeBackup, hasSameContent } from '../../domain/backups';
+import type { Backup, BackupTrigger } from '../../domain/backups';
+import type { Wedding } from '../../domain/schemas';
+import { decodeEnvelope, encodeEnvelope } from '../../domain/storedFormat';
+import type { Decoded } from '../../domain/storedFormat';
+import { files } from '../../shared/services/files';
+import { keyValue } from '../../shared/services/key-value';
+import { newId } from '../../shared/utils/newId';
+
+const INDEX_PREFIX = 'backups:';
+
+type BackupFile = Omit<BackupEntry, 'contents'>;
+
+const folderOf = (weddingId: string): string => `backups/${weddingId}`;
+const pathOf = (weddingId: string, file: BackupFile): string => `${folderOf(weddingId)}/${fileNameOf(file)}`;
+
+const oneAtATime = pLimit(1);
+
+/** Counts the backups made since launch, so that a list on screen can follow. */
+export const useBackupsMade = create<number>(() => 0);
+
+export async function readBackup(weddingId: string, file: BackupFile): Promise<Decoded<Backup>> {
+  return decodeBackup(await files.readText(pathOf(weddingId, file)).catch(() => ''));
+}
+
+const decodeIndex = (text: string | null): BackupIndex => {
+  const decoded = decodeEnvelope(text ?? '', backupIndexSchema);
+  return decoded.ok ? decoded.value : EMPTY_INDEX;
+};
+
+/** A wedding's backups. The files are the truth: an index that was cut off or damaged is set right. */
+export async function readIndex(weddingId: string): Promise<BackupIndex> {
+  const [text, paths] = await Promise.all([
+    keyValue.get(INDEX_PREFIX + weddingId),
+    files.list(folderOf(weddingId)),
+  ]);
+  const unlisted = new Set(paths);
+  let index = keepEntries(decodeIndex(text), (entry) => unlisted.delete(pathOf(weddingId, entry)));
+  for (const path of unlisted) {
+    const file = parseFileName(path.slice(path.lastIndexOf('/') + 1));
+    if (!file) continue;
+    const backup = await readBackup(weddingId, file);
+    index = withEntry(index, file, backup.ok ? backup.value : null);
+  }
+  return index;
+}
+
+/** Every wedding that has been backed up, deleted ones included, with its name where that is known. */
+export async function listBackedUpWeddings(): Promise<{ id: string; name: string | null }[]> {
+  const texts = await keyValue.getAll(INDEX_PREFIX);
+  return [...texts].map(([key, text]) => ({
+    id: key.slice(INDEX_PREFIX.length),
+    name: decodeIndex(text).weddingName,
+  }));
+}
+
+async function equalsBackup(wedding: Wedding, entry: BackupEntry | undefined): Promise<boolean> {
+  const backup = entry && (await readBackup(wedding.id, entry));
+  return backup?.ok === true && hasSameContent(backup.value.payload, wedding);
+}
+
+async function writeBackup(wedding: Wedding, trigger: BackupTrigger): Promise<void> {
+  const index = await readIndex(wedding.id);
+  const [latest] = index.entries;
+  if (trigger === 'change' && (await equalsBackup(wedding, latest))) return;
+
+  const createdAt = new Date().toISOString();
+  const file = { serial: (latest?.serial ?? 0) + 1, createdAt, trigger };
+  const backup = { id: newId(), weddingId: wedding.id, createdAt, trigger, payload: wedding };
+  const grown = withEntry(index, file, backup);
+  // The index goes first: it is how a deleted wedding's files are found.
+  await keyValue.set(INDEX_PREFIX + wedding.id, encodeEnvelope(grown));
+  await files.write(pathOf(wedding.id, file), encodeBackup(backup));
+  // One that cannot be removed now goes with the next backup.
+  await Promise.allSettled(grown.entries.slice(BACKUPS_KEPT).map((old) => files.remove(pathOf(wedding.id, old))));
+  useBackupsMade.setState((count) => count + 1);
+}
+
+/** Resolves once the backup is stored, and rejects if it could not be. The demo is never backed up. */
+export async function backUpWedding(wedding: Wedding, trigger: BackupTrigger): Promise<void> {
+  if (!wedding.isDemo) await oneAtATime(() => writeBackup(wedding, trigger));
+}
