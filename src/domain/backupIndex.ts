@@ -37,7 +37,9 @@ export const fileNameOf = ({ serial, createdAt, trigger }: FileDetails): string 
 export function parseFileName(name: string): FileDetails | null {
   const [, serial, time, kind] = /^([1-9]\d{0,8})-(\d{1,14})-(\w+)\.json$/.exec(name) ?? [];
   const trigger = triggerSchema.safeParse(kind).data;
-  return trigger ? { serial: Number(serial), createdAt: new Date(Number(time)).toISOString(), trigger } : null;
+  return trigger
+    ? { serial: Number(serial), createdAt: new Date(Number(time)).toISOString(), trigger }
+    : null;
 }
 
 /** Adds a file to the index, with its backup or with null if that could not be read. */

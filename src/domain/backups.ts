@@ -58,6 +58,9 @@ export function hasSameContent(first: Wedding, second: Wedding): boolean {
 /** A new wedding with the same moments and music, and its name shortened to take the suffix. */
 export function restoredCopy(original: Wedding, suffix: string, newId: () => string, now: Date): Wedding {
   const name = shorten(original.name, LIMITS.weddingName - suffix.length).trimEnd() + suffix;
-  const empty = { ...newWedding(newId(), { name, date: original.date }, now), syncEnabled: original.syncEnabled };
+  const empty = {
+    ...newWedding(newId(), { name, date: original.date }, now),
+    syncEnabled: original.syncEnabled,
+  };
   return stampChanges(empty, { ...empty, moments: copyMoments(original.moments, newId) }, now);
 }

@@ -35,7 +35,8 @@ export const backupsText = {
   tooLarge: (megabytes: number): string =>
     `This backup can't be read. A backup file is at most ${megabytes} MB.`,
   saveFailed: 'The backup could not be saved to Files. Free some space and try again.',
-  nothingDeleted: 'Nothing was deleted, because a backup could not be made first. Free some space and try again.',
+  nothingDeleted:
+    'Nothing was deleted, because a backup could not be made first. Free some space and try again.',
   storage: {
     loadFailed: 'Your weddings could not be opened',
     loadFailedHint: "This device's storage did not answer. Nothing has been changed.",
@@ -47,7 +48,8 @@ export const backupsText = {
     otherData: "Some saved settings can't be read",
     kept: {
       damaged: 'The damaged data has been kept.',
-      newer: 'A newer version of the app saved this, and it has been left as it is. Update the app to open it.',
+      newer:
+        'A newer version of the app saved this, and it has been left as it is. Update the app to open it.',
     },
     latestBackup: (time: string): string => `The latest backup is from ${time}.`,
     noBackup: 'There is no backup of it that can be read.',

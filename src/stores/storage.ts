@@ -67,7 +67,8 @@ export function persistStore<State>(
     const theirs = text === null || text === savedText ? null : decodeStored(key, text, schema);
     if (isUnreadable(key)) return;
     const ours = store.getState();
-    const merged = theirs === null ? ours : (schema.safeParse(withOurChanges(theirs, saved, ours)).data ?? ours);
+    const merged =
+      theirs === null ? ours : (schema.safeParse(withOurChanges(theirs, saved, ours)).data ?? ours);
     const mergedText = encodeEnvelope(merged);
     await keyValue.set(key, mergedText);
     saved = ours;

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { App } from '../../../App';
 import { navigationRef } from '../../navigation/navigationRef';
+import { localFiles } from '../../shared/services/files/localFileStore';
 
 /** Starts the real app on whatever storage holds, as a second launch does. */
 export async function launchApp() {
@@ -12,6 +13,7 @@ export async function launchApp() {
 /** Starts the real app on storage that holds only `stored` (key to value). */
 export async function renderApp(stored = {}) {
   await AsyncStorage.clear();
+  localFiles.reset();
   for (const [key, value] of Object.entries(stored)) await AsyncStorage.setItem(key, JSON.stringify(value));
   await launchApp();
 }

@@ -14,3 +14,6 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => require('node:crypto').randomUUID(),
 }));
+jest.mock('../../shared/services/files/fileStore', () => ({
+  files: require('../../shared/services/files/localFileStore').localFiles,
+}));

@@ -84,7 +84,9 @@ async function writeBackup(wedding: Wedding, trigger: BackupTrigger): Promise<vo
   await keyValue.set(INDEX_PREFIX + wedding.id, encodeEnvelope(grown));
   await files.write(pathOf(wedding.id, file), encodeBackup(backup));
   // One that cannot be removed now goes with the next backup.
-  await Promise.allSettled(grown.entries.slice(BACKUPS_KEPT).map((old) => files.remove(pathOf(wedding.id, old))));
+  await Promise.allSettled(
+    grown.entries.slice(BACKUPS_KEPT).map((old) => files.remove(pathOf(wedding.id, old))),
+  );
   useBackupsMade.setState((count) => count + 1);
 }
 
