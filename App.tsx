@@ -7,15 +7,17 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { ToastHost } from './src/shared/components';
 import { colors } from './src/shared/constants';
+import { useAppStart } from './src/stores/useAppStart';
 
 export function App(): ReactElement {
   const [queryClient] = useState(() => new QueryClient());
+  const started = useAppStart();
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="light" />
-          <RootNavigator />
+          {started && <RootNavigator />}
           <ToastHost />
         </QueryClientProvider>
       </SafeAreaProvider>

@@ -7,13 +7,18 @@ const config: ExpoConfig = {
   name: 'Wedding Music Playlist',
   slug: 'wedding-music-playlist',
   version: '1.0.0',
+  icon: './assets/icon.png',
   orientation: 'default',
   userInterfaceStyle: 'dark',
   backgroundColor: PAGE_COLOR,
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
-  android: { package: APP_ID },
-  web: { output: 'single', bundler: 'metro', themeColor: PAGE_COLOR },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#7e22ce' },
+  },
+  web: { output: 'single', bundler: 'metro', favicon: './assets/favicon.png', themeColor: PAGE_COLOR },
   plugins: [
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: PAGE_COLOR }],
     [
       'expo-audio',
       { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },

@@ -1,6 +1,6 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { AddTracksScreen } from '../features/add-tracks/screens/AddTracksScreen';
 import { GoLiveScreen } from '../features/live/screens/GoLiveScreen';
 import { LiveScreen } from '../features/live/screens/LiveScreen';
@@ -10,6 +10,8 @@ import { WeddingFormScreen } from '../features/weddings/screens/WeddingFormScree
 import { WelcomeScreen } from '../features/welcome/screens/WelcomeScreen';
 import { commonText } from '../i18n/common';
 import { colors } from '../shared/constants';
+import { useSettings } from '../stores/settingsStore';
+import { getWeddings } from '../stores/weddingsStore';
 import { navigationRef } from './navigationRef';
 import type { RootStackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -21,14 +23,19 @@ const theme: Theme = {
   colors: { ...DarkTheme.colors, primary: colors.accent, background: colors.page, card: colors.sheet },
 };
 
+function chooseFirstRoute(): keyof RootStackParams {
+  return useSettings.getState().demoSeen || getWeddings().length > 0 ? 'Tabs' : 'Welcome';
+}
+
 export function RootNavigator(): ReactElement {
+  const [firstRoute] = useState(chooseFirstRoute);
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
       documentTitle={{ formatter: () => commonText.appName }}
     >
-      <Stack.Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
+      <Stack.Navigator initialRouteName={firstRoute} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen

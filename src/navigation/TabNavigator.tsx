@@ -12,6 +12,7 @@ import { TimelineScreen } from '../features/timeline/screens/TimelineScreen';
 import { TutorialsScreen } from '../features/tutorials/screens/TutorialsScreen';
 import { WeddingsScreen } from '../features/weddings/screens/WeddingsScreen';
 import type { SettingsStackParams, TabParams, TimelineStackParams, WeddingsStackParams } from './routes';
+import { StorageWarning } from './StorageWarning';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -57,7 +58,12 @@ export function TabNavigator(): ReactElement {
       initialRouteName="Timeline"
       backBehavior="initialRoute"
       screenOptions={OWN_HEADERS}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          <StorageWarning />
+          <TabBar {...props} />
+        </>
+      )}
     >
       <Tabs.Screen name="Weddings" component={WeddingsStack} />
       <Tabs.Screen name="Timeline" component={TimelineStack} />

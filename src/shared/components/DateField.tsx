@@ -1,9 +1,11 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { commonText } from '../../i18n/common';
 import { colors, spacing } from '../constants';
+import { formatDay } from '../utils/formatDay';
 import { AppText } from './AppText';
 import type { DateFieldProps } from './DateFieldProps';
 import { FieldFrame, inputLook } from './FieldFrame';
@@ -14,7 +16,7 @@ import { Touchable } from './Touchable';
 export function DateField({ value, onChange, ...words }: DateFieldProps): ReactElement {
   const [picking, setPicking] = useState(false);
   const day = value ? parseISO(value) : null;
-  const shown = day ? format(day, 'PPPP') : commonText.chooseDate;
+  const shown = value ? formatDay(value) : commonText.chooseDate;
   const togglePicker = (): void => {
     Keyboard.dismiss();
     setPicking(!picking);

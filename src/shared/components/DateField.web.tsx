@@ -3,6 +3,9 @@ import type { DateFieldProps } from './DateFieldProps';
 import { FieldFrame, inputLook, invalidLook } from './FieldFrame';
 
 export function DateField({ value, onChange, ...words }: DateFieldProps): ReactElement {
+  // A half-typed date reads as empty. Pass it on as '', which no schema accepts, rather than as no date.
+  const report = ({ target }: { target: HTMLInputElement }): void =>
+    onChange(target.validity.badInput ? '' : target.value || null);
   return (
     <FieldFrame {...words}>
       <input
@@ -11,7 +14,8 @@ export function DateField({ value, onChange, ...words }: DateFieldProps): ReactE
         aria-label={words.label}
         aria-invalid={!!words.error}
         value={value ?? ''}
-        onChange={(event) => onChange(event.target.value || null)}
+        onChange={report}
+        onBlur={report}
         style={{
           ...inputLook,
           ...(words.error && invalidLook),

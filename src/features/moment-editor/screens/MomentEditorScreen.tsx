@@ -1,6 +1,20 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../../shared/components';
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useMoment, useWedding } from '../../../stores/weddingsStore';
+import { MomentEditor } from '../components/MomentEditor';
 
-export function MomentEditorScreen(): ReactElement {
-  return <Screen title="MomentEditor" back />;
+export function MomentEditorScreen({ route }: ScreenProps<'MomentEditor'>): ReactElement | null {
+  const { weddingId, momentId } = route.params;
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const wedding = useWedding(weddingId);
+  const moment = useMoment(weddingId, momentId);
+
+  // The moment may go by its own button, with its wedding, or from another device.
+  useEffect(() => {
+    if (!moment && focused) navigation.dispatch(StackActions.popTo('TimelineHome'));
+  }, [moment, focused, navigation]);
+
+  return wedding && moment ? <MomentEditor key={momentId} wedding={wedding} moment={moment} /> : null;
 }

@@ -1,6 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Screen } from '../../../shared/components';
+import { settingsText as text } from '../../../i18n/settings';
+import { Row, Screen, Section } from '../../../shared/components';
+import { useTier } from '../../../stores/entitlementStore';
+import { updateSettings, useSettings } from '../../../stores/settingsStore';
 
 export function SettingsScreen(): ReactElement {
-  return <Screen title="Settings" />;
+  const { navigate } = useNavigation();
+  const asks = useSettings((settings) => settings.askBeforeFading);
+  const tier = useTier();
+  return (
+    <Screen title={text.title}>
+      <Section title={text.sections.live}>
+        <Row
+          icon="hand-left"
+          label={text.askBeforeFading}
+          detail={asks ? text.askBeforeFadingOn : text.askBeforeFadingOff}
+          toggle={{ value: asks, onChange: (askBeforeFading) => updateSettings({ askBeforeFading }) }}
+        />
+      </Section>
+      <Section title={text.sections.weddings}>
+        <Row icon="time" tone="success" {...text.backups} onPress={() => navigate('Backups')} />
+        <Row icon="notifications" tone="warning" {...text.reminders} onPress={() => navigate('Reminders')} />
+        <Row icon="sync" tone="info" {...text.sync} onPress={() => navigate('Sync')} />
+      </Section>
+      <Section title={text.sections.plan}>
+        <Row
+          icon="diamond"
+          label={text.purchase}
+          value={text.tiers[tier]}
+          onPress={() => navigate('Purchase')}
+        />
+      </Section>
+      <Section title={text.sections.help}>
+        <Row icon="play-circle" tone="info" {...text.tutorials} onPress={() => navigate('Tutorials')} />
+      </Section>
+    </Screen>
+  );
 }

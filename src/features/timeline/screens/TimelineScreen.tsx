@@ -1,6 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Screen } from '../../../shared/components';
+import { timelineText as text } from '../../../i18n/timeline';
+import { Button, EmptyState, Screen } from '../../../shared/components';
+import { useActiveWedding } from '../../../stores/weddingsStore';
+import { RunningOrder } from '../components/RunningOrder';
 
 export function TimelineScreen(): ReactElement {
-  return <Screen title="Timeline" />;
+  const { navigate } = useNavigation();
+  const wedding = useActiveWedding();
+  if (wedding) return <RunningOrder key={wedding.id} wedding={wedding} />;
+  return (
+    <Screen title={text.title}>
+      <EmptyState icon="heart-outline" {...text.noWedding}>
+        <Button label={text.openWeddings} onPress={() => navigate('Weddings')} />
+      </EmptyState>
+    </Screen>
+  );
 }

@@ -1,6 +1,123 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../../shared/components';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { updateWedding } from '../../../domain/changes';
+import { LIMITS } from '../../../domain/limits';
+import { copyMoments } from '../../../domain/records';
+import { weddingDateSchema, weddingNameSchema, type Wedding } from '../../../domain/schemas';
+import { shorten } from '../../../domain/text';
+import { commonText } from '../../../i18n/common';
+import { weddingsText } from '../../../i18n/weddings';
+import type { RootStackParams, ScreenProps } from '../../../navigation/routes';
+import { Button, ButtonRow, DateField, Dialog, Field, Notice, Screen } from '../../../shared/components';
+import { newId } from '../../../shared/utils/newId';
+import { updateSettings } from '../../../stores/settingsStore';
+import { createWedding, editWedding } from '../../../stores/weddingEdits';
+import { useWedding } from '../../../stores/weddingsStore';
 
-export function WeddingFormScreen(): ReactElement {
-  return <Screen title="WeddingForm" back />;
+const text = weddingsText.form;
+
+const formSchema = z.object({
+  name: weddingNameSchema,
+  // A browser reads a year typed as "27" as the year 27.
+  date: weddingDateSchema.refine((date) => !date?.startsWith('0')),
+});
+
+type Details = z.infer<typeof formSchema>;
+
+function startingDetails(mode: RootStackParams['WeddingForm']['mode'], source?: Wedding): Details {
+  if (!source) return { name: '', date: null };
+  if (mode === 'rename') return { name: source.name, date: source.date };
+  return {
+    name: shorten(source.name, LIMITS.weddingName - text.copySuffix.length) + text.copySuffix,
+    date: null,
+  };
+}
+
+export function WeddingFormScreen({ route }: ScreenProps<'WeddingForm'>): ReactElement {
+  const { mode, weddingId = '' } = route.params;
+  const navigation = useNavigation();
+  const source = useWedding(weddingId);
+  const [saved, setSaved] = useState(false);
+  const [heldExit, setHeldExit] = useState<NavigationAction>();
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: startingDetails(mode, source),
+  });
+
+  usePreventRemove(formState.isDirty && !saved, ({ data }) => setHeldExit(data.action));
+  // Leaves only after the render that lifts the guard above.
+  useEffect(() => {
+    if (!saved) return;
+    if (mode === 'rename') navigation.goBack();
+    else navigation.reset({ routes: [{ name: 'Tabs' }] });
+  }, [saved, mode, navigation]);
+
+  const save = handleSubmit((details) => {
+    const result =
+      mode === 'rename'
+        ? editWedding(weddingId, updateWedding(details))
+        : createWedding({ ...details, moments: copyMoments(source?.moments ?? [], newId) });
+    if (!result.ok) return setError('root', { message: result.message });
+    updateSettings({ demoSeen: true });
+    setSaved(true);
+  });
+
+  return (
+    <Screen
+      back
+      title={text.titles[mode]}
+      footer={
+        <ButtonRow>
+          <Button variant="quiet" label={commonText.cancel} onPress={() => navigation.goBack()} />
+          <Button
+            label={commonText.save}
+            disabled={saved || formState.isSubmitting}
+            onPress={() => void save()}
+          />
+        </ButtonRow>
+      }
+    >
+      {formState.errors.root?.message && <Notice tone="error" message={formState.errors.root.message} />}
+      {mode === 'duplicate' && source && <Notice message={text.copyHint(source.name)} />}
+      <Controller
+        control={control}
+        name="name"
+        render={({ field, fieldState }) => (
+          <Field
+            autoFocus
+            autoCapitalize="words"
+            label={text.name}
+            placeholder={text.namePlaceholder}
+            value={field.value}
+            onChangeText={field.onChange}
+            error={fieldState.error && commonText.nameRule(LIMITS.weddingName)}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="date"
+        render={({ field, fieldState }) => (
+          <DateField
+            label={text.date}
+            hint={text.dateHint}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error && text.dateRule}
+          />
+        )}
+      />
+      {heldExit && (
+        <Dialog
+          destructive
+          {...text.discard}
+          onConfirm={() => navigation.dispatch(heldExit)}
+          onCancel={() => setHeldExit(undefined)}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,6 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Screen } from '../../../shared/components';
+import { Image, StyleSheet, View } from 'react-native';
+import { commonText } from '../../../i18n/common';
+import { welcomeText as text } from '../../../i18n/welcome';
+import { AppText, Button, Row, Screen } from '../../../shared/components';
+import { spacing } from '../../../shared/constants';
 
 export function WelcomeScreen(): ReactElement {
-  return <Screen title="Welcome" />;
+  const navigation = useNavigation();
+  return (
+    <Screen
+      footer={
+        <>
+          <Button label={text.start} onPress={() => navigation.navigate('WeddingForm', { mode: 'create' })} />
+          <AppText variant="detail" tone="neutral" centered>
+            {text.noAccount}
+          </AppText>
+        </>
+      }
+    >
+      <View style={styles.page}>
+        <View style={styles.hero}>
+          <Image aria-hidden source={require('../../../../assets/splash.png')} style={styles.mark} />
+          <AppText variant="overline" tone="accent" centered>
+            {commonText.appName}
+          </AppText>
+          <AppText variant="display" role="heading" centered>
+            {text.headline}
+          </AppText>
+        </View>
+        <Row icon="list" {...text.points.plan} />
+        <Row icon="volume-low" {...text.points.fade} />
+        <Row icon="lock-closed" {...text.points.handOver} />
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+  hero: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xxl },
+  mark: { width: 112, height: 112 },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { updateMoment } from '../../../domain/changes';
+import { momentEditorText } from '../../../i18n/momentEditor';
+import type { MomentPlan } from '../../../playback/plan';
+import { AppText, Card, Notice, Segmented } from '../../../shared/components';
+import { editOrTell } from '../../../stores/editOrTell';
+import type { EditorProps } from '../types';
+
+const text = momentEditorText.loop;
+
+const OPTIONS = [
+  { value: 'off', label: text.modes.off, icon: 'arrow-forward' },
+  { value: 'track', label: text.modes.track, icon: 'musical-note' },
+  { value: 'moment', label: text.modes.moment, icon: 'repeat' },
+] as const;
+
+export function LoopCard({ moment, editable, plan }: EditorProps & { plan: MomentPlan }): ReactElement {
+  const last = plan.passes.at(-1)?.track;
+  return (
+    <Card>
+      <AppText variant="subheading">{text.label}</AppText>
+      <Segmented
+        label={text.label}
+        options={OPTIONS}
+        value={moment.loopMode}
+        disabled={!editable}
+        onChange={(loopMode) => editOrTell(moment.weddingId, updateMoment(moment.id, { loopMode }))}
+      />
+      <AppText variant="detail" tone="neutral">
+        {last?.loop ? text.trackRepeats(last.title) : text.meanings[moment.loopMode]}
+      </AppText>
+      {last && plan.unreachable.length > 0 && (
+        <Notice tone="warning" message={text.unreachable(last.title, plan.unreachable.length)} />
+      )}
+    </Card>
+  );
+}

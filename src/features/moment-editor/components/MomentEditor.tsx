@@ -1,0 +1,120 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { moveTrack, removeTrack } from '../../../domain/changes';
+import { formatClock } from '../../../domain/clockTime';
+import type { Moment, TrackRef, Wedding } from '../../../domain/schemas';
+import { momentEditorText as text } from '../../../i18n/momentEditor';
+import { rulesText } from '../../../i18n/rules';
+import { planMoment } from '../../../playback/plan';
+import {
+  Button,
+  ButtonRow,
+  EmptyState,
+  Notice,
+  ReorderList,
+  Screen,
+  Section,
+  TwoColumns,
+} from '../../../shared/components';
+import { useIsWide } from '../../../shared/hooks/useIsWide';
+import { deleteMoment } from '../../../stores/deletions';
+import { editOrTell } from '../../../stores/editOrTell';
+import { editWedding, useCanEdit } from '../../../stores/weddingEdits';
+import { ConfirmedDelete } from './ConfirmedDelete';
+import { CrossfadeCard } from './CrossfadeCard';
+import { FadeOutCard } from './FadeOutCard';
+import { LoopCard } from './LoopCard';
+import { NameField, NoteField } from './MomentFields';
+import { TrackRow } from './TrackRow';
+
+/** On a phone the settings follow the tracks, unless so many tracks would bury them. */
+const MOST_TRACKS_ABOVE_SETTINGS = 8;
+
+export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Moment }): ReactElement {
+  const { id: momentId, weddingId, tracks } = moment;
+  const { navigate } = useNavigation();
+  const editable = useCanEdit(weddingId);
+  const wide = useIsWide();
+  const plan = useMemo(() => planMoment(moment), [moment]);
+  const openTrack = useCallback(
+    ({ id }: TrackRef) => navigate('TrackEditor', { weddingId, momentId, trackId: id }),
+    [navigate, weddingId, momentId],
+  );
+
+  const editor = { moment, editable };
+  const settingsFirst = tracks.length > MOST_TRACKS_ABOVE_SETTINGS;
+  const settings = (
+    <>
+      <CrossfadeCard {...editor} />
+      <FadeOutCard {...editor} />
+      <LoopCard {...editor} plan={plan} />
+      <NoteField {...editor} />
+      {editable && (
+        <ConfirmedDelete
+          label={text.delete.action}
+          title={text.delete.title(moment.name)}
+          message={wedding.isDemo ? text.delete.demoMessage : text.delete.message}
+          remove={() => deleteMoment(weddingId, momentId)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      back
+      title={moment.name}
+      subtitle={wedding.name}
+      scroll={false}
+      wide={wide}
+      footer={
+        <ButtonRow>
+          <Button
+            icon="add"
+            label={text.addTracks}
+            disabled={!editable}
+            onPress={() => navigate('AddTracks', { weddingId, momentId })}
+          />
+        </ButtonRow>
+      }
+    >
+      <TwoColumns panelWidth="50%" panel={wide && settings}>
+        <ReorderList
+          items={tracks}
+          editable={editable}
+          nameOf={({ title }) => title}
+          renderItem={(track, index) => (
+            <TrackRow
+              track={track}
+              fadeOutSec={moment.fadeOutSec}
+              reachable={index < plan.passes.length}
+              onOpen={openTrack}
+            />
+          )}
+          renderOptions={({ id, title }) => (
+            <ConfirmedDelete
+              label={text.track.remove}
+              title={text.track.confirmRemove(title)}
+              message={text.track.removeMessage}
+              remove={() => editWedding(weddingId, removeTrack(momentId, id))}
+            />
+          )}
+          onMove={({ id }, toIndex) => editOrTell(weddingId, moveTrack(momentId, id, toIndex))}
+          header={
+            <>
+              {!editable && <Notice tone="warning" message={rulesText.readOnly} />}
+              <NameField {...editor} />
+              {!wide && settingsFirst && settings}
+              {tracks.length > 0 ? (
+                <Section title={text.tracks(tracks.length, formatClock(plan.durationMs))} />
+              ) : (
+                <EmptyState {...text.noTracks} />
+              )}
+            </>
+          }
+          footer={!wide && !settingsFirst && settings}
+        />
+      </TwoColumns>
+    </Screen>
+  );
+}

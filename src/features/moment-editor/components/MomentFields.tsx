@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { updateMoment } from '../../../domain/changes';
+import { LIMITS } from '../../../domain/limits';
+import { momentNameSchema } from '../../../domain/schemas';
+import { commonText } from '../../../i18n/common';
+import { momentEditorText } from '../../../i18n/momentEditor';
+import { Field } from '../../../shared/components';
+import { editOrTell } from '../../../stores/editOrTell';
+import type { EditorProps } from '../types';
+
+export function NameField({ moment, editable }: EditorProps): ReactElement {
+  const [draft, setDraft] = useState<{ typed: string; nameBefore: string }>();
+  const invalid = draft !== undefined && !momentNameSchema.safeParse(draft.typed).success;
+
+  const type = (typed: string): void => {
+    const nameBefore = draft?.nameBefore ?? moment.name;
+    setDraft({ typed, nameBefore });
+    // Backspacing through a name and leaving must not store its first letter.
+    const name = momentNameSchema.safeParse(typed).data ?? nameBefore;
+    editOrTell(moment.weddingId, updateMoment(moment.id, { name }));
+  };
+
+  return (
+    <Field
+      label={commonText.momentName}
+      value={draft?.typed ?? moment.name}
+      error={invalid ? commonText.nameRule(LIMITS.momentName) : undefined}
+      readOnly={!editable}
+      returnKeyType="done"
+      onChangeText={type}
+      onBlur={() => !invalid && setDraft(undefined)}
+    />
+  );
+}
+
+export function NoteField({ moment, editable }: EditorProps): ReactElement {
+  const text = momentEditorText.note;
+  return (
+    <Field
+      multiline
+      label={text.label}
+      placeholder={text.placeholder}
+      hint={text.hint(moment.note.length, LIMITS.note)}
+      value={moment.note}
+      maxLength={LIMITS.note}
+      readOnly={!editable}
+      returnKeyType="done"
+      submitBehavior="blurAndSubmit"
+      // Live Mode has room for a sentence, not for a column of short lines.
+      onChangeText={(typed) =>
+        editOrTell(moment.weddingId, updateMoment(moment.id, { note: typed.replace(/[\r\n]+/g, ' ') }))
+      }
+      style={{ minHeight: 68, textAlignVertical: 'top' }}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import type { Wedding } from '../../../domain/schemas';
+import { commonText } from '../../../i18n/common';
+import { weddingsText as text } from '../../../i18n/weddings';
+import { Dialog, Notice, Row, Sheet } from '../../../shared/components';
+import { deleteWedding } from '../../../stores/deletions';
+import { updateSettings } from '../../../stores/settingsStore';
+import { useCanEdit } from '../../../stores/weddingEdits';
+import { useOpenWeddingForm } from '../hooks/useOpenWeddingForm';
+
+export function WeddingOptions({
+  wedding,
+  onClose,
+}: {
+  wedding: Wedding;
+  onClose: () => void;
+}): ReactElement {
+  const editable = useCanEdit(wedding.id);
+  const openForm = useOpenWeddingForm();
+  const [step, setStep] = useState<'options' | 'confirming' | 'deleting'>('options');
+  const [error, setError] = useState<string>();
+
+  const edit = (mode: 'rename' | 'duplicate'): void => {
+    onClose();
+    openForm({ mode, weddingId: wedding.id });
+  };
+  const makeEditable = (): void => {
+    updateSettings({ editableWeddingId: wedding.id });
+    onClose();
+  };
+  const remove = async (): Promise<void> => {
+    setStep('deleting');
+    const result = await deleteWedding(wedding.id);
+    if (result.ok) return onClose();
+    setError(result.message);
+    setStep('options');
+  };
+
+  return (
+    <Sheet title={wedding.name} onClose={onClose}>
+      {error && <Notice tone="error" message={error} />}
+      {editable ? (
+        <Row icon="pencil" label={text.rename} detail={text.renameDetail} onPress={() => edit('rename')} />
+      ) : (
+        <Row icon="lock-open" label={commonText.makeEditable} chevron={false} onPress={makeEditable} />
+      )}
+      <Row
+        icon="copy"
+        tone="info"
+        label={text.duplicate}
+        detail={text.duplicateDetail}
+        onPress={() => edit('duplicate')}
+      />
+      <Row
+        icon="trash"
+        tone="error"
+        label={text.delete}
+        chevron={false}
+        onPress={() => setStep('confirming')}
+      />
+      <Dialog
+        visible={step !== 'options'}
+        destructive
+        busy={step === 'deleting'}
+        title={text.confirmDelete.title(wedding.name)}
+        message={text.confirmDelete.message}
+        confirmLabel={text.confirmDelete.action}
+        onConfirm={() => void remove()}
+        onCancel={() => setStep('options')}
+      />
+    </Sheet>
+  );
+}

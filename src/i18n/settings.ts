@@ -1,0 +1,13 @@
+export const settingsText = {
+  title: 'Settings',
+  sections: { live: 'Live Mode', weddings: 'Your weddings', plan: 'Your plan', help: 'Help' },
+  askBeforeFading: 'Ask before fading',
+  askBeforeFadingOn: 'Fade Out asks first. The music plays on until you confirm.',
+  askBeforeFadingOff: 'Fade Out starts with one tap. Turn this on to confirm it first.',
+  backups: { label: 'Backups', detail: 'Restore or save an earlier version' },
+  reminders: { label: 'Reminders', detail: 'The countdown and readiness checks' },
+  sync: { label: 'Sync', detail: 'Between your phone and tablet' },
+  purchase: 'Purchase or Pro',
+  tiers: { free: 'Free', full: 'Full Access', pro: 'Professional' },
+  tutorials: { label: 'Tutorials', detail: 'Short videos of each step' },
+};

@@ -1,0 +1,45 @@
+import { counted } from './common';
+
+export const weddingsText = {
+  title: 'Weddings',
+  add: 'Add wedding',
+  create: 'Create wedding',
+  empty: {
+    title: 'No weddings yet',
+    hint: 'Give your wedding a name, then plan its music moment by moment.',
+  },
+  search: 'Search weddings',
+  noMatch: { title: 'No wedding matches', hint: 'Try part of a name, or a month.' },
+  proSummary: { label: 'Pro Summary', detail: 'Client weddings that need attention' },
+  moments: (count: number): string => counted(count, 'moment'),
+  active: 'Active',
+  demo: 'Demo',
+  readOnly: 'Read-only',
+  overCap:
+    'Without a Professional Licence one wedding can be edited at a time. All of them still play in Live Mode.',
+  rename: 'Rename',
+  renameDetail: 'Change the name or the date',
+  duplicate: 'Duplicate',
+  duplicateDetail: 'Start a new wedding from this one',
+  delete: 'Delete',
+  confirmDelete: {
+    title: (name: string): string => `Delete “${name}”?`,
+    message: 'A backup is made first. You can restore it from Backups in Settings.',
+    action: 'Delete wedding',
+  },
+  form: {
+    titles: { create: 'Create Wedding', rename: 'Rename Wedding', duplicate: 'Duplicate Wedding' },
+    name: 'Wedding name',
+    namePlaceholder: 'Our wedding',
+    copySuffix: ' (copy)',
+    copyHint: (name: string): string => `The copy gets every moment, track and timing of “${name}”.`,
+    date: 'Wedding date',
+    dateHint: 'Optional. It sets your countdown and reminders.',
+    dateRule: 'Enter the whole date, with a four-digit year, or leave it empty.',
+    discard: {
+      title: 'Discard your changes?',
+      message: 'They have not been saved.',
+      confirmLabel: 'Discard',
+    },
+  },
+};
