@@ -11,8 +11,7 @@ export const backupsText = {
   tryAgain: 'Try again',
   unnamedWedding: 'A wedding',
   deleted: 'Deleted',
-  showBackups: 'Show backups',
-  hideBackups: 'Hide backups',
+  backupsOf: (name: string, isDeleted: boolean): string => `Backups of ${name}${isDeleted ? ', deleted' : ''}`,
   timePattern: 'EEE d MMM yyyy, HH:mm',
   triggers: {
     daily: 'Daily backup',

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { BackupEntry } from '../../../domain/backupIndex';
+import { backupsText } from '../../../i18n/backups';
+import { AppText, Badge, Button, ButtonRow, Card, Notice } from '../../../shared/components';
+import { spacing } from '../../../shared/constants';
+import { readBackup } from '../../../stores/backups/backupFiles';
+import { formatBackupTime } from '../formatBackupTime';
+import { useBackupActions } from '../hooks/useBackupActions';
+
+export function BackupCard({ weddingId, entry }: { weddingId: string; entry: BackupEntry }): ReactElement {
+  const { problem, restore, save } = useBackupActions();
+  const { createdAt, trigger, contents } = entry;
+  const read = (): ReturnType<typeof readBackup> => readBackup(weddingId, entry);
+  const time = formatBackupTime(createdAt);
+  const details = [backupsText.triggers[trigger]];
+  if (contents) details.push(backupsText.contents(contents.moments, contents.tracks));
+
+  return (
+    <Card role="group" aria-label={`${time}, ${trigger}`} testID={`backup-${trigger}`}>
+      <View style={styles.words}>
+        <View style={styles.heading}>
+          <AppText variant="label">{time}</AppText>
+          <Badge label={trigger} tone={trigger.startsWith('preDelete') ? 'warning' : 'neutral'} />
+        </View>
+        <AppText variant="detail" tone="neutral">
+          {details.join(' · ')}
+        </AppText>
+      </View>
+      {problem !== null && <Notice tone="error" message={problem} />}
+      <ButtonRow>
+        <Button variant="quiet" label={backupsText.restore} onPress={() => restore(read)} />
+        <Button variant="quiet" label={backupsText.save} onPress={() => save(read)} />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { gap: spacing.xs },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.xs },
+});

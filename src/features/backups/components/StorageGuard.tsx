@@ -1,0 +1,65 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { backupsText } from '../../../i18n/backups';
+import { Button, EmptyState, Notice } from '../../../shared/components';
+import { sizes, spacing } from '../../../shared/constants';
+import { useIsLive } from '../../../stores/liveGate';
+import { useStorageHealth } from '../../../stores/storageHealth';
+import { retryAppStart } from '../../../stores/useAppStart';
+import { saveNow } from '../../../stores/writeQueue';
+import { UnreadableNotice } from './UnreadableNotice';
+
+const text = backupsText.storage;
+
+/** The most pressing storage problem, if there is one. */
+function useStorageNotice(): ReactElement | null {
+  const { hasFailedWrite, hasFailedBackup, unreadable } = useStorageHealth();
+  const [dismissed, setDismissed] = useState<string[]>([]);
+  const [key, reason] = Object.entries(unreadable).find(([other]) => !dismissed.includes(other)) ?? [];
+
+  if (hasFailedWrite) {
+    const action = { label: backupsText.tryAgain, onPress: () => void saveNow() };
+    return <Notice tone="error" title={text.writeFailed} message={text.writeFailedHint} action={action} />;
+  }
+  if (key && reason) {
+    const dismiss = (): void => setDismissed([...dismissed, key]);
+    return <UnreadableNotice key={key} storageKey={key} reason={reason} onDismiss={dismiss} />;
+  }
+  return hasFailedBackup ? <Notice tone="warning" title={text.backupFailed} message={text.backupFailedHint} /> : null;
+}
+
+/** Reports storage problems in a banner above the app, never in Live Mode, and a failed launch in its place. */
+export function StorageGuard({ children }: { children: ReactNode }): ReactElement {
+  const hasFailedLoad = useStorageHealth((health) => health.hasFailedLoad);
+  const notice = useStorageNotice();
+  const hasBanner = !useIsLive() && !hasFailedLoad && notice !== null;
+  const insets = useSafeAreaInsets();
+  const insetsBelow = useMemo(() => (hasBanner ? { ...insets, top: 0 } : insets), [hasBanner, insets]);
+
+  return (
+    <>
+      {hasBanner && <View style={[styles.panel, { marginTop: insets.top }]}>{notice}</View>}
+      {hasFailedLoad && (
+        <View role="alert" style={[styles.panel, styles.wholePage]}>
+          <EmptyState icon="alert-circle-outline" title={text.loadFailed} hint={text.loadFailedHint}>
+            <Button label={backupsText.tryAgain} onPress={retryAppStart} />
+          </EmptyState>
+        </View>
+      )}
+      <SafeAreaInsetsContext.Provider value={insetsBelow}>{children}</SafeAreaInsetsContext.Provider>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    width: '100%',
+    maxWidth: sizes.column,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  wholePage: { height: '100%', justifyContent: 'center' },
+});

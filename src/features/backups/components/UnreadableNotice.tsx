@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import type { Backup } from '../../../domain/backups';
+import type { Unreadable } from '../../../domain/storedFormat';
+import { backupsText } from '../../../i18n/backups';
+import { Button, ButtonRow, Notice } from '../../../shared/components';
+import { showToast } from '../../../shared/services/toast';
+import { findLatestBackup, restoreAsCopy } from '../../../stores/backups/restore';
+import { setAside } from '../../../stores/storage';
+import { weddingIdOf } from '../../../stores/weddingsStore';
+import { saveNow } from '../../../stores/writeQueue';
+import { formatBackupTime } from '../formatBackupTime';
+import { useStoredQuery } from '../hooks/useStoredQuery';
+
+const text = backupsText.storage;
+
+interface Props {
+  storageKey: string;
+  reason: Unreadable;
+  onDismiss: () => void;
+}
+
+export function UnreadableNotice({ storageKey, reason, onDismiss }: Props): ReactElement | null {
+  const weddingId = weddingIdOf(storageKey);
+  const [isBusy, setIsBusy] = useState(false);
+  const { data: backup, isPending } = useStoredQuery(['latest', storageKey], async () =>
+    weddingId === null ? null : findLatestBackup(weddingId),
+  );
+  if (isPending) return null;
+
+  async function putAway(): Promise<void> {
+    // A newer version's data stays where that version will look for it.
+    if (reason === 'newer') return onDismiss();
+    await setAside(storageKey).catch(() => showToast(text.setAsideFailed, 'error'));
+  }
+
+  async function restore(latest: Backup): Promise<void> {
+    setIsBusy(true);
+    restoreAsCopy(latest);
+    showToast(backupsText.restored, 'success');
+    // Until the copy is stored, the next launch must make the same offer.
+    if (await saveNow()) await putAway();
+    else onDismiss();
+  }
+
+  const weddingAdvice = backup ? text.latestBackup(formatBackupTime(backup.createdAt)) : text.noBackup;
+  return (
+    <>
+      <Notice
+        tone="error"
+        title={weddingId === null ? text.otherData : text.wedding(backup?.payload.name ?? null)}
+        message={`${text.kept[reason]} ${weddingId === null ? text.notSaving : weddingAdvice}`}
+      />
+      <ButtonRow>
+        <Button variant="quiet" label={text.later} onPress={onDismiss} />
+        {backup ? (
+          <Button label={text.restoreLatest} disabled={isBusy} onPress={() => void restore(backup)} />
+        ) : (
+          reason === 'damaged' && <Button label={text.setAside} onPress={() => void putAway()} />
+        )}
+      </ButtonRow>
+    </>
+  );
+}

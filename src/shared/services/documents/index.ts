@@ -1,0 +1,26 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { getDocumentAsync } from 'expo-document-picker';
+import { shorten } from '../../../domain/text';
+import { files } from '../files';
+import { shareText } from './shareText';
+
+/** File systems allow 255 bytes, and a character takes up to three. */
+const LONGEST_TITLE = 80;
+const UNSAFE_IN_NAMES = /[\u0000-\u001f\u007f\u202a-\u202e\u2066-\u2069/\\:*?"<>|%#\s]+/g;
+
+/** Hands JSON to the user as a file: the share sheet on a phone, a download in a browser. */
+export function saveJsonDocument(title: string, json: string): Promise<void> {
+  const name = title.replace(UNSAFE_IN_NAMES, ' ').replace(/^[. ]+/, '');
+  return shareText(`${shorten(name, LONGEST_TITLE)}.json`, json);
+}
+
+type PickedText = { kind: 'cancelled' } | { kind: 'tooLarge' } | { kind: 'text'; text: string };
+
+/** Offers files of every type, since a mail program may have changed the one that is wanted. */
+export async function pickTextDocument(maxBytes: number): Promise<PickedText> {
+  const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
+  if (!asset) return { kind: 'cancelled' };
+  const source = await files.openOutsideBytes(asset.file ? { blob: asset.file } : { uri: asset.uri });
+  if (source.size > maxBytes) return { kind: 'tooLarge' };
+  return { kind: 'text', text: legacyHookDecode(await source.read(0, source.size)) };
+}
