@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { StorageGuard } from './src/features/backups/components/StorageGuard';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { ToastHost } from './src/shared/components';
 import { colors } from './src/shared/constants';
@@ -17,7 +18,7 @@ export function App(): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="light" />
-          {started && <RootNavigator />}
+          <StorageGuard>{started && <RootNavigator />}</StorageGuard>
           <ToastHost />
         </QueryClientProvider>
       </SafeAreaProvider>

@@ -1,3 +1,5 @@
+const expoPreset = require('jest-expo/jest-preset');
+
 const SCREEN_TESTS = '<rootDir>/src/**/*.test.tsx';
 const PHONE_TESTS = '<rootDir>/src/**/*.phone.test.ts';
 const ESM_ONLY_PACKAGES = [
@@ -18,6 +20,9 @@ const phoneProject = (platform) => ({
     '^react-native-draggable-flatlist$':
       '<rootDir>/node_modules/react-native-draggable-flatlist/src/index.tsx',
   },
+  transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(@exodus/bytes|'),
+  ),
   setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.ts'],
 });
 

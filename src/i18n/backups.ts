@@ -11,7 +11,8 @@ export const backupsText = {
   tryAgain: 'Try again',
   unnamedWedding: 'A wedding',
   deleted: 'Deleted',
-  backupsOf: (name: string, isDeleted: boolean): string => `Backups of ${name}${isDeleted ? ', deleted' : ''}`,
+  backupsOf: (name: string, isDeleted: boolean): string =>
+    `Backups of ${name}${isDeleted ? ', deleted' : ''}`,
   timePattern: 'EEE d MMM yyyy, HH:mm',
   triggers: {
     daily: 'Daily backup',

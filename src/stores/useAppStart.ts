@@ -1,20 +1,31 @@
 import { useEffect, useState } from 'react';
+import { useAutomaticBackups } from './backups/useAutomaticBackups';
 import { loadEntitlement } from './entitlementStore';
 import { loadSettings } from './settingsStore';
-import { loadWeddings } from './weddingsStore';
+import { useStorageHealth } from './storageHealth';
+import { followOtherTabs, loadWeddings } from './weddingsStore';
+import { retryFailedWrites } from './writeQueue';
 
 /** What the first screen needs. */
 const LOADS: (() => Promise<void>)[] = [loadSettings, loadEntitlement, loadWeddings];
 
 /** Background work, started after the loads. Each returns the function that stops it. */
-const SERVICES: (() => () => void)[] = [];
+const SERVICES: (() => () => void)[] = [retryFailedWrites, followOtherTabs];
+
+export const retryAppStart = (): void => useStorageHealth.setState({ hasFailedLoad: false });
 
 /** Loads the stores and starts the background work. True once the app can be shown. */
 export function useAppStart(): boolean {
   const [isLoaded, setIsLoaded] = useState(false);
+  const hasFailedLoad = useStorageHealth((health) => health.hasFailedLoad);
   useEffect(() => {
-    void Promise.all(LOADS.map((load) => load())).then(() => setIsLoaded(true));
-  }, []);
+    if (hasFailedLoad) return;
+    Promise.all(LOADS.map((load) => load())).then(
+      () => setIsLoaded(true),
+      () => useStorageHealth.setState({ hasFailedLoad: true }),
+    );
+  }, [hasFailedLoad]);
+  useAutomaticBackups(isLoaded);
   useEffect(() => {
     const stops = isLoaded ? SERVICES.map((start) => start()) : [];
     return () => stops.forEach((stop) => stop());

@@ -56,7 +56,8 @@ function startBackups(later: (task: () => void) => void): () => void {
         dayBegun = new Date();
         getWeddings().forEach(({ id }) => dueDaily.add(id));
       }
-      const changesDone = !includesChanges || (await backUpEach(changed, (one) => backUpWedding(one, 'change')));
+      const changesDone =
+        !includesChanges || (await backUpEach(changed, (one) => backUpWedding(one, 'change')));
       const isDone = (await backUpEach(dueDaily, backUpForToday)) && changesDone;
       if (isStopped) return;
       if (!isDone || includesChanges) useStorageHealth.setState({ hasFailedBackup: !isDone });

@@ -26,7 +26,9 @@ function useStorageNotice(): ReactElement | null {
     const dismiss = (): void => setDismissed([...dismissed, key]);
     return <UnreadableNotice key={key} storageKey={key} reason={reason} onDismiss={dismiss} />;
   }
-  return hasFailedBackup ? <Notice tone="warning" title={text.backupFailed} message={text.backupFailedHint} /> : null;
+  return hasFailedBackup ? (
+    <Notice tone="warning" title={text.backupFailed} message={text.backupFailedHint} />
+  ) : null;
 }
 
 /** Reports storage problems in a banner above the app, never in Live Mode, and a failed launch in its place. */

@@ -39,12 +39,15 @@ export function WeddingBackups({ id, name, isDeleted, startsOpen }: Props): Reac
 }
 
 function BackupCards({ weddingId }: { weddingId: string }): ReactElement {
-  const { data, isError, refetch } = useStoredQuery([weddingId, useBackupsMade()], () => readIndex(weddingId));
+  const { data, isError, refetch } = useStoredQuery([weddingId, useBackupsMade()], () =>
+    readIndex(weddingId),
+  );
   if (isError) {
     const action = { label: backupsText.tryAgain, onPress: () => void refetch() };
     return <Notice tone="error" message={backupsText.listFailed} action={action} />;
   }
-  if (!data?.entries.length) return <AppText tone="neutral">{data ? backupsText.none : backupsText.loading}</AppText>;
+  if (!data?.entries.length)
+    return <AppText tone="neutral">{data ? backupsText.none : backupsText.loading}</AppText>;
   return (
     <>
       {data.entries.slice(0, BACKUPS_KEPT).map((entry) => (

@@ -21,7 +21,11 @@ export function BackupsScreen(): ReactElement {
   const { data, isError, refetch } = useStoredQuery([useBackupsMade()], listBackedUpWeddings);
 
   const weddings = (data ?? [])
-    .map(({ id, name }) => ({ id, name: byId[id]?.name ?? name ?? backupsText.unnamedWedding, isDeleted: !byId[id] }))
+    .map(({ id, name }) => ({
+      id,
+      name: byId[id]?.name ?? name ?? backupsText.unnamedWedding,
+      isDeleted: !byId[id],
+    }))
     .sort((a, b) => Number(b.id === activeId) - Number(a.id === activeId) || a.name.localeCompare(b.name));
 
   const header = (
@@ -29,7 +33,12 @@ export function BackupsScreen(): ReactElement {
       <AppText variant="detail" tone="neutral">
         {backupsText.about(BACKUPS_KEPT)}
       </AppText>
-      <Button variant="quiet" icon="folder-open-outline" label={backupsText.restoreFile} onPress={restoreFromFile} />
+      <Button
+        variant="quiet"
+        icon="folder-open-outline"
+        label={backupsText.restoreFile}
+        onPress={restoreFromFile}
+      />
       {problem !== null && <Notice tone="error" message={problem} />}
     </View>
   );

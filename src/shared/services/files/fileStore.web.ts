@@ -1,4 +1,4 @@
-import { createStore, del, get, keys, set } from 'idb-keyval';
+import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
 
 import { missingFileError } from './errors';
 import { checkedPath, isDirectlyInside } from './paths';
@@ -52,6 +52,10 @@ export const files: FileStore = {
     return { uri, close: () => URL.revokeObjectURL(uri) };
   },
   exists: async (path) => (await find(path)) !== undefined,
-  list: async (folder) => (await keys<string>(database)).filter((path) => isDirectlyInside(folder, path)),
+  async list(folder) {
+    const range = IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
+    const paths = await database('readonly', (store) => promisifyRequest(store.getAllKeys(range)));
+    return paths.map(String).filter((path) => isDirectlyInside(folder, path));
+  },
   remove: async (path) => del(checkedPath(path), database),
 };
