@@ -21,7 +21,7 @@ const phoneProject = (platform) => ({
       '<rootDir>/node_modules/react-native-draggable-flatlist/src/index.tsx',
   },
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@exodus/bytes|'),
+    pattern.replace('(?!(', '(?!(@exodus/bytes|uuid|'),
   ),
   setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.ts'],
 });
