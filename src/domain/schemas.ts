@@ -66,6 +66,8 @@ export const entitlementSchema = z.object({
   trialUsed: z.boolean(),
   /** What a lapsed Pro falls back to. */
   ownsFullAccess: z.boolean(),
+  /** Left out once the subscription is cancelled. */
+  renewal: z.enum(['monthly', 'yearly']).optional(),
 });
 
 export const settingsSchema = z.object({

@@ -5,6 +5,7 @@ export const FREE_ENTITLEMENT: Entitlement = {
   proExpiresAt: null,
   trialUsed: false,
   ownsFullAccess: false,
+  renewal: undefined,
 };
 
 /** The tier in force, allowing for a Pro licence that has run out. */

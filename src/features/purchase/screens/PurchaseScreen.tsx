@@ -1,6 +1,41 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../../shared/components';
+import { useState, type ReactElement } from 'react';
+import { purchaseText as text } from '../../../i18n/purchase';
+import { Button, Notice, Screen } from '../../../shared/components';
+import { billing, billingSimulator, type PurchaseOutcome } from '../../../shared/services/billing';
+import { showToast } from '../../../shared/services/toast';
+import { restorePurchase, useEntitlement } from '../../../stores/entitlementStore';
+import { PlanCard } from '../components/PlanCard';
+import { ProPlan } from '../components/ProPlan';
+import { TestBilling } from '../components/TestBilling';
+
+const TONES = { purchased: 'success', cancelled: 'info', refused: 'error' } as const;
 
 export function PurchaseScreen(): ReactElement {
-  return <Screen title="Purchase" back />;
+  const { tier, ownsFullAccess } = useEntitlement();
+  const [nextOutcome, setNextOutcome] = useState<PurchaseOutcome>('purchased');
+
+  async function purchase(start: () => Promise<PurchaseOutcome>): Promise<void> {
+    billingSimulator.answerNextPurchase(nextOutcome);
+    setNextOutcome('purchased');
+    const outcome = await start();
+    showToast(text.outcomes[outcome], TONES[outcome]);
+  }
+
+  const fullBadge = ownsFullAccess ? text.full.owned : text.full.included;
+  return (
+    <Screen back title={text.title} subtitle={text.yourPlan(text.plans[tier])}>
+      <Notice message={text.noPayment} />
+      <PlanCard
+        name={text.plans.full}
+        terms={text.full.terms}
+        benefits={text.full.benefits}
+        badge={tier === 'free' ? undefined : fullBadge}
+      >
+        {tier === 'free' && <Button label={text.full.buy} onPress={() => void purchase(() => billing.buyFull())} />}
+      </PlanCard>
+      <ProPlan onStart={(period) => void purchase(() => billing.startPro(period))} />
+      <Button variant="quiet" label={text.restore} onPress={() => void restorePurchase()} />
+      <TestBilling nextOutcome={nextOutcome} onChooseOutcome={setNextOutcome} />
+    </Screen>
+  );
 }

@@ -1,6 +1,33 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../../shared/components';
+import { useEffect, type ReactElement } from 'react';
+import { remindersText as text } from '../../../i18n/reminders';
+import { Button, EmptyState, Screen, Section } from '../../../shared/components';
+import { showToast } from '../../../shared/services/toast';
+import { checkReminders, useReminderStatus } from '../../../stores/reminderChecks';
+import { ReminderNotices } from '../components/ReminderNotices';
+import { ReminderRow } from '../components/ReminderRow';
+
+async function checkNow(): Promise<void> {
+  await checkReminders();
+  if (!useReminderStatus.getState().hasFailed) showToast(text.checked, 'success');
+}
 
 export function RemindersScreen(): ReactElement {
-  return <Screen title="Reminders" back />;
+  const { scheduled, permission } = useReminderStatus();
+  useEffect(() => void checkReminders(), []);
+  return (
+    <Screen back title={text.title}>
+      <ReminderNotices />
+      <Button variant="quiet" icon="refresh" label={text.checkNow} onPress={() => void checkNow()} />
+      {scheduled.length > 0 && (
+        <Section title={text.scheduled}>
+          {scheduled.map((reminder) => (
+            <ReminderRow key={reminder.id} reminder={reminder} />
+          ))}
+        </Section>
+      )}
+      {scheduled.length === 0 && permission !== null && (
+        <EmptyState icon="notifications-outline" title={text.none} hint={text.noneHint} />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { calendarDay, needingAttention, outlooksFrom, type Outlook } from '../../../domain/attention';
+import { daysUntil } from '../../../domain/countdown';
+import { proSummaryText } from '../../../i18n/proSummary';
+import { remindersText } from '../../../i18n/reminders';
+import { rulesText } from '../../../i18n/rules';
+import { AppText, EmptyState, Row, screenContent } from '../../../shared/components';
+import { describeNeeds } from '../../../shared/utils/describeReminders';
+import { updateSettings } from '../../../stores/settingsStore';
+import { useWeddings } from '../../../stores/weddingsStore';
+
+function AttentionRow({ wedding, now }: { wedding: Outlook; now: Date }): ReactElement {
+  const navigation = useNavigation();
+  const when = `${format(parseISO(wedding.date), 'EEE d MMM yyyy')} · ${rulesText.countdown(daysUntil(wedding.date, now))}`;
+
+  function open(): void {
+    updateSettings({ activeWeddingId: wedding.id });
+    if (wedding.hasMoments) navigation.navigate('Readiness');
+    else navigation.navigate('Timeline', { screen: 'TimelineHome', pop: true });
+  }
+
+  return (
+    <Row
+      icon="warning-outline"
+      tone="warning"
+      label={wedding.name}
+      detail={[when, ...describeNeeds(wedding)].join('\n')}
+      onPress={open}
+    />
+  );
+}
+
+export function AttentionList(): ReactElement {
+  const byId = useWeddings((state) => state.byId);
+  const now = new Date();
+  const today = calendarDay(now);
+  const weddings = needingAttention(today, outlooksFrom(today, Object.values(byId)));
+  const headline = remindersText.needAttention(weddings.length);
+  return (
+    <FlatList
+      data={weddings}
+      renderItem={({ item }) => <AttentionRow wedding={item} now={now} />}
+      windowSize={5}
+      contentContainerStyle={screenContent}
+      ListHeaderComponent={weddings.length > 0 ? <AppText variant="subheading">{headline}</AppText> : null}
+      ListEmptyComponent={
+        <EmptyState icon="checkmark-circle-outline" title={headline} hint={proSummaryText.allClearHint} />
+      }
+    />
+  );
+}

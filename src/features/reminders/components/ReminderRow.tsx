@@ -1,0 +1,28 @@
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+import type { ReminderKind } from '../../../domain/reminders';
+import { Row, type IconName } from '../../../shared/components';
+import type { Tone } from '../../../shared/constants';
+import type { Reminder } from '../../../shared/services/reminders';
+import { openReminder } from '../../../stores/reminderTaps';
+
+const LOOKS: Record<ReminderKind, { icon: IconName; tone: Tone }> = {
+  countdown: { icon: 'heart-outline', tone: 'accent' },
+  offline: { icon: 'cloud-offline-outline', tone: 'warning' },
+  emptyMoment: { icon: 'musical-notes-outline', tone: 'warning' },
+  authLost: { icon: 'lock-closed-outline', tone: 'warning' },
+  dayBefore: { icon: 'moon-outline', tone: 'info' },
+  proSummary: { icon: 'briefcase-outline', tone: 'info' },
+};
+
+export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement {
+  const { title, body, kind, fireAt, weddingId } = reminder;
+  return (
+    <Row
+      {...LOOKS[kind]}
+      label={title}
+      detail={`${body}\n${format(fireAt, 'EEE d MMM yyyy, HH:mm')} · ${kind}`}
+      onPress={() => void openReminder(weddingId)}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+const count = (amount: number, one: string, many: string): string => (amount === 1 ? one : `${amount} ${many}`);
+
+export const remindersText = {
+  title: 'Reminders',
+  checkNow: 'Check now',
+  checked: 'Reminders are up to date.',
+  scheduled: 'Scheduled',
+  none: 'Nothing is scheduled',
+  noneHint: 'Give a wedding a date, and its countdown arrives 30, 7 and 1 days before.',
+  listOnly: 'A browser cannot deliver reminders. This is what the app schedules on a phone or tablet.',
+  notAllowed: 'Notifications are off for this app, so no reminder can reach you.',
+  allow: 'Allow notifications',
+  openSettings: 'Open device settings',
+  failed: 'Reminders could not be scheduled. Press “Check now” to try again.',
+  upgrade: 'Full Access adds reminders for music that is not ready, and a summary the day before.',
+  seePlans: 'See plans',
+  issues: {
+    offline: (tracks: number): string => `${count(tracks, '1 track is', 'tracks are')} not ready offline.`,
+    emptyMoment: (moments: number): string => `${count(moments, '1 moment has', 'moments have')} no music.`,
+    authLost: (tracks: number): string =>
+      `${count(tracks, '1 track needs', 'tracks need')} access to your streaming library again.`,
+  },
+  noMoments: 'There are no moments yet.',
+  allReady: 'Every moment has music, ready to play offline.',
+  tomorrow: (name: string): string => `${name} is tomorrow`,
+  weeklySummary: 'Your weekly summary',
+  needAttention: (weddings: number): string =>
+    weddings === 0
+      ? 'No wedding needs attention'
+      : `${count(weddings, '1 wedding needs', 'weddings need')} attention`,
+  startingWith: (name: string): string => `. The nearest is ${name}`,
+};

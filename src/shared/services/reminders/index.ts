@@ -1,0 +1,2 @@
+export { reminders } from './deviceReminders';
+export type { Reminder, ReminderPermission, ReminderWords } from './types';
