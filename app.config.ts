@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withCrashReports } from './firebase.config';
 
 const APP_ID = 'app.weddingmusicplaylist';
 const PAGE_COLOR = '#0d1117';
@@ -20,6 +21,8 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withStorageRoom',
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: PAGE_COLOR }],
+    'expo-background-task',
+    'expo-notifications',
     [
       'expo-audio',
       { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },
@@ -27,4 +30,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withCrashReports(config);

@@ -41,13 +41,16 @@ export function outlooksFrom(today: string, weddings: Wedding[]): Outlook[] {
   return outlooks.sort((a, b) => (a.date + a.id < b.date + b.id ? -1 : 1));
 }
 
-export const openIssues = ({ issues }: Outlook): IssueKind[] => ISSUE_KINDS.filter((kind) => issues[kind] > 0);
+export const openIssues = ({ issues }: Outlook): IssueKind[] =>
+  ISSUE_KINDS.filter((kind) => issues[kind] > 0);
 
 /** The Pro Summary as it stands on `day`: from that day to 24 calendar months later, inclusive. */
 export function needingAttention(day: string, outlooks: Outlook[]): Outlook[] {
   const lastDay = calendarDay(addMonths(parseISO(day), SUMMARY_MONTHS));
   return outlooks.filter(
     (outlook) =>
-      outlook.date >= day && outlook.date <= lastDay && (!outlook.hasMoments || openIssues(outlook).length > 0),
+      outlook.date >= day &&
+      outlook.date <= lastDay &&
+      (!outlook.hasMoments || openIssues(outlook).length > 0),
   );
 }

@@ -75,7 +75,12 @@ function weeklySummaries(nextMorning: string, outlooks: Outlook[]): Draft[] {
 }
 
 /** Every reminder that should be pending now, soonest first, at wall-clock times in `timeZone`. */
-export function planReminders(weddings: Wedding[], tier: Tier, now: Date, timeZone: string): PlannedReminder[] {
+export function planReminders(
+  weddings: Wedding[],
+  tier: Tier,
+  now: Date,
+  timeZone: string,
+): PlannedReminder[] {
   const wallClock = toZonedTime(now, timeZone);
   const today = calendarDay(wallClock);
   const thisHour = at(today, String(wallClock.getHours()).padStart(2, '0'));

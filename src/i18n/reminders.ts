@@ -1,4 +1,5 @@
-const count = (amount: number, one: string, many: string): string => (amount === 1 ? one : `${amount} ${many}`);
+const count = (amount: number, one: string, many: string): string =>
+  amount === 1 ? one : `${amount} ${many}`;
 
 export const remindersText = {
   title: 'Reminders',

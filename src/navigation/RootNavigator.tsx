@@ -12,9 +12,11 @@ import { commonText } from '../i18n/common';
 import { colors } from '../shared/constants';
 import { useSettings } from '../stores/settingsStore';
 import { getWeddings } from '../stores/weddingsStore';
+import { guardScreen } from './guardScreen';
 import { navigationRef } from './navigationRef';
 import type { RootStackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { useReminderLinks } from './useReminderLinks';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -29,13 +31,18 @@ function chooseFirstRoute(): keyof RootStackParams {
 
 export function RootNavigator(): ReactElement {
   const [firstRoute] = useState(chooseFirstRoute);
+  useReminderLinks();
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
       documentTitle={{ formatter: () => commonText.appName }}
     >
-      <Stack.Navigator initialRouteName={firstRoute} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={guardScreen}
+        initialRouteName={firstRoute}
+        screenOptions={{ headerShown: false }}
+      >
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen

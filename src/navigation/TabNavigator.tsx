@@ -11,6 +11,7 @@ import { SyncScreen } from '../features/sync/screens/SyncScreen';
 import { TimelineScreen } from '../features/timeline/screens/TimelineScreen';
 import { TutorialsScreen } from '../features/tutorials/screens/TutorialsScreen';
 import { WeddingsScreen } from '../features/weddings/screens/WeddingsScreen';
+import { guardScreen } from './guardScreen';
 import type { SettingsStackParams, TabParams, TimelineStackParams, WeddingsStackParams } from './routes';
 import { StorageWarning } from './StorageWarning';
 import { TabBar } from './TabBar';
@@ -24,7 +25,7 @@ const OWN_HEADERS = { headerShown: false };
 
 function WeddingsStack(): ReactElement {
   return (
-    <Weddings.Navigator screenOptions={OWN_HEADERS}>
+    <Weddings.Navigator screenLayout={guardScreen} screenOptions={OWN_HEADERS}>
       <Weddings.Screen name="WeddingsList" component={WeddingsScreen} />
       <Weddings.Screen name="ProSummary" component={ProSummaryScreen} />
     </Weddings.Navigator>
@@ -33,7 +34,7 @@ function WeddingsStack(): ReactElement {
 
 function TimelineStack(): ReactElement {
   return (
-    <Timeline.Navigator screenOptions={OWN_HEADERS}>
+    <Timeline.Navigator screenLayout={guardScreen} screenOptions={OWN_HEADERS}>
       <Timeline.Screen name="TimelineHome" component={TimelineScreen} />
       <Timeline.Screen name="MomentEditor" component={MomentEditorScreen} />
     </Timeline.Navigator>
@@ -42,7 +43,7 @@ function TimelineStack(): ReactElement {
 
 function SettingsStack(): ReactElement {
   return (
-    <Settings.Navigator screenOptions={OWN_HEADERS}>
+    <Settings.Navigator screenLayout={guardScreen} screenOptions={OWN_HEADERS}>
       <Settings.Screen name="SettingsHome" component={SettingsScreen} />
       <Settings.Screen name="Backups" component={BackupsScreen} />
       <Settings.Screen name="Reminders" component={RemindersScreen} />
@@ -55,6 +56,7 @@ function SettingsStack(): ReactElement {
 export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
+      screenLayout={guardScreen}
       initialRouteName="Timeline"
       backBehavior="initialRoute"
       screenOptions={OWN_HEADERS}

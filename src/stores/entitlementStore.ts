@@ -54,8 +54,6 @@ export function watchEntitlement(): () => void {
   const stops = [
     () => clearTimeout(timer),
     useEntitlement.subscribe(awaitExpiry),
-    // Another browser tab may have stored a purchase that this tab's Billing has not seen.
-    useEntitlement.subscribe((entitlement) => billing.open(entitlement)),
     billing.onChange(refresh),
     onForeground(refresh),
   ];

@@ -107,7 +107,11 @@ export function watchReminders(): () => void {
   const leaving = AppState.addEventListener('change', (state) => {
     if (state === 'background') void checkReminders();
   });
-  const stops = [useWeddings.subscribe(checkSoon), useEntitlement.subscribe(checkSoon), onForeground(checkSoon)];
+  const stops = [
+    useWeddings.subscribe(checkSoon),
+    useEntitlement.subscribe(checkSoon),
+    onForeground(checkSoon),
+  ];
   isWatching = true;
   hasAskedSinceLaunch = false;
   checkSoon();

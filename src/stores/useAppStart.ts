@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useAutomaticBackups } from './backups/useAutomaticBackups';
-import { loadEntitlement } from './entitlementStore';
+import { loadEntitlement, watchEntitlement } from './entitlementStore';
+import { watchReminders } from './reminderChecks';
+import { watchReminderTaps } from './reminderTaps';
 import { loadSettings } from './settingsStore';
 import { useStorageHealth } from './storageHealth';
 import { followOtherTabs, loadWeddings } from './weddingsStore';
@@ -10,7 +12,13 @@ import { retryFailedWrites } from './writeQueue';
 const LOADS: (() => Promise<void>)[] = [loadSettings, loadEntitlement, loadWeddings];
 
 /** Background work, started after the loads. Each returns the function that stops it. */
-const SERVICES: (() => () => void)[] = [retryFailedWrites, followOtherTabs];
+const SERVICES: (() => () => void)[] = [
+  retryFailedWrites,
+  followOtherTabs,
+  watchEntitlement,
+  watchReminders,
+  watchReminderTaps,
+];
 
 export const retryAppStart = (): void => useStorageHealth.setState({ hasFailedLoad: false });
 

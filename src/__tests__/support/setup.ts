@@ -17,3 +17,6 @@ jest.mock('expo-crypto', () => ({
 jest.mock('../../shared/services/files/fileStore', () => ({
   files: require('../../shared/services/files/localFileStore').localFiles,
 }));
+jest.mock('../../shared/services/reminders/deviceReminders', () =>
+  require('../../shared/services/reminders/deviceReminders.web'),
+);

@@ -6,6 +6,7 @@ export { Card } from './Card';
 export { DateField } from './DateField';
 export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
+export { ErrorBoundary } from './ErrorBoundary';
 export { Field } from './Field';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';

@@ -6,7 +6,9 @@ import type { ReminderWords } from '../services/reminders';
 
 /** One sentence for each thing that a wedding still needs. */
 export const describeNeeds = (wedding: Outlook): string[] =>
-  wedding.hasMoments ? openIssues(wedding).map((kind) => text.issues[kind](wedding.issues[kind])) : [text.noMoments];
+  wedding.hasMoments
+    ? openIssues(wedding).map((kind) => text.issues[kind](wedding.issues[kind]))
+    : [text.noMoments];
 
 export function describeReminder(reminder: PlannedReminder): ReminderWords {
   if (reminder.kind === 'proSummary') {

@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import type { Entitlement } from '../../../domain/schemas';
 import type { ProPeriod } from '../../../domain/subscription';
@@ -11,7 +12,7 @@ const text = purchaseText.pro;
 
 function describeSubscription({ tier, proExpiresAt, renewal }: Entitlement): string | null {
   if (proExpiresAt === null) return null;
-  const day = new Date(proExpiresAt).toLocaleDateString(undefined, { dateStyle: 'long' });
+  const day = format(proExpiresAt, 'd MMMM yyyy');
   if (tier !== 'pro') return text.ended(day);
   return renewal ? text.renews(renewal, day) : text.ends(day);
 }

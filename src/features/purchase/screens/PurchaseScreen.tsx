@@ -31,7 +31,9 @@ export function PurchaseScreen(): ReactElement {
         benefits={text.full.benefits}
         badge={tier === 'free' ? undefined : fullBadge}
       >
-        {tier === 'free' && <Button label={text.full.buy} onPress={() => void purchase(() => billing.buyFull())} />}
+        {tier === 'free' && (
+          <Button label={text.full.buy} onPress={() => void purchase(() => billing.buyFull())} />
+        )}
       </PlanCard>
       <ProPlan onStart={(period) => void purchase(() => billing.startPro(period))} />
       <Button variant="quiet" label={text.restore} onPress={() => void restorePurchase()} />

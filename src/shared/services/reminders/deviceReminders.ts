@@ -1,6 +1,7 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 import { REMINDER_KINDS } from '../../../domain/reminders';
 import { remindersText } from '../../../i18n/reminders';
@@ -42,6 +43,7 @@ function readPermission(answer: Notifications.NotificationPermissionsStatus): Re
 
 /** Reminders are silent, because this phone may be plugged into a venue's speakers. */
 async function openChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: remindersText.title,
     importance: Notifications.AndroidImportance.DEFAULT,
