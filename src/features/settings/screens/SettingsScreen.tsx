@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { settingsText as text } from '../../../i18n/settings';
+import { purchaseText } from '../../../i18n/purchase';
 import { Row, Screen, Section } from '../../../shared/components';
-import { useTier } from '../../../stores/entitlementStore';
+import { restorePurchase, useTier } from '../../../stores/entitlementStore';
 import { updateSettings, useSettings } from '../../../stores/settingsStore';
 
 export function SettingsScreen(): ReactElement {
@@ -30,6 +31,12 @@ export function SettingsScreen(): ReactElement {
           label={text.purchase}
           value={text.tiers[tier]}
           onPress={() => navigate('Purchase')}
+        />
+        <Row
+          icon="refresh"
+          label={purchaseText.restore}
+          chevron={false}
+          onPress={() => void restorePurchase()}
         />
       </Section>
       <Section title={text.sections.help}>
