@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { calendarDay, needingAttention, outlooksFrom, type Outlook } from '../../../domain/attention';
@@ -9,13 +7,15 @@ import { proSummaryText } from '../../../i18n/proSummary';
 import { remindersText } from '../../../i18n/reminders';
 import { rulesText } from '../../../i18n/rules';
 import { AppText, EmptyState, Row, screenContent } from '../../../shared/components';
+import { useToday } from '../../../shared/hooks/useToday';
 import { describeNeeds } from '../../../shared/utils/describeReminders';
+import { formatDay } from '../../../shared/utils/formatDay';
 import { updateSettings } from '../../../stores/settingsStore';
 import { useWeddings } from '../../../stores/weddingsStore';
 
 function AttentionRow({ wedding, now }: { wedding: Outlook; now: Date }): ReactElement {
   const navigation = useNavigation();
-  const when = `${format(parseISO(wedding.date), 'EEE d MMM yyyy')} · ${rulesText.countdown(daysUntil(wedding.date, now))}`;
+  const when = `${formatDay(wedding.date)}\n${rulesText.countdown(daysUntil(wedding.date, now))}`;
 
   function open(): void {
     updateSettings({ activeWeddingId: wedding.id });
@@ -36,7 +36,7 @@ function AttentionRow({ wedding, now }: { wedding: Outlook; now: Date }): ReactE
 
 export function AttentionList(): ReactElement {
   const byId = useWeddings((state) => state.byId);
-  const now = new Date();
+  const now = useToday();
   const today = calendarDay(now);
   const weddings = needingAttention(today, outlooksFrom(today, Object.values(byId)));
   const headline = remindersText.needAttention(weddings.length);

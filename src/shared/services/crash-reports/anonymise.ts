@@ -1,4 +1,4 @@
-const STACK_FRAME = /^\s+at /;
+const STACK_FRAME = /^\s+at .*(:\d+:\d+|\(native)\)?$/;
 const ERROR_CLASS = /^\w*(Error|Exception)$/;
 const ERROR_CODE = /^E[A-Z_]+$/;
 
