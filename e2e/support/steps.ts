@@ -27,6 +27,11 @@ export async function goBack(page: Page): Promise<void> {
   await button(page, 'Back').last().click();
 }
 
+export async function openBackups(page: Page): Promise<void> {
+  await openTab(page, 'Settings');
+  await button(page, 'Backups').click();
+}
+
 /** Presses a button of the open dialog. */
 export async function answerDialog(page: Page, name: string): Promise<void> {
   const dialog = page.getByRole('alertdialog');

@@ -1,0 +1,77 @@
+import type { Page } from '@playwright/test';
+
+import { addMoment, button, createWedding, goBack, openBackups, row } from './support/steps';
+import { expect, test } from './support/test';
+
+async function addMomentAndReturn(page: Page, name: string) {
+  await addMoment(page, name);
+  await goBack(page);
+}
+
+/** Leaves localStorage without room for one more character. */
+const fillLocalStorage = (page: Page) =>
+  page.evaluate(() => {
+    let filler = '';
+    for (let size = 2 ** 23; size >= 1; size /= 2) {
+      try {
+        localStorage.setItem('filler', filler + 'x'.repeat(size));
+        filler += 'x'.repeat(size);
+      } catch {
+        // Too much: half of it is tried next.
+      }
+    }
+  });
+
+for (const isFull of [false, true]) {
+  test(`two tabs keep each other's edits${isFull ? ' when localStorage is full' : ''}`, async ({ page, context }) => {
+    await createWedding(page);
+    if (isFull) await fillLocalStorage(page);
+    const second = await context.newPage();
+    await second.goto('/');
+    await expect(button(second, 'Add moment')).toBeVisible();
+
+    await Promise.all([addMomentAndReturn(page, 'Entrance'), addMomentAndReturn(second, 'Signing')]);
+    await expect(row(page, 'Signing')).toBeVisible();
+    await expect(row(second, 'Entrance')).toBeVisible();
+
+    await second.close();
+    await page.reload();
+    await expect(row(page, 'Entrance')).toBeVisible();
+    await expect(row(page, 'Signing')).toBeVisible();
+  });
+}
+
+test('a failed write is shown, and the edit is saved once storage works again', async ({ page }) => {
+  await createWedding(page);
+  const mend = await page.evaluateHandle(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = () => {
+      throw new Error('I/O error');
+    };
+    return () => (Storage.prototype.setItem = setItem);
+  });
+  await addMomentAndReturn(page, 'Entrance');
+  const banner = page.getByText('Your last change is not saved yet');
+  await expect(banner).toBeVisible();
+
+  await mend.evaluate((run) => void run());
+  await expect(banner).toBeHidden();
+  await page.reload();
+  await expect(row(page, 'Entrance')).toBeVisible();
+});
+
+test('a wedding that cannot be read offers its latest backup', async ({ page }) => {
+  await createWedding(page);
+  await addMomentAndReturn(page, 'Entrance');
+  await page.reload();
+  await openBackups(page);
+  await expect(button(page, 'Restore as copy').first()).toBeVisible();
+  await page.evaluate(() => {
+    for (const key of Object.keys(localStorage)) if (key.startsWith('wedding:')) localStorage.setItem(key, '{"ver');
+  });
+
+  await page.reload();
+  await expect(page.getByText("“Our Day” can't be read")).toBeVisible();
+  await button(page, 'Restore latest backup').click();
+  await expect(row(page, 'Entrance')).toBeVisible();
+});

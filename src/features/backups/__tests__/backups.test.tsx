@@ -1,0 +1,178 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { shareAsync } from 'expo-sharing';
+import { App } from '../../../../App';
+import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
+import { answerDialog, launchApp, press } from '../../../__tests__/support/renderApp';
+import { updateWedding } from '../../../domain/changes';
+import { localFiles } from '../../../shared/services/files/localFileStore';
+import { copyDisk, failWrites, mendStorage, openWith } from '../../../stores/__tests__/support/device';
+import { backUpWedding } from '../../../stores/backups/backupFiles';
+import { useIsLive } from '../../../stores/liveGate';
+import { updateSettings } from '../../../stores/settingsStore';
+import { listSetAside } from '../../../stores/storage';
+import { editWedding } from '../../../stores/weddingEdits';
+import { getWeddings } from '../../../stores/weddingsStore';
+import { saveNow } from '../../../stores/writeQueue';
+
+const mockCache = new Map<string, string>();
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  ...jest.requireActual('expo-file-system'),
+  Paths: { cache: 'cache' },
+  File: function (...parts: string[]) {
+    const uri = parts.join('/');
+    return { uri, create: () => undefined, write: (text: string) => mockCache.set(uri, text) };
+  },
+}));
+jest.useFakeTimers();
+
+const wedding = aWedding({
+  name: 'Zoë / Sam',
+  moments: [aMoment({ name: 'Entrance', tracks: [aTrack()] }), aMoment({ name: 'Signing' })],
+});
+const KEY = `wedding:${wedding.id}`;
+const names = () => getWeddings().map(({ name }) => name);
+
+async function openBackups() {
+  await press('Settings', 'tab');
+  await press('Backups');
+}
+
+async function pressIn(trigger: string, name: string) {
+  const card = await screen.findByTestId(`backup-${trigger}`);
+  await act(async () => fireEvent.press(within(card).getByRole('button', { name })));
+}
+
+async function restoreFromFile(bytes: Uint8Array) {
+  const asset = { uri: localFiles.placeOutside('backup.json', bytes), name: 'backup.json', lastModified: 0 };
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+  await press('Restore from a file');
+}
+
+async function saveToFiles() {
+  await pressIn('daily', 'Save to Files');
+  const [uri = ''] = jest.mocked(shareAsync).mock.lastCall ?? [];
+  return { uri, text: mockCache.get(uri) ?? '' };
+}
+
+beforeEach(async () => {
+  await openWith(wedding);
+  updateSettings({ activeWeddingId: wedding.id, demoSeen: true });
+  await saveNow();
+});
+
+test('deleting a moment adds a preDeleteMoment backup, which restores as a copy with both moments', async () => {
+  await launchApp();
+  await press('Timeline', 'tab');
+  await press(/^Signing/);
+  await press('Delete moment');
+  await answerDialog('Delete moment');
+  await openBackups();
+  expect(await screen.findByText('preDeleteMoment')).toBeVisible();
+
+  await pressIn('preDeleteMoment', 'Restore as copy');
+  expect(await screen.findByRole('button', { name: /^Zoë \/ Sam, 1 moment,/ })).toBeVisible();
+  await press(/^Zoë \/ Sam \(restored\)/);
+  expect(await screen.findByRole('button', { name: /^Entrance/ })).toBeVisible();
+  expect(screen.getByRole('button', { name: /^Signing/ })).toBeVisible();
+});
+
+test("a deleted wedding's backups stay listed and restore", async () => {
+  await launchApp();
+  await press('Weddings', 'tab');
+  await press(/^Options for Zoë/);
+  await press('Delete');
+  await answerDialog('Delete wedding');
+  await openBackups();
+  expect(await screen.findByRole('button', { name: 'Backups of Zoë / Sam, deleted' })).toBeVisible();
+  await pressIn('preDeleteWedding', 'Restore as copy');
+  expect(names()).toEqual(['Zoë / Sam (restored)']);
+});
+
+test.each([
+  ['as it was saved', (text: string) => Buffer.from(text)],
+  ['with a byte order mark and CRLF', (text: string) => Buffer.from(`\uFEFF${text.replace(/\n/g, '\r\n')}`)],
+  ['as UTF-16', (text: string) => Buffer.from(`\uFEFF${text}`, 'utf16le')],
+  ['reformatted', (text: string) => Buffer.from(JSON.stringify(JSON.parse(text), null, '\t'))],
+])('a backup saved to Files restores from its file %s', async (_, resave) => {
+  await launchApp();
+  await openBackups();
+  const { uri, text } = await saveToFiles();
+  expect(uri).toMatch(/^cache\/Zoë Sam backup \d{4}-\d\d-\d\d \d{4}\.json$/);
+  await restoreFromFile(resave(text));
+  expect(names()).toEqual(['Zoë / Sam', 'Zoë / Sam (restored)']);
+});
+
+test('a file that is not a backup, has lost its accents or is too large changes nothing', async () => {
+  await launchApp();
+  await openBackups();
+  const { text } = await saveToFiles();
+  for (const [bytes, message] of [
+    [Buffer.from('{"version":1}'), "This backup can't be read."],
+    [Buffer.from(JSON.stringify(JSON.parse(text)), 'latin1'), "This backup can't be read."],
+    [Buffer.from(text.padEnd(10 * 1024 ** 2 + 1)), /at most 10 MB/],
+  ] as const) {
+    await restoreFromFile(bytes);
+    expect(await screen.findByText(message)).toBeVisible();
+  }
+  expect(getWeddings()).toEqual([wedding]);
+});
+
+test('a corrupt backup says so and changes nothing', async () => {
+  await backUpWedding(wedding, 'daily');
+  await localFiles.write((await localFiles.list(`backups/${wedding.id}`))[0] ?? '', '{"version":1,"pay');
+  await launchApp();
+  await openBackups();
+  const before = copyDisk();
+  await pressIn('daily', 'Restore as copy');
+  expect(screen.getByText("This backup can't be read.")).toBeVisible();
+  expect(copyDisk()).toEqual(before);
+});
+
+test('a failed write shows a banner, except in Live Mode, until it is saved', async () => {
+  const BANNER = 'Your last change is not saved yet';
+  await launchApp();
+  failWrites();
+  await act(async () => editWedding(wedding.id, updateWedding({ name: 'Renamed' })));
+  expect(await screen.findByText(BANNER)).toBeVisible();
+
+  act(() => useIsLive.setState(true));
+  expect(screen.queryByText(BANNER)).toBeNull();
+  act(() => useIsLive.setState(false));
+  mendStorage();
+  await press('Try again');
+  expect(screen.queryByText(BANNER)).toBeNull();
+  expect(await AsyncStorage.getItem(KEY)).toContain('Renamed');
+});
+
+test('a damaged wedding offers its latest backup, and its data is kept', async () => {
+  await backUpWedding(wedding, 'daily');
+  await AsyncStorage.setItem(KEY, 'damaged');
+  await launchApp();
+  expect(await screen.findByText("“Zoë / Sam” can't be read")).toBeVisible();
+  await press('Restore latest backup');
+  expect(await screen.findByRole('button', { name: /^Signing/ })).toBeVisible();
+  expect(screen.queryByText(/can't be read/)).toBeNull();
+  expect(await Promise.all((await listSetAside()).map(localFiles.readText))).toEqual(['damaged']);
+});
+
+test("a newer version's wedding stays where it is when its backup is restored", async () => {
+  await backUpWedding(wedding, 'daily');
+  await AsyncStorage.setItem(KEY, '{"version":2}');
+  await launchApp();
+  expect(await screen.findByText(/Update the app/)).toBeVisible();
+  await press('Restore latest backup');
+  expect(names()).toEqual(['Zoë / Sam (restored)']);
+  expect(await AsyncStorage.getItem(KEY)).toBe('{"version":2}');
+});
+
+test('storage that cannot be read at launch shows an error with a retry', async () => {
+  jest.mocked(AsyncStorage.getAllKeys).mockRejectedValueOnce(new Error('I/O error'));
+  render(<App />);
+  expect(await screen.findByText('Your weddings could not be opened')).toBeVisible();
+  await press('Try again');
+  expect(await screen.findByRole('button', { name: /^Signing/ })).toBeVisible();
+});
