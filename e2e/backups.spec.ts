@@ -21,11 +21,16 @@ async function deleteOpenMoment(page: Page) {
 const backupMarked = (page: Page, trigger: string) => page.getByRole('group').filter({ hasText: trigger });
 
 async function restoreFromFile(page: Page, buffer: Buffer) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Restore from a file').click()]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Restore from a file').click(),
+  ]);
   await chooser.setFiles({ name: 'backup.txt', mimeType: 'text/plain', buffer });
 }
 
-test('deleting a moment adds a preDeleteMoment backup, which restores as a copy with both moments', async ({ page }) => {
+test('deleting a moment adds a preDeleteMoment backup, which restores as a copy with both moments', async ({
+  page,
+}) => {
   await createTwoMoments(page, 'Our Day');
   await deleteOpenMoment(page);
   await expect(row(page, 'Signing')).toBeHidden();
@@ -37,7 +42,10 @@ test('deleting a moment adds a preDeleteMoment backup, which restores as a copy 
   await expect(row(page, 'Signing')).toBeVisible();
 });
 
-test('a downloaded backup restores on another device after an editor re-saved it', async ({ page, newDevice }) => {
+test('a downloaded backup restores on another device after an editor re-saved it', async ({
+  page,
+  newDevice,
+}) => {
   await createTwoMoments(page, 'Zoë / Sam');
   await deleteOpenMoment(page);
   await openBackups(page);

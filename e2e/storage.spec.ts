@@ -23,7 +23,10 @@ const fillLocalStorage = (page: Page) =>
   });
 
 for (const isFull of [false, true]) {
-  test(`two tabs keep each other's edits${isFull ? ' when localStorage is full' : ''}`, async ({ page, context }) => {
+  test(`two tabs keep each other's edits${isFull ? ' when localStorage is full' : ''}`, async ({
+    page,
+    context,
+  }) => {
     await createWedding(page);
     if (isFull) await fillLocalStorage(page);
     const second = await context.newPage();
@@ -67,7 +70,8 @@ test('a wedding that cannot be read offers its latest backup', async ({ page }) 
   await openBackups(page);
   await expect(button(page, 'Restore as copy').first()).toBeVisible();
   await page.evaluate(() => {
-    for (const key of Object.keys(localStorage)) if (key.startsWith('wedding:')) localStorage.setItem(key, '{"ver');
+    for (const key of Object.keys(localStorage))
+      if (key.startsWith('wedding:')) localStorage.setItem(key, '{"ver');
   });
 
   await page.reload();

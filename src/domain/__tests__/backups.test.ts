@@ -53,7 +53,9 @@ test('a restored copy has the same music and settings under new ids', () => {
     date: '2027-06-12',
     moments: [{ weddingId: copy.id, crossfadeSec: 4, tracks: [{ trimStartMs: 45_000 }, { loop: true }] }],
   });
-  expect(allTracks(copy).map(({ sourceId }) => sourceId)).toEqual(allTracks(wedding).map(({ sourceId }) => sourceId));
+  expect(allTracks(copy).map(({ sourceId }) => sourceId)).toEqual(
+    allTracks(wedding).map(({ sourceId }) => sourceId),
+  );
   expect(new Set([...idsOf(wedding), ...idsOf(copy)]).size).toBe(8);
 });
 

@@ -170,7 +170,9 @@ describe('the backups kept', () => {
       jest.setSystemTime(MORNING.getTime() - count * 3_600_000);
       await backUpWedding({ ...wedding, name: `Version ${count}` }, 'change');
     }
-    const names = [...localFiles.stored.values()].map((bytes) => JSON.parse(Buffer.from(bytes).toString()).payload.name);
+    const names = [...localFiles.stored.values()].map(
+      (bytes) => JSON.parse(Buffer.from(bytes).toString()).payload.name,
+    );
     expect(names).toEqual(Array.from({ length: 30 }, (_, index) => `Version ${index + 4}`));
     expect(await latestName()).toBe('Version 33');
   });

@@ -16,8 +16,12 @@ const { format: _format, version: _version, ...backup } = JSON.parse(fixture('ba
 
 test('a version 1 device store opens whole', async () => {
   await reopen({
-    values: Object.fromEntries(Object.entries(device.asyncStorage).map(([key, value]) => [key, JSON.stringify(value)])),
-    files: new Map(Object.entries<string>(device.files).map(([path, name]) => [path, Buffer.from(fixture(name))])),
+    values: Object.fromEntries(
+      Object.entries(device.asyncStorage).map(([key, value]) => [key, JSON.stringify(value)]),
+    ),
+    files: new Map(
+      Object.entries<string>(device.files).map(([path, name]) => [path, Buffer.from(fixture(name))]),
+    ),
   });
   const stored = (key: string) => device.asyncStorage[key].data;
   expect(useStorageHealth.getState().unreadable).toEqual({});

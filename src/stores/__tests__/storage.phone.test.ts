@@ -11,7 +11,15 @@ import { useStorageHealth } from '../storageHealth';
 import { editWedding } from '../weddingEdits';
 import { getWedding, getWeddings, putWedding } from '../weddingsStore';
 import { retryFailedWrites, saveNow } from '../writeQueue';
-import { beforeEachWrite, copyDisk, DISK_FULL, failWrites, mendStorage, openWith, reopen } from './support/device';
+import {
+  beforeEachWrite,
+  copyDisk,
+  DISK_FULL,
+  failWrites,
+  mendStorage,
+  openWith,
+  reopen,
+} from './support/device';
 
 jest.useFakeTimers();
 
@@ -80,7 +88,7 @@ test('a wedding of 3,000 tracks never becomes a value too large for Android to r
 
 test.each([
   ['cut short', encodeEnvelope(wedding).slice(0, 200), 'damaged'],
-  ['empty', '', 'damaged'],
+  ['blank', ' ', 'damaged'],
   ['out of range', encodeEnvelope({ ...wedding, name: '' }), 'damaged'],
   ["another wedding's", encodeEnvelope(aWedding()), 'damaged'],
   ['from a newer version', JSON.stringify({ version: 2, data: wedding }), 'newer'],
@@ -122,15 +130,25 @@ test("an edit keeps another tab's edit of the same wedding", async () => {
   rename('Ours');
   await saveNow();
   await reopen();
-  expect(getWedding(wedding.id)).toMatchObject({ name: 'Ours', moments: [{ name: 'Entrance' }, { name: 'Signing' }] });
+  expect(getWedding(wedding.id)).toMatchObject({
+    name: 'Ours',
+    moments: [{ name: 'Entrance' }, { name: 'Signing' }],
+  });
 });
 
 test("changing one setting keeps another tab's change to a different one", async () => {
-  await AsyncStorage.setItem('settings', encodeEnvelope({ ...useSettings.getState(), askBeforeFading: true }));
+  await AsyncStorage.setItem(
+    'settings',
+    encodeEnvelope({ ...useSettings.getState(), askBeforeFading: true }),
+  );
   updateSettings({ demoSeen: true });
   await saveNow();
   updateSettings({ activeWeddingId: wedding.id });
   await saveNow();
   await reopen();
-  expect(useSettings.getState()).toMatchObject({ askBeforeFading: true, demoSeen: true, activeWeddingId: wedding.id });
+  expect(useSettings.getState()).toMatchObject({
+    askBeforeFading: true,
+    demoSeen: true,
+    activeWeddingId: wedding.id,
+  });
 });

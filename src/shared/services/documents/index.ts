@@ -1,4 +1,4 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import type * as Encoding from '@exodus/bytes/encoding-lite.js';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shorten } from '../../../domain/text';
 import { files } from '../files';
@@ -22,5 +22,8 @@ export async function pickTextDocument(maxBytes: number): Promise<PickedText> {
   if (!asset) return { kind: 'cancelled' };
   const source = await files.openOutsideBytes(asset.file ? { blob: asset.file } : { uri: asset.uri });
   if (source.size > maxBytes) return { kind: 'tooLarge' };
+  // Not loaded at launch: beside a global `Buffer` it takes Expo's UTF-8-only decoder for Node's, and throws.
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  const { legacyHookDecode } = require('@exodus/bytes/encoding-lite.js') as typeof Encoding;
   return { kind: 'text', text: legacyHookDecode(await source.read(0, source.size)) };
 }

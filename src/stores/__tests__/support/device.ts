@@ -17,7 +17,9 @@ export interface Disk {
 }
 
 export const copyDisk = (): Disk => ({
-  values: { ...(AsyncStorage as unknown as { __INTERNAL_MOCK_STORAGE__: Disk['values'] }).__INTERNAL_MOCK_STORAGE__ },
+  values: {
+    ...(AsyncStorage as unknown as { __INTERNAL_MOCK_STORAGE__: Disk['values'] }).__INTERNAL_MOCK_STORAGE__,
+  },
   files: new Map(localFiles.stored),
 });
 
