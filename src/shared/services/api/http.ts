@@ -1,0 +1,33 @@
+import type { AxiosInstance, AxiosRequestConfig } from 'axios';
+import type { z } from 'zod';
+import { apiErrorSchema } from '../../../domain/api';
+import { loadAxios, serverAddress } from './connection';
+import { ApiFailure } from './failure';
+
+const TIMEOUT_MS = 15_000;
+
+let instance: AxiosInstance | undefined;
+
+async function openInstance(baseURL: string): Promise<AxiosInstance> {
+  const axios = await loadAxios();
+  return (instance ??= axios.create({ baseURL, timeout: TIMEOUT_MS, validateStatus: null }));
+}
+
+/** One request. Resolves to the validated reply, or rejects with an `ApiFailure`. */
+export async function send<Reply>(request: AxiosRequestConfig, schema: z.ZodType<Reply>): Promise<Reply> {
+  const address = serverAddress()?.trim().replace(/\/+$/, '');
+  if (!address) throw new ApiFailure('no_address');
+  const { status, data } = await openInstance(`${address}/api`)
+    .then((http) => http.request<unknown>(request))
+    .catch(() => Promise.reject(new ApiFailure('unreachable')));
+
+  if (status >= 300) {
+    const refusal = apiErrorSchema.safeParse(data).data;
+    if (refusal) throw new ApiFailure(refusal.code, refusal.message);
+    // A proxy's own error page.
+    throw new ApiFailure(status === 401 ? 'unauthorised' : 'unreachable');
+  }
+  const reply = schema.safeParse(data);
+  if (!reply.success) throw new ApiFailure('bad_reply');
+  return reply.data;
+}
