@@ -91,6 +91,10 @@ export const files: FileStore = {
     if (!file.exists) throw missingFileError(file.uri);
     return bytesOf(file);
   },
+  async discardOutside(outside) {
+    const file = locateOutside(outside);
+    if (file.uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+  },
   openUri: async (path) => ({ uri: locateExisting(path).uri, close: () => undefined }),
   exists: async (path) => locate(path).exists,
   async list(folder) {

@@ -4,6 +4,14 @@ import { missingFileError } from './errors';
 import { checkedPath, isDirectlyInside } from './paths';
 import type { ByteSource, FileContent, FileStore, OutsideFile } from './types';
 
+/** Safari plays a Blob only if it has a type. */
+const MEDIA_TYPES: Record<string, string | undefined> = {
+  mp3: 'audio/mpeg',
+  m4a: 'audio/mp4',
+  aac: 'audio/aac',
+  wav: 'audio/wav',
+};
+
 const database = createStore('wedding-music-files', 'files-v1');
 
 const find = async (path: string): Promise<Blob | undefined> => get<Blob>(checkedPath(path), database);
@@ -47,8 +55,10 @@ export const files: FileStore = {
   readBytes: async (path) => new Uint8Array(await (await findExisting(path)).arrayBuffer()),
   openBytes: async (path) => bytesOf(await findExisting(path)),
   openOutsideBytes: async (file) => bytesOf(await fetchOutside(file)),
+  discardOutside: async () => undefined,
   async openUri(path) {
-    const uri = URL.createObjectURL(await findExisting(path));
+    const blob = await findExisting(path);
+    const uri = URL.createObjectURL(blob.slice(0, blob.size, MEDIA_TYPES[path.split('.').pop() ?? '']));
     return { uri, close: () => URL.revokeObjectURL(uri) };
   },
   exists: async (path) => (await find(path)) !== undefined,

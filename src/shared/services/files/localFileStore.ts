@@ -15,6 +15,7 @@ interface LocalFileStore extends FileStore {
 
 const stored = new Map<string, Uint8Array>();
 const outside = new Map<string, Uint8Array>();
+let placedCount = 0;
 let failingPaths: RegExp | null = null;
 
 function readFrom(place: Map<string, Uint8Array>, key: string): Uint8Array {
@@ -51,6 +52,7 @@ export const localFiles: LocalFileStore = {
   readBytes: async (path) => read(path).slice(),
   openBytes: async (path) => bytesInMemory(read(path)),
   openOutsideBytes: async (file) => bytesInMemory(await readOutside(file)),
+  discardOutside: async ({ uri = '' }) => void outside.delete(uri),
   async openUri(path) {
     read(path);
     return { uri: `memory:///${path}`, close: () => undefined };
@@ -59,7 +61,7 @@ export const localFiles: LocalFileStore = {
   list: async (folder) => [...stored.keys()].filter((path) => isDirectlyInside(folder, path)),
   remove: async (path) => void stored.delete(checkedPath(path)),
   placeOutside(name, bytes) {
-    const uri = `memory:///outside/${outside.size}/${encodeURIComponent(name)}`;
+    const uri = `memory:///outside/${(placedCount += 1)}/${encodeURIComponent(name)}`;
     outside.set(uri, bytes);
     return uri;
   },

@@ -25,6 +25,8 @@ export interface FileStore {
   readBytes: (path: string) => Promise<Uint8Array>;
   openBytes: (path: string) => Promise<ByteSource>;
   openOutsideBytes: (file: OutsideFile) => Promise<ByteSource>;
+  /** Deletes the temporary copy that a picker or a download left in the cache. Any other file is left alone. */
+  discardOutside: (file: OutsideFile) => Promise<void>;
   /** An address that a player or the share sheet can use until it is closed. */
   openUri: (path: string) => Promise<OpenedUri>;
   exists: (path: string) => Promise<boolean>;

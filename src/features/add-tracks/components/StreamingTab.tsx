@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { addTracksText } from '../../../i18n/addTracks';
+import { EmptyState } from '../../../shared/components';
+import type { TabProps } from '../types';
+
+export function StreamingTab(_props: TabProps): ReactElement {
+  return <EmptyState title={addTracksText.tabs.streaming} />;
+}

@@ -1,0 +1,17 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
+import type { IncomingFile } from './types';
+
+/** A browser filters by extension too, and knows no type for some of these. */
+const TYPES =
+  Platform.OS === 'web' ? ['audio/*', '.mp3', '.m4a', '.wav', '.aif', '.aiff', '.aifc'] : ['audio/*'];
+
+/** Opens the system's picker. Empty if the user backs out. Pass each file to `files.discardOutside` when done. */
+export async function pickAudioFiles({ multiple }: { multiple: boolean }): Promise<IncomingFile[]> {
+  const { assets } = await getDocumentAsync({ type: TYPES, multiple, base64: false });
+  return (assets ?? []).map(({ name, uri, file }) => {
+    if (!file) return { name, uri };
+    URL.revokeObjectURL(uri);
+    return { name, blob: file };
+  });
+}

@@ -1,0 +1,24 @@
+import { DecoderUnavailable } from './refusal';
+
+export const SYSTEM_DECODES_LOSSLESS = true;
+
+type AudioApi = typeof import('react-native-audio-api');
+let loading: Promise<AudioApi> | undefined;
+
+async function loadAudioApi(): Promise<AudioApi> {
+  try {
+    const api = await import('react-native-audio-api');
+    // It is only a decoder here. The audio session belongs to the player.
+    api.AudioManager.disableSessionManagement();
+    return api;
+  } catch {
+    throw new DecoderUnavailable();
+  }
+}
+
+/** Decodes MP3, AAC or M4A bytes off the JavaScript thread. */
+export async function decodeWithSystem(bytes: Uint8Array, sampleRate: number): Promise<Float32Array[]> {
+  const { decodeAudioData } = await (loading ??= loadAudioApi());
+  const audio = await decodeAudioData(bytes.slice().buffer, sampleRate);
+  return Array.from({ length: audio.numberOfChannels }, (_, channel) => audio.getChannelData(channel));
+}
