@@ -65,8 +65,8 @@ export const momentEditorText = {
   },
   note: {
     label: 'Note for Live Mode',
-    placeholder: 'Start when the doors open',
-    hint: (used: number, limit: number): string => `Optional. ${used} of ${limit} characters.`,
+    placeholder: 'e.g. Start when the doors open',
+    hint: (used: number, limit: number): string => `${used} of ${limit} characters`,
   },
   play: 'Play moment',
   stop: 'Stop',

@@ -6,6 +6,12 @@ export const timelineText = {
   openWeddings: 'Open Weddings',
   editDetails: 'Change name or date',
   totals: { moments: 'Moments', tracks: 'Tracks', music: 'Total music' },
+  /** In words, because "20:45" beside a date reads as a time of day. */
+  musicLength: (ms: number): string => {
+    if (ms > 0 && ms < 60_000) return `${Math.floor(ms / 1000)} s`;
+    const minutes = Math.round(ms / 60_000);
+    return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+  },
   readiness: (problems: number): string =>
     problems === 0 ? 'All ready' : `${problems.toLocaleString('en')} to fix`,
   openReadiness: (state: string): string => `Open Readiness: ${state}`,
@@ -13,7 +19,7 @@ export const timelineText = {
   runningOrder: 'Running order',
   addMoment: 'Add moment',
   newMoment: 'New moment',
-  namePlaceholder: 'Entrance, Signing, First dance…',
+  namePlaceholder: 'e.g. Entrance',
   empty: {
     title: 'No moments yet',
     hint: 'A moment is one part of the day with its own music, such as the entrance or the first dance.',

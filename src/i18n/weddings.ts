@@ -9,6 +9,7 @@ export const weddingsText = {
     hint: 'Give your wedding a name, then plan its music moment by moment.',
   },
   search: 'Search weddings',
+  searchPlaceholder: 'Name, month or year',
   noMatch: { title: 'No wedding matches', hint: 'Try part of a name, or a month.' },
   proSummary: { label: 'Pro Summary', detail: 'Client weddings that need attention' },
   moments: (count: number): string => counted(count, 'moment'),
@@ -30,7 +31,7 @@ export const weddingsText = {
   form: {
     titles: { create: 'Create Wedding', rename: 'Rename Wedding', duplicate: 'Duplicate Wedding' },
     name: 'Wedding name',
-    namePlaceholder: 'Our wedding',
+    namePlaceholder: 'e.g. Our wedding',
     copySuffix: ' (copy)',
     copyHint: (name: string): string => `The copy gets every moment, track and timing of “${name}”.`,
     date: 'Wedding date',

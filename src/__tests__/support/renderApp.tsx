@@ -29,3 +29,19 @@ export async function answerDialog(name) {
   await act(() => jest.advanceTimersByTimeAsync(400));
   await act(async () => fireEvent.press(within(dialog).getByRole('button', { name })));
 }
+
+export async function typeInto(label, text) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+/** The accessible names of the buttons that match, in screen order. */
+export const buttonNames = (name) =>
+  screen.queryAllByRole('button', { name }).map((button) => button.props.accessibilityLabel);
+
+/** Closes the app and opens it again on the same storage. Needs fake timers. */
+export async function relaunchApp() {
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  screen.unmount();
+  await launchApp();
+}

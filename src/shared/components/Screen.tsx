@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spacing.sm,
     minHeight: 56,
     paddingTop: spacing.md,
     paddingLeft: spacing.lg,

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing, tones } from '../constants';
 import { AppText } from './AppText';
@@ -36,9 +36,20 @@ export function StepperSlider(props: Props): ReactElement {
     onCommit,
     disabled,
   } = props;
+  const thumbHeld = useRef(false);
   const stepBy = (delta: number): void => {
     const next = Math.min(max, Math.max(min, value + delta));
     onChange(next);
+    onCommit?.(next);
+  };
+  const slide = (next: number): void => {
+    if (next === value) return;
+    onChange(next);
+    // A screen reader moves the slider without ever holding or releasing it.
+    if (!thumbHeld.current) onCommit?.(next);
+  };
+  const release = (next: number): void => {
+    thumbHeld.current = false;
     onCommit?.(next);
   };
   return (
@@ -71,8 +82,9 @@ export function StepperSlider(props: Props): ReactElement {
           step={step}
           disabled={disabled}
           tapToSeek
-          onValueChange={(next) => next !== value && onChange(next)}
-          onSlidingComplete={onCommit}
+          onSlidingStart={() => (thumbHeld.current = true)}
+          onValueChange={slide}
+          onSlidingComplete={release}
           minimumTrackTintColor={colors.accent}
           maximumTrackTintColor={colors.faint}
           thumbTintColor={tones.accent.text}

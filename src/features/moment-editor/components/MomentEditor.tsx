@@ -42,13 +42,20 @@ export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Mo
   );
 
   const editor = { moment, editable };
+  const addTracks = (
+    <Button
+      icon="add"
+      label={text.addTracks}
+      disabled={!editable}
+      onPress={() => navigate('AddTracks', { weddingId, momentId })}
+    />
+  );
   const settingsFirst = tracks.length > MOST_TRACKS_ABOVE_SETTINGS;
   const settings = (
     <>
       <CrossfadeCard {...editor} />
       <FadeOutCard {...editor} />
       <LoopCard {...editor} plan={plan} />
-      <NoteField {...editor} />
       {editable && (
         <ConfirmedDelete
           label={text.delete.action}
@@ -67,16 +74,8 @@ export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Mo
       subtitle={wedding.name}
       scroll={false}
       wide={wide}
-      footer={
-        <ButtonRow>
-          <Button
-            icon="add"
-            label={text.addTracks}
-            disabled={!editable}
-            onPress={() => navigate('AddTracks', { weddingId, momentId })}
-          />
-        </ButtonRow>
-      }
+      actions={wide && addTracks}
+      footer={!wide && <ButtonRow>{addTracks}</ButtonRow>}
     >
       <TwoColumns panelWidth="50%" panel={wide && settings}>
         <ReorderList
@@ -104,6 +103,7 @@ export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Mo
             <>
               {!editable && <Notice tone="warning" message={rulesText.readOnly} />}
               <NameField {...editor} />
+              <NoteField {...editor} />
               {!wide && settingsFirst && settings}
               {tracks.length > 0 ? (
                 <Section title={text.tracks(tracks.length, formatClock(plan.durationMs))} />

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { updateMoment } from '../../../domain/changes';
 import { LIMITS } from '../../../domain/limits';
 import { momentNameSchema } from '../../../domain/schemas';
@@ -7,6 +8,8 @@ import { momentEditorText } from '../../../i18n/momentEditor';
 import { Field } from '../../../shared/components';
 import { editOrTell } from '../../../stores/editOrTell';
 import type { EditorProps } from '../types';
+
+const ONE_LINE_NOTE = 28;
 
 export function NameField({ moment, editable }: EditorProps): ReactElement {
   const [draft, setDraft] = useState<{ typed: string; nameBefore: string }>();
@@ -35,12 +38,13 @@ export function NameField({ moment, editable }: EditorProps): ReactElement {
 
 export function NoteField({ moment, editable }: EditorProps): ReactElement {
   const text = momentEditorText.note;
+  const long = moment.note.length > ONE_LINE_NOTE;
   return (
     <Field
       multiline
       label={text.label}
       placeholder={text.placeholder}
-      hint={text.hint(moment.note.length, LIMITS.note)}
+      hint={long ? text.hint(moment.note.length, LIMITS.note) : undefined}
       value={moment.note}
       maxLength={LIMITS.note}
       readOnly={!editable}
@@ -50,7 +54,13 @@ export function NoteField({ moment, editable }: EditorProps): ReactElement {
       onChangeText={(typed) =>
         editOrTell(moment.weddingId, updateMoment(moment.id, { note: typed.replace(/[\r\n]+/g, ' ') }))
       }
-      style={{ minHeight: 68, textAlignVertical: 'top' }}
+      style={[styles.note, long && styles.longNote]}
     />
   );
 }
+
+// A phone's field grows with its text; a browser's has to be told.
+const styles = StyleSheet.create({
+  note: Platform.select({ web: { height: 48 }, default: {} }),
+  longNote: Platform.select({ web: { height: 104 }, default: {} }),
+});

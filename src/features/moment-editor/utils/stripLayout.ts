@@ -19,7 +19,7 @@ export function passesToDraw(moment: PlayableMoment): Pass[] {
 }
 
 /** Half the width of a join, in slots. */
-export const joinReach = (joinMs: number): number => joinMs / SLOT_MS / 2;
+const joinReach = (joinMs: number): number => joinMs / SLOT_MS / 2;
 
 export const sampleRamp = (pointAt: (progress: number) => Point): Point[] =>
   Array.from({ length: RAMP_STEPS + 1 }, (_, step) => pointAt(step / RAMP_STEPS));

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatClock } from '../../../domain/clockTime';
 import { daysUntil } from '../../../domain/countdown';
 import { weddingProblems } from '../../../domain/readiness';
 import { allTracks } from '../../../domain/records';
@@ -24,7 +23,7 @@ export function DaySummary({ wedding }: { wedding: Wedding }): ReactElement {
   const totals = [
     [text.totals.moments, String(wedding.moments.length)],
     [text.totals.tracks, String(allTracks(wedding).length)],
-    [text.totals.music, formatClock(musicMs)],
+    [text.totals.music, text.musicLength(musicMs)],
   ];
 
   return (

@@ -65,26 +65,19 @@ export function RunningOrder({ wedding }: { wedding: Wedding }): ReactElement {
       wide={wide}
       actions={
         editable && (
-          <IconButton
-            icon="create-outline"
-            label={text.editDetails}
-            onPress={() => navigate('WeddingForm', { mode: 'rename', weddingId })}
-          />
+          <>
+            {wide && addMoment}
+            <IconButton
+              icon="create-outline"
+              label={text.editDetails}
+              onPress={() => navigate('WeddingForm', { mode: 'rename', weddingId })}
+            />
+          </>
         )
       }
       footer={!wide && addMoment}
     >
-      <TwoColumns
-        panelWidth="40%"
-        panel={
-          wide && (
-            <>
-              {summary}
-              {addMoment}
-            </>
-          )
-        }
-      >
+      <TwoColumns panelWidth="40%" panel={wide && summary}>
         <ReorderList
           items={moments}
           editable={editable}

@@ -59,6 +59,7 @@ export function WeddingsScreen(): ReactElement {
       <Field
         key="search"
         label={text.search}
+        placeholder={text.searchPlaceholder}
         value={query}
         onChangeText={setQuery}
         inputMode="search"

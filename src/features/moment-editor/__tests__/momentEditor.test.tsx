@@ -1,0 +1,126 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
+import { answerDialog, buttonNames, press, renderApp, typeInto } from '../../../__tests__/support/renderApp';
+import { storedApp } from '../../../__tests__/support/stored';
+import { getWeddings } from '../../../stores/weddingsStore';
+
+jest.useFakeTimers();
+
+async function openEditor(fields) {
+  await renderApp(storedApp([aWedding({ moments: [aMoment(fields)] })]));
+  await press(/^Entrance/);
+}
+
+const saved = () => getWeddings()[0].moments[0];
+const tracks = (...titles) => titles.map((title) => aTrack({ title }));
+const titles = () => buttonNames(/ dB/).map((name) => name.split(',')[0]);
+const slider = (label, event, value) =>
+  act(async () => fireEvent(screen.getByLabelText(label), event, value));
+
+test.each([
+  ['fade-out', 'fadeOutSec', 2, 15],
+  ['crossfade', 'crossfadeSec', 0, 10],
+])('the %s steps by 1 s and stops at its limits', async (name, field, min, max) => {
+  await openEditor({ [field]: min });
+  expect(screen.getByRole('button', { name: `Shorter ${name}` })).toBeDisabled();
+  for (let seconds = min + 1; seconds <= max; seconds++) {
+    await press(`Longer ${name}`);
+    expect(saved()[field]).toBe(seconds);
+  }
+  expect(screen.getByRole('button', { name: `Longer ${name}` })).toBeDisabled();
+});
+
+test('the strip follows a held slider, and the edit is made on release', async () => {
+  await openEditor({ tracks: tracks('Air', 'Canon') });
+  expect(screen.getByLabelText('Canon follows Air with no gap')).toBeVisible();
+  await slider('Crossfade', 'slidingStart', 0);
+  await slider('Crossfade', 'valueChange', 7);
+  expect(screen.getByLabelText('Air blends into Canon over 7 s')).toBeVisible();
+  expect(saved().crossfadeSec).toBe(0);
+  await slider('Crossfade', 'slidingComplete', 7);
+  expect(saved().crossfadeSec).toBe(7);
+});
+
+test('a slider moved by a screen reader, which never releases it, is saved', async () => {
+  await openEditor({});
+  await slider('Fade-out', 'valueChange', 6);
+  expect(saved().fadeOutSec).toBe(6);
+});
+
+test('a join that is too long for its tracks shows its real length', async () => {
+  await openEditor({
+    crossfadeSec: 8,
+    tracks: [...tracks('Air', 'Canon'), aTrack({ title: 'Bell', durationMs: 6500 })],
+  });
+  expect(
+    screen.getByText('The crossfade from “Canon” to “Bell” is shortened to 6.5 s to fit the tracks.'),
+  ).toBeVisible();
+  await press('Next join');
+  expect(screen.getByLabelText('Canon blends into Bell over 6.5 s')).toBeVisible();
+});
+
+test('a fade-out longer than a track allows is blocked, naming the track and the limit', async () => {
+  await openEditor({ tracks: [aTrack({ title: 'Bell', durationMs: 7000, fadeInSec: 2 })] });
+  await press('Longer fade-out');
+  expect(screen.getByText(/“Bell”.*longest fade-out it allows is 5 s/)).toBeVisible();
+  expect(saved().fadeOutSec).toBe(5);
+  await press('Shorter fade-out');
+  expect(screen.queryByText(/longest fade-out/)).toBeNull();
+});
+
+test('a track that arrived shorter than its fades is flagged until they fit', async () => {
+  await openEditor({ tracks: [aTrack({ title: 'Bell', durationMs: 4000 })] });
+  expect(screen.getByText(/“Bell” is shorter than/)).toBeVisible();
+  await press('Shorter fade-out');
+  expect(screen.queryByText(/is shorter than/)).toBeNull();
+});
+
+test('looping a track warns of the tracks that it cuts off', async () => {
+  await openEditor({ tracks: tracks('Air', 'Canon', 'Gigue') });
+  await press('Track', 'radio');
+  expect(screen.getByText('“Air” repeats, so the 2 tracks after it never play.')).toBeVisible();
+  expect(buttonNames(/Never plays/)).toHaveLength(2);
+  await press('Moment', 'radio');
+  expect(buttonNames(/Never plays/)).toEqual([]);
+  expect(screen.getByText('Join 1 of 3')).toBeVisible();
+});
+
+test('the name and note apply at once, and an emptied name falls back to the old one', async () => {
+  await openEditor({});
+  for (const typed of ['Ent', 'E', '']) await typeInto('Moment name', typed);
+  expect(screen.getByText('Enter a name of 1 to 40 characters.')).toBeVisible();
+  expect(saved().name).toBe('Entrance');
+  await typeInto('Moment name', 'First ');
+  expect(screen.getByLabelText('Moment name')).toHaveDisplayValue('First ');
+  await typeInto('Note for Live Mode', 'Wait for\nthe doors');
+  await press('Back');
+  expect(screen.getByRole('button', { name: /^First, 0 tracks/ })).toBeVisible();
+  expect(screen.getByText('Wait for the doors')).toBeVisible();
+});
+
+test('tracks show their trimmed length and gain, and can be moved and removed', async () => {
+  await openEditor({
+    tracks: [
+      aTrack({ title: 'Air', trimEndMs: 65_000, peakDbfs: -6, gainDb: 3 }),
+      ...tracks('Canon', 'Gigue'),
+    ],
+  });
+  expect(screen.getByRole('button', { name: /^Air, 1:05, \+3\.0 dB/ })).toBeVisible();
+  await press('Options for Air');
+  await press('Move to end');
+  await press('Close');
+  await press('Options for Canon');
+  await press('Remove track');
+  await answerDialog('Remove track');
+  expect(titles()).toEqual(['Gigue', 'Air']);
+});
+
+test('deleting a moment asks first, then returns to the Timeline', async () => {
+  await openEditor({});
+  await press('Delete moment');
+  await answerDialog('Cancel');
+  expect(saved()).toBeDefined();
+  await press('Delete moment');
+  await answerDialog('Delete moment');
+  expect(await screen.findByText('No moments yet')).toBeVisible();
+});

@@ -1,0 +1,92 @@
+import { act, screen } from '@testing-library/react-native';
+import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
+import { buttonNames, press, relaunchApp, renderApp, typeInto } from '../../../__tests__/support/renderApp';
+import { storedApp } from '../../../__tests__/support/stored';
+
+jest.useFakeTimers();
+
+const openTimeline = (fields) => renderApp(storedApp([aWedding(fields)]));
+const order = () => buttonNames(/, Fade \d+ s/).map((name) => name.split(',')[0]);
+
+test('moments that are added and reordered keep their order after a restart', async () => {
+  await renderApp();
+  await press('Start my wedding');
+  await typeInto('Wedding name', 'Our Day');
+  await press('Save');
+  for (const name of ['Prelude', 'Entrance', 'Signing']) {
+    await press('Add moment');
+    await typeInto('Moment name', name);
+    await press('Save');
+    await press('Back');
+  }
+  await press('Options for Signing');
+  await press('Move to start');
+  await press('Move down');
+  expect(screen.getByText('Position 2 of 3')).toBeVisible();
+  await relaunchApp();
+  expect(order()).toEqual(['Prelude', 'Signing', 'Entrance']);
+});
+
+test('cards and the total count trims and overlaps', async () => {
+  const tracks = [aTrack({ trimStartMs: 60_000 }), aTrack()];
+  await openTimeline({
+    moments: [
+      aMoment({ name: 'Prelude', tracks, crossfadeSec: 10, fadeOutSec: 8, loopMode: 'moment' }),
+      aMoment({ name: 'Dancing', tracks: [aTrack({ durationMs: 3_600_000 })] }),
+      aMoment({ name: 'Signing' }),
+    ],
+  });
+  expect(buttonNames(/, Fade/)).toEqual([
+    expect.stringMatching(/^Prelude, 2 tracks, 4:50, .*, Fade 8 s, Crossfade 10 s, Loops$/),
+    expect.stringMatching(/^Dancing, 1 track, 1:00:00, .*, Fade 5 s, No crossfade$/),
+    'Signing, 0 tracks, 0:00, No music, Fade 5 s, No crossfade',
+  ]);
+  expect(screen.getByText('1 h 5 min')).toBeVisible();
+});
+
+test('the typical running order comes in one tap, with a looping prelude', async () => {
+  await openTimeline({});
+  await press('Use a typical running order');
+  expect(order()).toHaveLength(7);
+  expect(buttonNames(/Loops$/)).toEqual([expect.stringMatching(/^Prelude/)]);
+  expect(screen.getByRole('button', { name: 'Open Readiness: 7 to fix' })).toBeVisible();
+});
+
+test('a moment needs a name, and closing the sheet keeps what was typed', async () => {
+  await openTimeline({});
+  await press('Add moment');
+  await press('Save');
+  expect(screen.getByText('Enter a name of 1 to 40 characters.')).toBeVisible();
+  await typeInto('Moment name', 'Vows');
+  await press('Close');
+  await press('Add moment');
+  expect(screen.getByLabelText('Moment name')).toHaveDisplayValue('Vows');
+});
+
+test('the 101st moment is refused before its name is asked for', async () => {
+  await openTimeline({ moments: Array.from({ length: 100 }, () => aMoment()) });
+  await press('Add moment');
+  expect(screen.getByText('A wedding can hold up to 100 moments.')).toBeVisible();
+  expect(screen.queryByLabelText('Moment name')).toBeNull();
+});
+
+test('the countdown moves on at midnight', async () => {
+  jest.setSystemTime(new Date(2030, 5, 10, 23, 59));
+  await openTimeline({ date: '2030-06-11' });
+  expect(screen.getByText('1 day to go')).toBeVisible();
+  await act(() => jest.advanceTimersByTimeAsync(120_000));
+  expect(screen.getByText('Today is the day')).toBeVisible();
+});
+
+test('a read-only wedding says why, offers no edits and can still go live', async () => {
+  await renderApp(storedApp([aWedding({ moments: [aMoment()] }), aWedding({}, new Date(2020, 0, 1))]));
+  expect(screen.getByText(/is read-only/)).toBeVisible();
+  expect(buttonNames(/Add moment|Options for/)).toEqual([]);
+  expect(screen.getByRole('button', { name: 'Go Live' })).toBeEnabled();
+  await press(/^Entrance/);
+  expect(screen.getByRole('button', { name: 'Longer fade-out' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Add Tracks' })).toBeDisabled();
+  await press('Back');
+  await press('Make this the editable wedding');
+  expect(screen.getByRole('button', { name: 'Add moment' })).toBeVisible();
+});
