@@ -13,7 +13,6 @@ import { TutorialsScreen } from '../features/tutorials/screens/TutorialsScreen';
 import { WeddingsScreen } from '../features/weddings/screens/WeddingsScreen';
 import { guardScreen } from './guardScreen';
 import type { SettingsStackParams, TabParams, TimelineStackParams, WeddingsStackParams } from './routes';
-import { StorageWarning } from './StorageWarning';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -60,12 +59,7 @@ export function TabNavigator(): ReactElement {
       initialRouteName="Timeline"
       backBehavior="initialRoute"
       screenOptions={OWN_HEADERS}
-      tabBar={(props) => (
-        <>
-          <StorageWarning />
-          <TabBar {...props} />
-        </>
-      )}
+      tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Weddings" component={WeddingsStack} />
       <Tabs.Screen name="Timeline" component={TimelineStack} />
