@@ -1,0 +1,84 @@
+import { act, screen } from '@testing-library/react-native';
+import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
+import { press } from '../../../__tests__/support/renderApp';
+import { openSetting, pass, PRO, startWithPlan } from '../../../__tests__/support/tiers';
+import { addTracks, updateWedding } from '../../../domain/changes';
+import { reminders } from '../../../shared/services/reminders';
+import { deleteWedding } from '../../../stores/deletions';
+import { useIsLive } from '../../../stores/liveGate';
+import { editWedding } from '../../../stores/weddingEdits';
+
+jest.useFakeTimers();
+afterEach(() => jest.restoreAllMocks());
+
+const FULL = { tier: 'full', ownsFullAccess: true };
+const wedding = aWedding({ date: '2027-01-16', moments: [aMoment()] });
+const kinds = async () => (await reminders.pending()).map(({ kind }) => kind).sort();
+
+async function afterCheck(change = () => undefined) {
+  await act(async () => change());
+  await pass(2000);
+}
+
+test('an empty moment is reminded of only after the upgrade', async () => {
+  await startWithPlan({}, [wedding]);
+  await openSetting('Reminders');
+  await press('Check now');
+  expect(await kinds()).toEqual(['countdown', 'countdown']);
+
+  await press('See plans');
+  await press('Unlock Full Access');
+  await press('Back');
+  await press('Check now');
+  expect(await kinds()).toEqual(['countdown', 'countdown', 'dayBefore', 'emptyMoment']);
+  expect(screen.getByText(/1 moment has no music\.\sThu 7 Jan 2027, 09:00 · emptyMoment/)).toBeVisible();
+});
+
+test('a second check schedules nothing, and an edit touches only its own wedding', async () => {
+  await startWithPlan(PRO, [aWedding({ name: 'Other', date: '2027-01-10' }), wedding]);
+  await afterCheck();
+  const schedule = jest.spyOn(reminders, 'schedule');
+  await openSetting('Reminders');
+  await press('Check now');
+  expect(schedule).not.toHaveBeenCalled();
+
+  await afterCheck(() => editWedding(wedding.id, updateWedding({ name: 'Renamed' })));
+  expect(schedule.mock.calls.map((call) => call[2])).toEqual(Array(4).fill(wedding.id));
+});
+
+test('fixing an issue, moving the date and deleting the wedding each withdraw reminders', async () => {
+  await startWithPlan(FULL, [wedding]);
+  await afterCheck();
+  await afterCheck(() => editWedding(wedding.id, addTracks(wedding.moments[0].id, [aTrack({ source: 'original' })])));
+  expect(await kinds()).not.toContain('emptyMoment');
+
+  await afterCheck(() => editWedding(wedding.id, updateWedding({ date: '2027-01-12' })));
+  const dayBefore = (await reminders.pending()).filter(({ kind }) => kind === 'dayBefore');
+  expect(dayBefore).toMatchObject([{ title: 'Our Day is tomorrow', fireAt: new Date(2027, 0, 11, 18) }]);
+
+  await afterCheck(() => deleteWedding(wedding.id));
+  expect(await kinds()).toEqual([]);
+});
+
+test('a check waits for Live Mode to end', async () => {
+  await startWithPlan(FULL, [wedding]);
+  await afterCheck();
+  await afterCheck(() => {
+    editWedding(wedding.id, updateWedding({ date: null }));
+    useIsLive.setState(true);
+  });
+  expect(await kinds()).toHaveLength(4);
+  await afterCheck(() => useIsLive.setState(false));
+  expect(await kinds()).toEqual([]);
+});
+
+test('a check that fails says so, and the next one makes up for it', async () => {
+  await startWithPlan(FULL, [aWedding({ date: '2027-01-16' })]);
+  const schedule = jest.spyOn(reminders, 'schedule').mockRejectedValue(new Error('Refused'));
+  await openSetting('Reminders');
+  expect(await screen.findByText(/could not be scheduled/)).toBeVisible();
+  schedule.mockRestore();
+  await press('Check now');
+  expect(screen.queryByText(/could not be scheduled/)).toBeNull();
+  expect(await kinds()).toEqual(['countdown', 'countdown', 'dayBefore']);
+});
