@@ -50,7 +50,10 @@ test('the Pro Summary leaves out a wedding that is 25 months away', async ({ pag
   await page.reload();
   await openTab(page, 'Weddings');
   await row(page, 'Pro Summary').click();
-  await expect(button(page, /^Client/)).toHaveText([/Client soon[^]*1 moment has no music/, /Client later[^]*no moments/]);
+  await expect(button(page, /^Client/)).toHaveText([
+    /Client soon[^]*1 moment has no music/,
+    /Client later[^]*no moments/,
+  ]);
 });
 
 test.describe('in New York, as the clocks go forward', () => {

@@ -5,7 +5,12 @@ import { press, renderApp } from './renderApp';
 /** A Wednesday, at local noon. */
 export const NOW = new Date(2027, 0, 6, 12);
 
-export const PRO = { tier: 'pro', trialUsed: true, renewal: 'monthly', proExpiresAt: '2027-02-01T12:00:00.000Z' };
+export const PRO = {
+  tier: 'pro',
+  trialUsed: true,
+  renewal: 'monthly',
+  proExpiresAt: '2027-02-01T12:00:00.000Z',
+};
 
 export const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 

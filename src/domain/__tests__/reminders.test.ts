@@ -9,7 +9,8 @@ const DAY_MS = 86_400_000;
 
 const ready = (date: string | null, fields = {}) =>
   aWedding({ date, moments: [aMoment({ tracks: [aTrack()] })], ...fields });
-const withEmptyMoment = (date: string | null, fields = {}) => aWedding({ date, moments: [aMoment()], ...fields });
+const withEmptyMoment = (date: string | null, fields = {}) =>
+  aWedding({ date, moments: [aMoment()], ...fields });
 
 const plan = (weddings: Wedding[], tier: Tier, now = WEDNESDAY_NOON, zone = 'UTC') =>
   planReminders(weddings, tier, new Date(now), zone).map(
@@ -26,14 +27,18 @@ test('the free tier gets the countdown at 30, 7 and 1 days, and nothing else', (
 });
 
 test('Full Access adds one reminder for each kind of issue, and the evening before', () => {
-  const tracks = (['needsDownload', 'missing', 'unauthorised'] as const).map((offlineState) => aTrack({ offlineState }));
-  expect(plan([aWedding({ date: '2027-01-10', moments: [aMoment(), aMoment({ tracks })] })], 'full')).toEqual([
-    'offline 2027-01-07T09:00',
-    'emptyMoment 2027-01-07T09:00',
-    'authLost 2027-01-07T09:00',
-    'countdown 2027-01-09T09:00',
-    'dayBefore 2027-01-09T18:00',
-  ]);
+  const tracks = (['needsDownload', 'missing', 'unauthorised'] as const).map((offlineState) =>
+    aTrack({ offlineState }),
+  );
+  expect(plan([aWedding({ date: '2027-01-10', moments: [aMoment(), aMoment({ tracks })] })], 'full')).toEqual(
+    [
+      'offline 2027-01-07T09:00',
+      'emptyMoment 2027-01-07T09:00',
+      'authLost 2027-01-07T09:00',
+      'countdown 2027-01-09T09:00',
+      'dayBefore 2027-01-09T18:00',
+    ],
+  );
 });
 
 test.each([
@@ -50,12 +55,18 @@ test('on the day itself an issue is raised until 09:00 and never after the weddi
 });
 
 test('demo, past and undated weddings get nothing', () => {
-  const weddings = [withEmptyMoment('2027-02-01', { isDemo: true }), withEmptyMoment('2027-01-05'), withEmptyMoment(null)];
+  const weddings = [
+    withEmptyMoment('2027-02-01', { isDemo: true }),
+    withEmptyMoment('2027-01-05'),
+    withEmptyMoment(null),
+  ];
   expect(plan(weddings, 'pro')).toEqual([]);
 });
 
 test('Pro gets a summary at 09:00 on Mondays, right across a change of the clocks', () => {
-  expect(only('proSummary', plan([ready('2027-09-01')], 'pro', '2027-03-15T08:30:00Z', 'Europe/London'))).toEqual([
+  expect(
+    only('proSummary', plan([ready('2027-09-01')], 'pro', '2027-03-15T08:30:00Z', 'Europe/London')),
+  ).toEqual([
     'proSummary 2027-03-15T09:00',
     'proSummary 2027-03-22T09:00',
     'proSummary 2027-03-29T08:00',
@@ -79,7 +90,13 @@ test.each([
 });
 
 test('in any zone at any time, every reminder lies ahead, in order, at its local hour', () => {
-  const zones = fc.constantFrom('Pacific/Pago_Pago', 'America/Santiago', 'Europe/Berlin', 'Asia/Kolkata', 'Pacific/Chatham');
+  const zones = fc.constantFrom(
+    'Pacific/Pago_Pago',
+    'America/Santiago',
+    'Europe/Berlin',
+    'Asia/Kolkata',
+    'Pacific/Chatham',
+  );
   const times = fc.integer({ min: Date.UTC(2027, 0), max: Date.UTC(2028, 0) });
   fc.assert(
     fc.property(zones, times, fc.integer({ min: 3, max: 60 }), (timeZone, now, days) => {
@@ -88,7 +105,9 @@ test('in any zone at any time, every reminder lies ahead, in order, at its local
       expect(planned.length).toBeGreaterThanOrEqual(3);
       planned.forEach(({ kind, fireAt }, index) => {
         expect(+fireAt).toBeGreaterThanOrEqual(index === 0 ? now + 1 : +planned[index - 1].fireAt);
-        expect(fireAt.toLocaleTimeString('en-GB', { timeZone })).toBe(kind === 'dayBefore' ? '18:00:00' : '09:00:00');
+        expect(fireAt.toLocaleTimeString('en-GB', { timeZone })).toBe(
+          kind === 'dayBefore' ? '18:00:00' : '09:00:00',
+        );
       });
     }),
     { seed: 6, numRuns: 150 },
@@ -112,14 +131,23 @@ describe('the Pro Summary', () => {
 
   test('runs from today to 24 calendar months on, inclusive, sorted by date', () => {
     const dates = ['2029-01-07', '2029-01-06', '2027-01-05', '2027-01-06', null];
-    expect(listed('2027-01-06', dates.map((date) => withEmptyMoment(date)))).toEqual(['2027-01-06', '2029-01-06']);
+    expect(
+      listed(
+        '2027-01-06',
+        dates.map((date) => withEmptyMoment(date)),
+      ),
+    ).toEqual(['2027-01-06', '2029-01-06']);
   });
 
   test('ends on 28 February when it starts on a leap day', () => {
-    expect(listed('2028-02-29', [withEmptyMoment('2030-02-28'), withEmptyMoment('2030-03-01')])).toEqual(['2030-02-28']);
+    expect(listed('2028-02-29', [withEmptyMoment('2030-02-28'), withEmptyMoment('2030-03-01')])).toEqual([
+      '2030-02-28',
+    ]);
   });
 
   test('lists a wedding with no moments, and not one that is ready', () => {
-    expect(listed('2027-01-06', [ready('2027-02-01'), aWedding({ date: '2027-03-01' })])).toEqual(['2027-03-01']);
+    expect(listed('2027-01-06', [ready('2027-02-01'), aWedding({ date: '2027-03-01' })])).toEqual([
+      '2027-03-01',
+    ]);
   });
 });

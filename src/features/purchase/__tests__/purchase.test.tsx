@@ -40,15 +40,20 @@ test('restoring with nothing bought says so', async () => {
   expect(screen.getByText('No purchase was found to restore.')).toBeVisible();
 });
 
-test.each(['Refused', 'Cancelled'])('a purchase that is %s changes nothing, and keeps the free month', async (outcome) => {
-  await openPurchase();
-  await press(outcome, 'radio');
-  await press('Start Pro yearly');
-  expect(screen.getByText(`The purchase was ${outcome.toLowerCase()}. Your plan has not changed.`)).toBeVisible();
-  expect(currentTier()).toBe('free');
-  await press('Start Pro yearly');
-  expect(screen.getByText('Renews yearly from 6 February 2027.')).toBeVisible();
-});
+test.each(['Refused', 'Cancelled'])(
+  'a purchase that is %s changes nothing, and keeps the free month',
+  async (outcome) => {
+    await openPurchase();
+    await press(outcome, 'radio');
+    await press('Start Pro yearly');
+    expect(
+      screen.getByText(`The purchase was ${outcome.toLowerCase()}. Your plan has not changed.`),
+    ).toBeVisible();
+    expect(currentTier()).toBe('free');
+    await press('Start Pro yearly');
+    expect(screen.getByText('Renews yearly from 6 February 2027.')).toBeVisible();
+  },
+);
 
 test('a cancelled Pro runs on, and after a lapse there is no second free month', async () => {
   await openPurchase();
@@ -65,15 +70,18 @@ test.each([
   ['free', {}, false],
   ['full', { tier: 'full', ownsFullAccess: true }, false],
   ['pro', PRO, true],
-])('only Pro can add a second wedding (%s), and the demo is never counted', async (_tier, entitlement, canAdd) => {
-  await startWithPlan(entitlement, [aWedding({ isDemo: true })]);
-  await act(async () => {
-    expect(createWedding({ name: 'First', date: null }).ok).toBe(true);
-    expect(createWedding({ name: 'Second', date: null })).toMatchObject(
-      canAdd ? { ok: true } : { message: rulesText.weddingCap },
-    );
-  });
-});
+])(
+  'only Pro can add a second wedding (%s), and the demo is never counted',
+  async (_tier, entitlement, canAdd) => {
+    await startWithPlan(entitlement, [aWedding({ isDemo: true })]);
+    await act(async () => {
+      expect(createWedding({ name: 'First', date: null }).ok).toBe(true);
+      expect(createWedding({ name: 'Second', date: null })).toMatchObject(
+        canAdd ? { ok: true } : { message: rulesText.weddingCap },
+      );
+    });
+  },
+);
 
 test('after a lapse every wedding is listed, and the user chooses the one to edit', async () => {
   await startWithPlan({ ...ENDING_PRO, proExpiresAt: '2027-01-01T00:00:00.000Z' }, [newer, older]);

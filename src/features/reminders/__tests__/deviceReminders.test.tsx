@@ -16,10 +16,17 @@ import { centre, notificationsModule, resetCentre } from './notificationCentre';
 jest.unmock('../../../shared/services/reminders/deviceReminders');
 jest.mock('expo-notifications', () => jest.requireActual('./notificationCentre').notificationsModule);
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-background-task', () => ({ registerTaskAsync: jest.fn(), BackgroundTaskResult: { Success: 1 } }));
+jest.mock('expo-background-task', () => ({
+  registerTaskAsync: jest.fn(),
+  BackgroundTaskResult: { Success: 1 },
+}));
 jest.useFakeTimers();
 
-const UNASKED = { status: Platform.OS === 'android' ? 'denied' : 'undetermined', granted: false, canAskAgain: true };
+const UNASKED = {
+  status: Platform.OS === 'android' ? 'denied' : 'undetermined',
+  granted: false,
+  canAskAgain: true,
+};
 const undated = aWedding({ name: 'Undated' });
 const dated = aWedding({ name: 'Dated', date: '2027-01-16', moments: [aMoment()] });
 
@@ -51,7 +58,9 @@ test('permission is asked when a wedding first has a date, and reminders are sil
     },
   ]);
   const channel = notificationsModule.setNotificationChannelAsync.mock.lastCall;
-  expect(channel).toEqual(Platform.select({ android: ['reminders', expect.objectContaining({ sound: null })] }));
+  expect(channel).toEqual(
+    Platform.select({ android: ['reminders', expect.objectContaining({ sound: null })] }),
+  );
 });
 
 test('a refusal is not asked again unprompted, and the screen offers the way out', async () => {

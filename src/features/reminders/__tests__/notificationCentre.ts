@@ -33,6 +33,10 @@ export const notificationsModule = {
 };
 
 export function resetCentre(fields = {}) {
-  Object.assign(centre, { requests: new Map(), mostPending: 0, permission: GRANTED, answer: GRANTED }, fields);
+  Object.assign(
+    centre,
+    { requests: new Map(), mostPending: 0, permission: GRANTED, answer: GRANTED },
+    fields,
+  );
   notificationsModule.requestPermissionsAsync.mockClear();
 }
