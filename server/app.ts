@@ -1,12 +1,24 @@
 import express, { type Express } from 'express';
 import { join } from 'node:path';
 
+import type { Backend } from './backend';
+import { answerErrors } from './middleware/answerErrors';
+import { apiRoutes } from './routes/api';
 import { webAppRoutes } from './routes/webApp';
 
-export function createApp(): Express {
-  return express()
-    .disable('x-powered-by')
-    .get('/api/health', (_request, response) => response.json({ status: 'ok' }))
-    .use('/api', (_request, response) => response.sendStatus(404))
-    .use(webAppRoutes(join(__dirname, '../dist/web')));
+export function createApp(backend: Backend, webFolder = join(__dirname, '../dist/web')): Express {
+  return (
+    express()
+      .disable('x-powered-by')
+      // API replies are never cached, so hashing them would be wasted. Files keep their own ETags.
+      .disable('etag')
+      .set('trust proxy', backend.settings.TRUSTED_PROXIES)
+      .use((_request, response, next) => {
+        response.set('X-Content-Type-Options', 'nosniff');
+        next();
+      })
+      .use('/api', apiRoutes(backend))
+      .use(webAppRoutes(webFolder))
+      .use(answerErrors(backend.log))
+  );
 }

@@ -1,7 +1,63 @@
-import { serve } from './commands/serve';
-import { readSettings } from './settings';
+import { Command, InvalidOptionArgumentError, Option } from 'commander';
+import { config as loadEnvFile } from 'dotenv';
 
-serve(readSettings(process.env)).catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exit(1);
+import { description, name, version } from '../package.json';
+import { openBackend, type Backend } from './backend';
+import { publish } from './commands/publish';
+import { render } from './commands/render';
+import { serve } from './commands/serve';
+import { messageOf } from './errors';
+import { ENSEMBLES, OCCASIONS } from './originals/scoreHeader';
+import type { TrackDetails } from './services/originals';
+import { describeSettings, readSettings } from './settings';
+
+async function withBackend(command: (backend: Backend) => Promise<void>): Promise<void> {
+  loadEnvFile({ quiet: true });
+  const backend = await openBackend(readSettings(process.env));
+  try {
+    await command(backend);
+  } finally {
+    await backend.close();
+  }
+}
+
+function parsePeak(text: string): number {
+  if (!/^[+-]?\d+(\.\d+)?$/.test(text)) throw new InvalidOptionArgumentError('Give a number, such as -1.5.');
+  return Number(text);
+}
+
+const program = new Command(name)
+  .description(description)
+  .version(version)
+  .addHelpText('after', `\nSettings, from the environment or a .env file:\n${describeSettings()}`);
+
+program
+  .command('serve', { isDefault: true })
+  .description('serve the app and its backend (the default)')
+  .action(async (_options, { args }: Command) => {
+    if (args.length > 0) throw new Error(`There is no command "${args[0]}". See ${name} --help.`);
+    return withBackend(serve);
+  });
+
+program
+  .command('render [ids...]')
+  .description('render the built-in Originals ahead of their first download', { ids: 'only these tracks' })
+  .action((ids: string[]) => withBackend((backend) => render(backend, ids)));
+
+program
+  .command('publish <file>')
+  .allowExcessArguments(false)
+  .description('add a track to the Originals', { file: 'an MP3, M4A (AAC) or WAV file of up to 100 MB' })
+  .option('--title <text>', "instead of the file's tag or name")
+  .option('--composer <text>', "instead of the file's tag")
+  .addOption(new Option('--occasion <name>', 'when it suits').choices([...OCCASIONS]))
+  .addOption(new Option('--ensemble <name>', 'what plays it').choices([...ENSEMBLES]))
+  .option('--peak-dbfs <number>', 'its loudness value', parsePeak)
+  .action((file: string, details: Partial<TrackDetails>) =>
+    withBackend((backend) => publish(backend, file, details)),
+  );
+
+program.parseAsync().catch((error: unknown) => {
+  console.error(messageOf(error));
+  process.exitCode = 1;
 });

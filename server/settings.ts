@@ -27,6 +27,25 @@ const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
+const MEANINGS: Record<keyof Settings, string> = {
+  HOST: 'the address to listen on (127.0.0.1)',
+  PORT: 'the port to listen on (3000)',
+  DATA_DIR: 'where the database and audio are kept (./data)',
+  DATABASE_URL: 'a postgres:// address, to use instead of SQLite',
+  TOKEN_SECRET: 'signs tokens (made at first start)',
+  TRUSTED_PROXIES: 'how many proxies stand in front (0)',
+  ALLOWED_ORIGINS: 'other sites that may call the API, comma-separated',
+  REQUESTS_PER_MINUTE: 'API calls from one address (1200)',
+  INSTALLS_PER_HOUR: 'new installs from one address (120)',
+  LOG_LEVEL: 'debug, info, warn, error or silent (info)',
+};
+
+export function describeSettings(): string {
+  return Object.entries(MEANINGS)
+    .map(([name, meaning]) => `  ${name.padEnd(21)}${meaning}`)
+    .join('\n');
+}
+
 /** A variable that is set but empty counts as not set. */
 export function readSettings(env: Record<string, string | undefined>): Settings {
   const given = Object.entries(env).filter(([, value]) => value?.trim());

@@ -1,12 +1,29 @@
 import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
+import { createServer } from 'node:http';
+import { isIPv6, type AddressInfo } from 'node:net';
 
 import { createApp } from '../app';
-import type { Settings } from '../settings';
+import type { Backend } from '../backend';
+import { messageOf } from '../errors';
 
-export async function serve(settings: Settings): Promise<void> {
-  const server = createApp().listen(settings.PORT, settings.HOST);
-  await once(server, 'listening');
+/** How long calls in progress get to finish once the server is told to stop. */
+const GRACE_MS = 2_000;
+/** Longer than a proxy keeps an idle connection, so it never reuses one that we are closing. */
+const KEEP_ALIVE_MS = 75_000;
+
+/** Resolves when the server has been told to stop, and has. */
+export async function serve(backend: Backend): Promise<void> {
+  const { HOST, PORT } = backend.settings;
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(backend)).listen(PORT, HOST);
+  await once(server, 'listening').catch((error: unknown) => {
+    throw new Error(`Cannot listen (${messageOf(error)}). Set PORT or HOST to another value.`);
+  });
+  // npm passes Ctrl-C on, so the signal can come twice.
+  const toldToStop = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   const { port } = server.address() as AddressInfo;
-  console.log(`Wedding Music Playlist is running at http://${settings.HOST}:${port}`);
+  console.log(`Wedding Music Playlist is running at http://${isIPv6(HOST) ? `[${HOST}]` : HOST}:${port}`);
+
+  await toldToStop;
+  setTimeout(() => server.closeAllConnections(), GRACE_MS).unref();
+  await once(server.close(), 'close');
 }

@@ -1,0 +1,49 @@
+import { readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { listScores } from '../originals/catalogue';
+import { readSettings } from '../settings';
+import { openApp, runCommand, scratchFolder } from './support/servers';
+
+test('by default the server is reachable from this machine alone, and an empty setting changes nothing', () => {
+  expect(readSettings({ HOST: '', PORT: ' ' })).toMatchObject({ HOST: '127.0.0.1', PORT: 3000 });
+});
+
+test.each([
+  ['PORT', 'eighty'],
+  ['PORT', '70000'],
+  ['DATABASE_URL', 'mysql://db'],
+  ['TOKEN_SECRET', 'short'],
+])('%s=%s is refused by name', (name, value) => {
+  expect(() => readSettings({ [name]: value })).toThrow(name);
+});
+
+test('--help names the commands and settings, and writes nothing', async () => {
+  const folder = scratchFolder();
+  const { code, stdout } = await runCommand(['--help'], {}, folder);
+  expect(code).toBe(0);
+  for (const word of ['serve', 'render', 'publish', 'PORT', 'HOST', 'DATA_DIR'])
+    expect(stdout).toContain(word);
+  expect(readdirSync(folder)).toEqual([]);
+});
+
+test('a mistyped command starts no server', async () => {
+  const { code, stderr } = await runCommand(['pubish'], { PORT: '0' });
+  expect([code, stderr]).toEqual([1, expect.stringContaining('pubish')]);
+});
+
+test('a port in use is explained', async () => {
+  const { code, stderr } = await runCommand([], { PORT: new URL((await openApp({})).url).port });
+  expect([code, stderr]).toEqual([1, expect.stringMatching(/already in use.*Set PORT/)]);
+});
+
+test('render fills the cache of the DATA_DIR that .env names', async () => {
+  const folder = scratchFolder();
+  writeFileSync(join(folder, '.env'), '\ufeffDATA_DIR="my data"\r\n');
+  const [shortest] = listScores().sort((a, b) => a.durationMs - b.durationMs);
+  expect(await runCommand(['render', shortest.id], {}, folder)).toMatchObject({
+    code: 0,
+    stdout: `1/1 ${shortest.title}\n`,
+  });
+  expect(readdirSync(join(folder, 'my data/originals'))).toEqual([expect.stringContaining(shortest.id)]);
+});

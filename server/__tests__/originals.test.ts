@@ -1,0 +1,140 @@
+import { readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import request from 'supertest';
+
+import { mp3Tone, wavTone } from '../../e2e/support/tones';
+import { catalogueSchema } from '../../src/domain/api';
+import { listScores } from '../originals/catalogue';
+import { RenderQueue } from '../services/renderQueue';
+import { onBothDatabases } from './support/databases';
+import { moveClock, openApp, runCommand, scratchFolder, startProcess } from './support/servers';
+
+const SCALE =
+  'X:1\nT:Scale\nC:Traditional\nG:prelude\nN:piano\nM:4/4\nL:1/4\nQ:1/4=120\nK:C\nV:1\n%%MIDI program 0\nCDEF|G4|]\n';
+
+function scoresNamed(...ids: string[]) {
+  const folder = scratchFolder();
+  for (const id of ids) writeFileSync(join(folder, `${id}.abc`), SCALE);
+  return listScores(folder);
+}
+
+async function catalogue(url: string, since?: string) {
+  return catalogueSchema.parse((await request(url).get('/api/originals').query({ since }).expect(200)).body);
+}
+
+const download = (fileUrl: string) => request(fileUrl).get('').responseType('blob');
+
+function saved({ name, buffer }: { name: string; buffer: Buffer }) {
+  const path = join(scratchFolder(), name);
+  writeFileSync(path, buffer);
+  return path;
+}
+
+test('a first start lists every score at once, with nothing rendered', async () => {
+  const server = await startProcess({});
+  const records = await catalogue(server.url);
+  expect(records).toMatchObject(listScores().map(({ id, title, durationMs }) => ({ id, title, durationMs })));
+  expect(readdirSync(server.dataDir)).not.toContain('originals');
+});
+
+test('a track renders once however many ask, and is then served from the cache, in ranges too', async () => {
+  const renders = jest.spyOn(RenderQueue.prototype, 'render');
+  const scores = scoresNamed('scale');
+  const { url, dataDir } = await openApp({}, { scores });
+  const [{ fileUrl, durationMs }] = await catalogue(url);
+  const [first, second] = await Promise.all(
+    [1, 2].map(() => download(fileUrl).expect(200).expect('Content-Type', 'audio/mpeg')),
+  );
+  expect(second.body.equals(first.body)).toBe(true);
+  const bytesPerMs = 160 / 8;
+  expect(Math.abs(first.body.length / bytesPerMs - durationMs)).toBeLessThan(100);
+
+  const [restarted] = await catalogue((await openApp({ DATA_DIR: dataDir }, { scores })).url);
+  const part = await download(restarted.fileUrl).set('Range', 'bytes=100-199').expect(206);
+  expect(part.body).toEqual(first.body.subarray(100, 200));
+  await download(fileUrl).set('If-None-Match', first.headers.etag).expect(304);
+  const beyond = await request(fileUrl).get('').set('Range', 'bytes=99999999-').expect(416);
+  expect(beyond.body.code).toBe('range_not_satisfiable');
+  expect(renders).toHaveBeenCalledTimes(1);
+});
+
+test('a render that fails is an error, caches nothing, and is tried again', async () => {
+  const scores = scoresNamed('scale');
+  const { url, dataDir } = await openApp({}, { scores });
+  writeFileSync(scores[0].path, 'not a score');
+  await request(url).get('/api/originals/scale.mp3').expect(500);
+  expect(readdirSync(dataDir)).not.toContain('originals');
+  writeFileSync(scores[0].path, SCALE);
+  await request(url).get('/api/originals/scale.mp3').expect(200);
+});
+
+test('fileUrl follows the host that was asked, and forwarded names only behind a trusted proxy', async () => {
+  const scores = scoresNamed('scale');
+  const fileUrlWith = async (TRUSTED_PROXIES: string) => {
+    const { url } = await openApp({ TRUSTED_PROXIES }, { scores });
+    const forwarded = { 'X-Forwarded-Host': 'music.example', 'X-Forwarded-Proto': 'https' };
+    const { body } = await request(url)
+      .get('/api/originals')
+      .set({ Host: 'laptop.local:3000', ...forwarded });
+    return body[0].fileUrl;
+  };
+  jest.spyOn(console, 'error').mockImplementation();
+  expect(await fileUrlWith('0')).toBe('http://laptop.local:3000/api/originals/scale.mp3');
+  expect(await fileUrlWith('1')).toBe('https://music.example/api/originals/scale.mp3');
+});
+
+test.each([
+  ['notes.mp3', Buffer.from('These are not sounds.'), 'not audio'],
+  ['empty.wav', Buffer.alloc(0), 'not audio'],
+  ['blip.wav', wavTone({ title: 'blip', seconds: 0.2 }).buffer, 'less than a second'],
+])('publishing %s is refused with the cause', async (name, buffer, cause) => {
+  const { code, stderr } = await runCommand(['publish', saved({ name, buffer })]);
+  expect([code, stderr]).toEqual([1, expect.stringContaining(cause)]);
+});
+
+onBothDatabases((newDatabase) => {
+  test('a score that an upgrade brings is the only one newer than the rest', async () => {
+    const database = await newDatabase();
+    const before = await openApp(database, { scores: scoresNamed('old') });
+    const [{ addedAt }] = await catalogue(before.url);
+    moveClock(1);
+    const { url } = await openApp(
+      { ...database, DATA_DIR: before.dataDir },
+      { scores: scoresNamed('new', 'old') },
+    );
+    expect(await catalogue(url)).toMatchObject([{ id: 'old', addedAt }, { id: 'new' }]);
+    expect(await catalogue(url, addedAt)).toMatchObject([{ id: 'new' }]);
+    await request(url).get('/api/originals?since=soon').expect(400);
+  });
+
+  test('a published track appears on a running server, and downloads as it was given', async () => {
+    const database = await newDatabase();
+    const { url, dataDir } = await openApp(database, { scores: scoresNamed('scale') });
+    const [{ addedAt }] = await catalogue(url);
+    // With PostgreSQL the publisher needs no folder in common with the server.
+    const env = { ...database, DATA_DIR: database.DATABASE_URL ? scratchFolder() : dataDir };
+    const publish = async (...args: string[]) =>
+      expect(await runCommand(['publish', ...args], env)).toMatchObject({ code: 0, stderr: '' });
+    const wav = wavTone({ title: 'Première danse', seconds: 2 });
+
+    await publish(saved(wav));
+    const [track] = await catalogue(url, addedAt);
+    expect(track).toMatchObject({ title: 'Première danse', durationMs: 2000 });
+    expect((await download(track.fileUrl).expect(200)).body.equals(wav.buffer)).toBe(true);
+
+    const mp3 = await mp3Tone({ title: 'misnamed', seconds: 3 });
+    await publish(saved({ ...mp3, name: 'misnamed.wav' }), '--peak-dbfs', '-6', '--occasion', 'signing');
+    await publish(saved(wav), '--title', 'First dance');
+    expect(await catalogue(url, track.addedAt)).toMatchObject([
+      { peakDbfs: -6, occasion: 'signing', fileUrl: expect.stringMatching(/\.mp3$/) },
+      { id: track.id, title: 'First dance' },
+    ]);
+  });
+
+  test('only a name in the catalogue is served', async () => {
+    const { url } = await openApp(await newDatabase());
+    for (const name of ['unknown.mp3', '..%2Fserver.sqlite', '%00']) {
+      expect((await request(url).get(`/api/originals/${name}`).expect(404)).body.code).toBe('not_found');
+    }
+  });
+});

@@ -1,0 +1,56 @@
+import { sql } from 'kysely';
+
+import { mergeWeddings } from '../../src/domain/merge';
+import type { Database } from '../database/tables';
+import type { Group } from './groups';
+import { readDocument, toDocument, writeDocument } from './weddingRows';
+
+/** Adds one group's weddings to another's. Nothing is deleted: a wedding outlives the other side's marker. */
+export async function copyWeddings(trx: Database, fromId: string, to: Group): Promise<void> {
+  const shared = await trx
+    .selectFrom('weddings as source')
+    .innerJoin('weddings as target', 'target.id', 'source.id')
+    .select('source.id')
+    .where('source.group_id', '=', fromId)
+    .where('target.group_id', '=', to.id)
+    .execute();
+  for (const { id } of shared) {
+    const brought = await readDocument(trx, fromId, id);
+    if (!brought) continue;
+    const held = (await readDocument(trx, to.id, id)) ?? brought;
+    await writeDocument(trx, to, id, toDocument(mergeWeddings(JSON.parse(held), JSON.parse(brought))));
+  }
+
+  const copied = ['id', 'changed_at', 'bytes', 'document'] as const;
+  await trx
+    .insertInto('weddings')
+    .columns(['group_id', ...copied])
+    .expression(
+      trx
+        .selectFrom('weddings')
+        .select([sql.val(to.id).as('group_id'), ...copied])
+        .where('group_id', '=', fromId),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** Gives each wedding its own tick after `clock`, so that every device's next read returns them all. */
+export async function reportAllAsChanged(trx: Database, { id, clock }: Group): Promise<void> {
+  const ticks = trx
+    .selectFrom('weddings')
+    .select(['id', sql<number>`${clock} + row_number() over (order by changed_at, id)`.as('tick')])
+    .where('group_id', '=', id);
+  const { numUpdatedRows } = await trx
+    .updateTable('weddings')
+    .from(ticks.as('ticks'))
+    .set(({ ref }) => ({ changed_at: ref('ticks.tick') }))
+    .where('weddings.group_id', '=', id)
+    .whereRef('weddings.id', '=', 'ticks.id')
+    .executeTakeFirstOrThrow();
+  await trx
+    .updateTable('sync_groups')
+    .set({ clock: clock + Number(numUpdatedRows) })
+    .where('id', '=', id)
+    .execute();
+}

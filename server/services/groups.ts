@@ -1,0 +1,68 @@
+// Every write locks its install's row and then its group's, by updating them, which both databases understand.
+// The locks last until the commit, so a group's changes become visible in the order of its clock.
+import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+
+import type { Database } from '../database/tables';
+import { ApiError } from '../errors';
+
+export interface Group {
+  id: string;
+  /** Later than every change that the group holds. */
+  clock: number;
+}
+
+export const unknownInstall = (): ApiError =>
+  new ApiError('unauthorised', 'This server does not know this install.');
+
+export async function createGroup(trx: Database, clock = Date.now()): Promise<Group> {
+  const group = { id: randomUUID(), clock };
+  await trx.insertInto('sync_groups').values(group).execute();
+  return group;
+}
+
+/** Keeps the install in its group until the commit, and returns that group's id. */
+export async function lockInstall(trx: Database, installId: string): Promise<string> {
+  const { group_id } = await trx
+    .updateTable('installs')
+    .set({ last_write_at: Date.now() })
+    .where('id', '=', installId)
+    .returning('group_id')
+    .executeTakeFirstOrThrow(unknownInstall);
+  return group_id;
+}
+
+/** Moves the group's clock to now, or on by 1 ms if it is already there. */
+export function lockGroup(trx: Database, groupId: string): Promise<Group | undefined> {
+  const now = Date.now();
+  return trx
+    .updateTable('sync_groups')
+    .set({ clock: sql<number>`case when clock < ${now} then ${now} else clock + 1 end` })
+    .where('id', '=', groupId)
+    .returning(['id', 'clock'])
+    .executeTakeFirst();
+}
+
+/** Runs one write of an install, in a transaction that has its group to itself. */
+export function writeInGroup<Result>(
+  db: Database,
+  installId: string,
+  write: (trx: Database, group: Group) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (trx) => {
+    const group = await lockGroup(trx, await lockInstall(trx, installId));
+    if (!group) throw unknownInstall();
+    return write(trx, group);
+  });
+}
+
+export async function countDevices(db: Database, installId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('installs as self')
+    .innerJoin('installs as member', 'member.group_id', 'self.group_id')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('self.id', '=', installId)
+    .executeTakeFirstOrThrow();
+  if (count === 0) throw unknownInstall();
+  return count;
+}
