@@ -7,18 +7,14 @@ import { apiRoutes } from './routes/api';
 import { webAppRoutes } from './routes/webApp';
 
 export function createApp(backend: Backend, webFolder = join(__dirname, '../dist/web')): Express {
-  return (
-    express()
-      .disable('x-powered-by')
-      // API replies are never cached, so hashing them would be wasted. Files keep their own ETags.
-      .disable('etag')
-      .set('trust proxy', backend.settings.TRUSTED_PROXIES)
-      .use((_request, response, next) => {
-        response.set('X-Content-Type-Options', 'nosniff');
-        next();
-      })
-      .use('/api', apiRoutes(backend))
-      .use(webAppRoutes(webFolder))
-      .use(answerErrors(backend.log))
-  );
+  return express()
+    .disable('x-powered-by')
+    .set('trust proxy', backend.settings.TRUSTED_PROXIES)
+    .use((_request, response, next) => {
+      response.set('X-Content-Type-Options', 'nosniff');
+      next();
+    })
+    .use('/api', apiRoutes(backend))
+    .use(webAppRoutes(webFolder))
+    .use(answerErrors(backend.log));
 }
