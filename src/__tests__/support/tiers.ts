@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
-import { FREE_ENTITLEMENT } from '../../domain/tiers';
 import { press, renderApp } from './renderApp';
+import { storedApp } from './stored';
 
 /** A Wednesday, at local noon. */
 export const NOW = new Date(2027, 0, 6, 12);
@@ -17,13 +17,9 @@ export const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 /** Starts the real app at `NOW` with these weddings, the first one active. Needs fake timers. */
 export async function startWithPlan(entitlement, weddings) {
   jest.setSystemTime(NOW);
-  const activeWeddingId = weddings[0]?.id ?? null;
-  const stored = [
-    ['entitlement', { ...FREE_ENTITLEMENT, ...entitlement }],
-    ['settings', { askBeforeFading: false, demoSeen: true, activeWeddingId, editableWeddingId: null }],
-    ...weddings.map((wedding) => [`wedding:${wedding.id}`, wedding]),
-  ];
-  await renderApp(Object.fromEntries(stored.map(([key, data]) => [key, { version: 1, data }])));
+  const stored = storedApp(weddings);
+  Object.assign(stored.entitlement.data, entitlement);
+  await renderApp(stored);
 }
 
 export async function openSetting(name) {
