@@ -71,13 +71,29 @@ test('drags land where they are dropped in a list that is scrolled', async ({ pa
   await expect.poll(middle).toEqual([6, 7, 8, 9, 10]);
 });
 
+test('a card held against the bottom edge scrolls the list and can be dropped at its end', async ({
+  page,
+}) => {
+  await openWith(page, [weddingOf(numbered('Part', 12))]);
+  await handle(page, 'Part 1').hover();
+  await page.mouse.down();
+  await page.waitForTimeout(200);
+  const edge = await centre(button(page, 'Add moment'));
+  await page.mouse.move(40, edge.y - 50, { steps: DRAG_STEPS });
+  await expect(row(page, 'Part 12')).toBeInViewport({ ratio: 1 });
+  await page.waitForTimeout(500);
+  await page.mouse.up();
+  await expect.poll(async () => (await order(page)).at(-1)).toBe('Part 1');
+});
+
 test('a click on a handle moves nothing and leaves the list usable', async ({ page }) => {
-  await openWith(page, [weddingOf(['Prelude', 'Entrance'])]);
-  await handle(page, 'Entrance').click();
-  await handle(page, 'Prelude').click({ delay: 300 });
-  await row(page, 'Entrance').click();
+  await openWith(page, [weddingOf(numbered('Part', 12))]);
+  await row(page, 'Part 6').evaluate((card) => card.scrollIntoView({ block: 'center' }));
+  await handle(page, 'Part 5').click({ delay: 300 });
+  await handle(page, 'Part 6').click();
+  await row(page, 'Part 6').click();
   await goBack(page);
-  expect(await order(page)).toEqual(['Prelude', 'Entrance']);
+  await expect.poll(() => order(page)).toEqual(numbered('Part', 12));
 });
 
 test.describe('on a touch screen', () => {

@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 import { spacing } from '../constants';
+import { useEdgeScroll } from '../hooks/useEdgeScroll';
 import { MoveActions } from './MoveActions';
 import { ReorderCard } from './ReorderCard';
 import { Sheet } from './Sheet';
@@ -30,6 +31,7 @@ export function ReorderList<Item extends { id: string }>(props: Props<Item>): Re
   const { items, nameOf, renderItem, renderOptions, onMove, editable, header, footer } = props;
   const list = useRef<FlatList<Item>>(null);
   const [dragging, setDragging] = useState(false);
+  const edgeScroll = useEdgeScroll(list, dragging);
   const [optionsId, setOptionsId] = useState<string | null>(null);
   const optionsIndex = items.findIndex(({ id }) => id === optionsId);
   const optionsItem = items[optionsIndex];
@@ -46,6 +48,7 @@ export function ReorderList<Item extends { id: string }>(props: Props<Item>): Re
   return (
     <>
       <DraggableFlatList
+        {...edgeScroll}
         ref={list}
         data={items}
         keyExtractor={({ id }) => id}
