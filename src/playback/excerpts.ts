@@ -1,0 +1,42 @@
+import type { TrackRef } from '../domain/schemas';
+import { planMoment } from './plan';
+import type { PlayableMoment } from './plan';
+import { placeIn } from './route';
+import type { Place } from './route';
+
+const LEAD_IN_MS = 3000;
+const PARTING_FADE_MS = 1000;
+
+/** A part of a moment, for a preview. */
+export interface Excerpt {
+  moment: PlayableMoment;
+  from: Place | null;
+  /** Without one, the excerpt runs until the moment ends. */
+  fade: { afterMs: number; lengthMs: number } | null;
+}
+
+export const wholeMoment = (moment: PlayableMoment): Excerpt => ({ moment, from: null, fade: null });
+
+/** The trimmed section of one track, as it would sound alone in a moment. */
+export const singleTrack = (track: TrackRef, fadeOutSec: number): Excerpt =>
+  wholeMoment({ tracks: [track], fadeOutSec, crossfadeSec: 0, loopMode: 'off' });
+
+/** From just before the join that follows the track at `trackIndex` to just after it. Null if it has none. */
+export function aroundJoin(moment: PlayableMoment, trackIndex = 0): Excerpt | null {
+  const pass = planMoment(moment).passes[trackIndex];
+  if (!pass || pass.joinOutMs === null) return null;
+  const joinAtMs = pass.lengthMs - pass.joinOutMs;
+  const offsetMs = Math.max(0, joinAtMs - LEAD_IN_MS);
+  const afterMs = joinAtMs - offsetMs + pass.joinOutMs + LEAD_IN_MS;
+  return { moment, from: placeIn(pass, offsetMs), fade: { afterMs, lengthMs: PARTING_FADE_MS } };
+}
+
+/** A little of the middle of the first track, then the moment's Fade Out. */
+export function withFadeOut(moment: PlayableMoment): Excerpt | null {
+  const [pass] = planMoment(moment).passes;
+  if (!pass) return null;
+  const lengthMs = moment.fadeOutSec * 1000;
+  const spareMs = Math.max(0, pass.lengthMs - (pass.joinOutMs ?? 0) - lengthMs);
+  const afterMs = Math.min(LEAD_IN_MS, Math.max(spareMs, pass.lengthMs / 4));
+  return { moment, from: placeIn(pass, Math.max(0, (spareMs - afterMs) / 2)), fade: { afterMs, lengthMs } };
+}

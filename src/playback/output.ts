@@ -1,0 +1,50 @@
+import type { TrackRef } from '../domain/schemas';
+
+/** One track, loaded at a position and played once from there. It is silent until given a level. */
+export interface Deck {
+  play(): void;
+  /** From 0 to 1, on top of the track's own gain. */
+  setLevel(level: number): void;
+  /** Lets a deck whose events are slow or lost report its state now. */
+  poll(): void;
+  dispose(): void;
+}
+
+export interface DeckListener {
+  /** `durationMs` is the player's own idea of the file's length, or 0 if it has none. */
+  onReady(durationMs: number): void;
+  onPosition(positionMs: number): void;
+  onEnded(): void;
+  onFailed(error: unknown): void;
+  /** Something outside the app paused it. */
+  onInterrupted(): void;
+}
+
+export interface HoldListener {
+  /** Arrives about twice a second, even where timers have stopped. */
+  onPulse(): void;
+  onInterrupted(): void;
+  /** Play was pressed on the lock screen, after Pause was. */
+  onRemotePlay(): void;
+}
+
+export interface NowPlaying {
+  title: string;
+  artist: string;
+}
+
+/** All that the engine needs from a platform. */
+export interface AudioOutput {
+  /** A clock that never goes back, in milliseconds. */
+  now(): number;
+  /** May run late, or not at all on a locked phone. Returns the function that cancels it. */
+  wakeAfter(delayMs: number, wake: () => void): () => void;
+  openDeck(track: TrackRef, fromMs: number, listener: DeckListener): Deck;
+  /** Keeps the audio session and the lock screen across changes of deck. */
+  hold(nowPlaying: NowPlaying, listener: HoldListener): void;
+  letGo(): void;
+  /** Gives up the lock screen too. */
+  close(): void;
+  /** True where a change of volume takes as long to be heard as a start does. */
+  readonly volumeLagsLikeStart: boolean;
+}

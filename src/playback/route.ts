@@ -1,0 +1,59 @@
+import type { TrackRef } from '../domain/schemas';
+import { OPENING, passAfter, planPass } from './plan';
+import type { Pass, PassEntry, PlayableMoment } from './plan';
+
+/** A point in a moment. It is plain data, so it can be stored. */
+export interface Place extends PassEntry {
+  trackId: string;
+  offsetMs: number;
+}
+
+export function placeIn(pass: Pass, offsetMs: number): Place {
+  const { startMs, joinInMs, isRepeat } = pass;
+  return { trackId: pass.track.id, startMs, joinInMs, isRepeat, offsetMs };
+}
+
+/** The way through a moment's plan, around the tracks that have failed. */
+export class Route {
+  private playable: PlayableMoment;
+
+  constructor(private readonly moment: PlayableMoment) {
+    this.playable = moment;
+  }
+
+  opening(): Pass | null {
+    return planPass(this.playable, 0, OPENING);
+  }
+
+  /** Null for a track that has failed or is not in the moment. */
+  passOf(trackId: string, entry: PassEntry): Pass | null {
+    const index = this.playable.tracks.findIndex((track) => track.id === trackId);
+    return planPass(this.playable, index, entry);
+  }
+
+  avoid(failed: TrackRef): void {
+    this.playable = { ...this.playable, tracks: this.playable.tracks.filter((track) => track !== failed) };
+  }
+
+  after(pass: Pass): Pass | null {
+    const isCurrent = this.playable.tracks[pass.trackIndex] === pass.track;
+    const current = isCurrent ? pass : this.passOf(pass.track.id, pass);
+    return current ? passAfter(this.playable, current) : this.insteadOf(pass);
+  }
+
+  /** The next playable track after one that failed. */
+  insteadOf(pass: Pass): Pass | null {
+    const later = new Set(this.moment.tracks.slice(this.moment.tracks.indexOf(pass.track) + 1));
+    const index = this.playable.tracks.findIndex((track) => later.has(track));
+    const wraps = index < 0 && this.moment.loopMode === 'moment';
+    return planPass(this.playable, wraps ? 0 : index, { ...pass, joinInMs: 0, isRepeat: pass.isRepeat || wraps });
+  }
+
+  /** Whether the moment falls silent by itself within `withinMs` of the pass's start. */
+  endsWithin(pass: Pass, withinMs: number): boolean {
+    for (let next: Pass | null = pass; next; next = this.after(next)) {
+      if (next.startMs + next.lengthMs > pass.startMs + withinMs) return false;
+    }
+    return true;
+  }
+}
