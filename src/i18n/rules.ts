@@ -18,6 +18,14 @@ export const rulesText = {
     unmeasured: (): string => '0 dB (not measured)',
     unboosted: (): string => '0 dB (cannot be boosted)',
   },
+  readiness: {
+    emptyMoment: (moment: string): string => `“${moment}” has no music.`,
+    needsDownload: (title: string): string => `“${title}” is not downloaded.`,
+    missing: (title: string): string => `The file for “${title}” is missing.`,
+    unauthorised: (title: string): string => `“${title}” needs access to the streaming library.`,
+  },
+  cannotPlay: ([first = '', ...others]: string[]): string =>
+    `“${first}”${others.length > 0 ? ` and ${others.length} more` : ''} could not be played.`,
   weddingGone: 'This wedding no longer exists.',
   readOnly: 'This wedding is read-only. Make it the editable one in Weddings, or get a Professional Licence.',
   weddingCap: 'More than one wedding needs a Professional Licence.',

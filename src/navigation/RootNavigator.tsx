@@ -10,6 +10,7 @@ import { WeddingFormScreen } from '../features/weddings/screens/WeddingFormScree
 import { WelcomeScreen } from '../features/welcome/screens/WelcomeScreen';
 import { commonText } from '../i18n/common';
 import { colors } from '../shared/constants';
+import { useIsLive } from '../stores/liveGate';
 import { useSettings } from '../stores/settingsStore';
 import { getWeddings } from '../stores/weddingsStore';
 import { guardScreen } from './guardScreen';
@@ -26,6 +27,7 @@ const theme: Theme = {
 };
 
 function chooseFirstRoute(): keyof RootStackParams {
+  if (useIsLive.getState()) return 'Live';
   return useSettings.getState().demoSeen || getWeddings().length > 0 ? 'Tabs' : 'Welcome';
 }
 

@@ -44,7 +44,10 @@ export class DeckClock {
     const playedMs = offsetMs - this.fromMs;
     if (playedMs < UNRELIABLE_MS) return;
 
-    this.recent = [...this.recent.filter(({ at }) => now - at < WINDOW_MS), { at: now, origin: now - offsetMs }];
+    this.recent = [
+      ...this.recent.filter(({ at }) => now - at < WINDOW_MS),
+      { at: now, origin: now - offsetMs },
+    ];
     if (playedMs < SETTLED_MS) return;
     // A report can arrive late but never early, so the earliest origin is the truest.
     const heardOrigin = Math.min(...this.recent.map(({ origin }) => origin));

@@ -25,7 +25,7 @@ export interface LiveOptions {
   from: Bookmark | null;
   output: AudioOutput;
   latency: Latency;
-  onChange(state: LiveState): void;
+  onChange(state: LiveState, bookmark: Bookmark): void;
   onFailure(error: unknown): void;
   onLeft(): void;
 }
@@ -57,17 +57,20 @@ export class LiveSession {
     this.moments = wedding.moments;
     if (from?.place) this.load('paused', from.momentIndex, from.place, {});
     else this.cue(from?.momentIndex ?? 0);
+    this.publish();
   }
 
-  /** `beganAtStep` is the state's `step` when the finger came down. */
-  press(control: Control, beganAtStep = this.state.step): void {
+  /** `beganAtStep` is the state's `step` when the finger came down. False if the press was ignored. */
+  press(control: Control, beganAtStep = this.state.step): boolean {
     const now = this.options.output.now();
     const action = actionOf(control, this.state, this.moments);
     const isDoubleTap = now - (this.pressedAt.get(control) ?? -Infinity) < DOUBLE_TAP_MS;
-    if (!action || isDoubleTap || beganAtStep !== this.state.step || this.state.dialog) return;
+    if (!action || isDoubleTap || beganAtStep !== this.state.step || this.state.dialog) return false;
     this.pressedAt.set(control, now);
-    if (control === 'playPause' || (control === 'fadeOut' && !this.options.askBeforeFading)) this.perform(action);
+    if (control === 'playPause' || (control === 'fadeOut' && !this.options.askBeforeFading))
+      this.perform(action);
     else this.update({ dialog: control });
+    return true;
   }
 
   confirm(): void {
@@ -81,7 +84,7 @@ export class LiveSession {
     this.update({ dialog: null });
   }
 
-  bookmark(): Bookmark {
+  private bookmark(): Bookmark {
     const { phase, momentIndex } = this.state;
     if (phase === 'fading') return { momentIndex: momentIndex + 1, place: null };
     return { momentIndex, place: phase === 'cued' ? null : (this.player?.place() ?? null) };
@@ -136,7 +139,7 @@ export class LiveSession {
       onInterrupted: () => this.interrupt(),
       onRemotePlay: () => this.state.phase === 'interrupted' && this.play(),
     });
-    this.options.onChange(this.state);
+    this.publish();
   }
 
   private pause(phase: Phase): void {
@@ -154,7 +157,7 @@ export class LiveSession {
   private fade(phase: Phase, lengthMs: number): void {
     this.state = this.changed({ phase, dialog: null });
     this.player?.fadeOut(lengthMs);
-    this.options.onChange(this.state);
+    this.publish();
   }
 
   private ended(ending: Ending): void {
@@ -178,7 +181,9 @@ export class LiveSession {
 
   private cue(from: number, shown: Partial<LiveState> = {}): void {
     const index = nextWithMusic(this.moments, from);
-    const passedOver = this.moments.slice(previousWithMusic(this.moments, index) + 1, index).map(({ name }) => name);
+    const passedOver = this.moments
+      .slice(previousWithMusic(this.moments, index) + 1, index)
+      .map(({ name }) => name);
     const phase = index < this.moments.length ? 'cued' : 'finished';
     this.load(phase, index, null, { ...UNTROUBLED, dialog: null, passedOver, ...shown });
   }
@@ -218,6 +223,10 @@ export class LiveSession {
     };
   }
 
+  private publish(): void {
+    this.options.onChange(this.state, this.bookmark());
+  }
+
   private changed(fields: Partial<LiveState>): LiveState {
     const { state } = this;
     const next = { ...state, ...fields };
@@ -229,6 +238,6 @@ export class LiveSession {
   private update(fields: Partial<LiveState>): void {
     const before = this.state;
     this.state = this.changed(fields);
-    if (this.state !== before) this.options.onChange(this.state);
+    if (this.state !== before) this.publish();
   }
 }

@@ -33,7 +33,10 @@ export function nextWithMusic(moments: Moment[], from: number): number {
 
 /** The last moment with music before `before`, or -1. */
 export const previousWithMusic = (moments: Moment[], before: number): number =>
-  moments.slice(0, before).map((moment) => moment.tracks.length > 0).lastIndexOf(true);
+  moments
+    .slice(0, before)
+    .map((moment) => moment.tracks.length > 0)
+    .lastIndexOf(true);
 
 export function actionOf(
   control: Control,

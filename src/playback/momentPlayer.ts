@@ -36,6 +36,8 @@ export interface Progress {
   track: TrackRef;
   elapsedMs: number;
   lengthMs: number;
+  /** From the start of the moment. */
+  momentMs: number;
 }
 
 /** Plays one moment once, from a place. To pause, keep its `place()` and dispose of it. */
@@ -97,9 +99,9 @@ export class MomentPlayer {
   progress(): Progress | null {
     const lead = this.lead();
     if (!lead) return null;
-    const { track, lengthMs } = lead.pass;
+    const { track, lengthMs, startMs } = lead.pass;
     const elapsedMs = Math.min(lengthMs, Math.max(lead.fromMs, lead.offsetAt(this.output.now())));
-    return { track, elapsedMs, lengthMs };
+    return { track, elapsedMs, lengthMs, momentMs: startMs + elapsedMs };
   }
 
   endsWithin(ms: number): boolean {

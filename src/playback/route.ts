@@ -46,7 +46,11 @@ export class Route {
     const later = new Set(this.moment.tracks.slice(this.moment.tracks.indexOf(pass.track) + 1));
     const index = this.playable.tracks.findIndex((track) => later.has(track));
     const wraps = index < 0 && this.moment.loopMode === 'moment';
-    return planPass(this.playable, wraps ? 0 : index, { ...pass, joinInMs: 0, isRepeat: pass.isRepeat || wraps });
+    return planPass(this.playable, wraps ? 0 : index, {
+      ...pass,
+      joinInMs: 0,
+      isRepeat: pass.isRepeat || wraps,
+    });
   }
 
   /** Whether the moment falls silent by itself within `withinMs` of the pass's start. */

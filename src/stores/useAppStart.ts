@@ -3,13 +3,14 @@ import { useAutomaticBackups } from './backups/useAutomaticBackups';
 import { loadEntitlement, watchEntitlement } from './entitlementStore';
 import { watchReminders } from './reminderChecks';
 import { watchReminderTaps } from './reminderTaps';
+import { loadSavedLive, reopenLive } from './liveStore';
 import { loadSettings } from './settingsStore';
 import { useStorageHealth } from './storageHealth';
 import { followOtherTabs, loadWeddings } from './weddingsStore';
 import { retryFailedWrites } from './writeQueue';
 
 /** What the first screen needs. */
-const LOADS: (() => Promise<void>)[] = [loadSettings, loadEntitlement, loadWeddings];
+const LOADS: (() => Promise<void>)[] = [loadSavedLive, loadSettings, loadEntitlement, loadWeddings];
 
 /** Background work, started after the loads. Each returns the function that stops it. */
 const SERVICES: (() => () => void)[] = [
@@ -29,7 +30,10 @@ export function useAppStart(): boolean {
   useEffect(() => {
     if (hasFailedLoad) return;
     Promise.all(LOADS.map((load) => load())).then(
-      () => setIsLoaded(true),
+      () => {
+        reopenLive();
+        setIsLoaded(true);
+      },
       () => useStorageHealth.setState({ hasFailedLoad: true }),
     );
   }, [hasFailedLoad]);

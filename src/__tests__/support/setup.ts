@@ -21,3 +21,4 @@ jest.mock('../../shared/services/files/fileStore', () => ({
 jest.mock('../../shared/services/reminders/deviceReminders', () =>
   require('../../shared/services/reminders/deviceReminders.web'),
 );
+jest.mock('expo-audio', () => require('./audioDevice').audioDevice);

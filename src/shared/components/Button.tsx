@@ -39,7 +39,9 @@ export function Button(props: Props): ReactElement {
     >
       {variant === 'main' && (
         <LinearGradient
-          colors={[colors.accentFill, colors.accentDeep]}
+          colors={
+            large ? [colors.accentDarkest, colors.accentDarkest] : [colors.accentFill, colors.accentDeep]
+          }
           start={{ x: 0, y: 0 }}
           end={{ x: 1, y: 1 }}
           style={styles.gradient}

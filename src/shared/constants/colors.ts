@@ -7,6 +7,8 @@ export const colors = {
   scrim: 'rgba(0,0,0,0.7)',
   text: '#e6edf3',
   textSecondary: '#9ea7b3',
+  /** Secondary text in Live Mode, which needs 7:1. */
+  textSoft: '#bcc5cf',
   /** Under 4.5:1, so for decoration and outlines only. */
   faint: '#6e7681',
   onFill: '#ffffff',
@@ -14,6 +16,8 @@ export const colors = {
   accent: '#a855f7',
   accentFill: '#9333ea',
   accentDeep: '#7e22ce',
+  /** Over 7:1 under white, for Live Mode. */
+  accentDarkest: '#6b21a8',
 } as const;
 
 const tone = (rgb: string, text: string): { text: string; solid: string; tint: string; border: string } => ({

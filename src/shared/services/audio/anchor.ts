@@ -57,7 +57,10 @@ export class Anchor {
     const options = { updateInterval: UPDATE_INTERVAL_MS, keepAudioSessionActive: true };
     const player = this.host.createAudioPlayer(this.host.silence, options);
     player.loop = true;
-    player.addListener('playbackStatusUpdate', (status) => this.player === player && this.read(player, status));
+    player.addListener(
+      'playbackStatusUpdate',
+      (status) => this.player === player && this.read(player, status),
+    );
     player.setActiveForLockScreen(true, nowPlaying, PLAY_AND_PAUSE_ONLY);
     return player;
   }

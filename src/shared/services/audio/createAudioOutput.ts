@@ -4,7 +4,11 @@ import type { AudioHost } from './audioHost';
 import { ExpoDeck } from './expoDeck';
 
 /** Omitted fields reset, and the other interruption modes do not pause for a call. */
-const AUDIO_MODE = { playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'doNotMix' } as const;
+const AUDIO_MODE = {
+  playsInSilentMode: true,
+  shouldPlayInBackground: true,
+  interruptionMode: 'doNotMix',
+} as const;
 
 /** The one adapter between the engine and expo-audio, on iOS, Android and in the browser. */
 export function createAudioOutput(host: AudioHost): AudioOutput {

@@ -83,7 +83,8 @@ export class ExpoDeck implements Deck {
     if (status.error) return this.fail(new Error(status.error));
     if (this.phase === 'playing') return this.readPlaying(player, status);
     // A browser's status always says loaded.
-    if (this.phase === 'loading' && status.isLoaded && player.isLoaded) this.cue(player, status.duration * 1000);
+    if (this.phase === 'loading' && status.isLoaded && player.isLoaded)
+      this.cue(player, status.duration * 1000);
     if (this.phase === 'ready' && (status.playing || this.isFarFrom(this.fromMs, status))) {
       player.pause();
       if (player.currentTime * 1000 !== this.fromMs) this.seek(player, this.fromMs);
@@ -110,7 +111,8 @@ export class ExpoDeck implements Deck {
       if (positionMs > this.last.positionMs) this.last = { positionMs, at: this.heardAt };
       return this.listener.onPosition(positionMs);
     }
-    if (this.isJump(player.currentTime * 1000)) this.seek(player, this.last.positionMs + this.heardAt - this.last.at);
+    if (this.isJump(player.currentTime * 1000))
+      this.seek(player, this.last.positionMs + this.heardAt - this.last.at);
   }
 
   private wasPaused(player: AudioPlayer, status: AudioStatus): boolean {

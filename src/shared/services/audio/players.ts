@@ -5,7 +5,8 @@ export const saysPaused = (status: AudioStatus): boolean =>
   status.timeControlStatus === 'paused' && !status.isBuffering;
 
 /** Asks the player itself, as an event may be stale. On Android this blocks, so it is for doubts only. */
-export const isPausedNow = (player: AudioPlayer): boolean => player.paused && saysPaused(player.currentStatus);
+export const isPausedNow = (player: AudioPlayer): boolean =>
+  player.paused && saysPaused(player.currentStatus);
 
 /** `remove` stops the library resuming it but frees nothing; `release` frees it but leaves it registered. */
 export function disposePlayer(player: AudioPlayer): void {

@@ -1,0 +1,5 @@
+/** Metro turns a bundled file into an id, or into an address in the browser. */
+declare module '*.wav' {
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { allTracks } from '../../../domain/records';
+import type { Wedding } from '../../../domain/schemas';
+import { goLiveText } from '../../../i18n/live';
+import { withFadeOut } from '../../../playback/excerpts';
+import { AppText, Button, Card, Icon, Section, type IconName } from '../../../shared/components';
+import { FADE_OUT_SEC } from '../../../domain/limits';
+import { spacing, tones } from '../../../shared/constants';
+import { usePreview } from '../../../stores/previewStore';
+
+const ITEMS: [IconName, string][] = [
+  ['moon', goLiveText.checklist.quiet],
+  ['volume-high', goLiveText.checklist.volume],
+  ['radio', goLiveText.checklist.speaker],
+  ['battery-charging', goLiveText.checklist.battery],
+];
+
+/** What the app cannot see for itself. */
+export function Checklist({ wedding }: { wedding: Wedding }): ReactElement {
+  const preview = usePreview();
+  const track = allTracks(wedding).find(({ offlineState }) => offlineState === 'ready');
+  const sample =
+    track && withFadeOut({ tracks: [track], fadeOutSec: FADE_OUT_SEC.min, crossfadeSec: 0, loopMode: 'off' });
+
+  return (
+    <Section title={goLiveText.checklistTitle}>
+      <Card>
+        {ITEMS.map(([icon, words]) => (
+          <View key={icon} style={styles.item}>
+            <Icon name={icon} color={tones.accent.text} />
+            <AppText style={styles.words}>{words}</AppText>
+          </View>
+        ))}
+      </Card>
+      {sample && (
+        <>
+          <Button
+            variant="quiet"
+            icon={preview.playing ? 'stop' : 'musical-notes'}
+            label={preview.playing ? goLiveText.stopSoundCheck : goLiveText.soundCheck}
+            onPress={() => preview.toggle('soundCheck', sample)}
+          />
+          <AppText variant="detail" tone="neutral" centered>
+            {goLiveText.soundCheckPlays(track.title)}
+          </AppText>
+        </>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  words: { flex: 1 },
+});

@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { liveText } from '../../../i18n/live';
+import { colors, sizes, spacing, tones } from '../../../shared/constants';
+import type { Live } from '../../../stores/liveStore';
+import { useLiveLayout } from '../hooks/useLiveLayout';
+import { LiveButton } from './LiveButton';
+
+const LONG_LABEL = 18;
+
+export function LiveControls({ live }: { live: Live }): ReactElement {
+  const { scale, sharesRow, isSideBySide } = useLiveLayout();
+  const { phase, momentIndex, isUnplayable } = live.state;
+  const moment = live.wedding.moments[momentIndex];
+  const isFading = phase === 'fading';
+  const isSounding = phase === 'playing' || isFading || phase === 'leaving';
+  const isPaused = phase === 'paused' || phase === 'interrupted';
+  const playLabel = isSounding
+    ? liveText.pause
+    : isPaused
+      ? liveText.resume
+      : liveText.play(moment?.name ?? '');
+  const target = { height: Math.round(sizes.liveTarget * scale) };
+  const main = isSideBySide ? styles.fills : { height: target.height * (sharesRow ? 1 : 1.1) };
+  const minor = [styles.minor, { height: Math.round(sizes.target * scale) }];
+
+  return (
+    <View style={[styles.controls, isSideBySide && { width: 250 * scale }]}>
+      <LiveButton
+        live={live}
+        control="playPause"
+        label={playLabel}
+        hint={isFading ? liveText.silenceNow : undefined}
+        icon={isSounding ? 'pause' : 'play'}
+        textSize={playLabel.length > LONG_LABEL ? 16 : 22}
+        fill={(isPaused || (phase === 'cued' && !isUnplayable)) && tones.success.text}
+        style={main}
+      />
+      <View
+        style={[
+          sharesRow ? styles.row : styles.column,
+          isSideBySide && (sharesRow ? styles.fills : styles.fillsTwice),
+        ]}
+      >
+        <LiveButton
+          live={live}
+          control="fadeOut"
+          label={liveText.fadeOut}
+          hint={isFading ? liveText.fadingHint : moment && liveText.fadeLength(moment.fadeOutSec)}
+          icon={sharesRow && isSideBySide ? undefined : 'volume-low'}
+          textSize={22}
+          fill={phase === 'playing' && tones.warning.text}
+          isIgnored={isFading}
+          style={sharesRow ? [styles.wide, !isSideBySide && target] : main}
+        />
+        <LiveButton
+          live={live}
+          control="next"
+          label={liveText.nextMoment}
+          textSize={sharesRow ? 16 : 18}
+          fill={isUnplayable && tones.success.text}
+          isIgnored={isFading}
+          style={sharesRow ? styles.narrow : target}
+        />
+      </View>
+      <View style={styles.row}>
+        <LiveButton
+          live={live}
+          control="previous"
+          label={liveText.previousMoment}
+          textSize={13}
+          style={[minor, styles.wide]}
+        />
+        <LiveButton
+          live={live}
+          control="restart"
+          label={liveText.restart}
+          textSize={13}
+          style={[minor, styles.narrow]}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  column: { gap: spacing.sm },
+  fills: { flex: 1, minHeight: sizes.liveTarget },
+  fillsTwice: { flex: 1.9 },
+  wide: { flex: 5 },
+  narrow: { flex: 3 },
+  minor: { backgroundColor: 'transparent', borderColor: colors.border },
+});
