@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { aMoment, aTrack } from '../../../__tests__/support/fixtures';
-import { passesToDraw, passOutline } from '../utils/stripLayout';
+import { passesToDraw, passOutline, stripPosition } from '../utils/stripLayout';
 
 test('a longer crossfade is drawn as a proportionally wider overlap', () => {
   const overlap = (crossfadeSec) => {
@@ -32,4 +32,13 @@ test('no outline doubles back or leaves the chart, however short its track', () 
     fc.property(moment, (drawn) => passesToDraw(drawn).map(passOutline).every(isDrawable)),
     { seed: 1, numRuns: 500 },
   );
+});
+
+test('the playhead crosses a join exactly where its overlap is drawn', () => {
+  const passes = passesToDraw(aMoment({ crossfadeSec: 8, tracks: [aTrack(), aTrack()] }));
+  const [first, second] = passes.map(passOutline);
+  expect(stripPosition(passes, 0)).toBe(0);
+  expect(stripPosition(passes, 172_000)).toBeCloseTo(1 + second[0].x);
+  expect(stripPosition(passes, 180_000)).toBeCloseTo(first.at(-1).x);
+  expect(stripPosition(passes, 352_000)).toBeNull();
 });

@@ -2,10 +2,12 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CROSSFADE_SEC } from '../../../domain/limits';
 import { momentEditorText } from '../../../i18n/momentEditor';
+import { aroundJoin } from '../../../playback/excerpts';
 import { AppText, Card, IconButton, Notice, StepperSlider } from '../../../shared/components';
 import { useSecondsSetting } from '../hooks/useSecondsSetting';
 import type { EditorProps } from '../types';
 import { passesToDraw } from '../utils/stripLayout';
+import { PreviewButton } from './PreviewButton';
 import { TrackStrip } from './TrackStrip';
 
 const text = momentEditorText.crossfade;
@@ -55,6 +57,14 @@ export function CrossfadeCard({ moment, editable }: EditorProps): ReactElement {
             onPress={() => setChosenJoin(join + 1)}
           />
         </View>
+      )}
+      {joinCount > 0 && (
+        <PreviewButton
+          key={join}
+          label={text.hear}
+          moment={moment}
+          excerpt={() => aroundJoin(moment, join)}
+        />
       )}
       {example && (
         <Notice

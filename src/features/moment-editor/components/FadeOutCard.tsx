@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { FADE_OUT_SEC } from '../../../domain/limits';
 import { fadeExcessMs } from '../../../domain/trims';
 import { momentEditorText } from '../../../i18n/momentEditor';
+import { withFadeOut } from '../../../playback/excerpts';
 import { fadeLevel } from '../../../playback/plan';
 import { AppText, Card, Notice, StepperSlider } from '../../../shared/components';
 import { colors, spacing } from '../../../shared/constants';
@@ -10,6 +11,7 @@ import { useSecondsSetting } from '../hooks/useSecondsSetting';
 import type { EditorProps } from '../types';
 import { sampleRamp } from '../utils/stripLayout';
 import { LevelChart } from './LevelChart';
+import { PreviewButton } from './PreviewButton';
 
 const text = momentEditorText.fadeOut;
 /** Where the tap falls, as a share of the picture's width. */
@@ -50,6 +52,7 @@ export function FadeOutCard({ moment, editable }: EditorProps): ReactElement {
         </View>
         <View style={styles.tapLine} />
       </View>
+      {moment.tracks.length > 0 && <PreviewButton label={text.hear} moment={moment} excerpt={withFadeOut} />}
       {tooShort && <Notice tone="warning" message={text.breach(tooShort.title, others.length)} />}
     </Card>
   );

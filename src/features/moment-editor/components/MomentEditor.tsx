@@ -5,6 +5,7 @@ import { formatClock } from '../../../domain/clockTime';
 import type { Moment, TrackRef, Wedding } from '../../../domain/schemas';
 import { momentEditorText as text } from '../../../i18n/momentEditor';
 import { rulesText } from '../../../i18n/rules';
+import { wholeMoment } from '../../../playback/excerpts';
 import { planMoment } from '../../../playback/plan';
 import {
   Button,
@@ -25,6 +26,7 @@ import { CrossfadeCard } from './CrossfadeCard';
 import { FadeOutCard } from './FadeOutCard';
 import { LoopCard } from './LoopCard';
 import { NameField, NoteField } from './MomentFields';
+import { PreviewButton } from './PreviewButton';
 import { TrackRow } from './TrackRow';
 
 /** On a phone the settings follow the tracks, unless so many tracks would bury them. */
@@ -42,6 +44,7 @@ export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Mo
   );
 
   const editor = { moment, editable };
+  const play = <PreviewButton label={text.play} moment={moment} excerpt={wholeMoment} />;
   const addTracks = (
     <Button
       icon="add"
@@ -74,8 +77,22 @@ export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Mo
       subtitle={wedding.name}
       scroll={false}
       wide={wide}
-      actions={wide && addTracks}
-      footer={!wide && <ButtonRow>{addTracks}</ButtonRow>}
+      actions={
+        wide && (
+          <>
+            {play}
+            {addTracks}
+          </>
+        )
+      }
+      footer={
+        !wide && (
+          <ButtonRow>
+            {play}
+            {addTracks}
+          </ButtonRow>
+        )
+      }
     >
       <TwoColumns panelWidth="50%" panel={wide && settings}>
         <ReorderList

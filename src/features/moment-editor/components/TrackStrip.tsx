@@ -4,8 +4,9 @@ import { formatClock } from '../../../domain/clockTime';
 import { momentEditorText } from '../../../i18n/momentEditor';
 import type { Pass } from '../../../playback/plan';
 import { AppText, Badge } from '../../../shared/components';
-import { spacing, type Tone } from '../../../shared/constants';
-import { passOutline } from '../utils/stripLayout';
+import { colors, spacing, type Tone } from '../../../shared/constants';
+import { usePreviewPlayheadMs } from '../../../stores/previewStore';
+import { passOutline, stripPosition } from '../utils/stripLayout';
 import { LevelChart } from './LevelChart';
 
 const text = momentEditorText.crossfade;
@@ -25,7 +26,12 @@ interface Props {
 }
 
 export function TrackStrip({ passes, join }: Props): ReactElement {
-  const first = Math.max(0, Math.min(join, passes.length - SLOTS));
+  const playheadMs = usePreviewPlayheadMs();
+  const playhead = playheadMs === null ? null : stripPosition(passes, playheadMs);
+  const firstSlotAround = (slot: number): number => Math.max(0, Math.min(slot, passes.length - SLOTS));
+  const atJoin = firstSlotAround(join);
+  const playsOutOfView = playhead !== null && (playhead < atJoin || playhead >= atJoin + SLOTS);
+  const first = playsOutOfView ? firstSlotAround(Math.floor(playhead) - 1) : atJoin;
   const shown = passes.slice(first, first + SLOTS);
   const shapes = shown.map((pass, slot) => ({
     tone: toneOf(pass),
@@ -48,7 +54,12 @@ export function TrackStrip({ passes, join }: Props): ReactElement {
           </View>
         ))}
       </View>
-      <LevelChart shapes={shapes} height={60} />
+      <View>
+        <LevelChart shapes={shapes} height={60} />
+        {playhead !== null && (
+          <View style={[styles.playhead, { left: `${((playhead - first) / shown.length) * 100}%` }]} />
+        )}
+      </View>
       <View style={styles.slots}>
         {shown.map((pass, slot) => (
           <View key={slot} style={styles.slot}>
@@ -69,5 +80,6 @@ const styles = StyleSheet.create({
   strip: { gap: spacing.xs },
   slots: { flexDirection: 'row' },
   slot: { flex: 1, alignItems: 'center' },
+  playhead: { position: 'absolute', top: -2, bottom: -2, width: 2, backgroundColor: colors.text },
   title: { maxWidth: '92%' },
 });

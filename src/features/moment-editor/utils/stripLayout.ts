@@ -2,6 +2,7 @@ import { passAfter, passLevel, planMoment, type Pass, type PlayableMoment } from
 
 /** At true scale a 4 s join between songs is a hairline, so ramps are magnified: a slot is this long at its edges. */
 const SLOT_MS = 16_000;
+const MAGNIFIED_EDGE_MS = 6000;
 const RAMP_STEPS = 24;
 
 export interface Point {
@@ -39,4 +40,19 @@ export function passOutline(pass: Pass): Point[] {
     return { x: right - leftMs * perMs, level: passLevel(pass, pass.lengthMs - leftMs) };
   });
   return [{ x: left, level: 0 }, ...head, ...tail, { x: right, level: 0 }];
+}
+
+/** Where a time of the moment falls on the strip, in slots. Null once it has run past the last pass drawn. */
+export function stripPosition(passes: Pass[], momentMs: number): number | null {
+  const slotEndMs = (pass: Pass): number => pass.startMs + pass.lengthMs - (pass.joinOutMs ?? 0) / 2;
+  const slot = passes.findIndex((pass) => momentMs < slotEndMs(pass));
+  const pass = passes[slot];
+  if (!pass) return null;
+  const sinceMs = momentMs - pass.startMs - pass.joinInMs / 2;
+  const spanMs = sinceMs + slotEndMs(pass) - momentMs;
+  // The edges pass at the ramps' scale, and the rest of the track shares what is left of the slot.
+  const edgeMs = Math.min(MAGNIFIED_EDGE_MS, spanMs * 0.49);
+  const middleMs = spanMs - 2 * edgeMs;
+  const inMiddleMs = Math.min(middleMs, Math.max(0, sinceMs - edgeMs));
+  return slot + (sinceMs - inMiddleMs) / SLOT_MS + (inMiddleMs / middleMs) * (1 - (2 * edgeMs) / SLOT_MS);
 }
