@@ -1,3 +1,4 @@
+/* eslint no-empty-pattern: off -- Playwright reads a fixture's needs from its first parameter. */
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 
 import { startServer, type TestServer } from './server';

@@ -6,9 +6,11 @@ import { messageOf } from '../errors';
 import { readScoreFile } from '../originals/catalogue';
 import { renderScore } from '../originals/renderScore';
 
+/** Enough to give way to requests, without starving on a busy machine. */
+const NICENESS = 5;
 const [scorePath = '', audioFd] = process.argv.slice(2);
 
-setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+setPriority(Math.min(getPriority() + NICENESS, constants.priority.PRIORITY_LOW));
 renderScore(readScoreFile(scorePath).abc).then(
   (audio) => new Socket({ fd: Number(audioFd), readable: false }).end(audio),
   (error: unknown) => {
