@@ -1,0 +1,25 @@
+import { syncText } from '../../i18n/sync';
+import { failureCodeOf } from '../../shared/services/api';
+import type { SyncProblem } from '../../stores/sync/syncState';
+
+const text = syncText.problems;
+
+export function describeProblem({ code, weddingName }: SyncProblem): string {
+  if (weddingName && code !== 'storage_full')
+    return code === 'invalid_request' ? text.refused(weddingName) : text.tooLarge(weddingName);
+  const messages: Partial<Record<SyncProblem['code'], string>> = {
+    no_address: text.noAddress,
+    unknown_install: text.unknownInstall,
+    bad_reply: text.badReply,
+    too_many_requests: text.busy,
+    device: text.device,
+    storage_full: text.groupFull,
+    wedding_too_large: text.mergeTooLarge,
+    pairing_code_invalid: text.wrongCode,
+    already_paired: text.ownCode,
+  };
+  return messages[code] ?? text.unreachable;
+}
+
+export const describeFailure = (error: unknown): string =>
+  describeProblem({ code: failureCodeOf(error) ?? 'device' });

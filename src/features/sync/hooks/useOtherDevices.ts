@@ -1,0 +1,24 @@
+import { useQuery } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { api } from '../../../shared/services/api';
+
+/** How soon a device that is showing a code sees that it was used. */
+const WATCH_MS = 2000;
+
+interface OtherDevices {
+  /** How many are paired; undefined until the server has said. */
+  count?: number;
+  recount: () => Promise<number | undefined>;
+}
+
+export function useOtherDevices(isWatching = false): OtherDevices {
+  const { data, refetch } = useQuery({
+    queryKey: ['otherDevices'],
+    queryFn: async () => (await api.syncGroup.read()).deviceCount - 1,
+    refetchInterval: isWatching && WATCH_MS,
+    networkMode: 'always',
+    retry: false,
+    gcTime: 0,
+  });
+  return { count: data, recount: useCallback(async () => (await refetch()).data, [refetch]) };
+}

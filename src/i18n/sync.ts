@@ -1,0 +1,66 @@
+import { counted } from './common';
+
+const SAFE = 'Your changes are safe on this device.';
+
+export const syncText = {
+  title: 'Sync',
+  devices: 'Paired devices',
+  status: {
+    locked: 'Comes with Full Access',
+    off: 'Between your phone and tablet',
+    syncing: 'Syncing…',
+    upToDate: 'Up to date',
+    paused: 'Sync paused',
+  },
+  locked: { title: 'Sync comes with Full Access', hint: 'Plan on your phone and play from your tablet.' },
+  unlock: 'See Full Access',
+  off: { title: 'Sync is off', hint: 'Your weddings stay on this device until you turn it on.' },
+  turnOn: 'Turn on sync',
+  syncNow: 'Sync now',
+  tryAgain: 'Try again',
+  startAgain: 'Start again',
+  whatSyncs:
+    'Moments, track lists, trims and fades sync. Music files stay on each device: open Readiness on the other one to add them there.',
+  deletedElsewhere: (name: string): string => `“${name}” was deleted on another device. It is in Backups.`,
+
+  problems: {
+    unreachable: `Can’t reach the server. ${SAFE} They will sync when it answers.`,
+    noAddress: 'This build of the app has no server to sync with.',
+    unknownInstall: `The server no longer knows this device. ${SAFE} Start again, then pair your devices again.`,
+    badReply: `The server’s answer can’t be read. The app may need an update. ${SAFE}`,
+    busy: 'Too many tries. Wait a few minutes, then try again.',
+    device: 'This device can’t store what arrived. Free some space.',
+    groupFull: 'The server has no more room for your weddings. Delete one that you no longer need.',
+    tooLarge: (name: string): string => `“${name}” is too large to sync. Remove some of its tracks.`,
+    mergeTooLarge: 'A wedding on both devices would be too large to sync. Remove some of its tracks.',
+    refused: (name: string): string => `The server refused “${name}”. ${SAFE}`,
+    wrongCode: 'This code is wrong, used or expired. Show a new one on the other device.',
+    ownCode: 'This device already shares that code’s weddings. Type the code on the other device.',
+  },
+
+  alone: 'No other device is paired',
+  pairedWith: (others: number): string => `Paired with ${counted(others, 'other device')}`,
+  paired: 'Devices paired',
+
+  show: {
+    title: 'Add a device',
+    hint: 'Show a code here, then type it under Settings, Paired devices on the other device.',
+    button: 'Show pairing code',
+    spoken: (code: string): string => `Pairing code ${[...code].join(' ')}`,
+    lasts: (minutes: number): string => `It works once, within ${minutes} minutes.`,
+    expired: 'That code has expired.',
+  },
+  join: {
+    title: 'Have a code?',
+    field: 'Pairing code',
+    hint: 'Both devices keep all their weddings.',
+    rule: (length: number): string => `Enter the ${length} letters and digits that the other device shows.`,
+    button: 'Pair devices',
+  },
+  leave: {
+    button: 'Unpair this device',
+    title: 'Unpair this device?',
+    message: 'Every device keeps its weddings, but changes no longer pass between this one and the others.',
+    confirmLabel: 'Unpair',
+  },
+};

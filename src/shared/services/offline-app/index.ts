@@ -1,0 +1,1 @@
+export { keepAppOffline } from './keepAppOffline';

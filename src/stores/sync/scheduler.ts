@@ -1,0 +1,76 @@
+import { AppState } from 'react-native';
+import { failureCodeOf } from '../../shared/services/api';
+import { reportFailure } from '../../shared/services/crash-reports';
+import { getWeddings } from '../weddingsStore';
+import { isUnsent, runRound } from './syncRound';
+import { isSyncActive, useLedger, useSyncProgress, type SyncProblem } from './syncState';
+import { SyncStopped, turnWhile } from './turn';
+
+const AFTER_EDIT_MS = 1500;
+const POLL_MS = 30_000;
+const RETRY_MS = { first: 5000, longest: 60_000 };
+
+export interface Scheduler {
+  /** Resolves after a whole round that began after the call. It never rejects. */
+  syncNow: () => Promise<void>;
+  /** Lets a burst of edits share one round. */
+  syncSoon: () => void;
+  stop: () => void;
+}
+
+export const hasUnsentWork = (): boolean =>
+  useLedger.getState().unsentDeletes.length > 0 || getWeddings().some(isUnsent);
+
+function showOutcome(problem: SyncProblem | null, cause: unknown): void {
+  // One report for each outage, rather than one for each try.
+  if (problem && problem.code !== useSyncProgress.getState().problem?.code) reportFailure('sync', cause);
+  useSyncProgress.setState({ problem, isBehind: hasUnsentWork() });
+}
+
+/** Runs rounds one at a time: when asked, at a gentle poll while the app is open, and sooner after a failure. */
+export function createScheduler(): Scheduler {
+  let isRunning = true;
+  let failures = 0;
+  let latest: Promise<void> = Promise.resolve();
+  let isLatestWaiting = false;
+  let pollTimer: ReturnType<typeof setTimeout> | undefined;
+  let editTimer: ReturnType<typeof setTimeout> | undefined;
+  const turn = turnWhile(() => isRunning);
+
+  async function attempt(): Promise<void> {
+    isLatestWaiting = false;
+    clearTimeout(pollTimer);
+    try {
+      const refusal = await runRound(turn);
+      await turn();
+      failures = 0;
+      showOutcome(refusal, new Error('The server refused a wedding.'));
+    } catch (error) {
+      if (error instanceof SyncStopped || !isRunning || !isSyncActive()) return;
+      failures += 1;
+      showOutcome({ code: failureCodeOf(error) ?? 'device' }, error);
+    }
+    const waitMs = failures ? Math.min(RETRY_MS.first * 2 ** (failures - 1), RETRY_MS.longest) : POLL_MS;
+    pollTimer = setTimeout(() => {
+ if (AppState.currentState !== 'background') void syncNow();
+}, waitMs);
+  }
+
+  function syncNow(): Promise<void> {
+    clearTimeout(editTimer);
+    editTimer = undefined;
+    if (isLatestWaiting || !isSyncActive()) return latest;
+    isLatestWaiting = true;
+    return (latest = latest.then(attempt));
+  }
+
+  return {
+    syncNow,
+    syncSoon: () => void (editTimer ??= setTimeout(() => void syncNow(), AFTER_EDIT_MS)),
+    stop() {
+      isRunning = false;
+      clearTimeout(pollTimer);
+      clearTimeout(editTimer);
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+import type { Wedding } from '../../domain/schemas';
+import { isSynced } from '../../domain/syncCopies';
+import { tabs } from '../../shared/services/tabs';
+import { onWeddingDeleted } from '../deletions';
+import { useEntitlement } from '../entitlementStore';
+import { useWeddings } from '../weddingsStore';
+import { isWaiting } from '../writeQueue';
+import { createScheduler, hasUnsentWork, type Scheduler } from './scheduler';
+import { isUnsent } from './syncRound';
+import { isSyncActive, LEDGER_KEY, loadLedger, useLedger, useSyncProgress } from './syncState';
+
+let scheduler: Scheduler | undefined;
+
+export const syncNow = async (): Promise<void> => scheduler?.syncNow();
+
+function noteUnsentWork(): void {
+  if (!isSyncActive()) return;
+  useSyncProgress.setState({ isBehind: true });
+  scheduler?.syncSoon();
+}
+
+/** Also while sync is off, or the wedding would come back when it is turned on again. */
+function noteDelete(wedding: Wedding): void {
+  const { agreed, unsentDeletes } = useLedger.getState();
+  if (!isSynced(wedding) || !(wedding.id in agreed || isSyncActive())) return;
+  useLedger.setState({ unsentDeletes: [...unsentDeletes, wedding.id] });
+  noteUnsentWork();
+}
+
+/** Syncs at launch, soon after an edit, and on returning to the app or the network. */
+export function watchSync(): () => void {
+  const own = (scheduler = createScheduler());
+  let wasActive = false;
+  function followSwitch(): void {
+    if (wasActive === isSyncActive()) return;
+    wasActive = !wasActive;
+    useSyncProgress.setState({ isBehind: true, problem: null });
+    void own.syncNow();
+  }
+
+  const subscriptions = [
+    AppState.addEventListener('change', (state) => {
+      // Leaving may be the last chance to send.
+      if (state === 'active' || (isSyncActive() && hasUnsentWork())) void own.syncNow();
+    }),
+    addNetworkStateListener(() => void own.syncNow()),
+  ];
+  const stops = [
+    useLedger.subscribe(followSwitch),
+    useEntitlement.subscribe(followSwitch),
+    onWeddingDeleted(noteDelete),
+    useWeddings.subscribe(({ byId }, before) => {
+      if (!isSyncActive()) return;
+      const changed = Object.values(byId).filter((wedding) => wedding !== before.byId[wedding.id]);
+      if (changed.some(isUnsent)) noteUnsentWork();
+    }),
+    tabs.listen((key) => {
+      if (key === LEDGER_KEY && !isWaiting(key)) loadLedger().catch(() => undefined);
+    }),
+  ];
+  followSwitch();
+  return () => {
+    own.stop();
+    subscriptions.forEach((subscription) => subscription.remove());
+    stops.forEach((stop) => stop());
+  };
+}
