@@ -1,6 +1,7 @@
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { buildServiceWorker } from './support/buildServiceWorker';
 import { ROOT, run } from './support/run';
 import { sourceHash } from './support/sourceHash';
 
@@ -10,6 +11,7 @@ const STAMP = join(ROOT, 'dist/web.sha256');
 /** Every step that makes or changes dist/web belongs here. */
 async function buildWebApp(): Promise<void> {
   if (!run('expo', 'export', '--platform', 'web', '--output-dir', 'dist/web')) process.exit(1);
+  await buildServiceWorker(WEB_FOLDER);
 }
 
 async function buildIfChanged(): Promise<void> {

@@ -6,7 +6,6 @@ export const settingsText = {
   askBeforeFadingOff: 'Fade Out starts with one tap. Turn this on to confirm it first.',
   backups: { label: 'Backups', detail: 'Restore or save an earlier version' },
   reminders: { label: 'Reminders', detail: 'The countdown and readiness checks' },
-  sync: { label: 'Sync', detail: 'Between your phone and tablet' },
   purchase: 'Purchase or Pro',
   tiers: { free: 'Free', full: 'Full Access', pro: 'Professional' },
   tutorials: { label: 'Tutorials', detail: 'Short videos of each step' },

@@ -6,16 +6,25 @@ import { watchReminderTaps } from './reminderTaps';
 import { loadSavedLive, reopenLive } from './liveStore';
 import { loadSettings } from './settingsStore';
 import { useStorageHealth } from './storageHealth';
+import { loadLedger } from './sync/syncState';
+import { watchSync } from './sync/watchSync';
 import { followOtherTabs, loadWeddings } from './weddingsStore';
 import { retryFailedWrites } from './writeQueue';
 
 /** What the first screen needs. */
-const LOADS: (() => Promise<void>)[] = [loadSavedLive, loadSettings, loadEntitlement, loadWeddings];
+const LOADS: (() => Promise<void>)[] = [
+  loadSavedLive,
+  loadSettings,
+  loadEntitlement,
+  loadLedger,
+  loadWeddings,
+];
 
 /** Background work, started after the loads. Each returns the function that stops it. */
 const SERVICES: (() => () => void)[] = [
   retryFailedWrites,
   followOtherTabs,
+  watchSync,
   watchEntitlement,
   watchReminders,
   watchReminderTaps,

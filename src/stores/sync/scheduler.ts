@@ -52,8 +52,8 @@ export function createScheduler(): Scheduler {
     }
     const waitMs = failures ? Math.min(RETRY_MS.first * 2 ** (failures - 1), RETRY_MS.longest) : POLL_MS;
     pollTimer = setTimeout(() => {
- if (AppState.currentState !== 'background') void syncNow();
-}, waitMs);
+      if (AppState.currentState !== 'background') void syncNow();
+    }, waitMs);
   }
 
   function syncNow(): Promise<void> {

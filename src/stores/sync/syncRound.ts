@@ -9,7 +9,12 @@ import { takeDelete, takeWedding } from './takeRemote';
 import type { Turn } from './turn';
 
 /** Refusals of one wedding, which must not hold back the others. */
-const REFUSALS: ApiFailureCode[] = ['invalid_request', 'request_too_large', 'wedding_too_large', 'storage_full'];
+const REFUSALS: ApiFailureCode[] = [
+  'invalid_request',
+  'request_too_large',
+  'wedding_too_large',
+  'storage_full',
+];
 
 /** A copy that was too large is not uploaded again until it changes. */
 const tooLarge = new WeakMap<Wedding, SyncProblem>();
@@ -38,12 +43,14 @@ async function sendDeletes(turn: Turn): Promise<void> {
       if (failureCodeOf(error) !== 'storage_full') throw error;
     });
     setAgreed(id, undefined);
-    useLedger.setState(({ unsentDeletes }) => ({ unsentDeletes: unsentDeletes.filter((other) => other !== id) }));
+    useLedger.setState(({ unsentDeletes }) => ({
+      unsentDeletes: unsentDeletes.filter((other) => other !== id),
+    }));
   }
 }
 
 async function readChanges(turn: Turn): Promise<void> {
-  for (let hasMore = true; hasMore; ) {
+  for (let hasMore = true; hasMore;) {
     await turn();
     const { cursor } = useLedger.getState();
     const page = await api.weddings.changes(cursor ?? undefined);

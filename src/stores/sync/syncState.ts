@@ -34,7 +34,8 @@ export const loadLedger = persistStore(LEDGER_KEY, useLedger, ledgerSchema);
 /** `undefined` drops the wedding from the ledger. */
 export function setAgreed(id: string, stamp: string | null | undefined): void {
   const { [id]: before, ...others } = useLedger.getState().agreed;
-  if (before !== stamp) useLedger.setState({ agreed: stamp === undefined ? others : { ...others, [id]: stamp } });
+  if (before !== stamp)
+    useLedger.setState({ agreed: stamp === undefined ? others : { ...others, [id]: stamp } });
 }
 
 /** Makes the next round read and compare everything. */

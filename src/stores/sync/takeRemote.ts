@@ -33,12 +33,12 @@ function applyMerge(ours: Wedding | undefined, theirs: Wedding, checked: Map<str
   const merged = mergeWeddings(ours ?? theirs, theirs);
   // Stored, it could not be read back. Sending our copy makes the server name the limit.
   if (merged.moments.some(({ tracks }) => tracks.length > LIMITS.tracks)) return setAgreed(theirs.id, null);
+  setAgreed(theirs.id, isSameVersion(merged, theirs) ? latestStamp(merged) : null);
   if (!ours || !isSameVersion(ours, merged)) {
     const states = new Map([...checked, ...offlineStatesOf(ours)]);
     putWedding(withOfflineStates(merged, (track) => states.get(audioOf(track)) ?? 'missing'));
   }
   if (!useSettings.getState().activeWeddingId) updateSettings({ activeWeddingId: theirs.id });
-  setAgreed(theirs.id, isSameVersion(merged, theirs) ? latestStamp(merged) : null);
 }
 
 /** Merges the server's copy into the wedding as it is now, with whatever was edited during any wait. */

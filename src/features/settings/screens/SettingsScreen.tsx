@@ -5,6 +5,7 @@ import { purchaseText } from '../../../i18n/purchase';
 import { Row, Screen, Section } from '../../../shared/components';
 import { restorePurchase, useTier } from '../../../stores/entitlementStore';
 import { updateSettings, useSettings } from '../../../stores/settingsStore';
+import { SyncRows } from '../components/SyncRows';
 
 export function SettingsScreen(): ReactElement {
   const { navigate } = useNavigation();
@@ -23,7 +24,7 @@ export function SettingsScreen(): ReactElement {
       <Section title={text.sections.weddings}>
         <Row icon="time" tone="success" {...text.backups} onPress={() => navigate('Backups')} />
         <Row icon="notifications" tone="warning" {...text.reminders} onPress={() => navigate('Reminders')} />
-        <Row icon="sync" tone="info" {...text.sync} onPress={() => navigate('Sync')} />
+        <SyncRows />
       </Section>
       <Section title={text.sections.plan}>
         <Row

@@ -50,7 +50,12 @@ export function EnterCode(): ReactElement {
             />
           )}
         />
-        <Button variant="quiet" label={text.button} busy={formState.isSubmitting} onPress={() => void pair()} />
+        <Button
+          variant="quiet"
+          label={text.button}
+          busy={formState.isSubmitting}
+          onPress={() => void pair()}
+        />
       </Card>
     </Section>
   );

@@ -22,7 +22,13 @@ export function Unpair(): ReactElement | null {
     <>
       {failure && <Notice tone="error" message={failure} />}
       <Button variant="destructive" label={button} busy={isBusy} onPress={() => setIsAsking(true)} />
-      <Dialog destructive visible={isAsking} {...question} onConfirm={leave} onCancel={() => setIsAsking(false)} />
+      <Dialog
+        destructive
+        visible={isAsking}
+        {...question}
+        onConfirm={leave}
+        onCancel={() => setIsAsking(false)}
+      />
     </>
   );
 }
