@@ -1,0 +1,87 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { aWedding } from '../../../__tests__/support/fixtures';
+import { answerDialog, press } from '../../../__tests__/support/renderApp';
+import { standIn } from '../../../__tests__/support/standInServer';
+import { openSetting, pass, startWithPlan } from '../../../__tests__/support/tiers';
+import { getWedding } from '../../../stores/weddingsStore';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+async function turnOnSync() {
+  await startWithPlan({ tier: 'full', ownsFullAccess: true }, [aWedding()]);
+  await press('Settings', 'tab');
+  expect(screen.getByRole('switch', { name: 'Sync' })).not.toBeChecked();
+  await press('Sync', 'switch');
+  await pass(100);
+}
+
+async function openDevices() {
+  await turnOnSync();
+  await press('Paired devices');
+  await screen.findByText('No other device is paired');
+}
+
+async function enterCode(typed) {
+  fireEvent.changeText(screen.getByLabelText('Pairing code'), typed);
+  await press('Pair devices');
+}
+
+test('the free tier has no switch, and is told what sync needs', async () => {
+  await startWithPlan({}, [aWedding()]);
+  await openSetting(/^Sync/);
+  expect(screen.queryByRole('switch', { name: 'Sync', includeHiddenElements: true })).toBeNull();
+  expect(screen.getByText('Sync comes with Full Access')).toBeOnTheScreen();
+});
+
+test('Settings shows "Sync paused" until the server answers again', async () => {
+  standIn.failure = 'network';
+  await turnOnSync();
+  expect(screen.getByText('Sync paused')).toBeOnTheScreen();
+  standIn.failure = null;
+  await pass(5000);
+  expect(screen.getByText('Up to date')).toBeOnTheScreen();
+});
+
+test.each(['abcd2345', ' ABCD-2345\n', 'Abcd – 23 45.'])(
+  'the code typed as %j pairs, and fetches',
+  async (typed) => {
+    await openDevices();
+    const { id } = standIn.put(aWedding({ name: 'From the tablet' }));
+    await enterCode(typed);
+    await screen.findByText('Paired with 1 other device');
+    expect(getWedding(id).name).toBe('From the tablet');
+  },
+);
+
+test.each([
+  ['ABCD', /Enter the 8 letters and digits/],
+  ['ABCD-2346', /wrong, used or expired/],
+])('the code %s is refused beside the field, and stays there', async (typed, reason) => {
+  await openDevices();
+  await enterCode(typed);
+  await screen.findByText(reason);
+  expect(screen.getByLabelText('Pairing code')).toHaveDisplayValue(typed);
+});
+
+test('a code is shown until it is used, and the device can then unpair', async () => {
+  await openDevices();
+  await press('Show pairing code');
+  await screen.findByText('WXYZ-6789');
+  standIn.deviceCount = 2;
+  await pass(2100);
+  await screen.findByText('Paired with 1 other device');
+  expect(screen.queryByText('WXYZ-6789')).toBeNull();
+
+  await press('Unpair this device');
+  await answerDialog('Unpair');
+  await screen.findByText('No other device is paired');
+});
+
+test('a code goes when it expires', async () => {
+  await openDevices();
+  await press('Show pairing code');
+  await screen.findByText('WXYZ-6789');
+  await pass(600_000);
+  expect(screen.queryByText('WXYZ-6789')).toBeNull();
+});
