@@ -1,12 +1,9 @@
-import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { joinBytes, type ByteSource } from '../files';
 import type { Checkpoint } from './pacing';
+import { sha256 } from './sha256';
 
 const PIECE_BYTES = 2 * 1024 ** 2;
 const HASH_BYTES = 16;
-
-const sha256 = async (bytes: Uint8Array): Promise<Uint8Array> =>
-  new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes as BufferSource));
 
 /** 32 hex digits. The platform hashes only whole buffers, so this is the hash of the pieces' hashes. */
 export async function contentHash(source: ByteSource, checkpoint: Checkpoint): Promise<string> {

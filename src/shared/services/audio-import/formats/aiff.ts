@@ -1,4 +1,3 @@
-import decodeWholeAiff from '@audio/decode-aiff';
 import type { ByteSource } from '../../files';
 import { Refusal } from '../refusal';
 import { markerAt, narrow, readChunks, viewOf } from './bytes';
@@ -31,10 +30,6 @@ const ENCODINGS: Record<string, Encoding | undefined> = {
   ulaw: { codec: muLaw, sampleBytes: 1, asInWav: true },
 };
 
-/** IMA 4:1 can be decoded only whole, and grows eightfold when it is. */
-const LARGEST_IMA_BYTES = 32 * 1024 ** 2;
-const IMA_BLOCK = { bytes: 34, samples: 64 };
-
 /** The sample rate is an 80-bit float, of which the exponent and the top of the fraction matter. */
 const readRate = (view: DataView): number =>
   Math.round(view.getUint32(10) * 2 ** (view.getUint16(8) - 16383 - 31));
@@ -53,18 +48,9 @@ export async function openAiff(source: ByteSource): Promise<AudioStream> {
   const isCompressed = markerAt(await source.read(8, 4), 0) === 'AIFC' && header.length === 22;
   const compression = isCompressed ? markerAt(header, 18).toLowerCase() : 'none';
   const [channelCount, sampleRate] = [view.getUint16(0), readRate(view)];
-  const stream = { extension: 'aif', sampleRate, channelCount, plays: 'never' } as const;
   const start = sound.start + 8 + viewOf(await source.read(sound.start, 4)).getUint32(0);
   const presentBytes = source.size - start;
 
-  if (compression === 'ima4' && source.size <= LARGEST_IMA_BYTES) {
-    const bytesPerSample = (IMA_BLOCK.bytes * channelCount) / IMA_BLOCK.samples;
-    refuseIfCutOff(sound.size, presentBytes, sampleRate * bytesPerSample);
-    async function* decode(): ReturnType<AudioStream['decode']> {
-      yield (await decodeWholeAiff(await source.read(0, source.size))).channelData;
-    }
-    return { ...stream, length: Math.floor(sound.size / bytesPerSample), decode };
-  }
   const encoding = ENCODINGS[compression];
   if (!encoding) throw new Refusal('otherFormat', 'compressed AIFF');
 
@@ -81,7 +67,10 @@ export async function openAiff(source: ByteSource): Promise<AudioStream> {
   };
   const formatChunk = wavFormatChunk({ codec: encoding.codec, channelCount, sampleRate, sampleBytes });
   return {
-    ...stream,
+    extension: 'aif',
+    sampleRate,
+    channelCount,
+    plays: 'never',
     length: Math.floor(samples.size / blockBytes),
     decode: () => decodeWavSamples(samples, formatChunk, toWavOrder),
   };

@@ -11,6 +11,8 @@ export const viewOf = (bytes: Uint8Array): DataView =>
 export const markerAt = (bytes: Uint8Array, start: number, length = 4): string =>
   String.fromCharCode(...bytes.subarray(start, start + length));
 
+export const marker = (text: string): Uint8Array => Uint8Array.from(text, (letter) => letter.charCodeAt(0));
+
 export function narrow(source: ByteSource, { start, size }: Span): ByteSource {
   return {
     size,

@@ -13,6 +13,8 @@ const RATE_DIVISORS = [4, 0, 2, 1];
 const LAYER_BITS = { two: 2, three: 1 };
 /** The samples by which every MP3 decoder runs late. */
 const DECODER_DELAY = 529;
+/** Room for closing tags. Players take anything longer for audio when they reckon the length. */
+const LONGEST_TRAILER_BYTES = 1024;
 
 const headerReader =
   (layer: number): HeaderReader =>
@@ -82,6 +84,7 @@ export async function openMp3(source: ByteSource): Promise<AudioStream | null> {
   if (endsMidFrame && missingFrames * first.length > sampleRate * CUT_OFF_SEC) throw new Refusal('cutOff');
 
   const isAsNoted = Math.abs(missingFrames) <= 1;
+  const isBare = first.start === 0 && source.size - (last.start + last.size) <= LONGEST_TRAILER_BYTES;
   const skip = note?.gap ? note.gap.before + DECODER_DELAY : 0;
   const tail = note?.gap && isAsNoted ? Math.max(0, note.gap.after - DECODER_DELAY) : 0;
   const length = lengthOf(frames, sampleRate) - skip - tail;
@@ -90,7 +93,7 @@ export async function openMp3(source: ByteSource): Promise<AudioStream | null> {
     sampleRate,
     channelCount,
     length,
-    plays: first.start === 0 && isAsNoted && isSteady(frames) ? 'exactly' : 'roughly',
+    plays: isBare && isAsNoted && isSteady(frames) ? 'exactly' : 'roughly',
     decode: () =>
       keepRange(
         decodeFrames(frames, sampleRate, (slice) => readSpans(source, slice)),

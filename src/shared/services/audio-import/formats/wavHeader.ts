@@ -1,5 +1,5 @@
 import { joinBytes } from '../../files';
-import { viewOf } from './bytes';
+import { marker, viewOf } from './bytes';
 
 export const WAV_CODEC = { integer: 1, float: 3, aLaw: 6, muLaw: 7 } as const;
 
@@ -10,7 +10,6 @@ interface WavLayout {
   sampleBytes: number;
 }
 
-const marker = (text: string): Uint8Array => Uint8Array.from(text, (letter) => letter.charCodeAt(0));
 const uint32 = (value: number): Uint8Array => new Uint8Array(Uint32Array.of(value).buffer);
 
 export function wavFormatChunk({ codec, channelCount, sampleRate, sampleBytes }: WavLayout): Uint8Array {

@@ -1,0 +1,75 @@
+import type { FileChooser, Page } from '@playwright/test';
+
+import type { TrackRef } from '../../src/domain/schemas';
+import { button } from './steps';
+
+/** On the Files tab, hands files to the system picker. */
+export async function chooseFiles(page: Page, files: Parameters<FileChooser['setFiles']>[0]): Promise<void> {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Choose files').click(),
+  ]);
+  await chooser.setFiles(files);
+}
+
+/** The tracks of the only wedding, as the app has saved them. */
+export function savedTracks(page: Page): Promise<TrackRef[]> {
+  return page.evaluate(() => {
+    const key = Object.keys(localStorage).find((name) => name.startsWith('wedding:'));
+    return JSON.parse(localStorage[key]).data.moments.flatMap((moment) => moment.tracks);
+  });
+}
+
+/** The paths of the audio files in the browser's app storage. */
+export function storedAudioPaths(page: Page): Promise<string[]> {
+  return page.evaluate(async () => {
+    if (!(await indexedDB.databases()).some(({ name }) => name === 'wedding-music-files')) return [];
+    const opening = indexedDB.open('wedding-music-files');
+    await new Promise((resolve) => opening.addEventListener('success', resolve));
+    const listing = opening.result.transaction('files-v1').objectStore('files-v1').getAllKeys();
+    await new Promise((resolve) => listing.addEventListener('success', resolve));
+    return (listing.result as string[]).filter((path) => path.startsWith('audio/'));
+  });
+}
+
+/** Lets `whatPlays` see the app's players, which are not in the page's tree. Call it before the page opens. */
+export async function watchPlayers(page: Page): Promise<void> {
+  await page.addInitScript(`{
+    const seen = (window.seenByTest = { players: new Set(), blobs: new Map() });
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () { seen.players.add(this); return play.call(this); };
+    const { createObjectURL } = URL;
+    URL.createObjectURL = (blob) => { const uri = createObjectURL(blob); seen.blobs.set(uri, blob); return uri; };
+  }`);
+}
+
+export interface Playing {
+  positionMs: number;
+  /** The length of the audio, as the player reckons it. */
+  durationMs: number;
+  /** The peak of the audio that the player was given, at the player's volume. Null for silence. */
+  peakDbfs: number | null;
+}
+
+/** Waits until a track has played for a moment past `fromMs`, and measures it at the given rate. */
+export async function whatPlays(page: Page, { fromMs = 0, sampleRate = 48_000 } = {}): Promise<Playing> {
+  const found = await page.waitForFunction((fromSec) => {
+    const { players, blobs } = window['seenByTest'];
+    const player = [...players].find((one) => !one.paused && !one.loop && one.currentTime > fromSec + 0.25);
+    if (!player) return null;
+    return {
+      blob: blobs.get(player.src),
+      volume: player.volume,
+      positionMs: player.currentTime * 1000,
+      durationMs: player.duration * 1000,
+    };
+  }, fromMs / 1000);
+  return found.evaluate(async ({ blob, volume, ...times }, rate) => {
+    const audio = await new OfflineAudioContext(1, 1, rate).decodeAudioData(await blob.arrayBuffer());
+    let peak = 0;
+    for (let channel = 0; channel < audio.numberOfChannels; channel += 1) {
+      for (const sample of audio.getChannelData(channel)) peak = Math.max(peak, Math.abs(sample));
+    }
+    return { ...times, peakDbfs: peak > 0 ? 20 * Math.log10(peak * volume) : null };
+  }, sampleRate);
+}

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { parseClock } from '../../../domain/clockTime';
+import type { TrackRef } from '../../../domain/schemas';
+import { formatTrim, parseTrimEnd } from '../utils/trimText';
+
+export type TrimEdge = 'trimStartMs' | 'trimEndMs';
+type Edits = Partial<Pick<TrackRef, TrimEdge | 'fadeInSec' | 'loop'>>;
+
+export interface TrackDraft {
+  /** The saved track with the edits so far. It may break the rules. */
+  track: TrackRef;
+  edits: Edits;
+  isChanged: boolean;
+  /** Whether both typed times could be read. */
+  isReadable: boolean;
+  /** True from a keystroke until the field is left, while a half-typed time is no mistake yet. */
+  isTyping: boolean;
+  textOf: (edge: TrimEdge) => string;
+  isUnreadable: (edge: TrimEdge) => boolean;
+  set: (edits: Edits) => void;
+  type: (edge: TrimEdge, text: string) => void;
+  stopTyping: () => void;
+}
+
+export function useTrackDraft(saved: TrackRef): TrackDraft {
+  const [edits, setEdits] = useState<Edits>({});
+  const [typed, setTyped] = useState<Partial<Record<TrimEdge, string>>>({});
+  const [isTyping, setIsTyping] = useState(false);
+  const track = { ...saved, ...edits };
+
+  const parse = (edge: TrimEdge, text: string): number | null =>
+    edge === 'trimEndMs' ? parseTrimEnd(text, saved.durationMs) : parseClock(text);
+  const isUnreadable = (edge: TrimEdge): boolean =>
+    typed[edge] !== undefined && parse(edge, typed[edge]) === null;
+  const isReadable = !isUnreadable('trimStartMs') && !isUnreadable('trimEndMs');
+  const differs = Object.entries(edits).some(([field, value]) => saved[field as keyof Edits] !== value);
+
+  return {
+    track,
+    edits,
+    isChanged: differs || !isReadable,
+    isReadable,
+    isTyping,
+    isUnreadable,
+    textOf: (edge) => typed[edge] ?? formatTrim(track[edge]),
+    set(changes) {
+      setEdits((before) => ({ ...before, ...changes }));
+      setTyped((before) => Object.fromEntries(Object.entries(before).filter(([edge]) => !(edge in changes))));
+      setIsTyping(false);
+    },
+    type(edge, text) {
+      setTyped((before) => ({ ...before, [edge]: text }));
+      setEdits((before) => ({ ...before, [edge]: parse(edge, text) ?? saved[edge] }));
+      setIsTyping(true);
+    },
+    stopTyping: () => setIsTyping(false),
+  };
+}
