@@ -24,7 +24,8 @@ export const syncText = {
   deletedElsewhere: (name: string): string => `“${name}” was deleted on another device. It is in Backups.`,
 
   problems: {
-    unreachable: `Can’t reach the server. ${SAFE} They will sync when it answers.`,
+    unreachable: 'Can’t reach the server. Check the connection, then try again.',
+    waiting: `Can’t reach the server. ${SAFE} They will sync when it answers.`,
     noAddress: 'This build of the app has no server to sync with.',
     unknownInstall: `The server no longer knows this device. ${SAFE} Start again, then pair your devices again.`,
     badReply: `The server’s answer can’t be read. The app may need an update. ${SAFE}`,

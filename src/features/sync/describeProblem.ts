@@ -4,7 +4,7 @@ import type { SyncProblem } from '../../stores/sync/syncState';
 
 const text = syncText.problems;
 
-export function describeProblem({ code, weddingName }: SyncProblem): string {
+export function describeProblem({ code, weddingName }: SyncProblem, noAnswer = text.waiting): string {
   if (weddingName && code !== 'storage_full')
     return code === 'invalid_request' ? text.refused(weddingName) : text.tooLarge(weddingName);
   const messages: Partial<Record<SyncProblem['code'], string>> = {
@@ -18,8 +18,9 @@ export function describeProblem({ code, weddingName }: SyncProblem): string {
     pairing_code_invalid: text.wrongCode,
     already_paired: text.ownCode,
   };
-  return messages[code] ?? text.unreachable;
+  return messages[code] ?? noAnswer;
 }
 
+/** For a press, which nothing retries by itself. */
 export const describeFailure = (error: unknown): string =>
-  describeProblem({ code: failureCodeOf(error) ?? 'device' });
+  describeProblem({ code: failureCodeOf(error) ?? 'device' }, text.unreachable);
