@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
-  headerWithBack: { paddingTop: 0, paddingLeft: spacing.xs },
+  headerWithBack: { paddingTop: 6, paddingBottom: 6, paddingLeft: spacing.xs },
   ruled: { borderBottomWidth: 1, borderColor: colors.border },
   footerRule: { borderTopWidth: 1, borderColor: colors.border },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

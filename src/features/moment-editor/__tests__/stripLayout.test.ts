@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { aMoment, aTrack } from '../../../__tests__/support/fixtures';
 import { passesToDraw, passOutline, stripPosition } from '../utils/stripLayout';
 

@@ -1,0 +1,58 @@
+import { screen } from '@testing-library/react-native';
+import { audioDevice } from '../../../__tests__/support/audioDevice';
+import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
+import { press, renderApp } from '../../../__tests__/support/renderApp';
+import { storedApp } from '../../../__tests__/support/stored';
+import { pass } from '../../../__tests__/support/tiers';
+
+jest.useFakeTimers();
+jest.mock('../../../shared/services/track-audio', () => ({
+  ...jest.requireActual('../../../shared/services/track-audio'),
+  checkTrackAudio: async () => 'ready',
+  openTrackAudio: async ({ title }) => ({ uri: title, volume: 1, close() {} }),
+}));
+
+async function openEditor(fields) {
+  const tracks = ['Air', 'Canon', 'Gigue'].map((title) => aTrack({ title }));
+  await renderApp(storedApp([aWedding({ moments: [aMoment({ tracks, ...fields })] })]));
+  await press(/^Entrance/);
+}
+
+const heard = () => audioDevice.sounding().map(({ uri }) => uri);
+
+test('Hear the crossfade plays the chosen join from just before it, then stops by itself', async () => {
+  await openEditor({ crossfadeSec: 4 });
+  await press('Next join');
+  await press('Hear the crossfade');
+  await pass(1500);
+  expect(heard()).toEqual(['Canon']);
+  await pass(3500);
+  expect(heard()).toEqual(['Canon', 'Gigue']);
+  await pass(8000);
+  expect(heard()).toEqual([]);
+  expect(screen.getByRole('button', { name: 'Hear the crossfade' })).toBeVisible();
+});
+
+test("Hear the fade falls to silence over the moment's fade-out", async () => {
+  await openEditor({ fadeOutSec: 10 });
+  await press('Hear the fade');
+  await pass(8100);
+  expect(audioDevice.sounding()[0].volume).toBeCloseTo(0.5, 1);
+  await pass(5500);
+  expect(heard()).toEqual([]);
+});
+
+test.each([
+  ['Stop', 'button'],
+  ['Longer crossfade', 'button'],
+  ['Back', 'button'],
+  ['Settings', 'tab'],
+])('Play moment falls silent on %s', async (name, role) => {
+  await openEditor({});
+  await press('Play moment');
+  await pass(1000);
+  expect(heard()).toEqual(['Air']);
+  await press(name, role);
+  await pass(500);
+  expect(heard()).toEqual([]);
+});
