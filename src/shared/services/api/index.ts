@@ -4,7 +4,7 @@ import type { CatalogueRecord, Changes, PairingCode, SyncGroup } from '../../../
 import { weddingSchema, type Wedding } from '../../../domain/schemas';
 import { forgetInstall, openInstall, sendAsInstall as call } from './install';
 
-export { ApiFailure, failureCodeOf, type ApiFailureCode } from './failure';
+export { failureCodeOf, type ApiFailureCode } from './failure';
 
 /** The backend's calls. Each resolves to a validated reply within 15 s a request, or rejects. */
 export const api = {
