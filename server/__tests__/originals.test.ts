@@ -78,7 +78,6 @@ test('fileUrl follows the host that was asked, and forwarded names only behind a
       .set({ Host: 'laptop.local:3000', ...forwarded });
     return body[0].fileUrl;
   };
-  jest.spyOn(console, 'error').mockImplementation();
   expect(await fileUrlWith('0')).toBe('http://laptop.local:3000/api/originals/scale.mp3');
   expect(await fileUrlWith('1')).toBe('https://music.example/api/originals/scale.mp3');
 });
@@ -90,6 +89,12 @@ test.each([
 ])('publishing %s is refused with the cause', async (name, buffer, cause) => {
   const { code, stderr } = await runCommand(['publish', saved({ name, buffer })]);
   expect([code, stderr]).toEqual([1, expect.stringContaining(cause)]);
+});
+
+test('publishing a file that is not there says so', async () => {
+  expect((await runCommand(['publish', 'gone.mp3'])).stderr).toBe(
+    'Cannot publish gone.mp3: there is no such file.\n',
+  );
 });
 
 onBothDatabases((newDatabase) => {

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { readFile, stat } from 'node:fs/promises';
+import { statSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { parse } from 'node:path';
 
 import { LIMITS } from '../../src/domain/limits';
@@ -26,7 +27,9 @@ export interface NewTrack {
 /** Details that are not given come from the file's tags, and the title at last from its name. */
 export async function readNewTrack(path: string, given: Partial<TrackDetails>): Promise<NewTrack> {
   const refuse = (cause: string) => new Error(`Cannot publish ${path}: ${cause}`);
-  if ((await stat(path)).size > MAX_BYTES) throw refuse(`it is over the limit of ${megabytes(MAX_BYTES)}.`);
+  const file = statSync(path, { throwIfNoEntry: false });
+  if (!file?.isFile()) throw refuse('there is no such file.');
+  if (file.size > MAX_BYTES) throw refuse(`it is over the limit of ${megabytes(MAX_BYTES)}.`);
   const audio = await readFile(path);
   const { parseBuffer } = await import('music-metadata');
   const { format, common } = await parseBuffer(audio, undefined, { duration: true, skipCovers: true }).catch(
