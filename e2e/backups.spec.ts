@@ -2,8 +2,9 @@ import { readFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
-import { addMoment, answerDialog, button, createWedding, goBack, openBackups, row } from './support/steps';
+import { addMoment, answerDialog, button, createWedding, goBack, goLive, importFiles, openBackups, row } from './support/steps';
 import { expect, test } from './support/test';
+import { wavTone } from './support/tones';
 
 async function createTwoMoments(page: Page, name: string) {
   await createWedding(page, name);
@@ -63,4 +64,37 @@ test('a downloaded backup restores on another device after an editor re-saved it
   await restoreFromFile(other, Buffer.from(`\uFEFF${text.replace(/\n/g, '\r\n')}`, 'utf16le'));
   await row(other, 'Zoë / Sam (restored)').click();
   await expect(row(other, 'Signing')).toBeVisible();
+});
+
+const storedAudio = (page: Page) =>
+  page.evaluate(async () => {
+    const opening = indexedDB.open('wedding-music-files');
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const listing = opening.result.transaction('files-v1').objectStore('files-v1').getAllKeys();
+    await new Promise((resolve) => (listing.onsuccess = resolve));
+    return listing.result.map(String).filter((path) => /^audio\/\w+\.wav$/.test(path));
+  });
+
+test("clean-up removes unused audio, and a deleted moment's music plays again after a restore", async ({ page }) => {
+  await createWedding(page);
+  await addMoment(page, 'Entrance');
+  await importFiles(page, [
+    wavTone({ title: 'Kept', seconds: 20, peakDbfs: -1 }),
+    wavTone({ title: 'Unused', seconds: 10, peakDbfs: -1 }),
+  ]);
+  await button(page, 'Options for Unused').click();
+  await button(page, 'Remove track').click();
+  await answerDialog(page, 'Remove track');
+  await deleteOpenMoment(page);
+  expect(await storedAudio(page)).toHaveLength(2);
+
+  await page.reload();
+  await expect.poll(() => storedAudio(page)).toHaveLength(1);
+  await openBackups(page);
+  await button(backupMarked(page, 'preDeleteMoment'), 'Restore as copy').click();
+  await row(page, 'Our Day (restored)').click();
+  await goLive(page);
+  await button(page, 'Play Entrance').click();
+  await expect(page.getByText('0:02', { exact: true })).toBeVisible();
+  await expect(button(page, 'Pause')).toBeVisible();
 });

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { triggerSchema } from './backups';
 import type { Backup } from './backups';
 import { allTracks } from './records';
-import { stampSchema } from './schemas';
+import { stampSchema, trackSchema } from './schemas';
+import type { TrackRef } from './schemas';
 import { latestStamp } from './stamps';
 
 export const BACKUPS_KEPT = 30;
@@ -21,20 +22,20 @@ export const backupIndexSchema = z.object({
   weddingName: z.string().nullable(),
   /** Newest first. */
   entries: z.array(entrySchema),
-  /** For each `sourceId`, the serial of the newest backup that plays it. The oldest backups go first. */
+  /** For each `source:sourceId`, the serial of the newest backup that plays it. The oldest go first. */
   audio: z.record(z.string(), z.int()),
 });
 
 export type BackupEntry = z.infer<typeof entrySchema>;
 export type BackupIndex = z.infer<typeof backupIndexSchema>;
-type FileDetails = Omit<BackupEntry, 'contents'>;
+export type BackupFile = Omit<BackupEntry, 'contents'>;
 
 export const EMPTY_INDEX: BackupIndex = { weddingName: null, entries: [], audio: {} };
 
-export const fileNameOf = ({ serial, createdAt, trigger }: FileDetails): string =>
+export const fileNameOf = ({ serial, createdAt, trigger }: BackupFile): string =>
   `${serial}-${Date.parse(createdAt)}-${trigger}.json`;
 
-export function parseFileName(name: string): FileDetails | null {
+export function parseFileName(name: string): BackupFile | null {
   const [, serial, time, kind] = /^([1-9]\d{0,8})-(\d{1,14})-(\w+)\.json$/.exec(name) ?? [];
   const trigger = triggerSchema.safeParse(kind).data;
   return trigger
@@ -43,7 +44,7 @@ export function parseFileName(name: string): FileDetails | null {
 }
 
 /** Adds a file to the index, with its backup or with null if that could not be read. */
-export function withEntry(index: BackupIndex, file: FileDetails, backup: Backup | null): BackupIndex {
+export function withEntry(index: BackupIndex, file: BackupFile, backup: Backup | null): BackupIndex {
   const wedding = backup?.payload;
   const tracks = wedding ? allTracks(wedding) : [];
   const contents = wedding
@@ -51,11 +52,21 @@ export function withEntry(index: BackupIndex, file: FileDetails, backup: Backup 
     : null;
   const entries = [{ ...file, contents }, ...index.entries].sort((a, b) => b.serial - a.serial);
   const audio = new Map(Object.entries(index.audio));
-  for (const { sourceId } of tracks) audio.set(sourceId, Math.max(file.serial, audio.get(sourceId) ?? 0));
+  for (const { source, sourceId } of tracks) {
+ const key = `${source}:${sourceId}`;
+ audio.set(key, Math.max(file.serial, audio.get(key) ?? 0));
+}
   const isNewest = entries.find((entry) => entry.contents)?.serial === file.serial;
   const weddingName = wedding && isNewest ? wedding.name : index.weddingName;
   return { weddingName, entries, audio: Object.fromEntries(audio) };
 }
+
+/** The music that a wedding's backups play. */
+export const audioOf = (index: BackupIndex): Pick<TrackRef, 'source' | 'sourceId'>[] =>
+  Object.keys(index.audio).map((key) => {
+    const [source, ...sourceId] = key.split(':');
+    return { source: trackSchema.shape.source.parse(source), sourceId: sourceId.join(':') };
+  });
 
 /** Keeps only some entries, and only the audio that those may need. */
 export function keepEntries(index: BackupIndex, keeps: (entry: BackupEntry) => boolean): BackupIndex {

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { startAudioCleanUp } from './backups/audioCleanUp';
 import { useAutomaticBackups } from './backups/useAutomaticBackups';
 import { loadEntitlement, watchEntitlement } from './entitlementStore';
 import { watchReminders } from './reminderChecks';
@@ -25,6 +26,7 @@ const SERVICES: (() => () => void)[] = [
   retryFailedWrites,
   followOtherTabs,
   watchSync,
+  startAudioCleanUp,
   watchEntitlement,
   watchReminders,
   watchReminderTaps,

@@ -9,7 +9,7 @@ import {
   parseFileName,
   withEntry,
 } from '../../domain/backupIndex';
-import type { BackupEntry, BackupIndex } from '../../domain/backupIndex';
+import type { BackupEntry, BackupFile, BackupIndex } from '../../domain/backupIndex';
 import { decodeBackup, encodeBackup, hasSameContent } from '../../domain/backups';
 import type { Backup, BackupTrigger } from '../../domain/backups';
 import type { Wedding } from '../../domain/schemas';
@@ -20,8 +20,6 @@ import { keyValue } from '../../shared/services/key-value';
 import { newId } from '../../shared/utils/newId';
 
 const INDEX_PREFIX = 'backups:';
-
-type BackupFile = Omit<BackupEntry, 'contents'>;
 
 const folderOf = (weddingId: string): string => `backups/${weddingId}`;
 const pathOf = (weddingId: string, file: BackupFile): string => `${folderOf(weddingId)}/${fileNameOf(file)}`;

@@ -1,0 +1,84 @@
+import fc from 'fast-check';
+import { aMoment, aTrack, aWedding } from '../../__tests__/support/fixtures';
+import { wavTone } from '../../../e2e/support/tones';
+import { addTracks, updateMoment } from '../../domain/changes';
+import { allTracks, newTrack } from '../../domain/records';
+import type { Wedding } from '../../domain/schemas';
+import { importAudioFile } from '../../shared/services/audio-import';
+import { localFiles } from '../../shared/services/files/localFileStore';
+import { checkTrackAudio } from '../../shared/services/track-audio';
+import { newId } from '../../shared/utils/newId';
+import { cleanUpAudio } from '../backups/audioCleanUp';
+import { backUpWedding } from '../backups/backupFiles';
+import { findLatestBackup, restoreAsCopy } from '../backups/restore';
+import { deleteMoment, deleteWedding } from '../deletions';
+import { editWedding } from '../weddingEdits';
+import { getWeddings } from '../weddingsStore';
+import { saveNow } from '../writeQueue';
+import { checkEveryCutOff, summarise } from './support/cutOff';
+import { openWith } from './support/device';
+
+const anyWedding = fc
+  .array(fc.array(fc.string({ unit: 'grapheme', maxLength: 8 }), { maxLength: 3 }), { minLength: 1, maxLength: 3 })
+  .map((moments) =>
+    aWedding({ moments: moments.map((titles) => aMoment({ tracks: titles.map((title) => aTrack({ title })) })) }),
+  );
+
+interface Operation {
+  run: (wedding: Wedding, momentId: string) => Promise<unknown>;
+  /** What must also hold once the reopened app shows the change. */
+  checkAfter?: (wedding: Wedding) => Promise<void>;
+}
+
+async function isBackedUp(wedding: Wedding) {
+  const backup = await findLatestBackup(wedding.id);
+  expect(backup && summarise(backup.payload)).toEqual(summarise(wedding));
+}
+
+const OPERATIONS: Record<string, Operation> = {
+  'an edit': { run: async ({ id }, momentId) => editWedding(id, updateMoment(momentId, { fadeOutSec: 8 })) },
+  'an import': {
+    async run({ id }, momentId) {
+      // Quiet, so that a louder playback copy is stored as well.
+      const { name, buffer } = wavTone({ title: 'Imported', seconds: 1.1, peakDbfs: -9 });
+      const audio = await importAudioFile({ name, uri: localFiles.placeOutside(name, Uint8Array.from(buffer)) });
+      editWedding(id, addTracks(momentId, [newTrack(newId(), { ...audio, source: 'file' })]));
+    },
+    async checkAfter() {
+      await cleanUpAudio();
+      const imported = getWeddings().flatMap(allTracks).filter(({ title }) => title === 'Imported');
+      expect(await Promise.all(imported.map(checkTrackAudio))).toEqual(['ready']);
+    },
+  },
+  'deleting a moment': { run: ({ id }, momentId) => deleteMoment(id, momentId), checkAfter: isBackedUp },
+  'deleting a wedding': { run: ({ id }) => deleteWedding(id), checkAfter: isBackedUp },
+  'a restore': {
+    async run({ id }) {
+      const backup = await findLatestBackup(id);
+      if (backup) restoreAsCopy(backup);
+    },
+  },
+};
+
+describe.each(Object.entries(OPERATIONS))('%s', (_, { run, checkAfter }) => {
+  test.each([
+    ['with room', false, 1],
+    ['with AsyncStorage full and 30 backups kept', true, 30],
+  ])('reopens to the state before or after, whichever write fails or is the last (%s)', (_, isFull, backups) =>
+    fc.assert(
+      fc.asyncProperty(anyWedding, fc.nat(), async (wedding, pick) => {
+        await openWith(wedding, aWedding({ name: 'Bystander', createdAt: '2999-01-01T00:00:00.000Z' }));
+        for (let count = 0; count < backups; count++) await backUpWedding({ ...wedding, name: 'Earlier' }, 'daily');
+        await saveNow();
+        const momentId = wedding.moments[pick % wedding.moments.length]?.id ?? '';
+        await checkEveryCutOff({
+          isFull,
+          run: () => run(wedding, momentId),
+          checkAfter: async () => checkAfter?.(wedding),
+          checkAlways: async () => expect(await findLatestBackup(wedding.id)).not.toBeNull(),
+        });
+      }),
+      { seed: 6, numRuns: 4, endOnFailure: true },
+    ),
+  );
+});

@@ -1,0 +1,45 @@
+import { audioOf } from '../../domain/backupIndex';
+import { allTracks } from '../../domain/records';
+import { tabs } from '../../shared/services/tabs';
+import { removeAudioExcept } from '../../shared/services/track-audio';
+import { useIsLive, whenNotLive } from '../liveGate';
+import { listSetAside } from '../storage';
+import { useStorageHealth } from '../storageHealth';
+import { getWeddings } from '../weddingsStore';
+import { saveNow } from '../writeQueue';
+import { listBackedUpWeddings, readIndex } from './backupFiles';
+
+type AudioInUse = ReturnType<typeof audioOf>;
+
+/** Whether every wedding that could need audio is one that this tab can see. */
+async function seesEveryWedding(): Promise<boolean> {
+  const hasSetAsideWedding = (await listSetAside()).some((path) => path.includes('/wedding-'));
+  const isKnown = !hasSetAsideWedding && (await tabs.isAlone()) && (await saveNow());
+  return isKnown && !useIsLive.getState() && Object.keys(useStorageHealth.getState().unreadable).length === 0;
+}
+
+/** Rejects unless the answer is certain to be complete. */
+async function findAudioInUse(): Promise<AudioInUse> {
+  const weddingsAtStart = getWeddings();
+  const ids = new Set([...weddingsAtStart, ...(await listBackedUpWeddings())].map(({ id }) => id));
+  const backedUp: AudioInUse[] = [];
+  for (const id of ids) {
+    await whenNotLive();
+    const index = await readIndex(id);
+    if (index.entries.some(({ contents }) => contents === null)) throw new Error('A backup cannot be read');
+    backedUp.push(audioOf(index));
+  }
+  if (!(await seesEveryWedding())) throw new Error('Some audio may be in use elsewhere');
+  return [...backedUp, ...[...new Set([...weddingsAtStart, ...getWeddings()])].map(allTracks)].flat();
+}
+
+/** Removes the audio that no wedding or backup plays. In any doubt it removes nothing, and a later launch tries. */
+export async function cleanUpAudio(): Promise<void> {
+  await whenNotLive();
+  await removeAudioExcept(findAudioInUse).catch(() => undefined);
+}
+
+export function startAudioCleanUp(): () => void {
+  const timer = setTimeout(() => void cleanUpAudio());
+  return () => clearTimeout(timer);
+}
