@@ -25,9 +25,8 @@ export async function press(name, role = 'button') {
 
 /** Presses a button of the open dialog, once the dialog has begun to listen. Needs fake timers. */
 export async function answerDialog(name) {
-  await screen.findByTestId('dialog');
+  const dialog = await screen.findByTestId('dialog');
   await act(() => jest.advanceTimersByTimeAsync(400));
-  const dialog = screen.getByTestId('dialog');
   await act(async () => fireEvent.press(within(dialog).getByRole('button', { name })));
 }
 

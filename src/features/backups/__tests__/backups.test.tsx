@@ -74,7 +74,6 @@ beforeEach(async () => {
 
 test('deleting a moment adds a preDeleteMoment backup, which restores as a copy with both moments', async () => {
   await launchApp();
-  await press('Timeline', 'tab');
   await press(/^Signing/);
   await press('Delete moment');
   await answerDialog('Delete moment');
