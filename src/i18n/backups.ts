@@ -54,6 +54,7 @@ export const backupsText = {
     latestBackup: (time: string): string => `The latest backup is from ${time}.`,
     noBackup: 'There is no backup of it that can be read.',
     notSaving: 'For now, changes to these settings are not saved.',
+    notSavingWedding: 'Changes to the copy that is open are not being saved.',
     restoreLatest: 'Restore latest backup',
     setAside: 'Set it aside',
     setAsideFailed: 'The damaged data could not be set aside. Free some space and try again.',

@@ -11,8 +11,8 @@ import { editWedding } from '../weddingEdits';
 import { saveNow } from '../writeQueue';
 import { failWrites, openWith, reopen } from './support/device';
 
-const USED = `audio/${'a'.repeat(64)}.wav`;
-const UNUSED = `audio/${'b'.repeat(64)}.wav`;
+const USED = `audio/${'a'.repeat(32)}.wav`;
+const UNUSED = `audio/${'b'.repeat(32)}.wav`;
 const track = aTrack({ sourceId: USED });
 const moment = aMoment({ tracks: [track] });
 const wedding = aWedding({ moments: [moment] });

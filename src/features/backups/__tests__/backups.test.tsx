@@ -13,7 +13,7 @@ import { useIsLive } from '../../../stores/liveGate';
 import { updateSettings } from '../../../stores/settingsStore';
 import { listSetAside } from '../../../stores/storage';
 import { editWedding } from '../../../stores/weddingEdits';
-import { getWeddings } from '../../../stores/weddingsStore';
+import { getWeddings, putWedding } from '../../../stores/weddingsStore';
 import { saveNow } from '../../../stores/writeQueue';
 
 const mockCache = new Map<string, string>();
@@ -164,6 +164,16 @@ test('a damaged wedding offers its latest backup, and its data is kept', async (
   expect(await screen.findByRole('button', { name: /^Signing/ })).toBeVisible();
   expect(screen.queryByText(/can't be read/)).toBeNull();
   expect(await Promise.all((await listSetAside()).map(localFiles.readText))).toEqual(['damaged']);
+});
+
+test('a damaged wedding that comes back, as by sync, says that it is unsaved until the damage is set aside', async () => {
+  await AsyncStorage.setItem(KEY, 'damaged');
+  await launchApp();
+  await press('Not now');
+  await act(async () => putWedding(wedding));
+  expect(await screen.findByText(/are not being saved/)).toBeVisible();
+  await press('Set it aside');
+  expect(await AsyncStorage.getItem(KEY)).toContain('Signing');
 });
 
 test("a newer version's wedding stays where it is when its backup is restored", async () => {

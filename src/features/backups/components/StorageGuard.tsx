@@ -7,6 +7,7 @@ import { sizes, spacing } from '../../../shared/constants';
 import { useIsLive } from '../../../stores/liveGate';
 import { useStorageHealth } from '../../../stores/storageHealth';
 import { retryAppStart } from '../../../stores/useAppStart';
+import { useWeddings, weddingIdOf } from '../../../stores/weddingsStore';
 import { saveNow } from '../../../stores/writeQueue';
 import { UnreadableNotice } from './UnreadableNotice';
 
@@ -16,7 +17,11 @@ const text = backupsText.storage;
 function useStorageNotice(): ReactElement | null {
   const { hasFailedWrite, hasFailedBackup, unreadable } = useStorageHealth();
   const [dismissed, setDismissed] = useState<string[]>([]);
-  const [key, reason] = Object.entries(unreadable).find(([other]) => !dismissed.includes(other)) ?? [];
+  const keys = Object.keys(unreadable);
+  // A wedding whose edits are going unsaved cannot be put off.
+  const urgentKey = useWeddings(({ byId }) => keys.find((other) => byId[weddingIdOf(other) ?? '']));
+  const key = urgentKey ?? keys.find((other) => !dismissed.includes(other));
+  const reason = key && unreadable[key];
 
   if (hasFailedWrite) {
     const action = { label: backupsText.tryAgain, onPress: () => void saveNow() };

@@ -6,7 +6,7 @@ import { Button, ButtonRow, Notice } from '../../../shared/components';
 import { showToast } from '../../../shared/services/toast';
 import { findLatestBackup, restoreAsCopy } from '../../../stores/backups/restore';
 import { setAside } from '../../../stores/storage';
-import { weddingIdOf } from '../../../stores/weddingsStore';
+import { useWedding, weddingIdOf } from '../../../stores/weddingsStore';
 import { saveNow } from '../../../stores/writeQueue';
 import { formatBackupTime } from '../formatBackupTime';
 import { useStoredQuery } from '../hooks/useStoredQuery';
@@ -21,6 +21,7 @@ interface Props {
 
 export function UnreadableNotice({ storageKey, reason, onDismiss }: Props): ReactElement | null {
   const weddingId = weddingIdOf(storageKey);
+  const openCopy = useWedding(weddingId);
   const [isBusy, setIsBusy] = useState(false);
   const { data: backup, isPending } = useStoredQuery(['latest', storageKey], async () =>
     weddingId === null ? null : findLatestBackup(weddingId),
@@ -40,6 +41,13 @@ export function UnreadableNotice({ storageKey, reason, onDismiss }: Props): Reac
     // Until the copy is stored, the next launch must make the same offer.
     if (await saveNow()) await putAway();
     else onDismiss();
+  }
+
+  // Sync may have fetched the wedding again, or it was open when its stored copy went bad.
+  if (openCopy) {
+    const action = reason === 'damaged' ? { label: text.setAside, onPress: () => void putAway() } : undefined;
+    const message = `${text.kept[reason]} ${text.notSavingWedding}`;
+    return <Notice tone="error" title={text.wedding(openCopy.name)} message={message} action={action} />;
   }
 
   const weddingAdvice = backup ? text.latestBackup(formatBackupTime(backup.createdAt)) : text.noBackup;
