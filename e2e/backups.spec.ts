@@ -2,7 +2,17 @@ import { readFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
-import { addMoment, answerDialog, button, createWedding, goBack, goLive, importFiles, openBackups, row } from './support/steps';
+import {
+  addMoment,
+  answerDialog,
+  button,
+  createWedding,
+  goBack,
+  goLive,
+  importFiles,
+  openBackups,
+  row,
+} from './support/steps';
 import { expect, test } from './support/test';
 import { wavTone } from './support/tones';
 
@@ -75,7 +85,9 @@ const storedAudio = (page: Page) =>
     return listing.result.map(String).filter((path) => /^audio\/\w+\.wav$/.test(path));
   });
 
-test("clean-up removes unused audio, and a deleted moment's music plays again after a restore", async ({ page }) => {
+test("clean-up removes unused audio, and a deleted moment's music plays again after a restore", async ({
+  page,
+}) => {
   await createWedding(page);
   await addMoment(page, 'Entrance');
   await importFiles(page, [

@@ -53,9 +53,9 @@ export function withEntry(index: BackupIndex, file: BackupFile, backup: Backup |
   const entries = [{ ...file, contents }, ...index.entries].sort((a, b) => b.serial - a.serial);
   const audio = new Map(Object.entries(index.audio));
   for (const { source, sourceId } of tracks) {
- const key = `${source}:${sourceId}`;
- audio.set(key, Math.max(file.serial, audio.get(key) ?? 0));
-}
+    const key = `${source}:${sourceId}`;
+    audio.set(key, Math.max(file.serial, audio.get(key) ?? 0));
+  }
   const isNewest = entries.find((entry) => entry.contents)?.serial === file.serial;
   const weddingName = wedding && isNewest ? wedding.name : index.weddingName;
   return { weddingName, entries, audio: Object.fromEntries(audio) };

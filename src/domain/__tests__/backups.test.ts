@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { aMoment, aTrack, aWedding } from '../../__tests__/support/fixtures';
 import { decodeBackup, encodeBackup, restoredCopy } from '../backups';
 import type { Backup } from '../backups';

@@ -19,15 +19,24 @@ interface Trial {
   run: () => Promise<unknown>;
   /** Whether AsyncStorage refuses every value for lack of room. */
   isFull: boolean;
+  /** What must also hold once the reopened app shows the change. */
   checkAfter?: () => Promise<void>;
-  checkAlways?: () => Promise<void>;
+  /** Whether running it again after any reopening must end in the state after. */
+  resumes?: boolean;
+  checkAlways: () => Promise<void>;
 }
 
 /**
  * Runs an operation from the present state once for each of its writes. The app is killed at that write, or
  * that write fails, or it and all later ones fail; each time it must reopen to the state before or after.
  */
-export async function checkEveryCutOff({ run, isFull, checkAfter, checkAlways }: Trial): Promise<void> {
+export async function checkEveryCutOff({
+  run,
+  isFull,
+  checkAfter,
+  resumes,
+  checkAlways,
+}: Trial): Promise<void> {
   const start = copyDisk();
 
   async function attempt(atWrite: (index: number) => void): Promise<void> {
@@ -52,8 +61,12 @@ export async function checkEveryCutOff({ run, isFull, checkAfter, checkAlways }:
     await reopen(disk);
     expect(useStorageHealth.getState().unreadable).toEqual({});
     expect(allowed).toContainEqual(weddingsShown());
-    await checkAlways?.();
     if (JSON.stringify(weddingsShown()) !== JSON.stringify(before)) await checkAfter?.();
+    await checkAlways();
+    if (!resumes) return;
+    await run();
+    await saveNow();
+    expect(weddingsShown()).toEqual(after);
   }
 
   await expectToReopen(copyDisk(), [after]);

@@ -3,6 +3,7 @@ import { encodeEnvelope } from '../../../domain/storedFormat';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { loadEntitlement } from '../../entitlementStore';
 import { loadSettings } from '../../settingsStore';
+import { loadLedger } from '../../sync/syncState';
 import { loadWeddings } from '../../weddingsStore';
 
 export const DISK_FULL = new Error('ENOSPC: no space left on device');
@@ -54,7 +55,7 @@ export async function reopen(disk: Disk = copyDisk()): Promise<void> {
   await AsyncStorage.multiSet(Object.entries(disk.values));
   localFiles.stored.clear();
   disk.files.forEach((bytes, path) => localFiles.stored.set(path, bytes));
-  await Promise.all([loadSettings(), loadEntitlement(), loadWeddings()]);
+  await Promise.all([loadSettings(), loadEntitlement(), loadLedger(), loadWeddings()]);
 }
 
 /** A device that holds only these weddings. */
