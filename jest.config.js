@@ -8,6 +8,16 @@ const ESM_ONLY_PACKAGES = [
   'mpg123-decoder',
   '@wasm-audio-decoders',
   'simple-yenc',
+  '@audio',
+  'music-metadata',
+  'strtok3',
+  'token-types',
+  'uint8array-extras',
+  'file-type',
+  '@borewit',
+  '@tokenizer',
+  'win-guid',
+  'media-typer',
 ];
 
 /** Screens and device services run once as iOS and once as Android. */
@@ -19,9 +29,11 @@ const phoneProject = (platform) => ({
   moduleNameMapper: {
     '^react-native-draggable-flatlist$':
       '<rootDir>/node_modules/react-native-draggable-flatlist/src/index.tsx',
+    '^(music-metadata|strtok3)$': '<rootDir>/node_modules/$1/lib/core.js',
+    '^file-type$': '<rootDir>/node_modules/file-type/core.js',
   },
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@exodus/bytes|uuid|'),
+    pattern.replace('(?!(', `(?!(@exodus/bytes|uuid|${ESM_ONLY_PACKAGES.join('|')}|`),
   ),
   setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.ts'],
 });

@@ -1,4 +1,5 @@
-import { createMp3Encoder } from 'wasm-media-encoders';
+import { readFileSync } from 'node:fs';
+import { createEncoder } from 'wasm-media-encoders';
 
 const RATE = 48_000;
 const WAV_HEADER_BYTES = 44;
@@ -50,9 +51,13 @@ export function wavTone(tone: Tone): ToneFile {
   return { name: `${tone.title}.wav`, mimeType: 'audio/wav', buffer: Buffer.concat([header, pcm]) };
 }
 
+/** From the file, because the package's own loader uses `fetch`, which jest-expo replaces. */
+export const newMp3Encoder = () =>
+  createEncoder('audio/mpeg', readFileSync(require.resolve('wasm-media-encoders/wasm/mp3')));
+
 /** Constant bit rate, mono. The encoder pads it with about 25 ms of silence at each end. */
 export async function mp3Tone(tone: Tone): Promise<ToneFile> {
-  const encoder = await createMp3Encoder();
+  const encoder = await newMp3Encoder();
   encoder.configure({ sampleRate: RATE, channels: 1, bitrate: MP3_KBITS });
   const body = Buffer.from(encoder.encode([sine(tone)]));
   return {

@@ -14,7 +14,9 @@ jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   getRandomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
+  digest: (algorithm, bytes) => crypto.subtle.digest(algorithm, bytes),
 }));
+jest.mock('react-native-audio-api', () => require('./nativeDecoder'));
 jest.mock('../../shared/services/files/fileStore', () => ({
   files: require('../../shared/services/files/localFileStore').localFiles,
 }));

@@ -1,0 +1,106 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
+import { answerDialog, press, renderApp, typeInto } from '../../../__tests__/support/renderApp';
+import { storedApp } from '../../../__tests__/support/stored';
+import { getWeddings } from '../../../stores/weddingsStore';
+
+jest.useFakeTimers();
+
+async function openEditor(fields = {}, laterTracks = []) {
+  await renderApp(
+    storedApp([aWedding({ moments: [aMoment({ tracks: [aTrack(fields), ...laterTracks] })] })]),
+  );
+  await press(/^Entrance/);
+  await press(/^Canon/);
+}
+
+async function saveTrims(start, end) {
+  await typeInto('Start trim', start);
+  await typeInto('End trim', end);
+  await press('Save');
+}
+
+const saved = () => getWeddings()[0].moments[0].tracks[0];
+const savedTrims = () => [saved().trimStartMs, saved().trimEndMs];
+
+test('a start trim of 0:45 with an end trim of 0:30 blocks saving with the trim error', async () => {
+  await openEditor();
+  await saveTrims('0:45', '0:30');
+  expect(screen.getByRole('alert')).toHaveTextContent('The start trim must come before the end trim.');
+  expect(savedTrims()).toEqual([0, 180_000]);
+});
+
+test.each([
+  ['0:45', '3:01', /within the track, which is 3:00 long/],
+  ['0:45', '0:45.9', /at least 1 second/],
+  ['0:45', '0:49', /Fade-in plus fade-out must not exceed/],
+  ['0.45', '3:00', /with a colon, like 0:45/],
+  ['0:45', '', /with a colon, like 0:45/],
+])('trims of "%s" and "%s" are refused and kept as typed', async (start, end, message) => {
+  await openEditor();
+  await saveTrims(start, end);
+  expect(screen.getByRole('alert')).toHaveTextContent(message);
+  expect(screen.getByLabelText('Start trim')).toHaveDisplayValue(start);
+  expect(savedTrims()).toEqual([0, 180_000]);
+});
+
+test.each(['0:45', '45', '00:45', ' 0:45 '])('"%s" is saved as 45 seconds', async (start) => {
+  await openEditor();
+  await saveTrims(start, '1:30');
+  expect(savedTrims()).toEqual([45_000, 90_000]);
+  expect(screen.getByRole('button', { name: /^Canon, 0:45/ })).toBeVisible();
+});
+
+test.each([
+  [179_967, '3:00'],
+  [179_967, '2:59.9'],
+  [180_046, '3:00'],
+])('typing the length of a %i ms track as it is shown, %s, means its very end', async (durationMs, end) => {
+  await openEditor({ durationMs, trimEndMs: 60_000 });
+  await saveTrims('0', end);
+  expect(savedTrims()).toEqual([0, durationMs]);
+});
+
+test('a screen reader moves the handles by a second, and they stay a second apart', async () => {
+  await openEditor({ trimStartMs: 10_000, trimEndMs: 12_500 });
+  for (let step = 0; step < 3; step++) {
+    await act(async () =>
+      fireEvent(screen.getByLabelText('Start handle'), 'accessibilityAction', {
+        nativeEvent: { actionName: 'increment' },
+      }),
+    );
+  }
+  expect(screen.getByLabelText('Start trim')).toHaveDisplayValue('0:11.5');
+});
+
+test('the fade-in runs from 0.5 to 10 seconds, and is saved with the loop', async () => {
+  await openEditor({}, [aTrack({ title: 'Air' })]);
+  await press('Fade in', 'switch');
+  for (let step = 0; step < 3; step++) await press('Shorter fade-in');
+  expect(screen.getByText('0.5 s')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Shorter fade-in' })).toBeDisabled();
+  await act(async () => fireEvent(screen.getByLabelText('Fade-in length'), 'valueChange', 10));
+  expect(screen.getByRole('button', { name: 'Longer fade-in' })).toBeDisabled();
+  await press('Loop this track', 'switch');
+  expect(screen.getByText(/the tracks after it never play/)).toBeVisible();
+  await press('Save');
+  expect(saved()).toMatchObject({ fadeInSec: 10, loop: true });
+});
+
+test.each([
+  [{ peakDbfs: -9, gainDb: 6 }, '+6.0 dB', /peak of -9.0 dBFS to -3 dBFS/],
+  [{ peakDbfs: -30, gainDb: 12 }, '+12 dB (limit)', /too far from -3 dBFS/],
+  [{ peakDbfs: -9, gainDb: 0 }, '0 dB (cannot be boosted)', /keeps its peak of -9.0 dBFS/],
+])('the gain for %j is shown and explained', async (fields, gain, reason) => {
+  await openEditor(fields);
+  expect(screen.getByText(gain)).toBeVisible();
+  expect(screen.getByText(reason)).toBeVisible();
+});
+
+test('leaving with unsaved edits asks first', async () => {
+  await openEditor();
+  await typeInto('Start trim', '0:45');
+  await press('Cancel');
+  await answerDialog('Discard');
+  expect(screen.getByRole('button', { name: /^Canon, 3:00/ })).toBeVisible();
+});
