@@ -6,7 +6,7 @@ import { Button, ButtonRow, Notice } from '../../../shared/components';
 import { showToast } from '../../../shared/services/toast';
 import { findLatestBackup, restoreAsCopy } from '../../../stores/backups/restore';
 import { setAside } from '../../../stores/storage';
-import { useWedding, weddingIdOf } from '../../../stores/weddingsStore';
+import { getWedding, putWedding, useWedding, weddingIdOf } from '../../../stores/weddingsStore';
 import { saveNow } from '../../../stores/writeQueue';
 import { formatBackupTime } from '../formatBackupTime';
 import { useStoredQuery } from '../hooks/useStoredQuery';
@@ -32,6 +32,8 @@ export function UnreadableNotice({ storageKey, reason, onDismiss }: Props): Reac
     // A newer version's data stays where that version will look for it.
     if (reason === 'newer') return onDismiss();
     await setAside(storageKey).catch(() => showToast(text.setAsideFailed, 'error'));
+    const wedding = getWedding(weddingId ?? '');
+    if (wedding) putWedding(wedding);
   }
 
   async function restore(latest: Backup): Promise<void> {
