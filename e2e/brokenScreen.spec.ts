@@ -12,7 +12,7 @@ test('the music plays on through a broken Live Mode, and its controls come back'
   });
   await createWedding(page);
   await addMoment(page, 'Entrance');
-  await importFiles(page, [wavTone({ name: 'Tone', hz: 440, seconds: 60 })]);
+  await importFiles(page, [wavTone({ title: 'Tone', seconds: 60 })]);
   await goLive(page);
   await button(page, 'Play Entrance').click();
   await expect(button(page, 'Pause')).toBeVisible();

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import * as clockTime from '../domain/clockTime';
 import { navigationRef } from '../navigation/navigationRef';
 import * as crashReports from '../shared/services/crash-reports';
-import { localFiles } from '../shared/services/files/localFileStore';
+import { fileSource } from '../shared/services/track-audio/fileSource';
 import * as words from '../shared/utils/describeReminders';
 import { audioDevice } from './support/audioDevice';
 import { aMoment, aTrack, aWedding } from './support/fixtures';
@@ -12,7 +12,6 @@ import { pass, PRO, startWithPlan } from './support/tiers';
 jest.useFakeTimers();
 
 const failure = new Error('A fault in rendering');
-const track = aTrack();
 
 function breakFunction(module, name) {
   // React logs every error that a boundary catches.
@@ -37,19 +36,21 @@ test('a broken screen is reported, and can be left', async () => {
 });
 
 test('the music plays on through a broken Live Mode, and trying again brings its controls back', async () => {
-  await startWithPlan({}, [aWedding({ moments: [aMoment({ tracks: [track] })] })]);
-  await localFiles.write(track.sourceId, 'audio');
+  await startWithPlan({}, [aWedding({ moments: [aMoment({ tracks: [aTrack()] })] })]);
+  jest.spyOn(fileSource, 'open').mockResolvedValue({ uri: 'canon', volume: 1, close: () => undefined });
   await act(async () => navigationRef.navigate('GoLive'));
   await press('Start Live Mode');
   await pass(1000);
   await press('Play Entrance');
   await pass(1000);
   const [player] = audioDevice.sounding();
+  expect(player).toBeDefined();
 
   const broken = breakFunction(clockTime, 'formatClock');
   await pass(2000);
-  await act(async () => navigationRef.goBack());
   expect(screen.getByText(/The music has not been touched/)).toBeVisible();
+  await act(async () => navigationRef.goBack());
+  expect(navigationRef.getCurrentRoute().name).toBe('Live');
   expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
 
   broken.mockRestore();

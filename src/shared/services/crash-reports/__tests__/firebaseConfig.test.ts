@@ -9,19 +9,24 @@ function buildWith(files: string[]) {
   };
 }
 
-test.each([[[]], [['google-services.json']]])('with the files %j, Firebase is neither configured nor linked', (files) => {
-  const { config, overrides } = buildWith(files);
-  const unlinked = { platforms: { android: null, ios: null } };
-  expect(config).toEqual(BASE);
-  expect(overrides).toMatchObject({
-    '@react-native-firebase/app': unlinked,
-    '@react-native-firebase/crashlytics': unlinked,
-  });
-});
+test.each([[[]], [['google-services.json']]])(
+  'with the files %j, Firebase is neither configured nor linked',
+  (files) => {
+    const { config, overrides } = buildWith(files);
+    const unlinked = { platforms: { android: null, ios: null } };
+    expect(config).toEqual(BASE);
+    expect(overrides).toMatchObject({
+      '@react-native-firebase/app': unlinked,
+      '@react-native-firebase/crashlytics': unlinked,
+    });
+  },
+);
 
 test('with both files, Firebase is configured, linked and switched on', () => {
   const { config, overrides } = buildWith(['google-services.json', 'GoogleService-Info.plist']);
-  expect(config.plugins).toEqual(expect.arrayContaining(['expo-audio', '@react-native-firebase/crashlytics']));
+  expect(config.plugins).toEqual(
+    expect.arrayContaining(['expo-audio', '@react-native-firebase/crashlytics']),
+  );
   expect(config.extra.hasCrashReports).toBe(true);
   expect(overrides).not.toHaveProperty(['@react-native-firebase/app']);
 });
