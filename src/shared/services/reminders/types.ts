@@ -16,7 +16,7 @@ export interface Reminder extends ReminderWords {
 /** `listOnly`: reminders are kept and listed, but nothing here can deliver them. */
 export type ReminderPermission = 'granted' | 'askable' | 'blocked' | 'listOnly';
 
-export interface ReminderHandlers {
+interface ReminderHandlers {
   onTap: (weddingId: string | null) => void;
   /** Whether a reminder that arrives while the app is open may show its banner. */
   canInterrupt: () => boolean;
