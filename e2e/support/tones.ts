@@ -3,7 +3,7 @@ import { createEncoder } from 'wasm-media-encoders';
 
 const RATE = 48_000;
 const WAV_HEADER_BYTES = 44;
-/** The tone swells in and out over this long, or the MP3 encoder would overshoot at its edges. */
+/** An MP3's tone swells in and out over this long, or the encoder would overshoot at its edges. */
 const EDGE_SAMPLES = RATE / 200;
 /** At this bit rate the encoder keeps the level; below it, it lowers it. */
 const MP3_KBITS = 320;
@@ -14,6 +14,11 @@ export interface Tone {
   seconds: number;
   hz?: number;
   peakDbfs?: number;
+  /** The pitch of the second half, so that a loop's seam can be heard. */
+  endHz?: number;
+  rate?: number;
+  /** For WAV only. */
+  channels?: number;
 }
 
 /** The shape that Playwright's file chooser takes. */
@@ -23,28 +28,31 @@ export interface ToneFile {
   buffer: Buffer;
 }
 
-function sine({ seconds, hz = 1000, peakDbfs = -6 }: Tone): Float32Array {
-  const samples = new Float32Array(Math.round(seconds * RATE));
+function sine({ seconds, hz = 1000, endHz = hz, peakDbfs = -6, rate = RATE }: Tone, edgeSamples = 0): Float32Array {
+  const samples = new Float32Array(Math.round(seconds * rate));
   const peak = 10 ** (peakDbfs / 20);
   return samples.map((_, index) => {
-    const edge = Math.min(1, index / EDGE_SAMPLES, (samples.length - index) / EDGE_SAMPLES);
-    return peak * edge * Math.sin((2 * Math.PI * hz * index) / RATE);
+    const edge = Math.min(1, (index + 1) / edgeSamples, (samples.length - index) / edgeSamples);
+    return peak * edge * Math.sin((2 * Math.PI * (index < samples.length / 2 ? hz : endHz) * index) / rate);
   });
 }
 
-/** 16-bit mono. */
+/** 16-bit, and mono unless told otherwise. */
 export function wavTone(tone: Tone): ToneFile {
-  const pcm = Buffer.from(Int16Array.from(sine(tone), (sample) => Math.round(sample * 32767)).buffer);
+  const { rate = RATE, channels = 1 } = tone;
+  const samples = sine(tone);
+  const frames = new Int16Array(samples.length * channels);
+  const pcm = Buffer.from(frames.map((_, at) => Math.round(samples[Math.floor(at / channels)] * 32767)).buffer);
   const header = Buffer.alloc(WAV_HEADER_BYTES);
   header.write('RIFF', 0);
   header.writeUInt32LE(WAV_HEADER_BYTES - 8 + pcm.length, 4);
   header.write('WAVEfmt ', 8);
   header.writeUInt32LE(16, 16); // length of the format chunk
   header.writeUInt16LE(1, 20); // PCM
-  header.writeUInt16LE(1, 22); // channels
-  header.writeUInt32LE(RATE, 24);
-  header.writeUInt32LE(RATE * 2, 28); // bytes a second
-  header.writeUInt16LE(2, 32); // bytes a frame
+  header.writeUInt16LE(channels, 22);
+  header.writeUInt32LE(rate, 24);
+  header.writeUInt32LE(rate * channels * 2, 28); // bytes a second
+  header.writeUInt16LE(channels * 2, 32); // bytes a frame
   header.writeUInt16LE(16, 34); // bits a sample
   header.write('data', 36);
   header.writeUInt32LE(pcm.length, 40);
@@ -58,8 +66,8 @@ export const newMp3Encoder = () =>
 /** Constant bit rate, mono. The encoder pads it with about 25 ms of silence at each end. */
 export async function mp3Tone(tone: Tone): Promise<ToneFile> {
   const encoder = await newMp3Encoder();
-  encoder.configure({ sampleRate: RATE, channels: 1, bitrate: MP3_KBITS });
-  const body = Buffer.from(encoder.encode([sine(tone)]));
+  encoder.configure({ sampleRate: tone.rate ?? RATE, channels: 1, bitrate: MP3_KBITS });
+  const body = Buffer.from(encoder.encode([sine(tone, EDGE_SAMPLES)]));
   return {
     name: `${tone.title}.mp3`,
     mimeType: 'audio/mpeg',
