@@ -14,7 +14,7 @@ test.describe('west of Greenwich, late in the evening', () => {
     await page.clock.install({ time: new Date('2030-05-01T23:00:00-07:00') });
     await createWedding(page, 'Our Day', '2030-05-11');
     await expect(page.getByText('10 days to go')).toBeVisible();
- await expect(page.getByText('No moments yet')).toBeVisible();
+    await expect(page.getByText('No moments yet')).toBeVisible();
     await page.reload();
     await expect(page.getByText('10 days to go')).toBeVisible();
     await expect(page.getByText('Saturday 11 May 2030')).toBeVisible();

@@ -36,7 +36,9 @@ export async function timedPress(page: Page, name: string): Promise<number> {
   await expect(control).toBeEnabled();
   const click = await control.evaluateHandle((element) => ({
     at: new Promise<number>((resolve) =>
-      element.addEventListener('click', (event) => resolve(performance.timeOrigin + event.timeStamp), { once: true }),
+      element.addEventListener('click', (event) => resolve(performance.timeOrigin + event.timeStamp), {
+        once: true,
+      }),
     ),
   }));
   await control.click();

@@ -33,7 +33,8 @@ export function fullLevel(levels: number[]): number {
 
 const msOf = (sampleIndex: number) => (sampleIndex / SAMPLE_RATE) * 1000;
 
-export const firstSoundMs = ({ samples }: Recording) => msOf(samples.findIndex((value) => Math.abs(value) > AUDIBLE));
+export const firstSoundMs = ({ samples }: Recording) =>
+  msOf(samples.findIndex((value) => Math.abs(value) > AUDIBLE));
 
 export const lastSoundMs = ({ samples }: Recording, floor = AUDIBLE) =>
   msOf(samples.findLastIndex((value) => Math.abs(value) > floor));
@@ -89,7 +90,8 @@ export function findRamp(levels: number[], kind: keyof typeof PROGRESS): Ramp {
   if (ramp.length < 5) throw new Error(`The tone is cut: it has no ${kind}.`);
 
   const points = ramp.map((share, index) => [(from + index + 0.5) * FRAME_MS, PROGRESS[kind](share)]);
-  const mean = (of: (point: number[]) => number) => points.reduce((sum, point) => sum + of(point), 0) / points.length;
+  const mean = (of: (point: number[]) => number) =>
+    points.reduce((sum, point) => sum + of(point), 0) / points.length;
   const [middleMs, middle] = [mean(([ms]) => ms), mean(([, progress]) => progress)];
   const lengthMs = mean(([ms]) => (ms - middleMs) ** 2) / mean(([ms, at]) => (ms - middleMs) * (at - middle));
   const steps = ramp.slice(1).map((share, index) => share - ramp[index]);

@@ -28,7 +28,10 @@ export interface ToneFile {
   buffer: Buffer;
 }
 
-function sine({ seconds, hz = 1000, endHz = hz, peakDbfs = -6, rate = RATE }: Tone, edgeSamples = 0): Float32Array {
+function sine(
+  { seconds, hz = 1000, endHz = hz, peakDbfs = -6, rate = RATE }: Tone,
+  edgeSamples = 0,
+): Float32Array {
   const samples = new Float32Array(Math.round(seconds * rate));
   const peak = 10 ** (peakDbfs / 20);
   return samples.map((_, index) => {
@@ -42,7 +45,9 @@ export function wavTone(tone: Tone): ToneFile {
   const { rate = RATE, channels = 1 } = tone;
   const samples = sine(tone);
   const frames = new Int16Array(samples.length * channels);
-  const pcm = Buffer.from(frames.map((_, at) => Math.round(samples[Math.floor(at / channels)] * 32767)).buffer);
+  const pcm = Buffer.from(
+    frames.map((_, at) => Math.round(samples[Math.floor(at / channels)] * 32767)).buffer,
+  );
   const header = Buffer.alloc(WAV_HEADER_BYTES);
   header.write('RIFF', 0);
   header.writeUInt32LE(WAV_HEADER_BYTES - 8 + pcm.length, 4);

@@ -81,7 +81,7 @@ export class MomentPlayer {
     const loops = lead !== undefined && this.route.after(lead.pass)?.track === lead.pass.track;
     const musicLeftMs = loops ? Infinity : (lead?.leftAt(now) ?? 0);
     const lengthMs = Math.max(0, Math.min(wantedMs, musicLeftMs, this.fade?.leftAt(now) ?? Infinity));
-    this.fade = new FadeOut(now, lengthMs, sounding, loops ? lead.pass.track.id : null);
+    this.fade = new FadeOut(now, lengthMs, sounding, loops ? lead.pass.track : null);
     if (!loops) this.drop(sounding.length, Infinity);
     this.tick();
   }
@@ -156,7 +156,7 @@ export class MomentPlayer {
     const untilJoinMs = last.untilJoinAt(now);
     if (untilJoinMs > (last.isSettled ? OPENING_MS : LATEST_OPENING_MS) && !last.hasEnded) return;
     const next = this.route.after(last.pass);
-    if (!next || (this.fade && next.track.id !== this.fade.loopingTrackId)) return;
+    if (!next || (this.fade && next.track !== this.fade.loopingTrack)) return;
     // Resuming inside a crossfade brings both tracks back where they were.
     this.open(next, last.hasStarted ? 0 : Math.max(0, -untilJoinMs));
   }
@@ -192,9 +192,8 @@ export class MomentPlayer {
 
   private setLevels(now: number): void {
     const sounding = this.sounding();
-    for (const voice of sounding) {
-      voice.setLevel(this.fade ? this.fade.levelOf(voice, sounding, now) : voice.plannedLevelAt(now));
-    }
+    const faded = this.fade?.levelsAt(now, sounding);
+    sounding.forEach((voice, index) => voice.setLevel(faded?.[index] ?? voice.plannedLevelAt(now)));
   }
 
   private needsFineTicks(now: number): boolean {

@@ -32,6 +32,7 @@ export class FakeAudioDevice {
   /** Every player that was ever started. */
   history: FakePlayer[] = [];
   isInCall = false;
+  onSeek = () => {};
   private pausedByCall: FakePlayer[] = [];
 
   constructor(options: DeviceOptions) {

@@ -96,6 +96,7 @@ export class FakePlayer {
 
   async seekTo(seconds: number, before = Infinity, after = Infinity) {
     this.assertAlive();
+    this.device.onSeek();
     const isSloppy = this.device.os === 'ios' && (before > 0 || after > 0);
     this.positionMs = (isSloppy ? Math.floor(seconds / 2) * 2 : seconds) * 1000;
     if (this.isRunning) this.move(0);
@@ -110,7 +111,9 @@ export class FakePlayer {
   }
 
   breakDown() {
-    this.stop({ error: 'Decoder error' });
+    if (this.device.os !== 'web') return this.stop({ error: 'Decoder error' });
+    this.stall();
+    this.emit({ error: 'Playback error (code 3)' });
   }
 
   resetMediaServices() {

@@ -1,0 +1,185 @@
+import { liveRig, moment, tone } from '../../__tests__/support/liveRig';
+
+const day = () => [
+  moment('Prelude', [tone('A', 100)], { fadeOutSec: 4 }),
+  moment('Entrance', [tone('B', 100)], { fadeOutSec: 4 }),
+  moment('Signing', [tone('C', 100)]),
+];
+
+/** Brings "Entrance" to a phase. */
+async function reach(phase: string, options = {}) {
+  const rig = await liveRig(day(), options);
+  await rig.tap('next', 500);
+  if (phase === 'finished') for (const _moment of [1, 2]) await rig.tap('next', 500);
+  else if (phase !== 'cued') await rig.tap('playPause', 10_000);
+  if (phase === 'paused') await rig.tap('playPause', 500);
+  if (phase === 'fading') await rig.tap('fadeOut', 500);
+  if (phase === 'interrupted') {
+    rig.device.startCall();
+    await rig.wait(500);
+    rig.device.endCall();
+  }
+  expect(rig.session.state.phase).toBe(phase);
+  return rig;
+}
+
+describe('the state table', () => {
+  const whilePaused = ['playing Entrance', 'cued Signing', 'cued Signing', 'cued Entrance', 'cued Prelude'];
+  const table = {
+    cued: ['playing Entrance', null, 'cued Signing', null, 'cued Prelude'],
+    playing: ['paused Entrance', 'fading Entrance', 'fading Entrance', 'cued Entrance', 'cued Prelude'],
+    paused: whilePaused,
+    interrupted: whilePaused,
+    fading: ['cued Signing', null, null, null, null],
+    finished: [null, null, null, 'cued Prelude', 'cued Signing'],
+  };
+  const controls = ['playPause', 'fadeOut', 'next', 'restart', 'previous'] as const;
+  const cells = Object.entries(table).flatMap(([phase, row]) =>
+    controls.map((control, i) => [phase, control, row[i]]),
+  );
+
+  test.each(cells)('%s, then %s: %s', async (phase, control, expected) => {
+    const rig = await reach(phase);
+    const before = rig.status();
+    await rig.tap(control, 200);
+    expect(rig.status()).toBe(expected ?? before);
+    expect(rig.device.sounding()).toHaveLength(/^(playing|fading)/.test(rig.status()) ? 1 : 0);
+  });
+
+  test.each(['next', 'previous', 'restart', 'exit'] as const)(
+    '%s does nothing until it is confirmed',
+    async (control) => {
+      const rig = await reach('playing');
+      rig.session.press(control);
+      await rig.wait(2000);
+      expect(rig.session.state.dialog).toBe(control);
+      rig.session.cancel();
+      await rig.wait(2000);
+      expect([rig.status(), rig.levels()]).toEqual(['playing Entrance', { B: 1 }]);
+    },
+  );
+
+  test('Resume carries on from the pause, and Restart from the beginning', async () => {
+    const rig = await reach('paused');
+    await rig.wait(60_000);
+    await rig.tap('playPause', 1080);
+    expect(rig.positionOf('B')).toBeCloseTo(10.92, 1);
+    await rig.tap('restart', 500);
+    await rig.tap('playPause', 1080);
+    expect(rig.positionOf('B')).toBeCloseTo(1, 1);
+  });
+
+  test('there is no way back from the first moment', async () => {
+    const rig = await liveRig(day());
+    expect(rig.session.press('previous')).toBe(false);
+  });
+});
+
+describe('Ask before fading', () => {
+  const asking = { askBeforeFading: true };
+
+  test('leaves the music untouched under its dialog, then fades on confirming', async () => {
+    const rig = await reach('playing', asking);
+    rig.session.press('fadeOut');
+    await rig.wait(5000);
+    expect([rig.session.state.dialog, rig.levels()]).toEqual(['fadeOut', { B: 1 }]);
+    rig.session.confirm();
+    await rig.wait(2000);
+    expect(rig.levels().B).toBeCloseTo(0.5, 1);
+  });
+
+  test('gives Next Moment no second dialog', async () => {
+    const rig = await reach('playing', asking);
+    await rig.tap('next', 100);
+    expect(rig.session.state).toMatchObject({ phase: 'fading', dialog: null });
+  });
+
+  test('does not ask before a fade into an end trim', async () => {
+    const rig = await liveRig([moment('Entrance', [tone('A', 100, { trimEndMs: 10_000 })])], asking);
+    await rig.tap('playPause', 7580);
+    expect(rig.levels().A).toBeCloseTo(0.5, 1);
+    expect(rig.seen.states.some((state) => state.dialog)).toBe(false);
+  });
+});
+
+describe('dialogs and double taps', () => {
+  test('a dialog closes when its moment ends beneath it, and a late confirmation does nothing', async () => {
+    const rig = await reach('playing');
+    rig.session.press('next');
+    await rig.wait(95_000);
+    expect(rig.session.state.dialog).toBeNull();
+    rig.session.confirm();
+    expect(rig.status()).toBe('cued Signing');
+  });
+
+  test('a control ignores a second press within 400 ms', async () => {
+    const rig = await reach('cued');
+    await rig.tap('playPause', 399);
+    await rig.tap('playPause', 1);
+    expect(rig.status()).toBe('playing Entrance');
+    await rig.tap('playPause');
+    expect(rig.status()).toBe('paused Entrance');
+  });
+
+  test('a press that began during a fade does not play the next moment', async () => {
+    const rig = await reach('fading');
+    const { step } = rig.session.state;
+    await rig.wait(4000);
+    rig.session.press('playPause', step);
+    expect(rig.status()).toBe('cued Signing');
+  });
+});
+
+describe('the end', () => {
+  test('the last moment finishes without wrapping or leaving', async () => {
+    const rig = await liveRig([moment('Only', [tone('A', 5)])]);
+    await rig.tap('playPause', 60_000);
+    expect([rig.status(), rig.levels(), rig.seen.hasLeft]).toEqual(['finished', {}, false]);
+  });
+
+  test.each(['playing', 'fading'])('Exit while %s ramps down over 1 s and then leaves', async (phase) => {
+    const rig = await reach(phase);
+    const level = rig.levels().B;
+    await rig.tap('exit', 500);
+    expect(rig.levels().B).toBeCloseTo(level / 2, 1);
+    expect(rig.seen.hasLeft).toBe(false);
+    await rig.wait(520);
+    expect([rig.seen.hasLeft, rig.device.decks()]).toEqual([true, []]);
+  });
+
+  test('warns in the last 30 s of a moment, unless it loops', async () => {
+    const tracks = () => [tone('A', 40), tone('B', 10)];
+    const rig = await liveRig([
+      moment('Once', tracks()),
+      moment('Looping', tracks(), { loopMode: 'moment' }),
+    ]);
+    await rig.tap('playPause', 19_500);
+    expect(rig.session.state.isEndingSoon).toBe(false);
+    await rig.wait(1000);
+    expect(rig.session.state.isEndingSoon).toBe(true);
+    await rig.wait(31_000);
+    await rig.tap('playPause', 45_000);
+    expect(rig.session.state).toMatchObject({ phase: 'playing', isEndingSoon: false });
+  });
+});
+
+describe('reopening', () => {
+  test('comes back paused at the same place, inside a crossfade too', async () => {
+    const moments = [moment('Prelude', [tone('A', 20), tone('B', 20)], { crossfadeSec: 10 })];
+    const before = await liveRig(moments);
+    await before.tap('playPause', 14_500);
+    const after = await liveRig(moments, { from: before.seen.bookmark });
+    expect([after.status(), after.levels()]).toEqual(['paused Prelude', {}]);
+    await after.tap('playPause', 1080);
+    expect([after.positionOf('A'), after.positionOf('B')]).toEqual([
+      expect.closeTo(15, 1),
+      expect.closeTo(5, 1),
+    ]);
+    expect(after.levels()).toEqual({ A: expect.closeTo(0.5, 1), B: expect.closeTo(0.5, 1) });
+  });
+
+  test('counts a fade that was under way as done', async () => {
+    const { seen } = await reach('fading');
+    expect((await liveRig(day(), { from: seen.bookmark })).status()).toBe('cued Signing');
+  });
+});

@@ -1,0 +1,64 @@
+import { liveRig, moment, PLATFORMS, tone } from '../../__tests__/support/liveRig';
+
+describe.each(PLATFORMS)('trouble on %s', (os) => {
+  const start = (tracks, fields = {}, broken = []) =>
+    liveRig([moment('Entrance', tracks, fields), moment('Signing', [tone('Z', 60)])], { os, broken });
+  const three = () => [tone('A', 20), tone('B', 20), tone('C', 20)];
+
+  test('an empty moment is passed over, by name', async () => {
+    const rig = await liveRig([moment('Seating', []), moment('Entrance', three()), moment('Vows', [])], {
+      os,
+    });
+    expect([rig.status(), rig.session.state.passedOver]).toEqual(['cued Entrance', ['Seating']]);
+    await rig.tap('next');
+    expect([rig.status(), rig.session.state.passedOver]).toEqual(['finished', ['Vows']]);
+  });
+
+  test('a first track that will not load is replaced before Play is pressed', async () => {
+    const rig = await start(three(), {}, ['A']);
+    expect([rig.session.state.failedTitles, rig.levels()]).toEqual([['A'], {}]);
+    await rig.tap('playPause');
+    expect(rig.levels()).toEqual({ B: 1 });
+  });
+
+  test('the crossfade goes around a broken track, on time', async () => {
+    const rig = await start(three(), { crossfadeSec: 4 }, ['B']);
+    await rig.tap('playPause', 18_050);
+    expect(rig.levels()).toEqual({ A: expect.closeTo(0.5, 1), C: expect.closeTo(0.5, 1) });
+  });
+
+  test('a broken last track lets the one before play out at full level', async () => {
+    const rig = await start([tone('A', 20), tone('B', 20)], { crossfadeSec: 4 }, ['B']);
+    await rig.tap('playPause', 19_000);
+    expect(rig.levels()).toEqual({ A: 1 });
+    await rig.wait(2000);
+    expect([rig.status(), rig.session.state.failedTitles]).toEqual(['cued Signing', ['B']]);
+  });
+
+  test.each(['stall', 'breakDown'])('after a %s the next track takes over, with a notice', async (fault) => {
+    const rig = await start(three(), { loopMode: 'track' });
+    await rig.tap('playPause', 5000);
+    rig.device.sounding()[0][fault]();
+    await rig.wait(2500);
+    expect([rig.levels(), rig.session.state.failedTitles]).toEqual([{ B: 1 }, ['A']]);
+    expect(rig.seen.failures).toHaveLength(1);
+  });
+
+  test('with nothing left to play it stays silent on the same moment, says so, and Play tries again', async () => {
+    const rig = await start([tone('A', 20)], { loopMode: 'moment' }, ['A']);
+    await rig.tap('playPause', 1000);
+    expect([rig.status(), rig.session.state.isUnplayable, rig.levels()]).toEqual(['cued Entrance', true, {}]);
+    rig.device.brokenFiles.clear();
+    await rig.tap('playPause', 1000);
+    expect([rig.session.state.isUnplayable, rig.levels()]).toEqual([false, { A: 1 }]);
+  });
+
+  test('a track that breaks under a fade ends it, and nothing takes over', async () => {
+    const rig = await start(three());
+    await rig.tap('playPause', 5000);
+    await rig.tap('fadeOut', 1000);
+    rig.device.sounding()[0].breakDown();
+    await rig.wait(500);
+    expect([rig.status(), rig.device.history.length]).toEqual(['cued Signing', 1]);
+  });
+});
