@@ -24,6 +24,16 @@ export const liveText = {
     finished: 'Finished',
     leaving: 'Leaving Live Mode',
   },
+  /** Stands in for a moment's note. */
+  guidance: {
+    cued: 'Nothing plays until you press the green button.',
+    playing: 'Press Fade Out when this moment is over.',
+    paused: 'Resume carries on from here.',
+    interrupted: 'A call or another app stopped the music.',
+    fading: '',
+    finished: 'Press Exit when you are done.',
+    leaving: '',
+  },
   silent: 'Silent',
   allPlayed: 'All moments played',
   nothingToPlay: 'No music to play',

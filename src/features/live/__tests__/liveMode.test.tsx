@@ -136,9 +136,13 @@ test('there is no skip control, and Exit asks before leaving', async () => {
     'Previous Moment',
     'Restart',
   ]);
+  expect(screen.queryByText(/skip/i)).toBeNull();
   expect(
-    JSON.stringify(screen.toJSON(), (key, value) => (key.startsWith('_') ? undefined : value)),
-  ).not.toMatch(/skip/i);
+    screen
+      .UNSAFE_getAllByType('Ionicons' as never)
+      .map(({ props }) => props.name)
+      .join(),
+  ).not.toMatch(/skip|forward/);
   await press('Exit');
   await answerDialog('Cancel');
   expect(levels()).toEqual({ Canon: 1 });

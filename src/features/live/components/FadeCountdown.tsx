@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Animated, {
   Easing,
@@ -10,6 +10,7 @@ import Animated, {
 import Svg, { Circle } from 'react-native-svg';
 import { liveText } from '../../../i18n/live';
 import { colors, tones } from '../../../shared/constants';
+import { SpareSquare } from './SpareSquare';
 
 const RING = { cx: 50, cy: 50, r: 46, strokeWidth: 6, fill: 'none' };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
@@ -23,49 +24,40 @@ interface Props {
 
 /** The ring is animated outside React, so that drawing it never delays the fade itself. */
 export function FadeCountdown({ seconds, fadeMs }: Props): ReactElement {
-  const [side, setSide] = useState(0);
   const drained = useSharedValue(0);
   useEffect(() => {
     const timing = { duration: fadeMs ?? 0, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
     drained.set(withTiming(1, timing));
   }, [drained, fadeMs]);
   const ringProps = useAnimatedProps(() => ({ strokeDashoffset: CIRCUMFERENCE * drained.get() }));
-  const fontSize = Math.max(24, side * 0.54);
 
   return (
-    <View
-      style={styles.area}
-      onLayout={({ nativeEvent: { layout } }) => setSide(Math.min(layout.width, layout.height))}
-    >
-      <View aria-hidden style={styles.ring}>
-        <Svg width={side} height={side} viewBox="0 0 100 100">
-          <Circle {...RING} stroke={colors.input} />
-          <AnimatedCircle
-            {...RING}
-            stroke={tones.warning.text}
-            strokeDasharray={CIRCUMFERENCE}
-            animatedProps={ringProps}
-          />
-        </Svg>
-      </View>
-      <View
-        accessible
-        role="timer"
-        aria-label={liveText.countdown}
-        accessibilityHint={String(seconds)}
-        style={styles.centre}
-      >
-        <Text allowFontScaling={false} style={[styles.digits, { fontSize, lineHeight: fontSize * 1.15 }]}>
-          {seconds}
-        </Text>
-      </View>
-    </View>
+    <SpareSquare>
+      {(side) => (
+        <>
+          <View aria-hidden style={styles.ring}>
+            <Svg width={side} height={side} viewBox="0 0 100 100">
+              <Circle {...RING} stroke={colors.input} />
+              <AnimatedCircle
+                {...RING}
+                stroke={tones.warning.text}
+                strokeDasharray={CIRCUMFERENCE}
+                animatedProps={ringProps}
+              />
+            </Svg>
+          </View>
+          <View accessible role="timer" aria-label={liveText.countdown} accessibilityHint={String(seconds)}>
+            <Text allowFontScaling={false} style={[styles.digits, { fontSize: Math.max(24, side * 0.54) }]}>
+              {seconds}
+            </Text>
+          </View>
+        </>
+      )}
+    </SpareSquare>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
   ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
-  centre: { position: 'absolute' },
   digits: { color: colors.onFill, fontWeight: '800', fontVariant: ['tabular-nums'] },
 });

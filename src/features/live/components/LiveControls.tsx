@@ -25,7 +25,7 @@ export function LiveControls({ live }: { live: Live }): ReactElement {
   const minor = [styles.minor, { height: Math.round(sizes.target * scale) }];
 
   return (
-    <View style={[styles.controls, isSideBySide && { width: 250 * scale }]}>
+    <View style={[styles.controls, isSideBySide && { width: (sharesRow ? 230 : 240) * scale }]}>
       <LiveButton
         live={live}
         control="playPause"
@@ -39,7 +39,8 @@ export function LiveControls({ live }: { live: Live }): ReactElement {
       <View
         style={[
           sharesRow ? styles.row : styles.column,
-          isSideBySide && (sharesRow ? styles.fills : styles.fillsTwice),
+          isSideBySide &&
+            (sharesRow ? styles.fills : [styles.fills, { flexBasis: target.height + spacing.sm }]),
         ]}
       >
         <LiveButton
@@ -48,7 +49,7 @@ export function LiveControls({ live }: { live: Live }): ReactElement {
           label={liveText.fadeOut}
           hint={isFading ? liveText.fadingHint : moment && liveText.fadeLength(moment.fadeOutSec)}
           icon={sharesRow && isSideBySide ? undefined : 'volume-low'}
-          textSize={22}
+          textSize={sharesRow && isSideBySide ? 20 : 22}
           fill={phase === 'playing' && tones.warning.text}
           isIgnored={isFading}
           style={sharesRow ? [styles.wide, !isSideBySide && target] : main}
@@ -87,8 +88,7 @@ const styles = StyleSheet.create({
   controls: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
   column: { gap: spacing.sm },
-  fills: { flex: 1, minHeight: sizes.liveTarget },
-  fillsTwice: { flex: 1.9 },
+  fills: { flexGrow: 1, flexBasis: 0, minHeight: sizes.liveTarget },
   wide: { flex: 5 },
   narrow: { flex: 3 },
   minor: { backgroundColor: 'transparent', borderColor: colors.border },

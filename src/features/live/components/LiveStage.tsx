@@ -1,25 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { liveText } from '../../../i18n/live';
-import type { Phase } from '../../../playback/liveControls';
 import { colors, radii, spacing, tones } from '../../../shared/constants';
 import type { Live } from '../../../stores/liveStore';
 import { useLiveFeedback } from '../hooks/useLiveFeedback';
 import { useLiveLayout } from '../hooks/useLiveLayout';
 import { headlineOf, noticeOf, upcomingMoment } from '../utils/liveWords';
+import { PHASE_LOOKS } from '../utils/phaseLooks';
 import { FadeCountdown } from './FadeCountdown';
 import { LiveText } from './LiveText';
 import { NowPlaying } from './NowPlaying';
-
-const PHASE_COLORS: Record<Phase, string> = {
-  cued: colors.textSoft,
-  playing: tones.success.text,
-  paused: tones.warning.text,
-  interrupted: tones.warning.text,
-  fading: tones.warning.text,
-  finished: colors.textSoft,
-  leaving: colors.textSoft,
-};
+import { PhaseEmblem } from './PhaseEmblem';
 
 const headlineSize = ({ length }: string): number => (length <= 12 ? 36 : length <= 24 ? 27 : 20);
 
@@ -32,6 +23,8 @@ export function LiveStage({ live: { wedding, state } }: { live: Live }): ReactEl
   const headline = headlineOf(wedding.moments, state);
   const status = state.isUnplayable ? liveText.silent : liveText.phase[phase];
   const notice = noticeOf(state);
+  const { color } = PHASE_LOOKS[phase];
+  const note = moment?.note || (notice ? '' : liveText.guidance[phase]);
   const showsCountdown = countdown !== null && phase !== 'leaving';
   useLiveFeedback([status, headline, notice].filter(Boolean).join('. '), countdown === 0);
 
@@ -39,8 +32,8 @@ export function LiveStage({ live: { wedding, state } }: { live: Live }): ReactEl
     <View testID="stage" style={[styles.stage, { gap: 5 * scale, padding: 10 * scale }]}>
       <View aria-live="polite">
         <View style={styles.status}>
-          <View style={[styles.lamp, { backgroundColor: PHASE_COLORS[phase], width: 9 * scale }]} />
-          <LiveText size={14} weight="700" color={PHASE_COLORS[phase]}>
+          <View style={[styles.lamp, { backgroundColor: color, width: 9 * scale }]} />
+          <LiveText size={14} weight="700" color={color}>
             {status}
           </LiveText>
         </View>
@@ -59,11 +52,18 @@ export function LiveStage({ live: { wedding, state } }: { live: Live }): ReactEl
       ) : (
         <>
           <View style={styles.noteArea}>
-            {!!moment?.note && (
-              <LiveText size={moment.note.length > 70 ? 13 : 17} weight="500" numberOfLines={5}>
-                {moment.note}
+            {!!note && (
+              <LiveText
+                size={note.length > 70 ? 13 : moment?.note ? 17 : 14}
+                weight="500"
+                color={moment?.note ? colors.text : colors.textSoft}
+                numberOfLines={5}
+                style={styles.note}
+              >
+                {note}
               </LiveText>
             )}
+            <PhaseEmblem phase={phase} />
           </View>
           <View aria-live="polite" style={!!notice && styles.notice}>
             {!!notice && (
@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   lamp: { aspectRatio: 1, borderRadius: radii.round },
   noteArea: { flex: 1, overflow: 'hidden' },
+  note: { flexShrink: 0 },
   notice: {
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.sm,
