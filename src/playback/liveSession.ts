@@ -48,6 +48,7 @@ export class LiveSession {
     countdown: null,
   };
   private player: MomentPlayer | null = null;
+  private isDisposed = false;
   private cancelLinger: (() => void) | null = null;
   private readonly pressedAt = new Map<Control, number>();
   private readonly moments: Moment[];
@@ -91,6 +92,7 @@ export class LiveSession {
   }
 
   dispose(): void {
+    this.isDisposed = true;
     this.silence();
     this.options.output.close();
   }
@@ -224,7 +226,7 @@ export class LiveSession {
   }
 
   private publish(): void {
-    this.options.onChange(this.state, this.bookmark());
+    if (!this.isDisposed) this.options.onChange(this.state, this.bookmark());
   }
 
   private changed(fields: Partial<LiveState>): LiveState {

@@ -198,7 +198,9 @@ export class MomentPlayer {
 
   private needsFineTicks(now: number): boolean {
     const isBusy = (voice: Voice): boolean =>
-      !voice.isSettled || voice.level < 1 || voice.untilJoinAt(now) < NEAR_JOIN_MS + voice.pass.closingFadeMs;
+      !voice.isSettled ||
+      voice.level < 1 ||
+      voice.untilJoinAt(now) < NEAR_JOIN_MS + this.latency.startLeadMs + voice.pass.closingFadeMs;
     return this.fade !== null || this.sounding().some(isBusy);
   }
 

@@ -4,7 +4,8 @@ import type { AudioOutput, Deck } from './output';
 import { passLevel } from './plan';
 import type { Pass } from './plan';
 
-const LOAD_LIMIT_MS = 5000;
+/** For loading, and for the first movement: a wireless speaker can take seconds to wake. */
+const START_LIMIT_MS = 5000;
 const STALL_LIMIT_MS = 2000;
 /** A player can find a file a little shorter than the importer did, by the encoder's padding. */
 const LARGEST_SHORTFALL_MS = 500;
@@ -102,8 +103,9 @@ export class Voice {
     this.deck.poll();
     const now = this.output.now();
     this.awaitedSince ??= now;
-    if (!this.isReady) return now - this.awaitedSince > LOAD_LIMIT_MS;
-    return this.clock !== null && !this.hasEnded && now - this.clock.advancedAt > STALL_LIMIT_MS;
+    if (!this.isReady) return now - this.awaitedSince > START_LIMIT_MS;
+    const limitMs = this.isSettled ? STALL_LIMIT_MS : START_LIMIT_MS;
+    return this.clock !== null && !this.hasEnded && now - this.clock.advancedAt > limitMs;
   }
 
   dispose(): void {

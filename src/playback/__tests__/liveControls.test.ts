@@ -147,6 +147,16 @@ describe('the end', () => {
     expect([rig.seen.hasLeft, rig.device.decks()]).toEqual([true, []]);
   });
 
+  test('says nothing more once it has left, even if Exit came before the first sound', async () => {
+    const rig = await reach('playing');
+    await rig.tap('restart');
+    rig.session.press('playPause');
+    rig.session.press('exit');
+    const published = rig.seen.states.length;
+    rig.session.confirm();
+    expect([rig.seen.hasLeft, rig.seen.states.length]).toEqual([true, published]);
+  });
+
   test('warns in the last 30 s of a moment, unless it loops', async () => {
     const tracks = () => [tone('A', 40), tone('B', 10)];
     const rig = await liveRig([

@@ -44,6 +44,12 @@ describe.each(PLATFORMS)('trouble on %s', (os) => {
     expect(rig.seen.failures).toHaveLength(1);
   });
 
+  test('a speaker that takes 3 s to wake is not taken for a stall', async () => {
+    const rig = await liveRig([moment('Entrance', three())], { os, startDelayMs: 3000 });
+    await rig.tap('playPause', 10_000);
+    expect([rig.levels(), rig.session.state.failedTitles]).toEqual([{ A: 1 }, []]);
+  });
+
   test('with nothing left to play it stays silent on the same moment, says so, and Play tries again', async () => {
     const rig = await start([tone('A', 20)], { loopMode: 'moment' }, ['A']);
     await rig.tap('playPause', 1000);
