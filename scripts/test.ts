@@ -1,4 +1,4 @@
-import { findChromium, findPostgres, hasPulseAudio } from './support/programs';
+import { findChromium, findFfmpeg, findPostgres, hasPulseAudio } from './support/programs';
 import { run } from './support/run';
 
 const hasChromium = findChromium() !== undefined;
@@ -8,6 +8,7 @@ const leftOut = [
   !hasChromium &&
     'the browser and sound suites: install Chromium (apt install chromium), or set CHROMIUM_PATH',
   !hasPulseAudio() && 'the sound suite: install PulseAudio (apt install pulseaudio pulseaudio-utils)',
+  !findFfmpeg() && 'the compressed-format tests: install FFmpeg (apt install ffmpeg)',
   !findPostgres() && 'the server suite on PostgreSQL: install it (apt install postgresql)',
 ].filter(Boolean);
 

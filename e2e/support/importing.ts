@@ -32,6 +32,24 @@ export function storedAudioPaths(page: Page): Promise<string[]> {
   });
 }
 
+/** The opening bytes of a file in the browser's app storage. */
+export async function storedBytes(page: Page, path: string, length: number): Promise<Buffer> {
+  const dataUrl = await page.evaluate(
+    async (wanted) => {
+      const opening = indexedDB.open('wedding-music-files');
+      await new Promise((resolve) => opening.addEventListener('success', resolve));
+      const finding = opening.result.transaction('files-v1').objectStore('files-v1').get(wanted.path);
+      await new Promise((resolve) => finding.addEventListener('success', resolve));
+      const reader = new FileReader();
+      reader.readAsDataURL(finding.result.slice(0, wanted.length));
+      await new Promise((resolve) => reader.addEventListener('load', resolve));
+      return reader.result as string;
+    },
+    { path, length },
+  );
+  return Buffer.from(dataUrl.split(',')[1], 'base64');
+}
+
 /** Lets `whatPlays` see the app's players, which are not in the page's tree. Call it before the page opens. */
 export async function watchPlayers(page: Page): Promise<void> {
   await page.addInitScript(`{

@@ -15,6 +15,8 @@ export function findChromium(): string | undefined {
   return process.env.CHROMIUM_PATH ?? [...onPath, MAC_CHROME].find((path) => path && existsSync(path));
 }
 
+export const findFfmpeg = (): string | undefined => findProgram('ffmpeg');
+
 export function hasPulseAudio(): boolean {
   return ['pulseaudio', 'parec'].every((name) => findProgram(name));
 }

@@ -1,4 +1,5 @@
-import { joinBytes, type ByteSource } from '../../files';
+import type { ByteSource } from '../../files';
+import { joinBytes } from '../../files/joinBytes';
 import type { Span } from './types';
 
 /** A file whose header promises more than this much audio that is not there was cut off. */

@@ -1,4 +1,4 @@
-import { joinBytes } from '../../files';
+import { joinBytes } from '../../files/joinBytes';
 import { marker, viewOf } from './bytes';
 
 export const WAV_CODEC = { integer: 1, float: 3, aLaw: 6, muLaw: 7 } as const;

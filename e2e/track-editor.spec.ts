@@ -1,0 +1,66 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { savedTracks, watchPlayers, whatPlays } from './support/importing';
+import { addMoment, button, createWedding, field, importFiles, row } from './support/steps';
+import { expect, test } from './support/test';
+import { wavTone } from './support/tones';
+
+test.beforeEach(async ({ page }) => {
+  await watchPlayers(page);
+  await createWedding(page);
+  await addMoment(page, 'Entrance');
+  await importFiles(page, [wavTone({ title: 'Canon', seconds: 180 })]);
+  await row(page, 'Canon').click();
+});
+
+/** Drags a handle by a share of the waveform's width. */
+async function drag(page: Page, name: string, share: number) {
+  const handle = page.getByRole('slider', { name });
+  await handle.hover();
+  const [{ x, y, width, height }, wave] = [
+    await handle.boundingBox(),
+    await page.getByTestId('waveform').boundingBox(),
+  ];
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + wave.width * share, y + height / 2, { steps: 5 });
+  await page.mouse.up();
+}
+
+test('a start trim of 0:45 with an end trim of 0:30 blocks saving with the trim error', async ({ page }) => {
+  await field(page, 'Start trim').fill('0:45');
+  await field(page, 'End trim').fill('0:30');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText(/The start trim must come before the end trim/);
+  expect(await savedTracks(page)).toMatchObject([{ trimStartMs: 0, trimEndMs: 180_000 }]);
+
+  await field(page, 'End trim').fill('1:30');
+  await button(page, 'Save').click();
+  await expect(row(page, 'Canon')).toHaveAccessibleName(/^Canon, 0:45, .*Trimmed/);
+});
+
+test('the handles follow a drag and the arrow keys, and cannot cross', async ({ page }) => {
+  await drag(page, 'Start handle', 0.25);
+  await expect(field(page, 'Start trim')).toHaveValue('0:45');
+  await drag(page, 'End handle', -0.9);
+  await expect(field(page, 'End trim')).toHaveValue('0:46');
+  await page.getByRole('slider', { name: 'End handle' }).press('ArrowRight');
+  await expect(field(page, 'End trim')).toHaveValue('0:47');
+  await button(page, 'Use whole track').click();
+  await expect(field(page, 'End trim')).toHaveValue('3:00');
+});
+
+test('the preview plays the unsaved section, and stops at its end', async ({ page }) => {
+  await field(page, 'Start trim').fill('1:00');
+  await field(page, 'End trim').fill('1:06');
+  await button(page, 'Preview').click();
+  const { positionMs } = await whatPlays(page);
+  expect(positionMs).toBeGreaterThanOrEqual(60_000);
+  expect(positionMs).toBeLessThan(66_000);
+  await expect(button(page, 'Preview')).toBeVisible();
+});
+
+test('the editor has no accessibility faults', async ({ page }) => {
+  await page.getByRole('switch', { name: 'Fade in' }).click();
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+});
