@@ -1,9 +1,16 @@
 import * as fc from 'fast-check';
 import { aMoment, aTrack, aWedding } from '../../__tests__/support/fixtures';
 import { standIn } from '../../__tests__/support/standInServer';
-import { removeMoment, updateMoment } from '../../domain/changes';
+import { wavTone } from '../../../e2e/support/tones';
+import { addTracks, removeMoment, updateMoment } from '../../domain/changes';
+import { allTracks, newTrack } from '../../domain/records';
 import type { Wedding } from '../../domain/schemas';
 import { stampChanges } from '../../domain/stamps';
+import { importAudioFile } from '../../shared/services/audio-import';
+import { localFiles } from '../../shared/services/files/localFileStore';
+import { checkTrackAudio } from '../../shared/services/track-audio';
+import { newId } from '../../shared/utils/newId';
+import { cleanUpAudio } from '../backups/audioCleanUp';
 import { backUpWedding } from '../backups/backupFiles';
 import { findLatestBackup, restoreAsCopy } from '../backups/restore';
 import { deleteMoment, deleteWedding } from '../deletions';
@@ -54,6 +61,24 @@ const syncOf = (changeElsewhere: (wedding: Wedding, momentId: string) => void): 
 
 const OPERATIONS: Record<string, Operation> = {
   'an edit': { run: async ({ id }, momentId) => editWedding(id, updateMoment(momentId, { fadeOutSec: 8 })) },
+  'an import': {
+    async run({ id }, momentId) {
+      // Quiet, so that a louder playback copy is stored as well.
+      const { name, buffer } = wavTone({ title: 'Imported', seconds: 1.1, peakDbfs: -9 });
+      const audio = await importAudioFile({
+        name,
+        uri: localFiles.placeOutside(name, Uint8Array.from(buffer)),
+      });
+      editWedding(id, addTracks(momentId, [newTrack(newId(), { ...audio, source: 'file' })]));
+    },
+    async checkAfter() {
+      await cleanUpAudio();
+      const imported = getWeddings()
+        .flatMap(allTracks)
+        .filter(({ title }) => title === 'Imported');
+      expect(await Promise.all(imported.map(checkTrackAudio))).toEqual(['ready']);
+    },
+  },
   'deleting a moment': { run: ({ id }, momentId) => deleteMoment(id, momentId), checkAfter: isBackedUp },
   'deleting a wedding': { run: ({ id }) => deleteWedding(id), checkAfter: isBackedUp },
   'a restore': {
