@@ -57,4 +57,4 @@ function exportBundles(): boolean {
   );
 }
 
-process.exitCode = checkNativeConfig() && exportBundles() ? 0 : 1;
+process.exitCode = [checkNativeConfig(), exportBundles()].every(Boolean) ? 0 : 1;
