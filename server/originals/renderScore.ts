@@ -12,17 +12,21 @@ const PEAK_BEFORE_ENCODING_DBFS = -2.2;
 const FADE_SECONDS = TAIL_SECONDS / 2;
 
 /** Plays an ABC score into a constant-bit-rate MP3. It takes seconds of CPU, so a server calls it in a worker. */
-export async function renderScore(abc: string, bitRate: BitRate = 160): Promise<Buffer> {
+export async function renderScore(
+  abc: string,
+  bitRate: BitRate = 160,
+  peakDbfs = PEAK_BEFORE_ENCODING_DBFS,
+): Promise<Buffer> {
   const voices = readVoices(abc);
   const sound = await synthesise(performScore(voices), durationMsOf(voices));
-  master(sound);
+  master(sound, peakDbfs);
   return encode(sound, bitRate);
 }
 
-function master(sound: Stereo): void {
+function master(sound: Stereo, peakDbfs: number): void {
   const peak = peakOf(sound);
   if (!(peak > 0)) throw new Error('The score makes no sound');
-  const gain = 10 ** (PEAK_BEFORE_ENCODING_DBFS / 20) / peak;
+  const gain = 10 ** (peakDbfs / 20) / peak;
   for (const channel of sound) {
     for (let index = 0; index < channel.length; index++) {
       const fade = Math.min(1, (channel.length - index) / (FADE_SECONDS * SAMPLE_RATE));
