@@ -20,16 +20,16 @@ export function savedTracks(page: Page): Promise<TrackRef[]> {
   });
 }
 
-/** The paths of the audio files in the browser's app storage. */
-export function storedAudioPaths(page: Page): Promise<string[]> {
-  return page.evaluate(async () => {
+/** The paths of the files in one audio folder of the browser's app storage. */
+export function storedAudioPaths(page: Page, folder = 'audio'): Promise<string[]> {
+  return page.evaluate(async (prefix) => {
     if (!(await indexedDB.databases()).some(({ name }) => name === 'wedding-music-files')) return [];
     const opening = indexedDB.open('wedding-music-files');
     await new Promise((resolve) => opening.addEventListener('success', resolve));
     const listing = opening.result.transaction('files-v1').objectStore('files-v1').getAllKeys();
     await new Promise((resolve) => listing.addEventListener('success', resolve));
-    return (listing.result as string[]).filter((path) => path.startsWith('audio/'));
-  });
+    return (listing.result as string[]).filter((path) => path.startsWith(prefix));
+  }, `${folder}/`);
 }
 
 /** The opening bytes of a file in the browser's app storage. */

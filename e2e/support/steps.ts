@@ -10,6 +10,10 @@ export function button(within: Page | Locator, name: string | RegExp): Locator {
   return within.getByRole('button', { name, exact: true }).filter({ visible: true });
 }
 
+export function shown(within: Page | Locator, text: string | RegExp): Locator {
+  return within.getByText(text, { exact: true }).filter({ visible: true });
+}
+
 export function field(page: Page, label: string | RegExp): Locator {
   return page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
 }

@@ -17,6 +17,13 @@ export function normalisationGainDb(peakDbfs: number | null): number {
   return Math.min(GAIN_DB.max, Math.max(GAIN_DB.min, toHundredths(TARGET_PEAK_DBFS - peakDbfs)));
 }
 
+/** The gain for audio that cannot have a boosted copy. */
+export const unboostedGainDb = (peakDbfs: number | null): number =>
+  Math.min(0, normalisationGainDb(peakDbfs));
+
+/** A player's volume can only turn down. */
+export const playerVolume = (gainDb: number): number => Math.min(1, amplitudeOf(gainDb));
+
 export type GainKind = 'normalised' | 'limit' | 'silent' | 'unmeasured' | 'unboosted';
 
 export function gainKind({ peakDbfs, gainDb }: Pick<TrackRef, 'peakDbfs' | 'gainDb'>): GainKind {

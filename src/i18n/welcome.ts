@@ -6,5 +6,6 @@ export const welcomeText = {
     handOver: { label: 'Hand it to a friend', detail: 'Live Mode is locked, large and works offline.' },
   },
   start: 'Start my wedding',
+  tryDemo: 'Try demo',
   noAccount: 'No account needed',
 };

@@ -2,6 +2,7 @@ import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/na
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import { AddTracksScreen } from '../features/add-tracks/screens/AddTracksScreen';
+import { DemoFrame } from '../features/demo/components/DemoFrame';
 import { GoLiveScreen } from '../features/live/screens/GoLiveScreen';
 import { LiveScreen } from '../features/live/screens/LiveScreen';
 import { PurchaseScreen } from '../features/purchase/screens/PurchaseScreen';
@@ -41,6 +42,7 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ formatter: () => commonText.appName }}
     >
       <Stack.Navigator
+        layout={({ children }) => <DemoFrame>{children}</DemoFrame>}
         screenLayout={guardScreen}
         initialRouteName={firstRoute}
         screenOptions={{ headerShown: false }}

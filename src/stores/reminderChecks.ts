@@ -8,6 +8,7 @@ import { describeReminder } from '../shared/utils/describeReminders';
 import { onForeground } from '../shared/utils/onForeground';
 import { currentTier, loadEntitlement, useEntitlement } from './entitlementStore';
 import { useIsLive, whenNotLive } from './liveGate';
+import { recheckReadiness } from './readiness';
 import { getWeddings, loadWeddings, useWeddings } from './weddingsStore';
 
 /** A check waits for this much quiet, so it never competes with a launch or a run of taps. */
@@ -127,6 +128,7 @@ export function watchReminders(): () => void {
 async function checkInBackground(): Promise<void> {
   if (useIsLive.getState()) return;
   if (!isWatching) await Promise.all([loadEntitlement(), loadWeddings()]);
+  await recheckReadiness();
   await checkReminders();
 }
 

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { startAudioCleanUp } from './backups/audioCleanUp';
 import { useAutomaticBackups } from './backups/useAutomaticBackups';
 import { loadEntitlement, watchEntitlement } from './entitlementStore';
+import { watchReadiness } from './readiness';
 import { watchReminders } from './reminderChecks';
 import { watchReminderTaps } from './reminderTaps';
 import { loadSavedLive, reopenLive } from './liveStore';
@@ -28,6 +29,7 @@ const SERVICES: (() => () => void)[] = [
   watchSync,
   startAudioCleanUp,
   watchEntitlement,
+  watchReadiness,
   watchReminders,
   watchReminderTaps,
 ];

@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { newMoment, newTrack, newWedding } from '../../domain/records';
 import type { Moment, TrackRef, Wedding } from '../../domain/schemas';
 import { stampChanges } from '../../domain/stamps';
+import { seededPathOf } from './seededAudio';
 
 export function aTrack(fields: Partial<TrackRef> = {}): TrackRef {
   const { title = 'Canon', durationMs = 180_000 } = fields;
   const details = {
     source: 'file',
-    sourceId: `audio/${title}.wav`,
+    sourceId: seededPathOf(title),
     title,
     artist: '',
     durationMs,

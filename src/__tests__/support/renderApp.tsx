@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen, waitFor, within } from '@testing-librar
 import { App } from '../../../App';
 import { navigationRef } from '../../navigation/navigationRef';
 import { localFiles } from '../../shared/services/files/localFileStore';
+import { seededAudio } from './seededAudio';
 
 /** Starts the real app on whatever storage holds, as a second launch does. */
 export async function launchApp() {
@@ -14,6 +15,7 @@ export async function launchApp() {
 export async function renderApp(stored = {}) {
   await AsyncStorage.clear();
   localFiles.reset();
+  for (const [path, text] of seededAudio(stored)) await localFiles.write(path, text);
   for (const [key, value] of Object.entries(stored)) await AsyncStorage.setItem(key, JSON.stringify(value));
   await launchApp();
 }

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './musicSources';
 import './noNetwork';
 
 jest.mock('@react-native-async-storage/async-storage', () =>

@@ -5,6 +5,8 @@ export { ButtonRow } from './ButtonRow';
 export { Card } from './Card';
 export { DateField } from './DateField';
 export { Dialog } from './Dialog';
+export { DownloadButton } from './DownloadButton';
+export { DownloadStatus } from './DownloadStatus';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { Field } from './Field';

@@ -1,8 +1,73 @@
-import type { ReactElement } from 'react';
-import { addTracksText } from '../../../i18n/addTracks';
-import { EmptyState } from '../../../shared/components';
+import { useState, type ReactElement } from 'react';
+import { useDebounce } from 'use-debounce';
+import { unboostedGainDb } from '../../../domain/gain';
+import { sourcesText } from '../../../i18n/sources';
+import { Button, EmptyState, Field, Notice, Row } from '../../../shared/components';
+import { streamingLibrary, type LibraryTrack } from '../../../shared/services/streaming-library';
+import { setLibraryAccess } from '../../../stores/libraryAccess';
+import { refreshDeviceQueries, useDeviceQuery } from '../../../stores/useDeviceQuery';
 import type { TabProps } from '../types';
+import type { SourceTrack } from './SourceTrackCard';
+import { SourceTrackList } from './SourceTrackList';
 
-export function StreamingTab(_props: TabProps): ReactElement {
-  return <EmptyState title={addTracksText.tabs.streaming} />;
+const text = sourcesText.streaming;
+const TYPING_PAUSE_MS = 200;
+
+const toTrack = (track: LibraryTrack): SourceTrack => ({
+  ...track,
+  source: 'streaming',
+  gainDb: unboostedGainDb(track.peakDbfs),
+});
+
+export function StreamingTab(moment: TabProps): ReactElement {
+  const [typed, setTyped] = useState('');
+  const [query] = useDebounce(typed, TYPING_PAUSE_MS);
+  const { data, isError } = useDeviceQuery(['streamingLibrary', query], async () => {
+    const status = await streamingLibrary.authorisationStatus();
+    return {
+      status,
+      tracks: status === 'granted' ? (await streamingLibrary.search(query)).map(toTrack) : [],
+    };
+  });
+  const isGranted = data?.status === 'granted';
+
+  function whenEmpty(): ReactElement {
+    if (isError) {
+      const action = { label: sourcesText.tryAgain, onPress: refreshDeviceQueries };
+      return <Notice tone="error" message={text.failed} action={action} />;
+    }
+    if (!data) return <EmptyState loading title={text.loading} />;
+    if (data.status === 'granted') return <EmptyState {...(query ? sourcesText.noMatch : text.empty)} />;
+    return (
+      <EmptyState icon="lock-closed-outline" {...text[data.status]}>
+        <Button label={text.allow} onPress={() => void setLibraryAccess(true)} />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <SourceTrackList
+      {...moment}
+      tracks={data?.tracks ?? []}
+      empty={whenEmpty()}
+      header={
+        <>
+          <Notice {...text.about[streamingLibrary.kind]} />
+          {isGranted && streamingLibrary.revokeAuthorisation && (
+            <Row label={text.access} toggle={{ value: true, onChange: () => void setLibraryAccess(false) }} />
+          )}
+          {isGranted && (
+            <Field
+              label={text.search}
+              placeholder={text.placeholder}
+              value={typed}
+              onChangeText={setTyped}
+              inputMode="search"
+              autoCorrect={false}
+            />
+          )}
+        </>
+      }
+    />
+  );
 }

@@ -7,6 +7,7 @@ import { importAudioFile, pickAudioFiles, type IncomingFile } from '../../../sha
 import { files } from '../../../shared/services/files';
 import { showToast } from '../../../shared/services/toast';
 import { newId } from '../../../shared/utils/newId';
+import { recheckReadiness } from '../../../stores/readiness';
 import { editWedding } from '../../../stores/weddingEdits';
 import type { TabProps } from '../types';
 
@@ -59,6 +60,8 @@ export function useFileImport({ weddingId, momentId }: TabProps): FileImport {
       await files.discardOutside(file).catch(() => undefined);
     }
     setProgress(null);
+    // One of these may be the file that another track was missing.
+    void recheckReadiness(weddingId);
     if (failures.length > 0) setOutcome({ addedCount, failures });
     if (signal.aborted) showToast(text.stopped(addedCount));
     else if (failures.length === 0) navigation.goBack();

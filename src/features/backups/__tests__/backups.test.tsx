@@ -39,7 +39,10 @@ jest.useFakeTimers();
 
 const wedding = aWedding({
   name: 'Zoë / Sam',
-  moments: [aMoment({ name: 'Entrance', tracks: [aTrack()] }), aMoment({ name: 'Signing' })],
+  moments: [
+    aMoment({ name: 'Entrance', tracks: [aTrack({ offlineState: 'missing' })] }),
+    aMoment({ name: 'Signing' }),
+  ],
 });
 const KEY = `wedding:${wedding.id}`;
 const names = () => getWeddings().map(({ name }) => name);

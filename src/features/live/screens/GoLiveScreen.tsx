@@ -1,10 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { goLiveText } from '../../../i18n/live';
 import type { TabParams } from '../../../navigation/routes';
 import { Button, Notice, Sheet } from '../../../shared/components';
 import { canFade } from '../../../shared/services/audio/canFade';
 import { startLive } from '../../../stores/liveStore';
+import { recheckReadiness } from '../../../stores/readiness';
 import { useActiveWedding } from '../../../stores/weddingsStore';
 import { Checklist } from '../components/Checklist';
 import { ReadinessSummary } from '../components/ReadinessSummary';
@@ -12,6 +13,7 @@ import { ReadinessSummary } from '../components/ReadinessSummary';
 export function GoLiveScreen(): ReactElement {
   const navigation = useNavigation();
   const wedding = useActiveWedding();
+  useEffect(() => void recheckReadiness(wedding?.id), [wedding?.id]);
   const openTab = (screen: keyof TabParams): void =>
     navigation.dispatch(StackActions.popTo('Tabs', { screen }));
 

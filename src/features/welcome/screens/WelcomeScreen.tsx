@@ -5,14 +5,20 @@ import { commonText } from '../../../i18n/common';
 import { welcomeText as text } from '../../../i18n/welcome';
 import { AppText, Button, Row, Screen } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
+import { startDemo } from '../../../stores/demo';
 
 export function WelcomeScreen(): ReactElement {
   const navigation = useNavigation();
+  const tryDemo = (): void => {
+    startDemo();
+    navigation.reset({ routes: [{ name: 'Tabs' }] });
+  };
   return (
     <Screen
       footer={
         <>
           <Button label={text.start} onPress={() => navigation.navigate('WeddingForm', { mode: 'create' })} />
+          <Button variant="quiet" icon="play" label={text.tryDemo} onPress={tryDemo} />
           <AppText variant="detail" tone="neutral" centered>
             {text.noAccount}
           </AppText>

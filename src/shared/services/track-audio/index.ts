@@ -1,14 +1,16 @@
 import type { OfflineState, TrackRef } from '../../../domain/schemas';
 import { readStoredWaveform, removeStoredAudioExcept, type PlayableAudio } from '../audio-import';
 import { fileSource } from './fileSource';
+import { originalSource } from './originalSource';
+import { streamingSource } from './streamingSource';
 import type { TrackSource } from './types';
 
 type TrackAddress = Pick<TrackRef, 'source' | 'sourceId'>;
 
 const SOURCES: Record<TrackRef['source'], TrackSource> = {
   file: fileSource,
-  original: fileSource,
-  streaming: fileSource,
+  original: originalSource,
+  streaming: streamingSource,
 };
 
 const storedPathOf = ({ source, sourceId }: TrackAddress): Promise<string | null> =>

@@ -1,0 +1,149 @@
+import type { Page } from '@playwright/test';
+import { execFileSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { aMoment, aTrack, aWedding } from '../src/__tests__/support/fixtures';
+import { savedTracks, watchPlayers, whatPlays } from './support/importing';
+import { openWith } from './support/seed';
+import { COMMAND, type TestServer } from './support/server';
+import {
+  addMoment,
+  button,
+  createWedding,
+  field,
+  goBack,
+  goLive,
+  importFiles,
+  openTab,
+  shown,
+} from './support/steps';
+import { expect, test } from './support/test';
+import { mp3Tone, wavTone, type ToneFile } from './support/tones';
+
+/** Short tracks, so that a whole timeline can be heard. */
+function publish({ dataDir }: TestServer, { name, buffer }: ToneFile) {
+  writeFileSync(join(dataDir, name), buffer);
+  const env = { PATH: process.env.PATH, DATA_DIR: dataDir };
+  execFileSync(process.execPath, [COMMAND, 'publish', name], { cwd: dataDir, env });
+}
+
+async function openSource(page: Page, tab: string) {
+  await button(page, 'Add Tracks').click();
+  await openTab(page, tab);
+}
+
+async function addOriginal(page: Page, title: string) {
+  await openSource(page, 'Originals');
+  await field(page, 'Search Originals').fill(title);
+  await button(page, `Download ${title}`).click();
+  await button(page, `Add ${title}`).click({ timeout: 120_000 });
+  await goBack(page);
+}
+
+async function hear(page: Page, title: string, seconds: number) {
+  await expect(shown(page.getByTestId('stage'), title)).toBeVisible();
+  await expect
+    .poll(async () => {
+      const { durationMs, peakDbfs } = await whatPlays(page);
+      return [Math.round(durationMs / 1000), Math.round(peakDbfs)];
+    })
+    .toEqual([seconds, -3]);
+}
+
+test.beforeEach(({ page }) => watchPlayers(page));
+
+test('acceptance 8: offline and reloaded, every file and downloaded Original plays', async ({
+  page,
+  server,
+}) => {
+  publish(server, await mp3Tone({ title: 'Aisle Tone', seconds: 6, peakDbfs: -10 }));
+  publish(server, wavTone({ title: 'Bell Tone', seconds: 7, peakDbfs: -1 }));
+  await createWedding(page);
+  await addMoment(page, 'Entrance');
+  await importFiles(page, [wavTone({ title: 'Ours', seconds: 5 })]);
+  await addOriginal(page, 'Aisle Tone');
+  await goBack(page);
+  await addMoment(page, 'Recessional');
+  await addOriginal(page, 'Bell Tone');
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await server.stop();
+  await page.context().setOffline(true);
+  await page.reload();
+
+  await openTab(page, 'Readiness');
+  await expect(shown(page, 'No issues')).toBeVisible();
+  await goLive(page);
+  await button(page, 'Play Entrance').click();
+  await hear(page, 'Ours', 5);
+  await hear(page, 'Aisle Tone', 6);
+  await button(page, 'Play Recessional').click();
+  await hear(page, 'Bell Tone', 7);
+  await expect(shown(page, 'All moments played')).toBeVisible();
+});
+
+test('one playlist plays a file, an Original and a streaming track', async ({ page, server }) => {
+  publish(server, wavTone({ title: 'Aisle Tone', seconds: 6 }));
+  await createWedding(page);
+  await addMoment(page, 'Entrance');
+  await importFiles(page, [wavTone({ title: 'Ours', seconds: 5 })]);
+  await addOriginal(page, 'Aisle Tone');
+  await openSource(page, 'Streaming library');
+  await button(page, 'Allow access').click();
+  await button(page, 'Add Canon in D').click();
+  await goBack(page);
+  await goLive(page);
+  await button(page, 'Play Entrance').click();
+  await hear(page, 'Ours', 5);
+  await hear(page, 'Aisle Tone', 6);
+  await hear(page, 'Canon in D', 179);
+});
+
+test('the catalogue shows a new track on the next opening, and cached entries offline', async ({
+  page,
+  server,
+}) => {
+  await createWedding(page);
+  await addMoment(page, 'Entrance');
+  await openSource(page, 'Originals');
+  await expect(shown(page, /^7\d tracks/)).toBeVisible();
+  publish(server, wavTone({ title: 'Brand New', seconds: 2 }));
+  await goBack(page);
+  await openSource(page, 'Originals');
+  await expect(button(page, 'Download Brand New')).toBeVisible();
+  await goBack(page);
+  await page.context().setOffline(true);
+  await openSource(page, 'Originals');
+  await expect(shown(page, "Can't reach library")).toBeVisible();
+  await button(page, 'Download Brand New').click();
+  await expect(shown(page, /could not be downloaded/)).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(shown(page, "Can't reach library")).toBeHidden();
+});
+
+test('each kind of readiness problem has a fix that clears it', async ({ page }) => {
+  // The server renders the Original when it is first asked for.
+  test.slow();
+  const trims = { trimStartMs: 2000, trimEndMs: 9000 };
+  const tracks = [
+    aTrack({ title: 'Lost', offlineState: 'missing', ...trims }),
+    aTrack({ title: 'Joy', source: 'original', sourceId: 'jesu-joy' }),
+    aTrack({ title: 'March', source: 'streaming', sourceId: 'sample-library:wedding-march' }),
+  ];
+  await openWith(page, [aWedding({ moments: [aMoment({ tracks }), aMoment({ name: 'Signing' })] })]);
+  await openTab(page, 'Readiness');
+  await expect(shown(page, '4 problems to fix')).toBeVisible();
+
+  await button(page, 'Grant access for March').click();
+  await button(page, 'Download March').click();
+  await button(page, 'Download Joy').click();
+  async function pickWith(name: string, file: ToneFile) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, name).click()]);
+    await chooser.setFiles(file);
+  }
+  await pickWith('Find file for Lost', wavTone({ title: 'Found', seconds: 12 }));
+  await button(page, 'Add tracks to Signing').click();
+  await pickWith('Choose files', wavTone({ title: 'Ours', seconds: 6 }));
+  await expect(shown(page, 'No issues')).toBeVisible({ timeout: 180_000 });
+  expect((await savedTracks(page))[0]).toMatchObject({ title: 'Lost', durationMs: 12_000, ...trims });
+});

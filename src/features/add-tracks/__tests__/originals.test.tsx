@@ -1,0 +1,157 @@
+import {
+  download,
+  downloadFile,
+  leaveForReadiness,
+  openSource,
+  playLive,
+  seeText,
+  tracksNow,
+  willPick,
+} from '../../../__tests__/support/sourceSteps';
+import { screen } from '@testing-library/react-native';
+import { audioDevice } from '../../../__tests__/support/audioDevice';
+import { buttonNames, press, relaunchApp, typeInto } from '../../../__tests__/support/renderApp';
+import { CATALOGUE, standIn } from '../../../__tests__/support/standInServer';
+import { pass } from '../../../__tests__/support/tiers';
+import { localFiles } from '../../../shared/services/files/localFileStore';
+import { removeAudioExcept } from '../../../shared/services/track-audio';
+
+jest.useFakeTimers();
+
+async function reopenTab() {
+  await press('Files', 'tab');
+  await pass(10);
+  await press('Originals', 'tab');
+  await pass(10);
+}
+
+async function addOriginalAndFile() {
+  await openSource('Originals');
+  await download('Signing Air');
+  await press('Add Signing Air');
+  await press('Files', 'tab');
+  willPick({ title: 'Ours', seconds: 4 });
+  await press('Choose files');
+  await press('Add Tracks');
+}
+
+test('a track published since the last visit heads the list, and search narrows it', async () => {
+  await openSource('Originals');
+  await seeText('Signing Air');
+  standIn.catalogue.push({ ...CATALOGUE[0], id: 'new', title: 'Rêverie', addedAt: '2026-01-01T00:00:00Z' });
+  await reopenTab();
+  await seeText('Rêverie');
+  expect(buttonNames(/^Download/)).toHaveLength(4);
+  expect(buttonNames(/^Download/)[0]).toBe('Download Rêverie');
+  await typeInto('Search Originals', ' REVERIE ');
+  expect(buttonNames(/^Download/)).toEqual(['Download Rêverie']);
+});
+
+test.each([
+  ['down', { failure: 'network' }],
+  ['slower than 15 s', { delayMs: 20_000 }],
+  ['refusing every token', { refusesTokens: true }],
+])('with the server %s, the cached entries show with a warning', async (_, trouble) => {
+  await openSource('Originals');
+  await seeText('Signing Air');
+  Object.assign(standIn, trouble);
+  await reopenTab();
+  await seeText('Signing Air');
+  await pass(15_000);
+  await seeText("Can't reach library");
+  expect(buttonNames(/^Download/)).toHaveLength(3);
+});
+
+test('a server that has lost its installs is registered with again', async () => {
+  await openSource('Originals');
+  await seeText('Signing Air');
+  standIn.reset();
+  standIn.catalogue.pop();
+  await reopenTab();
+  await seeText(/^2 tracks/);
+});
+
+test('a download shows its progress, then previews and adds at its measured gain', async () => {
+  await openSource('Originals');
+  await press('Download Signing Air');
+  expect(await screen.findByRole('progressbar')).toHaveAccessibilityValue({ now: 35 });
+  await pass(2000);
+  await press('Preview Signing Air');
+  await pass(1000);
+  expect(audioDevice.sounding()).toMatchObject([{ uri: expect.stringMatching(/play\.wav$/), volume: 1 }]);
+  await press('Add Signing Air');
+  await seeText('In this moment');
+  expect(tracksNow()).toMatchObject([
+    { source: 'original', sourceId: 'orig_013', durationMs: 6000, gainDb: expect.closeTo(6, 1) },
+  ]);
+});
+
+test.each([
+  ['no connection', () => (standIn.failure = 'network'), /could not be downloaded/],
+  ['a full disk', () => localFiles.failWrites(/^audio/), /storage is full/],
+])('a download stopped by %s says so, leaves nothing and can be tried again', async (_, trouble, message) => {
+  await openSource('Originals');
+  await seeText('Signing Air');
+  trouble();
+  await download('Signing Air');
+  await seeText(message);
+  expect([...(await localFiles.list('audio')), ...(await localFiles.list('originals'))]).toEqual([]);
+  standIn.failure = null;
+  localFiles.failWrites(null);
+  await download('Signing Air');
+  await press('Add Signing Air');
+});
+
+test('a cancelled download stops without complaint', async () => {
+  await openSource('Originals');
+  await press('Download Signing Air');
+  await press('Cancel download of Signing Air');
+  await pass(2000);
+  expect(downloadFile.mock.lastCall[2].signal.aborted).toBe(true);
+  expect(screen.queryByRole('alert')).toBeNull();
+  expect(buttonNames(/Signing Air/)).toEqual(['Download Signing Air']);
+});
+
+test('a download outlives the clean-up of unused audio, and shows as not downloaded if its audio goes', async () => {
+  await openSource('Originals');
+  await download('Signing Air');
+  await screen.findByRole('button', { name: 'Add Signing Air' });
+  await removeAudioExcept(async () => []);
+  await reopenTab();
+  await screen.findByRole('button', { name: 'Add Signing Air' });
+  for (const path of await localFiles.list('audio')) await localFiles.remove(path);
+  await reopenTab();
+  expect(await screen.findByRole('button', { name: 'Download Signing Air' })).toBeVisible();
+});
+
+test('acceptance 8: offline, files and downloaded Originals all play and Readiness has no issues', async () => {
+  await addOriginalAndFile();
+  standIn.failure = 'network';
+  await relaunchApp();
+  await press('Readiness', 'tab');
+  await seeText('No issues');
+  audioDevice.history.length = 0;
+  await playLive();
+  await pass(10_000);
+  await seeText('All moments played');
+  expect(new Set(audioDevice.history.map(({ uri }) => uri)).size).toBe(2);
+});
+
+test('one playlist plays an Original, a file and a streaming track in turn', async () => {
+  await addOriginalAndFile();
+  await press('Streaming library', 'tab');
+  await press('Allow access');
+  await press('Add Canon in D');
+  await leaveForReadiness();
+  await seeText('No issues');
+
+  await playLive();
+  const heard = new Set();
+  for (const [title, waitMs] of Object.entries({ 'Signing Air': 6000, Ours: 4000, 'Canon in D': 0 })) {
+    await seeText(title);
+    audioDevice.sounding().forEach(({ uri }) => heard.add(uri));
+    await pass(waitMs);
+  }
+  expect(tracksNow().map(({ source }) => source)).toEqual(['original', 'file', 'streaming']);
+  expect(heard.size).toBe(3);
+});

@@ -1,0 +1,146 @@
+import { seeText, tracksNow, willPick } from '../../../__tests__/support/sourceSteps';
+import { act } from '@testing-library/react-native';
+import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
+import { buttonNames, press, renderApp } from '../../../__tests__/support/renderApp';
+import { standIn } from '../../../__tests__/support/standInServer';
+import { storedApp } from '../../../__tests__/support/stored';
+import { pass } from '../../../__tests__/support/tiers';
+import { latestStamp } from '../../../domain/stamps';
+import { localFiles } from '../../../shared/services/files/localFileStore';
+import { useIsLive } from '../../../stores/liveGate';
+import { recheckReadiness } from '../../../stores/readiness';
+import { getWedding, useWeddings } from '../../../stores/weddingsStore';
+
+jest.useFakeTimers();
+
+const exists = jest.spyOn(localFiles, 'exists');
+
+const weddingOf = (...tracks) => aWedding({ moments: [aMoment({ tracks })] });
+const lost = (fields = {}) =>
+  aTrack({ sourceId: `audio/${'0'.repeat(32)}.wav`, durationMs: 20_000, ...fields });
+const original = (sourceId, title) => aTrack({ source: 'original', sourceId, title });
+
+async function launchWith(weddings, options) {
+  await renderApp(storedApp(weddings, options));
+  await pass(10);
+}
+
+async function openReadiness(...tracks) {
+  await launchWith([weddingOf(...tracks)]);
+  await press('Readiness', 'tab');
+}
+
+async function findFile(tone) {
+  willPick({ title: 'Found', ...tone });
+  await press('Find file for Canon');
+}
+
+test('Add tracks fills an empty moment', async () => {
+  await openReadiness();
+  await seeText('“Entrance” has no music.');
+  await press('Add tracks to Entrance');
+  willPick({ title: 'Ours', seconds: 6 });
+  await press('Choose files');
+  await seeText('No issues');
+});
+
+test('Find file keeps the title, trims and fade-in, and mends every use of the file', async () => {
+  const kept = { title: 'Canon', trimStartMs: 2000, trimEndMs: 11_000, fadeInSec: 1.5 };
+  await openReadiness(lost(kept), lost({ title: 'Reprise' }));
+  await findFile({ seconds: 12, peakDbfs: -9 });
+  await seeText('No issues');
+  expect(tracksNow()).toMatchObject([
+    { ...kept, durationMs: 12_000, gainDb: expect.closeTo(6, 1) },
+    { title: 'Reprise', trimEndMs: 12_000 },
+  ]);
+});
+
+test('a file that ends before the end trim moves that trim, and says so', async () => {
+  await openReadiness(lost({ trimEndMs: 15_000 }));
+  await findFile({ seconds: 8 });
+  await seeText(/only 0:08 long/);
+  expect(tracksNow()).toMatchObject([{ trimEndMs: 8000, offlineState: 'ready' }]);
+});
+
+test('a file that ends before the start trim is refused', async () => {
+  const track = lost({ trimStartMs: 10_000 });
+  await openReadiness(track);
+  await findFile({ seconds: 8 });
+  await seeText(/“Found.wav” is too short for this track/);
+  expect(tracksNow()).toMatchObject([{ sourceId: track.sourceId, offlineState: 'missing' }]);
+});
+
+test('Download all fetches each Original, fits its track to the audio and names one that was withdrawn', async () => {
+  await openReadiness(original('orig_012', 'In'), original('orig_014', 'Out'), original('../gone', 'Old'));
+  await press('Download all');
+  await pass(3000);
+  await seeText('1 problem to fix');
+  await seeText(/“Old” is no longer in the library/);
+  expect(buttonNames(/^Download/)).toEqual(['Download Old']);
+  expect(tracksNow()[0]).toMatchObject({ offlineState: 'ready', durationMs: 6000, trimEndMs: 6000 });
+});
+
+test('a download that fails offline says so and leaves the problem listed', async () => {
+  standIn.failure = 'network';
+  await openReadiness(original('orig_012', 'In'));
+  await press('Download In');
+  await seeText(/“In” could not be downloaded/);
+  await seeText('“In” is not downloaded.');
+});
+
+test.each(['Readiness', 'Go Live'])('opening %s notices a file that went after launch', async (tab) => {
+  await launchWith([weddingOf(aTrack())]);
+  await localFiles.remove(tracksNow()[0].sourceId);
+  await press(tab, 'tab');
+  await seeText(/The file for “Canon” is missing/);
+});
+
+test('the check at launch reaches read-only weddings, and is not an edit', async () => {
+  const weddings = [weddingOf(lost()), weddingOf(lost())];
+  await launchWith(weddings);
+  expect(tracksNow().map(({ offlineState }) => offlineState)).toEqual(['missing', 'missing']);
+  expect(weddings.map(({ id }) => latestStamp(getWedding(id)))).toEqual(weddings.map(latestStamp));
+});
+
+test('opening another wedding checks it', async () => {
+  const other = { ...weddingOf(aTrack()), name: 'Other' };
+  await launchWith([weddingOf(), other]);
+  await localFiles.remove(tracksNow()[0].sourceId);
+  await press('Weddings', 'tab');
+  await press(/^Other/);
+  await pass(10);
+  expect(tracksNow()[0].offlineState).toBe('missing');
+});
+
+test('200 weddings that share a file cost one look at it, and no write when nothing changed', async () => {
+  await launchWith(Array.from({ length: 200 }, () => weddingOf(aTrack())));
+  const before = useWeddings.getState();
+  exists.mockClear();
+  await recheckReadiness();
+  expect(exists.mock.calls.filter(([path]) => path.startsWith('audio/'))).toHaveLength(1);
+  expect(useWeddings.getState()).toBe(before);
+});
+
+test('a check waits for Live Mode to end', async () => {
+  await launchWith([weddingOf(aTrack())]);
+  await localFiles.remove(tracksNow()[0].sourceId);
+  act(() => useIsLive.setState(true, true));
+  void recheckReadiness();
+  await pass(1000);
+  expect(tracksNow()[0].offlineState).toBe('ready');
+  await act(async () => useIsLive.setState(false, true));
+  await pass(10);
+  expect(tracksNow()[0].offlineState).toBe('missing');
+});
+
+test('a slow check does not undo a later one', async () => {
+  await launchWith([weddingOf(aTrack())]);
+  let answerLate;
+  exists.mockReturnValueOnce(new Promise((resolve) => (answerLate = resolve)));
+  const slow = recheckReadiness();
+  await pass(10);
+  await recheckReadiness();
+  answerLate(false);
+  await act(() => slow);
+  expect(tracksNow()[0].offlineState).toBe('ready');
+});

@@ -1,0 +1,26 @@
+export const demoText = {
+  weddingName: 'Demo wedding',
+  moments: {
+    prelude: { name: 'Prelude', note: 'Fade when the guests are seated.' },
+    entrance: { name: 'Entrance', note: 'Start when the doors open.' },
+    signing: { name: 'Signing', note: 'Repeats until the register is signed.' },
+    recessional: { name: 'Recessional', note: 'Start straight after the kiss.' },
+  },
+  badge: 'Demo',
+  exit: 'Exit demo',
+  open: 'Show walkthrough',
+  close: 'Close walkthrough',
+  next: 'Next tip',
+  tips: {
+    timeline: 'Your day is a timeline of moments. Each has its own music, and waits for a tap to start.',
+    crossfade:
+      'Open Prelude to see its tracks crossfade and loop. A crossfade can last from 1 to 10 seconds.',
+    goLive: 'Now run the ceremony: tap Go Live, then Start Live Mode.',
+    play: 'Tap the green button. Nothing sounds until you do.',
+    fade: 'Hear the tracks crossfade, then tap Fade Out. One tap does it.',
+    countdown: 'The countdown shows the seconds left until silence.',
+    cued: 'The next moment waits for you. Try it, or tap Exit for a last tip.',
+    finish:
+      'To confirm each fade first, turn on “Ask before fading” in Settings. Exit the demo to plan your day.',
+  },
+};

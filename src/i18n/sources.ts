@@ -1,0 +1,59 @@
+import { counted } from './common';
+
+export const sourcesText = {
+  add: 'Add',
+  addTrack: (title: string): string => `Add ${title}`,
+  inMoment: (count: number): string => (count === 1 ? 'In this moment' : `In this moment ${count} times`),
+  preview: (title: string): string => `Preview ${title}`,
+  stopPreview: (title: string): string => `Stop preview of ${title}`,
+  notDownloaded: 'Not downloaded',
+  download: 'Download',
+  downloadTrack: (title: string): string => `Download ${title}`,
+  downloading: (title: string): string => `Downloading ${title}`,
+  preparing: 'Preparing the download…',
+  cancelDownload: (title: string): string => `Cancel download of ${title}`,
+  downloadFailed: (title: string): string =>
+    `“${title}” could not be downloaded. Check the connection and try again.`,
+  storageFull: (title: string): string => `There is no room for “${title}”. Free some space and try again.`,
+  withdrawn: (title: string): string =>
+    `“${title}” is no longer in the library. Replace it with another track.`,
+  accessFailed: 'Access to the library could not be changed. Try again.',
+  tryAgain: 'Try again',
+  noMatch: { title: 'No tracks match', hint: 'Try fewer or different words.' },
+  originals: {
+    search: 'Search Originals',
+    placeholder: 'Title, moment or instrument',
+    count: (count: number): string => `${counted(count, 'track')}, free to download and play offline`,
+    loading: 'Loading the library',
+    unreachable: "Can't reach library",
+    showingCached: 'This is the list from your last visit. Downloaded tracks still play.',
+    nothingCached: 'Check the connection and try again. Your own files still work.',
+    empty: { title: 'No tracks yet', hint: 'New tracks appear here as soon as they are published.' },
+  },
+  streaming: {
+    search: 'Search library',
+    placeholder: 'Title or artist',
+    about: {
+      sample: {
+        title: 'Sample library',
+        message:
+          'Apple Music and Spotify are not connected, because they do not let an app fade their tracks.',
+      },
+      device: {
+        title: 'Music on this device',
+        message:
+          'Downloads inside Spotify or YouTube Music are locked to those apps, so they are not listed.',
+      },
+    },
+    access: 'Library access',
+    allow: 'Allow access',
+    undetermined: { title: 'Use your music library', hint: 'The app asks for audio only, never for photos.' },
+    denied: {
+      title: 'Library access is off',
+      hint: 'Its tracks cannot be added or played until you allow it.',
+    },
+    loading: 'Reading your library',
+    failed: 'Your library could not be read.',
+    empty: { title: 'No music in your library', hint: 'Use the Files or Originals tab instead.' },
+  },
+};

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { sourcesText as text } from '../../i18n/sources';
+import { AppText } from './AppText';
+import { Notice } from './Notice';
+import { ProgressBar } from './ProgressBar';
+
+interface Props {
+  title: string;
+  fraction?: number;
+  failure?: string;
+}
+
+/** A download's progress or failure; nothing while there is neither. */
+export function DownloadStatus({ title, fraction, failure }: Props): ReactElement | null {
+  if (failure) return <Notice tone="error" message={failure} />;
+  if (fraction === undefined) return null;
+  return (
+    <>
+      <ProgressBar label={text.downloading(title)} value={fraction} />
+      {fraction === 0 && (
+        <AppText variant="detail" tone="neutral">
+          {text.preparing}
+        </AppText>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { fetchCatalogue, readCachedCatalogue } from './catalogue';
+export { downloadOriginal, listDownloads, readDownload, type DownloadedAudio } from './downloads';

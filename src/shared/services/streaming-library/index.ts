@@ -1,0 +1,2 @@
+export { streamingLibrary } from './library';
+export type { LibraryTrack } from './types';
