@@ -2,11 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 import { registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { AppState, Platform } from 'react-native';
-import { aMoment, aWedding } from '../../../__tests__/support/fixtures';
+import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { launchApp, press } from '../../../__tests__/support/renderApp';
 import { openSetting, pass, PRO, startWithPlan } from '../../../__tests__/support/tiers';
 import { updateWedding } from '../../../domain/changes';
 import { navigationRef } from '../../../navigation/navigationRef';
+import { fileSource } from '../../../shared/services/track-audio/fileSource';
 import { useIsLive } from '../../../stores/liveGate';
 import { useSettings } from '../../../stores/settingsStore';
 import { editWedding } from '../../../stores/weddingEdits';
@@ -120,4 +121,15 @@ test('the background task loads what it needs, and leaves a late reminder to arr
   expect(registerTaskAsync).toHaveBeenCalledWith(name, { minimumInterval: 720 });
   await task();
   expect(pending('emptyMoment').map(({ trigger }) => trigger.date.getDate())).toEqual([7, 8]);
+});
+
+test('the background task notices a file that has gone since the app was last open', async () => {
+  const check = jest.spyOn(fileSource, 'check').mockResolvedValue('ready');
+  await start([aWedding({ date: '2027-01-16', moments: [aMoment({ tracks: [aTrack()] })] })]);
+  screen.unmount();
+  expect(pending('offline')).toEqual([]);
+  check.mockResolvedValue('missing');
+  await defineTask.mock.calls[0][1]();
+  expect(pending('offline')).toMatchObject([{ content: { body: '1 track is not ready offline.' } }]);
+  check.mockRestore();
 });
