@@ -58,6 +58,7 @@ test('a downloaded backup restores on another device after an editor re-saved it
   newDevice,
 }) => {
   await createTwoMoments(page, 'Zoë / Sam');
+  await importFiles(page, [wavTone({ title: 'Canon', seconds: 10 })]);
   await deleteOpenMoment(page);
   await openBackups(page);
   const [download] = await Promise.all([
@@ -73,7 +74,8 @@ test('a downloaded backup restores on another device after an editor re-saved it
   await expect(other.getByText("This backup can't be read.")).toBeVisible();
   await restoreFromFile(other, Buffer.from(`\uFEFF${text.replace(/\n/g, '\r\n')}`, 'utf16le'));
   await row(other, 'Zoë / Sam (restored)').click();
-  await expect(row(other, 'Signing')).toBeVisible();
+  await row(other, 'Signing').click();
+  await expect(row(other, 'Canon')).toContainText('File missing');
 });
 
 const storedAudio = (page: Page) =>

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { triggerSchema } from './backups';
 import type { Backup } from './backups';
 import { allTracks } from './records';
+import { audioKey } from './replaceAudio';
 import { stampSchema, trackSchema } from './schemas';
 import type { TrackRef } from './schemas';
 import { latestStamp } from './stamps';
@@ -22,7 +23,7 @@ export const backupIndexSchema = z.object({
   weddingName: z.string().nullable(),
   /** Newest first. */
   entries: z.array(entrySchema),
-  /** For each `source:sourceId`, the serial of the newest backup that plays it. The oldest go first. */
+  /** For each `audioKey`, the serial of the newest backup that plays it. The oldest go first. */
   audio: z.record(z.string(), z.int()),
 });
 
@@ -52,8 +53,8 @@ export function withEntry(index: BackupIndex, file: BackupFile, backup: Backup |
     : null;
   const entries = [{ ...file, contents }, ...index.entries].sort((a, b) => b.serial - a.serial);
   const audio = new Map(Object.entries(index.audio));
-  for (const { source, sourceId } of tracks) {
-    const key = `${source}:${sourceId}`;
+  for (const track of tracks) {
+    const key = audioKey(track);
     audio.set(key, Math.max(file.serial, audio.get(key) ?? 0));
   }
   const isNewest = entries.find((entry) => entry.contents)?.serial === file.serial;
@@ -64,8 +65,8 @@ export function withEntry(index: BackupIndex, file: BackupFile, backup: Backup |
 /** The music that a wedding's backups play. */
 export const audioOf = (index: BackupIndex): Pick<TrackRef, 'source' | 'sourceId'>[] =>
   Object.keys(index.audio).map((key) => {
-    const [source, ...sourceId] = key.split(':');
-    return { source: trackSchema.shape.source.parse(source), sourceId: sourceId.join(':') };
+    const [source, ...sourceId] = key.split(' ');
+    return { source: trackSchema.shape.source.parse(source), sourceId: sourceId.join(' ') };
   });
 
 /** Keeps only some entries, and only the audio that those may need. */

@@ -23,12 +23,6 @@ export function forgetKeys(matches: (key: string) => boolean): void {
   clearUnreadable(matches);
 }
 
-/** Writes a value, or removes the key for null. A failure is shown and retried. */
-export async function writeStored(key: string, data: unknown): Promise<void> {
-  queueWrite(key, () => (data === null ? keyValue.remove(key) : keyValue.set(key, encodeEnvelope(data))));
-  await saveNow();
-}
-
 /** Moves an unreadable value into a file of its own, so that its key can be used again. */
 export async function setAside(key: string): Promise<void> {
   const text = await keyValue.get(key);

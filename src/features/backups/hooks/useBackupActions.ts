@@ -9,6 +9,7 @@ import { backupsText } from '../../../i18n/backups';
 import { pickTextDocument, saveJsonDocument } from '../../../shared/services/documents';
 import { showToast } from '../../../shared/services/toast';
 import { restoreAsCopy } from '../../../stores/backups/restore';
+import { recheckReadiness } from '../../../stores/readiness';
 
 /** Short lines, which a mail program has no reason to wrap. */
 const SAVED_INDENT = 2;
@@ -43,7 +44,8 @@ export function useBackupActions(): BackupActions {
 
   function restore(read: ReadBackup): void {
     void withBackup(read, (backup) => {
-      restoreAsCopy(backup);
+      // The backup says where its music was then, and perhaps on another device.
+      void recheckReadiness(restoreAsCopy(backup).id);
       showToast(backupsText.restored, 'success');
       navigation.navigate('Weddings', { screen: 'WeddingsList' });
     });
