@@ -26,8 +26,7 @@ export const trackEditorText = {
   },
   gain: {
     label: 'Normalisation gain',
-    normalised: (peak: string): string =>
-      `Brings its peak of ${peak} dBFS to -3 dBFS, level with the other tracks.`,
+    normalised: (peak: string): string => `Brings its peak of ${peak} dBFS to -3 dBFS.`,
     limit: (peak: string): string => `Its peak of ${peak} dBFS is too far from -3 dBFS to reach it.`,
     silent: (): string => 'This track is silent from start to end.',
     unmeasured: (): string => 'Its peak is not known, so it plays at its own level.',

@@ -53,6 +53,14 @@ export function useTrackDraft(saved: TrackRef): TrackDraft {
       setEdits((before) => ({ ...before, [edge]: parse(edge, text) ?? saved[edge] }));
       setIsTyping(true);
     },
-    stopTyping: () => setIsTyping(false),
+    stopTyping() {
+      // Showing "45" as "0:45" tells the user how it was read.
+      setTyped((before) =>
+        Object.fromEntries(
+          Object.entries(before).filter(([edge, text]) => parse(edge as TrimEdge, text) === null),
+        ),
+      );
+      setIsTyping(false);
+    },
   };
 }

@@ -2,7 +2,7 @@ import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
 
 import { missingFileError } from './errors';
 import { checkedPath, isDirectlyInside } from './paths';
-import type { ByteSource, FileContent, FileStore, OutsideFile } from './types';
+import type { ByteSource, FileStore, OutsideFile } from './types';
 
 /** Safari plays a Blob only if it has a type. */
 const MEDIA_TYPES: Record<string, string | undefined> = {
@@ -11,6 +11,8 @@ const MEDIA_TYPES: Record<string, string | undefined> = {
   aac: 'audio/aac',
   wav: 'audio/wav',
 };
+
+const SECTION_BYTES = 64 * 1024 ** 2;
 
 const database = createStore('wedding-music-files', 'files-v1');
 
@@ -28,11 +30,23 @@ async function put(path: string, blob: Blob): Promise<void> {
   void navigator.storage?.persist?.();
 }
 
-async function toBlob(content: FileContent): Promise<Blob> {
-  if (typeof content === 'string' || ArrayBuffer.isView(content)) return new Blob([content as BlobPart]);
-  const parts: Blob[] = [];
-  for await (const part of content) parts.push(new Blob([part as BlobPart]));
-  return new Blob(parts);
+/** A new Blob lives in memory and one read from the database on disk, so a long file is parked there in sections. */
+async function writeParts(path: string, parts: AsyncIterable<Uint8Array>): Promise<void> {
+  const parked: Blob[] = [];
+  const sectionPath = (index: number): string => `${path}.section-${index}`;
+  let section = new Blob();
+  try {
+    for await (const part of parts) {
+      section = new Blob([section, part as BlobPart]);
+      if (section.size < SECTION_BYTES) continue;
+      await put(sectionPath(parked.length), section);
+      parked.push(await findExisting(sectionPath(parked.length)));
+      section = new Blob();
+    }
+    await put(path, new Blob([...parked, section]));
+  } finally {
+    await Promise.all(parked.map((_, index) => del(sectionPath(index), database)));
+  }
 }
 
 async function fetchOutside(file: OutsideFile): Promise<Blob> {
@@ -48,7 +62,10 @@ const bytesOf = (blob: Blob): ByteSource => ({
 });
 
 export const files: FileStore = {
-  write: async (path, content) => put(path, await toBlob(content)),
+  write: async (path, content) =>
+    typeof content === 'string' || ArrayBuffer.isView(content)
+      ? put(path, new Blob([content as BlobPart]))
+      : writeParts(path, content),
   // Slicing drops the type that the browser guessed from the file's name.
   copyIn: async (path, file) => put(path, (await fetchOutside(file)).slice()),
   readText: async (path) => (await findExisting(path)).text(),

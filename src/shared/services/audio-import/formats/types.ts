@@ -9,7 +9,7 @@ export interface AudioStream {
   channelCount: number;
   /** Samples per channel, as far as is known before decoding. */
   length: number;
-  /** How the players of every platform cope with the file itself. `roughly`: they misjudge length and seeks. */
+  /** How the players of every platform cope with the file itself. `roughly`: they may misjudge length, seeks or level. */
   plays: 'exactly' | 'roughly' | 'never';
   /** Decodes from the start, a bounded slice at a time. */
   decode: () => AsyncIterable<Samples>;

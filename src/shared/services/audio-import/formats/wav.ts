@@ -57,18 +57,17 @@ export async function openWav(source: ByteSource): Promise<AudioStream> {
   const sampleBytes = blockBytes / channelCount;
   const usesWholeWidth =
     field(14) === sampleBytes * 8 && (field(0) !== EXTENSIBLE || field(18) === field(14));
-  const isPlain =
-    container === 'RIFF' &&
-    declaredBytes === samples.size &&
-    codec === WAV_CODEC.integer &&
-    [16, 24].includes(field(14)) &&
-    usesWholeWidth &&
+  const isWellFormed =
+    container === 'RIFF' && declaredBytes === samples.size && format.start < data.start && usesWholeWidth;
+  const isPlayable =
+    isWellFormed &&
     channelCount <= 2 &&
-    format.start < data.start;
+    (codec === WAV_CODEC.integer || (codec === WAV_CODEC.float && sampleBytes === 4));
+  const isEveryday = [2, 3].includes(sampleBytes);
   return {
     ...stream,
     length: blockCount,
-    plays: isPlain ? 'exactly' : 'never',
+    plays: isPlayable ? (isEveryday ? 'exactly' : 'roughly') : 'never',
     decode: () =>
       decodeWavSamples(
         samples,
