@@ -3,7 +3,7 @@
 export const AudioManager = { disableSessionManagement: jest.fn() };
 
 export const decodeAudioData = jest.fn(async (buffer) => {
-  const decoder = new (require('mpg123-decoder').MPEGDecoder)();
+  const decoder = new (jest.requireActual('mpg123-decoder').MPEGDecoder)();
   await decoder.ready;
   const { channelData, samplesDecoded } = decoder.decode(new Uint8Array(buffer));
   decoder.free();

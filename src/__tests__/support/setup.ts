@@ -17,7 +17,7 @@ jest.mock('expo-crypto', () => ({
   getRandomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
   digest: (algorithm, bytes) => crypto.subtle.digest(algorithm, bytes),
 }));
-jest.mock('react-native-audio-api', () => require('./nativeDecoder'));
+jest.mock('react-native-audio-api', () => jest.requireActual('./nativeDecoder'));
 jest.mock('../../shared/services/files/fileStore', () => ({
   files: require('../../shared/services/files/localFileStore').localFiles,
 }));

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { mp3Tone } from '../../../../../e2e/support/tones';
 import { aTrack } from '../../../../__tests__/support/fixtures';
 import { AudioManager, decodeAudioData } from '../../../../__tests__/support/nativeDecoder';
