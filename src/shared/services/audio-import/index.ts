@@ -2,4 +2,4 @@ export { holdingStoredAudio, removeStoredAudioExcept } from './cleanUp';
 export { importAudioFile, ImportError } from './importAudioFile';
 export { pickAudioFiles } from './picker';
 export { checkStoredAudio, openStoredAudio, readStoredWaveform, type PlayableAudio } from './playStored';
-export type { ImportedAudio, IncomingFile } from './types';
+export type { IncomingFile } from './types';
