@@ -1,3 +1,4 @@
+import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { storedAudioPaths, watchPlayers, whatPlays } from './support/importing';
@@ -19,6 +20,7 @@ for (const [width, height] of [
   test(`at ${width}x${height} the walkthrough leads to a Fade Out and hides no control`, async ({ page }) => {
     await page.setViewportSize({ width, height });
     await tryDemo(page);
+    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
     await button(page, 'Next tip').click();
     await expect(shown(page, /crossfade can last/)).toBeVisible();
     await button(page, 'Next tip').click();

@@ -15,7 +15,9 @@ jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   getRandomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
-  digest: (algorithm, bytes) => crypto.subtle.digest(algorithm, bytes),
+  // Not `crypto.subtle`, whose thread a test on fake timers would not wait for.
+  digest: async (algorithm, bytes) =>
+    Uint8Array.from(jest.requireActual('node:crypto').createHash(algorithm).update(bytes).digest()).buffer,
 }));
 jest.mock('react-native-audio-api', () => jest.requireActual('./nativeDecoder'));
 jest.mock('../../shared/services/files/fileStore', () => ({

@@ -61,7 +61,12 @@ export function Screen({
                 />
               )}
               <View style={styles.fill}>
-                <AppText variant={back ? 'heading' : 'title'} role="heading" numberOfLines={back ? 1 : 2}>
+                <AppText
+                  variant={back ? 'heading' : 'title'}
+                  role="heading"
+                  aria-level={1}
+                  numberOfLines={back ? 1 : 2}
+                >
                   {title}
                 </AppText>
                 {!!subtitle && (
