@@ -1,6 +1,6 @@
 export const SAMPLE_RATE = 48_000;
 /** A whole number of cycles of any tone at a multiple of 200 Hz, so that such tones can be told apart. */
-export const FRAME_MS = 5;
+const FRAME_MS = 5;
 const FRAME = (SAMPLE_RATE / 1000) * FRAME_MS;
 const AUDIBLE = 0.001;
 
@@ -82,10 +82,13 @@ const PROGRESS = {
 export function findRamp(levels: number[], kind: keyof typeof PROGRESS): Ramp {
   const full = fullLevel(levels);
   const shares = levels.map((level) => level / full);
+  // Searched outward from the top, since another tone's abrupt edge clicks at every pitch.
+  const isFull = (share: number) => share > 0.95;
+  const top = kind === 'rise' ? shares.findIndex(isFull) : shares.findLastIndex(isFull) + 1;
   const [from, to] =
     kind === 'rise'
-      ? [0.05, 0.95].map((mark) => shares.findIndex((share) => share > mark))
-      : [0.95, 0.05].map((mark) => shares.findLastIndex((share) => share > mark) + 1);
+      ? [shares.findLastIndex((share, frame) => frame < top && share < 0.05) + 1, top]
+      : [top, shares.findIndex((share, frame) => frame >= top && share < 0.05)];
   const ramp = shares.slice(from, to);
   if (ramp.length < 5) throw new Error(`The tone is cut: it has no ${kind}.`);
 

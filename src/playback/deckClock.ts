@@ -4,7 +4,7 @@ import type { Latency } from './latency';
 const UNRELIABLE_MS = 100;
 const SETTLED_MS = 300;
 const WINDOW_MS = 400;
-/** A smaller error is worked off gradually, so that it bends no ramp. */
+/** A smaller error is worked off gradually, where it cannot be heard. */
 const SNAP_MS = 25;
 const SLEW = 0.005;
 /** How far the clock runs on past the last report. */
@@ -17,6 +17,8 @@ const COAST_MS = 1000;
 export class DeckClock {
   isSettled = false;
   advancedAt: number;
+  /** How far this clock is ahead of what is being heard. It is fixed on settling, so that it bends no ramp. */
+  lagMs: number;
   private reportedMs: number;
   /** The time at which the offset was, or would have been, zero. */
   private origin: number;
@@ -29,7 +31,8 @@ export class DeckClock {
   ) {
     this.advancedAt = startedAt;
     this.reportedMs = fromMs;
-    this.origin = startedAt + latency.startLeadMs - fromMs;
+    this.lagMs = latency.volumeLagMs();
+    this.origin = startedAt + latency.usualStartMs - this.lagMs - fromMs;
   }
 
   offsetAt(now: number): number {
@@ -51,10 +54,14 @@ export class DeckClock {
     if (playedMs < SETTLED_MS) return;
     // A report can arrive late but never early, so the earliest origin is the truest.
     const heardOrigin = Math.min(...this.recent.map(({ origin }) => origin));
-    if (!this.isSettled) this.latency.recordStart(heardOrigin + this.fromMs - this.startedAt);
-    this.isSettled = true;
+    if (!this.isSettled) {
+      const startMs = heardOrigin + this.fromMs - this.startedAt;
+      this.latency.recordStart(startMs);
+      this.lagMs = this.latency.volumeLagMs(startMs);
+      this.isSettled = true;
+    }
 
-    const errorMs = heardOrigin - this.latency.volumeLagMs - this.origin;
+    const errorMs = heardOrigin - this.lagMs - this.origin;
     this.origin += Math.abs(errorMs) > SNAP_MS ? errorMs : Math.max(-allowedMs, Math.min(allowedMs, errorMs));
   }
 }

@@ -175,10 +175,11 @@ export class MomentPlayer {
 
   private isJoinDue(previous: Voice, now: number): boolean {
     const { gapMs } = this.ticker;
+    const { usualStartMs, slowStartMs } = this.latency;
     // A crossfade starts on the nearest tick. A gapless join must not be late, so it takes the one before.
-    const isGapless = !previous.pass.joinOutMs;
-    const earlyMs = isGapless ? gapMs + (previous.runsOut ? START_SPREAD_MS : 0) : gapMs / 2;
-    return previous.hasStarted && previous.untilJoinAt(now) <= this.latency.startLeadMs + earlyMs;
+    const gaplessLeadMs = (previous.runsOut ? slowStartMs + START_SPREAD_MS : usualStartMs) + gapMs;
+    const leadMs = previous.pass.joinOutMs ? usualStartMs + gapMs / 2 : gaplessLeadMs;
+    return previous.hasStarted && previous.untilJoinIsHeardAt(now) <= leadMs;
   }
 
   /** Whether the oldest voice has nothing more to give. */
@@ -200,7 +201,7 @@ export class MomentPlayer {
     const isBusy = (voice: Voice): boolean =>
       !voice.isSettled ||
       voice.level < 1 ||
-      voice.untilJoinAt(now) < NEAR_JOIN_MS + this.latency.startLeadMs + voice.pass.closingFadeMs;
+      voice.untilJoinAt(now) < NEAR_JOIN_MS + this.latency.slowStartMs + voice.pass.closingFadeMs;
     return this.fade !== null || this.sounding().some(isBusy);
   }
 

@@ -79,6 +79,11 @@ export class Voice {
     return this.leftAt(now) - (this.pass.joinOutMs ?? 0);
   }
 
+  /** Until the join reaches the listener, which is what a new deck must aim at. */
+  untilJoinIsHeardAt(now: number): number {
+    return this.untilJoinAt(now) + (this.clock?.lagMs ?? 0);
+  }
+
   plannedLevelAt(now: number): number {
     return passLevel(this.pass, this.offsetAt(now));
   }

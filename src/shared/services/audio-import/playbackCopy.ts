@@ -11,7 +11,10 @@ const LARGEST_OPTIONAL_COPY_BYTES = 256 * 1024 ** 2;
 /** Players read a WAV's size as a signed number. */
 const LARGEST_COPY_BYTES = 2 ** 31 - 1024;
 
-const dataBytesOf = ({ length, channelCount }: Measurement): number => length * channelCount * 2;
+/** Mono is doubled: Chromium gives it an output stream of its own, whose delay would open a gap at a join. */
+const copyChannelsOf = ({ channelCount }: Measurement): number => Math.max(2, channelCount);
+
+const dataBytesOf = (measured: Measurement): number => measured.length * copyChannelsOf(measured) * 2;
 
 /** The gain that a track will have, and how much of it goes into a playback copy (null for no copy). */
 export function planGain(
@@ -19,7 +22,7 @@ export function planGain(
   measured: Measurement,
 ): { gainDb: number; copyGainDb: number | null } {
   const gainDb = normalisationGainDb(peakDbfsOf(measured.peak));
-  const wouldHelp = gainDb > 0 || stream.plays === 'roughly';
+  const wouldHelp = gainDb > 0 || stream.plays === 'roughly' || measured.channelCount === 1;
   if (stream.plays !== 'never' && !(wouldHelp && dataBytesOf(measured) <= LARGEST_OPTIONAL_COPY_BYTES)) {
     // A player's volume can only turn down.
     return { gainDb: Math.min(0, gainDb), copyGainDb: null };
@@ -36,12 +39,12 @@ export async function* renderPlaybackCopy(
   gainDb: number,
   checkpoint: Checkpoint,
 ): AsyncIterable<Uint8Array> {
-  const { channelCount, length } = measured;
+  const channelCount = copyChannelsOf(measured);
   yield wavHeader(
     wavFormatChunk({ codec: WAV_CODEC.integer, channelCount, sampleRate, sampleBytes: 2 }),
     dataBytesOf(measured),
   );
-  for await (const step of inSteps(measured.samples(), length, checkpoint)) {
+  for await (const step of inSteps(measured.samples(), measured.length, checkpoint)) {
     // A mix of joined MP3s can turn from stereo to mono on the way.
     const channels = Array.from({ length: channelCount }, (_, channel) => step[channel] ?? step[0]!);
     yield toPcm16(channels, amplitudeOf(gainDb));
