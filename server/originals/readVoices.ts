@@ -26,7 +26,7 @@ export interface Mark {
   start: number;
 }
 
-export interface Tempo {
+interface Tempo {
   start: number;
   secondsPerWhole: number;
 }

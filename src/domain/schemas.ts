@@ -84,5 +84,4 @@ export type Wedding = z.infer<typeof weddingSchema>;
 export type Entitlement = z.infer<typeof entitlementSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
 export type OfflineState = TrackRef['offlineState'];
-export type LoopMode = Moment['loopMode'];
 export type Tier = Entitlement['tier'];

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { aMoment, aTrack, aWedding } from '../../__tests__/support/fixtures';
 import { addMoments, addTracks, moveMoment, removeMoment, updateMoment, updateTrack } from '../changes';
 import { findEditProblem } from '../editRules';

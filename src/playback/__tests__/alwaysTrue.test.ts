@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { liveRig, moment, PLATFORMS, tone } from '../../__tests__/support/liveRig';
 import { nextWithMusic, previousWithMusic } from '../liveState';
 
