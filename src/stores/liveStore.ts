@@ -48,7 +48,7 @@ export const loadSavedLive = persistStore('live', savedLive, savedSchema);
 
 let allowSleep: (() => void) | null = null;
 
-function closeLive(): void {
+export function closeLive(): void {
   allowSleep?.();
   allowSleep = null;
   useLive.getState().live?.session.dispose();
@@ -81,10 +81,12 @@ export function startLive(wedding: Wedding, from: Bookmark | null = null): void 
   useIsLive.setState(true, true);
 }
 
-/** At launch: goes back into a Live Mode that the app was killed in, paused where it was. */
+/**
+ * At launch: goes back into a Live Mode that the app was killed in, paused where it was. One that is still running
+ * is left alone, since Android can rebuild the screens around music that never stopped.
+ */
 export function reopenLive(): void {
   const { saved } = savedLive.getState();
-  closeLive();
   const wedding = saved && Date.now() - saved.at < REOPEN_WITHIN_MS && getWedding(saved.weddingId);
   if (!wedding) return;
   const index = wedding.moments.findIndex((moment) => moment.id === saved.momentId);

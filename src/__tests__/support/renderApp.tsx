@@ -3,12 +3,19 @@ import { act, fireEvent, render, screen, waitFor, within } from '@testing-librar
 import { App } from '../../../App';
 import { navigationRef } from '../../navigation/navigationRef';
 import { localFiles } from '../../shared/services/files/localFileStore';
+import { closeLive } from '../../stores/liveStore';
 import { seededAudio } from './seededAudio';
+
+/** Shows the app in a process that is already running, as Android does with a new activity. */
+export async function mountApp() {
+  render(<App />);
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+}
 
 /** Starts the real app on whatever storage holds, as a second launch does. */
 export async function launchApp() {
-  render(<App />);
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  closeLive();
+  await mountApp();
 }
 
 /** Starts the real app on storage that holds only `stored` (key to value). */

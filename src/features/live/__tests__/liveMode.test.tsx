@@ -8,6 +8,7 @@ import { moment, tone } from '../../../__tests__/support/liveRig';
 import {
   answerDialog,
   buttonNames,
+  mountApp,
   press,
   relaunchApp,
   renderApp,
@@ -214,4 +215,14 @@ test('a killed app reopens paused at the same place, but not after 12 hours', as
   jest.setSystemTime(Date.now() + 12 * 3_600_000);
   await relaunchApp();
   expect(screen.queryByRole('button', { name: 'Resume' })).toBeNull();
+});
+
+test('the music plays on when Android rebuilds the screens', async () => {
+  await playing();
+  screen.unmount();
+  await mountApp();
+  await wait(500);
+  expect(levels()).toEqual({ Canon: 1 });
+  await press('Fade Out');
+  expect(countdown()).toHaveTextContent('8');
 });

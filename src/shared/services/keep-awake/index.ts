@@ -1,5 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AppState, Platform } from 'react-native';
+import { onForeground } from '../../utils/onForeground';
 
 /** A browser may have no wake lock, or refuse one. The music plays either way. */
 const ignoreRefusal = (): void => {};
@@ -8,12 +8,11 @@ const ignoreRefusal = (): void => {};
 export function keepAwake(tag: string): () => void {
   const activate = (): Promise<void> => activateKeepAwakeAsync(tag).catch(ignoreRefusal);
   let activation = activate();
-  // A browser drops the lock whenever its tab is hidden.
-  const subscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active' && Platform.OS === 'web') activation = activate();
-  });
+  const release = (): Promise<void> => activation.then(() => deactivateKeepAwake(tag)).catch(ignoreRefusal);
+  // A hidden tab loses the lock, as does an activity that Android rebuilds. Android ignores a tag that it holds.
+  const stopRenewing = onForeground(() => (activation = release().then(activate)));
   return () => {
-    subscription.remove();
-    activation.then(() => deactivateKeepAwake(tag)).catch(ignoreRefusal);
+    stopRenewing();
+    void release();
   };
 }
