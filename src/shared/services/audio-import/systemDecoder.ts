@@ -16,9 +16,14 @@ async function loadAudioApi(): Promise<AudioApi> {
   }
 }
 
+/** The decoder's thread keeps only a bare pointer, so a buffer that was collected would be read after its release. */
+const beingDecoded = new Set<ArrayBuffer>();
+
 /** Decodes MP3, AAC or M4A bytes off the JavaScript thread. */
 export async function decodeWithSystem(bytes: Uint8Array, sampleRate: number): Promise<Float32Array[]> {
   const { decodeAudioData } = await (loading ??= loadAudioApi());
-  const audio = await decodeAudioData(bytes.slice().buffer, sampleRate);
+  const { buffer } = bytes.slice();
+  beingDecoded.add(buffer);
+  const audio = await decodeAudioData(buffer, sampleRate).finally(() => beingDecoded.delete(buffer));
   return Array.from({ length: audio.numberOfChannels }, (_, channel) => audio.getChannelData(channel));
 }

@@ -35,7 +35,7 @@ function toStream(
     yield await decodeWithSystem(await source.read(0, source.size), sampleRate);
   }
   const decode = (): AsyncIterable<Samples> =>
-    codec.systemDecodes && isShort
+    codec.systemDecodes && track.isBrandedMp4 && isShort
       ? keepRange(decodeWhole(), 0, length)
       : keepRange(codec.decodePackets(), Math.round(track.skipSec * sampleRate), length);
   return { ...layout, extension: 'm4a', length, decode };

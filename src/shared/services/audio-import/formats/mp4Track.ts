@@ -16,6 +16,8 @@ export interface Mp4Track {
   durationSec: number;
   /** Fragments and pictures make players slow to seek, or unsure of the length. */
   isPlain: boolean;
+  /** A phone's decoder takes a QuickTime file, or one with no brand, for another format. */
+  isBrandedMp4: boolean;
 }
 
 const LARGEST_INDEX_BYTES = 64 * 1024 ** 2;
@@ -72,6 +74,7 @@ export async function readMp4Track(source: ByteSource): Promise<Mp4Track> {
     skipSec,
     durationSec: Math.min(editedSec, codedSec - skipSec),
     isPlain: file.moofs.length === 0 && !handlers.includes('vide'),
+    isBrandedMp4: /^ftyp(?!qt  )/.test(markerAt(await source.read(4, 8), 0, 8)),
   };
 }
 
