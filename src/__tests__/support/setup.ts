@@ -19,6 +19,14 @@ jest.mock('expo-crypto', () => ({
   digest: async (algorithm, bytes) =>
     Uint8Array.from(jest.requireActual('node:crypto').createHash(algorithm).update(bytes).digest()).buffer,
 }));
+// A phone has no `Buffer`, so there the library decodes in plain JavaScript.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const nodeBuffer = Buffer;
+  Reflect.set(globalThis, 'Buffer', undefined);
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  Reflect.set(globalThis, 'Buffer', nodeBuffer);
+  return library;
+});
 jest.mock('react-native-audio-api', () => jest.requireActual('./nativeDecoder'));
 jest.mock('../../shared/services/files/fileStore', () => ({
   files: require('../../shared/services/files/localFileStore').localFiles,

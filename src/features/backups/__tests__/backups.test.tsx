@@ -27,14 +27,6 @@ jest.mock('expo-file-system', () => ({
     return { uri, create: () => undefined, write: (text: string) => mockCache.set(uri, text) };
   },
 }));
-// A phone has no `Buffer`, so there the library decodes in plain JavaScript.
-jest.mock('@exodus/bytes/encoding-lite.js', () => {
-  const nodeBuffer = Buffer;
-  Reflect.set(globalThis, 'Buffer', undefined);
-  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
-  Reflect.set(globalThis, 'Buffer', nodeBuffer);
-  return library;
-});
 jest.useFakeTimers();
 
 const wedding = aWedding({
