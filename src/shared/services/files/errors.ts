@@ -1,5 +1,5 @@
 /** Browsers, Android and iOS each word a full disk differently, and none gives a code. */
-const FULL_DISK = /quota|ENOSPC|no space left|enough space|out of space|not enough free space/i;
+const FULL_DISK = /quota|ENOSPC|no space left|disk is full|enough space|out of space|not enough free space/i;
 
 export function isStorageFull(error: unknown): boolean {
   return FULL_DISK.test(String(error));

@@ -57,3 +57,7 @@ test('a picked file is copied in, and only a copy in the cache is discarded', as
 test.each(['../a', '/a', 'a/../../b', 'file:///a', ''])('the path "%s" is refused', async (path) => {
   await expect(files.write(path, 'x')).rejects.toThrow('Not a path in app storage');
 });
+
+test("AsyncStorage's own words on Android count as a full disk", () => {
+  expect(isStorageFull(new Error('database or disk is full (code 13 SQLITE_FULL)'))).toBe(true);
+});
