@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
-import { allTracks, copyMoments, newWedding } from './records';
+import { allRecords, copyMoments, newWedding } from './records';
 import { idSchema, stampSchema, weddingSchema } from './schemas';
 import type { Wedding } from './schemas';
 import { contentOf, stampChanges } from './stamps';
@@ -40,12 +40,7 @@ export function decodeBackup(text: string): Decoded<Backup> {
 
 /** Whether two copies differ in nothing but times, delete markers and `offlineState`. */
 export function hasSameContent(first: Wedding, second: Wedding): boolean {
-  const recordsOf = (wedding: Wedding): Parameters<typeof contentOf>[0][] => [
-    wedding,
-    ...wedding.moments,
-    ...allTracks(wedding),
-  ];
-  const [ours, theirs] = [recordsOf(first), recordsOf(second)];
+  const [ours, theirs] = [allRecords(first), allRecords(second)];
   return (
     ours.length === theirs.length &&
     ours.every((record, index) => {

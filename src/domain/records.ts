@@ -71,5 +71,11 @@ export const copyMoments = (moments: Moment[], newId: () => string): Moment[] =>
 
 export const allTracks = (wedding: Wedding): TrackRef[] => wedding.moments.flatMap((moment) => moment.tracks);
 
+export const allRecords = (wedding: Wedding): (Wedding | Moment | TrackRef)[] => [
+  wedding,
+  ...wedding.moments,
+  ...allTracks(wedding),
+];
+
 export const indexById = <Item extends { id: string }>(items: readonly Item[]): Map<string, Item> =>
   new Map(items.map((item) => [item.id, item]));

@@ -1,5 +1,5 @@
 import { assignPositions } from './positions';
-import { allTracks, indexById } from './records';
+import { allRecords, indexById } from './records';
 import type { Moment, TrackRef, Wedding } from './schemas';
 
 /** Children, bookkeeping, and the one field that belongs to a single device. */
@@ -16,7 +16,7 @@ export const contentOf = (record: Wedding | Moment | TrackRef): string =>
 
 /** When anything in the wedding last changed. */
 export function latestStamp(wedding: Wedding): string {
-  const stamps = [...wedding.moments, ...allTracks(wedding)].map((record) => record.updatedAt);
+  const stamps = allRecords(wedding).map((record) => record.updatedAt);
   return [...stamps, ...Object.values(wedding.deletions)].reduce(
     (latest, stamp) => (stamp > latest ? stamp : latest),
     wedding.updatedAt,

@@ -1,4 +1,4 @@
-import { allTracks, indexById } from './records';
+import { allRecords, indexById } from './records';
 import type { OfflineState, TrackRef, Wedding } from './schemas';
 import { contentOf } from './stamps';
 
@@ -20,12 +20,7 @@ export const toShared = (wedding: Wedding): Wedding => withOfflineStates(wedding
 
 /** Whether two copies agree in everything that syncs: content, times and delete markers. */
 export function isSameVersion(first: Wedding, second: Wedding): boolean {
-  const recordsOf = (wedding: Wedding): Parameters<typeof contentOf>[0][] => [
-    wedding,
-    ...wedding.moments,
-    ...allTracks(wedding),
-  ];
-  const [ours, theirs] = [indexById(recordsOf(first)), recordsOf(second)];
+  const [ours, theirs] = [indexById(allRecords(first)), allRecords(second)];
   const markers = Object.entries(first.deletions);
   return (
     ours.size === theirs.length &&

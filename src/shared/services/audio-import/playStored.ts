@@ -1,4 +1,4 @@
-import { amplitudeOf } from '../../../domain/gain';
+import { playerVolume } from '../../../domain/gain';
 import { files, type OpenedUri } from '../files';
 import { companionsOf, readAudioRecord, readRecordIfComplete } from './storedAudio';
 import { inTurn } from './workQueue';
@@ -17,7 +17,7 @@ export async function openStoredAudio(path: string, gainDb: number): Promise<Pla
   // If the copy has gone, the original without its boost is better than silence.
   const playsCopy = copyGainDb !== null && (!record?.originalPlays || (await files.exists(companions.copy)));
   const opened = await files.openUri(playsCopy ? companions.copy : path);
-  return { ...opened, volume: Math.min(1, amplitudeOf(gainDb - (playsCopy ? copyGainDb : 0))) };
+  return { ...opened, volume: playerVolume(gainDb - (playsCopy ? copyGainDb : 0)) };
 }
 
 /** Whether imported audio is there and ready to play. A lost playback copy is made again on the way. */

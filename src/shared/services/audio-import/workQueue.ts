@@ -1,8 +1,4 @@
-let queue: Promise<unknown> = Promise.resolve();
+import pLimit from 'p-limit';
 
 /** Runs changes to stored audio one at a time: each can take hundreds of megabytes, and two may share a file. */
-export function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  const result = queue.then(work);
-  queue = result.catch(() => undefined);
-  return result;
-}
+export const inTurn = pLimit(1);
