@@ -15,7 +15,11 @@ const zones = [
   })),
   { target: './src/i18n', from: ['./src/playback', './src/domain'] },
   { target: './src/features', from: './src/navigation', except: ['./routes.ts'] },
-  ...features.map((name) => ({ target: `./src/features/${name}`, from: './src/features', except: [`./${name}`] })),
+  ...features.map((name) => ({
+    target: `./src/features/${name}`,
+    from: './src/features',
+    except: [`./${name}`],
+  })),
   { target: './src', from: './server' },
   { target: './server', from: './src', except: ['./domain'] },
 ];
@@ -28,7 +32,13 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.ts', '**/*.tsx'],
-    rules: { '@typescript-eslint/no-explicit-any': 'error', '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_', varsIgnorePattern: '^_' }] },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_', varsIgnorePattern: '^_' },
+      ],
+    },
   },
   {
     files: ['*.tsx', 'src/**/*.ts', 'src/**/*.tsx', 'server/**/*.ts'],
@@ -40,11 +50,15 @@ module.exports = defineConfig([
       'max-lines': ['error', 300],
     },
   },
+  // Jest's mock factories need require(), and Playwright's fixtures an object pattern.
+  { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off', 'no-empty-pattern': 'off' } },
   { files: ['src/**'], ignores: TESTS, rules: { 'no-console': 'error' } },
   {
     files: ['src/playback/**', 'src/domain/**'],
     ignores: TESTS,
-    rules: { 'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo', 'expo-*', 'zustand'] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo', 'expo-*', 'zustand'] }],
+    },
   },
   {
     files: ['*.js', '**/*.mjs'],

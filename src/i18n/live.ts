@@ -91,6 +91,7 @@ export const goLiveText = {
   checklistTitle: 'Before you hand it over',
   checklist: {
     quiet: 'Do Not Disturb or airplane mode is on',
+    otherApps: 'Other music apps are closed',
     volume: 'The volume is turned up',
     speaker: 'The speaker is connected, by cable if you can',
     battery: 'The battery is charged or plugged in',

@@ -213,15 +213,22 @@ export class MomentPlayer {
     this.listener.onTrackFailed(voice.pass.track, error);
 
     const previous = this.voices[index - 1];
-    // Once a join has begun its ramp stands, or the old track would jump back up.
-    if (previous && !voice.hasStarted && previous.untilJoinAt(this.output.now()) > 0) {
-      previous.pass = this.route.passOf(previous.pass.track.id, previous.pass) ?? previous.pass;
-    }
+    if (previous && !voice.hasStarted) this.replan(previous);
     if (this.voices.length > 0) return;
     const replacement = this.fade ? null : this.route.insteadOf(voice.pass);
     if (!replacement) return this.end(this.fade ? 'faded' : 'unplayable');
     this.open(replacement, 0);
     this.listener.onProgress();
+  }
+
+  /** Gives a voice a new ending, with ramps that fit the time left, so that its level does not jump. */
+  private replan(voice: Voice): void {
+    const now = this.output.now();
+    const pass = this.route.passOf(voice.pass.track.id, voice.pass);
+    if (!pass || voice.untilJoinAt(now) <= 0) return;
+    const leftMs = voice.leftAt(now);
+    const joinOutMs = pass.joinOutMs && Math.min(pass.joinOutMs, leftMs);
+    voice.pass = { ...pass, joinOutMs, closingFadeMs: Math.min(pass.closingFadeMs, leftMs) };
   }
 
   private drop(index: number, count: number): void {

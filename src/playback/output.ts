@@ -43,7 +43,7 @@ export interface AudioOutput {
   /** Keeps the audio session and the lock screen across changes of deck. */
   hold(nowPlaying: NowPlaying, listener: HoldListener): void;
   letGo(): void;
-  /** Gives up the lock screen too. */
+  /** At the end of Live Mode or a preview. Gives up the lock screen too. */
   close(): void;
   /** True where a change of volume takes as long to be heard as a start does. */
   readonly volumeLagsLikeStart: boolean;

@@ -51,6 +51,7 @@ function startPreview(name: string, { moment, from, fade }: Excerpt): void {
   const allowSleep = keepAwake(`preview-${++previewCount}`);
   endPreview = () => {
     player.dispose();
+    audioOutput.close();
     allowSleep();
   };
   usePreviewState.setState({ playing: name });

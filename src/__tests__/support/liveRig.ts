@@ -115,6 +115,7 @@ export async function liveRig(moments: Moment[], options: RigOptions = {}) {
   await wait(500);
   return {
     session,
+    output,
     device,
     seen,
     wait,

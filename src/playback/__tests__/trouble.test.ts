@@ -35,6 +35,18 @@ describe.each(PLATFORMS)('trouble on %s', (os) => {
     expect([rig.status(), rig.session.state.failedTitles]).toEqual(['cued Signing', ['B']]);
   });
 
+  test.each([
+    ['a closing fade', () => [tone('A', 60, { trimEndMs: 40_000 }), tone('B', 20)], { fadeOutSec: 15 }],
+    ['a longer crossfade', () => [tone('A', 40), tone('B', 2), tone('C', 60)], { crossfadeSec: 10 }],
+  ])('%s that a broken next track brings on starts from the present level', async (_ramp, tracks, fields) => {
+    const rig = await start(tracks(), fields, ['B']);
+    await rig.tap('playPause', 1000);
+    const levels = [];
+    await rig.wait(38_500, () => levels.push(rig.levels().A));
+    expect(levels.at(-1)).toBeLessThan(0.1);
+    expect(Math.max(...levels.slice(1).map((level, at) => levels[at] - level))).toBeLessThan(0.02);
+  });
+
   test.each(['stall', 'breakDown'])('after a %s the next track takes over, with a notice', async (fault) => {
     const rig = await start(three(), { loopMode: 'track' });
     await rig.tap('playPause', 5000);

@@ -1,13 +1,11 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { commonText } from '../../i18n/common';
+import { DOUBLE_TAP_MS } from '../../playback/liveControls';
 import { colors, radii, spacing } from '../constants';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
-
-/** The second half of a double tap must not answer a dialog that the first half opened. */
-const DOUBLE_TAP_MS = 400;
 
 interface Props {
   visible?: boolean;
@@ -30,6 +28,7 @@ export function Dialog({ visible = true, ...props }: Props): ReactElement | null
 
 function OpenDialog(props: Props): ReactElement {
   const { title, message, confirmLabel, onConfirm, onCancel, destructive, busy, large, children } = props;
+  // The second half of a double tap must not answer a dialog that the first half opened.
   const [listening, setListening] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setListening(true), DOUBLE_TAP_MS);

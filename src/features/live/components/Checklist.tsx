@@ -11,6 +11,7 @@ import { usePreview } from '../../../stores/previewStore';
 
 const ITEMS: [IconName, string][] = [
   ['moon', goLiveText.checklist.quiet],
+  ['apps', goLiveText.checklist.otherApps],
   ['volume-high', goLiveText.checklist.volume],
   ['radio', goLiveText.checklist.speaker],
   ['battery-charging', goLiveText.checklist.battery],

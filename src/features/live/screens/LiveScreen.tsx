@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { liveText } from '../../../i18n/live';
 import { colors, spacing } from '../../../shared/constants';
 import { useLive } from '../../../stores/liveStore';
@@ -18,6 +18,7 @@ export function LiveScreen(): ReactElement {
   const navigation = useNavigation();
   const live = useLive((store) => store.live);
   const { isSideBySide, showsRunningOrder, scale } = useLiveLayout();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   const session = live?.session;
   useSystemBack(useCallback(() => session?.press('exit'), [session]));
   useEffect(() => {
@@ -29,7 +30,13 @@ export function LiveScreen(): ReactElement {
   const { momentIndex } = live.state;
   const gap = spacing.sm * scale;
   return (
-    <SafeAreaView role="main" style={styles.page}>
+    <View
+      role="main"
+      style={[
+        styles.page,
+        { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
+      ]}
+    >
       <View style={[styles.fill, { gap, padding: gap }]}>
         <View style={[styles.header, { gap }]}>
           <LiveButton
@@ -58,7 +65,7 @@ export function LiveScreen(): ReactElement {
         </View>
       </View>
       <LiveDialog live={live} />
-    </SafeAreaView>
+    </View>
   );
 }
 

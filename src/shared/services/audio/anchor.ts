@@ -38,19 +38,25 @@ export class Anchor {
   }
 
   letGo(): void {
-    this.isWanted = false;
     this.awaitsRemotePlay = false;
-    this.player?.pause();
+    // Android only borrows audio focus, and in any silence would hand it back to the last music app, which resumes.
+    if (this.host.os !== 'android') this.stop();
   }
 
   close(): void {
-    this.letGo();
+    this.awaitsRemotePlay = false;
+    this.stop();
     this.listener = null;
     // iOS adds remote handlers at every activation and never removes them, so there it is kept for good.
     if (!this.player || this.host.os === 'ios') return;
     this.player.clearLockScreenControls();
     disposePlayer(this.player);
     this.player = null;
+  }
+
+  private stop(): void {
+    this.isWanted = false;
+    this.player?.pause();
   }
 
   private create(nowPlaying: NowPlaying): AudioPlayer {
@@ -74,6 +80,7 @@ export class Anchor {
       if (!status.isLoaded || !saysPaused(status) || !isPausedNow(player)) return this.listener?.onPulse();
       // A call stops every player; the lock screen stops only this one.
       const wasRemotePause = this.isAnyDeckSounding();
+      this.isWanted = false;
       this.listener?.onInterrupted();
       this.awaitsRemotePlay = wasRemotePause;
     } else if (status.playing && !isPausedNow(player)) {

@@ -21,7 +21,7 @@ export function createAudioOutput(host: AudioHost): AudioOutput {
     wakeAfter: host.wakeAfter,
     volumeLagsLikeStart: host.os === 'web',
     openDeck(track, fromMs, listener) {
-      // Once only: on Android each call also resets the speakerphone.
+      // Not for every deck: on Android each call also resets the speakerphone.
       modeSet ??= host.setAudioModeAsync(AUDIO_MODE).catch(host.reportFailure);
       const opening = modeSet.then(() => host.openTrackAudio(track));
       const deck: ExpoDeck = new ExpoDeck(host, opening, fromMs, listener, () => decks.delete(deck));
@@ -30,6 +30,10 @@ export function createAudioOutput(host: AudioHost): AudioOutput {
     },
     hold: (nowPlaying, listener) => anchor.hold(nowPlaying, listener),
     letGo: () => anchor.letGo(),
-    close: () => anchor.close(),
+    close() {
+      anchor.close();
+      // On iOS a tutorial's video player rewrites the session that both share.
+      if (host.os === 'ios') modeSet = undefined;
+    },
   };
 }

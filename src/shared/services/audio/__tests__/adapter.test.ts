@@ -28,7 +28,8 @@ describe.each(PLATFORMS)('expo-audio on %s', (os) => {
   test('holds the lock screen across a crossfade and a change of moment, with play and pause only', async () => {
     const rig = await playing(30_000);
     await rig.tap('fadeOut', 9000);
-    expect(rig.device.lockScreen.owner.isRunning).toBe(false);
+    // Android must keep audio focus through the silence, or another music app resumes.
+    expect(rig.device.lockScreen.owner.isRunning).toBe(os === 'android');
     await rig.tap('playPause', 1000);
     expect(rig.device.lockScreen).toMatchObject({
       activations: 1,
@@ -135,6 +136,13 @@ describe('a locked Android, whose timers have stopped', () => {
 });
 
 describe('iOS', () => {
+  test('sets the audio mode again for the next use, since a video may have changed it', async () => {
+    const { output, device, tap } = await liveRig(day());
+    await tap('exit');
+    output.openDeck(tone('A', 20), 0, null).dispose();
+    expect(device.modes).toHaveLength(2);
+  });
+
   test('shows Resume again if it refuses to start during a call', async () => {
     const rig = await liveRig(day());
     rig.device.startCall();
