@@ -1,4 +1,3 @@
-import type * as Encoding from '@exodus/bytes/encoding-lite.js';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shorten } from '../../../domain/text';
 import { files, type OutsideFile } from '../files';
@@ -21,8 +20,7 @@ async function readPicked(file: OutsideFile, maxBytes: number): Promise<PickedTe
   const source = await files.openOutsideBytes(file);
   if (source.size > maxBytes) return { kind: 'tooLarge' };
   // Not loaded at launch: beside a global `Buffer` it takes Expo's UTF-8-only decoder for Node's, and throws.
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const { legacyHookDecode } = require('@exodus/bytes/encoding-lite.js') as typeof Encoding;
+  const { legacyHookDecode } = await import('@exodus/bytes/encoding-lite.js');
   return { kind: 'text', text: legacyHookDecode(await source.read(0, source.size)) };
 }
 
