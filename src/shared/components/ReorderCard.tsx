@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { commonText } from '../../i18n/common';
 import { colors, radii, spacing, tones } from '../constants';
@@ -9,26 +9,28 @@ import { IconButton } from './IconButton';
 
 const HANDLE_WIDTH = 48;
 
-interface Props {
+interface Props<Item> {
+  item: Item;
   name: string;
   index: number;
   editable: boolean;
   lifted: boolean;
   onDrag: () => void;
-  onOptions: () => void;
-  children: ReactNode;
+  onOptions: (id: string) => void;
+  renderItem: (item: Item, index: number) => ReactNode;
 }
 
 /** A numbered card on a thread, with a drag handle before its content and an options button after. */
-export function ReorderCard({
+function NumberedCard<Item extends { id: string }>({
+  item,
   name,
   index,
   editable,
   lifted,
   onDrag,
   onOptions,
-  children,
-}: Props): ReactElement {
+  renderItem,
+}: Props<Item>): ReactElement {
   return (
     <View>
       <View style={[styles.thread, (index === 0 || lifted) && styles.unthreaded]} />
@@ -54,7 +56,7 @@ export function ReorderCard({
           </View>
           {editable && <Icon name="reorder-two" />}
         </Pressable>
-        <View style={styles.content}>{children}</View>
+        <View style={styles.content}>{renderItem(item, index)}</View>
         <View style={styles.options}>
           {editable && (
             <IconButton
@@ -62,7 +64,7 @@ export function ReorderCard({
               size={18}
               tone="neutral"
               label={commonText.optionsFor(name)}
-              onPress={onOptions}
+              onPress={() => onOptions(item.id)}
             />
           )}
         </View>
@@ -70,6 +72,8 @@ export function ReorderCard({
     </View>
   );
 }
+
+export const ReorderCard = memo(NumberedCard) as typeof NumberedCard;
 
 // Without this a browser scrolls the page under a finger that means to drag.
 const browserGrip: object | null =

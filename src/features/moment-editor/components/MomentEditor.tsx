@@ -33,7 +33,7 @@ import { TrackRow } from './TrackRow';
 const MOST_TRACKS_ABOVE_SETTINGS = 8;
 
 export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Moment }): ReactElement {
-  const { id: momentId, weddingId, tracks } = moment;
+  const { id: momentId, weddingId, tracks, fadeOutSec } = moment;
   const { navigate } = useNavigation();
   const editable = useCanEdit(weddingId);
   const wide = useIsWide();
@@ -41,6 +41,13 @@ export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Mo
   const openTrack = useCallback(
     ({ id }: TrackRef) => navigate('TrackEditor', { weddingId, momentId, trackId: id }),
     [navigate, weddingId, momentId],
+  );
+  const reached = plan.passes.length;
+  const renderTrack = useCallback(
+    (track: TrackRef, index: number) => (
+      <TrackRow track={track} fadeOutSec={fadeOutSec} reachable={index < reached} onOpen={openTrack} />
+    ),
+    [fadeOutSec, reached, openTrack],
   );
 
   const editor = { moment, editable };
@@ -99,14 +106,7 @@ export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Mo
           items={tracks}
           editable={editable}
           nameOf={({ title }) => title}
-          renderItem={(track, index) => (
-            <TrackRow
-              track={track}
-              fadeOutSec={moment.fadeOutSec}
-              reachable={index < plan.passes.length}
-              onOpen={openTrack}
-            />
-          )}
+          renderItem={renderTrack}
           renderOptions={({ id, title }) => (
             <ConfirmedDelete
               label={text.track.remove}

@@ -40,6 +40,7 @@ export function RunningOrder({ wedding }: { wedding: Wedding }): ReactElement {
     ({ id }: { id: string }) => navigate('MomentEditor', { weddingId, momentId: id }),
     [navigate, weddingId],
   );
+  const renderMoment = useCallback((moment: Moment) => <MomentCard moment={moment} onOpen={open} />, [open]);
 
   const addMoment = editable && <AddMoment weddingId={weddingId} onAdded={open} />;
   const summary = (
@@ -82,7 +83,7 @@ export function RunningOrder({ wedding }: { wedding: Wedding }): ReactElement {
           items={moments}
           editable={editable}
           nameOf={({ name }) => name}
-          renderItem={(moment) => <MomentCard moment={moment} onOpen={open} />}
+          renderItem={renderMoment}
           onMove={({ id }, toIndex) => editOrTell(weddingId, moveMoment(id, toIndex))}
           header={
             <>
