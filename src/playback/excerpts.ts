@@ -31,11 +31,12 @@ export function aroundJoin(moment: PlayableMoment, trackIndex = 0): Excerpt | nu
   return { moment, from: placeIn(pass, offsetMs), fade: { afterMs, lengthMs: PARTING_FADE_MS } };
 }
 
-/** A little of the middle of the first track, then the moment's Fade Out. */
+/** A little of the middle of the first track that is long enough, then the moment's Fade Out. */
 export function withFadeOut(moment: PlayableMoment): Excerpt | null {
-  const [pass] = planMoment(moment).passes;
-  if (!pass) return null;
+  const { passes } = planMoment(moment);
   const lengthMs = moment.fadeOutSec * 1000;
+  const pass = passes.find((candidate) => candidate.lengthMs >= lengthMs + LEAD_IN_MS) ?? passes[0];
+  if (!pass) return null;
   const spareMs = Math.max(0, pass.lengthMs - (pass.joinOutMs ?? 0) - lengthMs);
   const afterMs = Math.min(LEAD_IN_MS, Math.max(spareMs, pass.lengthMs / 4));
   return { moment, from: placeIn(pass, Math.max(0, (spareMs - afterMs) / 2)), fade: { afterMs, lengthMs } };

@@ -9,6 +9,8 @@ const START_LIMIT_MS = 5000;
 const STALL_LIMIT_MS = 2000;
 /** A player can find a file a little shorter than the importer did, by the encoder's padding. */
 const LARGEST_SHORTFALL_MS = 500;
+/** A level holds for a whole output buffer, so it is aimed at the buffer's middle. */
+const HALF_BUFFER_MS = 10;
 
 export interface VoiceListener {
   onNews(): void;
@@ -85,7 +87,7 @@ export class Voice {
   }
 
   plannedLevelAt(now: number): number {
-    return passLevel(this.pass, this.offsetAt(now));
+    return passLevel(this.pass, this.offsetAt(now) + HALF_BUFFER_MS);
   }
 
   /** Comes before `play`, so that the first level can be set in between. */

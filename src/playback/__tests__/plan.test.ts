@@ -92,7 +92,8 @@ describe('previews', () => {
   });
 
   test('of a fade leave room for all of it', () => {
-    const { from, fade } = withFadeOut(moment('Entrance', [tone('A', 20)], { fadeOutSec: 15 }));
+    const { from, fade } = withFadeOut(moment('Entrance', [tone('A', 9), tone('B', 20)], { fadeOutSec: 15 }));
+    expect(from.startMs).toBe(9000);
     expect(from.offsetMs + fade.afterMs + fade.lengthMs).toBeLessThanOrEqual(20_000);
     expect(fade).toEqual({ afterMs: 3000, lengthMs: 15_000 });
   });
