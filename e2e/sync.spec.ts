@@ -18,7 +18,8 @@ async function openDevices(page: Page) {
 /** The phone has a wedding of three moments and the tablet has none. Both end on that wedding's Timeline. */
 async function pair(phone: Page, tablet: Page) {
   const moments = ['Prelude', 'Entrance', 'Signing'].map((name) => aMoment({ name, tracks: [aTrack()] }));
-  await Promise.all([openWith(phone, [aWedding({ moments })]), openWith(tablet, [])]);
+  await Promise.all([openWith(phone, [aWedding({ moments })]), tablet.goto('/')]);
+  await button(tablet, 'Already planned on another device?').click();
   await Promise.all([phone, tablet].map(openDevices));
   await button(phone, 'Show pairing code').click();
   const code = await shown(phone, /^\w{4}-\w{4}$/).innerText();

@@ -8,6 +8,8 @@ export const weddingsText = {
     title: 'No weddings yet',
     hint: 'Give your wedding a name, then plan its music moment by moment.',
   },
+  fromSync: 'Sync from another device',
+  fromBackup: 'Restore a backup',
   search: 'Search weddings',
   searchPlaceholder: 'Name, month or year',
   noMatch: { title: 'No wedding matches', hint: 'Try part of a name, or a month.' },
@@ -22,6 +24,11 @@ export const weddingsText = {
   renameDetail: 'Change the name or the date',
   duplicate: 'Duplicate',
   duplicateDetail: 'Start a new wedding from this one',
+  sync: {
+    label: 'Sync this wedding',
+    on: 'While Sync is on, changes reach your other devices.',
+    off: 'Changes stay on this device.',
+  },
   delete: 'Delete',
   confirmDelete: {
     title: (name: string): string => `Delete “${name}”?`,

@@ -7,5 +7,6 @@ export const welcomeText = {
   },
   start: 'Start my wedding',
   tryDemo: 'Try demo',
+  alreadyPlanned: 'Already planned on another device?',
   noAccount: 'No account needed',
 };

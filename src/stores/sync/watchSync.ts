@@ -9,7 +9,7 @@ import { useWeddings } from '../weddingsStore';
 import { isWaiting } from '../writeQueue';
 import { createScheduler, hasUnsentWork, type Scheduler } from './scheduler';
 import { isUnsent } from './syncRound';
-import { isSyncActive, LEDGER_KEY, loadLedger, useLedger, useSyncProgress } from './syncState';
+import { isSyncActive, LEDGER_KEY, loadLedger, setAgreed, useLedger, useSyncProgress } from './syncState';
 
 let scheduler: Scheduler | undefined;
 
@@ -23,8 +23,10 @@ function noteUnsentWork(): void {
 
 /** Also while sync is off, or the wedding would come back when it is turned on again. */
 function noteDelete(wedding: Wedding): void {
+  // Left in the ledger, a wedding whose own sync is off would look lost and be fetched again.
+  if (!isSynced(wedding)) return setAgreed(wedding.id, undefined);
   const { agreed, unsentDeletes } = useLedger.getState();
-  if (!isSynced(wedding) || !(wedding.id in agreed || isSyncActive())) return;
+  if (!(wedding.id in agreed || isSyncActive())) return;
   useLedger.setState({ unsentDeletes: [...unsentDeletes, wedding.id] });
   noteUnsentWork();
 }

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { daysUntil } from '../../../domain/countdown';
+import { weddingProblems } from '../../../domain/readiness';
 import type { Wedding } from '../../../domain/schemas';
 import { commonText } from '../../../i18n/common';
 import { rulesText } from '../../../i18n/rules';
+import { timelineText } from '../../../i18n/timeline';
 import { weddingsText as text } from '../../../i18n/weddings';
 import { AppText, Badge, Card, IconButton, Touchable } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
@@ -26,9 +28,14 @@ export function WeddingCard({ wedding, today, onOpen, onOptions }: Props): React
   const facts = [wedding.date && formatDay(wedding.date), text.moments(wedding.moments.length)].filter(
     Boolean,
   );
-  const states = [active && text.active, wedding.isDemo && text.demo, !editable && text.readOnly].filter(
-    Boolean,
-  );
+  const problems = days !== null && days < 0 ? 0 : weddingProblems(wedding).length;
+  const toFix = problems > 0 && timelineText.readiness(problems);
+  const states = [
+    toFix,
+    active && text.active,
+    wedding.isDemo && text.demo,
+    !editable && text.readOnly,
+  ].filter(Boolean);
   return (
     <Card selected={active} style={styles.card}>
       <Touchable
@@ -48,6 +55,7 @@ export function WeddingCard({ wedding, today, onOpen, onOptions }: Props): React
             tone={days !== null && days >= 0 ? 'accent' : 'neutral'}
             label={countdown}
           />
+          {toFix && <Badge icon="warning" tone="warning" label={toFix} />}
           {active && <Badge icon="checkmark" tone="success" label={text.active} />}
           {wedding.isDemo && <Badge tone="info" label={text.demo} />}
           {!editable && <Badge icon="lock-closed" tone="warning" label={text.readOnly} />}

@@ -1,10 +1,13 @@
 import { useState, type ReactElement } from 'react';
+import { updateWedding } from '../../../domain/changes';
 import type { Wedding } from '../../../domain/schemas';
 import { commonText } from '../../../i18n/common';
 import { weddingsText as text } from '../../../i18n/weddings';
 import { Dialog, Notice, Row, Sheet } from '../../../shared/components';
 import { deleteWedding } from '../../../stores/deletions';
+import { editOrTell } from '../../../stores/editOrTell';
 import { updateSettings } from '../../../stores/settingsStore';
+import { useSyncStatus } from '../../../stores/sync/syncState';
 import { useCanEdit } from '../../../stores/weddingEdits';
 import { useOpenWeddingForm } from '../hooks/useOpenWeddingForm';
 
@@ -16,6 +19,7 @@ export function WeddingOptions({
   onClose: () => void;
 }): ReactElement {
   const editable = useCanEdit(wedding.id);
+  const canSync = useSyncStatus() !== 'locked';
   const openForm = useOpenWeddingForm();
   const [step, setStep] = useState<'options' | 'confirming' | 'deleting'>('options');
   const [error, setError] = useState<string>();
@@ -51,6 +55,18 @@ export function WeddingOptions({
         detail={text.duplicateDetail}
         onPress={() => edit('duplicate')}
       />
+      {editable && canSync && (
+        <Row
+          icon="sync"
+          tone="info"
+          label={text.sync.label}
+          detail={wedding.syncEnabled ? text.sync.on : text.sync.off}
+          toggle={{
+            value: wedding.syncEnabled,
+            onChange: (syncEnabled) => editOrTell(wedding.id, updateWedding({ syncEnabled })),
+          }}
+        />
+      )}
       <Row
         icon="trash"
         tone="error"

@@ -44,6 +44,8 @@ export function WeddingsScreen(): ReactElement {
     updateSettings({ activeWeddingId });
     navigation.navigate('Timeline', { screen: 'TimelineHome', pop: true });
   };
+  const openSetting = (screen: 'Sync' | 'Backups'): void =>
+    navigation.navigate('Settings', { screen, initial: false });
 
   const header = [
     isPro && (
@@ -101,6 +103,13 @@ export function WeddingsScreen(): ReactElement {
           ) : (
             <EmptyState icon="heart-outline" {...text.empty}>
               <Button icon="add" label={text.create} onPress={create} />
+              <Button variant="quiet" icon="sync" label={text.fromSync} onPress={() => openSetting('Sync')} />
+              <Button
+                variant="quiet"
+                icon="time-outline"
+                label={text.fromBackup}
+                onPress={() => openSetting('Backups')}
+              />
             </EmptyState>
           )
         }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { commonText } from '../../../i18n/common';
 import { welcomeText as text } from '../../../i18n/welcome';
-import { AppText, Button, Row, Screen } from '../../../shared/components';
+import { AppText, Button, Row, Screen, Touchable } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
 import { startDemo } from '../../../stores/demo';
 
@@ -13,15 +13,19 @@ export function WelcomeScreen(): ReactElement {
     startDemo();
     navigation.reset({ routes: [{ name: 'Tabs' }] });
   };
+  const openWeddings = (): void =>
+    navigation.reset({ routes: [{ name: 'Tabs', params: { screen: 'Weddings' } }] });
   return (
     <Screen
       footer={
         <>
           <Button label={text.start} onPress={() => navigation.navigate('WeddingForm', { mode: 'create' })} />
           <Button variant="quiet" icon="play" label={text.tryDemo} onPress={tryDemo} />
-          <AppText variant="detail" tone="neutral" centered>
-            {text.noAccount}
-          </AppText>
+          <Touchable onPress={openWeddings} style={styles.link}>
+            <AppText variant="detail" tone="accent" centered>
+              {text.alreadyPlanned}
+            </AppText>
+          </Touchable>
         </>
       }
     >
@@ -33,6 +37,9 @@ export function WelcomeScreen(): ReactElement {
           </AppText>
           <AppText variant="display" role="heading" centered>
             {text.headline}
+          </AppText>
+          <AppText tone="neutral" centered>
+            {text.noAccount}
           </AppText>
         </View>
         <Row icon="list" {...text.points.plan} />
@@ -46,5 +53,6 @@ export function WelcomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   page: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
   hero: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xxl },
+  link: { justifyContent: 'center' },
   mark: { width: 112, height: 112 },
 });

@@ -156,3 +156,27 @@ test('a merge that would pass the track limit is not stored', async () => {
   expect(getWedding(id).moments[0].tracks).toHaveLength(1601);
   expect(problem()).toEqual({ code: 'wedding_too_large', weddingName: 'Our Day' });
 });
+
+test('a wedding whose own sync is off trades no edits, and merges them when it is on again', async () => {
+  const { id, moments } = await addSyncedWedding();
+  editWedding(id, updateWedding({ syncEnabled: false }));
+  editWedding(id, updateMoment(moments[0].id, { name: 'Ours' }));
+  editElsewhere(id, updateMoment(moments[1].id, { name: 'Theirs' }));
+  await syncNow();
+  expect(puts()).toEqual([]);
+  expect(momentNames(getWedding(id))).toEqual(['Ours', 'Entrance', 'Exit']);
+
+  editWedding(id, updateWedding({ syncEnabled: true }));
+  await syncNow();
+  expect(momentNames(getWedding(id))).toEqual(['Ours', 'Theirs', 'Exit']);
+  expect(momentNames(standIn.wedding(id))).toEqual(['Ours', 'Theirs', 'Exit']);
+});
+
+test('deleting a wedding whose own sync is off leaves the shared copy, and does not fetch it again', async () => {
+  const { id } = await addSyncedWedding();
+  editWedding(id, updateWedding({ syncEnabled: false }));
+  await deleteWedding(id);
+  await syncNow();
+  expect(getWedding(id)).toBeUndefined();
+  expect(standIn.wedding(id).syncEnabled).toBe(true);
+});
