@@ -26,7 +26,11 @@ export function BackupsScreen(): ReactElement {
       name: byId[id]?.name ?? name ?? backupsText.unnamedWedding,
       isDeleted: !byId[id],
     }))
-    .sort((a, b) => Number(b.id === activeId) - Number(a.id === activeId) || a.name.localeCompare(b.name));
+    .sort(
+      (a, b) =>
+        Number(b.id === activeId) - Number(a.id === activeId) ||
+        a.name.localeCompare(b.name, undefined, { numeric: true }),
+    );
 
   const header = (
     <View style={styles.header}>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Badge, Card, Icon } from '../../../shared/components';
 import { spacing, tones } from '../../../shared/constants';
+import { useIsWide } from '../../../shared/hooks/useIsWide';
 
 interface Props {
   name: string;
@@ -13,8 +14,9 @@ interface Props {
 }
 
 export function PlanCard({ name, terms, benefits, badge, children }: Props): ReactElement {
+  const wide = useIsWide();
   return (
-    <Card selected={badge !== undefined} style={styles.card}>
+    <Card selected={badge !== undefined} style={[styles.card, wide && styles.fill]}>
       <View>
         <View style={styles.header}>
           <AppText variant="heading" role="heading" aria-level={2}>
@@ -29,7 +31,7 @@ export function PlanCard({ name, terms, benefits, badge, children }: Props): Rea
       {benefits.map((benefit) => (
         <View key={benefit} style={styles.benefit}>
           <Icon name="checkmark" color={tones.accent.text} />
-          <AppText style={styles.words}>{benefit}</AppText>
+          <AppText style={styles.fill}>{benefit}</AppText>
         </View>
       ))}
       {children}
@@ -41,5 +43,5 @@ const styles = StyleSheet.create({
   card: { padding: spacing.lg },
   header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.xs },
   benefit: { flexDirection: 'row', gap: spacing.sm },
-  words: { flex: 1 },
+  fill: { flex: 1 },
 });

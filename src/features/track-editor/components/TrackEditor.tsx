@@ -31,6 +31,7 @@ export function TrackEditor({ moment, track }: { moment: Moment; track: TrackRef
   return (
     <Screen
       back
+      wide
       title={track.title}
       subtitle={track.artist || moment.name}
       footer={
