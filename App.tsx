@@ -6,7 +6,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { StorageGuard } from './src/features/backups/components/StorageGuard';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { ToastHost } from './src/shared/components';
 import { colors } from './src/shared/constants';
 import { useAppStart } from './src/stores/useAppStart';
 
@@ -19,7 +18,6 @@ export function App(): ReactElement {
         <QueryClientProvider client={queryClient}>
           <StatusBar style="light" />
           <StorageGuard>{started && <RootNavigator />}</StorageGuard>
-          <ToastHost />
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,11 +1,10 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { aMoment, aTrack, aWedding } from '../src/__tests__/support/fixtures';
+import { centre, DRAG_STEPS, dragByMouse, handle } from './support/dragging';
 import { openWith } from './support/seed';
 import { addMoment, button, createWedding, goBack, row } from './support/steps';
 import { expect, test } from './support/test';
-
-const DRAG_STEPS = 20;
 
 const numbered = (noun: string, count: number) =>
   Array.from({ length: count }, (_, index) => `${noun} ${index + 1}`);
@@ -16,24 +15,6 @@ function order(page: Page): Promise<string[]> {
   return button(page, /^Options for /).evaluateAll((buttons) =>
     buttons.map((each) => each.ariaLabel!.replace('Options for ', '')),
   );
-}
-
-async function centre(target: Locator) {
-  const { x, y, width, height } = (await target.boundingBox())!;
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
-const handle = (page: Page, name: string) => page.getByTestId(`drag-${name}`);
-
-async function dragByMouse(page: Page, name: string, onto: string) {
-  const [from, to] = [await centre(handle(page, name)), await centre(handle(page, onto))];
-  await page.mouse.move(from.x, from.y);
-  await page.mouse.down();
-  for (let step = 0; step <= DRAG_STEPS; step++) {
-    await page.waitForTimeout(step === 0 ? 200 : 20);
-    await page.mouse.move(from.x, from.y + ((to.y - from.y) * step) / DRAG_STEPS);
-  }
-  await page.mouse.up();
 }
 
 async function swipe(page: Page, from: { x: number; y: number }, distance: number) {

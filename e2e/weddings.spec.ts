@@ -1,7 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
-
 import { aMoment, aTrack, aWedding } from '../src/__tests__/support/fixtures';
+import { expectUsable } from './support/access';
 import { TABLET } from './support/browser';
 import { openWith } from './support/seed';
 import { answerDialog, button, createWedding, field, openTab, row } from './support/steps';
@@ -58,24 +56,6 @@ test('a professional duplicates, switches and deletes weddings', async ({ page }
   await expect(page.getByRole('heading', { name: '<b>June</b> & co' })).toBeVisible();
 });
 
-async function expectUsable(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
-  const misfits = await page
-    .getByRole('button')
-    .or(page.getByRole('tab'))
-    .or(page.getByRole('radio'))
-    .evaluateAll((controls) =>
-      controls
-        .filter((control) => {
-          const { width, height, right } = control.getBoundingClientRect();
-          return width < 44 || height < 44 || right > innerWidth;
-        })
-        .map((control) => control.ariaLabel),
-    );
-  expect(misfits, 'controls under 44 points or off the screen').toEqual([]);
-}
-
 for (const viewport of [{ width: 320, height: 568 }, TABLET]) {
   test(`the planning screens pass axe and fit ${viewport.width} points with the longest names`, async ({
     page,
@@ -94,7 +74,7 @@ for (const viewport of [{ width: 320, height: 568 }, TABLET]) {
       () => button(page, 'Rename').click(),
     ]) {
       await step();
-      await expectUsable(page);
+      await expectUsable(page, 'the longest names');
     }
   });
 }

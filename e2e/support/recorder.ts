@@ -39,7 +39,7 @@ async function startSoundServer(folder: string) {
 }
 
 /** A private PulseAudio server with a browser playing into it and a recorder listening. */
-export async function openStudio(): Promise<Studio> {
+export async function openStudio(browserFlags: string[] = []): Promise<Studio> {
   const folder = mkdtempSync(join(tmpdir(), 'wedding-studio-'));
   const server = await startSoundServer(folder);
   const env = { ...process.env, PULSE_SERVER: `unix:${join(folder, 'pulse.socket')}` };
@@ -48,7 +48,8 @@ export async function openStudio(): Promise<Studio> {
   const stop = () => [microphone, server].forEach((child) => child.kill());
   process.once('exit', stop);
   await once(microphone.stdout, 'data');
-  const browser = await chromium.launch({ ...launchOptions, env, ignoreDefaultArgs: ['--mute-audio'] });
+  const args = [...launchOptions.args, ...browserFlags];
+  const browser = await chromium.launch({ ...launchOptions, args, env, ignoreDefaultArgs: ['--mute-audio'] });
 
   async function record(action: () => Promise<unknown>): Promise<Recording> {
     const chunks: Buffer[] = [];

@@ -8,7 +8,7 @@ export async function openWith(page: Page, ...contents: Parameters<typeof stored
   const stored = storedApp(...contents);
   await page.addInitScript(
     ({ stored, audio }) => {
-      if (localStorage.length > 0) return;
+      if (location.href === 'about:blank' || localStorage.length > 0) return;
       for (const [key, value] of Object.entries(stored)) localStorage.setItem(key, JSON.stringify(value));
       // This request comes before the app's, and so does its transaction.
       const opening = indexedDB.open('wedding-music-files');

@@ -1,16 +1,19 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { AddTracksScreen } from '../features/add-tracks/screens/AddTracksScreen';
 import { DemoFrame } from '../features/demo/components/DemoFrame';
 import { GoLiveScreen } from '../features/live/screens/GoLiveScreen';
 import { LiveScreen } from '../features/live/screens/LiveScreen';
 import { PurchaseScreen } from '../features/purchase/screens/PurchaseScreen';
 import { TrackEditorScreen } from '../features/track-editor/screens/TrackEditorScreen';
+import { TutorialScreen } from '../features/tutorials/screens/TutorialScreen';
 import { WeddingFormScreen } from '../features/weddings/screens/WeddingFormScreen';
 import { WelcomeScreen } from '../features/welcome/screens/WelcomeScreen';
 import { commonText } from '../i18n/common';
+import { ToastHost } from '../shared/components';
 import { colors } from '../shared/constants';
+import { useLayers } from '../shared/hooks/useLayer';
 import { useIsLive } from '../stores/liveGate';
 import { useSettings } from '../stores/settingsStore';
 import { getWeddings } from '../stores/weddingsStore';
@@ -18,6 +21,7 @@ import { guardScreen } from './guardScreen';
 import { navigationRef } from './navigationRef';
 import type { RootStackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { useBrowserBack } from './useBrowserBack';
 import { useReminderLinks } from './useReminderLinks';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -32,9 +36,19 @@ function chooseFirstRoute(): keyof RootStackParams {
   return useSettings.getState().demoSeen || getWeddings().length > 0 ? 'Tabs' : 'Welcome';
 }
 
+function Frame({ children }: { children: ReactNode }): ReactElement {
+  const isCovered = useLayers((layers) => layers.length > 0);
+  return (
+    <DemoFrame>
+      <ToastHost isCovered={isCovered}>{children}</ToastHost>
+    </DemoFrame>
+  );
+}
+
 export function RootNavigator(): ReactElement {
   const [firstRoute] = useState(chooseFirstRoute);
   useReminderLinks();
+  useBrowserBack();
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -42,7 +56,7 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ formatter: () => commonText.appName }}
     >
       <Stack.Navigator
-        layout={({ children }) => <DemoFrame>{children}</DemoFrame>}
+        layout={({ children }) => <Frame>{children}</Frame>}
         screenLayout={guardScreen}
         initialRouteName={firstRoute}
         screenOptions={{ headerShown: false }}
@@ -56,6 +70,7 @@ export function RootNavigator(): ReactElement {
         />
         <Stack.Screen name="AddTracks" component={AddTracksScreen} />
         <Stack.Screen name="TrackEditor" component={TrackEditorScreen} />
+        <Stack.Screen name="Tutorial" component={TutorialScreen} />
         <Stack.Screen
           name="Purchase"
           component={PurchaseScreen}

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { SyncPausedBar } from '../features/sync/components/SyncPausedBar';
 import { commonText } from '../i18n/common';
 import { AppText, Icon, Touchable } from '../shared/components';
 import { colors, radii, sizes, spacing, tones } from '../shared/constants';
@@ -63,6 +64,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       role={Platform.OS === 'web' ? 'navigation' : undefined}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
     >
+      {state.routes[state.index]?.name !== 'Settings' && <SyncPausedBar />}
       <View role="tablist" aria-label={commonText.tabs.bar} style={styles.tabs}>
         {tabs.slice(0, 2)}
         <Tab label={commonText.tabs.GoLive} selected={false} onPress={() => navigation.navigate('GoLive')}>
@@ -77,8 +79,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingTop: 6, borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.sheet },
-  tabs: { flexDirection: 'row', width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
+  bar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.sheet },
+  tabs: { paddingTop: 6, flexDirection: 'row', width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
   tab: { flex: 1, alignItems: 'center', gap: 2 },
   glyph: { height: 34, justifyContent: 'center' },
   label: { fontSize: 11, fontWeight: '600' },

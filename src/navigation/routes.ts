@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
+import type { TutorialId } from '../i18n/tutorials';
 
 interface MomentAddress {
   weddingId: string;
@@ -36,6 +37,7 @@ export type RootStackParams = {
   WeddingForm: { mode: 'create' | 'rename' | 'duplicate'; weddingId?: string };
   AddTracks: MomentAddress;
   TrackEditor: MomentAddress & { trackId: string };
+  Tutorial: { id: TutorialId };
   Purchase: undefined;
   GoLive: undefined;
   Live: undefined;

@@ -1,5 +1,5 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import type { ReactElement, ReactNode } from 'react';
+import { useId, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, tones, type Tone } from '../constants';
 import { AppText } from './AppText';
@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 interface Props {
   label: string;
   detail?: string;
+  /** For rows of a list, whose labels may repeat: the detail is part of the name, not a hint. */
+  namedWithDetail?: boolean;
   value?: string;
   icon?: IconName;
   tone?: Tone;
@@ -27,6 +29,7 @@ export function Row(props: Props): ReactElement {
   const {
     label,
     detail,
+    namedWithDetail,
     value,
     icon,
     tone = 'accent',
@@ -36,6 +39,7 @@ export function Row(props: Props): ReactElement {
     toggle,
     trailing,
   } = props;
+  const detailId = useId();
   const content = (
     <>
       {icon && (
@@ -46,7 +50,7 @@ export function Row(props: Props): ReactElement {
       <View style={styles.words}>
         <AppText variant="label">{label}</AppText>
         {!!detail && (
-          <AppText variant="detail" tone="neutral">
+          <AppText variant="detail" tone="neutral" id={detailId}>
             {detail}
           </AppText>
         )}
@@ -58,7 +62,10 @@ export function Row(props: Props): ReactElement {
       )}
     </>
   );
-  const control = { 'aria-label': label, accessibilityHint: detail, disabled, style: styles.row };
+  const name = [label, value, namedWithDetail && detail?.replaceAll('\n', ', ')].filter(Boolean).join(', ');
+  // A phone reads the hint, and a browser the description.
+  const hint = !!detail && !namedWithDetail && { accessibilityHint: detail, 'aria-describedby': detailId };
+  const control = { 'aria-label': name, ...hint, disabled, style: styles.row };
 
   if (toggle) {
     const flip = (): void => {
@@ -76,7 +83,7 @@ export function Row(props: Props): ReactElement {
   }
   if (onPress) {
     return (
-      <Touchable {...control} aria-label={value ? `${label}, ${value}` : label} onPress={onPress}>
+      <Touchable {...control} onPress={onPress}>
         {content}
         {chevron && <Icon name="chevron-forward" size={18} />}
       </Touchable>

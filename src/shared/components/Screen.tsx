@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: 56,
+    minHeight: sizes.header,
     paddingTop: spacing.md,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,

@@ -14,7 +14,7 @@ interface Props {
   onClose: () => void;
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
-  /** For a route that is already a transparent modal: draws the sheet without a layer of its own. */
+  /** For a route that is already a transparent modal. */
   inline?: boolean;
   /** A Dialog opened from a sheet belongs among its children: iOS shows only one sibling modal. */
   children: ReactNode;
@@ -32,32 +32,26 @@ export function Sheet({
   const wide = useIsWide();
   if (!visible) return null;
 
-  const sheet = (
-    <KeyboardAvoidingView
-      behavior="padding"
-      {...(inline && { role: 'dialog', 'aria-modal': true, 'aria-label': title })}
-      style={[styles.scrim, wide && styles.centered, { paddingTop: insets.top + spacing.xxl }]}
-    >
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      <View style={[styles.panel, wide ? styles.floating : { paddingBottom: insets.bottom }]}>
-        <View style={styles.header}>
-          <AppText variant="heading" role="heading" numberOfLines={2} style={styles.title}>
-            {title}
-          </AppText>
-          <IconButton icon="close" label={commonText.close} onPress={onClose} />
+  return (
+    <Overlay label={title} onClose={onClose} inline={inline}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, wide && styles.centered, { paddingTop: insets.top + spacing.xxl }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.panel, wide ? styles.floating : { paddingBottom: insets.bottom }]}>
+          <View style={styles.header}>
+            <AppText variant="heading" role="heading" numberOfLines={2} style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label={commonText.close} onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {!!footer && <View style={styles.footer}>{footer}</View>}
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-        {!!footer && <View style={styles.footer}>{footer}</View>}
-      </View>
-    </KeyboardAvoidingView>
-  );
-  return inline ? (
-    sheet
-  ) : (
-    <Overlay label={title} onClose={onClose}>
-      {sheet}
+      </KeyboardAvoidingView>
     </Overlay>
   );
 }

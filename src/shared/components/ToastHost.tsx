@@ -1,14 +1,21 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, spacing } from '../constants';
+import { colors, radii, sizes, spacing } from '../constants';
 import { hideToast, useToast } from '../services/toast';
 import { Notice } from './Notice';
 
 const SHOWN_MS = { info: 4000, success: 3000, warning: 8000, error: 10_000 };
 
-export function ToastHost(): ReactElement | null {
-  const toast = useToast((state) => state.toast);
+interface Props {
+  /** A layer above this one shows the toast instead. */
+  isCovered: boolean;
+  children: ReactNode;
+}
+
+/** Shows the toast over the screens, below their header, so that Back stays in sight. */
+export function ToastHost({ isCovered, children }: Props): ReactElement {
+  const toast = useToast((state) => (isCovered ? null : state.toast));
   const { top } = useSafeAreaInsets();
   useEffect(() => {
     if (!toast) return undefined;
@@ -18,17 +25,22 @@ export function ToastHost(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
   return (
-    <View style={[styles.host, { top: top + spacing.sm }]}>
-      <View style={styles.toast}>
-        <Notice {...toast} />
-      </View>
+    <View style={styles.fill}>
+      {children}
+      {toast && (
+        <View style={[styles.host, { top: top + sizes.header + spacing.sm }]}>
+          <View style={styles.toast}>
+            <Notice {...toast} />
+          </View>
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   host: {
     position: 'absolute',
     left: spacing.lg,
@@ -38,7 +50,7 @@ const styles = StyleSheet.create({
   },
   toast: {
     width: '100%',
-    maxWidth: 480,
+    maxWidth: sizes.column - 2 * spacing.lg,
     borderRadius: radii.md,
     backgroundColor: colors.sheet,
     boxShadow: `0 6px 24px ${colors.scrim}`,

@@ -6,6 +6,7 @@ export const sizes = {
   /** The smallest side of anything that can be tapped. */
   target: 44,
   liveTarget: 72,
+  header: 56,
   /** From this window width up, screens lay out in two columns. */
   tablet: 768,
   column: 680,

@@ -15,7 +15,7 @@ import { useWeddings } from '../../../stores/weddingsStore';
 
 function AttentionRow({ wedding, now }: { wedding: Outlook; now: Date }): ReactElement {
   const navigation = useNavigation();
-  const when = `${formatDay(wedding.date)}\n${rulesText.countdown(daysUntil(wedding.date, now))}`;
+  const when = `${formatDay(wedding.date)} · ${rulesText.countdown(daysUntil(wedding.date, now))}`;
 
   function open(): void {
     updateSettings({ activeWeddingId: wedding.id });
@@ -27,6 +27,7 @@ function AttentionRow({ wedding, now }: { wedding: Outlook; now: Date }): ReactE
     <Row
       icon="warning-outline"
       tone="warning"
+      namedWithDetail
       label={wedding.name}
       detail={[when, ...describeNeeds(wedding)].join('\n')}
       onPress={open}

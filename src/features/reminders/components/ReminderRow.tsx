@@ -20,6 +20,7 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement 
   return (
     <Row
       {...LOOKS[kind]}
+      namedWithDetail
       label={title}
       detail={`${body}\n${format(fireAt, 'EEE d MMM yyyy, HH:mm')} · ${kind}`}
       onPress={() => void openReminder(weddingId)}

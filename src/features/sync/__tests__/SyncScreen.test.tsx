@@ -85,3 +85,20 @@ test('a code goes when it expires', async () => {
   await pass(600_000);
   expect(screen.queryByText('WXYZ-6789')).toBeNull();
 });
+
+test('the other tabs show "Sync paused" too, and it leads to the reason', async () => {
+  standIn.failure = 'network';
+  await turnOnSync();
+  await press('Timeline', 'tab');
+  await press('Sync paused');
+  expect(screen.getByText(/They will sync when it answers/)).toBeOnTheScreen();
+});
+
+test('a wedding can be kept out of sync before sync is turned on', async () => {
+  const wedding = aWedding();
+  await startWithPlan({ tier: 'full', ownsFullAccess: true }, [wedding]);
+  await press('Weddings', 'tab');
+  await press('Options for Our Day');
+  await press('Sync this wedding', 'switch');
+  expect(getWedding(wedding.id).syncEnabled).toBe(false);
+});
