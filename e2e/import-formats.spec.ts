@@ -49,7 +49,11 @@ for (const [kind, name, options, seconds] of KINDS) {
 
     const copy = await storedBytes(page, sourceId.replace(/\w+$/, 'play.wav'), 8_000_044);
     const played = new Int16Array(Uint8Array.from(copy.subarray(44)).buffer);
-    const decoded = new Float32Array(Uint8Array.from(ffmpeg('-i', path, '-f', 'f32le', '-')).buffer);
+    // A mono file's copy has the same samples on both sides.
+    const doubling = options.includes('-ac 1') ? ['-af', 'pan=stereo|c0=c0|c1=c0'] : [];
+    const decoded = new Float32Array(
+      Uint8Array.from(ffmpeg('-i', path, ...doubling, '-f', 'f32le', '-')).buffer,
+    );
     const gain = 10 ** (gainDb / 20);
     const worstError = played.reduce(
       (worst, sample, index) => Math.max(worst, Math.abs(sample / 32767 - decoded[index] * gain)),

@@ -30,15 +30,19 @@ export async function buildWedding(page: Page, moments: MomentSetup[]): Promise<
   }
 }
 
-/** Presses a button, and gives the time of the click on the epoch clock. */
+/** Presses a button, and gives the time of the click by `Date.now()`. */
 export async function timedPress(page: Page, name: string): Promise<number> {
   const control = button(page, name);
   await expect(control).toBeEnabled();
   const click = await control.evaluateHandle((element) => ({
     at: new Promise<number>((resolve) =>
-      element.addEventListener('click', (event) => resolve(performance.timeOrigin + event.timeStamp), {
-        once: true,
-      }),
+      element.addEventListener(
+        'click',
+        (event) => resolve(Date.now() - (performance.now() - event.timeStamp)),
+        {
+          once: true,
+        },
+      ),
     ),
   }));
   await control.click();
@@ -53,7 +57,7 @@ export async function watchCountdown(page: Page): Promise<() => Promise<{ shown:
       const observer = new MutationObserver(() => {
         const shown = document.querySelector('[role=timer][aria-label="Fade countdown"]')?.textContent;
         if (!shown || shown === seen.at(-1)?.shown) return;
-        seen.push({ shown, at: performance.timeOrigin + performance.now() });
+        seen.push({ shown, at: Date.now() });
         if (shown !== '0') return;
         observer.disconnect();
         resolve(seen);

@@ -6,7 +6,7 @@ const AUDIBLE = 0.001;
 
 export interface Recording {
   samples: Float32Array;
-  /** On the epoch clock, in milliseconds. All other times count from here. */
+  /** By `Date.now()`, the one clock that a page and this process share. All other times count from here. */
   startedAt: number;
 }
 

@@ -18,16 +18,17 @@ interface Props {
   textSize: number;
   /** Only the one button that the operator most likely needs has a fill. */
   fill?: string | false;
-  /** Looks alive though a press does nothing, so that nobody thinks that the app has hung. */
+  /** A press does nothing, but it keeps keyboard focus and stays legible. */
   isIgnored?: boolean;
+  isMinor?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 export function LiveButton(props: Props): ReactElement {
-  const { live, control, label, hint, icon, textSize, fill, isIgnored, style } = props;
+  const { live, control, label, hint, icon, textSize, fill, isIgnored, isMinor, style } = props;
   const { scale } = useLiveLayout();
   const beganAtStep = useRef<number>(undefined);
-  const ink = fill ? colors.page : colors.text;
+  const ink = fill ? colors.page : isIgnored ? colors.textSoft : colors.text;
   const isEnabled = isIgnored || actionOf(control, live.state, live.wedding.moments) !== undefined;
 
   return (
@@ -41,7 +42,12 @@ export function LiveButton(props: Props): ReactElement {
         if (live.session.press(control, beganAtStep.current)) confirmPress();
         beganAtStep.current = undefined;
       }}
-      style={[styles.button, !!fill && { backgroundColor: fill, borderColor: fill }, style]}
+      style={[
+        styles.button,
+        !!fill && { backgroundColor: fill, borderColor: fill },
+        (isIgnored || isMinor) && styles.hollow,
+        style,
+      ]}
     >
       {icon && <Icon name={icon} size={Math.round(textSize * 1.15 * scale)} color={ink} />}
       <View style={styles.words}>
@@ -72,6 +78,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     userSelect: 'none',
   },
+  hollow: { backgroundColor: 'transparent', borderColor: colors.border },
   words: { flexShrink: 1, alignItems: 'center' },
   centered: { textAlign: 'center' },
 });

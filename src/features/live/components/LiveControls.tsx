@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { liveText } from '../../../i18n/live';
-import { colors, sizes, spacing, tones } from '../../../shared/constants';
+import { sizes, spacing, tones } from '../../../shared/constants';
 import type { Live } from '../../../stores/liveStore';
 import { useLiveLayout } from '../hooks/useLiveLayout';
 import { LiveButton } from './LiveButton';
@@ -20,12 +20,12 @@ export function LiveControls({ live }: { live: Live }): ReactElement {
     : isPaused
       ? liveText.resume
       : liveText.play(moment?.name ?? '');
-  const target = { height: Math.round(sizes.liveTarget * scale) };
+  const target = { height: Math.round(sizes.liveTarget * Math.max(1, scale)) };
   const main = isSideBySide ? styles.fills : { height: target.height * (sharesRow ? 1 : 1.1) };
-  const minor = [styles.minor, { height: Math.round(sizes.target * scale) }];
+  const minor = { height: Math.round(sizes.target * scale) };
 
   return (
-    <View style={[styles.controls, isSideBySide && { width: (sharesRow ? 230 : 240) * scale }]}>
+    <View style={[styles.controls, isSideBySide && { width: 240 * Math.max(1, scale) }]}>
       <LiveButton
         live={live}
         control="playPause"
@@ -70,6 +70,7 @@ export function LiveControls({ live }: { live: Live }): ReactElement {
           control="previous"
           label={liveText.previousMoment}
           textSize={13}
+          isMinor
           style={[minor, styles.wide]}
         />
         <LiveButton
@@ -77,6 +78,7 @@ export function LiveControls({ live }: { live: Live }): ReactElement {
           control="restart"
           label={liveText.restart}
           textSize={13}
+          isMinor
           style={[minor, styles.narrow]}
         />
       </View>
@@ -91,5 +93,4 @@ const styles = StyleSheet.create({
   fills: { flexGrow: 1, flexBasis: 0, minHeight: sizes.liveTarget },
   wide: { flex: 5 },
   narrow: { flex: 3 },
-  minor: { backgroundColor: 'transparent', borderColor: colors.border },
 });

@@ -9,7 +9,7 @@ export interface LiveLayout {
   showsRunningOrder: boolean;
   /** Too short for Fade Out and Next Moment to have a row each. */
   sharesRow: boolean;
-  /** Multiplies type and targets: 1 on the smallest phone. */
+  /** Multiplies type and targets: 1 on the smallest phone, and a little less when it lies on its side. */
   scale: number;
   /** How far the system's text size may enlarge the type before it would need scrolling. */
   textGrowth: number;
@@ -28,7 +28,7 @@ export function useLiveLayout(): LiveLayout {
       isSideBySide,
       showsRunningOrder: window.width >= sizes.tablet,
       sharesRow: height < (isSideBySide ? 365 : 700),
-      scale: Math.min(1.55, Math.max(1, room)),
+      scale: Math.min(1.55, Math.max(height < 340 ? 0.9 : 1, room)),
       textGrowth: room > 1.1 ? 1.2 : 1,
     };
   }, [width, height, window.width]);

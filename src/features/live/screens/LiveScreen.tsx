@@ -39,14 +39,7 @@ export function LiveScreen(): ReactElement {
     >
       <View style={[styles.fill, { gap, padding: gap }]}>
         <View style={[styles.header, { gap }]}>
-          <LiveButton
-            live={live}
-            control="exit"
-            label={liveText.exit}
-            icon="close"
-            textSize={14}
-            style={styles.exit}
-          />
+          <LiveButton live={live} control="exit" label={liveText.exit} icon="close" textSize={14} isMinor />
           <LiveText size={14} color={colors.textSoft} style={styles.name}>
             {name}
           </LiveText>
@@ -74,7 +67,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
   header: { flexDirection: 'row', alignItems: 'center' },
-  exit: { backgroundColor: 'transparent', borderColor: colors.border },
   name: { flex: 1, textAlign: 'center' },
   position: { flexShrink: 0, paddingHorizontal: spacing.sm },
 });

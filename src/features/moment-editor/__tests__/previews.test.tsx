@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { audioDevice } from '../../../__tests__/support/audioDevice';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { press, renderApp } from '../../../__tests__/support/renderApp';
@@ -6,6 +7,10 @@ import { storedApp } from '../../../__tests__/support/stored';
 import { pass } from '../../../__tests__/support/tiers';
 
 jest.useFakeTimers();
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
 jest.mock('../../../shared/services/track-audio', () => ({
   ...jest.requireActual('../../../shared/services/track-audio'),
   checkTrackAudio: async () => 'ready',
@@ -31,6 +36,17 @@ test('Hear the crossfade plays the chosen join from just before it, then stops b
   await pass(8000);
   expect(heard()).toEqual([]);
   expect(screen.getByRole('button', { name: 'Hear the crossfade' })).toBeVisible();
+});
+
+test('the screen stays awake for as long as a preview plays', async () => {
+  await openEditor({});
+  jest.clearAllMocks();
+  await press('Play moment');
+  await pass(5000);
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  await press('Stop');
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });
 
 test("Hear the fade falls to silence over the moment's fade-out", async () => {
