@@ -17,6 +17,15 @@ const LONG_NAME = 'Entrance of the bride and her attendants';
 const LONG_NOTE =
   'Wait until the registrar nods and the doors at the back are fully open, then start. Fade once everybody has reached the front and is still.';
 
+/** Lets a test do to the playing element what a call or a damaged file would. */
+const KEEP_LAST_DECK = `{
+  const { play } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = function () {
+    if (!this.loop) window.lastDeck = this;
+    return play.call(this);
+  };
+}`;
+
 const music = (title: string, seconds = 60) => [wavTone({ title, seconds, rate: 8000 })];
 
 async function twoMoments(page: Page) {
@@ -110,6 +119,7 @@ for (const [width, height] of SIZES) {
   test(`at ${width}x${height} every state fits, with the longest words, and no button moves`, async ({
     page,
   }, info) => {
+    await page.addInitScript(KEEP_LAST_DECK);
     await buildWedding(page, [
       {
         name: LONG_NAME,
@@ -142,6 +152,17 @@ for (const [width, height] of SIZES) {
     await button(page, 'Pause').click();
     await check('3-paused');
     await button(page, 'Resume').click();
+    await page.waitForTimeout(500);
+    await page.evaluate('lastDeck.pause()');
+    await expect(page.getByText('Interrupted. Press Resume')).toBeVisible();
+    await check('3-interrupted');
+    await button(page, 'Resume').click();
+    await page.waitForTimeout(500);
+    await page.evaluate('lastDeck.dispatchEvent(new Event("error"))');
+    await expect(page.getByText(/No more of this moment’s music will play/)).toBeVisible();
+    await check('3-unplayable');
+    await button(page, /^Play/).click();
+    await page.waitForTimeout(500);
     await button(page, 'Fade Out').click();
     await check('4-fading');
     await expect(button(page, 'Play Signing')).toBeVisible();

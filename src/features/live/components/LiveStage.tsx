@@ -24,7 +24,8 @@ export function LiveStage({ live: { wedding, state } }: { live: Live }): ReactEl
   const status = state.isUnplayable ? liveText.silent : liveText.phase[phase];
   const notice = noticeOf(state);
   const { color } = PHASE_LOOKS[phase];
-  const note = moment?.note || (notice ? '' : liveText.guidance[phase]);
+  // With nothing to play, the notice matters more than the note, and needs its room.
+  const note = (!state.isUnplayable && moment?.note) || (notice ? '' : liveText.guidance[phase]);
   const showsCountdown = countdown !== null && phase !== 'leaving';
   useLiveFeedback([status, headline, notice].filter(Boolean).join('. '), countdown === 0);
 

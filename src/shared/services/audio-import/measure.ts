@@ -18,7 +18,10 @@ export interface Measurement {
   samples: () => AsyncIterable<Samples> | Iterable<Samples>;
 }
 
-export async function measure(stream: AudioStream, checkpoint: Checkpoint): Promise<Measurement> {
+export async function measure(
+  stream: Pick<AudioStream, 'length' | 'channelCount' | 'decode'>,
+  checkpoint: Checkpoint,
+): Promise<Measurement> {
   const barLength = Math.ceil(stream.length / WAVEFORM_BARS);
   const bars: number[] = [];
   const kept: Samples[] | null = stream.length * stream.channelCount <= MOST_SAMPLES_KEPT ? [] : null;

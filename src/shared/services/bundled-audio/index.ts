@@ -1,3 +1,4 @@
+import waveforms from '../../../../assets/demo/waveforms.json';
 import { files, type OpenedUri } from '../files';
 import { bundledUri } from './bundledUri';
 import { BUNDLED_IDS, type BundledId } from './tracks';
@@ -55,6 +56,12 @@ export class BundledCopies {
   private pathOf(id: BundledId): string {
     return `${this.folder}/${id}.mp3`;
   }
+}
+
+/** Empty unless the `sourceId` is some feature's copy of a bundled track. */
+export function bundledWaveform(sourceId: string): number[] {
+  const id = BUNDLED_IDS.find((candidate) => sourceId.endsWith(`:${candidate}`));
+  return id ? waveforms[id] : [];
 }
 
 export const demoAudio = new BundledCopies('demo');

@@ -1,5 +1,6 @@
 import type { OfflineState, TrackRef } from '../../../domain/schemas';
 import { readStoredWaveform, removeStoredAudioExcept, type PlayableAudio } from '../audio-import';
+import { bundledWaveform } from '../bundled-audio';
 import { fileSource } from './fileSource';
 import { originalSource } from './originalSource';
 import { streamingSource } from './streamingSource';
@@ -29,7 +30,7 @@ export function checkTrackAudio(track: TrackRef): Promise<OfflineState> {
 /** Each bar's height from 0 to 100. Empty for audio that has not been measured on this device. */
 export async function readTrackWaveform(track: TrackAddress): Promise<number[]> {
   const path = await storedPathOf(track);
-  return path ? readStoredWaveform(path) : [];
+  return path ? readStoredWaveform(path) : bundledWaveform(track.sourceId);
 }
 
 /**
