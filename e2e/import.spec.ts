@@ -32,7 +32,7 @@ test('a WAV and an MP3 are listed with their durations, and the gain shown bring
 test('each bad file is named with its cause and leaves nothing behind, while the good one goes in', async ({
   page,
 }) => {
-  const good = wavTone({ title: 'Air', seconds: 3, peakDbfs: -1 });
+  const good = wavTone({ title: 'Air', seconds: 3, peakDbfs: -1, channels: 2 });
   await button(page, 'Add Tracks').click();
   await chooseFiles(page, [
     { ...good, name: '<b>Page<b>.mp3', buffer: Buffer.from('<html>Sign in to download</html>') },
