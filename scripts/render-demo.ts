@@ -17,7 +17,7 @@ const FOLDER = join(ROOT, 'assets/demo');
 
 async function waveformOf(channels: Float32Array[]): Promise<number[]> {
   const audio = {
-    length: channels[0].length,
+    length: channels[0]?.length ?? 0,
     channelCount: channels.length,
     async *decode() {
       yield channels;
