@@ -7,7 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { StorageGuard } from './src/features/backups/components/StorageGuard';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { colors } from './src/shared/constants';
-import { useAppStart } from './src/stores/useAppStart';
+import { useAppStart } from './src/stores/startUp';
 
 export function App(): ReactElement {
   const [queryClient] = useState(() => new QueryClient());

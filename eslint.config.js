@@ -7,7 +7,7 @@ const TESTS = ['**/__tests__/**', 'e2e/**', 'bench/**'];
 const features = readdirSync(join(__dirname, 'src/features'));
 
 /** Each layer may import only from those after it. */
-const LAYERS = ['features', 'stores', 'shared', 'i18n', 'playback', 'domain'];
+const LAYERS = ['features', 'stores', 'music', 'shared', 'i18n', 'playback', 'domain'];
 const zones = [
   ...LAYERS.slice(1).map((layer, index) => ({
     target: `./src/${layer}`,

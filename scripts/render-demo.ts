@@ -5,8 +5,8 @@ import { listScores, readScoreFile } from '../server/originals/catalogue';
 import { checkSound, decodeMp3 } from '../server/originals/checks/checkSound';
 import { renderScore } from '../server/originals/renderScore';
 import { normalisationGainDb } from '../src/domain/gain';
-import { measure } from '../src/shared/services/audio-import/measure';
-import { createCheckpoint } from '../src/shared/services/audio-import/pacing';
+import { measure } from '../src/music/import/measure';
+import { createCheckpoint } from '../src/music/import/pacing';
 import { ROOT } from './support/run';
 
 const IDS = ['air-on-the-g-string', 'bridal-chorus', 'canon-in-d', 'jesu-joy', 'wedding-march'];

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import * as clockTime from '../domain/clockTime';
 import { navigationRef } from '../navigation/navigationRef';
 import * as crashReports from '../shared/services/crash-reports';
-import { fileSource } from '../shared/services/track-audio/fileSource';
+import { fileSource } from '../music/track-audio/fileSource';
 import * as words from '../shared/utils/describeReminders';
 import { audioDevice } from './support/audioDevice';
 import { aMoment, aTrack, aWedding } from './support/fixtures';

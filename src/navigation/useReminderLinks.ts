@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useReminderDestination } from '../stores/reminderTaps';
+import { useReminderDestination } from '../stores/reminders/reminderTaps';
 import { navigationRef } from './navigationRef';
 import type { RootStackParams } from './routes';
 

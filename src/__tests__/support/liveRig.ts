@@ -2,7 +2,7 @@ import { allTracks } from '../../domain/records';
 import type { Moment } from '../../domain/schemas';
 import { Latency } from '../../playback/latency';
 import { LiveSession, type Bookmark } from '../../playback/liveSession';
-import { createAudioOutput } from '../../shared/services/audio/createAudioOutput';
+import { createAudioOutput } from '../../music/output/createAudioOutput';
 import { FakeAudioDevice, type DeviceOptions } from './fakeAudioDevice';
 import { aMoment, aTrack, aWedding } from './fixtures';
 

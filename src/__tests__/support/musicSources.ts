@@ -2,7 +2,7 @@
 import { phoneMedia } from './mediaLibrary';
 
 jest.mock('expo-media-library', () => jest.requireActual('./mediaLibrary').mediaLibraryModule);
-jest.mock('../../shared/services/bundled-audio/bundledUri', () => ({
+jest.mock('../../music/bundled/bundledUri', () => ({
   bundledUri: async (id) =>
     jest
       .requireActual('../../shared/services/files/localFileStore')

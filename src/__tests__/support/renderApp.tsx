@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen, waitFor, within } from '@testing-librar
 import { App } from '../../../App';
 import { navigationRef } from '../../navigation/navigationRef';
 import { localFiles } from '../../shared/services/files/localFileStore';
-import { closeLive } from '../../stores/liveStore';
+import { closeLive } from '../../stores/live/liveStore';
 import { seededAudio } from './seededAudio';
 
 /** Shows the app in a process that is already running, as Android does with a new activity. */

@@ -4,7 +4,7 @@ import { File } from 'expo-file-system';
 import { wavTone } from '../../../e2e/support/tones';
 import { allTracks } from '../../domain/records';
 import { localFiles } from '../../shared/services/files/localFileStore';
-import { getWeddings } from '../../stores/weddingsStore';
+import { getWeddings } from '../../stores/weddings/weddingsStore';
 import { aMoment, aWedding } from './fixtures';
 import { press, renderApp } from './renderApp';
 import { standIn } from './standInServer';

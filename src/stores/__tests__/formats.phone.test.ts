@@ -3,10 +3,10 @@ import { join } from 'node:path';
 import { decodeBackup, encodeBackup } from '../../domain/backups';
 import { readIndex } from '../backups/backupFiles';
 import { findLatestBackup } from '../backups/restore';
-import { useEntitlement } from '../entitlementStore';
-import { useSettings } from '../settingsStore';
-import { useStorageHealth } from '../storageHealth';
-import { getWeddings } from '../weddingsStore';
+import { useEntitlement } from '../billing/entitlementStore';
+import { useSettings } from '../persistence/settingsStore';
+import { useStorageHealth } from '../persistence/storageHealth';
+import { getWeddings } from '../weddings/weddingsStore';
 import { reopen } from './support/device';
 
 // These files stand for what users already have. Never edit them: a new format gets new ones.

@@ -4,13 +4,13 @@ import { addMoments, updateWedding } from '../../domain/changes';
 import { stampChanges } from '../../domain/stamps';
 import { encodeEnvelope } from '../../domain/storedFormat';
 import { localFiles } from '../../shared/services/files/localFileStore';
-import { deleteWedding } from '../deletions';
-import { updateSettings, useSettings } from '../settingsStore';
-import { listSetAside, setAside } from '../storage';
-import { useStorageHealth } from '../storageHealth';
-import { editWedding } from '../weddingEdits';
-import { getWedding, getWeddings, putWedding } from '../weddingsStore';
-import { retryFailedWrites, saveNow } from '../writeQueue';
+import { deleteWedding } from '../weddings/deletions';
+import { updateSettings, useSettings } from '../persistence/settingsStore';
+import { listSetAside, setAside } from '../persistence/storage';
+import { useStorageHealth } from '../persistence/storageHealth';
+import { editWedding } from '../weddings/weddingEdits';
+import { getWedding, getWeddings, putWedding } from '../weddings/weddingsStore';
+import { retryFailedWrites, saveNow } from '../persistence/writeQueue';
 import {
   beforeEachWrite,
   copyDisk,

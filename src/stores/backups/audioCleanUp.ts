@@ -1,12 +1,12 @@
 import { audioOf } from '../../domain/backupIndex';
 import { allTracks } from '../../domain/records';
 import { tabs } from '../../shared/services/tabs';
-import { removeAudioExcept } from '../../shared/services/track-audio';
-import { useIsLive, whenNotLive } from '../liveGate';
-import { listSetAside } from '../storage';
-import { useStorageHealth } from '../storageHealth';
-import { getWeddings } from '../weddingsStore';
-import { saveNow } from '../writeQueue';
+import { removeAudioExcept } from '../../music/track-audio';
+import { useIsLive, whenNotLive } from '../live/liveGate';
+import { listSetAside } from '../persistence/storage';
+import { useStorageHealth } from '../persistence/storageHealth';
+import { getWeddings } from '../weddings/weddingsStore';
+import { saveNow } from '../persistence/writeQueue';
 import { listBackedUpWeddings, readIndex } from './backupFiles';
 
 type AudioInUse = ReturnType<typeof audioOf>;

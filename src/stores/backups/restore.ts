@@ -3,8 +3,8 @@ import type { Backup } from '../../domain/backups';
 import type { Wedding } from '../../domain/schemas';
 import { backupsText } from '../../i18n/backups';
 import { newId } from '../../shared/utils/newId';
-import { updateSettings, useSettings } from '../settingsStore';
-import { getWedding, putWedding } from '../weddingsStore';
+import { updateSettings, useSettings } from '../persistence/settingsStore';
+import { getWedding, putWedding } from '../weddings/weddingsStore';
 import { readBackup, readIndex } from './backupFiles';
 
 /** Adds a copy on every tier. Over the cap of one, the user chooses which wedding is editable. */

@@ -7,9 +7,9 @@ import { hasSameContent } from '../../domain/backups';
 import type { Wedding } from '../../domain/schemas';
 import { latestStamp } from '../../domain/stamps';
 import { reportFailure } from '../../shared/services/crash-reports';
-import { whenNotLive } from '../liveGate';
-import { useStorageHealth } from '../storageHealth';
-import { getWedding, getWeddings, useWeddings } from '../weddingsStore';
+import { whenNotLive } from '../live/liveGate';
+import { useStorageHealth } from '../persistence/storageHealth';
+import { getWedding, getWeddings, useWeddings } from '../weddings/weddingsStore';
 import { backUpWedding, readIndex } from './backupFiles';
 
 const QUIET_MS = 60_000;

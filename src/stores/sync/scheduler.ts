@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import { failureCodeOf } from '../../shared/services/api';
 import { reportFailure } from '../../shared/services/crash-reports';
-import { getWeddings } from '../weddingsStore';
+import { getWeddings } from '../weddings/weddingsStore';
 import { isUnsent, runRound } from './syncRound';
 import { isSyncActive, useLedger, useSyncProgress, type SyncProblem } from './syncState';
 import { SyncStopped, turnWhile } from './turn';

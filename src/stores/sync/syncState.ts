@@ -3,8 +3,8 @@ import { create } from 'zustand';
 import { idSchema, stampSchema } from '../../domain/schemas';
 import { hasFullAccess } from '../../domain/tiers';
 import type { ApiFailureCode } from '../../shared/services/api';
-import { currentTier, useTier } from '../entitlementStore';
-import { persistStore } from '../storage';
+import { currentTier, useTier } from '../billing/entitlementStore';
+import { persistStore } from '../persistence/storage';
 
 export const LEDGER_KEY = 'sync';
 

@@ -6,10 +6,10 @@ import { latestStamp } from '../../domain/stamps';
 import { isSameVersion, isSynced, withOfflineStates } from '../../domain/syncCopies';
 import { syncText } from '../../i18n/sync';
 import { showToast } from '../../shared/services/toast';
-import { checkTrackAudio } from '../../shared/services/track-audio';
+import { checkTrackAudio } from '../../music/track-audio';
 import { backUpWedding } from '../backups/backupFiles';
-import { updateSettings, useSettings } from '../settingsStore';
-import { dropWedding, getWedding, putWedding } from '../weddingsStore';
+import { updateSettings, useSettings } from '../persistence/settingsStore';
+import { dropWedding, getWedding, putWedding } from '../weddings/weddingsStore';
 import { setAgreed, useLedger } from './syncState';
 import type { Turn } from './turn';
 

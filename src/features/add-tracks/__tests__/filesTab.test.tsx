@@ -5,7 +5,7 @@ import { aMoment, aWedding } from '../../../__tests__/support/fixtures';
 import { buttonNames, press, renderApp } from '../../../__tests__/support/renderApp';
 import { storedApp } from '../../../__tests__/support/stored';
 import { localFiles } from '../../../shared/services/files/localFileStore';
-import { getWeddings } from '../../../stores/weddingsStore';
+import { getWeddings } from '../../../stores/weddings/weddingsStore';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 

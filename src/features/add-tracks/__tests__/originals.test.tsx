@@ -14,7 +14,7 @@ import { buttonNames, press, relaunchApp, typeInto } from '../../../__tests__/su
 import { CATALOGUE, standIn } from '../../../__tests__/support/standInServer';
 import { pass } from '../../../__tests__/support/tiers';
 import { localFiles } from '../../../shared/services/files/localFileStore';
-import { removeAudioExcept } from '../../../shared/services/track-audio';
+import { removeAudioExcept } from '../../../music/track-audio';
 
 jest.useFakeTimers();
 

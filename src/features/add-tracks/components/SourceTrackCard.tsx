@@ -13,7 +13,7 @@ import {
   IconButton,
 } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
-import { cancelDownload, startDownload, useDownload } from '../../../stores/downloads';
+import { cancelDownload, startDownload, useDownload } from '../../../stores/music/downloads';
 import type { TrackChoice } from '../hooks/useTrackChoice';
 
 export interface SourceTrack extends TrackDetails {

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { screenContent } from '../../../shared/components';
-import { clearDownloadFailures } from '../../../stores/downloads';
+import { clearDownloadFailures } from '../../../stores/music/downloads';
 import { useTrackChoice } from '../hooks/useTrackChoice';
 import type { TabProps } from '../types';
 import { SourceTrackCard, type SourceTrack } from './SourceTrackCard';

@@ -3,12 +3,12 @@ import { useEffect, useRef, useState } from 'react';
 import { addTracks } from '../../../domain/changes';
 import { newTrack } from '../../../domain/records';
 import { addTracksText } from '../../../i18n/addTracks';
-import { importAudioFile, pickAudioFiles, type IncomingFile } from '../../../shared/services/audio-import';
+import { importAudioFile, pickAudioFiles, type IncomingFile } from '../../../music/import';
 import { files } from '../../../shared/services/files';
 import { showToast } from '../../../shared/services/toast';
 import { newId } from '../../../shared/utils/newId';
-import { recheckReadiness } from '../../../stores/readiness';
-import { editWedding } from '../../../stores/weddingEdits';
+import { recheckReadiness } from '../../../stores/music/readiness';
+import { editWedding } from '../../../stores/weddings/weddingEdits';
 import type { TabProps } from '../types';
 
 const text = addTracksText.files;

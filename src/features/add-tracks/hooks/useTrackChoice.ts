@@ -4,10 +4,10 @@ import { newTrack, type TrackDetails } from '../../../domain/records';
 import { audioKey } from '../../../domain/replaceAudio';
 import { singleTrack } from '../../../playback/excerpts';
 import { newId } from '../../../shared/utils/newId';
-import { editOrTell } from '../../../stores/editOrTell';
-import { usePreview } from '../../../stores/previewStore';
-import { recheckReadiness } from '../../../stores/readiness';
-import { useMoment } from '../../../stores/weddingsStore';
+import { editOrTell } from '../../../stores/weddings/editOrTell';
+import { usePreview } from '../../../stores/music/previewStore';
+import { recheckReadiness } from '../../../stores/music/readiness';
+import { useMoment } from '../../../stores/weddings/weddingsStore';
 import type { TabProps } from '../types';
 
 export interface TrackChoice {

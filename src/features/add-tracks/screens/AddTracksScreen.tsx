@@ -4,7 +4,7 @@ import { addTracksText } from '../../../i18n/addTracks';
 import type { ScreenProps } from '../../../navigation/routes';
 import { Screen, Segmented } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
-import { useMoment } from '../../../stores/weddingsStore';
+import { useMoment } from '../../../stores/weddings/weddingsStore';
 import { FilesTab } from '../components/FilesTab';
 import { OriginalsTab } from '../components/OriginalsTab';
 import { StreamingTab } from '../components/StreamingTab';

@@ -9,12 +9,12 @@ import { updateWedding } from '../../../domain/changes';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { copyDisk, failWrites, mendStorage, openWith } from '../../../stores/__tests__/support/device';
 import { backUpWedding } from '../../../stores/backups/backupFiles';
-import { useIsLive } from '../../../stores/liveGate';
-import { updateSettings } from '../../../stores/settingsStore';
-import { listSetAside } from '../../../stores/storage';
-import { editWedding } from '../../../stores/weddingEdits';
-import { getWeddings, putWedding } from '../../../stores/weddingsStore';
-import { saveNow } from '../../../stores/writeQueue';
+import { useIsLive } from '../../../stores/live/liveGate';
+import { updateSettings } from '../../../stores/persistence/settingsStore';
+import { listSetAside } from '../../../stores/persistence/storage';
+import { editWedding } from '../../../stores/weddings/weddingEdits';
+import { getWeddings, putWedding } from '../../../stores/weddings/weddingsStore';
+import { saveNow } from '../../../stores/persistence/writeQueue';
 
 const mockCache = new Map<string, string>();
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));

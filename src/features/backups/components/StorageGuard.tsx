@@ -4,11 +4,11 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { backupsText } from '../../../i18n/backups';
 import { Button, EmptyState, Notice } from '../../../shared/components';
 import { sizes, spacing } from '../../../shared/constants';
-import { useIsLive } from '../../../stores/liveGate';
-import { useStorageHealth } from '../../../stores/storageHealth';
-import { retryAppStart } from '../../../stores/useAppStart';
-import { useWeddings, weddingIdOf } from '../../../stores/weddingsStore';
-import { saveNow } from '../../../stores/writeQueue';
+import { useIsLive } from '../../../stores/live/liveGate';
+import { useStorageHealth } from '../../../stores/persistence/storageHealth';
+import { retryAppStart } from '../../../stores/startUp';
+import { useWeddings, weddingIdOf } from '../../../stores/weddings/weddingsStore';
+import { saveNow } from '../../../stores/persistence/writeQueue';
 import { UnreadableNotice } from './UnreadableNotice';
 
 const text = backupsText.storage;

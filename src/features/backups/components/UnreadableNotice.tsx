@@ -5,9 +5,9 @@ import { backupsText } from '../../../i18n/backups';
 import { Button, ButtonRow, Notice } from '../../../shared/components';
 import { showToast } from '../../../shared/services/toast';
 import { findLatestBackup, restoreAsCopy } from '../../../stores/backups/restore';
-import { setAside } from '../../../stores/storage';
-import { getWedding, putWedding, useWedding, weddingIdOf } from '../../../stores/weddingsStore';
-import { saveNow } from '../../../stores/writeQueue';
+import { setAside } from '../../../stores/persistence/storage';
+import { getWedding, putWedding, useWedding, weddingIdOf } from '../../../stores/weddings/weddingsStore';
+import { saveNow } from '../../../stores/persistence/writeQueue';
 import { formatBackupTime } from '../formatBackupTime';
 import { useStoredQuery } from '../hooks/useStoredQuery';
 

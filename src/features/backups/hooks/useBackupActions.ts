@@ -9,7 +9,7 @@ import { backupsText } from '../../../i18n/backups';
 import { pickTextDocument, saveJsonDocument } from '../../../shared/services/documents';
 import { showToast } from '../../../shared/services/toast';
 import { restoreAsCopy } from '../../../stores/backups/restore';
-import { recheckReadiness } from '../../../stores/readiness';
+import { recheckReadiness } from '../../../stores/music/readiness';
 
 /** Short lines, which a mail program has no reason to wrap. */
 const SAVED_INDENT = 2;

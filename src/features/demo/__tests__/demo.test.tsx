@@ -5,7 +5,7 @@ import { answerDialog, press, relaunchApp, renderApp, typeInto } from '../../../
 import { standIn } from '../../../__tests__/support/standInServer';
 import { pass } from '../../../__tests__/support/tiers';
 import { localFiles } from '../../../shared/services/files/localFileStore';
-import { getWeddings } from '../../../stores/weddingsStore';
+import { getWeddings } from '../../../stores/weddings/weddingsStore';
 
 jest.useFakeTimers();
 

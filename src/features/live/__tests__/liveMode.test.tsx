@@ -16,7 +16,7 @@ import {
 import { storedApp } from '../../../__tests__/support/stored';
 import { updateMoment } from '../../../domain/changes';
 import { navigationRef } from '../../../navigation/navigationRef';
-import { editWedding } from '../../../stores/weddingEdits';
+import { editWedding } from '../../../stores/weddings/weddingEdits';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -27,7 +27,7 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
-jest.mock('../../../shared/services/track-audio/fileSource', () => ({
+jest.mock('../../../music/track-audio/fileSource', () => ({
   fileSource: {
     open: async ({ title }) => ({ uri: title, volume: 1, close() {} }),
     check: async () => 'ready',

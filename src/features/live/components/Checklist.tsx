@@ -7,7 +7,7 @@ import { withFadeOut } from '../../../playback/excerpts';
 import { AppText, Button, Card, Icon, Section, type IconName } from '../../../shared/components';
 import { FADE_OUT_SEC } from '../../../domain/limits';
 import { spacing, tones } from '../../../shared/constants';
-import { usePreview } from '../../../stores/previewStore';
+import { usePreview } from '../../../stores/music/previewStore';
 
 const ITEMS: [IconName, string][] = [
   ['moon', goLiveText.checklist.quiet],

@@ -4,7 +4,7 @@ import type { Control } from '../../../playback/liveControls';
 import { actionOf } from '../../../playback/liveState';
 import { Icon, Touchable, type IconName } from '../../../shared/components';
 import { colors, radii, spacing } from '../../../shared/constants';
-import type { Live } from '../../../stores/liveStore';
+import type { Live } from '../../../stores/live/liveStore';
 import { useLiveLayout } from '../hooks/useLiveLayout';
 import { confirmPress } from '../utils/haptics';
 import { LiveText } from './LiveText';

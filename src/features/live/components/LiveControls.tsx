@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { liveText } from '../../../i18n/live';
 import { sizes, spacing, tones } from '../../../shared/constants';
-import type { Live } from '../../../stores/liveStore';
+import type { Live } from '../../../stores/live/liveStore';
 import { useLiveLayout } from '../hooks/useLiveLayout';
 import { LiveButton } from './LiveButton';
 

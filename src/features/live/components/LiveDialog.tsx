@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DOUBLE_TAP_MS } from '../../../playback/liveControls';
 import { Dialog } from '../../../shared/components';
-import type { Live } from '../../../stores/liveStore';
+import type { Live } from '../../../stores/live/liveStore';
 import { confirmPress } from '../utils/haptics';
 import { dialogWords } from '../utils/liveWords';
 

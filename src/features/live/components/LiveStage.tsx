@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { liveText } from '../../../i18n/live';
 import { colors, radii, spacing, tones } from '../../../shared/constants';
-import type { Live } from '../../../stores/liveStore';
+import type { Live } from '../../../stores/live/liveStore';
 import { useLiveFeedback } from '../hooks/useLiveFeedback';
 import { useLiveLayout } from '../hooks/useLiveLayout';
 import { headlineOf, noticeOf, upcomingMoment } from '../utils/liveWords';

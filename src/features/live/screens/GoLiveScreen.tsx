@@ -3,10 +3,10 @@ import { useEffect, type ReactElement } from 'react';
 import { goLiveText } from '../../../i18n/live';
 import type { TabParams } from '../../../navigation/routes';
 import { Button, Notice, Sheet } from '../../../shared/components';
-import { canFade } from '../../../shared/services/audio/canFade';
-import { startLive } from '../../../stores/liveStore';
-import { recheckReadiness } from '../../../stores/readiness';
-import { useActiveWedding } from '../../../stores/weddingsStore';
+import { canFade } from '../../../music/output/canFade';
+import { startLive } from '../../../stores/live/liveStore';
+import { recheckReadiness } from '../../../stores/music/readiness';
+import { useActiveWedding } from '../../../stores/weddings/weddingsStore';
 import { Checklist } from '../components/Checklist';
 import { ReadinessSummary } from '../components/ReadinessSummary';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { liveText } from '../../../i18n/live';
 import { colors, spacing } from '../../../shared/constants';
-import { useLive } from '../../../stores/liveStore';
+import { useLive } from '../../../stores/live/liveStore';
 import { LiveButton } from '../components/LiveButton';
 import { LiveControls } from '../components/LiveControls';
 import { LiveDialog } from '../components/LiveDialog';

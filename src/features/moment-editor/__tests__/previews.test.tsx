@@ -11,8 +11,8 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
-jest.mock('../../../shared/services/track-audio', () => ({
-  ...jest.requireActual('../../../shared/services/track-audio'),
+jest.mock('../../../music/track-audio', () => ({
+  ...jest.requireActual('../../../music/track-audio'),
   checkTrackAudio: async () => 'ready',
   openTrackAudio: async ({ title }) => ({ uri: title, volume: 1, close() {} }),
 }));

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Button, Dialog, Notice } from '../../../shared/components';
-import type { EditResult } from '../../../stores/weddingEdits';
+import type { EditResult } from '../../../stores/weddings/weddingEdits';
 
 interface Props {
   label: string;

@@ -3,7 +3,7 @@ import { updateMoment } from '../../../domain/changes';
 import { momentEditorText } from '../../../i18n/momentEditor';
 import type { MomentPlan } from '../../../playback/plan';
 import { AppText, Card, Notice, Segmented } from '../../../shared/components';
-import { editOrTell } from '../../../stores/editOrTell';
+import { editOrTell } from '../../../stores/weddings/editOrTell';
 import type { EditorProps } from '../types';
 
 const text = momentEditorText.loop;

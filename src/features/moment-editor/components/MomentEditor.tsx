@@ -18,9 +18,9 @@ import {
   TwoColumns,
 } from '../../../shared/components';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
-import { deleteMoment } from '../../../stores/deletions';
-import { editOrTell } from '../../../stores/editOrTell';
-import { editWedding, useCanEdit } from '../../../stores/weddingEdits';
+import { deleteMoment } from '../../../stores/weddings/deletions';
+import { editOrTell } from '../../../stores/weddings/editOrTell';
+import { editWedding, useCanEdit } from '../../../stores/weddings/weddingEdits';
 import { ConfirmedDelete } from './ConfirmedDelete';
 import { CrossfadeCard } from './CrossfadeCard';
 import { FadeOutCard } from './FadeOutCard';

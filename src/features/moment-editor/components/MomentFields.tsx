@@ -6,7 +6,7 @@ import { momentNameSchema } from '../../../domain/schemas';
 import { commonText } from '../../../i18n/common';
 import { momentEditorText } from '../../../i18n/momentEditor';
 import { Field } from '../../../shared/components';
-import { editOrTell } from '../../../stores/editOrTell';
+import { editOrTell } from '../../../stores/weddings/editOrTell';
 import type { EditorProps } from '../types';
 
 const ONE_LINE_NOTE = 28;

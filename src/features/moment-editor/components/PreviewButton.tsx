@@ -4,7 +4,7 @@ import type { Moment } from '../../../domain/schemas';
 import { momentEditorText } from '../../../i18n/momentEditor';
 import type { Excerpt } from '../../../playback/excerpts';
 import { Button } from '../../../shared/components';
-import { usePreview } from '../../../stores/previewStore';
+import { usePreview } from '../../../stores/music/previewStore';
 
 interface Props {
   label: string;

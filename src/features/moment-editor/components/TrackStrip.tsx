@@ -5,7 +5,7 @@ import { momentEditorText } from '../../../i18n/momentEditor';
 import type { Pass } from '../../../playback/plan';
 import { AppText, Badge } from '../../../shared/components';
 import { colors, spacing, type Tone } from '../../../shared/constants';
-import { usePreviewPlayheadMs } from '../../../stores/previewStore';
+import { usePreviewPlayheadMs } from '../../../stores/music/previewStore';
 import { passOutline, stripPosition } from '../utils/stripLayout';
 import { LevelChart } from './LevelChart';
 

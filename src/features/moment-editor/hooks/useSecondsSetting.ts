@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { updateMoment } from '../../../domain/changes';
 import type { Moment } from '../../../domain/schemas';
-import { editWedding } from '../../../stores/weddingEdits';
+import { editWedding } from '../../../stores/weddings/weddingEdits';
 
 interface SecondsSetting {
   slider: { value: number; onChange: (value: number) => void; onCommit: (value: number) => void };

@@ -1,7 +1,7 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useMoment, useWedding } from '../../../stores/weddingsStore';
+import { useMoment, useWedding } from '../../../stores/weddings/weddingsStore';
 import { MomentEditor } from '../components/MomentEditor';
 
 export function MomentEditorScreen({ route }: ScreenProps<'MomentEditor'>): ReactElement | null {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { aMoment, aWedding } from '../../../__tests__/support/fixtures';
 import { press } from '../../../__tests__/support/renderApp';
 import { openSetting, PRO, startWithPlan } from '../../../__tests__/support/tiers';
-import { useSettings } from '../../../stores/settingsStore';
+import { useSettings } from '../../../stores/persistence/settingsStore';
 
 jest.useFakeTimers();
 

@@ -10,8 +10,8 @@ import { AppText, EmptyState, Row, screenContent } from '../../../shared/compone
 import { useToday } from '../../../shared/hooks/useToday';
 import { describeNeeds } from '../../../shared/utils/describeReminders';
 import { formatDay } from '../../../shared/utils/formatDay';
-import { updateSettings } from '../../../stores/settingsStore';
-import { useWeddings } from '../../../stores/weddingsStore';
+import { updateSettings } from '../../../stores/persistence/settingsStore';
+import { useWeddings } from '../../../stores/weddings/weddingsStore';
 
 function AttentionRow({ wedding, now }: { wedding: Outlook; now: Date }): ReactElement {
   const navigation = useNavigation();

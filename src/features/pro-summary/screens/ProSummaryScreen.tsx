@@ -4,7 +4,7 @@ import { SUMMARY_MONTHS } from '../../../domain/attention';
 import { proSummaryText as text } from '../../../i18n/proSummary';
 import { remindersText } from '../../../i18n/reminders';
 import { Button, EmptyState, Screen } from '../../../shared/components';
-import { useTier } from '../../../stores/entitlementStore';
+import { useTier } from '../../../stores/billing/entitlementStore';
 import { AttentionList } from '../components/AttentionList';
 
 export function ProSummaryScreen(): ReactElement {

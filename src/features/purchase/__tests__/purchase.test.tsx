@@ -4,9 +4,9 @@ import { launchApp, press } from '../../../__tests__/support/renderApp';
 import { NOW, openSetting, pass, PRO, startWithPlan } from '../../../__tests__/support/tiers';
 import { updateWedding } from '../../../domain/changes';
 import { rulesText } from '../../../i18n/rules';
-import { currentTier } from '../../../stores/entitlementStore';
-import { useIsLive } from '../../../stores/liveGate';
-import { checkEdit, createWedding } from '../../../stores/weddingEdits';
+import { currentTier } from '../../../stores/billing/entitlementStore';
+import { useIsLive } from '../../../stores/live/liveGate';
+import { checkEdit, createWedding } from '../../../stores/weddings/weddingEdits';
 
 jest.useFakeTimers();
 

@@ -4,7 +4,7 @@ import type { Entitlement } from '../../../domain/schemas';
 import type { ProPeriod } from '../../../domain/subscription';
 import { purchaseText } from '../../../i18n/purchase';
 import { AppText, Button, ButtonRow } from '../../../shared/components';
-import { useEntitlement } from '../../../stores/entitlementStore';
+import { useEntitlement } from '../../../stores/billing/entitlementStore';
 import { PlanCard } from './PlanCard';
 
 const PERIODS: ProPeriod[] = ['monthly', 'yearly'];

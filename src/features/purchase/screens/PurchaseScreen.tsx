@@ -6,7 +6,7 @@ import { spacing } from '../../../shared/constants';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
 import { billing, billingSimulator, type PurchaseOutcome } from '../../../shared/services/billing';
 import { showToast } from '../../../shared/services/toast';
-import { restorePurchase, useEntitlement } from '../../../stores/entitlementStore';
+import { restorePurchase, useEntitlement } from '../../../stores/billing/entitlementStore';
 import { PlanCard } from '../components/PlanCard';
 import { ProPlan } from '../components/ProPlan';
 import { TestBilling } from '../components/TestBilling';

@@ -7,9 +7,9 @@ import { storedApp } from '../../../__tests__/support/stored';
 import { pass } from '../../../__tests__/support/tiers';
 import { latestStamp } from '../../../domain/stamps';
 import { localFiles } from '../../../shared/services/files/localFileStore';
-import { useIsLive } from '../../../stores/liveGate';
-import { recheckReadiness } from '../../../stores/readiness';
-import { getWedding, useWeddings } from '../../../stores/weddingsStore';
+import { useIsLive } from '../../../stores/live/liveGate';
+import { recheckReadiness } from '../../../stores/music/readiness';
+import { getWedding, useWeddings } from '../../../stores/weddings/weddingsStore';
 
 jest.useFakeTimers();
 

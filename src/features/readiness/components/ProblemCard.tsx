@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import type { ReadinessProblem } from '../../../domain/readiness';
 import { readinessText as text } from '../../../i18n/readiness';
 import { Button, DownloadButton, DownloadStatus, Notice, ProgressBar } from '../../../shared/components';
-import { cancelDownload, startDownload, useDownload } from '../../../stores/downloads';
-import { setLibraryAccess } from '../../../stores/libraryAccess';
-import { useCanEdit } from '../../../stores/weddingEdits';
+import { cancelDownload, startDownload, useDownload } from '../../../stores/music/downloads';
+import { setLibraryAccess } from '../../../stores/music/libraryAccess';
+import { useCanEdit } from '../../../stores/weddings/weddingEdits';
 import { useFindFile } from '../hooks/useFindFile';
 import { ProblemFrame } from './ProblemFrame';
 

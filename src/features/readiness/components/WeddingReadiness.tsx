@@ -6,9 +6,9 @@ import type { Wedding } from '../../../domain/schemas';
 import { readinessText as text } from '../../../i18n/readiness';
 import { rulesText } from '../../../i18n/rules';
 import { Button, EmptyState, Notice, screenContent, Section } from '../../../shared/components';
-import { clearDownloadFailures, startDownload } from '../../../stores/downloads';
-import { recheckReadiness } from '../../../stores/readiness';
-import { useCanEdit } from '../../../stores/weddingEdits';
+import { clearDownloadFailures, startDownload } from '../../../stores/music/downloads';
+import { recheckReadiness } from '../../../stores/music/readiness';
+import { useCanEdit } from '../../../stores/weddings/weddingEdits';
 import { ProblemCard } from './ProblemCard';
 
 /** False from each opening of the screen until its check is done, so that "No issues" is never old news. */

@@ -5,12 +5,12 @@ import type { TrackRef } from '../../../domain/schemas';
 import { findTrimProblem } from '../../../domain/trims';
 import { addTracksText } from '../../../i18n/addTracks';
 import { readinessText as text } from '../../../i18n/readiness';
-import { importAudioFile, pickAudioFiles, type IncomingFile } from '../../../shared/services/audio-import';
+import { importAudioFile, pickAudioFiles, type IncomingFile } from '../../../music/import';
 import { files } from '../../../shared/services/files';
 import { showToast } from '../../../shared/services/toast';
-import { useIsLive } from '../../../stores/liveGate';
-import { recheckReadiness } from '../../../stores/readiness';
-import { editWedding } from '../../../stores/weddingEdits';
+import { useIsLive } from '../../../stores/live/liveGate';
+import { recheckReadiness } from '../../../stores/music/readiness';
+import { editWedding } from '../../../stores/weddings/weddingEdits';
 
 interface FindFile {
   /** From 0 to 1 while a file is being imported. */

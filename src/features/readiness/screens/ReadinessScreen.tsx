@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { readinessText as text } from '../../../i18n/readiness';
 import { Button, EmptyState, Screen } from '../../../shared/components';
-import { useActiveWedding } from '../../../stores/weddingsStore';
+import { useActiveWedding } from '../../../stores/weddings/weddingsStore';
 import { WeddingReadiness } from '../components/WeddingReadiness';
 
 export function ReadinessScreen(): ReactElement {

@@ -7,11 +7,11 @@ import { launchApp, press } from '../../../__tests__/support/renderApp';
 import { openSetting, pass, PRO, startWithPlan } from '../../../__tests__/support/tiers';
 import { updateWedding } from '../../../domain/changes';
 import { navigationRef } from '../../../navigation/navigationRef';
-import { fileSource } from '../../../shared/services/track-audio/fileSource';
-import { useIsLive } from '../../../stores/liveGate';
-import { useSettings } from '../../../stores/settingsStore';
-import { editWedding } from '../../../stores/weddingEdits';
-import { useWeddings } from '../../../stores/weddingsStore';
+import { fileSource } from '../../../music/track-audio/fileSource';
+import { useIsLive } from '../../../stores/live/liveGate';
+import { useSettings } from '../../../stores/persistence/settingsStore';
+import { editWedding } from '../../../stores/weddings/weddingEdits';
+import { useWeddings } from '../../../stores/weddings/weddingsStore';
 import { centre, notificationsModule, resetCentre } from './notificationCentre';
 
 jest.unmock('../../../shared/services/reminders/deviceReminders');

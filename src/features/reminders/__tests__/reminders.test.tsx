@@ -4,9 +4,9 @@ import { press } from '../../../__tests__/support/renderApp';
 import { openSetting, pass, PRO, startWithPlan } from '../../../__tests__/support/tiers';
 import { addTracks, updateWedding } from '../../../domain/changes';
 import { reminders } from '../../../shared/services/reminders';
-import { deleteWedding } from '../../../stores/deletions';
-import { useIsLive } from '../../../stores/liveGate';
-import { editWedding } from '../../../stores/weddingEdits';
+import { deleteWedding } from '../../../stores/weddings/deletions';
+import { useIsLive } from '../../../stores/live/liveGate';
+import { editWedding } from '../../../stores/weddings/weddingEdits';
 
 jest.useFakeTimers();
 afterEach(() => jest.restoreAllMocks());

@@ -4,8 +4,8 @@ import { Linking } from 'react-native';
 import { hasFullAccess } from '../../../domain/tiers';
 import { remindersText as text } from '../../../i18n/reminders';
 import { Notice } from '../../../shared/components';
-import { useTier } from '../../../stores/entitlementStore';
-import { allowReminders, useReminderStatus } from '../../../stores/reminderChecks';
+import { useTier } from '../../../stores/billing/entitlementStore';
+import { allowReminders, useReminderStatus } from '../../../stores/reminders/reminderChecks';
 
 const ALLOW = { label: text.allow, onPress: () => void allowReminders() };
 const OPEN_SETTINGS = { label: text.openSettings, onPress: () => void Linking.openSettings() };

@@ -4,7 +4,7 @@ import type { ReminderKind } from '../../../domain/reminders';
 import { Row, type IconName } from '../../../shared/components';
 import type { Tone } from '../../../shared/constants';
 import type { Reminder } from '../../../shared/services/reminders';
-import { openReminder } from '../../../stores/reminderTaps';
+import { openReminder } from '../../../stores/reminders/reminderTaps';
 
 const LOOKS: Record<ReminderKind, { icon: IconName; tone: Tone }> = {
   countdown: { icon: 'heart-outline', tone: 'accent' },

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { remindersText as text } from '../../../i18n/reminders';
 import { Button, EmptyState, Screen, Section } from '../../../shared/components';
 import { showToast } from '../../../shared/services/toast';
-import { checkReminders, useReminderStatus } from '../../../stores/reminderChecks';
+import { checkReminders, useReminderStatus } from '../../../stores/reminders/reminderChecks';
 import { ReminderNotices } from '../components/ReminderNotices';
 import { ReminderRow } from '../components/ReminderRow';
 

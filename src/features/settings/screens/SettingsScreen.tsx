@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { settingsText as text } from '../../../i18n/settings';
 import { purchaseText } from '../../../i18n/purchase';
 import { Row, Screen, Section } from '../../../shared/components';
-import { restorePurchase, useTier } from '../../../stores/entitlementStore';
-import { updateSettings, useSettings } from '../../../stores/settingsStore';
+import { restorePurchase, useTier } from '../../../stores/billing/entitlementStore';
+import { updateSettings, useSettings } from '../../../stores/persistence/settingsStore';
 import { SyncRows } from '../components/SyncRows';
 
 export function SettingsScreen(): ReactElement {

@@ -3,7 +3,7 @@ import { aWedding } from '../../../__tests__/support/fixtures';
 import { answerDialog, press } from '../../../__tests__/support/renderApp';
 import { standIn } from '../../../__tests__/support/standInServer';
 import { openSetting, pass, startWithPlan } from '../../../__tests__/support/tiers';
-import { getWedding } from '../../../stores/weddingsStore';
+import { getWedding } from '../../../stores/weddings/weddingsStore';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

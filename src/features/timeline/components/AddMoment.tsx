@@ -8,7 +8,7 @@ import { timelineText as text } from '../../../i18n/timeline';
 import { Button, ButtonRow, Field, Sheet } from '../../../shared/components';
 import { showToast } from '../../../shared/services/toast';
 import { newId } from '../../../shared/utils/newId';
-import { checkEdit, editWedding } from '../../../stores/weddingEdits';
+import { checkEdit, editWedding } from '../../../stores/weddings/weddingEdits';
 
 interface Props {
   weddingId: string;

@@ -18,9 +18,9 @@ import {
 } from '../../../shared/components';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
 import { newId } from '../../../shared/utils/newId';
-import { editOrTell } from '../../../stores/editOrTell';
-import { updateSettings } from '../../../stores/settingsStore';
-import { useCanEdit } from '../../../stores/weddingEdits';
+import { editOrTell } from '../../../stores/weddings/editOrTell';
+import { updateSettings } from '../../../stores/persistence/settingsStore';
+import { useCanEdit } from '../../../stores/weddings/weddingEdits';
 import { AddMoment } from './AddMoment';
 import { DaySummary } from './DaySummary';
 import { MomentCard } from './MomentCard';

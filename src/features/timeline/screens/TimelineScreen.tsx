@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { timelineText as text } from '../../../i18n/timeline';
 import { Button, EmptyState, Screen } from '../../../shared/components';
-import { useActiveWedding } from '../../../stores/weddingsStore';
+import { useActiveWedding } from '../../../stores/weddings/weddingsStore';
 import { RunningOrder } from '../components/RunningOrder';
 
 export function TimelineScreen(): ReactElement {

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { answerDialog, press, renderApp, typeInto } from '../../../__tests__/support/renderApp';
 import { storedApp } from '../../../__tests__/support/stored';
-import { getWeddings } from '../../../stores/weddingsStore';
+import { getWeddings } from '../../../stores/weddings/weddingsStore';
 
 jest.useFakeTimers();
 

@@ -5,7 +5,7 @@ import type { Moment, TrackRef } from '../../../domain/schemas';
 import { commonText } from '../../../i18n/common';
 import { trackEditorText } from '../../../i18n/trackEditor';
 import { Button, ButtonRow, Dialog, Notice, Screen } from '../../../shared/components';
-import { checkEdit, editWedding, useCanEdit } from '../../../stores/weddingEdits';
+import { checkEdit, editWedding, useCanEdit } from '../../../stores/weddings/weddingEdits';
 import { useTrackDraft } from '../hooks/useTrackDraft';
 import { PlaybackSettings } from './PlaybackSettings';
 import { TrimCard } from './TrimCard';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '../../../domain/limits';
 import { trackEditorText } from '../../../i18n/trackEditor';
 import { colors, spacing, tones } from '../../../shared/constants';
-import { usePreviewPlayheadMs } from '../../../stores/previewStore';
+import { usePreviewPlayheadMs } from '../../../stores/music/previewStore';
 import type { TrackDraft } from '../hooks/useTrackDraft';
 import { useWaveform } from '../hooks/useWaveform';
 import { HANDLE_REACH, TrimHandle } from './TrimHandle';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import type { TrackRef } from '../../../domain/schemas';
 import { singleTrack } from '../../../playback/excerpts';
-import { usePreview } from '../../../stores/previewStore';
+import { usePreview } from '../../../stores/music/previewStore';
 
 export function useTrackPreview(
   track: TrackRef,

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { TrackRef } from '../../../domain/schemas';
-import { readTrackWaveform } from '../../../shared/services/track-audio';
+import { readTrackWaveform } from '../../../music/track-audio';
 
 /** Empty until it has been read, and for audio that was never measured here. */
 export function useWaveform({ source, sourceId }: TrackRef): number[] {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../navigation/routes';
-import { useMoment } from '../../../stores/weddingsStore';
+import { useMoment } from '../../../stores/weddings/weddingsStore';
 import { TrackEditor } from '../components/TrackEditor';
 
 export function TrackEditorScreen({ route }: ScreenProps<'TrackEditor'>): ReactElement | null {

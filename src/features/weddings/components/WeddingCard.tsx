@@ -10,8 +10,8 @@ import { weddingsText as text } from '../../../i18n/weddings';
 import { AppText, Badge, Card, IconButton, Touchable } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
 import { formatDay } from '../../../shared/utils/formatDay';
-import { useSettings } from '../../../stores/settingsStore';
-import { useCanEdit } from '../../../stores/weddingEdits';
+import { useSettings } from '../../../stores/persistence/settingsStore';
+import { useCanEdit } from '../../../stores/weddings/weddingEdits';
 
 interface Props {
   wedding: Wedding;

@@ -4,11 +4,11 @@ import type { Wedding } from '../../../domain/schemas';
 import { commonText } from '../../../i18n/common';
 import { weddingsText as text } from '../../../i18n/weddings';
 import { Dialog, Notice, Row, Sheet } from '../../../shared/components';
-import { deleteWedding } from '../../../stores/deletions';
-import { editOrTell } from '../../../stores/editOrTell';
-import { updateSettings } from '../../../stores/settingsStore';
+import { deleteWedding } from '../../../stores/weddings/deletions';
+import { editOrTell } from '../../../stores/weddings/editOrTell';
+import { updateSettings } from '../../../stores/persistence/settingsStore';
 import { useSyncStatus } from '../../../stores/sync/syncState';
-import { useCanEdit } from '../../../stores/weddingEdits';
+import { useCanEdit } from '../../../stores/weddings/weddingEdits';
 import { useOpenWeddingForm } from '../hooks/useOpenWeddingForm';
 
 export function WeddingOptions({

@@ -13,9 +13,9 @@ import { weddingsText } from '../../../i18n/weddings';
 import type { RootStackParams, ScreenProps } from '../../../navigation/routes';
 import { Button, ButtonRow, DateField, Dialog, Field, Notice, Screen } from '../../../shared/components';
 import { newId } from '../../../shared/utils/newId';
-import { updateSettings } from '../../../stores/settingsStore';
-import { createWedding, editWedding } from '../../../stores/weddingEdits';
-import { useWedding } from '../../../stores/weddingsStore';
+import { updateSettings } from '../../../stores/persistence/settingsStore';
+import { createWedding, editWedding } from '../../../stores/weddings/weddingEdits';
+import { useWedding } from '../../../stores/weddings/weddingsStore';
 
 const text = weddingsText.form;
 

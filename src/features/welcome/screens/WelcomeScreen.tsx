@@ -5,7 +5,7 @@ import { commonText } from '../../../i18n/common';
 import { welcomeText as text } from '../../../i18n/welcome';
 import { AppText, Button, Row, Screen, Touchable } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
-import { startDemo } from '../../../stores/demo';
+import { startDemo } from '../../../stores/weddings/demo';
 
 export function WelcomeScreen(): ReactElement {
   const navigation = useNavigation();

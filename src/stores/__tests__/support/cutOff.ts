@@ -1,7 +1,7 @@
 import type { Wedding } from '../../../domain/schemas';
-import { useStorageHealth } from '../../storageHealth';
-import { getWeddings } from '../../weddingsStore';
-import { saveNow } from '../../writeQueue';
+import { useStorageHealth } from '../../persistence/storageHealth';
+import { getWeddings } from '../../weddings/weddingsStore';
+import { saveNow } from '../../persistence/writeQueue';
 import { beforeEachWrite, copyDisk, DISK_FULL, mendStorage, reopen, type Disk } from './device';
 
 const DIFFERS_EACH_RUN = /^(id|weddingId|momentId|createdAt|updatedAt|deletions|offlineState)$/;

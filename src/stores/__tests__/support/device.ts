@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { encodeEnvelope } from '../../../domain/storedFormat';
 import { localFiles } from '../../../shared/services/files/localFileStore';
-import { loadEntitlement } from '../../entitlementStore';
-import { loadSettings } from '../../settingsStore';
+import { loadEntitlement } from '../../billing/entitlementStore';
+import { loadSettings } from '../../persistence/settingsStore';
 import { loadLedger } from '../../sync/syncState';
-import { loadWeddings } from '../../weddingsStore';
+import { loadWeddings } from '../../weddings/weddingsStore';
 
 export const DISK_FULL = new Error('ENOSPC: no space left on device');
 

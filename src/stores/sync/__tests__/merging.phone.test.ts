@@ -3,17 +3,17 @@ import { standIn } from '../../../__tests__/support/standInServer';
 import { addTracks, removeMoment, updateMoment, updateTrack, updateWedding } from '../../../domain/changes';
 import { allTracks } from '../../../domain/records';
 import { files } from '../../../shared/services/files';
-import { checkTrackAudio } from '../../../shared/services/track-audio';
+import { checkTrackAudio } from '../../../music/track-audio';
 import { readBackup, readIndex } from '../../backups/backupFiles';
-import { deleteWedding } from '../../deletions';
-import { useSettings } from '../../settingsStore';
-import { editWedding } from '../../weddingEdits';
-import { getWedding } from '../../weddingsStore';
+import { deleteWedding } from '../../weddings/deletions';
+import { useSettings } from '../../persistence/settingsStore';
+import { editWedding } from '../../weddings/weddingEdits';
+import { getWedding } from '../../weddings/weddingsStore';
 import { setSyncOn } from '../syncActions';
 import { syncNow } from '../watchSync';
 import { addSyncedWedding, duringNext, editElsewhere, momentNames, pass, problem, puts } from './device';
 
-jest.mock('../../../shared/services/track-audio', () => ({
+jest.mock('../../../music/track-audio', () => ({
   checkTrackAudio: jest.fn(async ({ source }) => (source === 'original' ? 'needsDownload' : 'missing')),
 }));
 

@@ -3,9 +3,9 @@ import { AppState } from 'react-native';
 import { standIn } from '../../../__tests__/support/standInServer';
 import { updateWedding } from '../../../domain/changes';
 import { reportFailure } from '../../../shared/services/crash-reports';
-import { useIsLive } from '../../liveGate';
-import { editWedding } from '../../weddingEdits';
-import { getWedding } from '../../weddingsStore';
+import { useIsLive } from '../../live/liveGate';
+import { editWedding } from '../../weddings/weddingEdits';
+import { getWedding } from '../../weddings/weddingsStore';
 import { setSyncOn } from '../syncActions';
 import { syncNow } from '../watchSync';
 import {

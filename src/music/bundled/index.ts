@@ -1,0 +1,67 @@
+import waveforms from '../../../assets/demo/waveforms.json';
+import { files, type OpenedUri } from '../../shared/services/files';
+import { bundledUri } from './bundledUri';
+import { BUNDLED_IDS, type BundledId } from './tracks';
+
+export { BUNDLED_IDS, BUNDLED_TRACKS, type BundledId } from './tracks';
+
+/** One feature's copies of the bundled audio, in a folder of its own. In a browser only a copy plays offline. */
+export class BundledCopies {
+  private readonly copying = new Map<BundledId, Promise<void>>();
+
+  constructor(private readonly folder: string) {}
+
+  sourceIdOf(id: BundledId): string {
+    return `${this.folder}:${id}`;
+  }
+
+  idOf(sourceId: string): BundledId | undefined {
+    return BUNDLED_IDS.find((id) => this.sourceIdOf(id) === sourceId);
+  }
+
+  has(id: BundledId): Promise<boolean> {
+    return files.exists(this.pathOf(id));
+  }
+
+  /** Makes the copy unless it is there. */
+  keep(id: BundledId): Promise<void> {
+    const copying = this.copying.get(id) ?? this.copy(id).finally(() => this.copying.delete(id));
+    this.copying.set(id, copying);
+    return copying;
+  }
+
+  /** Whether the copy is there, after an attempt to make it. */
+  tryToKeep(id: BundledId): Promise<boolean> {
+    return this.keep(id).then(
+      () => true,
+      () => false,
+    );
+  }
+
+  /** The copy, or else the bundled file itself. */
+  async open(id: BundledId): Promise<OpenedUri> {
+    if (await this.has(id)) return files.openUri(this.pathOf(id));
+    return { uri: await bundledUri(id), close: () => undefined };
+  }
+
+  async removeAll(): Promise<void> {
+    await Promise.allSettled(this.copying.values());
+    await Promise.all(BUNDLED_IDS.map((id) => files.remove(this.pathOf(id))));
+  }
+
+  private async copy(id: BundledId): Promise<void> {
+    if (!(await this.has(id))) await files.copyIn(this.pathOf(id), { uri: await bundledUri(id) });
+  }
+
+  private pathOf(id: BundledId): string {
+    return `${this.folder}/${id}.mp3`;
+  }
+}
+
+/** Empty unless the `sourceId` is some feature's copy of a bundled track. */
+export function bundledWaveform(sourceId: string): number[] {
+  const id = BUNDLED_IDS.find((candidate) => sourceId.endsWith(`:${candidate}`));
+  return id ? waveforms[id] : [];
+}
+
+export const demoAudio = new BundledCopies('demo');

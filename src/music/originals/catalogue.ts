@@ -1,0 +1,20 @@
+import { catalogueSchema, type CatalogueRecord } from '../../domain/api';
+import { decodeEnvelope, encodeEnvelope } from '../../domain/storedFormat';
+import { api } from '../../shared/services/api';
+import { files } from '../../shared/services/files';
+
+const CACHE_PATH = 'cache/originals.json';
+
+/** Empty if there is none, or it cannot be read. */
+export async function readCachedCatalogue(): Promise<CatalogueRecord[]> {
+  const cached = decodeEnvelope(await files.readText(CACHE_PATH).catch(() => ''), catalogueSchema);
+  return cached.ok ? cached.value : [];
+}
+
+/** Asks for all of it, since `since` would miss withdrawn tracks and a server that has moved. */
+export async function fetchCatalogue(): Promise<CatalogueRecord[]> {
+  const records = await api.originals.list();
+  // A full disk is no reason to hide the list.
+  await files.write(CACHE_PATH, encodeEnvelope(records)).catch(() => undefined);
+  return records;
+}

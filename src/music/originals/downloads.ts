@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { catalogueRecordSchema, type CatalogueRecord } from '../../domain/api';
+import { decodeEnvelope, encodeEnvelope } from '../../domain/storedFormat';
+import { holdingStoredAudio, importAudioFile } from '../import';
+import { files } from '../../shared/services/files';
+import { fetchFile } from './fetchFile';
+import type { FetchOptions } from './types';
+
+const FOLDER = 'originals';
+const FETCHING_SHARE = 0.7;
+
+/** Ties a catalogue id to its imported audio. It is written last, so it never describes half a download. */
+const downloadSchema = z.object({
+  id: z.string(),
+  path: z.string(),
+  durationMs: z.int().positive(),
+  peakDbfs: z.number().nullable(),
+  gainDb: z.number(),
+});
+export type DownloadedAudio = z.infer<typeof downloadSchema>;
+
+const pathOf = (id: string): string => `${FOLDER}/${id}.json`;
+
+async function readAt(path: string): Promise<DownloadedAudio | null> {
+  if (!(await files.exists(path))) return null;
+  const download = decodeEnvelope(await files.readText(path), downloadSchema);
+  return download.ok && (await files.exists(download.value.path)) ? download.value : null;
+}
+
+/** Null unless the audio is on this device. The id may come from a backup, so it is not trusted as a path. */
+export const readDownload = async (id: string): Promise<DownloadedAudio | null> =>
+  catalogueRecordSchema.shape.id.safeParse(id).success ? readAt(pathOf(id)) : null;
+
+export async function listDownloads(): Promise<DownloadedAudio[]> {
+  const downloads = await Promise.all((await files.list(FOLDER)).map(readAt));
+  return downloads.filter((download) => download !== null);
+}
+
+/** Fetches a track and, once `beforeImport` resolves, measures and stores it as any imported file. */
+export async function downloadOriginal(
+  { id, title, fileUrl }: CatalogueRecord,
+  { onProgress, signal, beforeImport }: FetchOptions & { beforeImport: () => Promise<void> },
+): Promise<void> {
+  const file = await fetchFile(fileUrl, { signal, onProgress: (done) => onProgress(done * FETCHING_SHARE) });
+  try {
+    await beforeImport();
+    await holdingStoredAudio(async () => {
+      const { sourceId, durationMs, peakDbfs, gainDb } = await importAudioFile(
+        { ...file, name: title },
+        { signal, onProgress: (done) => onProgress(FETCHING_SHARE + done * (1 - FETCHING_SHARE)) },
+      );
+      await files.write(pathOf(id), encodeEnvelope({ id, path: sourceId, durationMs, peakDbfs, gainDb }));
+    });
+  } finally {
+    await files.discardOutside(file).catch(() => undefined);
+  }
+}

@@ -1,0 +1,91 @@
+import type { AudioPlayer, AudioStatus } from 'expo-audio';
+import type { HoldListener, NowPlaying } from '../../playback/output';
+import type { AudioHost } from './audioHost';
+import { disposePlayer, isPausedNow, saysPaused } from './players';
+
+/** On iOS each event rewrites Now Playing, so they are kept slow. */
+const UPDATE_INTERVAL_MS = 500;
+const PLAY_AND_PAUSE_ONLY = { isLiveStream: true, showSeekForward: false, showSeekBackward: false };
+
+/**
+ * A player of silence that alone owns the lock screen. Decks come and go at every join; this keeps
+ * Android's playback service and audio focus alive across them.
+ */
+export class Anchor {
+  private player: AudioPlayer | null = null;
+  private listener: HoldListener | null = null;
+  private isWanted = false;
+  /** The library's own resume after a call looks like a remote Play, so one counts only after a remote Pause. */
+  private awaitsRemotePlay = false;
+
+  constructor(
+    private readonly host: AudioHost,
+    private readonly isAnyDeckSounding: () => boolean,
+  ) {}
+
+  hold(nowPlaying: NowPlaying, listener: HoldListener): void {
+    this.listener = listener;
+    this.awaitsRemotePlay = false;
+    try {
+      if (this.player) this.player.updateLockScreenMetadata(nowPlaying);
+      else this.player = this.create(nowPlaying);
+      this.player.play();
+      this.isWanted = true;
+    } catch (error) {
+      // The music matters more than the lock screen.
+      this.host.reportFailure(error);
+    }
+  }
+
+  letGo(): void {
+    this.awaitsRemotePlay = false;
+    // Android only borrows audio focus, and in any silence would hand it back to the last music app, which resumes.
+    if (this.host.os !== 'android') this.stop();
+  }
+
+  close(): void {
+    this.awaitsRemotePlay = false;
+    this.stop();
+    this.listener = null;
+    // iOS adds remote handlers at every activation and never removes them, so there it is kept for good.
+    if (!this.player || this.host.os === 'ios') return;
+    this.player.clearLockScreenControls();
+    disposePlayer(this.player);
+    this.player = null;
+  }
+
+  private stop(): void {
+    this.isWanted = false;
+    this.player?.pause();
+  }
+
+  private create(nowPlaying: NowPlaying): AudioPlayer {
+    const options = { updateInterval: UPDATE_INTERVAL_MS, keepAudioSessionActive: true };
+    const player = this.host.createAudioPlayer(this.host.silence, options);
+    player.loop = true;
+    player.addListener(
+      'playbackStatusUpdate',
+      (status) => this.player === player && this.read(player, status),
+    );
+    player.setActiveForLockScreen(true, nowPlaying, PLAY_AND_PAUSE_ONLY);
+    return player;
+  }
+
+  private read(player: AudioPlayer, status: AudioStatus): void {
+    if (status.error) {
+      this.isWanted = false;
+      return this.host.reportFailure(new Error(status.error));
+    }
+    if (this.isWanted) {
+      if (!status.isLoaded || !saysPaused(status) || !isPausedNow(player)) return this.listener?.onPulse();
+      // A call stops every player; the lock screen stops only this one.
+      const wasRemotePause = this.isAnyDeckSounding();
+      this.isWanted = false;
+      this.listener?.onInterrupted();
+      this.awaitsRemotePlay = wasRemotePause;
+    } else if (status.playing && !isPausedNow(player)) {
+      if (this.awaitsRemotePlay) this.listener?.onRemotePlay();
+      if (!this.isWanted) player.pause();
+    }
+  }
+}

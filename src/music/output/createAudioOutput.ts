@@ -1,0 +1,39 @@
+import type { AudioOutput } from '../../playback/output';
+import { Anchor } from './anchor';
+import type { AudioHost } from './audioHost';
+import { ExpoDeck } from './expoDeck';
+
+/** Omitted fields reset, and the other interruption modes do not pause for a call. */
+const AUDIO_MODE = {
+  playsInSilentMode: true,
+  shouldPlayInBackground: true,
+  interruptionMode: 'doNotMix',
+} as const;
+
+/** The one adapter between the engine and expo-audio, on iOS, Android and in the browser. */
+export function createAudioOutput(host: AudioHost): AudioOutput {
+  const decks = new Set<ExpoDeck>();
+  const anchor = new Anchor(host, () => [...decks].some((deck) => deck.isSounding));
+  let modeSet: Promise<void> | undefined;
+
+  return {
+    now: host.now,
+    wakeAfter: host.wakeAfter,
+    volumeLagsLikeStart: host.os === 'web',
+    openDeck(track, fromMs, listener) {
+      // Not for every deck: on Android each call also resets the speakerphone.
+      modeSet ??= host.setAudioModeAsync(AUDIO_MODE).catch(host.reportFailure);
+      const opening = modeSet.then(() => host.openTrackAudio(track));
+      const deck: ExpoDeck = new ExpoDeck(host, opening, fromMs, listener, () => decks.delete(deck));
+      decks.add(deck);
+      return deck;
+    },
+    hold: (nowPlaying, listener) => anchor.hold(nowPlaying, listener),
+    letGo: () => anchor.letGo(),
+    close() {
+      anchor.close();
+      // On iOS a tutorial's video player rewrites the session that both share.
+      if (host.os === 'ios') modeSet = undefined;
+    },
+  };
+}

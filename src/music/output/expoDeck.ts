@@ -1,0 +1,142 @@
+import type { AudioPlayer, AudioStatus } from 'expo-audio';
+import type { Deck, DeckListener } from '../../playback/output';
+import type { AudioHost, OpenedAudio } from './audioHost';
+import { disposePlayer, isPausedNow, saysPaused } from './players';
+
+/** With a phone locked, these events are the only clock. */
+const UPDATE_INTERVAL_MS = 50;
+const OVERDUE_MS = 250;
+const END_MARGIN_MS = 150;
+const UNDER_WAY_MS = 50;
+/** A larger move than this was a headset's or a car's seek, not playback. */
+const JUMP_MS = 700;
+
+/** A deck on one expo-audio player. It undoes whatever the app did not ask for. */
+export class ExpoDeck implements Deck {
+  private phase: 'opening' | 'loading' | 'seeking' | 'ready' | 'playing' | 'disposed' = 'opening';
+  private player: AudioPlayer | null = null;
+  private audio: OpenedAudio | null = null;
+  private subscription: { remove(): void } | null = null;
+  private heardAt = 0;
+  private playedAt = 0;
+  private last: { positionMs: number; at: number };
+
+  constructor(
+    private readonly host: AudioHost,
+    opening: Promise<OpenedAudio>,
+    private readonly fromMs: number,
+    private readonly listener: DeckListener,
+    private readonly onDisposed: () => void,
+  ) {
+    this.last = { positionMs: fromMs, at: 0 };
+    opening.then((audio) => this.load(audio)).catch((error: unknown) => this.fail(error));
+  }
+
+  get isSounding(): boolean {
+    return this.phase === 'playing' && this.player !== null && !isPausedNow(this.player);
+  }
+
+  play(): void {
+    this.phase = 'playing';
+    this.playedAt = this.heardAt = this.last.at = this.host.now();
+    try {
+      this.player?.play();
+    } catch {
+      // iOS refuses to start during a call.
+      this.listener.onInterrupted();
+    }
+  }
+
+  setLevel(level: number): void {
+    if (this.player && this.audio) this.player.volume = level * this.audio.volume;
+  }
+
+  poll(): void {
+    // A browser reports only four times a second, but costs nothing to ask.
+    const isOverdue = this.host.os === 'web' || this.host.now() - this.heardAt > OVERDUE_MS;
+    if (this.player && isOverdue && this.phase !== 'ready') this.read(this.player, this.player.currentStatus);
+  }
+
+  dispose(): void {
+    this.phase = 'disposed';
+    this.subscription?.remove();
+    if (this.player) disposePlayer(this.player);
+    this.audio?.close();
+    this.player = this.audio = this.subscription = null;
+    this.onDisposed();
+  }
+
+  private load(audio: OpenedAudio): void {
+    if (this.phase === 'disposed') return audio.close();
+    this.audio = audio;
+    const options = { updateInterval: UPDATE_INTERVAL_MS, keepAudioSessionActive: true };
+    const player = (this.player = this.host.createAudioPlayer({ uri: audio.uri }, options));
+    player.volume = 0;
+    this.phase = 'loading';
+    this.heardAt = this.host.now();
+    this.subscription = player.addListener('playbackStatusUpdate', (status) => this.read(player, status));
+  }
+
+  private read(player: AudioPlayer, status: AudioStatus): void {
+    if (this.phase === 'disposed') return;
+    this.heardAt = this.host.now();
+    if (status.error) return this.fail(new Error(status.error));
+    if (this.phase === 'playing') return this.readPlaying(player, status);
+    // A browser's status always says loaded.
+    if (this.phase === 'loading' && status.isLoaded && player.isLoaded)
+      this.cue(player, status.duration * 1000);
+    if (this.phase === 'ready' && (status.playing || this.isFarFrom(this.fromMs, status))) {
+      player.pause();
+      if (player.currentTime * 1000 !== this.fromMs) this.seek(player, this.fromMs);
+    }
+  }
+
+  private cue(player: AudioPlayer, durationMs: number): void {
+    this.phase = 'seeking';
+    const announce = (): void => {
+      if (this.phase !== 'seeking') return;
+      this.phase = 'ready';
+      this.listener.onReady(durationMs);
+    };
+    if (this.fromMs === 0) announce();
+    else this.seek(player, this.fromMs, announce);
+  }
+
+  private readPlaying(player: AudioPlayer, status: AudioStatus): void {
+    const positionMs = status.currentTime * 1000;
+    const isAtEnd = status.duration > 0 && positionMs >= status.duration * 1000 - END_MARGIN_MS;
+    if (status.didJustFinish || (isAtEnd && saysPaused(status))) return this.listener.onEnded();
+    if (status.mediaServicesDidReset || this.wasPaused(player, status)) return this.listener.onInterrupted();
+    if (!this.isJump(positionMs)) {
+      if (positionMs > this.last.positionMs) this.last = { positionMs, at: this.heardAt };
+      return this.listener.onPosition(positionMs);
+    }
+    if (this.isJump(player.currentTime * 1000))
+      this.seek(player, this.last.positionMs + this.heardAt - this.last.at);
+  }
+
+  private wasPaused(player: AudioPlayer, status: AudioStatus): boolean {
+    if (!saysPaused(status)) return false;
+    // Once a phone's player is under way the event is believed, even if the library has since resumed it.
+    const isUnderWay = this.host.os !== 'web' && status.currentTime * 1000 > this.fromMs + UNDER_WAY_MS;
+    return isUnderWay || isPausedNow(player);
+  }
+
+  private isJump(positionMs: number): boolean {
+    const furthestMs = this.fromMs + (this.heardAt - this.playedAt) * 1.001;
+    return positionMs < this.last.positionMs - JUMP_MS || positionMs > furthestMs + JUMP_MS;
+  }
+
+  private isFarFrom(positionMs: number, status: AudioStatus): boolean {
+    return Math.abs(status.currentTime * 1000 - positionMs) > JUMP_MS;
+  }
+
+  private seek(player: AudioPlayer, positionMs: number, onDone?: () => void): void {
+    // Without these tolerances iOS lands wherever is quickest.
+    player.seekTo(positionMs / 1000, 0, 0).then(onDone, (error: unknown) => this.fail(error));
+  }
+
+  private fail(error: unknown): void {
+    if (this.phase !== 'disposed') this.listener.onFailed(error);
+  }
+}

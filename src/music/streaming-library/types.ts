@@ -1,0 +1,27 @@
+import type { OfflineState, TrackRef } from '../../domain/schemas';
+import type { OpenedUri } from '../../shared/services/files';
+
+export type AuthorisationStatus = 'undetermined' | 'granted' | 'denied';
+
+/** `peakDbfs` is the library's loudness value, where it has one. */
+export type LibraryTrack = Pick<
+  TrackRef,
+  'sourceId' | 'title' | 'artist' | 'durationMs' | 'peakDbfs' | 'offlineState'
+>;
+
+/**
+ * The user's music library. It has no player of its own, since fades and crossfades need two under the app's
+ * control: the engine plays a track, and prepares the next, by calling `open`.
+ */
+export interface StreamingLibrary {
+  kind: 'device' | 'sample';
+  authorisationStatus: () => Promise<AuthorisationStatus>;
+  requestAuthorisation: () => Promise<void>;
+  /** Only where the app, and not the system, holds the permission. */
+  revokeAuthorisation?: () => Promise<void>;
+  /** The tracks whose title or artist holds every word of the query. */
+  search: (query: string) => Promise<LibraryTrack[]>;
+  availability: (sourceId: string) => Promise<Exclude<OfflineState, 'unauthorised'>>;
+  download: (sourceId: string) => Promise<void>;
+  open: (sourceId: string) => Promise<OpenedUri>;
+}

@@ -1,0 +1,28 @@
+import { playerVolume } from '../../domain/gain';
+import { checkStoredAudio, openStoredAudio } from '../import';
+import { demoAudio } from '../bundled';
+import { listDownloads, readDownload } from '../originals';
+import type { TrackSource } from './types';
+
+const storedPath = async (sourceId: string): Promise<string | null> =>
+  (await readDownload(sourceId))?.path ?? null;
+
+/** A download from the catalogue, or one of the five Originals that the demo bundles. */
+export const originalSource: TrackSource = {
+  async open({ sourceId, gainDb }) {
+    const demoId = demoAudio.idOf(sourceId);
+    if (demoId) return { ...(await demoAudio.open(demoId)), volume: playerVolume(gainDb) };
+    const path = await storedPath(sourceId);
+    if (!path) throw new Error('This Original is not downloaded');
+    return openStoredAudio(path, gainDb);
+  },
+  async check({ sourceId }) {
+    const demoId = demoAudio.idOf(sourceId);
+    const isHere = demoId
+      ? demoAudio.tryToKeep(demoId)
+      : checkStoredAudio((await storedPath(sourceId)) ?? '');
+    return (await isHere) ? 'ready' : 'needsDownload';
+  },
+  storedPath,
+  keptPaths: async () => (await listDownloads()).map(({ path }) => path),
+};

@@ -1,0 +1,45 @@
+import { useQuery } from '@tanstack/react-query';
+import type { CatalogueRecord } from '../../domain/api';
+import { hasFullAccess } from '../../domain/tiers';
+import { api, failureCodeOf } from '../../shared/services/api';
+import { fetchCatalogue, listDownloads, readCachedCatalogue } from '../../music/originals';
+import type { DownloadedAudio } from '../../music/originals';
+import { currentTier } from '../billing/entitlementStore';
+import { useDeviceQuery, ON_EACH_OPENING } from './useDeviceQuery';
+
+export async function refreshCatalogue(): Promise<CatalogueRecord[]> {
+  try {
+    return await fetchCatalogue();
+  } catch (error) {
+    // The server has lost its data. Where there is a pairing to lose, the Sync screen asks first.
+    if (failureCodeOf(error) !== 'unknown_install' || hasFullAccess(currentTier())) throw error;
+    await api.install.forget();
+    return fetchCatalogue();
+  }
+}
+
+interface Catalogue {
+  /** The cached entries until the server answers. */
+  records: CatalogueRecord[];
+  downloads: DownloadedAudio[];
+  isLoading: boolean;
+  isUnreachable: boolean;
+  retry: () => void;
+}
+
+export function useCatalogue(): Catalogue {
+  const cached = useQuery({
+    ...ON_EACH_OPENING,
+    queryKey: ['cachedOriginals'],
+    queryFn: readCachedCatalogue,
+  });
+  const fresh = useQuery({ ...ON_EACH_OPENING, queryKey: ['originals'], queryFn: refreshCatalogue });
+  const downloads = useDeviceQuery(['downloadedOriginals'], listDownloads);
+  return {
+    records: downloads.isPending ? [] : (fresh.data ?? cached.data ?? []),
+    downloads: downloads.data ?? [],
+    isLoading: fresh.isFetching || cached.isPending || downloads.isPending,
+    isUnreachable: fresh.isError,
+    retry: () => void fresh.refetch(),
+  };
+}

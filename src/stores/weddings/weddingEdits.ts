@@ -1,0 +1,74 @@
+import type { WeddingChange } from '../../domain/changes';
+import { findEditProblem } from '../../domain/editRules';
+import { newWedding } from '../../domain/records';
+import type { Moment, Wedding } from '../../domain/schemas';
+import { stampChanges } from '../../domain/stamps';
+import { canAddWedding, canEditWedding } from '../../domain/tiers';
+import { rulesText } from '../../i18n/rules';
+import { describeEditProblem } from '../../shared/utils/describeRules';
+import { newId } from '../../shared/utils/newId';
+import { currentTier, useTier } from '../billing/entitlementStore';
+import { updateSettings, useSettings } from '../persistence/settingsStore';
+import { getWedding, getWeddings, putWedding, useWeddings } from './weddingsStore';
+
+export type EditResult = { ok: true; wedding: Wedding } | { ok: false; message: string };
+
+const refuse = (message: string): EditResult => ({ ok: false, message });
+
+function applyChange(before: Wedding, change: WeddingChange): EditResult {
+  const wedding = stampChanges(before, change(before), new Date());
+  const problem = findEditProblem(before, wedding);
+  return problem ? refuse(describeEditProblem(problem)) : { ok: true, wedding };
+}
+
+/** What an edit would give, without making it. */
+export function checkEdit(weddingId: string, change: WeddingChange): EditResult {
+  const wedding = getWedding(weddingId);
+  if (!wedding) return refuse(rulesText.weddingGone);
+  const isEditable = canEditWedding(
+    wedding,
+    currentTier(),
+    getWeddings(),
+    useSettings.getState().editableWeddingId,
+  );
+  return isEditable ? applyChange(wedding, change) : refuse(rulesText.readOnly);
+}
+
+/** The one path that every edit takes: tier, rules, stamps, storage. */
+export function editWedding(weddingId: string, change: WeddingChange): EditResult {
+  const result = checkEdit(weddingId, change);
+  if (result.ok && result.wedding !== getWedding(weddingId)) putWedding(result.wedding);
+  return result;
+}
+
+/** Adds a wedding, with moments if it is a duplicate or the demo, and makes it the active one. */
+export function createWedding(
+  details: Pick<Wedding, 'name' | 'date'> & { moments?: Moment[]; isDemo?: boolean },
+): EditResult {
+  const { moments = [], isDemo = false } = details;
+  if (!isDemo && !canAddWedding(currentTier(), getWeddings())) return refuse(rulesText.weddingCap);
+  const empty = { ...newWedding(newId(), details, new Date()), isDemo };
+  const result = applyChange(empty, (wedding) => ({ ...wedding, moments }));
+  if (result.ok) {
+    putWedding(result.wedding);
+    updateSettings({ activeWeddingId: result.wedding.id });
+  }
+  return result;
+}
+
+export function useCanEdit(weddingId: string): boolean {
+  const tier = useTier();
+  const chosenId = useSettings((settings) => settings.editableWeddingId);
+  return useWeddings(({ byId }) => {
+    const wedding = byId[weddingId];
+    return (
+      wedding !== undefined &&
+      (tier === 'pro' || canEditWedding(wedding, tier, Object.values(byId), chosenId))
+    );
+  });
+}
+
+export function useCanAddWedding(): boolean {
+  const tier = useTier();
+  return useWeddings(({ byId }) => canAddWedding(tier, Object.values(byId)));
+}
