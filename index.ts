@@ -1,8 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
-import { startCrashReports } from './src/shared/services/crash-reports';
-import { keepAppOffline } from './src/shared/services/offline-app';
+import { startProcess } from './src/stores/startUp';
 
-startCrashReports();
-keepAppOffline();
+startProcess();
 registerRootComponent(App);

@@ -1,10 +1,14 @@
 import { useEffect, useState } from 'react';
+import { reportFailure, startCrashReports } from '../shared/services/crash-reports';
+import { keepAppOffline } from '../shared/services/offline-app';
+import { reminders } from '../shared/services/reminders';
 import { startAudioCleanUp } from './backups/audioCleanUp';
 import { useAutomaticBackups } from './backups/useAutomaticBackups';
 import { loadEntitlement, watchEntitlement } from './billing/entitlementStore';
-import { watchReadiness } from './music/readiness';
-import { watchReminders } from './reminders/reminderChecks';
+import { recheckReadiness, watchReadiness } from './music/readiness';
+import { checkReminders, watchReminders } from './reminders/reminderChecks';
 import { watchReminderTaps } from './reminders/reminderTaps';
+import { useIsLive } from './live/liveGate';
 import { loadSavedLive, reopenLive } from './live/liveStore';
 import { loadSettings } from './persistence/settingsStore';
 import { useStorageHealth } from './persistence/storageHealth';
@@ -34,6 +38,35 @@ const SERVICES: (() => () => void)[] = [
   watchReminderTaps,
 ];
 
+let storeUsers = 0;
+let loading: Promise<unknown> = Promise.resolve();
+
+/** The screens and the system's daily task share the stores: whichever comes first loads them. */
+function openStores(): { loaded: Promise<unknown>; close: () => void } {
+  if (storeUsers++ === 0) loading = Promise.all(LOADS.map((load) => load()));
+  return { loaded: loading, close: () => void storeUsers-- };
+}
+
+/** The system may start the bundle for this alone, with no screen. */
+async function runDailyCheck(): Promise<void> {
+  if (useIsLive.getState()) return;
+  const { loaded, close } = openStores();
+  try {
+    await loaded;
+    await recheckReadiness();
+    await checkReminders();
+  } finally {
+    close();
+  }
+}
+
+/** What must be in place while the bundle loads, screens or none. */
+export function startProcess(): void {
+  startCrashReports();
+  keepAppOffline();
+  reminders.checkDaily(runDailyCheck).catch((error: unknown) => reportFailure('reminders', error));
+}
+
 export const retryAppStart = (): void => useStorageHealth.setState({ hasFailedLoad: false });
 
 /** Loads the stores and starts the background work. True once the app can be shown. */
@@ -41,14 +74,16 @@ export function useAppStart(): boolean {
   const [isLoaded, setIsLoaded] = useState(false);
   const hasFailedLoad = useStorageHealth((health) => health.hasFailedLoad);
   useEffect(() => {
-    if (hasFailedLoad) return;
-    Promise.all(LOADS.map((load) => load())).then(
+    if (hasFailedLoad) return undefined;
+    const { loaded, close } = openStores();
+    loaded.then(
       () => {
         reopenLive();
         setIsLoaded(true);
       },
       () => useStorageHealth.setState({ hasFailedLoad: true }),
     );
+    return close;
   }, [hasFailedLoad]);
   useAutomaticBackups(isLoaded);
   useEffect(() => {

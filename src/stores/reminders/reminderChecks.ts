@@ -6,10 +6,9 @@ import { reportFailure } from '../../shared/services/crash-reports';
 import { reminders, type Reminder, type ReminderPermission } from '../../shared/services/reminders';
 import { describeReminder } from '../../shared/utils/describeReminders';
 import { onForeground } from '../../shared/utils/onForeground';
-import { currentTier, loadEntitlement, useEntitlement } from '../billing/entitlementStore';
-import { useIsLive, whenNotLive } from '../live/liveGate';
-import { recheckReadiness } from '../music/readiness';
-import { getWeddings, loadWeddings, useWeddings } from '../weddings/weddingsStore';
+import { currentTier, useEntitlement } from '../billing/entitlementStore';
+import { whenNotLive } from '../live/liveGate';
+import { getWeddings, useWeddings } from '../weddings/weddingsStore';
 
 /** A check waits for this much quiet, so it never competes with a launch or a run of taps. */
 const QUIET_MS = 1500;
@@ -58,7 +57,6 @@ async function reschedule(wanted: Wanted[]): Promise<void> {
   }
 }
 
-let isWatching = false;
 let hasAskedSinceLaunch = false;
 
 async function permissionFor(wanted: Wanted[]): Promise<ReminderPermission> {
@@ -113,23 +111,11 @@ export function watchReminders(): () => void {
     useEntitlement.subscribe(checkSoon),
     onForeground(checkSoon),
   ];
-  isWatching = true;
   hasAskedSinceLaunch = false;
   checkSoon();
   return () => {
-    isWatching = false;
     clearTimeout(timer);
     leaving.remove();
     stops.forEach((stop) => stop());
   };
 }
-
-/** The system may start the bundle for this alone, with no screen and nothing loaded. */
-async function checkInBackground(): Promise<void> {
-  if (useIsLive.getState()) return;
-  if (!isWatching) await Promise.all([loadEntitlement(), loadWeddings()]);
-  await recheckReadiness();
-  await checkReminders();
-}
-
-reminders.checkDaily(checkInBackground).catch((error: unknown) => reportFailure('reminders', error));

@@ -12,6 +12,7 @@ import { useIsLive } from '../../../stores/live/liveGate';
 import { useSettings } from '../../../stores/persistence/settingsStore';
 import { editWedding } from '../../../stores/weddings/weddingEdits';
 import { useWeddings } from '../../../stores/weddings/weddingsStore';
+import { startProcess } from '../../../stores/startUp';
 import { centre, notificationsModule, resetCentre } from './notificationCentre';
 
 jest.unmock('../../../shared/services/reminders/deviceReminders');
@@ -22,6 +23,7 @@ jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1 },
 }));
 jest.useFakeTimers();
+startProcess();
 
 const UNASKED = {
   status: Platform.OS === 'android' ? 'denied' : 'undetermined',
