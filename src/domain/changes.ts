@@ -28,7 +28,7 @@ export const addMoments = (added: Moment[]): WeddingChange =>
 
 export const updateMoment = (
   momentId: string,
-  fields: Partial<Pick<Moment, 'name' | 'note' | 'fadeOutSec' | 'crossfadeSec' | 'loopMode'>>,
+  fields: Partial<Omit<Moment, 'id' | 'weddingId' | 'position' | 'updatedAt' | 'tracks'>>,
 ): WeddingChange => withMoment(momentId, (moment) => ({ ...moment, ...fields }));
 
 export const moveMoment = (momentId: string, toIndex: number): WeddingChange =>

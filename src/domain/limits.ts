@@ -16,4 +16,6 @@ export const FADE_OUT_SEC = { min: 2, max: 15, initial: 5 } as const;
 export const CROSSFADE_SEC = { min: 0, max: 10 } as const;
 /** A fade-in that is switched off is stored as zero. */
 export const FADE_IN_SEC = { min: 0.5, max: 10 } as const;
+/** A moment's Volume only turns down. */
+export const VOLUME_DB = { min: -20, max: 0 } as const;
 export const GAIN_DB = { min: -20, max: 12 } as const;

@@ -9,7 +9,7 @@ function lastWritten<Item extends Wedding | Moment | TrackRef>(ours: Item, their
 
 /**
  * Merges two copies of one wedding record by record; any order of merges ends the same. A delete is
- * final, since ids are never reused. Each track that `ours` has keeps our `offlineState`.
+ * final, since ids are never reused. Each track that `ours` has keeps our `offlineState` and `sound`.
  */
 export function mergeWeddings(ours: Wedding, theirs: Wedding): Wedding {
   const deletions = { ...ours.deletions };
@@ -38,6 +38,7 @@ export function mergeWeddings(ours: Wedding, theirs: Wedding): Wedding {
     tracks: mergeLists(moment.tracks, (first, second) => ({
       ...lastWritten(first, second),
       offlineState: first.offlineState,
+      sound: first.sound,
     })),
   }));
   return { ...lastWritten(ours, theirs), moments, deletions };

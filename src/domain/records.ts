@@ -31,6 +31,9 @@ export function newMoment(id: string, name: string): Moment {
     fadeOutSec: FADE_OUT_SEC.initial,
     crossfadeSec: 0,
     loopMode: 'off',
+    closeGaps: true,
+    matchLoudness: false,
+    volumeDb: 0,
     tracks: [],
   };
 }
@@ -39,7 +42,7 @@ export type TrackDetails = Pick<
   TrackRef,
   'source' | 'sourceId' | 'title' | 'artist' | 'durationMs' | 'peakDbfs'
 > &
-  Partial<Pick<TrackRef, 'gainDb' | 'offlineState'>>;
+  Partial<Pick<TrackRef, 'fileName' | 'gainDb' | 'offlineState' | 'sound'>>;
 
 export function newTrack(id: string, details: TrackDetails): TrackRef {
   return {
@@ -50,6 +53,7 @@ export function newTrack(id: string, details: TrackDetails): TrackRef {
     sourceId: details.sourceId,
     title: shorten(details.title, LIMITS.trackText),
     artist: shorten(details.artist, LIMITS.trackText),
+    fileName: shorten(details.fileName ?? '', LIMITS.trackText),
     durationMs: details.durationMs,
     trimStartMs: 0,
     trimEndMs: details.durationMs,
@@ -58,6 +62,7 @@ export function newTrack(id: string, details: TrackDetails): TrackRef {
     peakDbfs: details.peakDbfs,
     gainDb: details.gainDb ?? normalisationGainDb(details.peakDbfs),
     offlineState: details.offlineState ?? 'ready',
+    sound: details.sound ?? null,
   };
 }
 

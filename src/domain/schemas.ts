@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { CROSSFADE_SEC, FADE_IN_SEC, FADE_OUT_SEC, GAIN_DB, LIMITS } from './limits';
+import { CROSSFADE_SEC, FADE_IN_SEC, FADE_OUT_SEC, GAIN_DB, LIMITS, VOLUME_DB } from './limits';
+import { soundSchema } from './sound';
 
 export const idSchema = z.uuid();
 /** Always UTC with milliseconds, so that stamps compare as strings. */
@@ -18,6 +19,8 @@ export const trackSchema = z
     sourceId: z.string().min(1).max(1024),
     title: z.string().max(LIMITS.trackText),
     artist: z.string().max(LIMITS.trackText),
+    /** The name of the file that the user chose, where there was one. */
+    fileName: z.string().max(LIMITS.trackText).default(''),
     durationMs: z.int().positive(),
     trimStartMs: z.int().nonnegative(),
     trimEndMs: z.int().positive(),
@@ -26,6 +29,8 @@ export const trackSchema = z
     peakDbfs: z.number().nullable(),
     gainDb: z.number().min(GAIN_DB.min).max(GAIN_DB.max),
     offlineState: z.enum(['ready', 'needsDownload', 'missing', 'unauthorised']),
+    /** Of this device's copy of the audio, so it never syncs. Null until that is measured. */
+    sound: soundSchema.nullable().default(null),
   })
   .refine(
     (track) =>
@@ -41,6 +46,9 @@ export const momentSchema = z.object({
   fadeOutSec: z.int().min(FADE_OUT_SEC.min).max(FADE_OUT_SEC.max),
   crossfadeSec: z.int().min(CROSSFADE_SEC.min).max(CROSSFADE_SEC.max),
   loopMode: z.enum(['off', 'track', 'moment']),
+  closeGaps: z.boolean().default(true),
+  matchLoudness: z.boolean().default(false),
+  volumeDb: z.int().min(VOLUME_DB.min).max(VOLUME_DB.max).default(0),
   tracks: z.array(trackSchema).max(LIMITS.tracks),
 });
 

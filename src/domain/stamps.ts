@@ -2,8 +2,8 @@ import { assignPositions } from './positions';
 import { allRecords, indexById } from './records';
 import type { Moment, TrackRef, Wedding } from './schemas';
 
-/** Children, bookkeeping, and the one field that belongs to a single device. */
-const NOT_CONTENT = new Set(['moments', 'tracks', 'deletions', 'updatedAt', 'offlineState']);
+/** Children, bookkeeping, and the fields that belong to a single device. */
+const NOT_CONTENT = new Set(['moments', 'tracks', 'deletions', 'updatedAt', 'offlineState', 'sound']);
 
 /** A record's own shared fields, as text that is equal exactly when they are. */
 export const contentOf = (record: Wedding | Moment | TrackRef): string =>

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
-/** Of everything that the app stores on a device, backup files included. */
-export const FORMAT_VERSION = 1;
+/**
+ * Of everything that the app stores on a device, backup files included. Version 2 only adds fields, so the
+ * schemas' defaults are the migration from version 1.
+ */
+export const FORMAT_VERSION = 2;
 
 export type Unreadable = 'damaged' | 'newer';
 export type Decoded<Value> = { ok: true; value: Value } | { ok: false; reason: Unreadable };

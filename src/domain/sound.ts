@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+/** What import measured in a recording. Times are from the start of its file. */
+export const soundSchema = z.object({
+  /** Integrated loudness before any gain. Null for a recording that is wholly silent. */
+  loudnessLufs: z.number().nullable(),
+  /** Where its silence ends, however faint what follows. */
+  firstSoundMs: z.int().nonnegative(),
+  /** Between these lies its music, which is what a crossfade joins. */
+  musicStartMs: z.int().nonnegative(),
+  musicEndMs: z.int().nonnegative(),
+});
+
+export type Sound = z.infer<typeof soundSchema>;
