@@ -1,3 +1,5 @@
+import { isolated } from './names';
+
 const count = (amount: number, one: string, many: string): string =>
   amount === 1 ? one : `${amount} ${many}`;
 
@@ -23,11 +25,11 @@ export const remindersText = {
   },
   noMoments: 'There are no moments yet.',
   allReady: 'Every moment has music, ready to play offline.',
-  tomorrow: (name: string): string => `${name} is tomorrow`,
+  tomorrow: (name: string): string => `${isolated(name)} is tomorrow`,
   weeklySummary: 'Your weekly summary',
   needAttention: (weddings: number): string =>
     weddings === 0
       ? 'No wedding needs attention'
       : `${count(weddings, '1 wedding needs', 'weddings need')} attention`,
-  startingWith: (name: string): string => `. The nearest is ${name}`,
+  startingWith: (name: string): string => `. The nearest is ${isolated(name)}`,
 };

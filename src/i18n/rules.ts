@@ -1,3 +1,5 @@
+import { quoted } from './names';
+
 const seconds = (value: number): string => `${Number(value.toFixed(1))} s`;
 
 /** Words for the product's rules, which several features show. */
@@ -19,13 +21,13 @@ export const rulesText = {
     unboosted: (): string => '0 dB (cannot be boosted)',
   },
   readiness: {
-    emptyMoment: (moment: string): string => `“${moment}” has no music.`,
-    needsDownload: (title: string): string => `“${title}” is not downloaded.`,
-    missing: (title: string): string => `The file for “${title}” is missing.`,
-    unauthorised: (title: string): string => `“${title}” needs access to the streaming library.`,
+    emptyMoment: (moment: string): string => `${quoted(moment)} has no music.`,
+    needsDownload: (title: string): string => `${quoted(title)} is not downloaded.`,
+    missing: (title: string): string => `The file for ${quoted(title)} is missing.`,
+    unauthorised: (title: string): string => `${quoted(title)} needs access to the streaming library.`,
   },
   cannotPlay: ([first = '', ...others]: string[]): string =>
-    `“${first}”${others.length > 0 ? ` and ${others.length} more` : ''} could not be played.`,
+    `${quoted(first)}${others.length > 0 ? ` and ${others.length} more` : ''} could not be played.`,
   weddingGone: 'This wedding no longer exists.',
   readOnly: 'This wedding is read-only. Make it the editable one in Weddings, or get a Professional Licence.',
   weddingCap: 'More than one wedding needs a Professional Licence.',
@@ -35,7 +37,7 @@ export const rulesText = {
   trimOutside: (length: string): string => `The trims must lie within the track, which is ${length} long.`,
   trimTooShort: 'The trimmed section must be at least 1 second long.',
   fadesTooLong: (title: string, lengthSec: number): string =>
-    `Fade-in plus fade-out must not exceed the trimmed length of “${title}” (${seconds(lengthSec)}).`,
+    `Fade-in plus fade-out must not exceed the trimmed length of ${quoted(title)} (${seconds(lengthSec)}).`,
   longestFadeOut: (value: number): string => `The longest fade-out it allows is ${seconds(value)}.`,
   longestFadeIn: (value: number): string => `The longest fade-in it allows is ${seconds(value)}.`,
   shortestSection: (value: number): string => `These fades need at least ${seconds(value)} of it.`,

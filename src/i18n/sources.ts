@@ -1,4 +1,5 @@
 import { counted } from './common';
+import { quoted } from './names';
 
 export const sourcesText = {
   add: 'Add',
@@ -13,10 +14,11 @@ export const sourcesText = {
   preparing: 'Preparing the download…',
   cancelDownload: (title: string): string => `Cancel download of ${title}`,
   downloadFailed: (title: string): string =>
-    `“${title}” could not be downloaded. Check the connection and try again.`,
-  storageFull: (title: string): string => `There is no room for “${title}”. Free some space and try again.`,
+    `${quoted(title)} could not be downloaded. Check the connection and try again.`,
+  storageFull: (title: string): string =>
+    `There is no room for ${quoted(title)}. Free some space and try again.`,
   withdrawn: (title: string): string =>
-    `“${title}” is no longer in the library. Replace it with another track.`,
+    `${quoted(title)} is no longer in the library. Replace it with another track.`,
   accessFailed: 'Access to the library could not be changed. Try again.',
   tryAgain: 'Try again',
   noMatch: { title: 'No tracks match', hint: 'Try fewer or different words.' },

@@ -1,4 +1,5 @@
 import { counted } from './common';
+import { quoted } from './names';
 
 export const weddingsText = {
   title: 'Weddings',
@@ -31,7 +32,7 @@ export const weddingsText = {
   },
   delete: 'Delete',
   confirmDelete: {
-    title: (name: string): string => `Delete “${name}”?`,
+    title: (name: string): string => `Delete ${quoted(name)}?`,
     message: 'A backup is made first. You can restore it from Backups in Settings.',
     action: 'Delete wedding',
   },
@@ -40,7 +41,7 @@ export const weddingsText = {
     name: 'Wedding name',
     namePlaceholder: 'e.g. Our wedding',
     copySuffix: ' (copy)',
-    copyHint: (name: string): string => `The copy gets every moment, track and timing of “${name}”.`,
+    copyHint: (name: string): string => `The copy gets every moment, track and timing of ${quoted(name)}.`,
     date: 'Wedding date',
     dateHint: 'Optional. It sets your countdown and reminders.',
     dateRule: 'Enter the whole date, with a four-digit year, or leave it empty.',

@@ -41,6 +41,7 @@ export type RootStackParams = {
   Purchase: undefined;
   GoLive: undefined;
   Live: undefined;
+  Rehearsal: { weddingId: string; momentId?: string };
 };
 
 /**
