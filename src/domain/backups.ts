@@ -10,7 +10,15 @@ import { shorten } from './text';
 
 const FILE_FORMAT = 'wedding-music-playlist-backup';
 
-export const triggerSchema = z.enum(['daily', 'change', 'preDeleteMoment', 'preDeleteWedding']);
+export const triggerSchema = z.enum([
+  'daily',
+  'change',
+  'manual',
+  'preDeleteMoment',
+  'preDeleteWedding',
+  'preReplace',
+  'syncConflict',
+]);
 
 const backupSchema = z.object({
   id: idSchema,

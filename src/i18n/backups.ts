@@ -17,8 +17,11 @@ export const backupsText = {
   triggers: {
     daily: 'Daily backup',
     change: 'After changes',
+    manual: 'Made by you',
     preDeleteMoment: 'Before a moment was deleted',
     preDeleteWedding: 'Before the wedding was deleted',
+    preReplace: 'Before a wedding file replaced it',
+    syncConflict: "Before another device's edit replaced one of yours",
   },
   contents: (moments: number, tracks: number): string =>
     `${counted(moments, 'moment')}, ${counted(tracks, 'track')}`,

@@ -41,7 +41,7 @@ test('a backup file cut short anywhere is damaged', () => {
 });
 
 test('a backup file of a later version is told from a damaged one', () => {
-  expect(decodeBackup('{"version":2,"shape":"unknown"}')).toEqual({ ok: false, reason: 'newer' });
+  expect(decodeBackup('{"version":999,"shape":"unknown"}')).toEqual({ ok: false, reason: 'newer' });
   expect(decodeBackup('{"version":1,"shape":"unknown"}')).toEqual({ ok: false, reason: 'damaged' });
 });
 

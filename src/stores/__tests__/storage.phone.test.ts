@@ -91,7 +91,7 @@ test.each([
   ['blank', ' ', 'damaged'],
   ['out of range', encodeEnvelope({ ...wedding, name: '' }), 'damaged'],
   ["another wedding's", encodeEnvelope(aWedding()), 'damaged'],
-  ['from a newer version', JSON.stringify({ version: 2, data: wedding }), 'newer'],
+  ['from a newer version', JSON.stringify({ version: 999, data: wedding }), 'newer'],
 ])('a stored wedding that is %s is reported and never overwritten', async (_, text, reason) => {
   await AsyncStorage.setItem(KEY, text);
   await reopen();
@@ -103,7 +103,7 @@ test.each([
 });
 
 test('a wedding that a newer version rewrites while this one is open is not overwritten', async () => {
-  const text = JSON.stringify({ version: 2, data: {} });
+  const text = JSON.stringify({ version: 999, data: {} });
   await AsyncStorage.setItem(KEY, text);
   rename('Too late');
   await saveNow();

@@ -173,12 +173,12 @@ test('a damaged wedding that comes back, as by sync, says that it is unsaved unt
 
 test("a newer version's wedding stays where it is when its backup is restored", async () => {
   await backUpWedding(wedding, 'daily');
-  await AsyncStorage.setItem(KEY, '{"version":2}');
+  await AsyncStorage.setItem(KEY, '{"version":999}');
   await launchApp();
   expect(await screen.findByText(/Update the app/)).toBeVisible();
   await press('Restore latest backup');
   expect(names()).toEqual(['Zoë / Sam (restored)']);
-  expect(await AsyncStorage.getItem(KEY)).toBe('{"version":2}');
+  expect(await AsyncStorage.getItem(KEY)).toBe('{"version":999}');
 });
 
 test('storage that cannot be read at launch shows an error with a retry', async () => {
