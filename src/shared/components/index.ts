@@ -24,3 +24,4 @@ export { StepperSlider } from './StepperSlider';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';
 export { TwoColumns } from './TwoColumns';
+export { Waveform } from './Waveform';

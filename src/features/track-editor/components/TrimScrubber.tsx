@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '../../../domain/limits';
 import { trackEditorText } from '../../../i18n/trackEditor';
+import { Waveform } from '../../../shared/components';
 import { colors, spacing, tones } from '../../../shared/constants';
 import { usePreviewPlayheadMs } from '../../../stores/music/previewStore';
+import { useWaveform } from '../../../stores/music/useWaveform';
 import type { TrackDraft } from '../hooks/useTrackDraft';
-import { useWaveform } from '../hooks/useWaveform';
 import { HANDLE_REACH, TrimHandle } from './TrimHandle';
-import { Waveform } from './Waveform';
 
 const HEIGHT = 96;
 const text = trackEditorText.trim;
@@ -39,7 +39,7 @@ export function TrimScrubber({ draft, disabled }: Props): ReactElement {
         onLayout={({ nativeEvent }) => setWidth(Math.max(1, nativeEvent.layout.width))}
       >
         <View style={StyleSheet.absoluteFill}>
-          <Waveform bars={bars} width={width} height={HEIGHT} />
+          <Waveform bars={bars} durationMs={durationMs} width={width} height={HEIGHT} />
         </View>
         <View style={[styles.band, styles.cut, { left: 0, width: startMs * pointsPerMs }]} />
         <View style={[styles.band, styles.cut, { left: endMs * pointsPerMs, right: 0 }]} />
