@@ -9,7 +9,14 @@ export const weddingNameSchema = z.string().trim().min(1).max(LIMITS.weddingName
 export const weddingDateSchema = z.iso.date().nullable();
 export const momentNameSchema = z.string().trim().min(1).max(LIMITS.momentName);
 
-const orderedRecord = { id: idSchema, position: z.int(), updatedAt: stampSchema };
+const timedRecord = {
+  id: idSchema,
+  /** Orders a record's versions, so it runs ahead of the clock once any device's clock has. */
+  updatedAt: stampSchema,
+  /** When the edit was really made, where `updatedAt` does not say. */
+  editedAt: stampSchema.optional(),
+};
+const orderedRecord = { ...timedRecord, position: z.int() };
 
 export const trackSchema = z
   .object({
@@ -57,12 +64,11 @@ export const momentSchema = z.object({
  * fields alone, and `deletions` holds when each removed moment or track went.
  */
 export const weddingSchema = z.object({
-  id: idSchema,
+  ...timedRecord,
   name: weddingNameSchema,
   date: weddingDateSchema,
   isDemo: z.boolean(),
   createdAt: stampSchema,
-  updatedAt: stampSchema,
   syncEnabled: z.boolean(),
   moments: z.array(momentSchema),
   deletions: z.record(idSchema, stampSchema),

@@ -2,17 +2,37 @@ import { assignPositions } from './positions';
 import { allRecords, indexById } from './records';
 import type { Moment, TrackRef, Wedding } from './schemas';
 
+export type WeddingRecord = Wedding | Moment | TrackRef;
+
 /** Children, bookkeeping, and the fields that belong to a single device. */
-const NOT_CONTENT = new Set(['moments', 'tracks', 'deletions', 'updatedAt', 'offlineState', 'sound']);
+const NOT_CONTENT = new Set([
+  'moments',
+  'tracks',
+  'deletions',
+  'updatedAt',
+  'editedAt',
+  'offlineState',
+  'sound',
+]);
+
+/** A stamp this near to the time of its edit stands for that time. */
+const SAME_TIME_MS = 1000;
+
+export const contentFields = <Item extends WeddingRecord>(record: Item): (keyof Item & string)[] =>
+  (Object.keys(record) as (keyof Item & string)[]).filter((key) => !NOT_CONTENT.has(key));
 
 /** A record's own shared fields, as text that is equal exactly when they are. */
-export const contentOf = (record: Wedding | Moment | TrackRef): string =>
-  JSON.stringify(
-    record,
-    Object.keys(record)
-      .filter((key) => !NOT_CONTENT.has(key))
-      .sort(),
-  );
+export const contentOf = (record: WeddingRecord): string =>
+  JSON.stringify(record, contentFields(record).sort());
+
+export const editTimeOf = (record: WeddingRecord): number => Date.parse(record.editedAt ?? record.updatedAt);
+
+export function withTimes<Item extends WeddingRecord>(record: Item, stampMs: number, editTime: number): Item {
+  const timed = { ...record, updatedAt: new Date(stampMs).toISOString() };
+  if (Math.abs(stampMs - editTime) >= SAME_TIME_MS) timed.editedAt = new Date(editTime).toISOString();
+  else if (timed.editedAt) delete timed.editedAt;
+  return timed;
+}
 
 /** When anything in the wedding last changed. */
 export function latestStamp(wedding: Wedding): string {
@@ -29,11 +49,12 @@ export function latestStamp(wedding: Wedding): string {
  */
 export function stampChanges(before: Wedding, after: Wedding, now: Date): Wedding {
   // Later than anything seen, so an edit wins over what it replaced even on a slow clock.
-  const stamp = new Date(Math.max(now.getTime(), Date.parse(latestStamp(before)) + 1)).toISOString();
+  const stampMs = Math.max(now.getTime(), Date.parse(latestStamp(before)) + 1);
+  const stamp = new Date(stampMs).toISOString();
   const deletions = { ...before.deletions };
 
-  function stamped<Item extends Wedding | Moment | TrackRef>(old: Item | undefined, item: Item): Item {
-    return old && contentOf(old) === contentOf(item) ? item : { ...item, updatedAt: stamp };
+  function stamped<Item extends WeddingRecord>(old: Item | undefined, item: Item): Item {
+    return old && contentOf(old) === contentOf(item) ? item : withTimes(item, stampMs, now.getTime());
   }
 
   function stampList<Item extends Moment | TrackRef>(
@@ -63,7 +84,10 @@ export function stampChanges(before: Wedding, after: Wedding, now: Date): Weddin
     tracks: stampList(old?.tracks ?? [], moment.tracks, (track) => ({ ...track, momentId: moment.id })),
   }));
   const wedding = stamped(before, { ...after, moments, deletions });
-  return moments === before.moments && wedding.updatedAt === before.updatedAt ? before : wedding;
+  if (wedding.updatedAt === before.updatedAt) return moments === before.moments ? before : wedding;
+  // "Sync this wedding" is no edit of the name or date, and must not make an old one look recent.
+  const isOnlySwitched = contentOf({ ...wedding, syncEnabled: before.syncEnabled }) === contentOf(before);
+  return isOnlySwitched ? withTimes(wedding, stampMs, editTimeOf(before)) : wedding;
 }
 
 function sameOrNew<Item extends object>(old: Item | undefined, item: Item): Item {

@@ -10,7 +10,7 @@ const AFTER_EDIT_MS = 1500;
 const POLL_MS = 30_000;
 const RETRY_MS = { first: 5000, longest: 60_000 };
 
-export interface Scheduler {
+interface Scheduler {
   /** Resolves after a whole round that began after the call. It never rejects. */
   syncNow: () => Promise<void>;
   /** Lets a burst of edits share one round. */
@@ -59,7 +59,8 @@ export function createScheduler(): Scheduler {
   function syncNow(): Promise<void> {
     clearTimeout(editTimer);
     editTimer = undefined;
-    if (isLatestWaiting || !isSyncActive()) return latest;
+    if (!isSyncActive()) return Promise.resolve();
+    if (isLatestWaiting) return latest;
     isLatestWaiting = true;
     return (latest = latest.then(attempt));
   }

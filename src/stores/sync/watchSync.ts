@@ -7,18 +7,31 @@ import { onWeddingDeleted } from '../weddings/deletions';
 import { useEntitlement } from '../billing/entitlementStore';
 import { useWeddings } from '../weddings/weddingsStore';
 import { isWaiting } from '../persistence/writeQueue';
-import { createScheduler, hasUnsentWork, type Scheduler } from './scheduler';
+import { createScheduler, hasUnsentWork } from './scheduler';
 import { isUnsent } from './syncRound';
 import { isSyncActive, LEDGER_KEY, loadLedger, setAgreed, useLedger, useSyncProgress } from './syncState';
 
-let scheduler: Scheduler | undefined;
+const BEFORE_LIVE_MS = 1500;
 
-export const syncNow = async (): Promise<void> => scheduler?.syncNow();
+let scheduler = createScheduler();
+
+export const syncNow = (): Promise<void> => scheduler.syncNow();
+
+/** Resolves once other devices' edits are in, or after a short wait: no network may hold up a ceremony. */
+export function fetchBeforeLive(): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, BEFORE_LIVE_MS);
+    void syncNow().then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
 
 function noteUnsentWork(): void {
   if (!isSyncActive()) return;
   useSyncProgress.setState({ isBehind: true });
-  scheduler?.syncSoon();
+  scheduler.syncSoon();
 }
 
 /** Also while sync is off, or the wedding would come back when it is turned on again. */
@@ -33,21 +46,20 @@ function noteDelete(wedding: Wedding): void {
 
 /** Syncs at launch, soon after an edit, and on returning to the app or the network. */
 export function watchSync(): () => void {
-  const own = (scheduler = createScheduler());
   let wasActive = false;
   function followSwitch(): void {
     if (wasActive === isSyncActive()) return;
     wasActive = !wasActive;
     useSyncProgress.setState({ isBehind: true, problem: null });
-    void own.syncNow();
+    void syncNow();
   }
 
   const subscriptions = [
     AppState.addEventListener('change', (state) => {
       // Leaving may be the last chance to send.
-      if (state === 'active' || (isSyncActive() && hasUnsentWork())) void own.syncNow();
+      if (state === 'active' || (isSyncActive() && hasUnsentWork())) void syncNow();
     }),
-    addNetworkStateListener(() => void own.syncNow()),
+    addNetworkStateListener(() => void syncNow()),
   ];
   const stops = [
     useLedger.subscribe(followSwitch),
@@ -64,7 +76,8 @@ export function watchSync(): () => void {
   ];
   followSwitch();
   return () => {
-    own.stop();
+    scheduler.stop();
+    scheduler = createScheduler();
     subscriptions.forEach((subscription) => subscription.remove());
     stops.forEach((stop) => stop());
   };

@@ -13,7 +13,7 @@ import { setSyncOn } from '../syncActions';
 import { loadLedger, useSyncProgress } from '../syncState';
 import { syncNow, watchSync } from '../watchSync';
 
-let stopSync = () => {};
+export let stopSync = () => {};
 
 export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 export const momentNames = (wedding) => wedding.moments.map(({ name }) => name);

@@ -7,7 +7,7 @@ import { useIsLive } from '../../live/liveGate';
 import { editWedding } from '../../weddings/weddingEdits';
 import { getWedding } from '../../weddings/weddingsStore';
 import { setSyncOn } from '../syncActions';
-import { syncNow } from '../watchSync';
+import { fetchBeforeLive, syncNow } from '../watchSync';
 import {
   addSyncedWedding,
   addWedding,
@@ -18,6 +18,7 @@ import {
   puts,
   relaunch,
   setTier,
+  stopSync,
 } from './device';
 
 jest.mock('../../../shared/services/crash-reports');
@@ -138,4 +139,36 @@ test('a wedding that is too large is named, is not sent again, and holds back no
     'Small',
     { code: 'request_too_large', weddingName: 'Huge' },
   ]);
+});
+
+test('a round can be asked for before sync is being watched', async () => {
+  const { id } = await addSyncedWedding();
+  editElsewhere(id, rename('Theirs'));
+  stopSync();
+  await syncNow();
+  expect(getWedding(id).name).toBe('Theirs');
+});
+
+describe('before Live Mode', () => {
+  test('another device’s edit is fetched', async () => {
+    const { id } = await addSyncedWedding();
+    editElsewhere(id, rename('Theirs'));
+    await fetchBeforeLive();
+    expect(getWedding(id).name).toBe('Theirs');
+  });
+
+  test.each([
+    [true, 1500],
+    [false, 0],
+  ])('a server that hangs is not waited for (sync on: %s, %i ms)', async (isOn, waitMs) => {
+    await addSyncedWedding();
+    standIn.delayMs = 60_000;
+    void syncNow();
+    await pass();
+    setSyncOn(isOn);
+    const goLive = jest.fn();
+    void fetchBeforeLive().then(goLive);
+    await pass(waitMs);
+    expect(goLive).toHaveBeenCalled();
+  });
 });
