@@ -95,6 +95,7 @@ export const files: FileStore = {
     const file = locateOutside(outside);
     if (file.uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
   },
+  lend: async (path) => ({ uri: locateExisting(path).uri }),
   openUri: async (path) => ({ uri: locateExisting(path).uri, close: () => undefined }),
   exists: async (path) => locate(path).exists,
   async list(folder) {

@@ -1,6 +1,6 @@
 import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
 
-import { missingFileError } from './errors';
+import { isStorageFull, missingFileError } from './errors';
 import { checkedPath, isDirectlyInside } from './paths';
 import type { ByteSource, FileStore, OutsideFile } from './types';
 
@@ -16,16 +16,18 @@ const SECTION_BYTES = 64 * 1024 ** 2;
 
 const database = createStore('wedding-music-files', 'files-v1');
 
-const find = async (path: string): Promise<Blob | undefined> => get<Blob>(checkedPath(path), database);
-
 async function findExisting(path: string): Promise<Blob> {
-  const blob = await find(path);
-  if (!blob) throw missingFileError(path);
-  return blob;
+  const stored = await get<Blob | ArrayBuffer>(checkedPath(path), database);
+  if (!stored) throw missingFileError(path);
+  return stored instanceof Blob ? stored : new Blob([stored]);
 }
 
 async function put(path: string, blob: Blob): Promise<void> {
-  await set(checkedPath(path), blob, database);
+  await set(checkedPath(path), blob, database).catch(async (error: unknown) => {
+    if (isStorageFull(error)) throw error;
+    // A private WebKit window stores bytes, but no Blob.
+    await set(path, await blob.arrayBuffer(), database);
+  });
   // Otherwise a browser short of space may clear the music.
   void navigator.storage?.persist?.();
 }
@@ -73,12 +75,14 @@ export const files: FileStore = {
   openBytes: async (path) => bytesOf(await findExisting(path)),
   openOutsideBytes: async (file) => bytesOf(await fetchOutside(file)),
   discardOutside: async () => undefined,
+  lend: async (path) => ({ blob: await findExisting(path) }),
   async openUri(path) {
     const blob = await findExisting(path);
     const uri = URL.createObjectURL(blob.slice(0, blob.size, MEDIA_TYPES[path.split('.').pop() ?? '']));
     return { uri, close: () => URL.revokeObjectURL(uri) };
   },
-  exists: async (path) => (await find(path)) !== undefined,
+  exists: async (path) =>
+    (await database('readonly', (store) => promisifyRequest(store.count(checkedPath(path))))) > 0,
   async list(folder) {
     const range = IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
     const paths = await database('readonly', (store) => promisifyRequest(store.getAllKeys(range)));

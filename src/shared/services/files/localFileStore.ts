@@ -53,6 +53,7 @@ export const localFiles: LocalFileStore = {
   openBytes: async (path) => bytesInMemory(read(path)),
   openOutsideBytes: async (file) => bytesInMemory(await readOutside(file)),
   discardOutside: async ({ uri = '' }) => void outside.delete(uri),
+  lend: async (path) => ({ uri: localFiles.placeOutside(path, read(path)) }),
   async openUri(path) {
     read(path);
     return { uri: `memory:///${path}`, close: () => undefined };

@@ -27,6 +27,8 @@ export interface FileStore {
   openOutsideBytes: (file: OutsideFile) => Promise<ByteSource>;
   /** Deletes the temporary copy that a picker or a download left in the cache. Any other file is left alone. */
   discardOutside: (file: OutsideFile) => Promise<void>;
+  /** A stored file in the form that import and sharing take. It is good until the file is removed. */
+  lend: (path: string) => Promise<OutsideFile>;
   /** An address that a player or the share sheet can use until it is closed. */
   openUri: (path: string) => Promise<OpenedUri>;
   exists: (path: string) => Promise<boolean>;
