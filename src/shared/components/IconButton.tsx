@@ -13,16 +13,13 @@ interface Props {
   filled?: boolean;
   disabled?: boolean;
   size?: number;
+  /** Every tap of a quick run acts. */
+  repeats?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, tone, filled, disabled, size = 22 }: Props): ReactElement {
+export function IconButton({ icon, label, tone, filled, size = 22, ...control }: Props): ReactElement {
   return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      disabled={disabled}
-      style={[styles.button, filled && styles.filled]}
-    >
+    <Touchable aria-label={label} {...control} style={[styles.button, filled && styles.filled]}>
       <Icon name={icon} size={size} color={tone ? tones[tone].text : colors.text} />
     </Touchable>
   );

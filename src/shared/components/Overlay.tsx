@@ -1,6 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
-import { useLayer } from '../hooks/useLayer';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { create } from 'zustand';
+import { useLayer, useLayers } from '../hooks/useLayer';
+import { TapShield } from './TapShield';
 import { ToastHost } from './ToastHost';
 
 interface Props {
@@ -11,18 +14,55 @@ interface Props {
   children: ReactNode;
 }
 
-/** A layer above the app that holds focus, and closes on Escape or the system's Back. */
-export function Overlay({ label, onClose, inline, children }: Props): ReactElement {
-  const { isCovered } = useLayer(onClose);
+/** What the upper layers have handed to the lowest one to draw, in the order in which they opened. */
+const useUpperViews = create<Record<string, ReactElement>>(() => ({}));
+
+function HandedDown({ children }: { children: ReactElement }): null {
+  const id = useId();
+  useLayoutEffect(() => useUpperViews.setState({ [id]: children }), [id, children]);
+  useLayoutEffect(() => () => useUpperViews.setState(({ [id]: _closed, ...open }) => open, true), [id]);
+  return null;
+}
+
+function UpperViews(): ReactElement[] {
+  return Object.entries(useUpperViews()).map(([id, view]) => (
+    <View key={id} style={StyleSheet.absoluteFill}>
+      {view}
+    </View>
+  ));
+}
+
+const closeTopmost = (): void => useLayers.getState().at(-1)?.current();
+
+/**
+ * A layer above the app that holds focus, and closes on Escape or the system's Back. On a phone only the lowest
+ * layer is a native modal, and it draws the others: two that are dismissed together can leave iOS deaf to touches.
+ */
+export function Overlay({ label, onClose, inline, children }: Props): ReactElement | null {
+  const { depth, isCovered } = useLayer(onClose);
+  if (depth < 0) return null;
   const isWeb = Platform.OS === 'web';
-  const content = <ToastHost isCovered={isCovered}>{children}</ToastHost>;
-  if (inline && !isWeb) {
-    return (
-      <View role="dialog" aria-modal aria-label={label} style={styles.fill}>
-        {content}
-      </View>
-    );
-  }
+  const isModal = isWeb || (depth === 0 && !inline);
+  const view = (
+    <View
+      {...(!isModal && { role: 'dialog', 'aria-label': label })}
+      aria-hidden={isCovered}
+      style={styles.fill}
+    >
+      <ToastHost isCovered={isCovered}>{children}</ToastHost>
+    </View>
+  );
+  if (!isWeb && depth > 0) return <HandedDown>{view}</HandedDown>;
+
+  const layers = (
+    // Android's modal is a window of its own, which the app's gesture root does not reach.
+    <GestureHandlerRootView aria-modal={!isModal || undefined} style={styles.fill}>
+      {view}
+      <UpperViews />
+      <TapShield />
+    </GestureHandlerRootView>
+  );
+  if (!isModal) return layers;
   return (
     <Modal
       transparent
@@ -31,9 +71,9 @@ export function Overlay({ label, onClose, inline, children }: Props): ReactEleme
       aria-label={label}
       aria-hidden={isWeb && isCovered}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
+      onRequestClose={closeTopmost}
     >
-      {content}
+      {layers}
     </Modal>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '../../i18n/common';
 import { colors, radii, spacing } from '../constants';
@@ -7,6 +7,7 @@ import { useIsWide } from '../hooks/useIsWide';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { Touchable } from './Touchable';
 
 interface Props {
   visible?: boolean;
@@ -16,7 +17,6 @@ interface Props {
   footer?: ReactNode;
   /** For a route that is already a transparent modal. */
   inline?: boolean;
-  /** A Dialog opened from a sheet belongs among its children: iOS shows only one sibling modal. */
   children: ReactNode;
 }
 
@@ -38,7 +38,7 @@ export function Sheet({
         behavior="padding"
         style={[styles.scrim, wide && styles.centered, { paddingTop: insets.top + spacing.xxl }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Touchable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.panel, wide ? styles.floating : { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
             <AppText variant="heading" role="heading" numberOfLines={2} style={styles.title}>

@@ -1,9 +1,13 @@
 import Slider from '@react-native-community/slider';
-import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing, tones } from '../constants';
+import { isSecondTap, tapOffsetX } from '../utils/taps';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { Slidable } from './Slidable';
+
+const THUMB = 20;
 
 interface Props {
   label: string;
@@ -36,26 +40,25 @@ export function StepperSlider(props: Props): ReactElement {
     onCommit,
     disabled,
   } = props;
-  const thumbHeld = useRef(false);
-  const stepBy = (delta: number): void => {
-    const next = Math.min(max, Math.max(min, value + delta));
-    onChange(next);
-    onCommit?.(next);
-  };
-  const slide = (next: number): void => {
+  const [width, setWidth] = useState(0);
+  const slidTo = useRef(value);
+  const within = (next: number): number => Math.min(max, Math.max(min, next));
+  const valueAt = (x: number): number =>
+    within(min + Math.round((((x - THUMB / 2) / (width - THUMB)) * (max - min)) / step) * step);
+  const commit = (next: number): void => {
     if (next === value) return;
     onChange(next);
-    // A screen reader moves the slider without ever holding or releasing it.
-    if (!thumbHeld.current) onCommit?.(next);
-  };
-  const release = (next: number): void => {
-    thumbHeld.current = false;
     onCommit?.(next);
+  };
+  const stepBy = (direction: number): void => commit(within(value + direction * step));
+  const slideTo = (next: number): void => {
+    if (next !== slidTo.current) onChange(next);
+    slidTo.current = next;
   };
   return (
     <View style={styles.stack}>
       <View style={styles.line}>
-        <AppText variant="subheading" style={styles.label}>
+        <AppText variant="subheading" style={styles.fill}>
           {label}
         </AppText>
         <AppText variant="heading" tone="accent" tabular aria-live="polite">
@@ -65,37 +68,52 @@ export function StepperSlider(props: Props): ReactElement {
       <View style={styles.line}>
         <IconButton
           filled
+          repeats
           icon="remove"
           label={decreaseLabel}
           disabled={disabled || value <= min}
-          onPress={() => stepBy(-step)}
+          onPress={() => stepBy(-1)}
         />
-        <Slider
-          aria-label={label}
-          aria-valuemin={min}
-          aria-valuemax={max}
-          aria-valuenow={value}
-          aria-valuetext={valueText}
-          value={value}
-          minimumValue={min}
-          maximumValue={max}
-          step={step}
+        <Slidable
+          label={label}
+          range={{ min, max, now: value, text: valueText }}
           disabled={disabled}
-          tapToSeek
-          onSlidingStart={() => (thumbHeld.current = true)}
-          onValueChange={slide}
-          onSlidingComplete={release}
-          minimumTrackTintColor={colors.accent}
-          maximumTrackTintColor={colors.faint}
-          thumbTintColor={tones.accent.text}
-          style={styles.slider}
-        />
+          onSlideStart={() => (slidTo.current = value)}
+          onSlide={({ x }) => slideTo(valueAt(x))}
+          onSlideEnd={() => onCommit?.(slidTo.current)}
+          onStep={stepBy}
+          style={styles.fill}
+        >
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            disabled={disabled}
+            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+            onPress={(event) => !isSecondTap(event) && commit(valueAt(tapOffsetX(event)))}
+          >
+            {/* It only draws: left to itself it takes every touch, a scroll's too. */}
+            <View style={styles.untouchable}>
+              <Slider
+                value={value}
+                minimumValue={min}
+                maximumValue={max}
+                step={step}
+                disabled={disabled}
+                minimumTrackTintColor={colors.accent}
+                maximumTrackTintColor={colors.faint}
+                thumbTintColor={tones.accent.text}
+                style={styles.slider}
+              />
+            </View>
+          </Pressable>
+        </Slidable>
         <IconButton
           filled
+          repeats
           icon="add"
           label={increaseLabel}
           disabled={disabled || value >= max}
-          onPress={() => stepBy(step)}
+          onPress={() => stepBy(1)}
         />
       </View>
     </View>
@@ -105,6 +123,7 @@ export function StepperSlider(props: Props): ReactElement {
 const styles = StyleSheet.create({
   stack: { gap: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  label: { flex: 1 },
-  slider: { flex: 1, height: sizes.target },
+  fill: { flex: 1 },
+  untouchable: { pointerEvents: 'none' },
+  slider: { height: sizes.target },
 });

@@ -3,19 +3,36 @@ import {
   Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { opacity, sizes } from '../constants';
+import { isSecondTap, rememberTap } from '../utils/taps';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress?: () => void;
+  /** For a control that is meant to be tapped in quick succession, such as a stepper. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a role, a thumb-sized target, and pressed and disabled looks. */
-export function Touchable({ role = 'button', style, onPress, disabled, ...rest }: Props): ReactElement {
+/** The base of every control: a role, a thumb-sized target, pressed and disabled looks, and one action for a double tap. */
+export function Touchable({
+  role = 'button',
+  style,
+  onPress,
+  repeats,
+  disabled,
+  ...rest
+}: Props): ReactElement {
+  const press = (event?: GestureResponderEvent): void => {
+    // A phone can send the second tap before it has drawn the TapShield.
+    if (event && isSecondTap(event)) return;
+    if (event && !repeats) rememberTap(event);
+    onPress?.();
+  };
   // In a browser only buttons answer the space bar by themselves.
   const spaceBar = Platform.OS === 'web' &&
     role !== 'button' && {
@@ -31,7 +48,7 @@ export function Touchable({ role = 'button', style, onPress, disabled, ...rest }
       {...spaceBar}
       role={role}
       disabled={disabled}
-      onPress={onPress && (() => onPress())}
+      onPress={onPress && press}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

@@ -1,18 +1,21 @@
-import { useEffect, useRef, type RefObject } from 'react';
+import { useEffect, useLayoutEffect, useRef, type RefObject } from 'react';
 import { create } from 'zustand';
 
 /** How to close each open sheet and dialog, the topmost last. */
 export const useLayers = create<RefObject<() => void>[]>(() => []);
 
-/** Counts the component as an open layer, and says whether another lies over it. */
-export function useLayer(onClose: () => void): { isCovered: boolean } {
+/** Counts the component as an open layer. Its depth is 0 for the lowest, and -1 until it has been counted. */
+export function useLayer(onClose: () => void): { depth: number; isCovered: boolean } {
   const layer = useRef(onClose);
   useEffect(() => {
     layer.current = onClose;
   });
-  useEffect(() => {
+  useLayoutEffect(() => {
     useLayers.setState((layers) => [...layers, layer], true);
     return () => useLayers.setState((layers) => layers.filter((other) => other !== layer), true);
   }, []);
-  return { isCovered: useLayers((layers) => layers.slice(0, -1).includes(layer)) };
+  return {
+    depth: useLayers((layers) => layers.indexOf(layer)),
+    isCovered: useLayers((layers) => layers.slice(0, -1).includes(layer)),
+  };
 }

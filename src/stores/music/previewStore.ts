@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useRef } from 'react';
 import { create } from 'zustand';
 import { rulesText } from '../../i18n/rules';
 import type { Excerpt } from '../../playback/excerpts';
@@ -70,10 +70,36 @@ interface Preview {
   stop(): void;
 }
 
-/** One preview at a time, through the same engine as Live Mode. It stops when the screen is left. */
+let controlsOnScreen = 0;
+
+/**
+ * One preview at a time, through the same engine as Live Mode. It stops when the screen is left, or when no control
+ * for it remains. A rotation may draw the controls anew, and it plays on through that.
+ */
 export function usePreview(): Preview {
-  useFocusEffect(useCallback(() => stopPreview, []));
+  const navigation = useNavigation();
+  useFocusEffect(
+    useCallback(() => {
+      controlsOnScreen += 1;
+      return () => {
+        controlsOnScreen -= 1;
+        if (!navigation.isFocused()) stopPreview();
+        else queueMicrotask(() => controlsOnScreen === 0 && stopPreview());
+      };
+    }, [navigation]),
+  );
   return { playing: usePreviewState((state) => state.playing), toggle: togglePreview, stop: stopPreview };
+}
+
+/** A preview plays the music as it was, so it must not outlast an edit of what it sounds like. */
+export function useStopPreviewOnChange(...values: unknown[]): void {
+  const navigation = useNavigation();
+  const before = useRef(values);
+  useEffect(() => {
+    const hasChanged = values.some((value, index) => value !== before.current[index]);
+    if (hasChanged && navigation.isFocused()) stopPreview();
+    before.current = values;
+  });
 }
 
 /** Changes four times a second, so only the playhead itself should use it. */

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { answerDialog, press, renderApp, typeInto } from '../../../__tests__/support/renderApp';
+import { adjustSlider, holdSlider } from '../../../__tests__/support/sliding';
 import { storedApp } from '../../../__tests__/support/stored';
 import { getWeddings } from '../../../stores/weddings/weddingsStore';
 
@@ -63,13 +64,7 @@ test.each([
 
 test('a screen reader moves the handles by a second, and they stay a second apart', async () => {
   await openEditor({ trimStartMs: 10_000, trimEndMs: 12_500 });
-  for (let step = 0; step < 3; step++) {
-    await act(async () =>
-      fireEvent(screen.getByLabelText('Start handle'), 'accessibilityAction', {
-        nativeEvent: { actionName: 'increment' },
-      }),
-    );
-  }
+  for (let step = 0; step < 3; step++) await adjustSlider('Start handle', 'increment');
   expect(screen.getByLabelText('Start trim')).toHaveDisplayValue('0:11.5');
 });
 
@@ -79,7 +74,7 @@ test('the fade-in runs from 0.5 to 10 seconds, and is saved with the loop', asyn
   for (let step = 0; step < 3; step++) await press('Shorter fade-in');
   expect(screen.getByText('0.5 s')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Shorter fade-in' })).toBeDisabled();
-  await act(async () => fireEvent(screen.getByLabelText('Fade-in length'), 'valueChange', 10));
+  await (await holdSlider('Fade-in length', 1)).release();
   expect(screen.getByRole('button', { name: 'Longer fade-in' })).toBeDisabled();
   await press('Loop this track', 'switch');
   expect(screen.getByText(/the tracks after it never play/)).toBeVisible();
