@@ -1,16 +1,16 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { StorageGuard } from './src/features/backups/components/StorageGuard';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { colors } from './src/shared/constants';
+import { queryClient } from './src/shared/services/queries';
 import { useAppStart } from './src/stores/startUp';
 
 export function App(): ReactElement {
-  const [queryClient] = useState(() => new QueryClient());
   const started = useAppStart();
   return (
     <GestureHandlerRootView style={styles.root}>

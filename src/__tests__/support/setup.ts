@@ -1,6 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
 import './musicSources';
 import './noNetwork';
+import { queryClient } from '../../shared/services/queries';
+
+beforeEach(() => queryClient.clear());
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -5,7 +5,7 @@ import { api, failureCodeOf } from '../../shared/services/api';
 import { fetchCatalogue, listDownloads, readCachedCatalogue } from '../../music/originals';
 import type { DownloadedAudio } from '../../music/originals';
 import { currentTier } from '../billing/entitlementStore';
-import { useDeviceQuery, ON_EACH_OPENING } from './useDeviceQuery';
+import { useDeviceQuery } from './useDeviceQuery';
 
 export async function refreshCatalogue(): Promise<CatalogueRecord[]> {
   try {
@@ -28,12 +28,8 @@ interface Catalogue {
 }
 
 export function useCatalogue(): Catalogue {
-  const cached = useQuery({
-    ...ON_EACH_OPENING,
-    queryKey: ['cachedOriginals'],
-    queryFn: readCachedCatalogue,
-  });
-  const fresh = useQuery({ ...ON_EACH_OPENING, queryKey: ['originals'], queryFn: refreshCatalogue });
+  const cached = useQuery({ queryKey: ['cachedOriginals'], queryFn: readCachedCatalogue });
+  const fresh = useQuery({ queryKey: ['originals'], queryFn: refreshCatalogue });
   const downloads = useDeviceQuery(['downloadedOriginals'], listDownloads);
   return {
     records: downloads.isPending ? [] : (fresh.data ?? cached.data ?? []),

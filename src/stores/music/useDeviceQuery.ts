@@ -1,24 +1,19 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { create } from 'zustand';
+import { queryClient } from '../../shared/services/queries';
 import { onForeground } from '../../shared/utils/onForeground';
 
-/** Runs offline too, and fails at once rather than pausing or retrying. */
-export const ON_EACH_OPENING = {
-  networkMode: 'always',
-  retry: false,
-  gcTime: 0,
-  refetchOnReconnect: true,
-} as const;
-
-const useChangeCount = create<number>(() => 0);
+const DEVICE_MUSIC = 'deviceMusic';
 
 /** Call it after a download or a change of library access. */
-export const refreshDeviceQueries = (): void => useChangeCount.setState((count) => count + 1, true);
+export function refreshDeviceQueries(): void {
+  const filter = { queryKey: [DEVICE_MUSIC] };
+  // Invalidating alone would keep a first read that began before the change.
+  void queryClient.cancelQueries(filter).then(() => queryClient.invalidateQueries(filter));
+}
 
 /** Reads what music this device holds, and again whenever that may have changed. */
 export function useDeviceQuery<Data>(key: string[], read: () => Promise<Data>): UseQueryResult<Data> {
   useEffect(() => onForeground(refreshDeviceQueries), []);
-  const queryKey = [...key, useChangeCount()];
-  return useQuery({ ...ON_EACH_OPENING, queryKey, queryFn: read, placeholderData: keepPreviousData });
+  return useQuery({ queryKey: [DEVICE_MUSIC, ...key], queryFn: read, placeholderData: keepPreviousData });
 }
