@@ -28,11 +28,18 @@ module.exports = defineConfig([
   { ignores: ['dist/', 'data/', 'ios/', 'android/', '.expo/', 'test-results/'] },
   expo,
   {
+    settings: { 'import/ignore': ['node_modules'] },
     rules: { 'import/no-cycle': ['error', { ignoreExternal: true }], eqeqeq: 'error' },
   },
   {
     files: ['**/*.ts', '**/*.tsx'],
     rules: {
+      // TypeScript checks what a module exports, and these would parse every import again to do so.
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-unused-vars': [
         'error',
