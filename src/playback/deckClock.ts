@@ -19,7 +19,8 @@ export class DeckClock {
   advancedAt: number;
   /** How far this clock is ahead of what is being heard. It is fixed on settling, so that it bends no ramp. */
   lagMs: number;
-  private reportedMs: number;
+  /** The furthest offset that the deck has reported. */
+  reportedMs: number;
   /** The time at which the offset was, or would have been, zero. */
   private origin: number;
   private recent: { at: number; origin: number }[] = [];

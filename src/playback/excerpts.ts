@@ -1,10 +1,14 @@
+import { LIMITS } from '../domain/limits';
 import type { TrackRef } from '../domain/schemas';
 import { planMoment } from './plan';
 import type { PlayableMoment } from './plan';
 import { placeIn } from './route';
 import type { Place } from './route';
+import { sectionOf } from './section';
 
 const LEAD_IN_MS = 3000;
+/** How much of a moment's ending is heard, before any closing fade. */
+const ENDING_MS = 8000;
 const PARTING_FADE_MS = 1000;
 
 /** A part of a moment, for a preview. */
@@ -17,9 +21,40 @@ export interface Excerpt {
 
 export const wholeMoment = (moment: PlayableMoment): Excerpt => ({ moment, from: null, fade: null });
 
-/** The trimmed section of one track, as it would sound alone in a moment. */
+/** One track, as it would sound alone in a moment. */
 export const singleTrack = (track: TrackRef, fadeOutSec: number): Excerpt =>
   wholeMoment({ tracks: [track], fadeOutSec, crossfadeSec: 0, loopMode: 'off' });
+
+/** A track from a time in its file, which may lie outside its trims. */
+export function trackFrom(track: TrackRef, fadeOutSec: number, fileMs: number): Excerpt {
+  const trimStartMs = Math.max(0, Math.min(Math.round(fileMs), track.durationMs - LIMITS.shortestSectionMs));
+  const trimEndMs = trimStartMs < track.trimEndMs ? track.trimEndMs : track.durationMs;
+  return singleTrack(
+    { ...track, trimStartMs, trimEndMs, fadeInSec: 0, loop: false, sound: null },
+    fadeOutSec,
+  );
+}
+
+export function trackEnding(track: TrackRef, fadeOutSec: number): Excerpt {
+  const excerpt = singleTrack({ ...track, loop: false }, fadeOutSec);
+  return { ...excerpt, from: beforeEnding(excerpt.moment) };
+}
+
+/** The place at a time from the moment's start, on its first time through. Null for an empty moment. */
+export function placeAt(moment: PlayableMoment, momentMs: number): Place | null {
+  const { passes } = planMoment(moment);
+  const pass = passes.find(({ startMs, lengthMs }) => momentMs < startMs + lengthMs) ?? passes.at(-1);
+  return pass ? placeIn(pass, Math.min(pass.lengthMs, Math.max(0, momentMs - pass.startMs))) : null;
+}
+
+/** A little before the moment's music ends or, if it loops, before it comes round. */
+export function beforeEnding(moment: PlayableMoment): Place | null {
+  const last = planMoment(moment).passes.at(-1);
+  if (!last) return null;
+  const music = sectionOf(last.track, 'file', 'music');
+  const musicMs = Math.min(last.lengthMs, music.fromMs + music.lengthMs - last.fromMs);
+  return placeAt(moment, last.startMs + musicMs - (last.joinOutMs ?? last.closingFadeMs) - ENDING_MS);
+}
 
 /** From just before the join that follows the track at `trackIndex` to just after it. Null if it has none. */
 export function aroundJoin(moment: PlayableMoment, trackIndex = 0): Excerpt | null {

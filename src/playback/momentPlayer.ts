@@ -1,32 +1,24 @@
 import type { TrackRef } from '../domain/schemas';
-import { FadeOut } from './fadeOut';
+import { Fader, type FadeOut } from './fader';
+import { hasMoreToPlay, isJoinDue, isOver, isStandbyDue, needsFineTicks } from './joinTiming';
 import type { Latency } from './latency';
 import type { AudioOutput } from './output';
-import type { Pass, PlayableMoment } from './plan';
-import { placeIn, Route } from './route';
-import type { Place } from './route';
+import { withEndingOf, type Pass, type PlayableMoment } from './plan';
+import { placeIn, Route, type Place } from './route';
 import { Ticker } from './ticker';
 import { Voice } from './voice';
 
 const FINE_TICK_MS = 4;
 const IDLE_TICK_MS = 100;
-const NEAR_JOIN_MS = 400;
-/** The next deck opens this long before its join. Much sooner, and a browser would put it to sleep. */
-const OPENING_MS = 8000;
-/** Opening waits for the present deck to settle, unless the join is this near. */
-const LATEST_OPENING_MS = 1500;
-/** A start is heard up to one output buffer after it is asked for. */
-const START_SPREAD_MS = 20;
-/** At a gapless join the old track stays this long, so that the new one is surely there. */
-const HANDOVER_MS = 8;
-/** A file's own ending is left to play out, even if its end is never reported. */
-const PLAY_OUT_MS = 300;
+const SILENCE_NOW_MS = 200;
 
 export type Ending = 'playedOut' | 'faded' | 'unplayable';
 
 export interface MomentListener {
   onProgress(): void;
+  /** The file would not open, and the next track has taken its place for this pass. */
   onTrackFailed(track: TrackRef, error: unknown): void;
+  /** Something outside stopped the music, or a stall could not be mended. `place()` still holds. */
   onInterrupted(): void;
   /** The player has already disposed of itself. */
   onEnd(ending: Ending): void;
@@ -34,18 +26,25 @@ export interface MomentListener {
 
 export interface Progress {
   track: TrackRef;
+  next: TrackRef | null;
   elapsedMs: number;
   lengthMs: number;
   /** From the start of the moment. */
   momentMs: number;
+  /** From the start of the track's file. */
+  fileMs: number;
 }
 
-/** Plays one moment once, from a place. To pause, keep its `place()` and dispose of it. */
+/** Plays one moment once, from a place. To pause, keep its `place()` and stop it. */
 export class MomentPlayer {
-  fade: FadeOut | null = null;
   /** In playing order: at most two that sound, then one on standby. */
   private voices: Voice[] = [];
   private isPlaying = false;
+  /** The voice that was opened to mend a stall. */
+  private reopened: Voice | undefined;
+  /** The voice during which a track last failed. Failed tracks are tried again once it is past. */
+  private detouring: Voice | undefined;
+  private readonly fader = new Fader();
   private readonly route: Route;
   private readonly ticker: Ticker;
 
@@ -54,14 +53,15 @@ export class MomentPlayer {
     from: Place | null,
     private readonly output: AudioOutput,
     private readonly latency: Latency,
-    private readonly listener: MomentListener,
+    private listener: MomentListener,
   ) {
     this.route = new Route(moment);
     this.ticker = new Ticker(output, () => this.advance());
-    const resumed = from && this.route.passOf(from.trackId, from);
-    const pass = resumed ?? this.route.opening();
-    if (pass) this.open(pass, resumed ? from.offsetMs : 0);
-    this.openStandby(output.now());
+    this.openAt(from);
+  }
+
+  get fade(): FadeOut | null {
+    return this.fader.fade;
   }
 
   play(): void {
@@ -73,40 +73,72 @@ export class MomentPlayer {
     if (this.isPlaying) this.ticker.tick();
   };
 
-  /** Fades over `wantedMs`, or over the music left if that is less. No different track starts under it. */
+  /** How long a fade that began now would take. Only the moment's own end shortens it. */
+  fadeLengthMs(wantedMs: number): number {
+    const fadeLeftMs = this.fade?.leftAt(this.output.now()) ?? Infinity;
+    return Math.max(0, Math.min(wantedMs, this.musicLeftMs(wantedMs), fadeLeftMs));
+  }
+
   fadeOut(wantedMs: number): void {
-    const now = this.output.now();
-    const sounding = this.sounding();
-    const lead = sounding.at(-1);
-    const loops = lead !== undefined && this.route.after(lead.pass)?.track === lead.pass.track;
-    const musicLeftMs = loops ? Infinity : (lead?.leftAt(now) ?? 0);
-    const lengthMs = Math.max(0, Math.min(wantedMs, musicLeftMs, this.fade?.leftAt(now) ?? Infinity));
-    this.fade = new FadeOut(now, lengthMs, sounding, loops ? lead.pass.track : null);
-    if (!loops) this.drop(sounding.length, Infinity);
+    this.fader.fadeOut(this.output.now(), this.fadeLengthMs(wantedMs), this.sounding());
     this.tick();
+  }
+
+  silenceNow(): void {
+    this.fadeOut(SILENCE_NOW_MS);
+  }
+
+  bringBack(): void {
+    this.fader.bringBack(this.output.now(), this.sounding());
+    this.tick();
+  }
+
+  setLowered(isLowered: boolean): void {
+    this.fader.setLowered(isLowered, this.output.now(), this.isPlaying);
+    this.tick();
+  }
+
+  keepPlaying(): void {
+    this.route.keepPlaying();
+    this.replan();
+    this.tick();
+  }
+
+  /** Ramps to silence and disposes of itself. Its listener hears nothing more. */
+  stop(rampMs: number, onSilent?: () => void): void {
+    const finish = (): void => {
+      this.dispose();
+      onSilent?.();
+    };
+    const ignore = (): void => undefined;
+    this.listener = { onProgress: ignore, onTrackFailed: ignore, onInterrupted: finish, onEnd: finish };
+    if (this.sounding().length > 0) this.fadeOut(rampMs);
+    else finish();
   }
 
   /** Where to carry on from. Null once nothing is left. */
   place(): Place | null {
     const now = this.output.now();
-    const voice = this.voices.find((candidate) => candidate.leftAt(now) > START_SPREAD_MS);
-    if (voice) return placeIn(voice.pass, Math.max(voice.fromMs, voice.offsetAt(now)));
-    const last = this.voices.at(-1);
-    const next = last && this.route.after(last.pass);
-    return next ? placeIn(next, 0) : null;
+    const voice = this.voices.find((candidate) => hasMoreToPlay(candidate, now));
+    return voice ? voice.placeAt(now) : this.placeAfter(this.voices.at(-1));
+  }
+
+  /** The start of the track that follows the one now playing. */
+  placeOfNext(): Place | null {
+    return this.placeAfter(this.lead());
   }
 
   progress(): Progress | null {
     const lead = this.lead();
     if (!lead) return null;
-    const { track, lengthMs, startMs } = lead.pass;
+    const { track, lengthMs, startMs, fromMs } = lead.pass;
     const elapsedMs = Math.min(lengthMs, Math.max(lead.fromMs, lead.offsetAt(this.output.now())));
-    return { track, elapsedMs, lengthMs, momentMs: startMs + elapsedMs };
+    const next = this.route.after(lead.pass)?.track ?? null;
+    return { track, next, elapsedMs, lengthMs, momentMs: startMs + elapsedMs, fileMs: fromMs + elapsedMs };
   }
 
   endsWithin(ms: number): boolean {
-    const lead = this.lead();
-    return lead !== undefined && this.route.endsWithin(lead.pass, lead.offsetAt(this.output.now()) + ms);
+    return this.voices.length > 0 && this.musicLeftMs(ms) <= ms;
   }
 
   dispose(): void {
@@ -123,28 +155,49 @@ export class MomentPlayer {
     return this.sounding().at(-1) ?? this.voices[0];
   }
 
+  private placeAfter(voice: Voice | undefined): Place | null {
+    const next = voice && this.route.after(voice.pass);
+    return next ? placeIn(next, 0) : null;
+  }
+
+  /** Exact up to `limitMs`. */
+  private musicLeftMs(limitMs: number): number {
+    const lead = this.lead();
+    return lead ? lead.leftAt(this.output.now()) + this.route.msAfter(lead.pass, limitMs) : 0;
+  }
+
   /** One step of playback. Everything follows from the clock, so a missed step does no lasting harm. */
   private advance(): number {
     for (const voice of [...this.voices]) {
-      if (this.voices.includes(voice) && voice.pollIsStuck()) this.fail(voice, new Error('Playback stalled'));
+      if (this.voices.includes(voice) && voice.pollIsStuck()) this.mend(voice, null);
     }
     const now = this.output.now();
     if (this.fade && this.fade.leftAt(now) <= 0) this.drop(0, Infinity);
+    const last = this.voices.at(-1);
+    if (last?.isSettled && last !== this.detouring && this.route.retryFailed()) this.replan();
     this.openStandby(now);
     this.startIfDue(now);
-    if (this.isOver(now)) this.drop(0, 1);
+    if (isOver(this.voices, now)) this.drop(0, 1);
     this.setLevels(now);
 
     if (this.isPlaying && this.voices.length === 0) this.end(this.fade ? 'faded' : 'playedOut');
     if (this.isPlaying) this.listener.onProgress();
-    return this.needsFineTicks(now) ? FINE_TICK_MS : IDLE_TICK_MS;
+    const isBusy = this.sounding().some((voice) => needsFineTicks(voice, now, this.latency));
+    return isBusy || this.fader.isMoving(now) ? FINE_TICK_MS : IDLE_TICK_MS;
+  }
+
+  private openAt(place: Place | null): void {
+    const resumed = place && this.route.passOf(place.trackId, place);
+    const pass = resumed ?? this.route.opening();
+    if (pass) this.open(pass, resumed ? Math.min(place.offsetMs, pass.lengthMs) : 0);
+    this.openStandby(this.output.now());
   }
 
   private open(pass: Pass, fromMs: number): void {
     this.voices.push(
       new Voice(pass, fromMs, this.output, this.latency, {
         onNews: this.tick,
-        onFailed: (voice, error) => this.fail(voice, error),
+        onFailed: (voice, error) => this.mend(voice, { error }),
         onInterrupted: () => this.listener.onInterrupted(),
       }),
     );
@@ -152,20 +205,17 @@ export class MomentPlayer {
 
   private openStandby(now: number): void {
     const last = this.voices.at(-1);
-    if (!last || (!last.hasStarted && this.voices.length > 1)) return;
-    const untilJoinMs = last.untilJoinAt(now);
-    if (untilJoinMs > (last.isSettled ? OPENING_MS : LATEST_OPENING_MS) && !last.hasEnded) return;
+    if (!last || (!last.hasStarted && this.voices.length > 1) || !isStandbyDue(last, now)) return;
     const next = this.route.after(last.pass);
-    if (!next || (this.fade && next.track !== this.fade.loopingTrack)) return;
     // Resuming inside a crossfade brings both tracks back where they were.
-    this.open(next, last.hasStarted ? 0 : Math.max(0, -untilJoinMs));
+    if (next) this.open(next, last.hasStarted ? 0 : Math.max(0, -last.untilJoinAt(now)));
   }
 
   private startIfDue(now: number): void {
     for (const [index, voice] of [...this.voices].entries()) {
       if (voice.hasStarted || !this.isPlaying) continue;
       const previous = this.voices[index - 1];
-      if (!voice.isReady || (previous && !this.isJoinDue(previous, now))) return;
+      if (!voice.isReady || (previous && !isJoinDue(previous, now, this.latency, this.ticker.gapMs))) return;
       if (index > 1) this.drop(0, 1);
       voice.startClock(now);
       this.setLevels(now);
@@ -173,62 +223,48 @@ export class MomentPlayer {
     }
   }
 
-  private isJoinDue(previous: Voice, now: number): boolean {
-    const { gapMs } = this.ticker;
-    const { usualStartMs, slowStartMs } = this.latency;
-    // A crossfade starts on the nearest tick. A gapless join must not be late, so it takes the one before.
-    const gaplessLeadMs = (previous.runsOut ? slowStartMs + START_SPREAD_MS : usualStartMs) + gapMs;
-    const leadMs = previous.pass.joinOutMs ? usualStartMs + gapMs / 2 : gaplessLeadMs;
-    return previous.hasStarted && previous.untilJoinIsHeardAt(now) <= leadMs;
-  }
-
-  /** Whether the oldest voice has nothing more to give. */
-  private isOver(now: number): boolean {
-    const [voice, next] = this.voices;
-    if (!voice?.hasStarted) return false;
-    if (voice.hasEnded) return true;
-    if (next?.hasStarted && !voice.pass.joinOutMs) return next.offsetAt(now) >= next.fromMs + HANDOVER_MS;
-    return voice.leftAt(now) <= (voice.runsOut && !next ? -PLAY_OUT_MS : 0);
-  }
-
   private setLevels(now: number): void {
     const sounding = this.sounding();
-    const faded = this.fade?.levelsAt(now, sounding);
-    sounding.forEach((voice, index) => voice.setLevel(faded?.[index] ?? voice.plannedLevelAt(now)));
+    const levels = this.fader.levelsAt(now, sounding);
+    sounding.forEach((voice, index) => voice.setLevel(levels[index] ?? 0));
   }
 
-  private needsFineTicks(now: number): boolean {
-    const isBusy = (voice: Voice): boolean =>
-      !voice.isSettled ||
-      voice.level < 1 ||
-      voice.untilJoinAt(now) < NEAR_JOIN_MS + this.latency.slowStartMs + voice.pass.closingFadeMs;
-    return this.fade !== null || this.sounding().some(isBusy);
+  /** For a voice that has failed, or with no failure has stopped loading or moving. */
+  private mend(voice: Voice, failure: { error: unknown } | null): void {
+    if (!this.voices.includes(voice)) return;
+    if (voice === this.reopened && !voice.hasMadeHeadway) return this.listener.onInterrupted();
+    const hasOpenedBefore = failure ? voice.hasMadeHeadway : voice.isReady || voice.fromMs > 0;
+    if (!hasOpenedBefore) return this.goAround(voice, failure?.error ?? new Error('The file did not load'));
+    const place = this.place();
+    this.drop(0, Infinity);
+    if (place) this.openAt(place);
+    this.reopened = this.voices[0];
+    this.tick();
   }
 
-  private fail(voice: Voice, error: unknown): void {
+  private goAround(voice: Voice, error: unknown): void {
     const index = this.voices.indexOf(voice);
-    if (index < 0) return;
+    const isLast = !this.voices[index + 1]?.hasStarted;
     this.route.avoid(voice.pass.track);
-    this.drop(index, this.voices[index + 1]?.hasStarted ? 1 : Infinity);
+    this.drop(index, isLast ? Infinity : 1);
+    this.detouring = this.voices.at(-1);
     this.listener.onTrackFailed(voice.pass.track, error);
-
-    const previous = this.voices[index - 1];
-    if (previous && !voice.hasStarted) this.replan(previous);
-    if (this.voices.length > 0) return;
-    const replacement = this.fade ? null : this.route.insteadOf(voice.pass);
+    if (this.detouring) return isLast ? this.replan() : undefined;
+    const replacement = this.route.insteadOf(voice.pass);
     if (!replacement) return this.end(this.fade ? 'faded' : 'unplayable');
     this.open(replacement, 0);
     this.listener.onProgress();
   }
 
-  /** Gives a voice a new ending, with ramps that fit the time left, so that its level does not jump. */
-  private replan(voice: Voice): void {
+  /** Gives the last voice the ending that the route now has for it, with no jump in its level. */
+  private replan(): void {
     const now = this.output.now();
-    const pass = this.route.passOf(voice.pass.track.id, voice.pass);
-    if (!pass || voice.untilJoinAt(now) <= 0) return;
-    const leftMs = voice.leftAt(now);
-    const joinOutMs = pass.joinOutMs && Math.min(pass.joinOutMs, leftMs);
-    voice.pass = { ...pass, joinOutMs, closingFadeMs: Math.min(pass.closingFadeMs, leftMs) };
+    const voice = this.voices.at(-1);
+    const pass = voice && this.route.passOf(voice.pass.track.id, voice.pass);
+    if (!pass) return;
+    const level = this.fader.levelAt(now, this.sounding());
+    voice.pass = withEndingOf(voice.pass, pass, voice.offsetAt(now));
+    if (this.fader.levelAt(now, this.sounding()) !== level) this.fader.returnFrom(level, now);
   }
 
   private drop(index: number, count: number): void {

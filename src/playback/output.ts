@@ -2,6 +2,8 @@ import type { TrackRef } from '../domain/schemas';
 
 /** One track, loaded at a position and played once from there. It is silent until given a level. */
 export interface Deck {
+  /** The player says that it is waiting for data, and will carry on by itself. */
+  readonly isBuffering: boolean;
   play(): void;
   /** From 0 to 1, on top of the track's own gain. */
   setLevel(level: number): void;

@@ -1,7 +1,18 @@
 import type { Moment, TrackRef } from '../domain/schemas';
-import { trimmedMs } from '../domain/trims';
+import { volumeOf, type MomentLevels } from './loudness';
+import { isSpacer, sectionOf, type Section, type SectionStart } from './section';
 
-export type PlayableMoment = Pick<Moment, 'tracks' | 'fadeOutSec' | 'crossfadeSec' | 'loopMode'>;
+/** The least crossfade with which Keep playing returns to the first track. */
+const KEPT_WRAP_MS = 2000;
+/** A join that is planned late leaves this long to load the next track, and then takes this long. */
+const LATE_JOIN = { loadMs: 300, lengthMs: 1000 };
+
+export interface PlayableMoment
+  extends MomentLevels, Pick<Moment, 'fadeOutSec' | 'crossfadeSec' | 'loopMode'> {
+  closeGaps?: boolean;
+  /** Set by `repeating`. */
+  isKeptPlaying?: boolean;
+}
 
 /** How a pass begins, which the pass before it decides. */
 export interface PassEntry {
@@ -12,11 +23,12 @@ export interface PassEntry {
   isRepeat: boolean;
 }
 
-/** One playing of a track's trimmed section. */
-export interface Pass extends PassEntry {
+/** One playing of a track. */
+export interface Pass extends PassEntry, Section {
   track: TrackRef;
   trackIndex: number;
-  lengthMs: number;
+  /** From 0 to 1, on top of the track's gain and the ramps. */
+  volume: number;
   rampInMs: number;
   /** The overlap with the pass after, or null where the moment ends. */
   joinOutMs: number | null;
@@ -27,7 +39,7 @@ export interface Pass extends PassEntry {
 export interface MomentPlan {
   /** Each track that can be reached, once. */
   passes: Pass[];
-  /** The first time through, with trims and overlaps counted. */
+  /** The first time through, with trims, overlaps and what is passed over counted. */
   durationMs: number;
   loops: boolean;
   /** Tracks behind one that repeats. */
@@ -36,33 +48,71 @@ export interface MomentPlan {
 
 export const OPENING: PassEntry = { startMs: 0, joinInMs: 0, isRepeat: false };
 
+/** The moment as it plays after Keep playing: it repeats, with no hole, whatever its settings. */
+export const repeating = (moment: PlayableMoment): PlayableMoment => ({
+  ...moment,
+  loopMode: 'moment',
+  isKeptPlaying: true,
+});
+
 function followingIndex(moment: PlayableMoment, index: number): number | null {
-  if (moment.loopMode === 'track' || moment.tracks[index]?.loop) return index;
+  if (moment.loopMode === 'track') return 0;
+  if (moment.tracks[index]?.loop) return index;
   if (index + 1 < moment.tracks.length) return index + 1;
   return moment.loopMode === 'moment' ? 0 : null;
+}
+
+const isKeptWrap = (moment: PlayableMoment, intoIndex: number): boolean =>
+  moment.isKeptPlaying === true && intoIndex === 0;
+
+const closesGap = (moment: PlayableMoment, intoIndex: number): boolean =>
+  moment.closeGaps === true || isKeptWrap(moment, intoIndex);
+
+/** The crossfade that the settings ask for after a track. There is no music to join beside a spacer. */
+function wantedJoinMs(moment: PlayableMoment, index: number): number {
+  const following = followingIndex(moment, index);
+  if (following === null) return 0;
+  if ([moment.tracks[index], moment.tracks[following]].some((track) => track && isSpacer(track))) return 0;
+  return Math.max(moment.crossfadeSec * 1000, isKeptWrap(moment, following) ? KEPT_WRAP_MS : 0);
+}
+
+function sectionAt(moment: PlayableMoment, track: TrackRef, index: number, start: SectionStart): Section {
+  const following = followingIndex(moment, index);
+  const endsOnMusic = following !== null && wantedJoinMs(moment, index) > 0 && closesGap(moment, following);
+  return sectionOf(track, start, endsOnMusic ? 'music' : 'file');
+}
+
+function startOf(moment: PlayableMoment, index: number, entry: PassEntry): SectionStart {
+  if (entry.joinInMs > 0 && closesGap(moment, index)) return 'music';
+  return entry.startMs === 0 && entry.joinInMs === 0 && !entry.isRepeat ? 'firstSound' : 'file';
 }
 
 /** The most that a track can give to one join: half, if it has a join at both ends. */
 function joinAllowanceMs(moment: PlayableMoment, index: number): number {
   const track = moment.tracks[index];
+  if (!track) return 0;
   const following = followingIndex(moment, index);
   const isJoinedInto = index > 0 || following === index || moment.loopMode === 'moment';
-  const lengthMs = track ? trimmedMs(track) : 0;
+  // The latest start that any of its passes has.
+  const laterStart = index === 0 ? 'firstSound' : 'file';
+  const start = isJoinedInto && closesGap(moment, index) ? 'music' : laterStart;
+  const { lengthMs } = sectionAt(moment, track, index, start);
   return isJoinedInto && following !== null ? Math.floor(lengthMs / 2) : lengthMs;
 }
 
 export function planPass(moment: PlayableMoment, trackIndex: number, entry: PassEntry): Pass | null {
   const track = moment.tracks[trackIndex];
   if (!track) return null;
-  const lengthMs = trimmedMs(track);
+  const { fromMs, lengthMs } = sectionAt(moment, track, trackIndex, startOf(moment, trackIndex, entry));
   const following = followingIndex(moment, trackIndex);
   const joinOutMs =
     following === null
       ? null
       : Math.min(
-          moment.crossfadeSec * 1000,
+          wantedJoinMs(moment, trackIndex),
           joinAllowanceMs(moment, trackIndex),
           joinAllowanceMs(moment, following),
+          lengthMs,
         );
 
   const fadeInMs = entry.isRepeat ? 0 : track.fadeInSec * 1000;
@@ -76,7 +126,9 @@ export function planPass(moment: PlayableMoment, trackIndex: number, entry: Pass
     isRepeat: entry.isRepeat,
     track,
     trackIndex,
+    fromMs,
     lengthMs,
+    volume: volumeOf(moment, track),
     rampInMs: Math.max(entry.joinInMs, fadeInMs * fit),
     joinOutMs,
     closingFadeMs: closesOnTrim ? fadeOutMs * fit : 0,
@@ -106,7 +158,36 @@ export function planMoment(moment: PlayableMoment): MomentPlan {
   };
 }
 
-const unit = (value: number): number => Math.min(1, Math.max(0, value));
+/** The file's times before and after which the track is not played, on its first pass. */
+export function passedOverIn(
+  moment: PlayableMoment,
+  trackIndex: number,
+): { untilMs: number; fromMs: number } {
+  const track = moment.tracks[trackIndex];
+  const section = planMoment(moment).passes[trackIndex] ?? (track && sectionOf(track, 'file', 'file'));
+  const { fromMs = 0, lengthMs = 0 } = section ?? {};
+  return { untilMs: fromMs, fromMs: fromMs + lengthMs };
+}
+
+/** A pass that is under way, with the ending of its new plan fitted in after `offsetMs`. */
+export function withEndingOf(pass: Pass, replanned: Pass, offsetMs: number): Pass {
+  const { trackIndex, joinOutMs, closingFadeMs } = replanned;
+  const soonestMs = offsetMs + (joinOutMs ? LATE_JOIN.loadMs : 0);
+  const neededMs = soonestMs + Math.min(joinOutMs ?? 0, LATE_JOIN.lengthMs);
+  const plannedMs = replanned.fromMs + replanned.lengthMs - pass.fromMs;
+  const lengthMs = Math.min(pass.track.trimEndMs - pass.fromMs, Math.max(plannedMs, neededMs));
+  // Never zero, which would turn the crossfade into a join of whole files.
+  const roomMs = Math.max(1, lengthMs - soonestMs);
+  return {
+    ...pass,
+    trackIndex,
+    lengthMs,
+    joinOutMs: joinOutMs && Math.min(joinOutMs, roomMs),
+    closingFadeMs: Math.min(closingFadeMs, roomMs),
+  };
+}
+
+export const unit = (value: number): number => Math.min(1, Math.max(0, value));
 
 /** A raised cosine from 1 to 0: a straight ramp seems to hang and then drop. */
 export const fadeLevel = (progress: number): number => (1 + Math.cos(Math.PI * unit(progress))) / 2;

@@ -1,5 +1,5 @@
 import type { TrackRef } from '../domain/schemas';
-import { OPENING, passAfter, planPass } from './plan';
+import { OPENING, passAfter, planPass, repeating } from './plan';
 import type { Pass, PassEntry, PlayableMoment } from './plan';
 
 /** A point in a moment. It is plain data, so it can be stored. */
@@ -17,7 +17,7 @@ export function placeIn(pass: Pass, offsetMs: number): Place {
 export class Route {
   private playable: PlayableMoment;
 
-  constructor(private readonly moment: PlayableMoment) {
+  constructor(private moment: PlayableMoment) {
     this.playable = moment;
   }
 
@@ -33,6 +33,18 @@ export class Route {
 
   avoid(failed: TrackRef): void {
     this.playable = { ...this.playable, tracks: this.playable.tracks.filter((track) => track !== failed) };
+  }
+
+  /** Takes the failed tracks back in. False if there are none. */
+  retryFailed(): boolean {
+    const hasFailed = this.playable.tracks !== this.moment.tracks;
+    this.playable = this.moment;
+    return hasFailed;
+  }
+
+  keepPlaying(): void {
+    this.moment = repeating(this.moment);
+    this.playable = repeating(this.playable);
   }
 
   after(pass: Pass): Pass | null {
@@ -53,11 +65,11 @@ export class Route {
     });
   }
 
-  /** Whether the moment falls silent by itself within `withinMs` of the pass's start. */
-  endsWithin(pass: Pass, withinMs: number): boolean {
-    for (let next: Pass | null = pass; next; next = this.after(next)) {
-      if (next.startMs + next.lengthMs > pass.startMs + withinMs) return false;
-    }
-    return true;
+  /** How long the moment goes on after the pass, counted no further than `limitMs`. */
+  msAfter(pass: Pass, limitMs: number): number {
+    let totalMs = 0;
+    for (let next = this.after(pass); next && totalMs <= limitMs; next = this.after(next))
+      totalMs += next.lengthMs - next.joinInMs;
+    return totalMs;
   }
 }

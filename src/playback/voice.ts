@@ -1,12 +1,20 @@
 import { DeckClock } from './deckClock';
 import type { Latency } from './latency';
 import type { AudioOutput, Deck } from './output';
-import { passLevel } from './plan';
+import { passLevel, unit } from './plan';
 import type { Pass } from './plan';
+import { placeIn, type Place } from './route';
 
 /** For loading, and for the first movement: a wireless speaker can take seconds to wake. */
 const START_LIMIT_MS = 5000;
+/** Longer than any wait between two reports of a deck that is moving. */
+const STANDSTILL_MS = 600;
 const STALL_LIMIT_MS = 2000;
+const BUFFERING_LIMIT_MS = 10_000;
+/** A deck that fails sooner than this has not got past whatever is wrong. */
+const HEADWAY_MS = 2000;
+/** Music that starts from inside a pass comes up over this long. */
+const SOFT_START_MS = 300;
 /** A player can find a file a little shorter than the importer did, by the encoder's padding. */
 const LARGEST_SHORTFALL_MS = 500;
 /** A level holds for a whole output buffer, so it is aimed at the buffer's middle. */
@@ -24,9 +32,11 @@ export class Voice {
   hasEnded = false;
   level = 0;
   private clock: DeckClock | null = null;
-  private shortfallMs = 0;
+  private fileMs = 0;
   private awaitedSince: number | null = null;
   private readonly deck: Deck;
+  /** Fixed, so that no change of plan makes it jump. */
+  private readonly volume: number;
 
   constructor(
     public pass: Pass,
@@ -36,15 +46,15 @@ export class Voice {
     listener: VoiceListener,
   ) {
     const { track } = pass;
-    this.deck = output.openDeck(track, track.trimStartMs + fromMs, {
+    this.volume = pass.volume;
+    this.deck = output.openDeck(track, pass.fromMs + fromMs, {
       onReady: (durationMs) => {
-        const missingMs = track.trimEndMs - durationMs;
-        this.shortfallMs = missingMs > 0 && missingMs < LARGEST_SHORTFALL_MS ? missingMs : 0;
+        this.fileMs = durationMs;
         this.isReady = true;
         listener.onNews();
       },
       onPosition: (positionMs) => {
-        this.clock?.observe(output.now(), positionMs - track.trimStartMs);
+        this.clock?.observe(output.now(), positionMs - pass.fromMs);
         listener.onNews();
       },
       onEnded: () => {
@@ -66,7 +76,16 @@ export class Voice {
 
   /** Whether the file itself ends with this pass, leaving nothing to cover a late join. */
   get runsOut(): boolean {
-    return this.pass.track.trimEndMs >= this.pass.track.durationMs;
+    return this.pass.fromMs + this.pass.lengthMs >= this.pass.track.durationMs;
+  }
+
+  /** How far the deck says that it has got, with no guess at what it has played since. */
+  get reportedMs(): number {
+    return this.clock?.reportedMs ?? this.fromMs;
+  }
+
+  get hasMadeHeadway(): boolean {
+    return this.reportedMs - this.fromMs > HEADWAY_MS;
   }
 
   offsetAt(now: number): number {
@@ -74,7 +93,9 @@ export class Voice {
   }
 
   leftAt(now: number): number {
-    return this.pass.lengthMs - this.shortfallMs - this.offsetAt(now);
+    const missingMs = this.pass.fromMs + this.pass.lengthMs - this.fileMs;
+    const shortfallMs = missingMs > 0 && missingMs < LARGEST_SHORTFALL_MS ? missingMs : 0;
+    return this.pass.lengthMs - shortfallMs - this.offsetAt(now);
   }
 
   untilJoinAt(now: number): number {
@@ -86,8 +107,16 @@ export class Voice {
     return this.untilJoinAt(now) + (this.clock?.lagMs ?? 0);
   }
 
+  /** Where to carry on from. A deck that has stopped moving is where it last said it was. */
+  placeAt(now: number): Place {
+    const hasStalled = this.clock !== null && now - this.clock.advancedAt > STANDSTILL_MS;
+    return placeIn(this.pass, Math.max(this.fromMs, hasStalled ? this.reportedMs : this.offsetAt(now)));
+  }
+
   plannedLevelAt(now: number): number {
-    return passLevel(this.pass, this.offsetAt(now) + HALF_BUFFER_MS);
+    const offsetMs = this.offsetAt(now) + HALF_BUFFER_MS;
+    const softStart = this.fromMs > 0 ? unit((offsetMs - this.fromMs) / SOFT_START_MS) : 1;
+    return passLevel(this.pass, offsetMs) * softStart;
   }
 
   /** Comes before `play`, so that the first level can be set in between. */
@@ -102,7 +131,7 @@ export class Voice {
   setLevel(level: number): void {
     if (level === this.level) return;
     this.level = level;
-    this.deck.setLevel(level);
+    this.deck.setLevel(level * this.volume);
   }
 
   /** Asks the deck for its state, and tells whether it has stopped loading or moving. */
@@ -111,7 +140,8 @@ export class Voice {
     const now = this.output.now();
     this.awaitedSince ??= now;
     if (!this.isReady) return now - this.awaitedSince > START_LIMIT_MS;
-    const limitMs = this.isSettled ? STALL_LIMIT_MS : START_LIMIT_MS;
+    const usualLimitMs = this.isSettled ? STALL_LIMIT_MS : START_LIMIT_MS;
+    const limitMs = this.deck.isBuffering ? BUFFERING_LIMIT_MS : usualLimitMs;
     return this.clock !== null && !this.hasEnded && now - this.clock.advancedAt > limitMs;
   }
 

@@ -32,6 +32,7 @@ export class FakeAudioDevice {
   /** Every player that was ever started. */
   history: FakePlayer[] = [];
   isInCall = false;
+  stalledUntil = 0;
   onSeek = () => {};
   private pausedByCall: FakePlayer[] = [];
 
@@ -53,6 +54,12 @@ export class FakeAudioDevice {
 
   sounding() {
     return this.decks().filter((player) => player.isRunning && player.volume > 0);
+  }
+
+  /** The speaker takes no sound for a while, as in a handover: no player moves, old or new. */
+  stallOutput(ms: number) {
+    this.stalledUntil = this.clock.now() + ms;
+    for (const player of this.decks()) if (player.isRunning) player.holdStill(ms);
   }
 
   startCall() {

@@ -15,6 +15,7 @@ export class FakePlayer {
   private positionMs = 0;
   private movingSince: number | null = null;
   private hasEnded = false;
+  private isBuffering = false;
   private isReleased = false;
   private listeners = new Set<(status) => void>();
   private cancels = { beat: null, end: null };
@@ -59,14 +60,15 @@ export class FakePlayer {
 
   get currentStatus() {
     const isWeb = this.device.os === 'web';
-    const playing = this.isRunning && (!isWeb || this.currentTime > 0);
+    const playing = this.isRunning && !this.isBuffering && (!isWeb || this.currentTime > 0);
+    const waiting = this.isBuffering && this.device.os === 'ios' ? 'waitingToPlayAtSpecifiedRate' : 'paused';
     return {
       currentTime: this.currentTime,
       duration: this.isLoaded ? this.durationMs / 1000 : 0,
       playing,
-      timeControlStatus: playing ? 'playing' : 'paused',
+      timeControlStatus: playing ? 'playing' : waiting,
       isLoaded: isWeb || this.isLoaded,
-      isBuffering: !isWeb && !this.isLoaded,
+      isBuffering: this.isBuffering || (!isWeb && !this.isLoaded),
       didJustFinish: isWeb && this.hasEnded,
       error: null,
     };
@@ -83,7 +85,7 @@ export class FakePlayer {
     if (device.isInCall && device.os === 'ios') throw new Error('Session activation failed');
     if (this.isRunning) return;
     this.isRunning = true;
-    this.move(device.startDelayMs);
+    this.move(device.startDelayMs + Math.max(0, device.stalledUntil - device.clock.now()));
     this.heard = { from: this.movingSince, until: null, fromPositionMs: this.positionMs };
     if (!this.loop) device.history.push(this);
     this.beat();
@@ -108,6 +110,21 @@ export class FakePlayer {
     this.positionMs = this.currentTime * 1000;
     this.movingSince = null;
     this.cancels.end?.();
+  }
+
+  /** Stands still for a while, and then carries on by itself. */
+  holdStill(ms: number) {
+    if (this.movingSince === null) return;
+    this.stall();
+    this.move(ms);
+  }
+
+  /** The same, but a phone's player says so. expo-audio in a browser never does. */
+  buffer(ms: number) {
+    this.holdStill(ms);
+    this.isBuffering = this.device.os !== 'web';
+    this.emit({});
+    this.device.clock.after(ms, () => (this.isBuffering = false));
   }
 
   breakDown() {

@@ -13,6 +13,7 @@ const JUMP_MS = 700;
 
 /** A deck on one expo-audio player. It undoes whatever the app did not ask for. */
 export class ExpoDeck implements Deck {
+  isBuffering = false;
   private phase: 'opening' | 'loading' | 'seeking' | 'ready' | 'playing' | 'disposed' = 'opening';
   private player: AudioPlayer | null = null;
   private audio: OpenedAudio | null = null;
@@ -80,6 +81,7 @@ export class ExpoDeck implements Deck {
   private read(player: AudioPlayer, status: AudioStatus): void {
     if (this.phase === 'disposed') return;
     this.heardAt = this.host.now();
+    this.isBuffering = status.isBuffering;
     if (status.error) return this.fail(new Error(status.error));
     if (this.phase === 'playing') return this.readPlaying(player, status);
     // A browser's status always says loaded.

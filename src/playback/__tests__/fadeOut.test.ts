@@ -1,8 +1,8 @@
 import { liveRig, moment, PLATFORMS, tone } from '../../__tests__/support/liveRig';
+import { total } from './playerRig';
 
 const signing = () => moment('Signing', [tone('Z', 100)]);
 const countdownOf = ({ seen }) => [...new Set(seen.states.map((state) => state.countdown))].slice(1);
-const total = (levels) => Object.values<number>(levels).reduce((sum, level) => sum + level, 0);
 
 describe.each(PLATFORMS)('Fade Out on %s', (os) => {
   async function playing(tracks, fields, forMs: number) {
@@ -43,11 +43,18 @@ describe.each(PLATFORMS)('Fade Out on %s', (os) => {
     expect(rig.status()).toBe('cued Signing');
   });
 
-  test('is shortened to the music left, and starts no other track', async () => {
-    const rig = await playing([tone('A', 20), tone('B', 20)], { crossfadeSec: 1 }, 17_200);
+  test.each([0, 1])('takes its whole length over a join, with a crossfade of %i s', async (crossfadeSec) => {
+    const rig = await playing([tone('A', 20), tone('B', 20, { fadeInSec: 5 })], { crossfadeSec }, 18_000);
+    await rig.tap('fadeOut', 4000);
+    expect(rig.levels()).toEqual({ B: expect.closeTo(0.5, 1) });
+    await rig.wait(4100);
+    expect(countdownOf(rig)).toEqual([8, 7, 6, 5, 4, 3, 2, 1, 0]);
+  });
+
+  test('is shortened only by the moment’s own end', async () => {
+    const rig = await playing([tone('A', 20), tone('B', 2)], {}, 19_200);
     await rig.tap('fadeOut', 3000);
     expect(countdownOf(rig)).toEqual([3, 2, 1, 0]);
-    expect(rig.device.history.map(({ uri }) => uri)).toEqual(['A']);
   });
 
   test.each([0, 1])('lets a track keep looping under it, with a crossfade of %i s', async (crossfadeSec) => {
@@ -57,13 +64,12 @@ describe.each(PLATFORMS)('Fade Out on %s', (os) => {
     expect(rig.device.history.length).toBeGreaterThan(2);
   });
 
-  test('takes both sides of a crossfade down from where they are', async () => {
+  test('lets a crossfade go on beneath it', async () => {
     const rig = await playing([tone('A', 20), tone('B', 30)], { crossfadeSec: 10 }, 13_050);
-    const atTap = rig.levels();
-    expect(atTap).toEqual({ A: expect.closeTo(0.7, 1), B: expect.closeTo(0.3, 1) });
+    expect(rig.levels()).toEqual({ A: expect.closeTo(0.7, 1), B: expect.closeTo(0.3, 1) });
     await rig.tap('fadeOut', 4000);
-    expect(rig.levels().B).toBeCloseTo(atTap.B / 2, 2);
-    expect(rig.levels().A).toBeLessThan(atTap.A / 2);
+    expect(rig.levels()).toEqual({ A: expect.closeTo(0.15, 1), B: expect.closeTo(0.35, 1) });
+    expect(total(rig.levels())).toBeCloseTo(0.5, 2);
   });
 
   test('does not let a fade-in go on rising', async () => {

@@ -44,8 +44,8 @@ describe.each(PLATFORMS)('expo-audio on %s', (os) => {
     await call(rig);
     expect(rig.status()).toBe('interrupted Prelude');
     expect([...rig.device.players].filter((player) => player.isRunning)).toEqual([]);
-    await rig.tap('playPause', 100);
-    expect(rig.levels()).toEqual({ A: expect.closeTo(0.5, 1), B: expect.closeTo(0.5, 1) });
+    await rig.tap('playPause', 480);
+    expect(rig.levels()).toEqual({ A: expect.closeTo(0.4, 1), B: expect.closeTo(0.6, 1) });
   });
 
   test('notices a call even when its events are lost', async () => {
@@ -125,13 +125,13 @@ describe('a locked Android, whose timers have stopped', () => {
     expect(first.heard.until - second.heard.from).toBeLessThanOrEqual(70);
   });
 
-  test('still gets past a stalled track', async () => {
+  test('still mends a stall', async () => {
     const rig = await liveRig(day(), { os: 'android' });
     rig.lock();
     await rig.tap('playPause', 5000);
     rig.device.sounding()[0].stall();
-    await rig.wait(3000);
-    expect(rig.levels()).toEqual({ B: 1 });
+    await rig.wait(3500);
+    expect([rig.levels(), rig.positionOf('A')]).toEqual([{ A: 1 }, expect.closeTo(6, 0)]);
   });
 });
 

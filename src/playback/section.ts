@@ -1,0 +1,27 @@
+import { LIMITS } from '../domain/limits';
+import type { TrackRef } from '../domain/schemas';
+
+/** The part of a file that one pass plays. */
+export interface Section {
+  fromMs: number;
+  lengthMs: number;
+}
+
+export type SectionStart = 'file' | 'firstSound' | 'music';
+export type SectionEnd = 'file' | 'music';
+
+/** A wholly silent track is a pause that someone put there. */
+export const isSpacer = (track: TrackRef): boolean => track.sound?.loudnessLufs === null;
+
+/** A trim overrules the measurements at its end of the track. */
+export function sectionOf(track: TrackRef, start: SectionStart, end: SectionEnd): Section {
+  const { trimStartMs, trimEndMs, durationMs, sound } = track;
+  const trimmed = { fromMs: trimStartMs, lengthMs: trimEndMs - trimStartMs };
+  if (!sound || isSpacer(track)) return trimmed;
+  const starts = { file: 0, firstSound: sound.firstSoundMs, music: sound.musicStartMs };
+  const fromMs = trimStartMs > 0 ? trimStartMs : starts[start];
+  const endsOnMusic = end === 'music' && trimEndMs >= durationMs;
+  const lengthMs = (endsOnMusic ? Math.min(sound.musicEndMs, trimEndMs) : trimEndMs) - fromMs;
+  // A trim at one end can lie in what the other end would pass over.
+  return lengthMs < LIMITS.shortestSectionMs ? trimmed : { fromMs, lengthMs };
+}
