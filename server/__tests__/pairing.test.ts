@@ -125,13 +125,36 @@ onBothDatabases((newDatabase) => {
     await tablet.join(code).expect(404);
   });
 
-  test('a device that joins elsewhere takes no other device with it', async () => {
+  test('a paired device that types a third one’s code brings its partner along', async () => {
     await tablet.join(await phone.code()).expect(200);
-    await phone.put(aWedding('Ours')).expect(200);
+    await tablet.put(aWedding('Ours')).expect(200);
+    await tablet.pull();
     const planner = await Device.install(url);
     await planner.put(aWedding('Client')).expect(200);
-    await tablet.join(await planner.code()).expect(200, { deviceCount: 2 });
-    expect(await phone.pullNames()).toEqual(['Ours']);
-    expect(await tablet.pullNames()).toEqual(['Client', 'Ours']);
+    await phone.join(await planner.code()).expect(200, { deviceCount: 3 });
+    await planner.put(aWedding('Later')).expect(200);
+    for (const device of [phone, tablet, planner])
+      expect(await device.pullNames()).toEqual(['Client', 'Later', 'Ours']);
+  });
+
+  test('two pairs that join while all four write end as one group, with every wedding', async () => {
+    await tablet.join(await phone.code()).expect(200);
+    const devices = [phone, tablet, ...(await Device.pair(url))];
+    const code = await devices[2].code();
+    const writes = () => devices.map((device) => device.put(aWedding()).expect(200));
+    await Promise.all([...writes(), phone.join(code).expect(200, { deviceCount: 4 }), ...writes()]);
+    for (const device of devices) expect(await device.pullNames()).toHaveLength(8);
+  });
+
+  test('erasing a group removes its weddings and its devices, and no other group’s', async () => {
+    const { url, backend } = await openApp(settings);
+    const [own, partner] = await Device.pair(url);
+    await own.put(aWedding('Private')).expect(200);
+    await phone.put(aWedding('Stranger')).expect(200);
+    await own.call('delete', '/sync-group').expect(204);
+    await partner.put(aWedding('Private')).expect(401);
+    await partner.call('get', '/weddings/revisions').expect(401);
+    const rows = await backend.db.selectFrom('weddings').select('document').execute();
+    expect(rows).toEqual([{ document: expect.stringContaining('Stranger') }]);
   });
 });

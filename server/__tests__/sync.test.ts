@@ -123,6 +123,16 @@ onBothDatabases((newDatabase) => {
     expect((await tablet.pull()).weddings[0].moments[0].tracks).toHaveLength(2000);
   });
 
+  test.each([
+    [101, 0, '100 moments'],
+    [5000, 0, '100 moments'],
+    [2, 1501, '3000 tracks'],
+  ])('%i moments of %i tracks are refused by name', async (moments, tracksEach, limit) => {
+    const { body } = await phone.put(aWedding('Large', moments, tracksEach)).expect(413);
+    expect(body).toEqual({ code: 'wedding_too_large', message: `"Large" would pass the limit of ${limit}.` });
+    expect(await tablet.pullNames()).toEqual([]);
+  });
+
   test.each([{ weddings: 1 }, { bytes: 2000 }])(
     'a group full at %j takes no more, but can delete',
     async (limit) => {

@@ -72,6 +72,11 @@ const migrations: Record<string, Migration> = {
         .execute();
     },
   },
+  '003-wedding-history': {
+    async up({ schema }: Kysely<unknown>) {
+      await schema.alterTable('weddings').addColumn('history', 'text').execute();
+    },
+  },
 };
 
 /** Refuses a database that a newer version has migrated. */

@@ -5,7 +5,7 @@ import type { Backend } from '../backend';
 import { jsonBody } from '../middleware/jsonBody';
 import { limitNewGroups, limitPairingGuesses } from '../middleware/rateLimits';
 import { requireInstall } from '../middleware/requireInstall';
-import { countDevices } from '../services/groups';
+import { countDevices, eraseGroup } from '../services/groups';
 import { createPairingCode, joinGroup, leaveGroup } from '../services/pairing';
 
 export function syncGroupRoutes(backend: Backend): Router {
@@ -14,6 +14,10 @@ export function syncGroupRoutes(backend: Backend): Router {
     .use(requireInstall(signingKey))
     .get('/', async (_request, response) => {
       response.json({ deviceCount: await countDevices(db, response.locals.installId) });
+    })
+    .delete('/', async (_request, response) => {
+      await eraseGroup(db, response.locals.installId);
+      response.sendStatus(204);
     })
     .post('/codes', async (_request, response) => {
       response.status(201).json(await createPairingCode(db, response.locals.installId));

@@ -1,31 +1,44 @@
+import compression from 'compression';
 import { Router } from 'express';
 import { z } from 'zod';
 
-import { changesQuerySchema } from '../../src/domain/api';
-import { idSchema, weddingSchema } from '../../src/domain/schemas';
+import { changesQuerySchema, putQuerySchema } from '../../src/domain/api';
+import { idSchema } from '../../src/domain/schemas';
 import type { Backend } from '../backend';
 import { ApiError } from '../errors';
 import { jsonBody } from '../middleware/jsonBody';
 import { requireInstall } from '../middleware/requireInstall';
-import { readChanges } from '../services/changes';
-import { deleteWedding, putWedding } from '../services/weddings';
+import { readChanges, readRevisions } from '../services/changes';
+import { parseAsSent } from '../services/documents';
+import { deleteWedding, putWedding, readWedding } from '../services/weddings';
 
 const pathSchema = z.object({ id: idSchema });
 
+const sinceOf = (query: unknown): number =>
+  new Date(changesQuerySchema.parse(query).updatedSince ?? 0).getTime();
+
 export function weddingRoutes({ db, signingKey }: Backend): Router {
   return Router()
-    .use(requireInstall(signingKey))
+    .use(requireInstall(signingKey), compression())
     .get('/', async (request, response) => {
-      const { updatedSince = 0 } = changesQuerySchema.parse(request.query);
-      const since = new Date(updatedSince).getTime();
-      const { documents, ...rest } = await readChanges(db, response.locals.installId, since);
+      const { documents, ...rest } = await readChanges(db, response.locals.installId, sinceOf(request.query));
       response.type('json').send(`{"weddings":[${documents.join()}],${JSON.stringify(rest).slice(1)}`);
     })
+    .get('/revisions', async (_request, response) => {
+      response.json(await readRevisions(db, response.locals.installId));
+    })
+    .get('/:id', async (request, response) => {
+      const { id } = pathSchema.parse(request.params);
+      response.json(await readWedding(db, response.locals.installId, id, sinceOf(request.query)));
+    })
     .put('/:id', jsonBody, async (request, response) => {
-      const wedding = weddingSchema.parse(request.body);
+      const expected = putQuerySchema.parse(request.query).revision;
+      const wedding = parseAsSent(request.body);
       if (wedding.id !== request.params.id)
         throw new ApiError('invalid_request', 'id: it differs from the id in the path.');
-      response.type('json').send(await putWedding(db, response.locals.installId, wedding));
+      const { document, revision } = await putWedding(db, response.locals.installId, wedding, expected);
+      if (expected) response.json({ revision });
+      else response.type('json').send(document);
     })
     .delete('/:id', async (request, response) => {
       await deleteWedding(db, response.locals.installId, pathSchema.parse(request.params).id);

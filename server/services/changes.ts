@@ -1,4 +1,4 @@
-import type { Changes } from '../../src/domain/api';
+import type { Changes, Revisions } from '../../src/domain/api';
 import type { Database } from '../database/tables';
 import { unknownInstall } from './groups';
 
@@ -50,4 +50,21 @@ export async function readChanges(db: Database, installId: string, since: number
     cursor: new Date(until).toISOString(),
     hasMore,
   };
+}
+
+/** Everything that the group holds, so that a device can tell what differs whatever has happened to either side. */
+export async function readRevisions(db: Database, installId: string): Promise<Revisions> {
+  // One query: were the install moved between two, its weddings would seem to be gone.
+  const rows = await db
+    .selectFrom('installs')
+    .leftJoin('weddings', 'weddings.group_id', 'installs.group_id')
+    .select(['weddings.id', 'changed_at', 'bytes'])
+    .where('installs.id', '=', installId)
+    .orderBy('changed_at')
+    .execute();
+  if (rows.length === 0) throw unknownInstall();
+  const revisions: Revisions = { now: new Date(Date.now()).toISOString(), weddings: {}, deleted: {} };
+  for (const { id, changed_at, bytes } of rows)
+    if (id && changed_at) revisions[bytes ? 'weddings' : 'deleted'][id] = new Date(changed_at).toISOString();
+  return revisions;
 }

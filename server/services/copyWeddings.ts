@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 
-import { mergeWeddings } from '../../src/domain/merge';
+import type { Wedding } from '../../src/domain/schemas';
 import type { Database } from '../database/tables';
+import { mergeDocuments, toDocument } from './documents';
 import type { Group } from './groups';
-import { readDocument, toDocument, writeDocument } from './weddingRows';
+import { readRow, writeDocument } from './weddingRows';
 
 /** Adds one group's weddings to another's. Nothing is deleted: a wedding outlives the other side's marker. */
 export async function copyWeddings(trx: Database, fromId: string, to: Group): Promise<void> {
@@ -15,10 +16,10 @@ export async function copyWeddings(trx: Database, fromId: string, to: Group): Pr
     .where('target.group_id', '=', to.id)
     .execute();
   for (const { id } of shared) {
-    const brought = await readDocument(trx, fromId, id);
+    const brought = (await readRow(trx, fromId, id))?.document;
     if (!brought) continue;
-    const held = (await readDocument(trx, to.id, id)) ?? brought;
-    await writeDocument(trx, to, id, toDocument(mergeWeddings(JSON.parse(held), JSON.parse(brought))));
+    const held: Wedding = JSON.parse((await readRow(trx, to.id, id))?.document ?? brought);
+    await writeDocument(trx, to, id, toDocument(mergeDocuments(held, JSON.parse(brought)), held));
   }
 
   const copied = ['id', 'changed_at', 'bytes', 'document'] as const;

@@ -32,6 +32,27 @@ export async function lockInstall(trx: Database, installId: string): Promise<str
   return group_id;
 }
 
+export async function findGroupId(db: Database, installId: string): Promise<string> {
+  const { group_id } = await db
+    .selectFrom('installs')
+    .select('group_id')
+    .where('id', '=', installId)
+    .executeTakeFirstOrThrow(unknownInstall);
+  return group_id;
+}
+
+/** Like `lockInstall`, for a write to every install of the group. One order keeps two of these from deadlock. */
+export async function lockMembers(trx: Database, installId: string): Promise<string> {
+  const members = await trx
+    .selectFrom('installs')
+    .select('id')
+    .where('group_id', '=', await findGroupId(trx, installId))
+    .orderBy('id')
+    .execute();
+  for (const { id } of members) await lockInstall(trx, id);
+  return lockInstall(trx, installId);
+}
+
 /** Moves the group's clock to now, or on by 1 ms if it is already there. */
 export function lockGroup(trx: Database, groupId: string): Promise<Group | undefined> {
   const now = Date.now();
@@ -65,4 +86,14 @@ export async function countDevices(db: Database, installId: string): Promise<num
     .executeTakeFirstOrThrow();
   if (count === 0) throw unknownInstall();
   return count;
+}
+
+/** Erases a group with its weddings. Its installs go too, or their devices would send everything back. */
+export function eraseGroup(db: Database, installId: string): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    const groupId = await lockMembers(trx, installId);
+    await lockGroup(trx, groupId);
+    await trx.deleteFrom('installs').where('group_id', '=', groupId).execute();
+    await trx.deleteFrom('sync_groups').where('id', '=', groupId).execute();
+  });
 }

@@ -4,7 +4,7 @@ import { PAIRING_CODE, type PairingCode, type SyncGroup } from '../../src/domain
 import type { Database } from '../database/tables';
 import { ApiError } from '../errors';
 import { copyWeddings, reportAllAsChanged } from './copyWeddings';
-import { countDevices, createGroup, lockGroup, lockInstall, writeInGroup } from './groups';
+import { countDevices, createGroup, lockGroup, lockMembers, writeInGroup } from './groups';
 import { refuseIfOverfull } from './weddingRows';
 
 const NO_CODE = { pairing_code: null, pairing_expires_at: null };
@@ -26,17 +26,10 @@ export function createPairingCode(db: Database, installId: string): Promise<Pair
   });
 }
 
-/** A device that goes may know its old group's code, so that code goes with it. */
-async function moveInstall(trx: Database, installId: string, fromId: string, toId: string): Promise<void> {
-  const wasAlone = (await countDevices(trx, installId)) === 1;
-  await trx.updateTable('installs').set({ group_id: toId }).where('id', '=', installId).execute();
-  if (wasAlone) await trx.deleteFrom('sync_groups').where('id', '=', fromId).execute();
-  else await trx.updateTable('sync_groups').set(NO_CODE).where('id', '=', fromId).execute();
-}
-
+/** Makes one group of two, so that no device that either was paired with is cut off. */
 export function joinGroup(db: Database, installId: string, code: string): Promise<SyncGroup> {
   return db.transaction().execute(async (trx) => {
-    const fromId = await lockInstall(trx, installId);
+    const fromId = await lockMembers(trx, installId);
     const { id: toId } = await trx
       .selectFrom('sync_groups')
       .select('id')
@@ -61,7 +54,8 @@ export function joinGroup(db: Database, installId: string, code: string): Promis
     await copyWeddings(trx, fromId, { id: toId, clock });
     await refuseIfOverfull(trx, toId);
     await reportAllAsChanged(trx, { id: toId, clock });
-    await moveInstall(trx, installId, fromId, toId);
+    await trx.updateTable('installs').set({ group_id: toId }).where('group_id', '=', fromId).execute();
+    await trx.deleteFrom('sync_groups').where('id', '=', fromId).execute();
     return { deviceCount: await countDevices(trx, installId) };
   });
 }
@@ -71,7 +65,9 @@ export function leaveGroup(db: Database, installId: string): Promise<SyncGroup> 
     if ((await countDevices(trx, installId)) > 1) {
       const own = await createGroup(trx, group.clock);
       await copyWeddings(trx, group.id, own);
-      await moveInstall(trx, installId, group.id, own.id);
+      await trx.updateTable('installs').set({ group_id: own.id }).where('id', '=', installId).execute();
+      // The device that goes may know its old group's code.
+      await trx.updateTable('sync_groups').set(NO_CODE).where('id', '=', group.id).execute();
     }
     return { deviceCount: 1 };
   });

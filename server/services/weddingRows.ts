@@ -1,24 +1,21 @@
-import { LIMITS } from '../../src/domain/limits';
-import type { Wedding } from '../../src/domain/schemas';
-import type { Database } from '../database/tables';
+import type { Database, Tables } from '../database/tables';
 import { ApiError, megabytes } from '../errors';
 import type { Group } from './groups';
 
 export const GROUP_LIMITS = { weddings: 10_000, bytes: 256 * 1024 ** 2 };
 
-/** The wedding's JSON; null if it was deleted; undefined if the group never had it. */
-export async function readDocument(
+/** Undefined if the group never had the wedding; without a document if it was deleted. */
+export function readRow(
   trx: Database,
   groupId: string,
   id: string,
-): Promise<string | null | undefined> {
-  const row = await trx
+): Promise<Pick<Tables['weddings'], 'changed_at' | 'document' | 'history'> | undefined> {
+  return trx
     .selectFrom('weddings')
-    .select('document')
+    .select(['changed_at', 'document', 'history'])
     .where('group_id', '=', groupId)
     .where('id', '=', id)
     .executeTakeFirst();
-  return row?.document;
 }
 
 export async function writeDocument(
@@ -26,6 +23,7 @@ export async function writeDocument(
   group: Group,
   id: string,
   document: string | null,
+  history: string | null = null,
 ): Promise<void> {
   await trx
     .insertInto('weddings')
@@ -35,29 +33,17 @@ export async function writeDocument(
       changed_at: group.clock,
       bytes: Buffer.byteLength(document ?? ''),
       document,
+      history,
     })
     .onConflict((conflict) =>
       conflict.columns(['group_id', 'id']).doUpdateSet(({ ref }) => ({
         changed_at: ref('excluded.changed_at'),
         bytes: ref('excluded.bytes'),
         document: ref('excluded.document'),
+        history: ref('excluded.history'),
       })),
     )
     .execute();
-}
-
-/** Two copies within the limits can merge into one that no device could send back, or read. */
-export function toDocument(wedding: Wedding): string {
-  const document = JSON.stringify(wedding);
-  const refuse = (limit: string) =>
-    new ApiError(
-      'wedding_too_large',
-      `With its other devices' changes, "${wedding.name}" would pass the limit of ${limit}.`,
-    );
-  if (Buffer.byteLength(document) > LIMITS.requestBytes) throw refuse(megabytes(LIMITS.requestBytes));
-  if (wedding.moments.some(({ tracks }) => tracks.length > LIMITS.tracks))
-    throw refuse(`${LIMITS.tracks} tracks`);
-  return document;
 }
 
 /** Called after a write that adds to a group: the refusal rolls that write back. */

@@ -8,6 +8,7 @@ export const API_ERROR_STATUS = {
   not_found: 404,
   pairing_code_invalid: 404,
   already_paired: 409,
+  wedding_changed: 409,
   wedding_deleted: 410,
   request_too_large: 413,
   wedding_too_large: 413,
@@ -57,6 +58,19 @@ export const changesSchema = z.object({
   hasMore: z.boolean(),
 });
 
+/** The reply to GET /weddings/revisions. A revision is when a wedding last changed, on the server's clock. */
+export const revisionsSchema = z.object({
+  now: stampSchema,
+  weddings: z.record(idSchema, stampSchema),
+  deleted: z.record(idSchema, stampSchema),
+});
+/** Makes a PUT depend on the revision that its sender merged with; `none` if the server lacked the wedding. */
+export const putQuerySchema = z.object({ revision: z.union([stampSchema, z.literal('none')]).optional() });
+/** The reply to such a PUT. */
+export const revisionSchema = z.object({ revision: stampSchema });
+/** The reply to GET /weddings/:id. Unless it is whole, it holds what changed after `updatedSince`. */
+export const weddingUpdateSchema = revisionSchema.extend({ isWhole: z.boolean(), wedding: weddingSchema });
+
 /** No 0, 1, I, L, O or U, which are misread. */
 export const PAIRING_CODE = { alphabet: '23456789ABCDEFGHJKMNPQRSTVWXYZ', length: 8, minutes: 10 } as const;
 
@@ -76,5 +90,7 @@ export type ApiErrorReply = z.infer<typeof apiErrorSchema>;
 export type Tokens = z.infer<typeof tokensSchema>;
 export type CatalogueRecord = z.infer<typeof catalogueRecordSchema>;
 export type Changes = z.infer<typeof changesSchema>;
+export type Revisions = z.infer<typeof revisionsSchema>;
+export type WeddingUpdate = z.infer<typeof weddingUpdateSchema>;
 export type PairingCode = z.infer<typeof pairingCodeSchema>;
 export type SyncGroup = z.infer<typeof syncGroupSchema>;

@@ -1,17 +1,21 @@
+import { audioKey } from './replaceAudio';
 import type { Moment, TrackRef, Wedding } from './schemas';
-import { contentOf } from './stamps';
+import { contentOf, type WeddingRecord } from './stamps';
+
+/** Makes one record of two versions. Its children and this device's own fields are dealt with afterwards. */
+export type MergeRecord = <Item extends WeddingRecord>(ours: Item, theirs: Item) => Item;
 
 /** Equal times are settled by content, so that both sides choose the same record. */
-function lastWritten<Item extends Wedding | Moment | TrackRef>(ours: Item, theirs: Item): Item {
+export const lastWritten: MergeRecord = (ours, theirs) => {
   if (ours.updatedAt !== theirs.updatedAt) return ours.updatedAt > theirs.updatedAt ? ours : theirs;
   return contentOf(ours) >= contentOf(theirs) ? ours : theirs;
-}
+};
 
 /**
- * Merges two copies of one wedding record by record; any order of merges ends the same. A delete is
- * final, since ids are never reused. Each track that `ours` has keeps our `offlineState` and `sound`.
+ * Merges two copies of one wedding record by record; by last write, any order of merges ends the same. A delete
+ * is final, since ids are never reused. A track keeps our `offlineState` and `sound` while it plays our audio.
  */
-export function mergeWeddings(ours: Wedding, theirs: Wedding): Wedding {
+export function mergeWeddings(ours: Wedding, theirs: Wedding, mergeRecord = lastWritten): Wedding {
   const deletions = { ...ours.deletions };
   for (const [id, stamp] of Object.entries(theirs.deletions)) {
     if (stamp > (deletions[id] ?? '')) deletions[id] = stamp;
@@ -31,15 +35,15 @@ export function mergeWeddings(ours: Wedding, theirs: Wedding): Wedding {
   }
 
   const moments = mergeLists([...ours.moments, ...theirs.moments], (first, second) => ({
-    ...lastWritten(first, second),
+    ...mergeRecord(first, second),
     tracks: [...first.tracks, ...second.tracks],
   })).map((moment) => ({
     ...moment,
-    tracks: mergeLists(moment.tracks, (first, second) => ({
-      ...lastWritten(first, second),
-      offlineState: first.offlineState,
-      sound: first.sound,
-    })),
+    tracks: mergeLists(moment.tracks, (first, second) => {
+      const track = mergeRecord(first, second);
+      const { offlineState, sound } = audioKey(track) === audioKey(first) ? first : second;
+      return { ...track, offlineState, sound };
+    }),
   }));
-  return { ...lastWritten(ours, theirs), moments, deletions };
+  return { ...mergeRecord(ours, theirs), moments, deletions };
 }

@@ -16,7 +16,7 @@ const NOT_CONTENT = new Set([
 ]);
 
 /** A stamp this near to the time of its edit stands for that time. */
-const SAME_TIME_MS = 1000;
+export const SAME_TIME_MS = 1000;
 
 export const contentFields = <Item extends WeddingRecord>(record: Item): (keyof Item & string)[] =>
   (Object.keys(record) as (keyof Item & string)[]).filter((key) => !NOT_CONTENT.has(key));

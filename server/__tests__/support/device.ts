@@ -1,6 +1,6 @@
 import request from 'supertest';
 
-import { changesSchema, pairingCodeSchema, tokensSchema } from '../../../src/domain/api';
+import { changesSchema, pairingCodeSchema, tokensSchema, type Changes } from '../../../src/domain/api';
 import type { Wedding } from '../../../src/domain/schemas';
 
 /** One install, calling the API as the app does. */
@@ -62,7 +62,8 @@ export class Device {
     const pages = [];
     do {
       const { body } = await this.call('get', '/weddings').query({ updatedSince: this.cursor }).expect(200);
-      pages.push(changesSchema.parse(body));
+      changesSchema.parse(body);
+      pages.push(body as Changes);
       this.cursor = body.cursor;
     } while (pages.at(-1)!.hasMore);
     return {

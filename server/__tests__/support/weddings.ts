@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { Moment, Wedding } from '../../../src/domain/schemas';
 
+// These are in format 1, as the first release sends them.
+
 /** A time on a device's clock, in seconds from an arbitrary start. */
 export const stamp = (seconds: number) => new Date(Date.UTC(2027, 0, 1) + seconds * 1000).toISOString();
 

@@ -1,9 +1,11 @@
+import { gunzipSync } from 'node:zlib';
+import { idsChangedSince, withWrite } from '../../../server/services/history';
 import { API_ERROR_STATUS } from '../../domain/api';
 import { mergeWeddings } from '../../domain/merge';
 import { weddingSchema } from '../../domain/schemas';
+import { changedIds, partOf } from '../../domain/syncCopies';
 
 const ADDRESS = 'https://stand-in.invalid';
-const PAGE = 50;
 
 const record = (id, title, durationMs, addedAt) => ({
   id,
@@ -31,16 +33,24 @@ const freshState = () => ({
   catalogue: [...CATALOGUE],
   /** `{ call: 'PUT /weddings/…', token, params, body }` for each request, in order. */
   requests: [],
-  /** By id: `{ wedding, changedAt }`, where a deleted wedding is null. */
+  /** By id: `{ wedding, changedAt, history }`, where a deleted wedding is null. */
   stored: new Map(),
   refreshTokens: new Set(),
   tokens: new Set(),
   /** What another device is showing. */
   pairingCode: 'ABCD2345',
   deviceCount: 1,
+  /** How far the server's clock is ahead of the test's. */
+  clockLeadMs: 0,
+  lastWriteAt: 0,
 });
 
 let ticks = 0;
+
+const now = () => Date.now() + standIn.clockLeadMs;
+const nextWriteAt = () => (standIn.lastWriteAt = Math.max(now(), standIn.lastWriteAt + 1));
+const revisionOf = (id) =>
+  standIn.stored.has(id) ? new Date(standIn.stored.get(id).changedAt).toISOString() : 'none';
 
 /** The backend in memory, for one sync group. It is reset before each test. */
 export const standIn = {
@@ -51,13 +61,15 @@ export const standIn = {
   wedding: (id) => standIn.stored.get(id)?.wedding,
   /** A write as any device of the group makes it. */
   put(wedding) {
-    const before = standIn.wedding(wedding.id);
-    const merged = mergeWeddings(before ?? wedding, wedding);
-    if (JSON.stringify(merged) !== JSON.stringify(before))
-      standIn.stored.set(wedding.id, { wedding: merged, changedAt: ++ticks });
+    const row = standIn.stored.get(wedding.id);
+    const merged = mergeWeddings(row?.wedding ?? wedding, wedding);
+    const ids = row?.wedding && changedIds(row.wedding, merged);
+    const history = ids ? withWrite(row.history, { from: row.changedAt, ids }) : null;
+    if (ids?.length !== 0)
+      standIn.stored.set(wedding.id, { wedding: merged, changedAt: nextWriteAt(), history });
     return merged;
   },
-  remove: (id) => void standIn.stored.set(id, { wedding: null, changedAt: ++ticks }),
+  remove: (id) => void standIn.stored.set(id, { wedding: null, changedAt: nextWriteAt() }),
   /** An axios adapter, so that the app's own client runs in full above it. */
   adapter,
 };
@@ -72,17 +84,26 @@ function issueTokens(refreshToken) {
   return ok({ token, refreshToken });
 }
 
-function readChanges(updatedSince = new Date(0).toISOString()) {
-  const changed = [...standIn.stored]
-    .filter(([, { changedAt }]) => changedAt > Date.parse(updatedSince))
-    .sort(([, first], [, second]) => first.changedAt - second.changedAt);
-  const page = changed.slice(0, PAGE);
-  return ok({
-    weddings: page.flatMap(([, { wedding }]) => wedding ?? []),
-    deletedIds: page.filter(([, { wedding }]) => !wedding).map(([id]) => id),
-    cursor: new Date(page.at(-1)?.[1].changedAt ?? updatedSince).toISOString(),
-    hasMore: changed.length > PAGE,
-  });
+function listRevisions() {
+  const listing = { now: new Date(now()).toISOString(), weddings: {}, deleted: {} };
+  for (const [id, { wedding }] of standIn.stored)
+    listing[wedding ? 'weddings' : 'deleted'][id] = revisionOf(id);
+  return ok(listing);
+}
+
+function readWedding(id, updatedSince) {
+  const { wedding, history } = standIn.stored.get(id) ?? {};
+  if (!wedding) return refuse(wedding === null ? 'wedding_deleted' : 'not_found');
+  const ids = idsChangedSince(history, Date.parse(updatedSince));
+  return ok({ revision: revisionOf(id), isWhole: !ids, wedding: ids ? partOf(wedding, ids) : wedding });
+}
+
+function writeWedding(wedding, revision) {
+  if (!weddingSchema.safeParse(wedding).success) return refuse('invalid_request');
+  if (standIn.wedding(wedding.id) === null) return refuse('wedding_deleted');
+  if (revision !== revisionOf(wedding.id)) return refuse('wedding_changed');
+  standIn.put(wedding);
+  return ok({ revision: revisionOf(wedding.id) });
 }
 
 function answer({ call, token, params, body }) {
@@ -94,15 +115,15 @@ function answer({ call, token, params, body }) {
       : refuse('unauthorised');
   if (standIn.refusesTokens || !standIn.tokens.has(token)) return refuse('unauthorised');
 
+  if (call === 'GET /weddings/revisions') return listRevisions();
   const id = call.split('/weddings/')[1];
   switch (id ? call.replace(id, ':id') : call) {
     case 'GET /originals':
       return ok(standIn.catalogue.filter(({ addedAt }) => !(new Date(addedAt) <= new Date(params?.since))));
-    case 'GET /weddings':
-      return readChanges(params?.updatedSince);
+    case 'GET /weddings/:id':
+      return readWedding(id, params.updatedSince);
     case 'PUT /weddings/:id':
-      if (!weddingSchema.safeParse(body).success) return refuse('invalid_request');
-      return standIn.wedding(id) === null ? refuse('wedding_deleted') : ok(standIn.put(body));
+      return writeWedding(body, params.revision);
     case 'DELETE /weddings/:id':
       standIn.remove(id);
       return { status: 204, data: '' };
@@ -115,17 +136,21 @@ function answer({ call, token, params, body }) {
       return ok({ deviceCount: ++standIn.deviceCount });
     case 'POST /sync-group/leave':
       return ok({ deviceCount: (standIn.deviceCount = 1) });
+    case 'DELETE /sync-group':
+      for (const held of [standIn.stored, standIn.tokens, standIn.refreshTokens]) held.clear();
+      return { status: 204, data: '' };
     default:
       return refuse('not_found');
   }
 }
 
 async function adapter(config) {
+  const json = config.headers['Content-Encoding'] ? gunzipSync(Buffer.from(config.data)) : config.data;
   const request = {
     call: `${config.method.toUpperCase()} ${config.url}`,
     token: config.headers.Authorization?.replace('Bearer ', ''),
     params: config.params,
-    body: config.data && JSON.parse(config.data),
+    body: json && JSON.parse(json),
   };
   standIn.requests.push(request);
   const { delayMs } = standIn;

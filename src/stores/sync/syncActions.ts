@@ -1,13 +1,9 @@
 import type { SyncGroup } from '../../domain/api';
-import { api } from '../../shared/services/api';
-import { distrustLedger, useLedger } from './syncState';
+import { api, failureCodeOf } from '../../shared/services/api';
+import { stopTracking, useLedger } from './syncState';
 import { syncNow } from './watchSync';
 
-/** Turning sync on compares everything afresh, which also repairs a server that has lost data. */
-export function setSyncOn(isOn: boolean): void {
-  if (isOn) distrustLedger();
-  useLedger.setState({ isOn });
-}
+export const setSyncOn = (isOn: boolean): void => useLedger.setState({ isOn });
 
 export async function joinGroup(code: string): Promise<SyncGroup> {
   const group = await api.syncGroup.join(code);
@@ -25,4 +21,23 @@ export async function leaveGroup(): Promise<SyncGroup> {
 export async function startAgain(): Promise<void> {
   await api.install.forget();
   await syncNow();
+}
+
+/** Erases this group's weddings from the server, once this device has the latest of them, and turns sync off. */
+export async function removeFromServer(): Promise<void> {
+  await syncNow();
+  const { isOn, agreed } = useLedger.getState();
+  setSyncOn(false);
+  try {
+    await api.syncGroup.erase();
+  } catch (error) {
+    // Unknown means that another device has erased the group already.
+    if (failureCodeOf(error) !== 'unknown_install') {
+      setSyncOn(isOn);
+      throw error;
+    }
+  }
+  await api.install.forget();
+  await Promise.all(Object.keys(agreed).map(stopTracking));
+  useLedger.setState(useLedger.getInitialState());
 }

@@ -1,102 +1,98 @@
+import type { Revisions } from '../../domain/api';
 import type { Wedding } from '../../domain/schemas';
 import { latestStamp } from '../../domain/stamps';
-import { isSynced, toShared } from '../../domain/syncCopies';
-import { api, failureCodeOf, type ApiFailureCode } from '../../shared/services/api';
+import { isSynced } from '../../domain/syncCopies';
+import { api, failureCodeOf } from '../../shared/services/api';
+import { useSettings } from '../persistence/settingsStore';
 import { getWedding, getWeddings } from '../weddings/weddingsStore';
-import { saveNow } from '../persistence/writeQueue';
-import { distrustLedger, setAgreed, useLedger, type SyncProblem } from './syncState';
-import { takeDelete, takeWedding } from './takeRemote';
+import { ourEditClock } from './clocks';
+import { isDeletedInGroup, setRevision, stopTracking, useLedger, type SyncProblem } from './syncState';
+import { syncWedding, type Round } from './syncWedding';
+import { takeDelete } from './takeRemote';
 import type { Turn } from './turn';
 
-/** Refusals of one wedding, which must not hold back the others. */
-const REFUSALS: ApiFailureCode[] = [
-  'invalid_request',
-  'request_too_large',
-  'wedding_too_large',
-  'storage_full',
-];
-
-/** A copy that was too large is not uploaded again until it changes. */
-const tooLarge = new WeakMap<Wedding, SyncProblem>();
+/** A wedding that was too large is not tried again until it changes on one side. */
+const tooLarge = new Map<string, { ours?: Wedding; listed?: string; problem: SyncProblem }>();
 
 export const isUnsent = (wedding: Wedding): boolean =>
   isSynced(wedding) && useLedger.getState().agreed[wedding.id] !== latestStamp(wedding);
 
-async function checkLedger(): Promise<void> {
-  const installId = await api.install.identify();
-  const { installId: known, agreed, unsentDeletes } = useLedger.getState();
-  if (installId !== known) {
-    distrustLedger();
-    useLedger.setState({ installId });
-  }
-  // Gone from this device without being deleted, as after damage to its storage: fetch it again.
-  const lost = Object.keys(agreed).filter((id) => !getWedding(id) && !unsentDeletes.includes(id));
-  if (lost.length > 0) useLedger.setState({ cursor: null });
-  for (const id of lost) setAgreed(id, undefined);
+async function sendDelete(id: string, turn: Turn): Promise<void> {
+  await turn();
+  await api.weddings.remove(id).catch((error: unknown) => {
+    // A full group refuses only a marker for a wedding that it never held.
+    if (failureCodeOf(error) !== 'storage_full') throw error;
+  });
 }
 
 async function sendDeletes(turn: Turn): Promise<void> {
   for (const id of useLedger.getState().unsentDeletes) {
-    await turn();
-    await api.weddings.remove(id).catch((error: unknown) => {
-      // A full group refuses only a marker for a wedding that it never held.
-      if (failureCodeOf(error) !== 'storage_full') throw error;
-    });
-    setAgreed(id, undefined);
+    await sendDelete(id, turn);
+    await stopTracking(id);
     useLedger.setState(({ unsentDeletes }) => ({
       unsentDeletes: unsentDeletes.filter((other) => other !== id),
     }));
   }
 }
 
-async function readChanges(turn: Turn): Promise<void> {
-  for (let hasMore = true; hasMore;) {
-    await turn();
-    const { cursor } = useLedger.getState();
-    const page = await api.weddings.changes(cursor ?? undefined);
-    for (const id of page.deletedIds) await takeDelete(id, turn);
-    for (const wedding of page.weddings) await takeWedding(wedding, turn);
-    // The cursor passes a change only once it is stored, so a kill at any point means reading it again.
-    if (!(await saveNow())) throw new Error('A synced change could not be stored.');
-    if (page.cursor !== cursor && useLedger.getState().cursor === cursor)
-      useLedger.setState({ cursor: page.cursor });
-    hasMore = page.hasMore;
+async function takeDeletes(listing: Revisions, turn: Turn): Promise<void> {
+  const before = useLedger.getState().deleted;
+  const deleted = { ...listing.deleted };
+  for (const [id, deletedAt] of Object.entries(before)) {
+    // Only a server restored from an older copy holds a wedding from before its delete.
+    if ((listing.weddings[id] ?? deletedAt) >= deletedAt) continue;
+    await sendDelete(id, turn);
+    deleted[id] = deletedAt;
   }
+  if (JSON.stringify(deleted) !== JSON.stringify(before)) useLedger.setState({ deleted });
+  const { agreed } = useLedger.getState();
+  for (const id of Object.keys(deleted)) if (id in agreed || getWedding(id)) await takeDelete(id, turn);
 }
 
-async function sendWedding(wedding: Wedding, turn: Turn): Promise<SyncProblem | null> {
-  // Noted first: the server may keep the wedding even though its reply is lost.
-  setAgreed(wedding.id, null);
-  try {
-    await takeWedding(await api.weddings.put(toShared(wedding)), turn);
-  } catch (error) {
-    const code = failureCodeOf(error);
-    if (code === 'wedding_deleted') await takeDelete(wedding.id, turn);
-    else if (code && REFUSALS.includes(code)) {
-      const problem = { code, weddingName: wedding.name };
-      if (code.endsWith('too_large')) tooLarge.set(wedding, problem);
-      return problem;
-    } else throw error;
-  }
-  return null;
+function differs(id: string, listed: string | undefined): boolean {
+  const { agreed, revisions } = useLedger.getState();
+  const ours = getWedding(id);
+  // One that is tracked but not here was lost without being deleted, as after damage to the storage.
+  return !listed || listed !== revisions[id] || (ours ? isUnsent(ours) : id in agreed);
 }
 
-async function sendEdits(turn: Turn): Promise<SyncProblem | null> {
-  let problem: SyncProblem | null = null;
-  for (const { id } of getWeddings()) {
-    await turn();
-    const wedding = getWedding(id);
-    if (wedding && isUnsent(wedding))
-      problem = tooLarge.get(wedding) ?? (await sendWedding(wedding, turn)) ?? problem;
+async function syncIfNeeded(
+  id: string,
+  listed: string | undefined,
+  round: Round,
+): Promise<SyncProblem | null> {
+  const ours = getWedding(id);
+  if (ours && !isSynced(ours)) {
+    if (listed) setRevision(id, listed);
+    return null;
   }
+  if (isDeletedInGroup(id) || !differs(id, listed)) return null;
+  const refused = tooLarge.get(id);
+  if (refused && refused.ours === ours && refused.listed === listed) return refused.problem;
+  const problem = await syncWedding(id, listed, round);
+  if (problem?.code.endsWith('too_large')) tooLarge.set(id, { ours, listed, problem });
+  else tooLarge.delete(id);
   return problem;
 }
 
 /** One exchange with the server. Every step can be repeated. Resolves to the refusal of a wedding, if any. */
 export async function runRound(turn: Turn): Promise<SyncProblem | null> {
   await turn();
-  await checkLedger();
+  const installId = await api.install.identify();
+  if (installId !== useLedger.getState().installId) useLedger.setState({ installId });
   await sendDeletes(turn);
-  await readChanges(turn);
-  return sendEdits(turn);
+  await turn();
+  const listing = await api.weddings.revisions();
+  const round = { turn, ourTime: ourEditClock(listing.now) };
+  await takeDeletes(listing, turn);
+
+  const ids = [...Object.keys(listing.weddings), ...getWeddings().map(({ id }) => id)];
+  // The wedding in use goes first, since Go Live may be waiting for it.
+  const inUse = ids.filter((id) => id === useSettings.getState().activeWeddingId);
+  let problem: SyncProblem | null = null;
+  for (const id of new Set([...inUse, ...ids])) {
+    await turn();
+    problem = (await syncIfNeeded(id, listing.weddings[id], round)) ?? problem;
+  }
+  return problem;
 }

@@ -5,45 +5,58 @@ import { hasFullAccess } from '../../domain/tiers';
 import type { ApiFailureCode } from '../../shared/services/api';
 import { currentTier, useTier } from '../billing/entitlementStore';
 import { persistStore } from '../persistence/storage';
+import { removeServerCopy } from './serverCopies';
 
 export const LEDGER_KEY = 'sync';
 
 const ledgerSchema = z.object({
   isOn: z.boolean(),
-  /** The install that the fields below describe. */
+  /** Null until this device has first synced. */
   installId: z.string().nullable(),
-  cursor: stampSchema.nullable(),
   /**
    * For each wedding that the server may have, its latest stamp when both copies last agreed, or null if they
    * did not. Every edit raises that stamp, so unsent work is found again after the app is killed.
    */
   agreed: z.record(idSchema, stampSchema.nullable()),
+  /** The server's revision of each wedding that this device has dealt with. */
+  revisions: z.record(idSchema, stampSchema).default({}),
+  /** The server's delete markers, as last listed. */
+  deleted: z.record(idSchema, stampSchema).default({}),
   unsentDeletes: z.array(idSchema),
 });
 
 export const useLedger = create<z.infer<typeof ledgerSchema>>(() => ({
   isOn: false,
   installId: null,
-  cursor: null,
   agreed: {},
+  revisions: {},
+  deleted: {},
   unsentDeletes: [],
 }));
 
 export const loadLedger = persistStore(LEDGER_KEY, useLedger, ledgerSchema);
 
-/** `undefined` drops the wedding from the ledger. */
-export function setAgreed(id: string, stamp: string | null | undefined): void {
-  const { [id]: before, ...others } = useLedger.getState().agreed;
-  if (before !== stamp)
-    useLedger.setState({ agreed: stamp === undefined ? others : { ...others, [id]: stamp } });
+export function setAgreed(id: string, stamp: string | null): void {
+  const { agreed } = useLedger.getState();
+  if (agreed[id] !== stamp) useLedger.setState({ agreed: { ...agreed, [id]: stamp } });
 }
 
-/** Makes the next round read and compare everything. */
-export function distrustLedger(): void {
-  useLedger.setState(({ agreed }) => ({
-    cursor: null,
-    agreed: Object.fromEntries(Object.keys(agreed).map((id) => [id, null])),
-  }));
+export function setRevision(id: string, revision: string): void {
+  const { revisions } = useLedger.getState();
+  if (revisions[id] !== revision) useLedger.setState({ revisions: { ...revisions, [id]: revision } });
+}
+
+/** For a wedding that has left this device. Its revision stays, so that only a new edit of it is fetched. */
+export async function stopTracking(id: string): Promise<void> {
+  const { [id]: dropped, ...agreed } = useLedger.getState().agreed;
+  if (dropped !== undefined) useLedger.setState({ agreed });
+  await removeServerCopy(id);
+}
+
+/** Whether sync would delete a wedding that had this id. */
+export function isDeletedInGroup(id: string): boolean {
+  const { deleted, unsentDeletes } = useLedger.getState();
+  return id in deleted || unsentDeletes.includes(id);
 }
 
 export const isSyncActive = (): boolean => useLedger.getState().isOn && hasFullAccess(currentTier());
@@ -53,6 +66,8 @@ export interface SyncProblem {
   code: ApiFailureCode | 'device';
   /** Set when the server refuses one wedding, and the others carry on. */
   weddingName?: string;
+  /** The count that such a wedding has passed. */
+  limit?: 'moments' | 'tracks';
 }
 
 export const useSyncProgress = create<{ isBehind: boolean; problem: SyncProblem | null }>(() => ({
@@ -66,7 +81,8 @@ export function useSyncStatus(): SyncStatus {
   const tier = useTier();
   const isOn = useLedger((ledger) => ledger.isOn);
   return useSyncProgress(({ isBehind, problem }) => {
-    if (!hasFullAccess(tier)) return 'locked';
+    // Sync that is on was stopped by a lapse, which must not pass unnoticed.
+    if (!hasFullAccess(tier)) return isOn ? 'paused' : 'locked';
     if (!isOn) return 'off';
     if (problem) return 'paused';
     return isBehind ? 'syncing' : 'upToDate';

@@ -1,59 +1,61 @@
-import { LIMITS } from '../../domain/limits';
-import { mergeWeddings } from '../../domain/merge';
-import { allTracks } from '../../domain/records';
-import type { OfflineState, TrackRef, Wedding } from '../../domain/schemas';
-import { latestStamp } from '../../domain/stamps';
-import { isSameVersion, isSynced, withOfflineStates } from '../../domain/syncCopies';
+import { losesEdit, reconcile, type Meeting } from '../../domain/reconcile';
+import { allTracks, indexById } from '../../domain/records';
+import { audioKey } from '../../domain/replaceAudio';
+import type { TrackRef, Wedding } from '../../domain/schemas';
+import { isSameVersion, isSynced, mapRecords } from '../../domain/syncCopies';
+import { findPassedLimit } from '../../domain/weddingLimits';
 import { syncText } from '../../i18n/sync';
-import { showToast } from '../../shared/services/toast';
 import { checkTrackAudio } from '../../music/track-audio';
+import { showToast } from '../../shared/services/toast';
 import { backUpWedding } from '../backups/backupFiles';
 import { updateSettings, useSettings } from '../persistence/settingsStore';
 import { dropWedding, getWedding, putWedding } from '../weddings/weddingsStore';
-import { setAgreed, useLedger } from './syncState';
+import { isDeletedInGroup, stopTracking, type SyncProblem } from './syncState';
 import type { Turn } from './turn';
 
-/** A track that another device has pointed at a different file is as new as one that it added. */
-const audioOf = ({ id, source, sourceId }: TrackRef): string => `${id} ${source} ${sourceId}`;
-
-const offlineStatesOf = (wedding: Wedding | undefined): [string, OfflineState][] =>
-  (wedding ? allTracks(wedding) : []).map((track) => [audioOf(track), track.offlineState]);
-
-async function checkNewAudio(theirs: Wedding, turn: Turn): Promise<Map<string, OfflineState>> {
-  const states = new Map(offlineStatesOf(getWedding(theirs.id)));
-  for (const track of allTracks(theirs)) {
-    if (states.has(audioOf(track))) continue;
-    await turn();
-    states.set(audioOf(track), await checkTrackAudio(track).catch(() => 'missing' as const));
-  }
-  return states;
+export interface Arrival extends Omit<Meeting, 'ours'> {
+  /** False where the server could not show that its copy grew from `base`, as after a restore or a pairing. */
+  followsBase: boolean;
 }
 
-function applyMerge(ours: Wedding | undefined, theirs: Wedding, checked: Map<string, OfflineState>): void {
-  const merged = mergeWeddings(ours ?? theirs, theirs);
-  // Stored, it could not be read back. Sending our copy makes the server name the limit.
-  if (merged.moments.some(({ tracks }) => tracks.length > LIMITS.tracks)) return setAgreed(theirs.id, null);
-  setAgreed(theirs.id, isSameVersion(merged, theirs) ? latestStamp(merged) : null);
-  if (!ours || !isSameVersion(ours, merged)) {
-    const states = new Map([...checked, ...offlineStatesOf(ours)]);
-    putWedding(withOfflineStates(merged, (track) => states.get(audioOf(track)) ?? 'missing'));
+/** A track that another device has pointed at a different file is as new as one that it added. */
+async function withNewAudioChecked(theirs: Wedding, turn: Turn): Promise<Wedding> {
+  const ours = getWedding(theirs.id);
+  const known = indexById(ours ? allTracks(ours) : []);
+  const checked = new Map<string, Partial<TrackRef>>();
+  for (const track of allTracks(theirs)) {
+    const own = known.get(track.id);
+    if (own && audioKey(own) === audioKey(track)) continue;
+    await turn();
+    checked.set(track.id, { offlineState: await checkTrackAudio(track).catch(() => 'missing' as const) });
   }
-  if (!useSettings.getState().activeWeddingId) updateSettings({ activeWeddingId: theirs.id });
+  return mapRecords(theirs, (record) => ({ ...record, ...checked.get(record.id) }));
+}
+
+/** Backs up each side from which the merge takes something. Ours goes last, to head the list. */
+async function backUpLosers(ours: Wedding, merged: Wedding, arrival: Arrival): Promise<void> {
+  const { theirs, base, followsBase } = arrival;
+  if (losesEdit(theirs, merged, base)) await backUpWedding(theirs, 'syncConflict');
+  if (ours.moments.some(({ id }) => id in merged.deletions)) await backUpWedding(ours, 'preDeleteMoment');
+  else if (losesEdit(ours, merged, followsBase ? base : undefined)) await backUpWedding(ours, 'syncConflict');
 }
 
 /** Merges the server's copy into the wedding as it is now, with whatever was edited during any wait. */
-export async function takeWedding(theirs: Wedding, turn: Turn): Promise<void> {
-  if (!isSynced(theirs)) return;
-  const checked = await checkNewAudio(theirs, turn);
-  let backedUp: Wedding | undefined;
+export async function takeWedding(arrival: Arrival, turn: Turn): Promise<'taken' | 'unwanted' | SyncProblem> {
+  const theirs = await withNewAudioChecked(arrival.theirs, turn);
   for (;;) {
     await turn();
     const ours = getWedding(theirs.id);
-    if (ours ? !isSynced(ours) : useLedger.getState().unsentDeletes.includes(theirs.id)) return;
-    const losesMoment = ours?.moments.some(({ id }) => id in theirs.deletions);
-    if (!ours || !losesMoment || ours === backedUp) return applyMerge(ours, theirs, checked);
-    await backUpWedding(ours, 'preDeleteMoment');
-    backedUp = ours;
+    if (!isSynced(ours ?? theirs) || isDeletedInGroup(theirs.id)) return 'unwanted';
+    const merged = ours ? reconcile({ ...arrival, ours, theirs }) : theirs;
+    const limit = findPassedLimit(merged, ours);
+    if (limit) return { code: 'wedding_too_large', weddingName: merged.name, limit };
+    if (ours) await backUpLosers(ours, merged, arrival);
+    await turn();
+    if (getWedding(theirs.id) !== ours) continue;
+    if (!ours || !isSameVersion(ours, merged)) putWedding(merged);
+    if (!useSettings.getState().activeWeddingId) updateSettings({ activeWeddingId: theirs.id });
+    return 'taken';
   }
 }
 
@@ -72,5 +74,5 @@ export async function takeDelete(id: string, turn: Turn): Promise<void> {
     await backUpWedding(ours, 'preDeleteWedding');
     backedUp = ours;
   }
-  setAgreed(id, undefined);
+  await stopTracking(id);
 }

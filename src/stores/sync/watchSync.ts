@@ -9,7 +9,7 @@ import { useWeddings } from '../weddings/weddingsStore';
 import { isWaiting } from '../persistence/writeQueue';
 import { createScheduler, hasUnsentWork } from './scheduler';
 import { isUnsent } from './syncRound';
-import { isSyncActive, LEDGER_KEY, loadLedger, setAgreed, useLedger, useSyncProgress } from './syncState';
+import { isSyncActive, LEDGER_KEY, loadLedger, stopTracking, useLedger, useSyncProgress } from './syncState';
 
 const BEFORE_LIVE_MS = 1500;
 
@@ -37,7 +37,7 @@ function noteUnsentWork(): void {
 /** Also while sync is off, or the wedding would come back when it is turned on again. */
 function noteDelete(wedding: Wedding): void {
   // Left in the ledger, a wedding whose own sync is off would look lost and be fetched again.
-  if (!isSynced(wedding)) return setAgreed(wedding.id, undefined);
+  if (!isSynced(wedding)) return void stopTracking(wedding.id);
   const { agreed, unsentDeletes } = useLedger.getState();
   if (!(wedding.id in agreed || isSyncActive())) return;
   useLedger.setState({ unsentDeletes: [...unsentDeletes, wedding.id] });

@@ -1,10 +1,31 @@
+import type { AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
-import { catalogueSchema, changesSchema, pairingCodeSchema, syncGroupSchema } from '../../../domain/api';
-import type { CatalogueRecord, Changes, PairingCode, SyncGroup } from '../../../domain/api';
-import { weddingSchema, type Wedding } from '../../../domain/schemas';
+import {
+  catalogueSchema,
+  pairingCodeSchema,
+  revisionSchema,
+  revisionsSchema,
+  syncGroupSchema,
+  weddingUpdateSchema,
+} from '../../../domain/api';
+import type { CatalogueRecord, PairingCode, Revisions, SyncGroup, WeddingUpdate } from '../../../domain/api';
+import type { Wedding } from '../../../domain/schemas';
 import { forgetInstall, openInstall, sendAsInstall as call } from './install';
 
 export { failureCodeOf, type ApiFailureCode } from './failure';
+
+const COMPRESS_OVER = 32 * 1024;
+
+/** Uncompressed, a large wedding's first upload would outlast the timeout on a slow line. */
+async function bodyOf(wedding: Wedding): Promise<AxiosRequestConfig> {
+  const json = JSON.stringify(wedding);
+  if (json.length <= COMPRESS_OVER) return { data: wedding };
+  const { gzipSync, strToU8 } = await import('fflate');
+  return {
+    data: gzipSync(strToU8(json)),
+    headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
+  };
+}
 
 /** The backend's calls. Each resolves to a validated reply within 15 s a request, or rejects. */
 export const api = {
@@ -18,10 +39,14 @@ export const api = {
       call({ url: '/originals', params: { since } }, catalogueSchema),
   },
   weddings: {
-    changes: (updatedSince?: string): Promise<Changes> =>
-      call({ url: '/weddings', params: { updatedSince } }, changesSchema),
-    put: (data: Wedding): Promise<Wedding> =>
-      call({ method: 'PUT', url: `/weddings/${data.id}`, data }, weddingSchema),
+    revisions: (): Promise<Revisions> => call({ url: '/weddings/revisions' }, revisionsSchema),
+    read: (id: string, updatedSince?: string): Promise<WeddingUpdate> =>
+      call({ url: `/weddings/${id}`, params: { updatedSince } }, weddingUpdateSchema),
+    /** Refused unless the server's copy is still at `revision`. Resolves to its new one. */
+    async put(wedding: Wedding, revision = 'none'): Promise<string> {
+      const request = { method: 'PUT', url: `/weddings/${wedding.id}`, params: { revision } };
+      return (await call({ ...request, ...(await bodyOf(wedding)) }, revisionSchema)).revision;
+    },
     remove: (id: string): Promise<unknown> => call({ method: 'DELETE', url: `/weddings/${id}` }, z.unknown()),
   },
   syncGroup: {
@@ -31,5 +56,6 @@ export const api = {
     join: (code: string): Promise<SyncGroup> =>
       call({ method: 'POST', url: '/sync-group/join', data: { code } }, syncGroupSchema),
     leave: (): Promise<SyncGroup> => call({ method: 'POST', url: '/sync-group/leave' }, syncGroupSchema),
+    erase: (): Promise<unknown> => call({ method: 'DELETE', url: '/sync-group' }, z.unknown()),
   },
 };

@@ -66,7 +66,7 @@ export async function sendAsInstall<Reply>(
   schema: z.ZodType<Reply>,
 ): Promise<Reply> {
   const sendWith = ({ token }: Install): Promise<Reply> =>
-    send({ ...request, headers: { Authorization: `Bearer ${token}` } }, schema);
+    send({ ...request, headers: { ...request.headers, Authorization: `Bearer ${token}` } }, schema);
   const install = await openInstall();
   try {
     return await sendWith(install);

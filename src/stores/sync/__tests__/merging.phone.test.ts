@@ -24,7 +24,7 @@ async function latestBackup(id) {
   return (await readBackup(id, entry)).value;
 }
 
-test('another device’s weddings arrive, over several pages, and the first becomes the active one', async () => {
+test('another device’s weddings arrive, and the first becomes the active one', async () => {
   const weddings = Array.from({ length: 60 }, () => standIn.put(aWedding({ moments: [aMoment()] })));
   setSyncOn(true);
   await pass();
@@ -151,10 +151,9 @@ test('a merge that would pass the track limit is not stored', async () => {
     );
   editElsewhere(id, manyTracks());
   editWedding(id, manyTracks());
-  duringNext('GET /weddings', () => (standIn.failure = 'wedding_too_large'));
   await syncNow();
   expect(getWedding(id).moments[0].tracks).toHaveLength(1601);
-  expect(problem()).toEqual({ code: 'wedding_too_large', weddingName: 'Our Day' });
+  expect(problem()).toEqual({ code: 'wedding_too_large', weddingName: 'Our Day', limit: 'tracks' });
 });
 
 test('a wedding whose own sync is off trades no edits, and merges them when it is on again', async () => {

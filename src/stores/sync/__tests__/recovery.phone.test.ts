@@ -3,6 +3,7 @@ import { aWedding } from '../../../__tests__/support/fixtures';
 import { standIn } from '../../../__tests__/support/standInServer';
 import { removeMoment, updateMoment, updateWedding } from '../../../domain/changes';
 import { api } from '../../../shared/services/api';
+import { localFiles } from '../../../shared/services/files/localFileStore';
 import { keyValue } from '../../../shared/services/key-value';
 import { deleteWedding } from '../../weddings/deletions';
 import { editWedding } from '../../weddings/weddingEdits';
@@ -33,7 +34,8 @@ test.each(['wedding:', 'sync'])(
 
     // What the device and the server hold after each write of either.
     const kills = [];
-    const noteKill = async () => void kills.push([storedNow(), new Map(standIn.stored)]);
+    const noteKill = async () =>
+      void kills.push([storedNow(), new Map(localFiles.stored), new Map(standIn.stored)]);
     standIn.beforeReply = noteKill;
     for (const method of ['set', 'remove']) {
       const write = keyValue[method];
@@ -47,7 +49,9 @@ test.each(['wedding:', 'sync'])(
     jest.restoreAllMocks();
     expect(kills.length).toBeGreaterThan(8);
 
-    for (const [device, server] of kills.splice(0)) {
+    for (const [device, files, server] of kills.splice(0)) {
+      localFiles.stored.clear();
+      files.forEach((bytes, path) => localFiles.stored.set(path, bytes));
       standIn.stored = server;
       await relaunch(device);
       const onServer = [...standIn.stored.values()].flatMap(({ wedding }) => wedding ?? []);

@@ -62,7 +62,7 @@ test('a burst of edits is sent as one request, 1.5 s after the first', async () 
 test('an idle app makes one read every 30 s, and no writes', async () => {
   await addSyncedWedding();
   await pass(120_000);
-  expect(standIn.calls()).toEqual(Array(4).fill('GET /weddings'));
+  expect(standIn.calls()).toEqual(Array(4).fill('GET /weddings/revisions'));
 });
 
 test.each([
@@ -91,7 +91,7 @@ test('Live Mode holds back requests, and a reply that arrives during it', async 
   duringNext('GET /weddings', () => useIsLive.setState(true));
   void syncNow();
   await pass(600_000);
-  expect([getWedding(id).name, standIn.calls()]).toEqual(['Our Day', ['GET /weddings']]);
+  expect([getWedding(id).name, standIn.calls()]).toEqual(['Our Day', ['GET /weddings/revisions']]);
   useIsLive.setState(false);
   await pass();
   expect(getWedding(id).name).toBe('Theirs');
@@ -102,7 +102,7 @@ test('turning sync off drops a reply that was on its way', async () => {
   editElsewhere(id, rename('Theirs'));
   duringNext('GET /weddings', () => setSyncOn(false));
   await pass(120_000);
-  expect([getWedding(id).name, standIn.calls()]).toEqual(['Our Day', ['GET /weddings']]);
+  expect([getWedding(id).name, standIn.calls()]).toEqual(['Our Day', ['GET /weddings/revisions']]);
 });
 
 test.each([

@@ -1,0 +1,23 @@
+import type { z } from 'zod';
+import { weddingUpdateSchema } from '../../domain/api';
+import { decodeEnvelope, encodeEnvelope } from '../../domain/storedFormat';
+import { files } from '../../shared/services/files';
+
+const serverCopySchema = weddingUpdateSchema.pick({ revision: true, wedding: true });
+
+/** A wedding as the server last had it. What differs from it is what has changed since, on either side. */
+export type ServerCopy = z.infer<typeof serverCopySchema>;
+
+const pathOf = (weddingId: string): string => `sync/${weddingId}.json`;
+
+/** One that is missing or damaged costs a download, and a merge by whole records. */
+export async function readServerCopy(weddingId: string): Promise<ServerCopy | undefined> {
+  const decoded = decodeEnvelope(await files.readText(pathOf(weddingId)).catch(() => ''), serverCopySchema);
+  return decoded.ok ? decoded.value : undefined;
+}
+
+export const writeServerCopy = ({ revision, wedding }: ServerCopy): Promise<void> =>
+  files.write(pathOf(wedding.id), encodeEnvelope({ revision, wedding }));
+
+export const removeServerCopy = (weddingId: string): Promise<void> =>
+  files.remove(pathOf(weddingId)).catch(() => undefined);
