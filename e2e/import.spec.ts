@@ -46,6 +46,7 @@ test('each bad file is named with its cause and leaves nothing behind, while the
   const [track, ...others] = await savedTracks(page);
   expect([track.title, others]).toEqual(['Air', []]);
   expect(await storedAudioPaths(page)).toEqual([
+    track.sourceId.replace('.wav', '.bars'),
     track.sourceId.replace('.wav', '.info.json'),
     track.sourceId,
   ]);

@@ -5,8 +5,7 @@ import { listScores, readScoreFile } from '../server/originals/catalogue';
 import { checkSound, decodeMp3 } from '../server/originals/checks/checkSound';
 import { renderScore } from '../server/originals/renderScore';
 import { normalisationGainDb } from '../src/domain/gain';
-import { measure } from '../src/music/import/measure';
-import { createCheckpoint } from '../src/music/import/pacing';
+import { measureSamples } from './support/measureSamples';
 import { ROOT } from './support/run';
 
 const IDS = ['air-on-the-g-string', 'bridal-chorus', 'canon-in-d', 'jesu-joy', 'wedding-march'];
@@ -15,30 +14,20 @@ const BIT_RATE = 64;
 const PEAK_BEFORE_ENCODING_DBFS = -1.5;
 const FOLDER = join(ROOT, 'assets/demo');
 
-async function waveformOf(channels: Float32Array[]): Promise<number[]> {
-  const audio = {
-    length: channels[0]?.length ?? 0,
-    channelCount: channels.length,
-    async *decode() {
-      yield channels;
-    },
-  };
-  return (await measure(audio, createCheckpoint())).waveform;
-}
-
 async function renderDemo(): Promise<void> {
   const tracks: Record<string, object> = {};
   const waveforms: Record<string, number[]> = {};
   mkdirSync(FOLDER, { recursive: true });
   for (const { id, path, title, composer, durationMs } of listScores().filter(({ id }) => IDS.includes(id))) {
     const mp3 = await renderScore(readScoreFile(path).abc, BIT_RATE, PEAK_BEFORE_ENCODING_DBFS);
-    const sound = await decodeMp3(mp3);
-    const peakDbfs = Number(checkSound(sound, durationMs).peakDbfs.toFixed(2));
+    const decoded = await decodeMp3(mp3);
+    const peakDbfs = Number(checkSound(decoded, durationMs).peakDbfs.toFixed(2));
     // These files play as they are, with no boosted copy.
     if (normalisationGainDb(peakDbfs) > 0) throw new Error(`${id} peaks too low, at ${peakDbfs} dBFS`);
     writeFileSync(join(FOLDER, `${id}.mp3`), mp3);
-    tracks[id] = { title, artist: composer, durationMs, peakDbfs };
-    waveforms[id] = await waveformOf(sound.channelData);
+    const { sound, waveform } = await measureSamples(decoded.channelData, decoded.sampleRate);
+    tracks[id] = { title, artist: composer, durationMs, peakDbfs, sound };
+    waveforms[id] = [...waveform];
     console.log(`${id}: ${mp3.length} bytes, peak ${peakDbfs} dBFS`);
   }
   writeFileSync(join(FOLDER, 'tracks.json'), `${JSON.stringify(tracks, null, 2)}\n`);

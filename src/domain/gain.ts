@@ -24,9 +24,19 @@ export const unboostedGainDb = (peakDbfs: number | null): number =>
 /** A player's volume can only turn down. */
 export const playerVolume = (gainDb: number): number => Math.min(1, amplitudeOf(gainDb));
 
+type Levelled = Pick<TrackRef, 'peakDbfs' | 'gainDb'> & Partial<Pick<TrackRef, 'sound'>>;
+
+/** The gain that the track has on this device. */
+export function heardGainDb({ peakDbfs, gainDb, sound }: Levelled): number {
+  if (sound?.lacks === 'boost') return Math.min(0, gainDb);
+  // A long file was once stored with 0 dB for want of a copy, which measuring it again has made.
+  return sound && gainDb === 0 ? Math.max(0, normalisationGainDb(peakDbfs)) : gainDb;
+}
+
 export type GainKind = 'normalised' | 'limit' | 'silent' | 'unmeasured' | 'unboosted';
 
-export function gainKind({ peakDbfs, gainDb }: Pick<TrackRef, 'peakDbfs' | 'gainDb'>): GainKind {
+export function gainKind(track: Levelled): GainKind {
+  const [{ peakDbfs }, gainDb] = [track, heardGainDb(track)];
   if (peakDbfs === null) return 'unmeasured';
   if (peakDbfs <= SILENT_DBFS) return 'silent';
   if (gainDb === 0 && normalisationGainDb(peakDbfs) > 0) return 'unboosted';

@@ -13,3 +13,18 @@ export function momentProblems(moment: Moment): ReadinessProblem[] {
 
 export const weddingProblems = (wedding: Wedding): ReadinessProblem[] =>
   wedding.moments.flatMap(momentProblems);
+
+/** A track that plays, but without its boost or with rough trims, since its playback copy did not fit. */
+export interface Shortfall {
+  kind: 'unboosted' | 'inexact';
+  moment: Moment;
+  track: TrackRef;
+}
+
+export const weddingShortfalls = (wedding: Wedding): Shortfall[] =>
+  wedding.moments.flatMap((moment) =>
+    moment.tracks.flatMap((track): Shortfall[] => {
+      const lacks = track.offlineState === 'ready' && track.sound?.lacks;
+      return lacks ? [{ kind: lacks === 'boost' ? 'unboosted' : 'inexact', moment, track }] : [];
+    }),
+  );

@@ -1,17 +1,19 @@
 import type { WeddingChange } from './changes';
 import type { TrackRef } from './schemas';
 
-type AudioAddress = Pick<TrackRef, 'source' | 'sourceId'>;
-export type TrackAudio = AudioAddress & Pick<TrackRef, 'durationMs' | 'peakDbfs' | 'gainDb'>;
+export type AudioAddress = Pick<TrackRef, 'source' | 'sourceId'>;
+export type TrackAudio = AudioAddress &
+  Pick<TrackRef, 'durationMs' | 'peakDbfs' | 'gainDb'> &
+  Partial<Pick<TrackRef, 'sound'>>;
 
 /** Equal for tracks that play the same audio. */
 export const audioKey = ({ source, sourceId }: AudioAddress): string => `${source} ${sourceId}`;
 
 /** The track with other audio and its own title, fades and trims. An end that was not trimmed stays untrimmed. */
 export function withAudio(track: TrackRef, audio: TrackAudio): TrackRef {
-  const { source, sourceId, durationMs, peakDbfs, gainDb } = audio;
+  const { source, sourceId, durationMs, peakDbfs, gainDb, sound = null } = audio;
   const trimEndMs = track.trimEndMs < track.durationMs ? Math.min(track.trimEndMs, durationMs) : durationMs;
-  return { ...track, source, sourceId, durationMs, peakDbfs, gainDb, trimEndMs };
+  return { ...track, source, sourceId, durationMs, peakDbfs, gainDb, sound, trimEndMs };
 }
 
 /** Gives new audio to every track that played the old. */

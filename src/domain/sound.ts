@@ -9,6 +9,8 @@ export const soundSchema = z.object({
   /** Between these lies its music, which is what a crossfade joins. */
   musicStartMs: z.int().nonnegative(),
   musicEndMs: z.int().nonnegative(),
+  /** What the track plays without, where its playback copy did not fit on this device. */
+  lacks: z.enum(['boost', 'exactness']).optional(),
 });
 
 export type Sound = z.infer<typeof soundSchema>;

@@ -1,8 +1,10 @@
+import { quoted } from './names';
+
 const CONVERT = 'Convert it to MP3, M4A, WAV or AIFF and try again.';
 
 export const importText = {
   untitled: 'Untitled',
-  refused: (fileName: string, cause: string): string => `“${fileName}” ${cause}`,
+  refused: (fileName: string, cause: string): string => `${quoted(fileName)} ${cause}`,
   refusals: {
     empty: (): string => 'is empty (0 bytes). Download or copy it again.',
     tooLarge: (): string => 'is too large. The limit is 1 GB a file.',
@@ -17,6 +19,8 @@ export const importText = {
     unreadable: (): string => 'could not be read. Check that it is on this device and try again.',
     storageFull: (): string =>
       'could not be saved because the storage is full. Free some space and try again.',
+    storageFailed: (): string =>
+      'could not be saved, because the storage on this device refused it. The file itself is not at fault. Try again, and in a browser use an ordinary window, not a private one.',
     notLoaded: (): string =>
       'was not added, because the importer could not be loaded. Go online and try again.',
     stopped: (): string => 'was not added, because the import was stopped.',

@@ -1,4 +1,4 @@
-import { amplitudeOf } from '../domain/gain';
+import { amplitudeOf, heardGainDb } from '../domain/gain';
 import type { Moment, TrackRef } from '../domain/schemas';
 
 const LARGEST_MATCH_DB = 9;
@@ -6,8 +6,9 @@ const LARGEST_MATCH_DB = 9;
 export type MomentLevels = Pick<Moment, 'tracks'> & Partial<Pick<Moment, 'matchLoudness' | 'volumeDb'>>;
 
 /** After the track's own gain. Null for one that is silent or not yet measured. */
-function heardLufs({ sound, gainDb }: TrackRef): number | null {
-  return sound && sound.loudnessLufs !== null ? sound.loudnessLufs + gainDb : null;
+function heardLufs(track: TrackRef): number | null {
+  const lufs = track.sound?.loudnessLufs ?? null;
+  return lufs === null ? null : lufs + heardGainDb(track);
 }
 
 /** Every pass of a playlist asks, so the answer is kept with the playlist. */

@@ -13,15 +13,16 @@ export function seededAudio(stored): [string, string][] {
     .filter(
       ({ title, sourceId, offlineState }) => offlineState === 'ready' && sourceId === seededPathOf(title),
     )
-    .flatMap(({ sourceId, durationMs, peakDbfs, gainDb }) => {
+    .flatMap(({ sourceId, durationMs, peakDbfs, gainDb, sound = null }) => {
       const record = {
-        version: 1,
+        version: 2,
         durationMs,
         peakDbfs,
         gainDb,
-        copyGainDb: null,
+        sound,
+        copy: null,
+        frames: null,
         originalPlays: true,
-        waveform: [],
       };
       return [
         [sourceId, 'Not real sound'],

@@ -1,7 +1,7 @@
-import waveforms from '../../../assets/demo/waveforms.json';
+import type { Sound } from '../../domain/sound';
 import { files, type OpenedUri } from '../../shared/services/files';
 import { bundledUri } from './bundledUri';
-import { BUNDLED_IDS, type BundledId } from './tracks';
+import { BUNDLED_IDS, BUNDLED_TRACKS, type BundledId } from './tracks';
 
 export { BUNDLED_IDS, BUNDLED_TRACKS, type BundledId } from './tracks';
 
@@ -53,15 +53,23 @@ export class BundledCopies {
     if (!(await this.has(id))) await files.copyIn(this.pathOf(id), { uri: await bundledUri(id) });
   }
 
-  private pathOf(id: BundledId): string {
+  pathOf(id: BundledId): string {
     return `${this.folder}/${id}.mp3`;
   }
 }
 
-/** Empty unless the `sourceId` is some feature's copy of a bundled track. */
-export function bundledWaveform(sourceId: string): number[] {
-  const id = BUNDLED_IDS.find((candidate) => sourceId.endsWith(`:${candidate}`));
-  return id ? waveforms[id] : [];
+/** Undefined unless the `sourceId` is some feature's copy of a bundled track. */
+const bundledIdOf = (sourceId: string): BundledId | undefined =>
+  BUNDLED_IDS.find((id) => sourceId.endsWith(`:${id}`));
+
+export function bundledSound(sourceId: string): Sound | null {
+  const id = bundledIdOf(sourceId);
+  return id ? BUNDLED_TRACKS[id].sound : null;
+}
+
+export async function bundledWaveform(sourceId: string): Promise<number[]> {
+  const id = bundledIdOf(sourceId);
+  return id ? (await import('./waveforms')).waveforms[id] : [];
 }
 
 export const demoAudio = new BundledCopies('demo');

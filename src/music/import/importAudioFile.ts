@@ -1,5 +1,6 @@
 import { importText } from '../../i18n/audioImport';
 import { isStorageFull } from '../../shared/services/files';
+import { keepAwake } from '../../shared/services/keep-awake';
 import { holdingStoredAudio } from './cleanUp';
 import type { ImportOptions } from './pacing';
 import { Refusal, type RefusalReason } from './refusal';
@@ -12,11 +13,13 @@ export class ImportError extends Error {
 
   constructor(fileName: string, cause: unknown) {
     const { reason, detail } =
-      cause instanceof Refusal ? cause : new Refusal(isStorageFull(cause) ? 'storageFull' : 'damaged');
+      cause instanceof Refusal ? cause : new Refusal(isStorageFull(cause) ? 'storageFull' : 'storageFailed');
     super(importText.refused(fileName, importText.refusals[reason](detail)), { cause });
     this.reason = reason;
   }
 }
+
+let importCount = 0;
 
 /**
  * Brings a file into app storage, measured and ready to play, or rejects with an `ImportError` and leaves nothing
@@ -24,11 +27,25 @@ export class ImportError extends Error {
  */
 export function importAudioFile(file: IncomingFile, options: ImportOptions = {}): Promise<ImportedAudio> {
   return holdingStoredAudio(async () => {
+    // Android stops the timers that an import waits on when its screen goes off.
+    const letSleep = keepAwake(`import-${++importCount}`);
     try {
       const { runImport } = await import('./pipeline').catch(() => Promise.reject(new Refusal('notLoaded')));
       return await inTurn(() => runImport(file, options));
     } catch (error) {
       throw new ImportError(file.name, error);
+    } finally {
+      letSleep();
     }
   });
+}
+
+/** A file's place on its album, from its tags alone. Null for what they do not say. */
+export async function readTrackPlace(
+  file: IncomingFile,
+): Promise<{ disc: number | null; track: number | null }> {
+  const tags = await import('./pipeline')
+    .then(({ readIncomingTags }) => readIncomingTags(file))
+    .catch(() => null);
+  return { disc: tags?.disc ?? null, track: tags?.track ?? null };
 }

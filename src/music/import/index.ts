@@ -1,5 +1,6 @@
 export { holdingStoredAudio, removeStoredAudioExcept } from './cleanUp';
-export { importAudioFile, ImportError } from './importAudioFile';
+export { importAudioFile, ImportError, readTrackPlace } from './importAudioFile';
 export { pickAudioFiles } from './picker';
-export { checkStoredAudio, openStoredAudio, readStoredWaveform, type PlayableAudio } from './playStored';
+export { openStoredAudio, readStoredSound, readStoredWaveform, type PlayableAudio } from './playStored';
 export type { IncomingFile } from './types';
+export { checkStoredAudio, completeStoredAudio, listUnmeasuredAudio } from './upkeep';

@@ -1,16 +1,18 @@
 import { LIMITS } from '../../domain/limits';
-import { files } from '../../shared/services/files';
+import { files, type ByteSource } from '../../shared/services/files';
 import { contentHash } from './contentHash';
-import { openAudio } from './formats/openAudio';
+import { guessExtension, openAudio } from './formats/openAudio';
+import type { AudioStream } from './formats/types';
 import { trackNames } from './names';
-import { createCheckpoint, stageOf, type ImportOptions } from './pacing';
-import { prepareForPlayback } from './prepare';
-import { Refusal } from './refusal';
-import { companionsOf, originalPathOf, readRecordIfComplete } from './storedAudio';
-import { readTags } from './tags';
+import { createCheckpoint, stageOf, type Checkpoint, type ImportOptions } from './pacing';
+import { measureIfPossible, prepareForPlayback } from './prepare';
+import { blameFile, Refusal } from './refusal';
+import { companionsOf, isFinal, originalPathOf, readRecordIfComplete, type AudioRecord } from './storedAudio';
+import { readTags, type Tags } from './tags';
 import type { ImportedAudio, IncomingFile } from './types';
 
 const HASHING_SHARE = 0.1;
+const MEASURING_SHARE = 0.7;
 
 /** Runs `work`, and if it fails removes those of `paths` that were not there before. */
 async function allOrNothing<Result>(paths: string[], work: () => Promise<Result>): Promise<Result> {
@@ -23,35 +25,67 @@ async function allOrNothing<Result>(paths: string[], work: () => Promise<Result>
   }
 }
 
+async function openIncoming(file: IncomingFile): Promise<ByteSource> {
+  const refuse = (): Promise<never> => Promise.reject(new Refusal('unreadable'));
+  const { size, read } = await files.openOutsideBytes(file).catch(refuse);
+  if (size === 0) throw new Refusal('empty');
+  if (size > LIMITS.audioFileBytes) throw new Refusal('tooLarge');
+  return { size, read: (start, length) => read(start, length).catch(refuse) };
+}
+
+/** The original is stored before any copy, which the track may be able to do without. */
+async function measureAndStore(
+  path: string,
+  stream: AudioStream,
+  checkpoint: Checkpoint,
+  storeOriginal?: () => Promise<void>,
+): Promise<AudioRecord> {
+  const measured = await measureIfPossible(stream, stageOf(checkpoint, 0, MEASURING_SHARE));
+  await storeOriginal?.();
+  return prepareForPlayback(path, stream, measured, stageOf(checkpoint, MEASURING_SHARE, 1));
+}
+
 export async function runImport(file: IncomingFile, options: ImportOptions): Promise<ImportedAudio> {
   const checkpoint = createCheckpoint(options);
   await checkpoint(0);
-  const source = await files.openOutsideBytes(file).catch(() => Promise.reject(new Refusal('unreadable')));
-  if (source.size === 0) throw new Refusal('empty');
-  if (source.size > LIMITS.audioFileBytes) throw new Refusal('tooLarge');
-  await source.read(0, 1).catch(() => Promise.reject(new Refusal('unreadable')));
-
-  const stream = await openAudio(source);
+  const source = await openIncoming(file);
+  const stream = await openAudio(source).catch(blameFile);
   const tags = readTags(source, stream.extension);
   const path = originalPathOf(
     await contentHash(source, stageOf(checkpoint, 0, HASHING_SHARE)),
     stream.extension,
   );
-  const { durationMs, peakDbfs, gainDb } = await allOrNothing(
+  const storeOriginal = async (): Promise<void> => {
+    if (!(await files.exists(path))) await files.copyIn(path, file);
+  };
+  const { durationMs, peakDbfs, gainDb, sound } = await allOrNothing(
     [path, ...Object.values(companionsOf(path)!)],
     async () => {
-      const record =
-        (await readRecordIfComplete(path)) ??
-        (await prepareForPlayback(path, stream, stageOf(checkpoint, HASHING_SHARE, 1)));
-      if (!(await files.exists(path))) await files.copyIn(path, file);
-      return record;
+      const known = await readRecordIfComplete(path);
+      if (!known || !isFinal(known))
+        return measureAndStore(path, stream, stageOf(checkpoint, HASHING_SHARE, 1), storeOriginal);
+      await storeOriginal();
+      return known;
     },
   );
-  return { sourceId: path, ...trackNames(await tags, file.name), durationMs, peakDbfs, gainDb };
+  return {
+    sourceId: path,
+    ...trackNames(await tags, file.name),
+    fileName: file.name,
+    durationMs,
+    peakDbfs,
+    gainDb,
+    sound,
+  };
 }
 
-export async function rebuildFromOriginal(path: string): Promise<void> {
-  // Two tracks can share a file, and both ask.
-  if (await readRecordIfComplete(path)) return;
-  await prepareForPlayback(path, await openAudio(await files.openBytes(path)), createCheckpoint());
+export async function readIncomingTags(file: IncomingFile): Promise<Tags> {
+  const source = await openIncoming(file);
+  return readTags(source, await guessExtension(source));
+}
+
+export async function remeasure(path: string, options: ImportOptions): Promise<void> {
+  const checkpoint = createCheckpoint(options);
+  await checkpoint(0);
+  await measureAndStore(path, await openAudio(await files.openBytes(path)), checkpoint);
 }

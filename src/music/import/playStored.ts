@@ -1,39 +1,50 @@
-import { playerVolume } from '../../domain/gain';
+import { heardGainDb, playerVolume } from '../../domain/gain';
+import type { TrackRef } from '../../domain/schemas';
+import type { Sound } from '../../domain/sound';
 import { files, type OpenedUri } from '../../shared/services/files';
-import { companionsOf, readAudioRecord, readRecordIfComplete } from './storedAudio';
-import { inTurn } from './workQueue';
+import { openMp3Cut } from './copies/mp3Cut';
+import { companionsOf, readAudioRecord } from './storedAudio';
+
+/** A cut runs on past the end trim, since a deck is stopped just after the next one is heard. */
+const CUT_MARGIN_MS = 2000;
 
 export interface PlayableAudio extends OpenedUri {
   /** From 0 to 1: the part of the track's gain that is not in the audio already. */
   volume: number;
+  /** The place in the track at which the audio begins, where that is not its start. */
+  startsAtMs?: number;
 }
 
-/** Opens imported audio so that it sounds at `gainDb`. It reads no audio and waits on no timer. */
-export async function openStoredAudio(path: string, gainDb: number): Promise<PlayableAudio> {
+/** Opens imported audio to sound at the track's gain from `fromMs`. It decodes nothing and waits on no timer. */
+export async function openStoredAudio(path: string, track: TrackRef, fromMs: number): Promise<PlayableAudio> {
   const companions = companionsOf(path);
   if (!companions) throw new Error(`Not imported audio: ${path}`);
-  const record = await readAudioRecord(path);
-  const copyGainDb = record?.copyGainDb ?? null;
+  const { copy = null, frames = null, originalPlays = true } = (await readAudioRecord(path)) ?? {};
   // If the copy has gone, the original without its boost is better than silence.
-  const playsCopy = copyGainDb !== null && (!record?.originalPlays || (await files.exists(companions.copy)));
-  const opened = await files.openUri(playsCopy ? companions.copy : path);
-  return { ...opened, volume: playerVolume(gainDb - (playsCopy ? copyGainDb : 0)) };
+  if (copy && originalPlays && !(await files.exists(companions[copy.format])))
+    return { ...(await files.openUri(path)), volume: playerVolume(track.gainDb) };
+
+  const audio = copy ? companions[copy.format] : path;
+  const volume = playerVolume(heardGainDb(track) - (copy?.gainDb ?? 0));
+  // A phone has to write the cut down. If it has no room, a rough seek is better than silence too.
+  const cut =
+    frames &&
+    (await openMp3Cut(
+      { audio, index: companions.frames },
+      frames,
+      fromMs,
+      track.trimEndMs + CUT_MARGIN_MS,
+    ).catch(() => null));
+  return cut ? { ...cut, volume, startsAtMs: fromMs } : { ...(await files.openUri(audio)), volume };
 }
 
-/** Whether imported audio is there and ready to play. A lost playback copy is made again on the way. */
-export async function checkStoredAudio(path: string): Promise<boolean> {
-  if (!companionsOf(path) || !(await files.exists(path))) return false;
-  if (await readRecordIfComplete(path)) return true;
-  try {
-    const { rebuildFromOriginal } = await import('./pipeline');
-    await inTurn(() => rebuildFromOriginal(path));
-    return true;
-  } catch {
-    return false;
-  }
-}
+/** Null if the audio is not there or has not been measured. */
+export const readStoredSound = async (path: string): Promise<Sound | null> =>
+  (await readAudioRecord(path))?.sound ?? null;
 
 /** Each bar's height from 0 to 100. Empty if the audio is not there or was not measured. */
 export async function readStoredWaveform(path: string): Promise<number[]> {
-  return (await readAudioRecord(path))?.waveform ?? [];
+  const [record, companions] = [await readAudioRecord(path), companionsOf(path)];
+  if (record?.version === 1) return record.waveform;
+  return record && companions ? files.readBytes(companions.waveform).then(Array.from<number>, () => []) : [];
 }

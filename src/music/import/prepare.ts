@@ -1,14 +1,14 @@
-import { peakDbfsOf } from '../../domain/gain';
+import { normalisationGainDb, peakDbfsOf } from '../../domain/gain';
 import { LIMITS } from '../../domain/limits';
 import { files } from '../../shared/services/files';
+import { planPlayback } from './copies/planPlayback';
 import type { AudioStream } from './formats/types';
 import { measure, type Measurement } from './measure';
-import { stageOf, type Checkpoint } from './pacing';
-import { planGain, renderPlaybackCopy } from './playbackCopy';
-import { DecoderUnavailable, Refusal } from './refusal';
-import { companionsOf, type AudioRecord } from './storedAudio';
+import type { Checkpoint } from './pacing';
+import { blameFile, DecoderUnavailable, Refusal } from './refusal';
+import { companionsOf, readRecordIfComplete, type AudioRecord, type Companions } from './storedAudio';
 
-const MEASURING_SHARE = 0.7;
+const COPY_FORMATS = ['wav', 'mp3'] as const;
 
 function checkedDurationMs(length: number, sampleRate: number): number {
   // Rounded down, so that the player always reaches it.
@@ -17,36 +17,62 @@ function checkedDurationMs(length: number, sampleRate: number): number {
   return durationMs;
 }
 
-async function measureIfPossible(stream: AudioStream, checkpoint: Checkpoint): Promise<Measurement | null> {
-  try {
-    return await measure(stream, checkpoint);
-  } catch (error) {
-    if (error instanceof DecoderUnavailable && stream.plays !== 'never') return null;
-    throw error;
-  }
+/** Null where this build has no decoder for a file that its players can play all the same. */
+export async function measureIfPossible(
+  stream: AudioStream,
+  checkpoint: Checkpoint,
+): Promise<Measurement | null> {
+  checkedDurationMs(stream.length, stream.sampleRate);
+  return measure(stream, checkpoint).catch((error: unknown) =>
+    error instanceof DecoderUnavailable && stream.plays !== 'never' ? null : blameFile(error),
+  );
 }
 
-/** Measures the audio, and stores the record and playback copy that belong to the original at `path`. */
+/** The record is the switch from one way of playing to the next, so the old copy goes only after it. */
+async function commit(companions: Companions, record: AudioRecord): Promise<AudioRecord> {
+  await files.write(companions.record, JSON.stringify(record));
+  for (const format of COPY_FORMATS)
+    if (format !== record.copy?.format) await files.remove(companions[format]);
+  return record;
+}
+
+/** Stores the record, and whatever else it needs to play, beside the original at `path`. */
 export async function prepareForPlayback(
   path: string,
   stream: AudioStream,
+  measured: Measurement | null,
   checkpoint: Checkpoint,
 ): Promise<AudioRecord> {
   const companions = companionsOf(path)!;
-  const expectedMs = checkedDurationMs(stream.length, stream.sampleRate);
-  const measured = await measureIfPossible(stream, stageOf(checkpoint, 0, MEASURING_SHARE));
-  const record: AudioRecord = {
-    version: 1,
-    durationMs: measured ? checkedDurationMs(measured.length, stream.sampleRate) : expectedMs,
-    peakDbfs: measured && peakDbfsOf(measured.peak),
-    ...(measured ? planGain(stream, measured) : { gainDb: 0, copyGainDb: null }),
+  const previous = await readRecordIfComplete(path);
+  const peakDbfs = measured && peakDbfsOf(measured.peak);
+  const bare: AudioRecord = {
+    version: 2,
+    durationMs: checkedDurationMs((measured ?? stream).length, stream.sampleRate),
+    peakDbfs,
+    gainDb: normalisationGainDb(peakDbfs),
     originalPlays: stream.plays !== 'never',
-    waveform: measured?.waveform ?? [],
+    sound: measured?.sound ?? null,
+    copy: null,
+    frames: null,
   };
-  if (measured && record.copyGainDb !== null) {
-    const copying = stageOf(checkpoint, MEASURING_SHARE, 1);
-    await files.write(companions.copy, renderPlaybackCopy(stream, measured, record.copyGainDb, copying));
+  if (!measured) return previous ?? commit(companions, bare);
+
+  const { original, copy, index } = planPlayback(stream, measured, bare.gainDb);
+  await files.write(companions.waveform, measured.waveform);
+  if (index) await files.write(companions.frames, index);
+  if (!copy) return commit(companions, { ...bare, ...original });
+
+  const { render, frames, ...made } = copy;
+  const earlier = previous?.copy && { ...bare, copy: previous.copy, frames: previous.frames };
+  if (earlier?.copy.format === copy.format) return commit(companions, earlier);
+  try {
+    await files.write(companions[copy.format], render(checkpoint));
+    return await commit(companions, { ...bare, copy: made, frames });
+  } catch (error) {
+    if (!original || (error instanceof Refusal && error.reason === 'stopped')) throw error;
+    await files.remove(companions[copy.format]);
+    const lacks = bare.gainDb > 0 ? 'boost' : 'exactness';
+    return commit(companions, earlier ?? { ...bare, ...original, sound: { ...measured.sound, lacks } });
   }
-  await files.write(companions.record, JSON.stringify(record));
-  return record;
 }

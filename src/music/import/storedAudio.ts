@@ -1,46 +1,97 @@
 import { z } from 'zod';
+import { soundSchema } from '../../domain/sound';
 import { files } from '../../shared/services/files';
 
 export const AUDIO_FOLDER = 'audio';
-const ORIGINAL_PATH = /^audio\/([0-9a-f]{32})\.\w+$/;
+const ORIGINAL_PATH = /^audio\/([0-9a-f]{32})\.(mp3|m4a|aac|wav|aif)$/;
 
-/** What import learned about a file. It is written after the playback copy that it describes. */
-const recordSchema = z.object({
-  version: z.literal(1),
+/** How to cut an MP3 at any frame, with the index that lies beside the record. */
+const framesSchema = z.object({
+  /** The four bytes that open the first frame. */
+  header: z.array(z.int()),
+  count: z.int().positive(),
+  /** The samples to pass over at the start, and those of the music after them. */
+  skip: z.int(),
+  length: z.int(),
+  /** Where the frames begin in the file that plays. */
+  start: z.int(),
+});
+export type StoredFrames = z.infer<typeof framesSchema>;
+
+const measured = {
   durationMs: z.int().positive(),
   peakDbfs: z.number().nullable(),
   gainDb: z.number(),
-  /** The gain in the playback copy's samples, or null if the original is what plays. */
-  copyGainDb: z.number().nullable(),
   originalPlays: z.boolean(),
-  waveform: z.array(z.number()),
+};
+
+/** What import learned about a file. It is written after the files that it describes. */
+const recordSchema = z.object({
+  ...measured,
+  version: z.literal(2),
+  /** Null where this build could not decode the file. */
+  sound: soundSchema.nullable(),
+  /** The playback copy and the gain in it, or null if the original is what plays. */
+  copy: z.object({ format: z.enum(['wav', 'mp3']), gainDb: z.number() }).nullable(),
+  /** Null for a file that players seek exactly by themselves. */
+  frames: framesSchema.nullable(),
 });
-export type AudioRecord = z.infer<typeof recordSchema>;
+
+/** Version 1 knew no loudness, made only WAV copies and held a coarse waveform itself. */
+const firstRecordSchema = z
+  .object({
+    ...measured,
+    version: z.literal(1),
+    copyGainDb: z.number().nullable(),
+    waveform: z.array(z.number()),
+  })
+  .transform(({ copyGainDb, ...record }) => ({
+    ...record,
+    sound: null,
+    copy: copyGainDb === null ? null : { format: 'wav' as const, gainDb: copyGainDb },
+    frames: null,
+  }));
+
+const anyRecordSchema = z.union([recordSchema, firstRecordSchema]);
+export type AudioRecord = z.infer<typeof anyRecordSchema>;
+export type Copy = NonNullable<AudioRecord['copy']>;
 
 export const originalPathOf = (hash: string, extension: string): string =>
   `${AUDIO_FOLDER}/${hash}.${extension}`;
 
-/** The files that belong to an original. Null for a path that import did not make, as a backup might hold. */
-export function companionsOf(path: string): { copy: string; record: string } | null {
+export type Companions = Record<Copy['format'] | 'record' | 'waveform' | 'frames', string>;
+
+/** The files that may belong to an original. Null for a path that import did not make, as a backup might hold. */
+export function companionsOf(path: string): Companions | null {
   const hash = ORIGINAL_PATH.exec(path)?.[1];
-  return hash
-    ? { copy: `${AUDIO_FOLDER}/${hash}.play.wav`, record: `${AUDIO_FOLDER}/${hash}.info.json` }
-    : null;
+  if (!hash) return null;
+  const stem = `${AUDIO_FOLDER}/${hash}`;
+  return {
+    wav: `${stem}.play.wav`,
+    mp3: `${stem}.play.mp3`,
+    record: `${stem}.info.json`,
+    waveform: `${stem}.bars`,
+    frames: `${stem}.frames`,
+  };
 }
 
 /** Null if the record is absent or unreadable; either way it can be made again from the original. */
 export async function readAudioRecord(path: string): Promise<AudioRecord | null> {
   const companions = companionsOf(path);
   try {
-    return companions && recordSchema.parse(JSON.parse(await files.readText(companions.record)));
+    return companions && anyRecordSchema.parse(JSON.parse(await files.readText(companions.record)));
   } catch {
     return null;
   }
 }
 
-/** The record, if it and the playback copy that it calls for are both there. */
+/** The record, if it and the files that it needs to play are all there. */
 export async function readRecordIfComplete(path: string): Promise<AudioRecord | null> {
   const [record, companions] = [await readAudioRecord(path), companionsOf(path)];
   if (!record || !companions) return null;
-  return record.copyGainDb === null || (await files.exists(companions.copy)) ? record : null;
+  if (record.copy && !(await files.exists(companions[record.copy.format]))) return null;
+  return !record.frames || (await files.exists(companions.frames)) ? record : null;
 }
+
+/** Whether measuring the file again could give it no more than it has. */
+export const isFinal = (record: AudioRecord): boolean => record.version === 2 && !record.sound?.lacks;

@@ -7,6 +7,8 @@ import type { AudioStream } from './formats/types';
 export interface Tags {
   title?: string;
   artist?: string;
+  disc?: number | null;
+  track?: number | null;
 }
 
 const LONGEST_NAME_BYTES = 1024;
@@ -64,7 +66,12 @@ export async function readTags(source: ByteSource, extension: AudioStream['exten
         : parsed.common;
     // The tag reader splits ID3 names at slashes, which would turn AC/DC into AC.
     const id3 = (id: RegExp): string => valuesOf(parsed, /^ID3v2/, id).join('/');
-    return { title: id3(/^(TIT2|TT2)$/) || others?.title, artist: id3(/^(TPE1|TP1)$/) || others?.artist };
+    return {
+      title: id3(/^(TIT2|TT2)$/) || others?.title,
+      artist: id3(/^(TPE1|TP1)$/) || others?.artist,
+      disc: parsed.common?.disk.no,
+      track: parsed.common?.track.no,
+    };
   } catch {
     return {};
   }

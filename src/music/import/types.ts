@@ -7,5 +7,5 @@ export type IncomingFile = OutsideFile & { name: string };
 /** What a track needs to know about its audio. `sourceId` is the path of the original in app storage. */
 export type ImportedAudio = Pick<
   TrackRef,
-  'sourceId' | 'title' | 'artist' | 'durationMs' | 'peakDbfs' | 'gainDb'
+  'sourceId' | 'title' | 'artist' | 'fileName' | 'durationMs' | 'peakDbfs' | 'gainDb' | 'sound'
 >;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { catalogueRecordSchema, type CatalogueRecord } from '../../domain/api';
+import { soundSchema } from '../../domain/sound';
 import { decodeEnvelope, encodeEnvelope } from '../../domain/storedFormat';
 import { holdingStoredAudio, importAudioFile } from '../import';
 import { files } from '../../shared/services/files';
@@ -16,6 +17,7 @@ const downloadSchema = z.object({
   durationMs: z.int().positive(),
   peakDbfs: z.number().nullable(),
   gainDb: z.number(),
+  sound: soundSchema.nullable().default(null),
 });
 export type DownloadedAudio = z.infer<typeof downloadSchema>;
 
@@ -45,11 +47,14 @@ export async function downloadOriginal(
   try {
     await beforeImport();
     await holdingStoredAudio(async () => {
-      const { sourceId, durationMs, peakDbfs, gainDb } = await importAudioFile(
+      const { sourceId, durationMs, peakDbfs, gainDb, sound } = await importAudioFile(
         { ...file, name: title },
         { signal, onProgress: (done) => onProgress(FETCHING_SHARE + done * (1 - FETCHING_SHARE)) },
       );
-      await files.write(pathOf(id), encodeEnvelope({ id, path: sourceId, durationMs, peakDbfs, gainDb }));
+      await files.write(
+        pathOf(id),
+        encodeEnvelope({ id, path: sourceId, durationMs, peakDbfs, gainDb, sound }),
+      );
     });
   } finally {
     await files.discardOutside(file).catch(() => undefined);

@@ -2,7 +2,7 @@ import { checkStoredAudio, openStoredAudio } from '../import';
 import type { TrackSource } from './types';
 
 export const fileSource: TrackSource = {
-  open: ({ sourceId, gainDb }) => openStoredAudio(sourceId, gainDb),
+  open: (track, fromMs) => openStoredAudio(track.sourceId, track, fromMs),
   check: async ({ sourceId }) => ((await checkStoredAudio(sourceId)) ? 'ready' : 'missing'),
   storedPath: async (sourceId) => sourceId,
 };

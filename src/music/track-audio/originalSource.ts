@@ -9,12 +9,13 @@ const storedPath = async (sourceId: string): Promise<string | null> =>
 
 /** A download from the catalogue, or one of the five Originals that the demo bundles. */
 export const originalSource: TrackSource = {
-  async open({ sourceId, gainDb }) {
+  async open(track, fromMs) {
+    const { sourceId, gainDb } = track;
     const demoId = demoAudio.idOf(sourceId);
     if (demoId) return { ...(await demoAudio.open(demoId)), volume: playerVolume(gainDb) };
     const path = await storedPath(sourceId);
     if (!path) throw new Error('This Original is not downloaded');
-    return openStoredAudio(path, gainDb);
+    return openStoredAudio(path, track, fromMs);
   },
   async check({ sourceId }) {
     const demoId = demoAudio.idOf(sourceId);

@@ -1,28 +1,17 @@
 import * as fc from 'fast-check';
 import { mp3Tone } from '../../../../e2e/support/tones';
+import { gainKind, heardGainDb } from '../../../domain/gain';
 import { aTrack } from '../../../__tests__/support/fixtures';
 import { AudioManager, decodeAudioData } from '../../../__tests__/support/nativeDecoder';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { checkTrackAudio, openTrackAudio, readTrackWaveform, removeAudioExcept } from '../../track-audio';
-import { holdingStoredAudio, importAudioFile } from '..';
-import { planGain } from '../playbackCopy';
+import { holdingStoredAudio, readTrackPlace } from '..';
+import { openAudio } from '../formats/openAudio';
 import { DecoderUnavailable } from '../refusal';
+import { heard, importBytes, importTrack, peakDbfs, storedPaths } from './importing';
 import { aiff, chunk, id3, music, noise, RATE, wav, wavInfo } from './makeAudio';
 
-const importBytes = (bytes, name = 'Song.wav', options = {}) =>
-  importAudioFile({ name, uri: localFiles.placeOutside(name, bytes) }, options);
-const importTrack = async (bytes) => aTrack(await importBytes(bytes));
 const mp3 = async (tone) => (await mp3Tone({ title: 'Tone', seconds: 3, ...tone })).buffer;
-const storedPaths = () => [...localFiles.stored.keys()].sort();
-
-/** The 16-bit samples that the player is given, at its volume. */
-async function heard(track) {
-  const { uri, volume } = await openTrackAudio(track);
-  const bytes = await localFiles.readBytes(uri.replace('memory:///', ''));
-  return Array.from(new Int16Array(bytes.buffer, 44), (sample) => (sample / 32768) * volume);
-}
-const peakDbfs = (samples) =>
-  20 * Math.log10(samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0));
 
 beforeEach(() => localFiles.reset());
 
@@ -80,13 +69,16 @@ describe('uncompressed audio', () => {
 
   test('the waveform shows where the music is loud', async () => {
     const bars = await readTrackWaveform(await importTrack(wav()));
-    expect([bars[0], bars[120], bars[bars.length - 1]]).toEqual([25, 25, 100]);
+    expect([bars.length, bars[0], bars[38], bars[39]]).toEqual([40, 25, 25, 100]);
   });
 
-  test('a file too long for a boosted copy plays at 0 dB, unless it cannot play without one', () => {
-    const anHour = { length: 44100 * 3600, channelCount: 2, peak: 0.25 };
-    expect(planGain({ plays: 'exactly' }, anHour)).toEqual({ gainDb: 0, copyGainDb: null });
-    expect(planGain({ plays: 'never' }, anHour)).toEqual({ gainDb: 9.04, copyGainDb: 9.04 });
+  test('a file whose copy does not fit plays without it, unless it cannot', async () => {
+    localFiles.failWrites(/\.play\./);
+    const track = await importTrack(wav());
+    expect([track.sound.lacks, heardGainDb(track), gainKind(track)]).toEqual(['boost', 0, 'unboosted']);
+    expect(peakDbfs(await heard(track))).toBeCloseTo(-6, 1);
+    expect((await importBytes(wav(music({ peak: 0.9 }), { width: 4 }))).sound.lacks).toBe('exactness');
+    await expect(importBytes(aiff())).rejects.toThrow('the storage is full');
   });
 });
 
@@ -106,10 +98,14 @@ describe('MP3', () => {
   test('a long file is decoded in slices that join without a click', async () => {
     const bytes = await mp3({ seconds: 42, hz: 100 });
     decodeAudioData.mockClear();
-    const samples = await heard(await importTrack(bytes));
+    const stream = await openAudio(
+      await localFiles.openOutsideBytes({ uri: localFiles.placeOutside('a', bytes) }),
+    );
+    let samples = [];
+    for await (const [left] of stream.decode()) samples = samples.concat(Array.from(left));
     expect(decodeAudioData).toHaveBeenCalledTimes(3);
-    // The stand-in gives two channels. A 100 Hz tone at -3 dBFS moves by under 0.01 a sample.
-    const steps = samples.slice(9600, -9600).map((sample, index) => sample - samples[index + 9598]);
+    // A 100 Hz tone at -6 dBFS moves by under 0.01 a sample.
+    const steps = samples.slice(9600, -9600).map((sample, index) => sample - samples[index + 9599]);
     expect(10 ** (peakDbfs(steps) / 20)).toBeLessThan(0.01);
   });
 
@@ -171,6 +167,14 @@ describe('titles', () => {
   });
 });
 
+test('a file’s place on its album is read from its tags, if they give one', async () => {
+  const placeOf = (bytes) => readTrackPlace({ name: 'a', uri: localFiles.placeOutside('a', bytes) });
+  const tag = id3({ TRCK: '07/12', TPOS: '2' });
+  expect(await placeOf(Buffer.concat([tag, await mp3()]))).toEqual({ disc: 2, track: 7 });
+  expect(await placeOf(wav(music(), { after: [chunk('id3 ', tag)] }))).toEqual({ disc: 2, track: 7 });
+  expect(await placeOf(Buffer.alloc(0))).toEqual({ disc: null, track: null });
+});
+
 describe('refusals', () => {
   test.each([
     ['is empty', Buffer.alloc(0)],
@@ -195,13 +199,25 @@ describe('refusals', () => {
     expect(read).not.toHaveBeenCalled();
   });
 
-  test.each([/play\.wav$/, /json$/, /[0-9a-f]{32}\.wav$/])(
+  test.each([/bars$/, /json$/, /[0-9a-f]{32}\.wav$/])(
     'a disk that fills at %s leaves nothing behind',
     async (path) => {
       localFiles.failWrites(path);
       await expect(importBytes(wav())).rejects.toThrow(
         '“Song.wav” could not be saved because the storage is full',
       );
+      expect(storedPaths()).toEqual([]);
+    },
+  );
+
+  test.each(['write', 'copyIn', 'exists'])(
+    'storage that fails to %s is not blamed on the file',
+    async (call) => {
+      const failing = jest
+        .spyOn(localFiles, call)
+        .mockRejectedValue(new Error('UnknownError: Error preparing Blob'));
+      await expect(importBytes(wav())).rejects.toMatchObject({ reason: 'storageFailed' });
+      failing.mockRestore();
       expect(storedPaths()).toEqual([]);
     },
   );
@@ -231,8 +247,8 @@ describe('stored audio', () => {
   test('the same audio under two names is stored once', async () => {
     const [one, other] = await Promise.all([importBytes(wav(), 'One.wav'), importBytes(wav(), 'Other.wav')]);
     expect(one.sourceId).toMatch(/^audio\/[0-9a-f]{32}\.wav$/);
-    expect(other).toEqual({ ...one, title: 'Other' });
-    expect(storedPaths()).toHaveLength(3);
+    expect(other).toEqual({ ...one, title: 'Other', fileName: 'Other.wav' });
+    expect(storedPaths()).toHaveLength(4);
   });
 
   test('a lost playback copy falls back to the original until the check rebuilds it', async () => {

@@ -1,7 +1,7 @@
 import { joinBytes, type ByteSource } from '../../../shared/services/files';
 import { readSpans } from './bytes';
-import { decodeFrames, findFrames, lengthOf, type Frame, type HeaderReader } from './frames';
-import type { AudioStream, Samples, Span } from './types';
+import { decodeFrames, findFrames, lengthOf, type HeaderReader } from './frames';
+import type { AudioStream, Frame, Samples, Span } from './types';
 
 const RATES = [96000, 88200, 64000, 48000, 44100, 32000, 24000, 22050, 16000, 12000, 11025, 8000, 7350];
 const FRAME_LENGTH = 1024;

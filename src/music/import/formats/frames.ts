@@ -1,14 +1,6 @@
 import type { ByteSource } from '../../../shared/services/files';
 import { decodeWithSystem } from '../systemDecoder';
-import type { Samples, Span } from './types';
-
-/** One frame of MP3 or AAC. */
-export interface Frame extends Span {
-  sampleRate: number;
-  channelCount: number;
-  /** Samples per channel. */
-  length: number;
-}
+import type { Frame, Samples } from './types';
 
 /** Reads the frame header at `index`, if there is one. `start` is that index's place in the file. */
 export type HeaderReader = (bytes: Uint8Array, index: number, start: number) => Frame | null;
@@ -22,7 +14,7 @@ const SLICE_FRAMES = 800;
 const RUN_UP_FRAMES = 32;
 const SLICES_AT_ONCE = 3;
 
-const isSameFormat = (one: Frame, other: Frame): boolean =>
+export const isSameFormat = (one: Frame, other: Frame): boolean =>
   one.sampleRate === other.sampleRate && one.channelCount === other.channelCount;
 
 function startsRun(bytes: Uint8Array, index: number, first: Frame, readHeader: HeaderReader): boolean {

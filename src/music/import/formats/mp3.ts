@@ -1,41 +1,12 @@
 import type { ByteSource } from '../../../shared/services/files';
 import { Refusal } from '../refusal';
 import { CUT_OFF_SEC, markerAt, readSpans, viewOf } from './bytes';
-import { decodeFrames, findFrames, keepRange, lengthOf, type Frame, type HeaderReader } from './frames';
-import type { AudioStream } from './types';
+import { decodeFrames, findFrames, isSameFormat, keepRange, lengthOf } from './frames';
+import { DECODER_DELAY, HEADER_BYTES, readMp2Header, readMp3Header } from './mp3Header';
+import type { AudioStream, Frame } from './types';
 
-const MPEG1_KBPS = [0, 32, 40, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320];
-const MPEG1_LAYER2_KBPS = [0, 32, 48, 56, 64, 80, 96, 112, 128, 160, 192, 224, 256, 320, 384];
-const MPEG2_KBPS = [0, 8, 16, 24, 32, 40, 48, 56, 64, 80, 96, 112, 128, 144, 160];
-const MPEG1_RATES = [44100, 48000, 32000];
-/** By the header's version bits: MPEG 2.5, reserved, 2 and 1. */
-const RATE_DIVISORS = [4, 0, 2, 1];
-const LAYER_BITS = { two: 2, three: 1 };
-/** The samples by which every MP3 decoder runs late. */
-const DECODER_DELAY = 529;
 /** Room for closing tags. Players take anything longer for audio when they reckon the length. */
 const LONGEST_TRAILER_BYTES = 1024;
-
-const headerReader =
-  (layer: number): HeaderReader =>
-  (bytes, index, start) => {
-    const [sync, kind = 0, speed = 0, mode = 0] = [
-      bytes[index],
-      bytes[index + 1],
-      bytes[index + 2],
-      bytes[index + 3],
-    ];
-    if (sync !== 0xff || kind >> 5 !== 7 || ((kind >> 1) & 3) !== layer) return null;
-    const divisor = RATE_DIVISORS[(kind >> 3) & 3];
-    const isLayer2 = layer === LAYER_BITS.two;
-    const kbps = (divisor === 1 ? (isLayer2 ? MPEG1_LAYER2_KBPS : MPEG1_KBPS) : MPEG2_KBPS)[speed >> 4];
-    const baseRate = MPEG1_RATES[(speed >> 2) & 3];
-    if (!divisor || !kbps || !baseRate) return null;
-    const sampleRate = baseRate / divisor;
-    const length = divisor === 1 || isLayer2 ? 1152 : 576;
-    const size = Math.floor((length * kbps * 125) / sampleRate) + ((speed >> 1) & 1);
-    return { start, size, sampleRate, length, channelCount: mode >> 6 === 3 ? 1 : 2 };
-  };
 
 interface EncoderNote {
   frameCount: number | null;
@@ -61,21 +32,17 @@ function readEncoderNote(frame: Uint8Array): EncoderNote | null {
   };
 }
 
-/** Players work out length and seeks from the first frame, which is right only if all the others are like it. */
-const isSteady = (frames: Frame[]): boolean =>
-  frames.every(({ start, size }, index) => {
-    const previous = frames[index - 1];
-    return !previous || (start === previous.start + previous.size && Math.abs(size - previous.size) <= 1);
-  });
+const eachFollows = (frames: Frame[], follows: (previous: Frame, frame: Frame) => boolean): boolean =>
+  frames.every((frame, index) => index === 0 || follows(frames[index - 1]!, frame));
 
-/** Null if the source holds no MP3 frames. */
-export async function openMp3(source: ByteSource): Promise<AudioStream | null> {
-  const found = await findFrames(source, headerReader(LAYER_BITS.three));
+/** Null if the source holds no MP3 frames. `tagBytes` is how much of the file comes before the source. */
+export async function openMp3(source: ByteSource, tagBytes = 0): Promise<AudioStream | null> {
+  const found = await findFrames(source, readMp3Header);
   const [first] = found;
   if (!first) return null;
   const note = readEncoderNote(await source.read(first.start, first.size));
-  const frames = found.slice(note ? 1 : 0).filter(({ start, size }) => start + size <= source.size);
-  const { sampleRate, channelCount } = frames[0] ?? first;
+  const frames = found.slice(note ? 1 : 0).filter((frame) => frame.start + frame.size <= source.size);
+  const { sampleRate, channelCount, start } = frames[0] ?? first;
 
   // An edited file may keep a stale note, but unlike a broken download it ends on a whole frame.
   const missingFrames = (note?.frameCount ?? frames.length) - frames.length;
@@ -88,22 +55,25 @@ export async function openMp3(source: ByteSource): Promise<AudioStream | null> {
   const skip = note?.gap ? note.gap.before + DECODER_DELAY : 0;
   const tail = note?.gap && isAsNoted ? Math.max(0, note.gap.after - DECODER_DELAY) : 0;
   const length = lengthOf(frames, sampleRate) - skip - tail;
+  const isUnbroken = eachFollows(frames, (previous, frame) => frame.start === previous.start + previous.size);
+  // Players work out length and seeks from the first frame, which is right only if all the others are like it.
+  const isSteady = eachFollows(frames, (previous, frame) => Math.abs(frame.size - previous.size) <= 1);
+  const read = (slice: Frame[]): Promise<Uint8Array> => readSpans(source, slice);
+  const header = [...(await source.read(start, HEADER_BYTES))];
   return {
     extension: 'mp3',
     sampleRate,
     channelCount,
     length,
-    plays: isBare && isAsNoted && isSteady(frames) ? 'exactly' : 'roughly',
-    decode: () =>
-      keepRange(
-        decodeFrames(frames, sampleRate, (slice) => readSpans(source, slice)),
-        skip,
-        length,
-      ),
+    plays: isBare && isAsNoted && isUnbroken && isSteady ? 'exactly' : 'roughly',
+    decode: () => keepRange(decodeFrames(frames, sampleRate, read), skip, length),
+    mp3: eachFollows(frames, isSameFormat)
+      ? { frames, read, header, skip, start: isUnbroken ? tagBytes + start : null }
+      : undefined,
   };
 }
 
 /** MP3's predecessor, which players cannot be relied on for. */
 export async function holdsMp2(source: ByteSource): Promise<boolean> {
-  return (await findFrames(source, headerReader(LAYER_BITS.two))).length > 0;
+  return (await findFrames(source, readMp2Header)).length > 0;
 }

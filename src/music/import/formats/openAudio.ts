@@ -9,10 +9,10 @@ import type { AudioStream } from './types';
 import { openWav } from './wav';
 
 const OPENING_BYTES = 512;
-const CONTAINERS: [RegExp, (source: ByteSource) => Promise<AudioStream>][] = [
-  [/^(RIFF|RIFX|RF64|BW64)[^]{4}WAVE/, openWav],
-  [/^FORM[^]{4}AIF[FC]/, openAiff],
-  [/^[^]{4}(ftyp|moov|mdat)/, openM4a],
+const CONTAINERS: [RegExp, (source: ByteSource) => Promise<AudioStream>, AudioStream['extension']][] = [
+  [/^(RIFF|RIFX|RF64|BW64)[^]{4}WAVE/, openWav, 'wav'],
+  [/^FORM[^]{4}AIF[FC]/, openAiff, 'aif'],
+  [/^[^]{4}(ftyp|moov|mdat)/, openM4a, 'm4a'],
 ];
 const OTHER_FORMATS: [RegExp, string][] = [
   [/^fLaC/, 'FLAC'],
@@ -42,9 +42,12 @@ async function skipLeadingTags(source: ByteSource): Promise<ByteSource> {
   return narrow(source, { start, size: source.size - start });
 }
 
+const readOpening = async (source: ByteSource): Promise<string> =>
+  markerAt(await source.read(0, OPENING_BYTES), 0, OPENING_BYTES);
+
 async function identify(file: ByteSource): Promise<AudioStream> {
   const source = await skipLeadingTags(file);
-  const opening = markerAt(await source.read(0, OPENING_BYTES), 0, OPENING_BYTES);
+  const opening = await readOpening(source);
   const openContainer = CONTAINERS.find(([signature]) => signature.test(opening))?.[1];
   if (openContainer) {
     const stream = await openContainer(source);
@@ -53,10 +56,16 @@ async function identify(file: ByteSource): Promise<AudioStream> {
   const otherFormat = OTHER_FORMATS.find(([signature]) => signature.test(opening))?.[1];
   if (otherFormat) throw new Refusal('otherFormat', otherFormat);
 
-  const stream = (await openMp3(source)) ?? (await openBareAac(source));
+  const stream = (await openMp3(source, file.size - source.size)) ?? (await openBareAac(source));
   if (stream) return stream;
   if (await holdsMp2(source)) throw new Refusal('otherFormat', 'MP2');
   throw new Refusal(WEB_PAGE.test(opening) ? 'webPage' : 'notAudio');
+}
+
+/** The kind of file, from its opening bytes alone. Frames are too slow to look for, so the rest count as MP3. */
+export async function guessExtension(file: ByteSource): Promise<AudioStream['extension']> {
+  const opening = await readOpening(await skipLeadingTags(file));
+  return CONTAINERS.find(([signature]) => signature.test(opening))?.[2] ?? 'mp3';
 }
 
 /** Finds the audio in a file by its content, or refuses the file with the reason. */

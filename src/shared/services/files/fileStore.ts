@@ -6,6 +6,7 @@ import type { ByteSource, FileContent, FileStore, OutsideFile } from './types';
 
 /** A finished file on its way to replacing another. Replacing deletes first, so it can be interrupted. */
 const REPLACEMENT = '~new';
+const PIECE_BYTES = 1024 ** 2;
 let draftCount = 0;
 
 function locate(path: string): File {
@@ -28,13 +29,17 @@ function locateOutside({ uri }: OutsideFile): File {
   return new File(uri);
 }
 
-function newDraft(): File {
+function newDraft(extension = ''): File {
   const drafts = new Directory(Paths.document, '.drafts');
   // Whatever is there at the first write was left by a run that was killed.
   if (draftCount === 0 && drafts.exists) drafts.delete();
   drafts.create({ idempotent: true });
   draftCount += 1;
-  return new File(drafts, String(draftCount));
+  return new File(drafts, `${draftCount}${extension}`);
+}
+
+function discard(file: File): void {
+  if (file.exists) file.delete();
 }
 
 async function publish(path: string, fill: (draft: File) => Promise<void>): Promise<void> {
@@ -47,8 +52,7 @@ async function publish(path: string, fill: (draft: File) => Promise<void>): Prom
     draft.moveSync(new File(Paths.document, path + REPLACEMENT), { overwrite: true });
     new File(Paths.document, path + REPLACEMENT).moveSync(target, { overwrite: true });
   } finally {
-    const leftover = new File(draftUri);
-    if (leftover.exists) leftover.delete();
+    discard(new File(draftUri));
   }
 }
 
@@ -93,10 +97,27 @@ export const files: FileStore = {
   },
   async discardOutside(outside) {
     const file = locateOutside(outside);
-    if (file.uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+    if (file.uri.startsWith(Paths.cache.uri)) discard(file);
   },
   lend: async (path) => ({ uri: locateExisting(path).uri }),
   openUri: async (path) => ({ uri: locateExisting(path).uri, close: () => undefined }),
+  async openExcerpt(path, head, { start, size }) {
+    const { read } = bytesOf(locateExisting(path));
+    async function* pieces(): AsyncIterable<Uint8Array> {
+      yield head;
+      for (let done = 0; done < size; done += PIECE_BYTES)
+        yield await read(start + done, Math.min(PIECE_BYTES, size - done));
+    }
+    // iOS tells a file's format by its extension.
+    const excerpt = newDraft(path.slice(path.lastIndexOf('.')));
+    try {
+      await fillWith(excerpt, pieces());
+    } catch (error) {
+      discard(excerpt);
+      throw error;
+    }
+    return { uri: excerpt.uri, close: () => discard(excerpt) };
+  },
   exists: async (path) => locate(path).exists,
   async list(folder) {
     const directory = new Directory(Paths.document, checkedPath(folder));
@@ -105,8 +126,6 @@ export const files: FileStore = {
     return [...new Set(entries.map(({ name }) => `${folder}/${name.replace(REPLACEMENT, '')}`))];
   },
   async remove(path) {
-    for (const file of [locate(path), new File(Paths.document, path + REPLACEMENT)]) {
-      if (file.exists) file.delete();
-    }
+    [locate(path), new File(Paths.document, path + REPLACEMENT)].forEach(discard);
   },
 };

@@ -2,7 +2,7 @@ import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
 
 import { isStorageFull, missingFileError } from './errors';
 import { checkedPath, isDirectlyInside } from './paths';
-import type { ByteSource, FileStore, OutsideFile } from './types';
+import type { ByteSource, FileStore, OpenedUri, OutsideFile } from './types';
 
 /** Safari plays a Blob only if it has a type. */
 const MEDIA_TYPES: Record<string, string | undefined> = {
@@ -63,6 +63,11 @@ const bytesOf = (blob: Blob): ByteSource => ({
   read: async (start, length) => new Uint8Array(await blob.slice(start, start + length).arrayBuffer()),
 });
 
+function openBlob(path: string, blob: Blob): OpenedUri {
+  const uri = URL.createObjectURL(blob.slice(0, blob.size, MEDIA_TYPES[path.split('.').pop() ?? '']));
+  return { uri, close: () => URL.revokeObjectURL(uri) };
+}
+
 export const files: FileStore = {
   write: async (path, content) =>
     typeof content === 'string' || ArrayBuffer.isView(content)
@@ -76,11 +81,9 @@ export const files: FileStore = {
   openOutsideBytes: async (file) => bytesOf(await fetchOutside(file)),
   discardOutside: async () => undefined,
   lend: async (path) => ({ blob: await findExisting(path) }),
-  async openUri(path) {
-    const blob = await findExisting(path);
-    const uri = URL.createObjectURL(blob.slice(0, blob.size, MEDIA_TYPES[path.split('.').pop() ?? '']));
-    return { uri, close: () => URL.revokeObjectURL(uri) };
-  },
+  openUri: async (path) => openBlob(path, await findExisting(path)),
+  openExcerpt: async (path, head, { start, size }) =>
+    openBlob(path, new Blob([head as BlobPart, (await findExisting(path)).slice(start, start + size)])),
   exists: async (path) =>
     (await database('readonly', (store) => promisifyRequest(store.count(checkedPath(path))))) > 0,
   async list(folder) {

@@ -58,6 +58,11 @@ export const localFiles: LocalFileStore = {
     read(path);
     return { uri: `memory:///${path}`, close: () => undefined };
   },
+  async openExcerpt(path, head, { start, size }) {
+    const excerpt = `excerpts/${(placedCount += 1)}/${path}`;
+    await write(excerpt, joinBytes([head, read(path).subarray(start, start + size)]));
+    return { uri: `memory:///${excerpt}`, close: () => void stored.delete(excerpt) };
+  },
   exists: async (path) => stored.has(checkedPath(path)),
   list: async (folder) => [...stored.keys()].filter((path) => isDirectlyInside(folder, path)),
   remove: async (path) => void stored.delete(checkedPath(path)),

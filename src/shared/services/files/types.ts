@@ -31,6 +31,8 @@ export interface FileStore {
   lend: (path: string) => Promise<OutsideFile>;
   /** An address that a player or the share sheet can use until it is closed. */
   openUri: (path: string) => Promise<OpenedUri>;
+  /** As `openUri`, for `head` followed by one span of the file. */
+  openExcerpt: (path: string, head: Uint8Array, span: { start: number; size: number }) => Promise<OpenedUri>;
   exists: (path: string) => Promise<boolean>;
   /** The paths of the files directly inside a folder. */
   list: (folder: string) => Promise<string[]>;

@@ -1,0 +1,1 @@
+export { default as waveforms } from '../../../assets/demo/waveforms.json';

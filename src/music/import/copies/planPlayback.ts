@@ -1,0 +1,57 @@
+import type { AudioStream } from '../formats/types';
+import type { Measurement } from '../measure';
+import type { Checkpoint } from '../pacing';
+import type { Copy, StoredFrames } from '../storedAudio';
+import { frameOffsets, mp3GainDbFor, renderMp3Copy } from './mp3Copy';
+import { mp3Note } from './mp3Note';
+import { renderWavCopy } from './wavCopy';
+
+/** How a file can be played: from its original, and better from a copy where it needs one. */
+export interface PlaybackPlan {
+  /** `frames` is set where it has to be cut to start exactly. Null if no player can be given it. */
+  original: { frames: StoredFrames | null } | null;
+  copy:
+    | (Copy & { frames: StoredFrames | null; render: (checkpoint: Checkpoint) => AsyncIterable<Uint8Array> })
+    | null;
+  /** The index that any `frames` go with. */
+  index: Uint8Array | null;
+}
+
+/** A player's volume can only turn down, so any boost needs a copy. */
+export function planPlayback(stream: AudioStream, measured: Measurement, gainDb: number): PlaybackPlan {
+  const { mp3, plays, sampleRate, length } = stream;
+  const asItIs = plays === 'never' ? null : { frames: null };
+  if (plays === 'exactly' && gainDb <= 0) return { original: asItIs, copy: null, index: null };
+  if (!mp3) {
+    // Float samples can lie so far over full scale that the largest cut would still leave them clipping.
+    const inCopy = Math.min(gainDb, -20 * Math.log10(measured.peak));
+    const render = (checkpoint: Checkpoint): AsyncIterable<Uint8Array> =>
+      renderWavCopy(sampleRate, measured, inCopy, checkpoint);
+    return { original: asItIs, copy: { format: 'wav', gainDb: inCopy, frames: null, render }, index: null };
+  }
+  const { header, skip, start } = mp3;
+  const offsets = frameOffsets(mp3.frames);
+  const framesAt = (at: number): StoredFrames => ({
+    header,
+    count: mp3.frames.length,
+    skip,
+    length,
+    start: at,
+  });
+  const inPlace = plays === 'roughly' && start !== null ? { frames: framesAt(start) } : null;
+  const note = mp3Note(header, offsets, skip, length);
+  const inCopy = mp3GainDbFor(gainDb);
+  return {
+    original: inPlace ?? asItIs,
+    copy:
+      inPlace && gainDb <= 0
+        ? null
+        : {
+            format: 'mp3',
+            gainDb: inCopy,
+            frames: framesAt(note.length),
+            render: (checkpoint) => renderMp3Copy(mp3, note, inCopy, checkpoint),
+          },
+    index: new Uint8Array(offsets.buffer),
+  };
+}

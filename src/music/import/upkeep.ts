@@ -1,0 +1,47 @@
+import { files } from '../../shared/services/files';
+import type { ImportOptions } from './pacing';
+import {
+  AUDIO_FOLDER,
+  companionsOf,
+  isFinal,
+  readAudioRecord,
+  readRecordIfComplete,
+  type AudioRecord,
+} from './storedAudio';
+import { inTurn } from './workQueue';
+
+/** Makes an original's record and copies again, unless by its turn it has a record that `willDo`. */
+async function remeasureUnless(
+  path: string,
+  willDo: (record: AudioRecord) => boolean,
+  options: ImportOptions,
+): Promise<void> {
+  const { remeasure } = await import('./pipeline');
+  await inTurn(async () => {
+    const record = await readRecordIfComplete(path);
+    if (!(record && willDo(record)) && (await files.exists(path))) await remeasure(path, options);
+  });
+}
+
+/** Whether imported audio is there and ready to play. A lost playback copy is made again on the way. */
+export async function checkStoredAudio(path: string): Promise<boolean> {
+  if (!companionsOf(path) || !(await files.exists(path))) return false;
+  if (await readRecordIfComplete(path)) return true;
+  return remeasureUnless(path, () => true, {}).then(
+    () => true,
+    () => false,
+  );
+}
+
+/** Gives audio what it is without: a measurement of today's kind, or a copy that did not fit before. */
+export const completeStoredAudio = (path: string, options: ImportOptions): Promise<void> =>
+  remeasureUnless(path, isFinal, options);
+
+/** The originals that an earlier version stored, which have no loudness yet and may have a needless copy. */
+export async function listUnmeasuredAudio(): Promise<string[]> {
+  const unmeasured: string[] = [];
+  for (const path of await files.list(AUDIO_FOLDER)) {
+    if ((await readAudioRecord(path))?.version === 1) unmeasured.push(path);
+  }
+  return unmeasured;
+}
