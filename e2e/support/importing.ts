@@ -53,9 +53,11 @@ export async function storedBytes(page: Page, path: string, length: number): Pro
 /** Lets `whatPlays` see the app's players, which are not in the page's tree. Call it before the page opens. */
 export async function watchPlayers(page: Page): Promise<void> {
   await page.addInitScript(`{
-    const seen = (window.seenByTest = { players: new Set(), blobs: new Map() });
+    const seen = (window.seenByTest = { players: new Set(), blobs: new Map(), gains: new Map() });
     const { play } = HTMLMediaElement.prototype;
     HTMLMediaElement.prototype.play = function () { seen.players.add(this); return play.call(this); };
+    const { connect } = AudioNode.prototype;
+    MediaElementAudioSourceNode.prototype.connect = function (node) { seen.gains.set(this.mediaElement, node.gain); return connect.call(this, node); };
     const { createObjectURL } = URL;
     URL.createObjectURL = (blob) => { const uri = createObjectURL(blob); seen.blobs.set(uri, blob); return uri; };
   }`);
@@ -72,12 +74,12 @@ export interface Playing {
 /** Waits until a track has played for a moment past `fromMs`, and measures it at the given rate. */
 export async function whatPlays(page: Page, { fromMs = 0, sampleRate = 48_000 } = {}): Promise<Playing> {
   const found = await page.waitForFunction((fromSec) => {
-    const { players, blobs } = window['seenByTest'];
+    const { players, blobs, gains } = window['seenByTest'];
     const player = [...players].find((one) => !one.paused && !one.loop && one.currentTime > fromSec + 0.25);
     if (!player) return null;
     return {
       blob: blobs.get(player.src),
-      volume: player.volume,
+      volume: gains.get(player).value,
       positionMs: player.currentTime * 1000,
       durationMs: player.duration * 1000,
     };

@@ -10,12 +10,18 @@ import { SAMPLE_RATE, type Recording } from './sound';
 
 const BYTES_PER_MS = (SAMPLE_RATE / 1000) * Float32Array.BYTES_PER_ELEMENT;
 
-export interface Studio {
-  /** A Chromium whose only speaker is the one being recorded. */
-  browser: Browser;
+export interface Room {
+  /** The environment for a browser whose only speaker is the one being recorded. */
+  env: NodeJS.ProcessEnv;
+  /** A scratch folder, which goes when the room closes. */
+  folder: string;
   /** Records what is played while `action` runs. */
   record(action: () => Promise<unknown>): Promise<Recording>;
   close(): Promise<void>;
+}
+
+export interface Studio extends Pick<Room, 'record' | 'close'> {
+  browser: Browser;
 }
 
 async function startSoundServer(folder: string) {
@@ -36,8 +42,8 @@ async function startSoundServer(folder: string) {
   return server;
 }
 
-/** A private PulseAudio server with a browser playing into it and a recorder listening. */
-export async function openStudio(browserFlags: string[] = []): Promise<Studio> {
+/** A private PulseAudio server with a recorder listening. */
+export async function openRoom(): Promise<Room> {
   const folder = mkdtempSync(join(tmpdir(), 'wedding-studio-'));
   const server = await startSoundServer(folder);
   const env = { ...process.env, PULSE_SERVER: `unix:${join(folder, 'pulse.socket')}` };
@@ -46,8 +52,6 @@ export async function openStudio(browserFlags: string[] = []): Promise<Studio> {
   const stop = () => [microphone, server].forEach((child) => child.kill());
   process.once('exit', stop);
   await once(microphone.stdout, 'data');
-  const args = [...launchOptions.args, ...browserFlags];
-  const browser = await chromium.launch({ ...launchOptions, args, env, ignoreDefaultArgs: ['--mute-audio'] });
 
   async function record(action: () => Promise<unknown>): Promise<Recording> {
     const chunks: Buffer[] = [];
@@ -68,14 +72,22 @@ export async function openStudio(browserFlags: string[] = []): Promise<Studio> {
   }
 
   return {
-    browser,
+    env,
+    folder,
     record,
     async close() {
-      await browser.close();
       stop();
       process.off('exit', stop);
       await once(server, 'close');
       rmSync(folder, { recursive: true, force: true });
     },
   };
+}
+
+/** Chromium, playing into a room of its own. */
+export async function openStudio(browserFlags: string[] = []): Promise<Studio> {
+  const { env, record, close } = await openRoom();
+  const args = [...launchOptions.args, ...browserFlags];
+  const browser = await chromium.launch({ ...launchOptions, args, env, ignoreDefaultArgs: ['--mute-audio'] });
+  return { browser, record, close: () => browser.close().then(close) };
 }

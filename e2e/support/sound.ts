@@ -62,6 +62,15 @@ export function overlapsMs(first: number[], second: number[]): number[] {
   return overlaps;
 }
 
+/** How many times the louder of two tones changes, looking ten times a second. */
+export function countChanges(first: number[], second: number[]): number {
+  const stride = 100 / FRAME_MS;
+  const leads = first.flatMap((level, frame) =>
+    frame % stride === 0 && Math.abs(level - second[frame]) > 0.2 ? [level > second[frame]] : [],
+  );
+  return leads.filter((lead, index) => index > 0 && lead !== leads[index - 1]).length;
+}
+
 export interface Ramp {
   startMs: number;
   endMs: number;

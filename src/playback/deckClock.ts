@@ -2,6 +2,8 @@ import type { Latency } from './latency';
 
 /** A player's first reports run ahead of its sound, so they are not used. */
 const UNRELIABLE_MS = 100;
+/** A seek can land this far past its target with nothing played. */
+const STIRRED_MS = 1;
 const SETTLED_MS = 300;
 const WINDOW_MS = 400;
 /** A smaller error is worked off gradually, where it cannot be heard. */
@@ -10,15 +12,12 @@ const SLEW = 0.005;
 /** How far the clock runs on past the last report. */
 const COAST_MS = 1000;
 
-/**
- * Where a playing deck has got to, between and despite its reports. It gives the offset at which a
- * change of volume made now will be heard.
- */
+/** Where a playing deck has got to, between and despite its reports. */
 export class DeckClock {
   isSettled = false;
   advancedAt: number;
-  /** How far this clock is ahead of what is being heard. It is fixed on settling, so that it bends no ramp. */
-  lagMs: number;
+  /** It should be moving by now, and has said that it is not. */
+  isLate = false;
   /** The furthest offset that the deck has reported. */
   reportedMs: number;
   /** The time at which the offset was, or would have been, zero. */
@@ -32,8 +31,7 @@ export class DeckClock {
   ) {
     this.advancedAt = startedAt;
     this.reportedMs = fromMs;
-    this.lagMs = latency.volumeLagMs();
-    this.origin = startedAt + latency.usualStartMs - this.lagMs - fromMs;
+    this.origin = startedAt + latency.usualStartMs - fromMs;
   }
 
   offsetAt(now: number): number {
@@ -41,6 +39,7 @@ export class DeckClock {
   }
 
   observe(now: number, offsetMs: number): void {
+    this.isLate = offsetMs < this.fromMs + STIRRED_MS && this.offsetAt(now) > this.fromMs + STIRRED_MS;
     if (offsetMs <= this.reportedMs) return;
     const allowedMs = (now - this.advancedAt) * SLEW;
     this.reportedMs = offsetMs;
@@ -55,14 +54,10 @@ export class DeckClock {
     if (playedMs < SETTLED_MS) return;
     // A report can arrive late but never early, so the earliest origin is the truest.
     const heardOrigin = Math.min(...this.recent.map(({ origin }) => origin));
-    if (!this.isSettled) {
-      const startMs = heardOrigin + this.fromMs - this.startedAt;
-      this.latency.recordStart(startMs);
-      this.lagMs = this.latency.volumeLagMs(startMs);
-      this.isSettled = true;
-    }
+    if (!this.isSettled) this.latency.recordStart(heardOrigin + this.fromMs - this.startedAt);
+    this.isSettled = true;
 
-    const errorMs = heardOrigin - this.lagMs - this.origin;
+    const errorMs = heardOrigin - this.origin;
     this.origin += Math.abs(errorMs) > SNAP_MS ? errorMs : Math.max(-allowedMs, Math.min(allowedMs, errorMs));
   }
 }

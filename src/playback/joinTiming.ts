@@ -10,6 +10,8 @@ const LATEST_OPENING_MS = 1500;
 const START_SPREAD_MS = 20;
 /** At a gapless join the old track stays this long, so that the new one is surely there. */
 const HANDOVER_MS = 8;
+/** For a new track that says it has not begun, the old one stays up to this long. */
+const LATE_HANDOVER_MS = 150;
 /** A file's own ending is left to play out, even if its end is never reported. */
 const PLAY_OUT_MS = 300;
 
@@ -25,14 +27,15 @@ export function isJoinDue(previous: Voice, now: number, latency: Latency, gapMs:
   // A crossfade starts on the nearest tick. A gapless join must not be late, so it takes the one before.
   const gaplessLeadMs = (previous.runsOut ? slowStartMs + START_SPREAD_MS : usualStartMs) + gapMs;
   const leadMs = previous.pass.joinOutMs ? usualStartMs + gapMs / 2 : gaplessLeadMs;
-  return previous.hasStarted && previous.untilJoinIsHeardAt(now) <= leadMs;
+  return previous.hasStarted && previous.untilJoinAt(now) <= leadMs;
 }
 
 /** Whether the oldest voice has nothing more to give. */
 export function isOver([voice, next]: Voice[], now: number): boolean {
   if (!voice?.hasStarted) return false;
   if (voice.hasEnded) return true;
-  if (next?.hasStarted && !voice.pass.joinOutMs) return next.offsetAt(now) >= next.fromMs + HANDOVER_MS;
+  if (next?.hasStarted && !voice.pass.joinOutMs)
+    return next.offsetAt(now) >= next.fromMs + (next.isLate ? LATE_HANDOVER_MS : HANDOVER_MS);
   return voice.leftAt(now) <= (voice.runsOut && !next ? -PLAY_OUT_MS : 0);
 }
 

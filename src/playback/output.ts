@@ -47,6 +47,4 @@ export interface AudioOutput {
   letGo(): void;
   /** At the end of Live Mode or a preview. Gives up the lock screen too. */
   close(): void;
-  /** True where a change of volume takes as long to be heard as a start does. */
-  readonly volumeLagsLikeStart: boolean;
 }

@@ -74,6 +74,10 @@ export class Voice {
     return this.clock?.isSettled ?? false;
   }
 
+  get isLate(): boolean {
+    return this.clock?.isLate ?? false;
+  }
+
   /** Whether the file itself ends with this pass, leaving nothing to cover a late join. */
   get runsOut(): boolean {
     return this.pass.fromMs + this.pass.lengthMs >= this.pass.track.durationMs;
@@ -100,11 +104,6 @@ export class Voice {
 
   untilJoinAt(now: number): number {
     return this.leftAt(now) - (this.pass.joinOutMs ?? 0);
-  }
-
-  /** Until the join reaches the listener, which is what a new deck must aim at. */
-  untilJoinIsHeardAt(now: number): number {
-    return this.untilJoinAt(now) + (this.clock?.lagMs ?? 0);
   }
 
   /** Where to carry on from. A deck that has stopped moving is where it last said it was. */

@@ -60,14 +60,14 @@ export class FakePlayer {
 
   get currentStatus() {
     const isWeb = this.device.os === 'web';
-    const playing = this.isRunning && !this.isBuffering && (!isWeb || this.currentTime > 0);
+    const playing = this.isRunning && !this.isBuffering;
     const waiting = this.isBuffering && this.device.os === 'ios' ? 'waitingToPlayAtSpecifiedRate' : 'paused';
     return {
       currentTime: this.currentTime,
       duration: this.isLoaded ? this.durationMs / 1000 : 0,
       playing,
       timeControlStatus: playing ? 'playing' : waiting,
-      isLoaded: isWeb || this.isLoaded,
+      isLoaded: this.isLoaded,
       isBuffering: this.isBuffering || (!isWeb && !this.isLoaded),
       didJustFinish: isWeb && this.hasEnded,
       error: null,
@@ -119,7 +119,7 @@ export class FakePlayer {
     this.move(ms);
   }
 
-  /** The same, but a phone's player says so. expo-audio in a browser never does. */
+  /** The same, but a phone's player says so. A browser's, on a file that it holds, does not. */
   buffer(ms: number) {
     this.holdStill(ms);
     this.isBuffering = this.device.os !== 'web';
@@ -174,9 +174,7 @@ export class FakePlayer {
   }
 
   private stop(news) {
-    const { os, clock, startDelayMs } = this.device;
-    // In a browser the sound already handed to the speaker still plays.
-    this.heard.until = clock.now() + (os === 'web' && !this.hasEnded ? startDelayMs : 0);
+    this.heard.until = this.device.clock.now();
     this.stall();
     this.isRunning = false;
     this.cancels.beat?.();

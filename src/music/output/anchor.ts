@@ -1,6 +1,5 @@
-import type { AudioPlayer, AudioStatus } from 'expo-audio';
 import type { HoldListener, NowPlaying } from '../../playback/output';
-import type { AudioHost } from './audioHost';
+import type { AudioHost, Player, PlayerStatus } from './audioHost';
 import { disposePlayer, isPausedNow, saysPaused } from './players';
 
 /** On iOS each event rewrites Now Playing, so they are kept slow. */
@@ -12,7 +11,7 @@ const PLAY_AND_PAUSE_ONLY = { isLiveStream: true, showSeekForward: false, showSe
  * Android's playback service and audio focus alive across them.
  */
 export class Anchor {
-  private player: AudioPlayer | null = null;
+  private player: Player | null = null;
   private listener: HoldListener | null = null;
   private isWanted = false;
   /** The library's own resume after a call looks like a remote Play, so one counts only after a remote Pause. */
@@ -59,7 +58,7 @@ export class Anchor {
     this.player?.pause();
   }
 
-  private create(nowPlaying: NowPlaying): AudioPlayer {
+  private create(nowPlaying: NowPlaying): Player {
     const options = { updateInterval: UPDATE_INTERVAL_MS, keepAudioSessionActive: true };
     const player = this.host.createAudioPlayer(this.host.silence, options);
     player.loop = true;
@@ -71,7 +70,7 @@ export class Anchor {
     return player;
   }
 
-  private read(player: AudioPlayer, status: AudioStatus): void {
+  private read(player: Player, status: PlayerStatus): void {
     if (status.error) {
       this.isWanted = false;
       return this.host.reportFailure(new Error(status.error));

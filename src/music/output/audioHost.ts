@@ -6,6 +6,8 @@ export interface OpenedAudio {
   uri: string;
   /** The part of the track's gain that is left to the player. */
   volume: number;
+  /** Where in the track the audio at `uri` begins, if it is a cut. */
+  startsAtMs?: number;
   close(): void;
 }
 
@@ -32,7 +34,6 @@ export interface Player extends Pick<
   | 'volume'
   | 'loop'
   | 'paused'
-  | 'isLoaded'
   | 'currentTime'
   | 'setActiveForLockScreen'
   | 'updateLockScreenMetadata'
@@ -44,12 +45,16 @@ export interface Player extends Pick<
   addListener(event: 'playbackStatusUpdate', listener: (status: PlayerStatus) => void): { remove(): void };
 }
 
-/** What the adapter runs on: expo-audio, the device's clocks and its stored music. */
-export interface AudioHost extends Pick<AudioOutput, 'now' | 'wakeAfter'> {
+/** expo-audio on a phone, and in the browser our own player in its shape. */
+export interface PlayerLibrary {
+  createAudioPlayer(source: AudioSource, options: AudioPlayerOptions): Player;
+  setAudioModeAsync(mode: Partial<AudioMode>): Promise<void>;
+}
+
+/** What the adapter runs on: the players, the device's clocks and its stored music. */
+export interface AudioHost extends PlayerLibrary, Pick<AudioOutput, 'now' | 'wakeAfter'> {
   os: string;
   silence: AudioSource;
-  createAudioPlayer(source: AudioSource, options: AudioPlayerOptions): AudioPlayer;
-  setAudioModeAsync(mode: Partial<AudioMode>): Promise<void>;
-  openTrackAudio(track: TrackRef): Promise<OpenedAudio>;
+  openTrackAudio(track: TrackRef, fromMs: number): Promise<OpenedAudio>;
   reportFailure(error: unknown): void;
 }

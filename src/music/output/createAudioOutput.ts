@@ -19,11 +19,10 @@ export function createAudioOutput(host: AudioHost): AudioOutput {
   return {
     now: host.now,
     wakeAfter: host.wakeAfter,
-    volumeLagsLikeStart: host.os === 'web',
     openDeck(track, fromMs, listener) {
       // Not for every deck: on Android each call also resets the speakerphone.
       modeSet ??= host.setAudioModeAsync(AUDIO_MODE).catch(host.reportFailure);
-      const opening = modeSet.then(() => host.openTrackAudio(track));
+      const opening = modeSet.then(() => host.openTrackAudio(track, fromMs));
       const deck: ExpoDeck = new ExpoDeck(host, opening, fromMs, listener, () => decks.delete(deck));
       decks.add(deck);
       return deck;

@@ -1,6 +1,5 @@
-import type { AudioPlayer, AudioStatus } from 'expo-audio';
 import type { Deck, DeckListener } from '../../playback/output';
-import type { AudioHost, OpenedAudio } from './audioHost';
+import type { AudioHost, OpenedAudio, Player, PlayerStatus } from './audioHost';
 import { disposePlayer, isPausedNow, saysPaused } from './players';
 
 /** With a phone locked, these events are the only clock. */
@@ -15,21 +14,22 @@ const JUMP_MS = 700;
 export class ExpoDeck implements Deck {
   isBuffering = false;
   private phase: 'opening' | 'loading' | 'seeking' | 'ready' | 'playing' | 'disposed' = 'opening';
-  private player: AudioPlayer | null = null;
+  private player: Player | null = null;
   private audio: OpenedAudio | null = null;
   private subscription: { remove(): void } | null = null;
   private heardAt = 0;
   private playedAt = 0;
-  private last: { positionMs: number; at: number };
+  /** Positions here are the player's. The track's are later by this much. */
+  private startsAtMs = 0;
+  private last = { positionMs: 0, at: 0 };
 
   constructor(
     private readonly host: AudioHost,
     opening: Promise<OpenedAudio>,
-    private readonly fromMs: number,
+    private fromMs: number,
     private readonly listener: DeckListener,
     private readonly onDisposed: () => void,
   ) {
-    this.last = { positionMs: fromMs, at: 0 };
     opening.then((audio) => this.load(audio)).catch((error: unknown) => this.fail(error));
   }
 
@@ -70,6 +70,9 @@ export class ExpoDeck implements Deck {
   private load(audio: OpenedAudio): void {
     if (this.phase === 'disposed') return audio.close();
     this.audio = audio;
+    this.startsAtMs = audio.startsAtMs ?? 0;
+    this.fromMs -= this.startsAtMs;
+    this.last.positionMs = this.fromMs;
     const options = { updateInterval: UPDATE_INTERVAL_MS, keepAudioSessionActive: true };
     const player = (this.player = this.host.createAudioPlayer({ uri: audio.uri }, options));
     player.volume = 0;
@@ -78,49 +81,47 @@ export class ExpoDeck implements Deck {
     this.subscription = player.addListener('playbackStatusUpdate', (status) => this.read(player, status));
   }
 
-  private read(player: AudioPlayer, status: AudioStatus): void {
+  private read(player: Player, status: PlayerStatus): void {
     if (this.phase === 'disposed') return;
     this.heardAt = this.host.now();
     this.isBuffering = status.isBuffering;
     if (status.error) return this.fail(new Error(status.error));
     if (this.phase === 'playing') return this.readPlaying(player, status);
-    // A browser's status always says loaded.
-    if (this.phase === 'loading' && status.isLoaded && player.isLoaded)
-      this.cue(player, status.duration * 1000);
+    if (this.phase === 'loading' && status.isLoaded) this.cue(player, status.duration * 1000);
     if (this.phase === 'ready' && (status.playing || this.isFarFrom(this.fromMs, status))) {
       player.pause();
       if (player.currentTime * 1000 !== this.fromMs) this.seek(player, this.fromMs);
     }
   }
 
-  private cue(player: AudioPlayer, durationMs: number): void {
+  private cue(player: Player, durationMs: number): void {
     this.phase = 'seeking';
     const announce = (): void => {
       if (this.phase !== 'seeking') return;
       this.phase = 'ready';
-      this.listener.onReady(durationMs);
+      this.listener.onReady(durationMs && this.startsAtMs + durationMs);
     };
     if (this.fromMs === 0) announce();
     else this.seek(player, this.fromMs, announce);
   }
 
-  private readPlaying(player: AudioPlayer, status: AudioStatus): void {
+  private readPlaying(player: Player, status: PlayerStatus): void {
     const positionMs = status.currentTime * 1000;
     const isAtEnd = status.duration > 0 && positionMs >= status.duration * 1000 - END_MARGIN_MS;
     if (status.didJustFinish || (isAtEnd && saysPaused(status))) return this.listener.onEnded();
     if (status.mediaServicesDidReset || this.wasPaused(player, status)) return this.listener.onInterrupted();
     if (!this.isJump(positionMs)) {
       if (positionMs > this.last.positionMs) this.last = { positionMs, at: this.heardAt };
-      return this.listener.onPosition(positionMs);
+      return this.listener.onPosition(this.startsAtMs + positionMs);
     }
     if (this.isJump(player.currentTime * 1000))
       this.seek(player, this.last.positionMs + this.heardAt - this.last.at);
   }
 
-  private wasPaused(player: AudioPlayer, status: AudioStatus): boolean {
+  private wasPaused(player: Player, status: PlayerStatus): boolean {
     if (!saysPaused(status)) return false;
-    // Once a phone's player is under way the event is believed, even if the library has since resumed it.
-    const isUnderWay = this.host.os !== 'web' && status.currentTime * 1000 > this.fromMs + UNDER_WAY_MS;
+    // Once a player is under way the event is believed, even if the library has since resumed it.
+    const isUnderWay = status.currentTime * 1000 > this.fromMs + UNDER_WAY_MS;
     return isUnderWay || isPausedNow(player);
   }
 
@@ -129,11 +130,11 @@ export class ExpoDeck implements Deck {
     return positionMs < this.last.positionMs - JUMP_MS || positionMs > furthestMs + JUMP_MS;
   }
 
-  private isFarFrom(positionMs: number, status: AudioStatus): boolean {
+  private isFarFrom(positionMs: number, status: PlayerStatus): boolean {
     return Math.abs(status.currentTime * 1000 - positionMs) > JUMP_MS;
   }
 
-  private seek(player: AudioPlayer, positionMs: number, onDone?: () => void): void {
+  private seek(player: Player, positionMs: number, onDone?: () => void): void {
     // Without these tolerances iOS lands wherever is quickest.
     player.seekTo(positionMs / 1000, 0, 0).then(onDone, (error: unknown) => this.fail(error));
   }

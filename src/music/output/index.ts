@@ -1,16 +1,15 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 import silence from '../../../assets/silence.wav';
 import { Latency } from '../../playback/latency';
 import { reportFailure } from '../../shared/services/crash-reports';
 import { openTrackAudio } from '../track-audio';
 import { createAudioOutput } from './createAudioOutput';
+import { library } from './library';
 
 export const audioOutput = createAudioOutput({
+  ...library,
   os: Platform.OS,
   silence,
-  createAudioPlayer,
-  setAudioModeAsync,
   openTrackAudio,
   reportFailure: (error) => reportFailure('audio', error),
   now: () => performance.now(),
@@ -21,4 +20,4 @@ export const audioOutput = createAudioOutput({
 });
 
 /** Shared, so that a preview or a sound check teaches Live Mode the speaker's delay. */
-export const audioLatency = new Latency(audioOutput);
+export const audioLatency = new Latency();

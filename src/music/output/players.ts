@@ -1,15 +1,14 @@
-import type { AudioPlayer, AudioStatus } from 'expo-audio';
+import type { Player, PlayerStatus } from './audioHost';
 
 /** `playing` alone will not do: iOS turns it off while waiting, and Android says paused while buffering. */
-export const saysPaused = (status: AudioStatus): boolean =>
+export const saysPaused = (status: PlayerStatus): boolean =>
   status.timeControlStatus === 'paused' && !status.isBuffering;
 
 /** Asks the player itself, as an event may be stale. On Android this blocks, so it is for doubts only. */
-export const isPausedNow = (player: AudioPlayer): boolean =>
-  player.paused && saysPaused(player.currentStatus);
+export const isPausedNow = (player: Player): boolean => player.paused && saysPaused(player.currentStatus);
 
 /** `remove` stops the library resuming it but frees nothing; `release` frees it but leaves it registered. */
-export function disposePlayer(player: AudioPlayer): void {
+export function disposePlayer(player: Player): void {
   player.volume = 0;
   player.pause();
   player.remove();

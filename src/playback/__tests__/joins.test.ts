@@ -40,6 +40,14 @@ describe.each(PLATFORMS)('joins on %s', (os) => {
     },
   );
 
+  test('one start that was held up for seconds does not bring the next join forward', async () => {
+    const rig = await liveRig([moment('Entrance', [tone('A', 10), tone('B', 10)])], { os });
+    rig.device.stallOutput(3000);
+    await rig.tap('playPause', 15_000);
+    const [first] = rig.device.history;
+    expect(first.heard.until - first.heard.from).toBeGreaterThan(9950);
+  });
+
   test('a trimmed track starts exactly at its trim, at its own gain', async () => {
     const rig = await play([tone('A', 60, { trimStartMs: 13_300, gainDb: -6 })], {}, 100);
     expect(rig.device.history[0].heard.fromPositionMs).toBeCloseTo(13_300);
@@ -61,4 +69,14 @@ describe.each(PLATFORMS)('joins on %s', (os) => {
     await rig.tap('playPause', 25_000);
     expect(Math.min(...overlapsOf(rig.device))).toBeGreaterThanOrEqual(0);
   });
+});
+
+test('in a browser, which can be asked at any time, a trimmed track covers for a next one that starts late', async () => {
+  const tracks = [tone('A', 60, { trimEndMs: 20_000 }), tone('B', 10)];
+  const rig = await liveRig([moment('Entrance', tracks)], { os: 'web', startDelayMs: 20 });
+  await rig.tap('playPause', 19_000);
+  rig.device.startDelayMs = 120;
+  await rig.wait(2000);
+  expect(overlapsOf(rig.device)[0]).toBeGreaterThanOrEqual(0);
+  expect(overlapsOf(rig.device)[0]).toBeLessThan(10);
 });

@@ -1,0 +1,121 @@
+import type { AudioMetadata } from 'expo-audio';
+import type { Player, PlayerStatus } from '../audioHost';
+import type { Lease } from './elementPool';
+
+const STATUS_EVENTS = ['canplay', 'play', 'pause', 'waiting', 'timeupdate', 'ended', 'error'] as const;
+
+/** expo-audio's player, on a borrowed media element. The library's own makes a new element for every track. */
+export class ElementPlayer implements Player {
+  private isLoaded = false;
+  private level = 1;
+  private readonly element: HTMLAudioElement;
+  private readonly listeners = new Set<(status: PlayerStatus) => void>();
+  private readonly life = new AbortController();
+
+  constructor(
+    private readonly lease: Lease,
+    uri: string,
+  ) {
+    this.element = lease.element;
+    const { signal } = this.life;
+    this.element.addEventListener('canplay', () => (this.isLoaded = true), { signal });
+    for (const event of STATUS_EVENTS) this.element.addEventListener(event, this.report, { signal });
+    lease.setLevel(this.level);
+    this.element.src = uri;
+    // An iPhone fetches nothing until asked.
+    this.element.load();
+  }
+
+  get volume(): number {
+    return this.level;
+  }
+
+  set volume(level: number) {
+    this.level = level;
+    this.lease.setLevel(level);
+  }
+
+  get loop(): boolean {
+    return this.element.loop;
+  }
+
+  set loop(loops: boolean) {
+    this.element.loop = loops;
+  }
+
+  get paused(): boolean {
+    return this.element.paused;
+  }
+
+  get currentTime(): number {
+    return this.element.currentTime;
+  }
+
+  get currentStatus(): PlayerStatus {
+    const { currentTime, duration, paused, ended, readyState, error } = this.element;
+    const isBuffering = !paused && !ended && readyState < HTMLMediaElement.HAVE_FUTURE_DATA;
+    return {
+      currentTime,
+      duration: Number.isFinite(duration) ? duration : 0,
+      playing: !paused && !isBuffering,
+      timeControlStatus: paused ? 'paused' : 'playing',
+      isLoaded: this.isLoaded,
+      isBuffering,
+      didJustFinish: ended,
+      error: error && `Media error ${error.code}: ${error.message}`,
+    };
+  }
+
+  addListener(_event: 'playbackStatusUpdate', listener: (status: PlayerStatus) => void): { remove(): void } {
+    this.listeners.add(listener);
+    return { remove: () => this.listeners.delete(listener) };
+  }
+
+  play(): void {
+    this.lease.wake();
+    // A refusal leaves the element paused, which the adapter takes for an interruption.
+    this.element.play().catch(this.report);
+  }
+
+  pause(): void {
+    this.element.pause();
+  }
+
+  /** Resolves once the player is there, so that a deck which is ready starts without delay. */
+  seekTo(seconds: number): Promise<void> {
+    return new Promise((resolve) => {
+      this.element.addEventListener('seeked', () => resolve(), { once: true, signal: this.life.signal });
+      this.element.currentTime = seconds;
+    });
+  }
+
+  setActiveForLockScreen(_isActive: boolean, metadata: AudioMetadata = {}): void {
+    this.updateLockScreenMetadata(metadata);
+    navigator.mediaSession.setActionHandler('play', () => this.play());
+    navigator.mediaSession.setActionHandler('pause', () => this.pause());
+  }
+
+  updateLockScreenMetadata({ title, artist }: AudioMetadata): void {
+    navigator.mediaSession.metadata = new MediaMetadata({ title, artist });
+  }
+
+  clearLockScreenControls(): void {
+    navigator.mediaSession.metadata = null;
+    navigator.mediaSession.setActionHandler('play', null);
+    navigator.mediaSession.setActionHandler('pause', null);
+  }
+
+  remove(): void {
+    this.life.abort();
+    this.listeners.clear();
+  }
+
+  release(): void {
+    this.lease.giveBack();
+  }
+
+  private readonly report = (): void => {
+    const status = this.currentStatus;
+    for (const listener of this.listeners) listener(status);
+  };
+}

@@ -1,0 +1,81 @@
+import type { Fader, Mixer } from './mixer';
+
+/** Three decks of a moment, as many of one that is ramping down, the anchor and one to spare. */
+const POOL_SIZE = 8;
+
+export interface Lease {
+  element: HTMLAudioElement;
+  setLevel: Fader;
+  /** Comes before every `play()`. */
+  wake(): void;
+  giveBack(): void;
+}
+
+interface Slot {
+  element: HTMLAudioElement;
+  fader?: Fader;
+  isLent: boolean;
+  isUnlocked: boolean;
+}
+
+/**
+ * WebKit refuses `play()` long after a tap, except on an element that was loaded or played during one. So a few
+ * elements are unlocked at the first tap, and every track takes its turn on them.
+ */
+export class ElementPool {
+  private readonly slots: Slot[] = [];
+  private mixer?: Mixer;
+
+  constructor(private readonly createMixer: () => Mixer) {}
+
+  /** To be called while a tap or a key press is being handled. */
+  unlock(): void {
+    while (this.slots.length < POOL_SIZE) this.addSlot();
+    for (const slot of this.slots.filter(({ isUnlocked }) => !isUnlocked)) {
+      slot.isUnlocked = true;
+      if (!slot.isLent) slot.element.load();
+      else if (slot.element.paused) {
+        // Cued before any tap, as when Live Mode is reopened. Loading it again would lose its place.
+        slot.element.play().catch(() => {});
+        slot.element.pause();
+      }
+    }
+    if (this.isInUse()) this.mixer?.wake();
+  }
+
+  lend(): Lease {
+    const mixer = (this.mixer ??= this.createMixer());
+    const slot = this.slots.find(({ isLent }) => !isLent) ?? this.addSlot();
+    const { element } = slot;
+    slot.isLent = true;
+    slot.fader ??= mixer.attach(element);
+    mixer.wake();
+    return {
+      element,
+      setLevel: slot.fader,
+      wake: mixer.wake,
+      giveBack: () => {
+        element.pause();
+        element.loop = false;
+        element.removeAttribute('src');
+        element.load();
+        slot.isLent = false;
+        if (!this.isInUse()) mixer.sleep();
+      },
+    };
+  }
+
+  private isInUse(): boolean {
+    return this.slots.some(({ isLent }) => isLent);
+  }
+
+  private addSlot(): Slot {
+    const element = new Audio();
+    element.preload = 'auto';
+    // A gain node hears only silence from another origin's file unless it was fetched with CORS.
+    element.crossOrigin = 'anonymous';
+    const slot = { element, isLent: false, isUnlocked: false };
+    this.slots.push(slot);
+    return slot;
+  }
+}

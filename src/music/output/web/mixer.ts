@@ -1,0 +1,56 @@
+/** Long enough to join up levels that arrive one output buffer apart. */
+const SMOOTHING_SEC = 0.01;
+
+/** Sets how loud one media element is. */
+export type Fader = (level: number) => void;
+
+/** Where the media elements' sound goes. */
+export interface Mixer {
+  /** An element is attached once, for good. */
+  attach(element: HTMLAudioElement): Fader;
+  wake(): void;
+  sleep(): void;
+}
+
+/** Each element plays straight to the speaker, at its own `volume`. */
+export const directMixer: Mixer = {
+  attach: (element) => (level) => (element.volume = level),
+  wake() {},
+  sleep() {},
+};
+
+/**
+ * Every element plays through a gain node into one output stream, whatever its rate or channels. So all start
+ * with the same short delay, levels glide, and fades work where `volume` is ignored.
+ */
+export function createGainMixer(): Mixer {
+  // The smallest buffers crackle on a phone, and the largest loosen the joins.
+  const context = new AudioContext({ latencyHint: 'balanced' });
+  return {
+    attach(element) {
+      const node = new GainNode(context);
+      context.createMediaElementSource(element).connect(node).connect(context.destination);
+      // A call can stop the graph and leave the element running on unheard.
+      context.addEventListener('statechange', () => context.state === 'interrupted' && element.pause());
+      return (level) => {
+        if (element.paused) node.gain.cancelScheduledValues(0).setValueAtTime(level, 0);
+        else node.gain.setTargetAtTime(level, context.currentTime, SMOOTHING_SEC);
+      };
+    },
+    // A refusal shows as a player that does not move, which the engine deals with.
+    wake: () => void context.resume().catch(() => {}),
+    sleep: () => void context.suspend().catch(() => {}),
+  };
+}
+
+/** Browsers on iPhone and iPad ignore `volume`. Some echo the value back, so they are also known by name. */
+function ignoresVolume(): boolean {
+  const probe = new Audio();
+  probe.volume = 0.5;
+  const isAppleTouchDevice =
+    /iPhone|iPad|iPod|Macintosh/.test(navigator.userAgent) && navigator.maxTouchPoints > 1;
+  return probe.volume !== 0.5 || isAppleTouchDevice;
+}
+
+/** WebKitGTK races through a file that feeds a gain node, so WebKit gets one only where nothing else can fade. */
+export const usesGainNodes = (): boolean => !navigator.vendor.startsWith('Apple') || ignoresVolume();
