@@ -23,7 +23,7 @@ const counted = (weddings: Wedding[]): Wedding[] => weddings.filter((wedding) =>
 export const canAddWedding = (tier: Tier, weddings: Wedding[]): boolean =>
   tier === 'pro' || counted(weddings).length === 0;
 
-/** Below Pro one wedding is editable: the chosen one, or else the oldest. */
+/** Below Pro one wedding is editable: the chosen one or, in the instant before one is chosen, the oldest. */
 export function canEditWedding(
   wedding: Wedding,
   tier: Tier,

@@ -14,6 +14,7 @@ import { loadSettings } from './persistence/settingsStore';
 import { useStorageHealth } from './persistence/storageHealth';
 import { loadLedger } from './sync/syncState';
 import { watchSync } from './sync/watchSync';
+import { watchEditableWedding } from './weddings/editableWedding';
 import { followOtherTabs, loadWeddings } from './weddings/weddingsStore';
 import { retryFailedWrites } from './persistence/writeQueue';
 
@@ -33,6 +34,7 @@ const SERVICES: (() => () => void)[] = [
   watchSync,
   startAudioCleanUp,
   watchEntitlement,
+  watchEditableWedding,
   watchReadiness,
   watchReminders,
   watchReminderTaps,

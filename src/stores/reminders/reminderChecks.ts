@@ -2,12 +2,14 @@ import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { planReminders } from '../../domain/reminders';
+import { withoutSpareCopies } from '../../domain/weddingInUse';
 import { reportFailure } from '../../shared/services/crash-reports';
 import { reminders, type Reminder, type ReminderPermission } from '../../shared/services/reminders';
 import { describeReminder } from '../../shared/utils/describeReminders';
 import { onForeground } from '../../shared/utils/onForeground';
 import { currentTier, useEntitlement } from '../billing/entitlementStore';
 import { whenNotLive } from '../live/liveGate';
+import { useSettings } from '../persistence/settingsStore';
 import { getWeddings, useWeddings } from '../weddings/weddingsStore';
 
 /** A check waits for this much quiet, so it never competes with a launch or a run of taps. */
@@ -32,7 +34,8 @@ type Wanted = Omit<Reminder, 'id'>;
 
 function wantedReminders(): Wanted[] {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  return planReminders(getWeddings(), currentTier(), new Date(), timeZone).map((reminder) => ({
+  const weddings = withoutSpareCopies(getWeddings(), useSettings.getState().editableWeddingId);
+  return planReminders(weddings, currentTier(), new Date(), timeZone).map((reminder) => ({
     weddingId: 'wedding' in reminder ? reminder.wedding.id : null,
     kind: reminder.kind,
     fireAt: reminder.fireAt,
@@ -109,6 +112,7 @@ export function watchReminders(): () => void {
   const stops = [
     useWeddings.subscribe(checkSoon),
     useEntitlement.subscribe(checkSoon),
+    useSettings.subscribe((now, before) => now.editableWeddingId !== before.editableWeddingId && checkSoon()),
     onForeground(checkSoon),
   ];
   hasAskedSinceLaunch = false;

@@ -6,9 +6,6 @@ export function useStoredQuery<Data>(key: unknown[], read: () => Promise<Data>):
   return useQuery<Data>({
     queryKey: ['backups', ...key],
     queryFn: read,
-    networkMode: 'always',
-    retry: false,
-    gcTime: 0,
     placeholderData: keepPreviousData,
   });
 }

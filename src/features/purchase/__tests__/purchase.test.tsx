@@ -84,7 +84,7 @@ test.each([
 );
 
 test('after a lapse every wedding is listed, and the user chooses the one to edit', async () => {
-  await startWithPlan({ ...ENDING_PRO, proExpiresAt: '2027-01-01T00:00:00.000Z' }, [newer, older]);
+  await startWithPlan({ ...ENDING_PRO, proExpiresAt: '2027-01-01T00:00:00.000Z' }, [older, newer]);
   expect(editable()).toEqual(['Older']);
   await press('Weddings', 'tab');
   expect(screen.getByRole('button', { name: /^Newer.*Read-only/ })).toBeVisible();

@@ -1,0 +1,31 @@
+import { calendarDay } from '../../domain/attention';
+import { weddingInUse } from '../../domain/weddingInUse';
+import { currentTier, useEntitlement } from '../billing/entitlementStore';
+import { updateSettings, useSettings } from '../persistence/settingsStore';
+import { getWeddings, useWeddings } from './weddingsStore';
+
+function settle(): void {
+  const { editableWeddingId: chosenId, activeWeddingId } = useSettings.getState();
+  const weddings = currentTier() === 'pro' ? [] : getWeddings().filter(({ isDemo }) => !isDemo);
+  const isOverCap = weddings.length > 1;
+  if (isOverCap && weddings.some(({ id }) => id === chosenId)) return;
+  const editableWeddingId =
+    (isOverCap && weddingInUse(weddings, activeWeddingId, calendarDay(new Date()))?.id) || null;
+  if (editableWeddingId !== chosenId) updateSettings({ editableWeddingId });
+}
+
+/**
+ * As a device goes over the cap of one, by a lapse, a pairing, a restore or a wedding file, the wedding in use
+ * becomes the editable one. It stays so until the user chooses another.
+ */
+export function watchEditableWedding(): () => void {
+  const stops = [useWeddings.subscribe(settle), useEntitlement.subscribe(settle)];
+  settle();
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Opens a wedding, and makes it the editable one where only one can be. */
+export function carryOnWith(weddingId: string): void {
+  updateSettings({ activeWeddingId: weddingId, editableWeddingId: weddingId });
+  settle();
+}
