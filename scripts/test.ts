@@ -1,5 +1,9 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { check, JEST_WORKERS, reportChecks } from './support/checks';
 import { findChromium, findFfmpeg, findPostgres, hasPulseAudio } from './support/programs';
-import { run } from './support/run';
+import { ROOT } from './support/run';
 
 const hasChromium = findChromium() !== undefined;
 const canRecord = hasChromium && hasPulseAudio();
@@ -12,28 +16,32 @@ const leftOut = [
   !findPostgres() && 'the server suite on PostgreSQL: install it (apt install postgresql)',
 ].filter(Boolean);
 
-const failed: string[] = [];
-
-function check(name: string, tool: string, ...args: string[]): boolean {
-  console.log(`\n== ${name}`);
-  const passed = run(tool, ...args);
-  if (!passed) failed.push(name);
-  return passed;
+async function checkCode(): Promise<void> {
+  await check('Types', 'tsc', '--noEmit');
+  await check('Lint', 'eslint', '.', '--max-warnings=0');
+  await check('Formatting', 'prettier', '--check', '.');
+  await check('Unused code', 'knip');
+  // Without a repository there is nothing to commit a secret to.
+  if (existsSync(join(ROOT, '.git'))) await check('Secrets', 'tsx', 'scripts/check-secrets.ts');
 }
 
-check('Lint', 'eslint', '.', '--max-warnings=0');
-check('Formatting', 'prettier', '--check', '.');
-check('Types', 'tsc', '--noEmit');
-check('Unused code', 'knip');
-check('Rules, screens and server', 'jest');
-if (check('Web build', 'tsx', 'scripts/build.ts')) {
-  if (hasChromium) check('Browser', 'playwright', 'test', '--project=browser');
-  // Recordings are timed, so nothing else runs beside them.
-  if (canRecord) check('Sound', 'playwright', 'test', '--project=sound');
+async function buildAndBrowse(): Promise<boolean> {
+  const isBuilt = await check('Build', 'tsx', 'scripts/build.ts');
+  if (isBuilt && hasChromium) await check('Browser', 'playwright', 'test', '--project=browser');
+  return isBuilt;
 }
 
-console.log();
-for (const suite of leftOut) console.log(`Left out ${suite}.`);
-if (process.env.CI === 'true' && leftOut.length > 0) failed.push('suites left out under CI=true');
-console.log(failed.length > 0 ? `Failed: ${failed.join('; ')}.` : 'Every check that ran passed.');
-process.exitCode = failed.length > 0 ? 1 : 0;
+async function checkEverything(): Promise<void> {
+  const [isBuilt] = await Promise.all([
+    buildAndBrowse(),
+    checkCode().then(() => check('Rules, screens and server', 'jest', JEST_WORKERS)),
+  ]);
+  // Recordings are timed, so nothing else runs beside them. A folder of their own keeps the other suite's screenshots.
+  if (isBuilt && canRecord)
+    await check('Sound', 'playwright', 'test', '--project=sound', '--output=test-results/sound');
+
+  for (const suite of leftOut) console.log(`Left out ${suite}.`);
+  reportChecks(process.env.CI === 'true' && leftOut.length > 0 ? ['suites left out under CI=true'] : []);
+}
+
+void checkEverything();

@@ -1,6 +1,8 @@
 import type { AxiosStatic } from 'axios';
 
-export const serverAddress = (): string | undefined => window.location.origin;
+/** The backend serves the page, except under `npm run dev`, where Metro does. */
+export const serverAddress = (): string | undefined =>
+  (__DEV__ && process.env.EXPO_PUBLIC_SERVER_URL) || window.location.origin;
 
 /** The first screen makes no call, so it does not wait for axios. */
 export const loadAxios = async (): Promise<AxiosStatic> => (await import('axios')).default;
