@@ -68,7 +68,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.js', '**/*.mjs'],
+    files: ['*.js', 'bin/*.js', '**/*.mjs'],
     languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
   },
 ]);

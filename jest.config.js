@@ -60,7 +60,8 @@ module.exports = {
   projects: [
     nodeProject('rules', ['<rootDir>/src/**/*.test.ts']),
     {
-      ...nodeProject('server', ['<rootDir>/server/**/*.test.ts']),
+      ...nodeProject('server', ['<rootDir>/{server,scripts}/**/*.test.ts']),
+      globalSetup: '<rootDir>/server/__tests__/support/buildCommand.ts',
       transformIgnorePatterns: [`/node_modules/(?!${ESM_ONLY_PACKAGES.join('|')})`],
     },
     phoneProject('ios', ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/**/*.phone.test.ts']),

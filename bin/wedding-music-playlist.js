@@ -1,3 +1,12 @@
 #!/usr/bin/env node
-require('../server/typescript');
-require('../server/cli');
+const { existsSync } = require('node:fs');
+const { join } = require('node:path');
+
+const server = join(__dirname, '../dist/server.js');
+
+if (existsSync(server)) {
+  require(server);
+} else {
+  console.error('The server is not built. Run `npm start`, or `npm ci` to build it without serving.');
+  process.exitCode = 1;
+}

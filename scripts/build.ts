@@ -1,6 +1,7 @@
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { buildServer } from './support/buildServer';
 import { buildServiceWorker } from './support/buildServiceWorker';
 import { ROOT, run } from './support/run';
 import { sourceHash } from './support/sourceHash';
@@ -24,4 +25,4 @@ async function buildIfChanged(): Promise<void> {
   writeFileSync(STAMP, hash);
 }
 
-void buildIfChanged();
+void buildServer().then(buildIfChanged);

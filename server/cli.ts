@@ -34,20 +34,23 @@ const program = new Command(name)
 program
   .command('serve', { isDefault: true })
   .description('serve the app and its backend (the default)')
+  // A mistyped command arrives here as an argument.
+  .allowExcessArguments()
   .action(async (_options, { args }: Command) => {
     if (args.length > 0) throw new Error(`There is no command "${args[0]}". See ${name} --help.`);
     return withBackend(serve);
   });
 
 program
-  .command('render [ids...]')
-  .description('render the built-in Originals ahead of their first download', { ids: 'only these tracks' })
+  .command('render')
+  .description('render the built-in Originals ahead of their first download')
+  .argument('[ids...]', 'only these tracks')
   .action((ids: string[]) => withBackend((backend) => render(backend, ids)));
 
 program
-  .command('publish <file>')
-  .allowExcessArguments(false)
-  .description('add a track to the Originals', { file: 'an MP3, M4A (AAC) or WAV file of up to 100 MB' })
+  .command('publish')
+  .description('add a track to the Originals')
+  .argument('<file>', 'an MP3, M4A (AAC) or WAV file of up to 100 MB')
   .option('--title <text>', "instead of the file's tag or name")
   .option('--composer <text>', "instead of the file's tag")
   .addOption(new Option('--occasion <name>', 'when it suits').choices([...OCCASIONS]))

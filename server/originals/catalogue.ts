@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
+import { SCORES_FOLDER } from '../paths';
 import knownDurations from './durations.json';
 import { readVoices } from './readVoices';
 import { readHeader, type ScoreHeader } from './scoreHeader';
@@ -23,7 +24,6 @@ export interface ScoreFile {
   hash: string;
 }
 
-const SCORES_FOLDER = join(__dirname, 'scores');
 /** By hash. It only saves parsing at start-up: a score that is not in it is measured instead. */
 const durations: Record<string, number> = knownDurations;
 

@@ -1,10 +1,11 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
-import { join } from 'node:path';
 import { buffer, text } from 'node:stream/consumers';
 import type { Readable } from 'node:stream';
 import pLimit from 'p-limit';
+
+import { RENDER_WORKER } from '../paths';
 
 /** A render holds several hundred megabytes, and one core stays free for requests. */
 const RENDERS_AT_ONCE = Math.max(1, Math.min(3, availableParallelism() - 1));
@@ -27,8 +28,8 @@ export class RenderQueue {
   private async runWorker(scorePath: string): Promise<Buffer> {
     const { signal } = this.stopping;
     signal.throwIfAborted();
-    const worker = fork(join(__dirname, 'renderWorker.ts'), [scorePath, String(AUDIO_FD)], {
-      execArgv: ['--require', join(__dirname, '../typescript.js')],
+    const worker = fork(RENDER_WORKER, [scorePath, String(AUDIO_FD)], {
+      execArgv: [],
       stdio: ['ignore', 'ignore', 'pipe', 'pipe', 'ipc'],
       timeout: RENDER_TIMEOUT_MS,
       signal,

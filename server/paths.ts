@@ -1,0 +1,7 @@
+import { join } from 'node:path';
+
+/** The same from server/ and from the built command in dist/. */
+const PACKAGE_FOLDER = join(__dirname, '..');
+
+export const SCORES_FOLDER = join(PACKAGE_FOLDER, 'server/originals/scores');
+export const RENDER_WORKER = join(PACKAGE_FOLDER, 'dist/renderWorker.js');
