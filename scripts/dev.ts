@@ -4,7 +4,8 @@ import { spawn } from 'node:child_process';
 import { buildServer } from './support/buildServer';
 import { TOOL_OPTIONS } from './support/run';
 
-const { PORT = '3000', APP_PORT = '8081' } = process.env;
+const PORT = process.env.PORT || '3000';
+const APP_PORT = process.env.APP_PORT || '8081';
 const APP_ADDRESS = `http://localhost:${APP_PORT}`;
 
 function start(settings: Record<string, string>, tool: string, ...args: string[]): void {
