@@ -1,24 +1,18 @@
-import rice from 'alac/src/ag_dec';
-import predictor from 'alac/src/dp_dec';
 import type { ByteSource } from '../../../shared/services/files';
 import { Refusal } from '../refusal';
 import { readSpans, viewOf } from './bytes';
+import { addUp, BitReader, predict, readResiduals, signed, type ResidualCoding } from './losslessCoding';
 import type { Samples, Span } from './types';
-
-// The alac package's own packet reader stops at 16 bits and needs a player framework. Its entropy decoder and
-// predictor have neither limit, so packets are read here and handed to them.
 
 const SETTINGS_BYTES = 24;
 const LONGEST_PACKET = 65536;
 const PACKETS_A_READ = 64;
 const ELEMENT = { single: 0, pair: 1, lowFrequency: 3 };
-/** The predictor's code for "add each residual to the sample before". */
-const RUNNING_SUM = 31;
 
 export interface LosslessSettings {
   packetLength: number;
   depth: number;
-  rice: { rate: number; mean: number; limit: number; maxRun: number };
+  coding: ResidualCoding;
   channelCount: number;
   sampleRate: number;
 }
@@ -28,48 +22,15 @@ export function readLosslessSettings(bytes: Uint8Array): LosslessSettings {
   return {
     packetLength: view.getUint32(0),
     depth: view.getUint8(5),
-    rice: {
-      rate: view.getUint8(6),
-      mean: view.getUint8(7),
-      limit: view.getUint8(8),
-      maxRun: view.getUint16(10),
-    },
+    coding: { rate: view.getUint8(6), mean: view.getUint8(7), limit: view.getUint8(8) },
     channelCount: view.getUint8(9),
     sampleRate: view.getUint32(20),
   };
 }
 
-class BitReader {
-  /** The entropy decoder asks how far into a byte it is only to keep its peeks within 32 bits. */
-  readonly bitPosition = 0;
-
-  constructor(
-    private readonly bytes: Uint8Array,
-    public position = 0,
-  ) {}
-
-  peek(count: number): number {
-    const { bytes } = this;
-    const [index, offset] = [this.position >> 3, this.position & 7];
-    const word =
-      (bytes[index]! << 24) | (bytes[index + 1]! << 16) | (bytes[index + 2]! << 8) | bytes[index + 3]!;
-    return ((word << offset) | (bytes[index + 4]! >> (8 - offset))) >>> (32 - count);
-  }
-
-  read(count: number): number {
-    const value = this.peek(count);
-    this.position += count;
-    return value;
-  }
-
-  advance(count: number): void {
-    this.position += count;
-  }
-}
-
 function readVerbatim(bits: BitReader, channels: Int32Array[], length: number, depth: number): void {
   for (let index = 0; index < length; index += 1) {
-    for (const channel of channels) channel[index] = (bits.read(depth) << (32 - depth)) >> (32 - depth);
+    for (const channel of channels) channel[index] = signed(bits.read(depth), depth);
   }
 }
 
@@ -82,7 +43,7 @@ function readPredicted(
   const [left = new Int32Array(0), right] = channels;
   const { length } = left;
   const depth = settings.depth - lowBits + channels.length - 1;
-  const [mixShift, mixWeight] = [bits.read(8), (bits.read(8) << 24) >> 24];
+  const [mixShift, mixWeight] = [bits.read(8), signed(bits.read(8), 8)];
   const filters = channels.map((channel) => {
     const [mode, shift, rateFactor, order] = [bits.read(4), bits.read(4), bits.read(3), bits.read(5)];
     const coefficients = Int16Array.from({ length: order }, () => bits.read(16));
@@ -90,16 +51,15 @@ function readPredicted(
   });
   // The low bits of deep samples are stored as they are, ahead of the rest.
   const lowBitsStart = bits.position;
-  bits.advance(lowBits * channels.length * length);
+  bits.position += lowBits * channels.length * length;
 
-  const { rate, mean, limit, maxRun } = settings.rice;
   for (const { channel, mode, shift, rateFactor, coefficients } of filters) {
-    const residuals = new Int32Array(length);
-    const params = rice.ag_params(mean, (rate * rateFactor) >> 2, limit, length, length, maxRun);
-    if (!rice.dyn_decomp(params, bits, residuals, length, depth)) throw new Refusal('damaged');
-    if (mode !== 0) predictor.unpc_block(residuals, residuals, length, null, RUNNING_SUM, depth, 0);
-    if (coefficients.length === 0) channel.set(residuals);
-    else predictor.unpc_block(residuals, channel, length, coefficients, coefficients.length, depth, shift);
+    readResiduals(bits, channel, depth, {
+      ...settings.coding,
+      rate: (settings.coding.rate * rateFactor) >> 2,
+    });
+    if (mode !== 0) addUp(channel, length, depth);
+    predict(channel, coefficients, shift, depth);
   }
   for (let index = 0; right && mixWeight !== 0 && index < length; index += 1) {
     const difference = right[index]!;
@@ -119,7 +79,7 @@ function decodePacket(packet: Uint8Array, settings: LosslessSettings): Samples {
   const decoded: Int32Array[] = [];
   while (decoded.length < settings.channelCount) {
     const element = bits.read(3);
-    bits.advance(16);
+    bits.position += 16;
     const [hasOwnLength, lowBytes, isVerbatim] = [bits.read(1), bits.read(2), bits.read(1)];
     const length = hasOwnLength ? bits.read(32) : settings.packetLength;
     if (!Object.values(ELEMENT).includes(element) || length > LONGEST_PACKET) throw new Refusal('damaged');
