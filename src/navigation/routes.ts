@@ -9,6 +9,8 @@ interface MomentAddress {
 export type WeddingsStackParams = {
   WeddingsList: undefined;
   ProSummary: undefined;
+  Backups: undefined;
+  Sync: undefined;
 };
 
 export type TimelineStackParams = {
@@ -22,6 +24,7 @@ export type SettingsStackParams = {
   Reminders: undefined;
   Sync: undefined;
   Tutorials: undefined;
+  Storage: undefined;
 };
 
 export type TabParams = {
@@ -41,6 +44,9 @@ export type RootStackParams = {
   Purchase: undefined;
   GoLive: undefined;
   Live: undefined;
+  OpenWeddingFile: undefined;
+  SendWedding: { weddingId: string };
+  RunningOrderSheet: { weddingId: string };
   Rehearsal: { weddingId: string; momentId?: string };
 };
 

@@ -19,6 +19,8 @@ interface Props {
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
+  /** Every tap of a quick run acts. */
+  repeats?: boolean;
   /** Live Mode's size. */
   large?: boolean;
   /** A fuller name for screen readers, where several buttons share a label. */
@@ -35,6 +37,7 @@ export function Button(props: Props): ReactElement {
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
+      repeats={props.repeats}
       style={[styles.button, surface, large && styles.large, style]}
     >
       {variant === 'main' && (
