@@ -1,3 +1,4 @@
+import { copyMoments } from './records';
 import type { Moment, TrackRef, Wedding } from './schemas';
 
 /** A plain edit. Positions, times and delete markers are added afterwards by `stampChanges`. */
@@ -34,6 +35,14 @@ export const updateMoment = (
 export const moveMoment = (momentId: string, toIndex: number): WeddingChange =>
   withMoments((moments) => moved(moments, momentId, toIndex));
 
+/** Puts a copy, with its music, straight after the moment. */
+export const duplicateMoment = (momentId: string, name: string, newId: () => string): WeddingChange =>
+  withMoments((moments) =>
+    moments.flatMap((moment) =>
+      moment.id === momentId ? [moment, ...copyMoments([{ ...moment, name }], newId)] : [moment],
+    ),
+  );
+
 export const removeMoment = (momentId: string): WeddingChange =>
   withMoments((moments) => moments.filter((moment) => moment.id !== momentId));
 
@@ -48,5 +57,42 @@ export const updateTrack = (momentId: string, trackId: string, fields: Partial<T
 export const moveTrack = (momentId: string, trackId: string, toIndex: number): WeddingChange =>
   withTracks(momentId, (tracks) => moved(tracks, trackId, toIndex));
 
+/** Some of one moment's tracks. */
+export interface TrackSelection {
+  momentId: string;
+  trackIds: ReadonlySet<string>;
+}
+
+export const removeTracks = ({ momentId, trackIds }: TrackSelection): WeddingChange =>
+  withTracks(momentId, (tracks) => tracks.filter(({ id }) => !trackIds.has(id)));
+
 export const removeTrack = (momentId: string, trackId: string): WeddingChange =>
-  withTracks(momentId, (tracks) => tracks.filter((track) => track.id !== trackId));
+  removeTracks({ momentId, trackIds: new Set([trackId]) });
+
+/** Adds copies, with their trims and fades, to the end of a moment. */
+export const copyTracks =
+  ({ momentId, trackIds }: TrackSelection, toMomentId: string, newId: () => string): WeddingChange =>
+  (wedding) => {
+    const tracks = wedding.moments.find(({ id }) => id === momentId)?.tracks ?? [];
+    const copies = tracks.filter(({ id }) => trackIds.has(id)).map((track) => ({ ...track, id: newId() }));
+    return addTracks(toMomentId, copies)(wedding);
+  };
+
+/** A track belongs to one moment for life, so in another it takes a new id. */
+export const moveTracks =
+  (selection: TrackSelection, toMomentId: string, newId: () => string): WeddingChange =>
+  (wedding) =>
+    wedding.moments.some(({ id }) => id === toMomentId)
+      ? removeTracks(selection)(copyTracks(selection, toMomentId, newId)(wedding))
+      : wedding;
+
+/** Any other order, each as likely as the next. `random` gives numbers from 0 up to 1. */
+export const shuffleTracks = (momentId: string, random: () => number): WeddingChange =>
+  withTracks(momentId, function shuffle(tracks): TrackRef[] {
+    const shuffled = tracks
+      .map((track) => ({ track, lot: random() }))
+      .sort((a, b) => a.lot - b.lot)
+      .map(({ track }) => track);
+    const isSame = shuffled.every((track, index) => track === tracks[index]);
+    return isSame && tracks.length > 1 ? shuffle(tracks) : shuffled;
+  });

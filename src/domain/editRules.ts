@@ -11,8 +11,11 @@ export type EditProblem =
   | { kind: 'fadesTooLong'; track: TrackRef; fadeOutSec: number; edited: 'fadeOut' | 'track' }
   | { kind: 'invalid'; field: string };
 
-/** Why an edit must be refused. A wedding that arrived over a limit may stay there but not get worse. */
-export function findEditProblem(before: Wedding, after: Wedding): EditProblem | null {
+/**
+ * Why an edit must be refused. A wedding that arrived over a limit may stay there but not get worse.
+ * An undo may bring back fades that were too long for their track, since they were accepted before.
+ */
+export function findEditProblem(before: Wedding, after: Wedding, isUndo = false): EditProblem | null {
   if (after.moments.length > Math.max(LIMITS.moments, before.moments.length))
     return { kind: 'tooManyMoments' };
   if (allTracks(after).length > Math.max(LIMITS.tracks, allTracks(before).length))
@@ -21,13 +24,13 @@ export function findEditProblem(before: Wedding, after: Wedding): EditProblem | 
   const oldMoments = indexById(before.moments);
   for (const moment of after.moments) {
     const old = oldMoments.get(moment.id);
-    const problem = moment === old ? null : findMomentProblem(old, moment);
+    const problem = moment === old ? null : findMomentProblem(old, moment, isUndo);
     if (problem) return problem;
   }
   return invalidField(weddingSchema.safeParse({ ...after, moments: [], deletions: {} }));
 }
 
-function findMomentProblem(old: Moment | undefined, moment: Moment): EditProblem | null {
+function findMomentProblem(old: Moment | undefined, moment: Moment, isUndo: boolean): EditProblem | null {
   const oldTracks = indexById(old?.tracks ?? []);
   for (const track of moment.tracks) {
     const oldTrack = oldTracks.get(track.id);
@@ -37,7 +40,7 @@ function findMomentProblem(old: Moment | undefined, moment: Moment): EditProblem
       if (problem) return problem;
     }
     // A track that has just been added or whose audio was replaced is accepted however short it is.
-    if (!old || !oldTrack || oldTrack.sourceId !== track.sourceId) continue;
+    if (isUndo || !old || !oldTrack || oldTrack.sourceId !== track.sourceId) continue;
     if (fadeExcessMs(track, moment.fadeOutSec) > fadeExcessMs(oldTrack, old.fadeOutSec)) {
       const edited = track === oldTrack ? 'fadeOut' : 'track';
       return { kind: 'fadesTooLong', track, fadeOutSec: moment.fadeOutSec, edited };

@@ -46,7 +46,8 @@ async function fitTracksToDownload(sourceId: string): Promise<void> {
     (Math.abs(track.durationMs - audio.durationMs) > SAME_AUDIO.withinMs ||
       Math.abs(track.gainDb - audio.gainDb) > SAME_AUDIO.withinDb);
   for (const wedding of getWeddings()) {
-    if (allTracks(wedding).some(differs)) editWedding(wedding.id, replaceAudio(audio, audio));
+    if (allTracks(wedding).some(differs))
+      editWedding(wedding.id, replaceAudio(audio, audio), { kind: 'upkeep' });
   }
 }
 

@@ -9,20 +9,28 @@ import { describeEditProblem } from '../../shared/utils/describeRules';
 import { newId } from '../../shared/utils/newId';
 import { currentTier, useTier } from '../billing/entitlementStore';
 import { updateSettings, useSettings } from '../persistence/settingsStore';
+import { recordEdit } from './editHistory';
 import { getWedding, getWeddings, putWedding, useWeddings } from './weddingsStore';
 
 export type EditResult = { ok: true; wedding: Wedding } | { ok: false; message: string };
 
 const refuse = (message: string): EditResult => ({ ok: false, message });
 
-function applyChange(before: Wedding, change: WeddingChange): EditResult {
+interface EditOptions {
+  /** Edits in a row that pass the same object, such as a name's keystrokes, are undone as one. */
+  group?: object;
+  /** `upkeep` is the app's own change, which Undo passes over. `undo` keeps its own history. */
+  kind?: 'upkeep' | 'undo';
+}
+
+function applyChange(before: Wedding, change: WeddingChange, { kind }: EditOptions = {}): EditResult {
   const wedding = stampChanges(before, change(before), new Date());
-  const problem = findEditProblem(before, wedding);
+  const problem = findEditProblem(before, wedding, kind === 'undo');
   return problem ? refuse(describeEditProblem(problem)) : { ok: true, wedding };
 }
 
 /** What an edit would give, without making it. */
-export function checkEdit(weddingId: string, change: WeddingChange): EditResult {
+export function checkEdit(weddingId: string, change: WeddingChange, options?: EditOptions): EditResult {
   const wedding = getWedding(weddingId);
   if (!wedding) return refuse(rulesText.weddingGone);
   const isEditable = canEditWedding(
@@ -31,13 +39,17 @@ export function checkEdit(weddingId: string, change: WeddingChange): EditResult 
     getWeddings(),
     useSettings.getState().editableWeddingId,
   );
-  return isEditable ? applyChange(wedding, change) : refuse(rulesText.readOnly);
+  return isEditable ? applyChange(wedding, change, options) : refuse(rulesText.readOnly);
 }
 
-/** The one path that every edit takes: tier, rules, stamps, storage. */
-export function editWedding(weddingId: string, change: WeddingChange): EditResult {
-  const result = checkEdit(weddingId, change);
-  if (result.ok && result.wedding !== getWedding(weddingId)) putWedding(result.wedding);
+/** The one path that every edit takes: tier, rules, stamps, storage, history. */
+export function editWedding(weddingId: string, change: WeddingChange, options: EditOptions = {}): EditResult {
+  const before = getWedding(weddingId);
+  const result = checkEdit(weddingId, change, options);
+  if (before && result.ok && result.wedding !== before) {
+    putWedding(result.wedding);
+    if (!options.kind) recordEdit({ before, after: result.wedding }, options.group);
+  }
   return result;
 }
 
