@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { aMoment, aTrack, aWedding } from '../src/__tests__/support/fixtures';
+import { PHONE, TABLET } from './support/browser';
 import { centre, DRAG_STEPS, dragByMouse, handle } from './support/dragging';
+import { swipe, TOUCH_PHONE } from './support/finger';
 import { openWith } from './support/seed';
-import { addMoment, button, createWedding, goBack, row } from './support/steps';
+import { addMoment, button, createWedding, field, goBack, openTab, row } from './support/steps';
 import { expect, test } from './support/test';
 
 const numbered = (noun: string, count: number) =>
@@ -15,17 +17,6 @@ function order(page: Page): Promise<string[]> {
   return button(page, /^Options for /).evaluateAll((buttons) =>
     buttons.map((each) => each.ariaLabel!.replace('Options for ', '')),
   );
-}
-
-async function swipe(page: Page, from: { x: number; y: number }, distance: number) {
-  const browser = await page.context().newCDPSession(page);
-  await browser.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [from] });
-  for (let step = 0; step <= DRAG_STEPS; step++) {
-    await page.waitForTimeout(step === 0 ? 200 : 20);
-    const touchPoints = [{ x: from.x, y: from.y + (distance * step) / DRAG_STEPS }];
-    await browser.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
-  }
-  await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 test('moments that are added and dragged keep their order after a reload', async ({ page }) => {
@@ -77,18 +68,102 @@ test('a click on a handle moves nothing and leaves the list usable', async ({ pa
   await expect.poll(() => order(page)).toEqual(numbered('Part', 12));
 });
 
-test.describe('on a touch screen', () => {
-  test.use({ hasTouch: true });
+test.describe('with a finger', () => {
+  test.use(TOUCH_PHONE);
+  const HOLD_MS = 600;
 
-  test('a finger drags from a handle, and scrolls from anywhere else', async ({ page }) => {
+  const scrollToEnd = async (page: Page, last: string) =>
+    expect(async () => {
+      await swipe(page, { x: 200, y: 540 }, { x: 0, y: -380 });
+      await expect(row(page, last)).toBeInViewport({ ratio: 1, timeout: 100 });
+    }).toPass();
+
+  async function drag(page: Page, name: string, onto: string) {
+    await handle(page, name).click({ trial: true });
+    const [from, to] = [await centre(handle(page, name)), await centre(handle(page, onto))];
+    await swipe(page, from, { x: 0, y: to.y - from.y }, HOLD_MS);
+  }
+
+  test('a flick scrolls, even from a number, and a card that is only held stays put', async ({ page }) => {
     await openWith(page, [weddingOf(numbered('Part', 12))]);
-    const [first, second] = [await centre(handle(page, 'Part 1')), await centre(handle(page, 'Part 2'))];
-    await swipe(page, first, second.y - first.y);
-    await expect.poll(async () => (await order(page)).slice(0, 3)).toEqual(['Part 2', 'Part 1', 'Part 3']);
-    await swipe(page, await centre(row(page, 'Part 3')), -400);
-    await expect(row(page, 'Part 7')).toBeInViewport();
-    expect((await order(page)).slice(0, 3)).toEqual(['Part 2', 'Part 1', 'Part 3']);
+    await swipe(page, handle(page, 'Part 3'), { x: 0, y: -300 });
+    await expect(row(page, 'Part 6')).toBeInViewport();
+    await swipe(page, handle(page, 'Part 5'), { x: 0, y: 0 }, HOLD_MS);
+    await expect(button(page, 'Undo')).toBeDisabled();
+    await row(page, 'Part 5').tap();
+    await expect(button(page, 'Add Tracks')).toBeVisible();
   });
+
+  test('a card lands where it is dropped, after an earlier drag and a scroll', async ({ page }) => {
+    await createWedding(page);
+    await button(page, 'Use a typical running order').tap();
+    await drag(page, 'Prelude', 'Processional');
+    await expect.poll(async () => (await order(page)).slice(0, 2)).toEqual(['Processional', 'Prelude']);
+    await scrollToEnd(page, 'First dance');
+    await drag(page, 'First dance', 'Recessional');
+    const end = async () => (await order(page)).slice(4);
+    await expect.poll(end).toEqual(['First dance', 'Recessional', 'Drinks reception']);
+    await button(page, 'Undo').tap();
+    await expect.poll(end).toEqual(['Recessional', 'Drinks reception', 'First dance']);
+  });
+
+  test('so does a track far down a long list, after the rows above it have changed height', async ({
+    page,
+  }) => {
+    const tracks = numbered('Song', 40).map((title) => aTrack({ title }));
+    await openWith(page, [aWedding({ moments: [aMoment({ tracks })] })]);
+    await row(page, 'Entrance').tap();
+    await drag(page, 'Song 1', 'Song 4');
+    await expect.poll(async () => (await order(page))[3]).toBe('Song 1');
+    await row(page, 'Song 2,').tap();
+    await field(page, 'Start trim').fill('0:45');
+    await button(page, 'Save').tap();
+    await drag(page, 'Song 3', 'Song 4');
+    await expect.poll(async () => (await order(page)).slice(1, 4)).toEqual(['Song 4', 'Song 3', 'Song 1']);
+    await scrollToEnd(page, 'Song 40');
+    await drag(page, 'Song 40', 'Song 38');
+    await expect.poll(async () => (await order(page)).slice(-3)).toEqual(['Song 40', 'Song 38', 'Song 39']);
+  });
+});
+
+test('a card thrown past the first lands first', async ({ page }) => {
+  await openWith(page, [weddingOf(numbered('Part', 4))]);
+  await handle(page, 'Part 3').hover();
+  await page.mouse.down();
+  await page.waitForTimeout(300);
+  const { x, y } = await centre(handle(page, 'Part 3'));
+  for (const to of [y - 10, y - 20, 120]) await page.mouse.move(x, to);
+  await page.waitForTimeout(300);
+  await page.mouse.up();
+  await expect.poll(async () => (await order(page))[0]).toBe('Part 3');
+});
+
+test('a name stops at 40 characters, and is kept', async ({ page }) => {
+  await openWith(page, [weddingOf(['Entrance'])]);
+  await row(page, 'Entrance').click();
+  await field(page, 'Moment name').clear();
+  await field(page, 'Moment name').pressSequentially('x'.repeat(45));
+  await goBack(page);
+  expect(await order(page)).toEqual(['x'.repeat(40)]);
+});
+
+test('a tablet keeps the running order beside the open moment, and typing outlasts a rotation', async ({
+  page,
+}) => {
+  await page.setViewportSize(TABLET);
+  await openWith(page, [weddingOf(['Prelude', 'Entrance'])]);
+  for (const name of ['Prelude', 'Entrance']) {
+    await row(page, name).click();
+    await expect(field(page, 'Moment name')).toHaveValue(name);
+  }
+  await field(page, 'Moment name').fill('Vows');
+  await expect(row(page, 'Vows')).toBeInViewport();
+  await button(page, 'Add moment').click();
+  await field(page, 'Moment name').fill('Cake');
+  await page.setViewportSize(PHONE);
+  await button(page, 'Save').click();
+  await goBack(page);
+  expect(await order(page)).toEqual(['Prelude', 'Vows', 'Cake']);
 });
 
 test('a moment is reordered by keyboard alone', async ({ page }) => {
@@ -121,14 +196,16 @@ test('dragged tracks and a dragged crossfade survive a reload', async ({ page })
   await expect(page.getByRole('img', { name: 'Canon blends into Air over 5 s' })).toBeVisible();
 });
 
-test('a moment of 3,000 tracks draws only the rows near the screen, with its settings on top', async ({
+test('a moment of 3,000 tracks draws only the rows near the screen, with its settings a tap away', async ({
   page,
 }) => {
   const tracks = numbered('Song', 3000).map((title) => aTrack({ title }));
   await openWith(page, [aWedding({ moments: [aMoment({ tracks })] })]);
   await row(page, 'Entrance').click();
+  await expect(row(page, 'Song 1,')).toBeInViewport();
+  expect((await order(page)).length).toBeLessThan(100);
+  await openTab(page, 'Moment settings');
   await expect(button(page, 'Longer crossfade')).toBeInViewport();
   await button(page, 'Longer crossfade').click();
   await expect(page.getByRole('img', { name: 'Song 1 blends into Song 2 over 1 s' })).toBeVisible();
-  expect((await order(page)).length).toBeLessThan(100);
 });

@@ -1,9 +1,9 @@
-import { LIMITS } from './limits';
-import { allTracks, indexById } from './records';
+import { indexById } from './records';
 import { momentSchema, trackSchema, weddingSchema } from './schemas';
 import type { Moment, TrackRef, Wedding } from './schemas';
 import { fadeExcessMs, findTrimProblem } from './trims';
 import type { TrimProblem } from './trims';
+import { findPassedLimit } from './weddingLimits';
 
 export type EditProblem =
   | { kind: 'tooManyMoments' | 'tooManyTracks' }
@@ -16,10 +16,8 @@ export type EditProblem =
  * An undo may bring back fades that were too long for their track, since they were accepted before.
  */
 export function findEditProblem(before: Wedding, after: Wedding, isUndo = false): EditProblem | null {
-  if (after.moments.length > Math.max(LIMITS.moments, before.moments.length))
-    return { kind: 'tooManyMoments' };
-  if (allTracks(after).length > Math.max(LIMITS.tracks, allTracks(before).length))
-    return { kind: 'tooManyTracks' };
+  const limit = findPassedLimit(after, before);
+  if (limit) return { kind: limit === 'moments' ? 'tooManyMoments' : 'tooManyTracks' };
 
   const oldMoments = indexById(before.moments);
   for (const moment of after.moments) {

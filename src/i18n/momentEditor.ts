@@ -1,4 +1,6 @@
 import { counted } from './common';
+import { isolated, quoted } from './names';
+import { namedOrCounted } from './undo';
 
 const seconds = (ms: number): string => `${Number((ms / 1000).toFixed(1))} s`;
 
@@ -17,9 +19,66 @@ export const momentEditorText = {
     unreachable: 'Never plays',
     tooShort: 'Shorter than its fades',
     states: { needsDownload: 'Not downloaded', missing: 'File missing', unauthorised: 'No library access' },
+    playing: (elapsed: string, length: string): string => `Playing · ${elapsed} of ${length}`,
+    playFrom: 'Play from here',
+    move: 'Move to another moment',
+    copy: 'Copy to a moment',
     remove: 'Remove track',
-    confirmRemove: (title: string): string => `Remove “${title}”?`,
-    removeMessage: 'It leaves this moment, with its trims and fade-in.',
+  },
+  views: {
+    label: 'Parts of the moment',
+    tracks: 'Music',
+    settings: 'Settings',
+    settingsName: 'Moment settings',
+  },
+  shuffle: 'Shuffle',
+  selection: {
+    start: 'Select',
+    count: (count: number): string =>
+      count === 0 ? 'Choose tracks' : `${count.toLocaleString('en')} selected`,
+    all: 'Select all',
+    none: 'Select none',
+    done: 'Done',
+    move: 'Move',
+    copy: 'Copy',
+    remove: 'Remove',
+    removed: (titles: string[]): string => `Removed ${namedOrCounted(titles, 'track')}.`,
+  },
+  send: {
+    move: {
+      title: (titles: string[]): string => `Move ${namedOrCounted(titles, 'track')} to`,
+      done: (titles: string[], moment: string): string =>
+        `Moved ${namedOrCounted(titles, 'track')} to ${quoted(moment)}.`,
+    },
+    copy: {
+      title: (titles: string[]): string => `Copy ${namedOrCounted(titles, 'track')} to`,
+      done: (titles: string[], moment: string): string =>
+        `Copied ${namedOrCounted(titles, 'track')} to ${quoted(moment)}.`,
+    },
+    size: (count: number): string => counted(count, 'track'),
+    here: 'This moment',
+  },
+  closeGaps: {
+    label: 'Close the gaps',
+    on: 'Passes over the silence between one song and the next.',
+    off: 'Songs keep their silent openings and endings.',
+    noCrossfade: 'Takes effect with a crossfade. Without one, songs play whole.',
+  },
+  volume: {
+    label: 'Volume',
+    decreaseLabel: 'Quieter',
+    increaseLabel: 'Louder',
+    value: (db: number): string => (db === 0 ? 'Full' : `${db} dB`),
+    meaning: (db: number): string => {
+      if (db === 0) return 'Turn it down for music that people will talk over.';
+      if (db > -7) return 'A little quieter than the rest of the day.';
+      return db > -14 ? 'About half as loud: easy to talk over.' : 'Soft, in the background.';
+    },
+  },
+  matchLoudness: {
+    label: 'Match loudness',
+    meaning: 'Turns the louder songs down to the level of the quietest.',
+    suggestion: 'Suggested: one song here is much louder than the one beside it.',
   },
   crossfade: {
     label: 'Crossfade',
@@ -32,13 +91,14 @@ export const momentEditorText = {
     previousJoin: 'Previous join',
     nextJoin: 'Next join',
     gapless: 'No gap',
-    again: (title: string): string => `${title}, again`,
+    again: (title: string): string => `${isolated(title)}, again`,
+    passedOver: (ms: number): string => `${seconds(ms)} passed over`,
     picture: (from: string, to: string, overlapMs: number): string =>
       overlapMs > 0
         ? `${from} blends into ${to} over ${seconds(overlapMs)}`
         : `${to} follows ${from} with no gap`,
     shortened: (from: string, to: string, overlapMs: number, others: number): string =>
-      `The crossfade from “${from}” to “${to}” is shortened to ${seconds(overlapMs)} to fit the tracks.` +
+      `The crossfade from ${quoted(from)} to ${quoted(to)} is shortened to ${seconds(overlapMs)} to fit the tracks.` +
       (others > 0 ? ` It is also shortened at ${counted(others, 'other join')}.` : ''),
   },
   fadeOut: {
@@ -49,7 +109,7 @@ export const momentEditorText = {
     tap: 'Your tap',
     silent: (value: number): string => `Silent after ${value} s`,
     breach: (title: string, others: number): string =>
-      `“${title}”${others > 0 ? ` and ${counted(others, 'other track')} are` : ' is'} shorter than the fade-in plus this fade-out, so the fades will be shortened to fit.`,
+      `${quoted(title)}${others > 0 ? ` and ${counted(others, 'other track')} are` : ' is'} shorter than the fade-in plus this fade-out, so the fades will be shortened to fit.`,
   },
   loop: {
     label: 'Loop',
@@ -59,20 +119,21 @@ export const momentEditorText = {
       track: 'The first track repeats until someone fades it out.',
       moment: 'After the last track the moment starts again, until someone fades it out.',
     },
-    trackRepeats: (title: string): string => `“${title}” repeats until someone fades it out.`,
+    trackRepeats: (title: string): string => `${quoted(title)} repeats until someone fades it out.`,
     unreachable: (title: string, count: number): string =>
-      `“${title}” repeats, so the ${count === 1 ? 'track after it never plays' : `${count} tracks after it never play`}.`,
+      `${quoted(title)} repeats, so the ${count === 1 ? 'track after it never plays' : `${count} tracks after it never play`}.`,
   },
   note: {
     label: 'Note for Live Mode',
     placeholder: 'e.g. Start when the doors open',
     hint: (used: number, limit: number): string => `${used} of ${limit} characters`,
   },
-  play: 'Play moment',
+  play: { label: 'Play', name: 'Play moment' },
+  rehearse: 'Rehearse',
   stop: 'Stop',
   delete: {
     action: 'Delete moment',
-    title: (name: string): string => `Delete “${name}”?`,
+    title: (name: string): string => `Delete ${quoted(name)}?`,
     message: 'Its tracks and settings go with it. A backup is made first.',
     demoMessage: 'Its tracks and settings go with it.',
   },

@@ -1,4 +1,5 @@
 import { counted } from './common';
+import { isolated } from './names';
 
 export const timelineText = {
   title: 'Timeline',
@@ -16,6 +17,17 @@ export const timelineText = {
     problems === 0 ? 'All ready' : `${problems.toLocaleString('en')} to fix`,
   openReadiness: (state: string): string => `Open Readiness: ${state}`,
   goLive: 'Go Live',
+  rehearse: 'Rehearse',
+  share: {
+    title: 'Share',
+    send: { label: 'Send with music', detail: 'One file that opens ready to play on another phone' },
+    sheet: {
+      label: 'Running order sheet',
+      detail: 'A page to print for the venue, or for whoever holds the phone',
+    },
+  },
+  options: { rename: 'Rename', renameTitle: 'Rename moment', duplicate: 'Duplicate', copySuffix: ' (copy)' },
+  choose: { title: 'Choose a moment', hint: 'Its music and its fades open here.' },
   runningOrder: 'Running order',
   addMoment: 'Add moment',
   newMoment: 'New moment',
@@ -31,6 +43,11 @@ export const timelineText = {
     tracks: (count: number): string => counted(count, 'track'),
     fade: (seconds: number): string => `Fade ${seconds} s`,
     crossfade: (seconds: number): string => (seconds === 0 ? 'No crossfade' : `Crossfade ${seconds} s`),
+    songs: (titles: string[], others: number): string =>
+      titles.map(isolated).join(', ') + (others > 0 ? ` and ${others.toLocaleString('en')} more` : ''),
+    volume: (db: number): string => `${db} dB`,
+    neverPlay: (count: number): string =>
+      `${count.toLocaleString('en')} never ${count === 1 ? 'plays' : 'play'}`,
     loops: 'Loops',
     ready: 'Ready',
     noMusic: 'No music',

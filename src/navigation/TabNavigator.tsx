@@ -8,9 +8,11 @@ import { ReadinessScreen } from '../features/readiness/screens/ReadinessScreen';
 import { RemindersScreen } from '../features/reminders/screens/RemindersScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { SyncScreen } from '../features/sync/screens/SyncScreen';
+import { TimelineFrame } from '../features/timeline/components/TimelineFrame';
 import { TimelineScreen } from '../features/timeline/screens/TimelineScreen';
 import { TutorialsScreen } from '../features/tutorials/screens/TutorialsScreen';
 import { WeddingsScreen } from '../features/weddings/screens/WeddingsScreen';
+import { useSettings } from '../stores/persistence/settingsStore';
 import { guardScreen } from './guardScreen';
 import type { SettingsStackParams, TabParams, TimelineStackParams, WeddingsStackParams } from './routes';
 import { TabBar } from './TabBar';
@@ -32,10 +34,17 @@ function WeddingsStack(): ReactElement {
 }
 
 function TimelineStack(): ReactElement {
+  const weddingId = useSettings(({ activeWeddingId }) => activeWeddingId ?? '');
   return (
-    <Timeline.Navigator screenLayout={guardScreen} screenOptions={OWN_HEADERS}>
+    <Timeline.Navigator
+      layout={({ state, children }) => (
+        <TimelineFrame openMomentId={state.routes[state.index]?.params?.momentId}>{children}</TimelineFrame>
+      )}
+      screenLayout={guardScreen}
+      screenOptions={OWN_HEADERS}
+    >
       <Timeline.Screen name="TimelineHome" component={TimelineScreen} />
-      <Timeline.Screen name="MomentEditor" component={MomentEditorScreen} />
+      <Timeline.Screen name="MomentEditor" component={MomentEditorScreen} navigationKey={weddingId} />
     </Timeline.Navigator>
   );
 }

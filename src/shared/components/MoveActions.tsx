@@ -23,7 +23,7 @@ export function MoveActions({ index, count, onMove }: Props): ReactElement {
   ] as const;
   return (
     <>
-      <AppText tone="neutral" aria-live="polite">
+      <AppText variant="detail" tone="neutral" aria-live="polite" style={styles.position}>
         {text.position(index + 1, count)}
       </AppText>
       <View style={styles.grid}>
@@ -31,6 +31,7 @@ export function MoveActions({ index, count, onMove }: Props): ReactElement {
           <Button
             key={move.label}
             {...move}
+            repeats
             variant="quiet"
             disabled={to === index}
             onPress={() => onMove(to)}
@@ -43,6 +44,7 @@ export function MoveActions({ index, count, onMove }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  position: { marginTop: spacing.xs },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   cell: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: spacing.xs },
 });

@@ -1,21 +1,20 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { answerDialog, buttonNames, press, renderApp, typeInto } from '../../../__tests__/support/renderApp';
+import { adjustSlider, holdSlider } from '../../../__tests__/support/sliding';
 import { storedApp } from '../../../__tests__/support/stored';
 import { getWeddings } from '../../../stores/weddings/weddingsStore';
 
 jest.useFakeTimers();
 
-async function openEditor(fields) {
-  await renderApp(storedApp([aWedding({ moments: [aMoment(fields)] })]));
+async function openEditor(fields, ...others) {
+  await renderApp(storedApp([aWedding({ moments: [aMoment(fields), ...others] })]));
   await press(/^Entrance/);
 }
 
 const saved = () => getWeddings()[0].moments[0];
 const tracks = (...titles) => titles.map((title) => aTrack({ title }));
 const titles = () => buttonNames(/ dB/).map((name) => name.split(',')[0]);
-const slider = (label, event, value) =>
-  act(async () => fireEvent(screen.getByLabelText(label), event, value));
 
 test.each([
   ['fade-out', 'fadeOutSec', 2, 15],
@@ -33,17 +32,16 @@ test.each([
 test('the strip follows a held slider, and the edit is made on release', async () => {
   await openEditor({ tracks: tracks('Air', 'Canon') });
   expect(screen.getByLabelText('Canon follows Air with no gap')).toBeVisible();
-  await slider('Crossfade', 'slidingStart', 0);
-  await slider('Crossfade', 'valueChange', 7);
+  const thumb = await holdSlider('Crossfade', 0.7);
   expect(screen.getByLabelText('Air blends into Canon over 7 s')).toBeVisible();
   expect(saved().crossfadeSec).toBe(0);
-  await slider('Crossfade', 'slidingComplete', 7);
+  await thumb.release();
   expect(saved().crossfadeSec).toBe(7);
 });
 
 test('a slider moved by a screen reader, which never releases it, is saved', async () => {
   await openEditor({});
-  await slider('Fade-out', 'valueChange', 6);
+  await adjustSlider('Fade-out', 'increment');
   expect(saved().fadeOutSec).toBe(6);
 });
 
@@ -111,7 +109,6 @@ test('tracks show their trimmed length and gain, and can be moved and removed', 
   await press('Close');
   await press('Options for Canon');
   await press('Remove track');
-  await answerDialog('Remove track');
   expect(titles()).toEqual(['Gigue', 'Air']);
 });
 
@@ -123,4 +120,97 @@ test('deleting a moment asks first, then returns to the Timeline', async () => {
   await press('Delete moment');
   await answerDialog('Delete moment');
   expect(await screen.findByText('No moments yet')).toBeVisible();
+});
+
+test('the name stops at 40 characters, and all that was typed is undone at once', async () => {
+  await openEditor({});
+  expect(screen.getByLabelText('Moment name')).toHaveProp('maxLength', 40);
+  for (const typed of ['V', 'Vo', 'Vows']) await typeInto('Moment name', typed);
+  await press('Undo');
+  expect(screen.getByLabelText('Moment name')).toHaveDisplayValue('Entrance');
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+  await press('Redo');
+  expect(saved().name).toBe('Vows');
+});
+
+test("a Track Editor's save is undone from the Moment Editor", async () => {
+  await openEditor({ tracks: tracks('Air') });
+  await press(/^Air/);
+  await typeInto('Start trim', '0:45');
+  await press('Save');
+  await press('Undo');
+  expect(screen.getByText('Undid the changes to “Air”.')).toBeVisible();
+  expect(saved().tracks[0].trimStartMs).toBe(0);
+});
+
+test('a long list comes first, with the settings one tap away', async () => {
+  await openEditor({ tracks: tracks(...'ABCDEFGHIJKL') });
+  expect(titles()[0]).toBe('A');
+  await press('Moment settings', 'tab');
+  expect(titles()).toEqual([]);
+  await press('Longer crossfade');
+  expect(saved().crossfadeSec).toBe(1);
+});
+
+test.each([
+  ['Move', ['Canon'], ['Air', 'Gigue']],
+  ['Copy', ['Air', 'Canon', 'Gigue'], ['Air', 'Gigue']],
+  ['Remove', ['Canon'], []],
+])(
+  '%s acts on the selected tracks, with their trims, and is undone in one step',
+  async (action, here, there) => {
+    const air = aTrack({ title: 'Air', trimStartMs: 45_000, fadeInSec: 2 });
+    await openEditor({ tracks: [air, ...tracks('Canon', 'Gigue')] }, aMoment({ name: 'Signing' }));
+    await press('Select');
+    await press(/^Gigue/, 'checkbox');
+    await press(/^Air/, 'checkbox');
+    await press(action);
+    if (there.length > 0) await press(/^Signing, 0 tracks$/);
+    const sent = () => getWeddings()[0].moments[1].tracks;
+    expect([titles(), sent().map(({ title }) => title)]).toEqual([here, there]);
+    if (there.length > 0) expect(sent()[0]).toMatchObject({ trimStartMs: 45_000, fadeInSec: 2 });
+    await press('Undo');
+    expect([titles(), sent(), saved().tracks[0].trimStartMs]).toEqual([
+      ['Air', 'Canon', 'Gigue'],
+      [],
+      45_000,
+    ]);
+  },
+);
+
+test('Shuffle always gives another order', async () => {
+  await openEditor({ tracks: tracks('Air', 'Canon') });
+  await press('Shuffle');
+  expect(titles()).toEqual(['Canon', 'Air']);
+});
+
+const measured = (title, sound) =>
+  aTrack({
+    title,
+    sound: { loudnessLufs: -16, firstSoundMs: 0, musicStartMs: 0, musicEndMs: 180_000, ...sound },
+  });
+
+test('the strip and the length say what Close the gaps passes over', async () => {
+  await openEditor({
+    crossfadeSec: 4,
+    tracks: [measured('Air', { musicEndMs: 174_000 }), measured('Canon', { musicStartMs: 2000 })],
+  });
+  expect(screen.getByText('6 s passed over')).toBeVisible();
+  expect(screen.getByText('2 s passed over')).toBeVisible();
+  expect(screen.getByText('2 tracks · 5:48')).toBeVisible();
+  await press('Close the gaps', 'switch');
+  expect(screen.queryByText(/ s passed over/)).toBeNull();
+  expect(screen.getByText('2 tracks · 5:56')).toBeVisible();
+});
+
+test.each([
+  [-19.9, false],
+  [-20, true],
+])('beside a song of -16 LUFS, one of %d suggests Match loudness: %s', async (loudnessLufs, isSuggested) => {
+  await openEditor({ tracks: [measured('Air', {}), measured('Canon', { loudnessLufs })] });
+  expect(screen.queryByText(/^Suggested/) !== null).toBe(isSuggested);
+  await press('Match loudness', 'switch');
+  await press('Quieter');
+  expect(screen.queryByText(/^Suggested/)).toBeNull();
+  expect(saved()).toMatchObject({ matchLoudness: true, volumeDb: -1 });
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { audioDevice } from '../../../__tests__/support/audioDevice';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
@@ -71,4 +71,14 @@ test.each([
   await press(name, role);
   await pass(500);
   expect(heard()).toEqual([]);
+});
+
+test('the playing track is marked with its time, from wherever it was started', async () => {
+  await openEditor({ loopMode: 'moment' });
+  await press('Options for Gigue');
+  await press('Play from here');
+  await pass(5600);
+  const mark = (title) => within(screen.getByRole('button', { name: title })).queryByText(/^Playing/);
+  expect(mark(/^Gigue/)).toHaveTextContent('Playing · 0:05 of 3:00');
+  expect(mark(/^Air/)).toBeNull();
 });

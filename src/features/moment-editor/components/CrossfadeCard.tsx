@@ -1,24 +1,37 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { updateMoment } from '../../../domain/changes';
 import { CROSSFADE_SEC } from '../../../domain/limits';
 import { momentEditorText } from '../../../i18n/momentEditor';
 import { aroundJoin } from '../../../playback/excerpts';
-import { AppText, Card, IconButton, Notice, StepperSlider } from '../../../shared/components';
-import { useSecondsSetting } from '../hooks/useSecondsSetting';
+import { AppText, Card, IconButton, Notice, Row, StepperSlider } from '../../../shared/components';
+import { editOrTell } from '../../../stores/weddings/editOrTell';
+import { useSliderSetting } from '../hooks/useSliderSetting';
 import type { EditorProps } from '../types';
-import { passesToDraw } from '../utils/stripLayout';
+import { passesToDraw } from '../utils/passes';
+import { JoinStrip } from './JoinStrip';
 import { PreviewButton } from './PreviewButton';
-import { TrackStrip } from './TrackStrip';
 
-const text = momentEditorText.crossfade;
+const { crossfade: text, closeGaps: gaps } = momentEditorText;
 
-export function CrossfadeCard({ moment, editable }: EditorProps): ReactElement {
-  const { slider, refusal } = useSecondsSetting(moment, 'crossfadeSec');
+interface Props extends EditorProps {
+  /** By the index of the track before it. */
+  chosenJoin: number;
+  onChooseJoin: (join: number) => void;
+}
+
+export function CrossfadeCard({ moment, editable, preview, chosenJoin, onChooseJoin }: Props): ReactElement {
+  const { slider, refusal } = useSliderSetting(moment, 'crossfadeSec');
   const crossfadeSec = slider.value;
   const passes = useMemo(() => passesToDraw({ ...moment, crossfadeSec }), [moment, crossfadeSec]);
-  const [chosenJoin, setChosenJoin] = useState(0);
   const joinCount = Math.max(0, passes.length - 1);
   const join = Math.max(0, Math.min(chosenJoin, joinCount - 1));
+  const [outgoing, incoming] = passes.slice(join, join + 2);
+  const excerpt = aroundJoin({ ...moment, crossfadeSec }, join);
+  const turnTo = (next: number): void => {
+    if (preview.playing === text.hear) preview.stop();
+    onChooseJoin(next);
+  };
 
   const shortened = passes.flatMap((to, index) => {
     const from = passes[index - 1];
@@ -27,61 +40,68 @@ export function CrossfadeCard({ moment, editable }: EditorProps): ReactElement {
   const example = shortened.find(({ from }) => from === passes[join]) ?? shortened[0];
 
   return (
-    <Card>
-      <StepperSlider
-        {...slider}
-        {...CROSSFADE_SEC}
-        label={text.label}
-        valueText={crossfadeSec === 0 ? text.off : momentEditorText.seconds(crossfadeSec * 1000)}
-        decreaseLabel={text.decreaseLabel}
-        increaseLabel={text.increaseLabel}
-        disabled={!editable}
-      />
-      {refusal && <Notice tone="error" message={refusal} />}
-      {passes.length > 0 && <TrackStrip passes={passes} join={join} />}
-      {joinCount > 1 && (
-        <View style={styles.pager}>
-          <IconButton
-            icon="chevron-back"
-            label={text.previousJoin}
-            disabled={join === 0}
-            onPress={() => setChosenJoin(join - 1)}
+    <>
+      <Card>
+        <StepperSlider
+          {...slider}
+          {...CROSSFADE_SEC}
+          label={text.label}
+          valueText={crossfadeSec === 0 ? text.off : momentEditorText.seconds(crossfadeSec * 1000)}
+          decreaseLabel={text.decreaseLabel}
+          increaseLabel={text.increaseLabel}
+          disabled={!editable}
+        />
+        {refusal && <Notice tone="error" message={refusal} />}
+        {outgoing && incoming && excerpt && <JoinStrip from={outgoing} to={incoming} excerpt={excerpt} />}
+        {joinCount > 1 && (
+          <View style={styles.pager}>
+            <IconButton
+              repeats
+              icon="chevron-back"
+              label={text.previousJoin}
+              disabled={join === 0}
+              onPress={() => turnTo(join - 1)}
+            />
+            <AppText variant="detail" tone="neutral" tabular aria-live="polite">
+              {text.join(join + 1, joinCount)}
+            </AppText>
+            <IconButton
+              repeats
+              icon="chevron-forward"
+              label={text.nextJoin}
+              disabled={join === joinCount - 1}
+              onPress={() => turnTo(join + 1)}
+            />
+          </View>
+        )}
+        {joinCount > 0 && <PreviewButton name={text.hear} preview={preview} excerpt={() => excerpt} />}
+        {example && (
+          <Notice
+            message={text.shortened(
+              example.from.track.title,
+              example.to.track.title,
+              example.to.joinInMs,
+              shortened.length - 1,
+            )}
           />
-          <AppText variant="detail" tone="neutral" tabular aria-live="polite">
-            {text.join(join + 1, joinCount)}
+        )}
+        {joinCount === 0 && (
+          <AppText variant="detail" tone="neutral">
+            {text.noJoin}
           </AppText>
-          <IconButton
-            icon="chevron-forward"
-            label={text.nextJoin}
-            disabled={join === joinCount - 1}
-            onPress={() => setChosenJoin(join + 1)}
-          />
-        </View>
-      )}
-      {joinCount > 0 && (
-        <PreviewButton
-          key={join}
-          label={text.hear}
-          moment={moment}
-          excerpt={() => aroundJoin(moment, join)}
-        />
-      )}
-      {example && (
-        <Notice
-          message={text.shortened(
-            example.from.track.title,
-            example.to.track.title,
-            example.to.joinInMs,
-            shortened.length - 1,
-          )}
-        />
-      )}
-      {joinCount === 0 && (
-        <AppText variant="detail" tone="neutral">
-          {text.noJoin}
-        </AppText>
-      )}
-    </Card>
+        )}
+      </Card>
+      <Row
+        label={gaps.label}
+        detail={crossfadeSec === 0 ? gaps.noCrossfade : gaps[moment.closeGaps ? 'on' : 'off']}
+        icon="contract"
+        disabled={!editable}
+        toggle={{
+          value: moment.closeGaps,
+          onChange: (closeGaps) => editOrTell(moment.weddingId, updateMoment(moment.id, { closeGaps })),
+        }}
+      />
+    </>
   );
 }
 

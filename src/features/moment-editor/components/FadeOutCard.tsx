@@ -7,18 +7,17 @@ import { withFadeOut } from '../../../playback/excerpts';
 import { fadeLevel } from '../../../playback/plan';
 import { AppText, Card, Notice, StepperSlider } from '../../../shared/components';
 import { colors, spacing } from '../../../shared/constants';
-import { useSecondsSetting } from '../hooks/useSecondsSetting';
+import { useSliderSetting } from '../hooks/useSliderSetting';
 import type { EditorProps } from '../types';
-import { sampleRamp } from '../utils/stripLayout';
-import { LevelChart } from './LevelChart';
+import { LevelChart, sampleRamp } from './LevelChart';
 import { PreviewButton } from './PreviewButton';
 
 const text = momentEditorText.fadeOut;
 /** Where the tap falls, as a share of the picture's width. */
 const TAP_X = 0.12;
 
-export function FadeOutCard({ moment, editable }: EditorProps): ReactElement {
-  const { slider, refusal } = useSecondsSetting(moment, 'fadeOutSec');
+export function FadeOutCard({ moment, editable, preview }: EditorProps): ReactElement {
+  const { slider, refusal } = useSliderSetting(moment, 'fadeOutSec');
   const reach = ((1 - TAP_X) * slider.value) / FADE_OUT_SEC.max;
   const outline = [
     { x: -0.1, level: 0 },
@@ -52,7 +51,9 @@ export function FadeOutCard({ moment, editable }: EditorProps): ReactElement {
         </View>
         <View style={styles.tapLine} />
       </View>
-      {moment.tracks.length > 0 && <PreviewButton label={text.hear} moment={moment} excerpt={withFadeOut} />}
+      {moment.tracks.length > 0 && (
+        <PreviewButton name={text.hear} preview={preview} excerpt={() => withFadeOut(moment)} />
+      )}
       {tooShort && <Notice tone="warning" message={text.breach(tooShort.title, others.length)} />}
     </Card>
   );

@@ -2,10 +2,20 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
 import { colors, tones, type Tone } from '../../../shared/constants';
-import type { Point } from '../utils/stripLayout';
 
 const WIDTH = 1000;
 const TOP_MARGIN = 2;
+
+const RAMP_STEPS = 48;
+
+/** Both run from 0 to 1, and x across the chart. */
+interface Point {
+  x: number;
+  level: number;
+}
+
+export const sampleRamp = (pointAt: (progress: number) => Point): Point[] =>
+  Array.from({ length: RAMP_STEPS + 1 }, (_, step) => pointAt(step / RAMP_STEPS));
 
 interface Props {
   /** Each outline's x runs from 0 to 1 across the chart. */

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { updateMoment } from '../../../domain/changes';
 import { momentEditorText } from '../../../i18n/momentEditor';
-import type { MomentPlan } from '../../../playback/plan';
 import { AppText, Card, Notice, Segmented } from '../../../shared/components';
 import { editOrTell } from '../../../stores/weddings/editOrTell';
 import type { EditorProps } from '../types';
@@ -14,7 +13,7 @@ const OPTIONS = [
   { value: 'moment', label: text.modes.moment, icon: 'repeat' },
 ] as const;
 
-export function LoopCard({ moment, editable, plan }: EditorProps & { plan: MomentPlan }): ReactElement {
+export function LoopCard({ moment, editable, plan }: EditorProps): ReactElement {
   const last = plan.passes.at(-1)?.track;
   return (
     <Card>

@@ -1,137 +1,144 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, type ReactElement } from 'react';
-import { moveTrack, removeTrack } from '../../../domain/changes';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { moveTrack } from '../../../domain/changes';
 import { formatClock } from '../../../domain/clockTime';
 import type { Moment, TrackRef, Wedding } from '../../../domain/schemas';
 import { momentEditorText as text } from '../../../i18n/momentEditor';
 import { rulesText } from '../../../i18n/rules';
-import { wholeMoment } from '../../../playback/excerpts';
 import { planMoment } from '../../../playback/plan';
-import {
-  Button,
-  ButtonRow,
-  EmptyState,
-  Notice,
-  ReorderList,
-  Screen,
-  Section,
-  TwoColumns,
-} from '../../../shared/components';
-import { useIsWide } from '../../../shared/hooks/useIsWide';
-import { deleteMoment } from '../../../stores/weddings/deletions';
+import { EmptyState, Notice, ReorderList, Screen, TwoColumns, UndoButtons } from '../../../shared/components';
+import { spacing } from '../../../shared/constants';
+import { usePreview, useStopPreviewOnChange } from '../../../stores/music/previewStore';
 import { editOrTell } from '../../../stores/weddings/editOrTell';
-import { editWedding, useCanEdit } from '../../../stores/weddings/weddingEdits';
-import { ConfirmedDelete } from './ConfirmedDelete';
-import { CrossfadeCard } from './CrossfadeCard';
-import { FadeOutCard } from './FadeOutCard';
-import { LoopCard } from './LoopCard';
-import { NameField, NoteField } from './MomentFields';
-import { PreviewButton } from './PreviewButton';
+import { useUndo } from '../../../stores/weddings/undo';
+import { useCanEdit } from '../../../stores/weddings/weddingEdits';
+import { useTrackSelection } from '../hooks/useTrackSelection';
+import type { TrackSheet } from '../types';
+import { EditorFooter } from './EditorFooter';
+import { EditorToolbar, type EditorView } from './EditorToolbar';
+import { MomentSettings } from './MomentSettings';
+import { NowPlayingProvider } from './NowPlaying';
 import { TrackRow } from './TrackRow';
+import { TrackSheets } from './TrackSheets';
 
-/** On a phone the settings follow the tracks, unless so many tracks would bury them. */
+/** From this window width up, the settings have a column of their own beside the running order and the tracks. */
+const THREE_COLUMNS = 1080;
+/** A short list leaves room for the settings under it. */
 const MOST_TRACKS_ABOVE_SETTINGS = 8;
+const HEIGHT_PER_TRACK = 96;
+const NO_TRACKS: TrackRef[] = [];
 
 export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Moment }): ReactElement {
-  const { id: momentId, weddingId, tracks, fadeOutSec } = moment;
+  const { id: momentId, weddingId, tracks, fadeOutSec, crossfadeSec, loopMode } = moment;
+  const { closeGaps, matchLoudness, volumeDb } = moment;
   const { navigate } = useNavigation();
   const editable = useCanEdit(weddingId);
-  const wide = useIsWide();
+  const history = useUndo(weddingId);
+  const preview = usePreview();
   const plan = useMemo(() => planMoment(moment), [moment]);
+  const selection = useTrackSelection(tracks);
+  const [sheet, showSheet] = useState<TrackSheet | null>(null);
+  const [chosenView, setView] = useState<EditorView>('tracks');
+  const [chosenJoin, setChosenJoin] = useState(0);
+  const hasPanel = useWindowDimensions().width >= THREE_COLUMNS;
+  const view = hasPanel || selection.ids ? 'tracks' : chosenView;
+
+  useStopPreviewOnChange(tracks, crossfadeSec, fadeOutSec, loopMode, closeGaps, matchLoudness, volumeDb);
+
+  const reached = plan.passes.length;
+  const onToggle = selection.ids ? selection.toggle : undefined;
   const openTrack = useCallback(
-    ({ id }: TrackRef) => navigate('TrackEditor', { weddingId, momentId, trackId: id }),
+    (trackId: string) => navigate('TrackEditor', { weddingId, momentId, trackId }),
     [navigate, weddingId, momentId],
   );
-  const reached = plan.passes.length;
   const renderTrack = useCallback(
-    (track: TrackRef, index: number) => (
-      <TrackRow track={track} fadeOutSec={fadeOutSec} reachable={index < reached} onOpen={openTrack} />
+    (track: TrackRef, index: number, selected: boolean) => (
+      <TrackRow
+        track={track}
+        fadeOutSec={fadeOutSec}
+        reachable={index < reached}
+        selected={onToggle && selected}
+        onPress={onToggle ?? openTrack}
+      />
     ),
-    [fadeOutSec, reached, openTrack],
+    [fadeOutSec, reached, onToggle, openTrack],
   );
+  const showOptions = useCallback((trackId: string) => showSheet({ kind: 'options', trackId }), []);
 
-  const editor = { moment, editable };
-  const play = <PreviewButton label={text.play} moment={moment} excerpt={wholeMoment} />;
-  const addTracks = (
-    <Button
-      icon="add"
-      label={text.addTracks}
-      disabled={!editable}
-      onPress={() => navigate('AddTracks', { weddingId, momentId })}
+  const editor = { moment, plan, editable, preview };
+  const settings = (
+    <MomentSettings
+      {...editor}
+      isDemo={wedding.isDemo}
+      chosenJoin={chosenJoin}
+      onChooseJoin={setChosenJoin}
     />
   );
-  const settingsFirst = tracks.length > MOST_TRACKS_ABOVE_SETTINGS;
-  const settings = (
-    <>
-      <CrossfadeCard {...editor} />
-      <FadeOutCard {...editor} />
-      <LoopCard {...editor} plan={plan} />
-      {editable && (
-        <ConfirmedDelete
-          label={text.delete.action}
-          title={text.delete.title(moment.name)}
-          message={wedding.isDemo ? text.delete.demoMessage : text.delete.message}
-          remove={() => deleteMoment(weddingId, momentId)}
-        />
-      )}
-    </>
-  );
+  const settingsFollow =
+    !hasPanel && !selection.ids && (view === 'settings' || tracks.length <= MOST_TRACKS_ABOVE_SETTINGS);
+  const isEmpty = tracks.length === 0 && view === 'tracks';
 
   return (
     <Screen
       back
+      wide={hasPanel}
       title={moment.name}
-      subtitle={wedding.name}
+      subtitle={text.tracks(tracks.length, formatClock(plan.durationMs))}
       scroll={false}
-      wide={wide}
-      actions={
-        wide && (
-          <>
-            {play}
-            {addTracks}
-          </>
-        )
-      }
+      actions={editable && <UndoButtons {...history} />}
       footer={
-        !wide && (
-          <ButtonRow>
-            {play}
-            {addTracks}
-          </ButtonRow>
-        )
+        <EditorFooter
+          {...editor}
+          selection={selection}
+          showSheet={showSheet}
+          onAdd={() => setView('tracks')}
+        />
       }
     >
-      <TwoColumns panelWidth="50%" panel={wide && settings}>
-        <ReorderList
-          items={tracks}
-          editable={editable}
-          nameOf={({ title }) => title}
-          renderItem={renderTrack}
-          renderOptions={({ id, title }) => (
-            <ConfirmedDelete
-              label={text.track.remove}
-              title={text.track.confirmRemove(title)}
-              message={text.track.removeMessage}
-              remove={() => editWedding(weddingId, removeTrack(momentId, id))}
-            />
-          )}
-          onMove={({ id }, toIndex) => editOrTell(weddingId, moveTrack(momentId, id, toIndex))}
-          header={
-            <>
-              {!editable && <Notice tone="warning" message={rulesText.readOnly} />}
-              <NameField {...editor} />
-              <NoteField {...editor} />
-              {!wide && settingsFirst && settings}
-              {tracks.length > 0 ? (
-                <Section title={text.tracks(tracks.length, formatClock(plan.durationMs))} />
-              ) : (
-                <EmptyState {...text.noTracks} />
-              )}
-            </>
-          }
-          footer={!wide && !settingsFirst && settings}
+      <TwoColumns panelWidth="48%" panel={hasPanel && settings}>
+        <EditorToolbar
+          {...editor}
+          selection={selection}
+          view={view}
+          onView={hasPanel ? undefined : setView}
         />
+        <NowPlayingProvider moment={moment} plan={plan}>
+          <ReorderList
+            // Each view starts at its top.
+            key={view}
+            items={view === 'tracks' ? tracks : NO_TRACKS}
+            editable={editable}
+            marked={selection.ids ?? undefined}
+            cardHeight={HEIGHT_PER_TRACK}
+            nameOf={({ title }) => title}
+            renderItem={renderTrack}
+            onOptions={showOptions}
+            onToggle={onToggle}
+            onMove={({ id }, toIndex) => editOrTell(weddingId, moveTrack(momentId, id, toIndex))}
+            header={
+              (isEmpty || !editable) && (
+                <View style={styles.notices}>
+                  {!editable && <Notice tone="warning" message={rulesText.readOnly} />}
+                  {isEmpty && <EmptyState {...text.noTracks} />}
+                </View>
+              )
+            }
+            footer={settingsFollow && settings}
+          />
+        </NowPlayingProvider>
       </TwoColumns>
+      {sheet && (
+        <TrackSheets
+          {...editor}
+          moments={wedding.moments}
+          sheet={sheet}
+          showSheet={showSheet}
+          onSent={() => selection.select(null)}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ notices: { gap: spacing.md, marginTop: spacing.sm } });

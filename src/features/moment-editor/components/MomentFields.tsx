@@ -11,16 +11,25 @@ import type { EditorProps } from '../types';
 
 const ONE_LINE_NOTE = 28;
 
+/** All that is typed in one visit to a field is one step of Undo. */
+function useTypingGroup(): { group: object; restart: () => void } {
+  const [group, setGroup] = useState({});
+  return { group, restart: () => setGroup({}) };
+}
+
 export function NameField({ moment, editable }: EditorProps): ReactElement {
-  const [draft, setDraft] = useState<{ typed: string; nameBefore: string }>();
+  const [draft, setDraft] = useState<{ typed: string; nameBefore: string; saved: string }>();
+  const typing = useTypingGroup();
+  // An Undo, or another device, has changed the name under the field.
+  if (draft && draft.saved !== moment.name) setDraft(undefined);
   const invalid = draft !== undefined && !momentNameSchema.safeParse(draft.typed).success;
 
   const type = (typed: string): void => {
     const nameBefore = draft?.nameBefore ?? moment.name;
-    setDraft({ typed, nameBefore });
     // Backspacing through a name and leaving must not store its first letter.
     const name = momentNameSchema.safeParse(typed).data ?? nameBefore;
-    editOrTell(moment.weddingId, updateMoment(moment.id, { name }));
+    editOrTell(moment.weddingId, updateMoment(moment.id, { name }), { group: typing.group });
+    setDraft({ typed, nameBefore, saved: name });
   };
 
   return (
@@ -28,8 +37,10 @@ export function NameField({ moment, editable }: EditorProps): ReactElement {
       label={commonText.momentName}
       value={draft?.typed ?? moment.name}
       error={invalid ? commonText.nameRule(LIMITS.momentName) : undefined}
+      maxLength={LIMITS.momentName}
       readOnly={!editable}
       returnKeyType="done"
+      onFocus={typing.restart}
       onChangeText={type}
       onBlur={() => !invalid && setDraft(undefined)}
     />
@@ -38,6 +49,7 @@ export function NameField({ moment, editable }: EditorProps): ReactElement {
 
 export function NoteField({ moment, editable }: EditorProps): ReactElement {
   const text = momentEditorText.note;
+  const { group, restart } = useTypingGroup();
   const long = moment.note.length > ONE_LINE_NOTE;
   return (
     <Field
@@ -49,10 +61,13 @@ export function NoteField({ moment, editable }: EditorProps): ReactElement {
       maxLength={LIMITS.note}
       readOnly={!editable}
       returnKeyType="done"
+      onFocus={restart}
       submitBehavior="blurAndSubmit"
       // Live Mode has room for a sentence, not for a column of short lines.
       onChangeText={(typed) =>
-        editOrTell(moment.weddingId, updateMoment(moment.id, { note: typed.replace(/[\r\n]+/g, ' ') }))
+        editOrTell(moment.weddingId, updateMoment(moment.id, { note: typed.replace(/[\r\n]+/g, ' ') }), {
+          group,
+        })
       }
       style={[styles.note, long && styles.longNote]}
     />

@@ -1,36 +1,27 @@
-import { useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import type { Moment } from '../../../domain/schemas';
+import type { ComponentProps, ReactElement } from 'react';
 import { momentEditorText } from '../../../i18n/momentEditor';
 import type { Excerpt } from '../../../playback/excerpts';
 import { Button } from '../../../shared/components';
-import { usePreview } from '../../../stores/music/previewStore';
+import type { EditorProps } from '../types';
 
-interface Props {
-  label: string;
-  moment: Moment;
-  excerpt: (moment: Moment) => Excerpt | null;
+interface Props extends Partial<Pick<ComponentProps<typeof Button>, 'label' | 'disabled' | 'style'>> {
+  /** The preview's and the button's. It is also the label, unless a shorter one is given. */
+  name: string;
+  preview: EditorProps['preview'];
+  excerpt: () => Excerpt | null;
 }
 
 /** Plays a part of the moment, and reads "Stop" while it does. */
-export function PreviewButton({ label, moment, excerpt }: Props): ReactElement {
-  const { playing, toggle, stop } = usePreview();
-  const { tracks, crossfadeSec, fadeOutSec, loopMode } = moment;
-  // A preview plays the moment as it was, so it must not outlast an edit of the sound.
-  useEffect(() => stop, [stop, tracks, crossfadeSec, fadeOutSec, loopMode]);
-
-  const isPlaying = playing === label;
+export function PreviewButton({ name, label = name, preview, excerpt, ...button }: Props): ReactElement {
+  const isPlaying = preview.playing === name;
   return (
     <Button
+      {...button}
       variant="quiet"
       icon={isPlaying ? 'stop' : 'play'}
       label={isPlaying ? momentEditorText.stop : label}
-      disabled={tracks.length === 0}
-      onPress={() => toggle(label, excerpt(moment))}
-      style={styles.steady}
+      accessibilityLabel={isPlaying ? momentEditorText.stop : name}
+      onPress={() => preview.toggle(name, excerpt())}
     />
   );
 }
-
-// Keeps its neighbours still when the label becomes "Stop".
-const styles = StyleSheet.create({ steady: { minWidth: 144 } });

@@ -4,9 +4,11 @@ import { formatClock } from '../../../domain/clockTime';
 import type { TrackRef } from '../../../domain/schemas';
 import { fadeExcessMs, trimmedMs } from '../../../domain/trims';
 import { momentEditorText } from '../../../i18n/momentEditor';
+import { isolated } from '../../../i18n/names';
 import { AppText, Badge, Touchable } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
 import { describeGain } from '../../../shared/utils/describeRules';
+import { PlayingOr } from './NowPlaying';
 
 const text = momentEditorText.track;
 
@@ -14,7 +16,9 @@ interface Props {
   track: TrackRef;
   fadeOutSec: number;
   reachable: boolean;
-  onOpen: (track: TrackRef) => void;
+  /** Left out unless tracks are being selected. */
+  selected: boolean | undefined;
+  onPress: (trackId: string) => void;
 }
 
 function badgesFor({ track, fadeOutSec, reachable }: Props): ComponentProps<typeof Badge>[] {
@@ -31,21 +35,31 @@ function badgesFor({ track, fadeOutSec, reachable }: Props): ComponentProps<type
 }
 
 export const TrackRow = memo(function TrackRow(props: Props): ReactElement {
-  const { track, onOpen } = props;
-  const facts = [formatClock(trimmedMs(track)), describeGain(track), track.artist].filter(Boolean);
+  const { track, selected, onPress } = props;
+  const [length, gain] = [formatClock(trimmedMs(track)), describeGain(track)];
   const badges = badgesFor(props);
   return (
     <Touchable
-      aria-label={[track.title, ...facts, ...badges.map(({ label }) => label)].join(', ')}
-      onPress={() => onOpen(track)}
+      aria-label={[track.title, length, gain, track.artist, ...badges.map(({ label }) => label)]
+        .filter(Boolean)
+        .join(', ')}
+      {...(selected !== undefined && { role: 'checkbox', 'aria-checked': selected })}
+      onPress={() => onPress(track.id)}
       style={styles.content}
     >
       <AppText variant="subheading" numberOfLines={1}>
         {track.title}
       </AppText>
-      <AppText variant="detail" tone="neutral" numberOfLines={1}>
-        {facts.join(' · ')}
-      </AppText>
+      <PlayingOr trackId={track.id}>
+        <View style={styles.facts}>
+          <AppText variant="detail" tone="neutral" numberOfLines={1} style={styles.artist}>
+            {[length, isolated(track.artist)].filter(Boolean).join(' · ')}
+          </AppText>
+          <AppText variant="caption" tone="neutral" tabular style={styles.gain}>
+            {gain}
+          </AppText>
+        </View>
+      </PlayingOr>
       {badges.length > 0 && (
         <View style={styles.badges}>
           {badges.map((badge) => (
@@ -58,6 +72,9 @@ export const TrackRow = memo(function TrackRow(props: Props): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  content: { gap: 2, paddingVertical: spacing.md },
+  content: { gap: 2, paddingVertical: 10 },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  artist: { flex: 1 },
+  gain: { fontSize: 11, fontWeight: '400' },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
 });

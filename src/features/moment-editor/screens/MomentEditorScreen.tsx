@@ -1,6 +1,7 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../navigation/routes';
+import { useStopPreviewOnChange } from '../../../stores/music/previewStore';
 import { useMoment, useWedding } from '../../../stores/weddings/weddingsStore';
 import { MomentEditor } from '../components/MomentEditor';
 
@@ -10,6 +11,8 @@ export function MomentEditorScreen({ route }: ScreenProps<'MomentEditor'>): Reac
   const focused = useIsFocused();
   const wedding = useWedding(weddingId);
   const moment = useMoment(weddingId, momentId);
+  // On a tablet another moment opens in this same screen.
+  useStopPreviewOnChange(momentId);
 
   // The moment may go by its own button, with its wedding, or from another device.
   useEffect(() => {

@@ -1,6 +1,16 @@
 import type { Moment } from '../../../domain/schemas';
+import type { MomentPlan } from '../../../playback/plan';
+import type { usePreview } from '../../../stores/music/previewStore';
 
 export interface EditorProps {
   moment: Moment;
+  plan: MomentPlan;
   editable: boolean;
+  preview: ReturnType<typeof usePreview>;
 }
+
+export type SendKind = 'move' | 'copy';
+
+/** A track's options, or the list of moments that tracks can go to. */
+export type TrackSheet =
+  { kind: 'options'; trackId: string } | { kind: SendKind; trackIds: ReadonlySet<string> };

@@ -1,6 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
-import { buttonNames, press, relaunchApp, renderApp, typeInto } from '../../../__tests__/support/renderApp';
+import {
+  answerDialog,
+  buttonNames,
+  press,
+  relaunchApp,
+  renderApp,
+  typeInto,
+} from '../../../__tests__/support/renderApp';
 import { storedApp } from '../../../__tests__/support/stored';
 
 jest.useFakeTimers();
@@ -79,7 +86,10 @@ test('the countdown moves on at midnight', async () => {
 });
 
 test('a read-only wedding says why, offers no edits and can still go live', async () => {
-  await renderApp(storedApp([aWedding({ moments: [aMoment()] }), aWedding({}, new Date(2020, 0, 1))]));
+  const other = aWedding();
+  await renderApp(
+    storedApp([aWedding({ moments: [aMoment()] }), other], { settings: { editableWeddingId: other.id } }),
+  );
   expect(screen.getByText(/is read-only/)).toBeVisible();
   expect(buttonNames(/Add moment|Options for/)).toEqual([]);
   expect(screen.getByRole('button', { name: 'Go Live' })).toBeEnabled();
@@ -89,4 +99,32 @@ test('a read-only wedding says why, offers no edits and can still go live', asyn
   await press('Back');
   await press('Make this the editable wedding');
   expect(screen.getByRole('button', { name: 'Add moment' })).toBeVisible();
+});
+
+test('a card names its songs, and says when a loop cuts some off', async () => {
+  const tracks = ['Air', 'Canon', 'Gigue', 'Bell'].map((title) => aTrack({ title }));
+  await openTimeline({ moments: [aMoment({ tracks, loopMode: 'track' })] });
+  expect(buttonNames(/^Entrance/)[0]).toMatch('4 tracks, 3:00, 3 never play, Air, Canon, Gigue and 1 more,');
+  expect(screen.getByRole('button', { name: 'Open Readiness: 3 never play' })).toBeVisible();
+});
+
+test('a moment is renamed, duplicated and deleted from its options, and each is undone', async () => {
+  await openTimeline({ moments: [aMoment({ tracks: [aTrack()] }), aMoment({ name: 'Signing' })] });
+  await press('Options for Entrance');
+  await press('Rename');
+  await typeInto('Moment name', 'Vows');
+  await press('Save');
+  await press('Options for Vows');
+  await press('Duplicate');
+  await press('Options for Vows');
+  await press('Delete moment');
+  await answerDialog('Delete moment');
+  await screen.findByRole('button', { name: 'Undo' });
+  expect(order()).toEqual(['Vows (copy)', 'Signing']);
+  await press('Undo');
+  expect(buttonNames(/^Vows.*1 track.*Canon/)).toHaveLength(2);
+  await press('Undo');
+  await press('Undo');
+  await relaunchApp();
+  expect(order()).toEqual(['Entrance', 'Signing']);
 });

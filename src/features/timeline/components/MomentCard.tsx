@@ -10,45 +10,64 @@ import { spacing, type Tone } from '../../../shared/constants';
 
 const text = timelineText.card;
 
-function readinessBadge(moment: Moment): { label: string; tone: Tone; icon: IconName } {
-  if (moment.tracks.length === 0) return { label: text.noMusic, tone: 'warning', icon: 'warning' };
+const SONGS_NAMED = 3;
+
+type BadgeLook = { label: string; tone: Tone; icon: IconName };
+
+function badgesFor(moment: Moment, cutOff: number): BadgeLook[] {
+  if (moment.tracks.length === 0) return [{ label: text.noMusic, tone: 'warning', icon: 'warning' }];
   const problems = momentProblems(moment).length;
-  return problems === 0
-    ? { label: text.ready, tone: 'success', icon: 'checkmark-circle' }
-    : { label: text.notReady(problems), tone: 'error', icon: 'alert-circle' };
+  const badges: BadgeLook[] = [];
+  if (problems > 0) badges.push({ label: text.notReady(problems), tone: 'error', icon: 'alert-circle' });
+  if (cutOff > 0) badges.push({ label: text.neverPlay(cutOff), tone: 'warning', icon: 'warning' });
+  return badges.length > 0 ? badges : [{ label: text.ready, tone: 'success', icon: 'checkmark-circle' }];
 }
 
 interface Props {
   moment: Moment;
-  onOpen: (moment: Moment) => void;
+  /** Its editor is showing beside the list. */
+  isOpen: boolean;
+  onOpen: (momentId: string) => void;
 }
 
-export const MomentCard = memo(function MomentCard({ moment, onOpen }: Props): ReactElement {
-  const { durationMs, loops } = planMoment(moment);
+export const MomentCard = memo(function MomentCard({ moment, isOpen, onOpen }: Props): ReactElement {
+  const { durationMs, loops, unreachable } = planMoment(moment);
   const size = [text.tracks(moment.tracks.length), formatClock(durationMs)];
-  const badge = readinessBadge(moment);
+  const badges = badgesFor(moment, unreachable.length);
+  const titles = moment.tracks.slice(0, SONGS_NAMED).map(({ title }) => title);
+  const songs = text.songs(titles, moment.tracks.length - titles.length);
   const settings: { icon: IconName; label: string }[] = [
     { icon: 'volume-low', label: text.fade(moment.fadeOutSec) },
     { icon: 'swap-horizontal', label: text.crossfade(moment.crossfadeSec) },
   ];
   if (loops || moment.loopMode !== 'off') settings.push({ icon: 'repeat', label: text.loops });
+  if (moment.volumeDb < 0) settings.push({ icon: 'volume-medium', label: text.volume(moment.volumeDb) });
+  const labels = (parts: { label: string }[]): string[] => parts.map(({ label }) => label);
 
   return (
     <Touchable
-      aria-label={[moment.name, ...size, badge.label, ...settings.map(({ label }) => label)].join(', ')}
+      aria-label={[moment.name, ...size, ...labels(badges), songs, ...labels(settings)]
+        .filter(Boolean)
+        .join(', ')}
+      {...(isOpen && { 'aria-current': true })}
       accessibilityHint={moment.note}
-      onPress={() => onOpen(moment)}
+      onPress={() => onOpen(moment.id)}
       style={styles.content}
     >
       <View style={[styles.line, styles.spread]}>
         <AppText variant="heading" numberOfLines={2} style={styles.name}>
           {moment.name}
         </AppText>
-        <View>
-          <Badge {...badge} />
-        </View>
+        {badges.map((badge) => (
+          <View key={badge.label}>
+            <Badge {...badge} />
+          </View>
+        ))}
       </View>
-      <AppText tabular>{size.join(' · ')}</AppText>
+      {songs !== '' && <AppText numberOfLines={2}>{songs}</AppText>}
+      <AppText variant="detail" tone="neutral" tabular>
+        {size.join(' · ')}
+      </AppText>
       <View style={styles.line}>
         {settings.map(({ icon, label }) => (
           <View key={icon} style={styles.setting}>

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { timelineText as text } from '../../../i18n/timeline';
 import { Button, EmptyState, Screen } from '../../../shared/components';
 import { useActiveWedding } from '../../../stores/weddings/weddingsStore';
-import { RunningOrder } from '../components/RunningOrder';
+import { WeddingOverview } from '../components/WeddingOverview';
 
 export function TimelineScreen(): ReactElement {
   const { navigate } = useNavigation();
   const wedding = useActiveWedding();
-  if (wedding) return <RunningOrder key={wedding.id} wedding={wedding} />;
+  if (wedding) return <WeddingOverview key={wedding.id} wedding={wedding} />;
   return (
     <Screen title={text.title}>
       <EmptyState icon="heart-outline" {...text.noWedding}>

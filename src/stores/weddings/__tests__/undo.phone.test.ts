@@ -49,7 +49,10 @@ function changeFor({ kind, pick, value }) {
   const { moments } = now();
   const [{ id, tracks }, other] = [moments[pick % moments.length], moments[value % moments.length]];
   const trackId = tracks[value % tracks.length]?.id;
-  const some = { momentId: id, trackIds: new Set(tracks.filter((_, i) => (value >> i % 4) & 1).map((t) => t.id)) };
+  const some = {
+    momentId: id,
+    trackIds: new Set(tracks.filter((_, i) => (value >> (i % 4)) & 1).map((t) => t.id)),
+  };
   return {
     rename: changes.updateWedding({ name: `Day ${value}` }),
     addMoment: changes.addMoments([aMoment({ name: `New ${value}` })]),
@@ -68,7 +71,8 @@ function changeFor({ kind, pick, value }) {
 }
 
 test('any run of edits, undos and redos passes back through every state, and another device follows', () => {
-  const edits = 'rename addMoment duplicate fade moveMoment removeMoment addTrack trim moveTrack shuffle remove copy send';
+  const edits =
+    'rename addMoment duplicate fade moveMoment removeMoment addTrack trim moveTrack shuffle remove copy send';
   const step = fc.record({
     kind: fc.constantFrom('undo', 'undo', 'undo', 'redo', 'redo', ...edits.split(' ')),
     pick: fc.nat(11),

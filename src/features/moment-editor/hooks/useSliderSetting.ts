@@ -3,14 +3,17 @@ import { updateMoment } from '../../../domain/changes';
 import type { Moment } from '../../../domain/schemas';
 import { editWedding } from '../../../stores/weddings/weddingEdits';
 
-interface SecondsSetting {
+interface SliderSetting {
   slider: { value: number; onChange: (value: number) => void; onCommit: (value: number) => void };
   /** Why the last value was turned down. */
   refusal: string | undefined;
 }
 
 /** A slider's value: the picture follows the thumb, and the edit is made when it is let go. */
-export function useSecondsSetting(moment: Moment, field: 'fadeOutSec' | 'crossfadeSec'): SecondsSetting {
+export function useSliderSetting(
+  moment: Moment,
+  field: 'fadeOutSec' | 'crossfadeSec' | 'volumeDb',
+): SliderSetting {
   const [held, setHeld] = useState<number>();
   const [refused, setRefused] = useState<{ moment: Moment; message: string }>();
   const onCommit = (value: number): void => {

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { updateMoment } from '../../../domain/changes';
+import { VOLUME_DB } from '../../../domain/limits';
+import { momentEditorText } from '../../../i18n/momentEditor';
+import { loudnessJumpLu } from '../../../playback/loudness';
+import { AppText, Card, Row, StepperSlider } from '../../../shared/components';
+import { editOrTell } from '../../../stores/weddings/editOrTell';
+import { useSliderSetting } from '../hooks/useSliderSetting';
+import type { EditorProps } from '../types';
+
+const { volume: text, matchLoudness: match } = momentEditorText;
+/** A step in loudness between neighbours that a room notices. */
+const NOTICEABLE_LU = 4;
+
+export function VolumeCard({ moment, editable }: EditorProps): ReactElement {
+  const { slider } = useSliderSetting(moment, 'volumeDb');
+  const isSuggested = !moment.matchLoudness && loudnessJumpLu(moment) >= NOTICEABLE_LU;
+  return (
+    <>
+      <Card>
+        <StepperSlider
+          {...slider}
+          {...VOLUME_DB}
+          label={text.label}
+          valueText={text.value(slider.value)}
+          decreaseLabel={text.decreaseLabel}
+          increaseLabel={text.increaseLabel}
+          disabled={!editable}
+        />
+        <AppText variant="detail" tone="neutral">
+          {text.meaning(slider.value)}
+        </AppText>
+      </Card>
+      <Row
+        label={match.label}
+        detail={isSuggested ? match.suggestion : match.meaning}
+        icon={isSuggested ? 'bulb' : 'stats-chart'}
+        tone={isSuggested ? 'warning' : 'accent'}
+        disabled={!editable}
+        toggle={{
+          value: moment.matchLoudness,
+          onChange: (matchLoudness) =>
+            editOrTell(moment.weddingId, updateMoment(moment.id, { matchLoudness })),
+        }}
+      />
+    </>
+  );
+}

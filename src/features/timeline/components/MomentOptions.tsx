@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { duplicateMoment, moveMoment } from '../../../domain/changes';
+import { LIMITS } from '../../../domain/limits';
+import type { Moment, Wedding } from '../../../domain/schemas';
+import { shorten } from '../../../domain/text';
+import { timelineText as text } from '../../../i18n/timeline';
+import { DeleteMomentButton, MoveActions, Row } from '../../../shared/components';
+import { newId } from '../../../shared/utils/newId';
+import { deleteMoment } from '../../../stores/weddings/deletions';
+import { editOrTell } from '../../../stores/weddings/editOrTell';
+import { useTimelineActions } from '../hooks/useTimelineActions';
+
+const { copySuffix } = text.options;
+const nameOfCopy = (name: string): string =>
+  shorten(name, LIMITS.momentName - copySuffix.length) + copySuffix;
+
+export function MomentOptions({ wedding, moment }: { wedding: Wedding; moment: Moment }): ReactElement {
+  const { id: momentId, weddingId, name } = moment;
+  const { navigate } = useNavigation();
+  const { showSheet } = useTimelineActions();
+  const duplicate = (): void => {
+    if (editOrTell(weddingId, duplicateMoment(momentId, nameOfCopy(name), newId))) showSheet(null);
+  };
+  const rehearse = (): void => {
+    showSheet(null);
+    navigate('Rehearsal', { weddingId, momentId });
+  };
+  return (
+    <>
+      <Row
+        icon="create-outline"
+        label={text.options.rename}
+        onPress={() => showSheet({ kind: 'rename', momentId })}
+      />
+      <Row icon="copy-outline" label={text.options.duplicate} chevron={false} onPress={duplicate} />
+      {moment.tracks.length > 0 && <Row icon="walk" label={text.rehearse} onPress={rehearse} />}
+      <MoveActions
+        index={wedding.moments.indexOf(moment)}
+        count={wedding.moments.length}
+        onMove={(toIndex) => editOrTell(weddingId, moveMoment(momentId, toIndex))}
+      />
+      <DeleteMomentButton
+        name={name}
+        isDemo={wedding.isDemo}
+        remove={() => deleteMoment(weddingId, momentId)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { timelineText as text } from '../../../i18n/timeline';
+import { AppText } from '../../../shared/components';
+import { colors, sizes, spacing } from '../../../shared/constants';
+import { useIsWide } from '../../../shared/hooks/useIsWide';
+import { useCanEdit } from '../../../stores/weddings/weddingEdits';
+import { useActiveWedding } from '../../../stores/weddings/weddingsStore';
+import { TimelineActionsContext, type TimelineSheet } from '../hooks/useTimelineActions';
+import { AddMomentButton } from './AddMomentButton';
+import { RunningOrder } from './RunningOrder';
+import { TimelineSheets } from './TimelineSheets';
+
+const SIDEBAR_WIDTH = 372;
+
+interface Props {
+  openMomentId: string | undefined;
+  /** The Timeline's screen, or the Moment Editor. */
+  children: ReactNode;
+}
+
+/** Keeps the running order beside the open screen on a tablet. The sheets are here so that they outlast a rotation. */
+export function TimelineFrame({ openMomentId, children }: Props): ReactElement {
+  const { navigate } = useNavigation();
+  const wedding = useActiveWedding();
+  const weddingId = wedding?.id ?? '';
+  const editable = useCanEdit(weddingId);
+  const insets = useSafeAreaInsets();
+  const hasSidebar = useIsWide() && wedding !== undefined;
+  const screenInsets = useMemo(() => (hasSidebar ? { ...insets, left: 0 } : insets), [hasSidebar, insets]);
+  const [sheet, showSheet] = useState<TimelineSheet | null>(null);
+  const actions = useMemo(
+    () => ({
+      showSheet,
+      openMoment: (momentId: string) =>
+        navigate('Timeline', { screen: 'MomentEditor', params: { weddingId, momentId } }),
+    }),
+    [navigate, weddingId],
+  );
+
+  return (
+    <TimelineActionsContext value={actions}>
+      <View style={styles.frame}>
+        {hasSidebar && (
+          <View
+            role="navigation"
+            aria-label={text.runningOrder}
+            style={[styles.sidebar, { marginTop: insets.top, marginLeft: insets.left }]}
+          >
+            <View style={styles.header}>
+              <AppText variant="heading" role="heading" aria-level={2}>
+                {text.runningOrder}
+              </AppText>
+            </View>
+            <RunningOrder key={weddingId} wedding={wedding} openMomentId={openMomentId} />
+            {editable && (
+              <View style={styles.footer}>
+                <AddMomentButton weddingId={weddingId} />
+              </View>
+            )}
+          </View>
+        )}
+        <View style={styles.screen}>
+          <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+        </View>
+      </View>
+      {wedding && <TimelineSheets key={weddingId} wedding={wedding} sheet={sheet} />}
+    </TimelineActionsContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
+  screen: { flex: 1 },
+  sidebar: { width: SIDEBAR_WIDTH, maxWidth: '44%', borderRightWidth: 1, borderColor: colors.border },
+  header: {
+    minHeight: sizes.header + 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+});

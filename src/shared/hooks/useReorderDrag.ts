@@ -1,0 +1,98 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { useEffect, useState, type RefObject } from 'react';
+import { Platform } from 'react-native';
+import type { DraggableFlatListProps } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
+import { useAnimatedReaction } from 'react-native-reanimated';
+
+/** Until a card is lifted, the list's pan must lose to scrolling, which starts at about 10 points. */
+const PAN_START = { idle: Platform.OS === 'web' ? 5 : 20, dragging: 5 };
+const SETTLE = { damping: 30, mass: 0.3, stiffness: 400 };
+const EDGE = 32;
+const FASTEST_STEP = 12;
+const FRAME_MS = 16;
+
+type DragProps<Item> = Partial<DraggableFlatListProps<Item>>;
+type DragValues = Parameters<NonNullable<DragProps<unknown>['onAnimValInit']>>[0];
+
+interface Options<Item> {
+  list: RefObject<FlatList<Item> | null>;
+  count: number;
+  /** The heights of what stands above the first card and below the last. */
+  margins: { header: number; footer: number };
+  onDrop: (from: number, to: number) => void;
+}
+
+/** From 0 away from an edge to 1 against it. */
+const closeness = (distance: number): number => Math.min(1, Math.max(0, 1 - distance / EDGE));
+
+/** Where the list scrolls to in this frame, if a card is held against its top or bottom. */
+function edgeScrollOffset(values: DragValues): number | null {
+  const pull = values.touchTranslate.get();
+  if (!values.isDraggingCell.value || pull === 0) return null;
+  const scrolled = values.scrollOffset.get();
+  const above = values.hoverOffset.value - scrolled;
+  const below = values.containerSize.get() - above - values.activeCellSize.get();
+  const step = Math.round(FASTEST_STEP * (pull < 0 ? -closeness(above) : closeness(below)));
+  const end = values.scrollViewSize.get() - values.containerSize.get();
+  return step === 0 ? null : Math.max(0, Math.min(end, scrolled + step));
+}
+
+/** The props that make the drag library put a card where it is dropped. */
+export function useReorderDrag<Item>({ list, count, margins, onDrop }: Options<Item>): DragProps<Item> {
+  const [values, setValues] = useState<DragValues>();
+  const [dragging, setDragging] = useState(false);
+  const { hoverOffset, activeCellSize, scrollViewSize, spacerIndexAnim, isDraggingCell } = values ?? {};
+
+  // The library's own edge scrolling reads a stale offset under Reanimated 4, and jumps.
+  useEffect(() => {
+    if (!dragging || !values) return undefined;
+    const timer = setInterval(() => {
+      const offset = edgeScrollOffset(values);
+      if (offset !== null) list.current?.scrollToOffset({ offset, animated: false });
+    }, FRAME_MS);
+    return () => clearInterval(timer);
+  }, [dragging, values, list]);
+
+  // It finds the gap by the card underneath, and a quick drag past either end has none.
+  useAnimatedReaction(
+    () => {
+      if (!isDraggingCell?.value || !hoverOffset || !activeCellSize || !scrollViewSize) return null;
+      if (hoverOffset.value <= margins.header) return 0;
+      return hoverOffset.value + activeCellSize.value >= scrollViewSize.value - margins.footer
+        ? count - 1
+        : null;
+    },
+    (index) => {
+      if (index !== null && spacerIndexAnim) spacerIndexAnim.set(index);
+    },
+    [values, margins, count],
+  );
+
+  // It moves only the cards that the list last called viewable, and after a reorder the list calls none.
+  const letEveryCardMove = (): void => {
+    values?.viewableIndexMin.set(0);
+    values?.viewableIndexMax.set(count);
+  };
+
+  return {
+    onAnimValInit: setValues,
+    autoscrollThreshold: -1,
+    activationDistance: dragging ? PAN_START.dragging : PAN_START.idle,
+    animationConfig: SETTLE,
+    onViewableItemsChanged: letEveryCardMove,
+    onDragBegin() {
+      // The last scroll's pan is still in there.
+      values?.touchTranslate.set(0);
+      letEveryCardMove();
+      setDragging(true);
+      void impactAsync(ImpactFeedbackStyle.Light);
+    },
+    onDragEnd({ from, to }) {
+      setDragging(false);
+      if (to >= 0 && to !== from) onDrop(from, to);
+      // It lets go of a card only when the order changes.
+      else values?.activeIndexAnim.set(-1);
+    },
+  };
+}
