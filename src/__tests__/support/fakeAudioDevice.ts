@@ -33,6 +33,9 @@ export class FakeAudioDevice {
   history: FakePlayer[] = [];
   isInCall = false;
   stalledUntil = 0;
+  isSpeakerConnected = true;
+  /** Android's audio focus. The library only borrows it, so a music app that it silenced resumes when it is given up. */
+  focus: 'otherApp' | 'ours' | 'call' = 'otherApp';
   onSeek = () => {};
   private pausedByCall: FakePlayer[] = [];
 
@@ -64,6 +67,7 @@ export class FakeAudioDevice {
 
   startCall() {
     this.isInCall = true;
+    this.focus = 'call';
     const running = [...this.registered].filter((player) => player.isRunning);
     this.pausedByCall.push(...running);
     running.forEach((player) => player.pause());
@@ -72,7 +76,20 @@ export class FakeAudioDevice {
   /** The library resumes whatever the call paused, and calling pause() meanwhile does not stop it. */
   endCall() {
     this.isInCall = false;
+    this.focus = this.pausedByCall.length > 0 ? 'ours' : 'otherApp';
     for (const player of this.pausedByCall.splice(0)) if (this.registered.has(player)) player.play();
+  }
+
+  /** The library asks for the focus at each play(), and gives it up whenever its last player stops. */
+  onRunningChanged() {
+    if (this.isInCall) return;
+    this.focus = [...this.players].some((player) => player.isRunning) ? 'ours' : 'otherApp';
+  }
+
+  /** iOS pauses every player. Android carries on through the phone's own speaker. */
+  dropSpeaker() {
+    this.isSpeakerConnected = false;
+    if (this.os === 'ios') for (const player of this.registered) player.pause();
   }
 
   remotePause() {

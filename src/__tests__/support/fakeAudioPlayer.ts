@@ -85,6 +85,7 @@ export class FakePlayer {
     if (device.isInCall && device.os === 'ios') throw new Error('Session activation failed');
     if (this.isRunning) return;
     this.isRunning = true;
+    device.onRunningChanged();
     this.move(device.startDelayMs + Math.max(0, device.stalledUntil - device.clock.now()));
     this.heard = { from: this.movingSince, until: null, fromPositionMs: this.positionMs };
     if (!this.loop) device.history.push(this);
@@ -177,6 +178,7 @@ export class FakePlayer {
     this.heard.until = this.device.clock.now();
     this.stall();
     this.isRunning = false;
+    this.device.onRunningChanged();
     this.cancels.beat?.();
     this.emit(news);
   }

@@ -56,5 +56,7 @@ export interface AudioHost extends PlayerLibrary, Pick<AudioOutput, 'now' | 'wak
   os: string;
   silence: AudioSource;
   openTrackAudio(track: TrackRef, fromMs: number): Promise<OpenedAudio>;
+  /** Whether a Bluetooth or wired output is connected. Only where the players do not pause when it goes. */
+  hasExternalSpeaker?(): Promise<boolean>;
   reportFailure(error: unknown): void;
 }

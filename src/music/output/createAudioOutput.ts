@@ -2,6 +2,7 @@ import type { AudioOutput } from '../../playback/output';
 import { Anchor } from './anchor';
 import type { AudioHost } from './audioHost';
 import { ExpoDeck } from './expoDeck';
+import { SpeakerWatch } from './speakerWatch';
 
 /** Omitted fields reset, and the other interruption modes do not pause for a call. */
 const AUDIO_MODE = {
@@ -14,6 +15,7 @@ const AUDIO_MODE = {
 export function createAudioOutput(host: AudioHost): AudioOutput {
   const decks = new Set<ExpoDeck>();
   const anchor = new Anchor(host, () => [...decks].some((deck) => deck.isSounding));
+  const speaker = new SpeakerWatch(host, () => [...decks].forEach((deck) => deck.interrupt()));
   let modeSet: Promise<void> | undefined;
 
   return {
@@ -23,13 +25,22 @@ export function createAudioOutput(host: AudioHost): AudioOutput {
       // Not for every deck: on Android each call also resets the speakerphone.
       modeSet ??= host.setAudioModeAsync(AUDIO_MODE).catch(host.reportFailure);
       const opening = modeSet.then(() => host.openTrackAudio(track, fromMs));
-      const deck: ExpoDeck = new ExpoDeck(host, opening, fromMs, listener, () => decks.delete(deck));
+      const deck: ExpoDeck = new ExpoDeck(host, opening, fromMs, listener, {
+        takeRemotePause: () => anchor.takeRemotePause(),
+        takeRemotePlay: () => anchor.takeRemotePlay(),
+        onSounding: () => speaker.check(),
+        onDisposed: () => decks.delete(deck),
+      });
       decks.add(deck);
       return deck;
     },
     hold: (nowPlaying, listener) => anchor.hold(nowPlaying, listener),
-    letGo: () => anchor.letGo(),
+    letGo() {
+      speaker.forget();
+      anchor.letGo();
+    },
     close() {
+      speaker.forget();
       anchor.close();
       // On iOS a tutorial's video player rewrites the session that both share.
       if (host.os === 'ios') modeSet = undefined;

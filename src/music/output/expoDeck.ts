@@ -10,6 +10,16 @@ const UNDER_WAY_MS = 50;
 /** A larger move than this was a headset's or a car's seek, not playback. */
 const JUMP_MS = 700;
 
+/** What a deck shares with the rest of the adapter. */
+export interface DeckOwner {
+  /** For a player that was paused from outside. True if that was a remote Pause, and has been dealt with. */
+  takeRemotePause(): boolean;
+  /** For a waiting player that was started from outside, and has been put back. */
+  takeRemotePlay(): void;
+  onSounding(): void;
+  onDisposed(): void;
+}
+
 /** A deck on one expo-audio player. It undoes whatever the app did not ask for. */
 export class ExpoDeck implements Deck {
   isBuffering = false;
@@ -28,7 +38,7 @@ export class ExpoDeck implements Deck {
     opening: Promise<OpenedAudio>,
     private fromMs: number,
     private readonly listener: DeckListener,
-    private readonly onDisposed: () => void,
+    private readonly owner: DeckOwner,
   ) {
     opening.then((audio) => this.load(audio)).catch((error: unknown) => this.fail(error));
   }
@@ -44,8 +54,12 @@ export class ExpoDeck implements Deck {
       this.player?.play();
     } catch {
       // iOS refuses to start during a call.
-      this.listener.onInterrupted();
+      this.interrupt();
     }
+  }
+
+  interrupt(): void {
+    if (this.phase === 'playing') this.listener.onInterrupted();
   }
 
   setLevel(level: number): void {
@@ -64,7 +78,7 @@ export class ExpoDeck implements Deck {
     if (this.player) disposePlayer(this.player);
     this.audio?.close();
     this.player = this.audio = this.subscription = null;
-    this.onDisposed();
+    this.owner.onDisposed();
   }
 
   private load(audio: OpenedAudio): void {
@@ -91,6 +105,7 @@ export class ExpoDeck implements Deck {
     if (this.phase === 'ready' && (status.playing || this.isFarFrom(this.fromMs, status))) {
       player.pause();
       if (player.currentTime * 1000 !== this.fromMs) this.seek(player, this.fromMs);
+      if (status.playing) this.owner.takeRemotePlay();
     }
   }
 
@@ -109,7 +124,12 @@ export class ExpoDeck implements Deck {
     const positionMs = status.currentTime * 1000;
     const isAtEnd = status.duration > 0 && positionMs >= status.duration * 1000 - END_MARGIN_MS;
     if (status.didJustFinish || (isAtEnd && saysPaused(status))) return this.listener.onEnded();
-    if (status.mediaServicesDidReset || this.wasPaused(player, status)) return this.listener.onInterrupted();
+    if (status.mediaServicesDidReset) return this.interrupt();
+    if (this.wasPaused(player, status)) {
+      if (!isPausedNow(player) || !this.owner.takeRemotePause()) this.interrupt();
+      return;
+    }
+    this.owner.onSounding();
     if (!this.isJump(positionMs)) {
       if (positionMs > this.last.positionMs) this.last = { positionMs, at: this.heardAt };
       return this.listener.onPosition(this.startsAtMs + positionMs);

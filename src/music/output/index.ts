@@ -5,12 +5,14 @@ import { reportFailure } from '../../shared/services/crash-reports';
 import { openTrackAudio } from '../track-audio';
 import { createAudioOutput } from './createAudioOutput';
 import { library } from './library';
+import { hasExternalSpeaker } from './speaker';
 
 export const audioOutput = createAudioOutput({
   ...library,
   os: Platform.OS,
   silence,
   openTrackAudio,
+  hasExternalSpeaker,
   reportFailure: (error) => reportFailure('audio', error),
   now: () => performance.now(),
   wakeAfter(delayMs, wake) {

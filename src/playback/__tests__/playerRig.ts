@@ -9,7 +9,7 @@ export async function playerRig(moment, { from = null, ...options } = {}) {
   const { output, device, wait, levels, positionOf, now, lock } = await liveRig([], options);
   moment.tracks.forEach(({ title, durationMs }) => device.durations.set(title, durationMs));
   const told = { failed: [], interruptions: 0, ending: null, place: null };
-  const player = new MomentPlayer(moment, from, output, new Latency(output), {
+  const player = new MomentPlayer(moment, from, output, new Latency(), {
     onProgress: () => undefined,
     onTrackFailed: ({ title }) => told.failed.push(title),
     onInterrupted() {
