@@ -62,7 +62,7 @@ test.each([
   ['Stop', 'button'],
   ['Longer crossfade', 'button'],
   ['Back', 'button'],
-  ['Settings', 'tab'],
+  ['Readiness', 'tab'],
 ])('Play moment falls silent on %s', async (name, role) => {
   await openEditor({});
   await press('Play moment');
