@@ -34,7 +34,7 @@ function WeddingsStack(): ReactElement {
 }
 
 function TimelineStack(): ReactElement {
-  const weddingId = useSettings(({ activeWeddingId }) => activeWeddingId ?? '');
+  const weddingId = useSettings(({ activeWeddingId }) => activeWeddingId ?? undefined);
   return (
     <Timeline.Navigator
       layout={({ state, children }) => (
