@@ -1,4 +1,5 @@
 import { counted } from './common';
+import { quoted } from './names';
 
 const SAFE = 'Your changes are safe on this device.';
 
@@ -13,28 +14,39 @@ export const syncText = {
     paused: 'Sync paused',
   },
   locked: { title: 'Sync comes with Full Access', hint: 'Plan on your phone and play from your tablet.' },
+  lapsed: {
+    title: 'Sync stopped when your plan ended',
+    hint: `${SAFE} They will reach your other devices once you have Full Access or Pro again.`,
+  },
   unlock: 'See Full Access',
   off: { title: 'Sync is off', hint: 'Your weddings stay on this device until you turn it on.' },
   turnOn: 'Turn on sync',
+  turnOff: 'Turn off sync',
   syncNow: 'Sync now',
   tryAgain: 'Try again',
   startAgain: 'Start again',
   whatSyncs:
     'Moments, track lists, trims and fades sync. Music files stay on each device: open Readiness on the other one to add them there.',
-  deletedElsewhere: (name: string): string => `“${name}” was deleted on another device. It is in Backups.`,
+  deletedElsewhere: (name: string): string =>
+    `${quoted(name)} was deleted on another device. It is in Backups.`,
 
   problems: {
     unreachable: 'Can’t reach the server. Check the connection, then try again.',
     waiting: `Can’t reach the server. ${SAFE} They will sync when it answers.`,
     noAddress: 'This build of the app has no server to sync with.',
-    unknownInstall: `The server no longer knows this device. ${SAFE} Start again, then pair your devices again.`,
+    unknownInstall:
+      'Your weddings were removed from the server, or it has been reset. They are safe on this device. To sync them, start again and pair your devices.',
+    oldServer: `The server needs an update before this app can sync with it. ${SAFE}`,
     badReply: `The server’s answer can’t be read. The app may need an update. ${SAFE}`,
     busy: 'Too many tries. Wait a few minutes, then try again.',
     device: 'This device can’t store what arrived. Free some space.',
     groupFull: 'The server has no more room for your weddings. Delete one that you no longer need.',
-    tooLarge: (name: string): string => `“${name}” is too large to sync. Remove some of its tracks.`,
+    tooMany: (name: string, most: number, what: 'moments' | 'tracks'): string =>
+      `${quoted(name)} would pass the limit of ${most.toLocaleString('en')} ${what}, so it is not syncing. Remove some.`,
+    tooLarge: (name: string, megabytes: number): string =>
+      `${quoted(name)} would pass the limit of ${megabytes} MB, so it is not syncing. Remove some of its tracks.`,
     mergeTooLarge: 'A wedding on both devices would be too large to sync. Remove some of its tracks.',
-    refused: (name: string): string => `The server refused “${name}”. ${SAFE}`,
+    refused: (name: string): string => `The server refused ${quoted(name)}. ${SAFE}`,
     wrongCode: 'This code is wrong, used or expired. Show a new one on the other device.',
     ownCode: 'This device already shares that code’s weddings. Type the code on the other device.',
   },
@@ -64,4 +76,12 @@ export const syncText = {
     message: 'Every device keeps its weddings, but changes no longer pass between this one and the others.',
     confirmLabel: 'Unpair',
   },
+  remove: {
+    button: 'Remove weddings from the server',
+    title: 'Remove your weddings from the server?',
+    message:
+      'Every device keeps the weddings that it has. Sync stops on all of them, and they are no longer paired.',
+    confirmLabel: 'Remove',
+  },
+  removed: 'Your weddings were removed from the server',
 };

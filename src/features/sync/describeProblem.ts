@@ -1,15 +1,20 @@
+import { LIMITS } from '../../domain/limits';
 import { syncText } from '../../i18n/sync';
 import { failureCodeOf } from '../../shared/services/api';
 import type { SyncProblem } from '../../stores/sync/syncState';
 
 const text = syncText.problems;
 
-export function describeProblem({ code, weddingName }: SyncProblem, noAnswer = text.waiting): string {
+export function describeProblem({ code, weddingName, limit }: SyncProblem, noAnswer = text.waiting): string {
+  if (weddingName && limit) return text.tooMany(weddingName, LIMITS[limit], limit);
   if (weddingName && code !== 'storage_full')
-    return code === 'invalid_request' ? text.refused(weddingName) : text.tooLarge(weddingName);
+    return code === 'invalid_request'
+      ? text.refused(weddingName)
+      : text.tooLarge(weddingName, LIMITS.requestBytes / 1024 ** 2);
   const messages: Partial<Record<SyncProblem['code'], string>> = {
     no_address: text.noAddress,
     unknown_install: text.unknownInstall,
+    not_found: text.oldServer,
     bad_reply: text.badReply,
     too_many_requests: text.busy,
     device: text.device,

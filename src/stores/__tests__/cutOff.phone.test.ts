@@ -90,6 +90,16 @@ const OPERATIONS: Record<string, Operation> = {
   'a sync that renames a wedding and deletes a moment': syncOf((wedding, momentId) => {
     standIn.put(stampChanges(wedding, { ...removeMoment(momentId)(wedding), name: 'Renamed' }, new Date()));
   }),
+  'a sync in which an edit loses': {
+    ...syncOf((wedding, momentId) => {
+      editWedding(wedding.id, updateMoment(momentId, { note: 'Ours' }));
+      const theirs = updateMoment(momentId, { note: 'Theirs' })(wedding);
+      standIn.put(stampChanges(wedding, theirs, new Date(Date.now() + 5000)));
+    }),
+    async checkAfter({ id }) {
+      expect((await findLatestBackup(id))?.payload.moments.map(({ note }) => note)).toContain('Ours');
+    },
+  },
   'a sync that deletes a wedding': syncOf(({ id }) => standIn.remove(id)),
 };
 

@@ -65,9 +65,16 @@ export function createScheduler(): Scheduler {
     return (latest = latest.then(attempt));
   }
 
+  function syncIfStillUnsent(): void {
+    editTimer = undefined;
+    // A round that stores another device's edit looks like an edit here, until that round ends.
+    if (hasUnsentWork()) void syncNow();
+    else useSyncProgress.setState({ isBehind: false });
+  }
+
   return {
     syncNow,
-    syncSoon: () => void (editTimer ??= setTimeout(() => void syncNow(), AFTER_EDIT_MS)),
+    syncSoon: () => void (editTimer ??= setTimeout(syncIfStillUnsent, AFTER_EDIT_MS)),
     stop() {
       isRunning = false;
       clearTimeout(pollTimer);

@@ -61,6 +61,9 @@ export function isDeletedInGroup(id: string): boolean {
 
 export const isSyncActive = (): boolean => useLedger.getState().isOn && hasFullAccess(currentTier());
 
+/** Whether the server may hold weddings from this device. */
+export const useHasSynced = (): boolean => useLedger((ledger) => ledger.installId !== null);
+
 export interface SyncProblem {
   /** `device` is a failure of this device's storage. */
   code: ApiFailureCode | 'device';

@@ -12,6 +12,7 @@ import { isUnsent } from './syncRound';
 import { isSyncActive, LEDGER_KEY, loadLedger, stopTracking, useLedger, useSyncProgress } from './syncState';
 
 const BEFORE_LIVE_MS = 1500;
+const CLOSE_POLL_MS = 1500;
 
 let scheduler = createScheduler();
 
@@ -26,6 +27,13 @@ export function fetchBeforeLive(): Promise<void> {
       resolve();
     });
   });
+}
+
+/** Fetches now, and every few seconds until stopped, so that Live Mode can start on the latest without waiting. */
+export function syncClosely(): () => void {
+  void syncNow();
+  const timer = setInterval(() => void syncNow(), CLOSE_POLL_MS);
+  return () => clearInterval(timer);
 }
 
 function noteUnsentWork(): void {

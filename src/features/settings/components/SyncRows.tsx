@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { syncText as text } from '../../../i18n/sync';
 import { Row } from '../../../shared/components';
 import { setSyncOn } from '../../../stores/sync/syncActions';
-import { useSyncStatus } from '../../../stores/sync/syncState';
+import { useHasSynced, useSyncStatus } from '../../../stores/sync/syncState';
 
 export function SyncRows(): ReactElement {
   const { navigate } = useNavigation();
   const status = useSyncStatus();
+  const hasSynced = useHasSynced();
   const open = (): void => navigate('Sync');
   const words = { label: text.title, detail: text.status[status] };
   if (status === 'locked') return <Row icon="sync" tone="info" {...words} onPress={open} />;
@@ -19,7 +20,9 @@ export function SyncRows(): ReactElement {
         {...words}
         toggle={{ value: status !== 'off', onChange: setSyncOn }}
       />
-      {status !== 'off' && <Row icon="tablet-landscape" tone="info" label={text.devices} onPress={open} />}
+      {(status !== 'off' || hasSynced) && (
+        <Row icon="tablet-landscape" tone="info" label={text.devices} onPress={open} />
+      )}
     </>
   );
 }

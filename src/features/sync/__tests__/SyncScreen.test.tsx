@@ -1,8 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { aWedding } from '../../../__tests__/support/fixtures';
 import { answerDialog, press } from '../../../__tests__/support/renderApp';
 import { standIn } from '../../../__tests__/support/standInServer';
-import { openSetting, pass, startWithPlan } from '../../../__tests__/support/tiers';
+import { openSetting, pass, PRO, startWithPlan } from '../../../__tests__/support/tiers';
+import { useEntitlement } from '../../../stores/billing/entitlementStore';
+import { setSyncOn } from '../../../stores/sync/syncActions';
 import { getWedding } from '../../../stores/weddings/weddingsStore';
 
 beforeEach(() => jest.useFakeTimers());
@@ -82,7 +84,7 @@ test('a code goes when it expires', async () => {
   await openDevices();
   await press('Show pairing code');
   await screen.findByText('WXYZ-6789');
-  await pass(600_000);
+  await pass(600_100);
   expect(screen.queryByText('WXYZ-6789')).toBeNull();
 });
 
@@ -101,4 +103,20 @@ test('a wedding can be kept out of sync before sync is turned on', async () => {
   await press('Options for Our Day');
   await press('Sync this wedding', 'switch');
   expect(getWedding(wedding.id).syncEnabled).toBe(false);
+});
+
+test('a lapse is shown on every tab, and the weddings can still be removed from the server', async () => {
+  await startWithPlan(PRO, [aWedding()]);
+  act(() => setSyncOn(true));
+  await pass(100);
+  expect(standIn.stored.size).toBe(1);
+  act(() => useEntitlement.setState({ tier: 'free' }));
+  await press('Sync paused');
+  expect(screen.getByText('Sync stopped when your plan ended')).toBeOnTheScreen();
+
+  await press('Remove weddings from the server');
+  await answerDialog('Remove');
+  await screen.findByText('Your weddings were removed from the server');
+  expect(standIn.stored.size).toBe(0);
+  expect(screen.queryByText('Sync paused')).toBeNull();
 });

@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { PAIRING_CODE } from '../../../domain/api';
 import { syncText } from '../../../i18n/sync';
@@ -6,13 +7,13 @@ import { AppText, Button, Card, Notice, Section } from '../../../shared/componen
 import { api } from '../../../shared/services/api';
 import { showToast } from '../../../shared/services/toast';
 import { syncNow } from '../../../stores/sync/watchSync';
+import { describeFailure } from '../describeProblem';
 import { useOtherDevices } from '../hooks/useOtherDevices';
-import { useRequest } from '../hooks/useRequest';
 
 const text = syncText.show;
 const HALF = PAIRING_CODE.length / 2;
 
-/** `others` is how many devices were paired when the code was made; one more means that it was used. */
+/** `others` is how many devices were paired when the code was made; more means that it was used. */
 function Code({ code, others, onEnd }: { code: string; others: number; onEnd: () => void }): ReactElement {
   const { count = others } = useOtherDevices(true);
   useEffect(() => {
@@ -43,25 +44,29 @@ function Code({ code, others, onEnd }: { code: string; others: number; onEnd: ()
 }
 
 export function ShowCode(): ReactElement {
-  const [shown, setShown] = useState<{ code: string; others: number }>();
-  const hide = useCallback(() => setShown(undefined), []);
   const { recount } = useOtherDevices();
-  const { run, isBusy, failure } = useRequest();
-
-  async function show(): Promise<void> {
-    const { code } = await api.syncGroup.createCode();
-    setShown({ code, others: (await recount()) ?? 0 });
-  }
+  const {
+    mutate: show,
+    data: shown,
+    reset: hide,
+    isPending,
+    error,
+  } = useMutation({
+    mutationFn: async () => ({
+      code: (await api.syncGroup.createCode()).code,
+      others: (await recount()) ?? 0,
+    }),
+  });
 
   return (
     <Section title={text.title}>
       <Card>
         <AppText tone="neutral">{text.hint}</AppText>
-        {failure && <Notice tone="error" message={failure} />}
+        {error && <Notice tone="error" message={describeFailure(error)} />}
         {shown ? (
           <Code {...shown} onEnd={hide} />
         ) : (
-          <Button label={text.button} busy={isBusy} onPress={() => void run(show)} />
+          <Button label={text.button} busy={isPending} onPress={() => show()} />
         )}
       </Card>
     </Section>

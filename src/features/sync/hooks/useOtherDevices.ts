@@ -16,9 +16,6 @@ export function useOtherDevices(isWatching = false): OtherDevices {
     queryKey: ['otherDevices'],
     queryFn: async () => (await api.syncGroup.read()).deviceCount - 1,
     refetchInterval: isWatching && WATCH_MS,
-    networkMode: 'always',
-    retry: false,
-    gcTime: 0,
   });
   return { count: data, recount: useCallback(async () => (await refetch()).data, [refetch]) };
 }

@@ -1,38 +1,55 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { hasFullAccess } from '../../../domain/tiers';
 import { syncText as text } from '../../../i18n/sync';
 import { AppText, Button, EmptyState, Screen } from '../../../shared/components';
-import { setSyncOn } from '../../../stores/sync/syncActions';
-import { useSyncStatus } from '../../../stores/sync/syncState';
+import { showToast } from '../../../shared/services/toast';
+import { useTier } from '../../../stores/billing/entitlementStore';
+import { removeFromServer, setSyncOn } from '../../../stores/sync/syncActions';
+import { useHasSynced, useSyncStatus } from '../../../stores/sync/syncState';
+import { ConfirmedRequest } from '../components/ConfirmedRequest';
 import { EnterCode } from '../components/EnterCode';
 import { ShowCode } from '../components/ShowCode';
 import { SyncSummary } from '../components/SyncSummary';
 import { Unpair } from '../components/Unpair';
 
-export function SyncScreen(): ReactElement {
+const remove = (): Promise<void> => removeFromServer().then(() => showToast(text.removed, 'success'));
+
+function SyncControls(): ReactElement {
   const { navigate } = useNavigation();
   const status = useSyncStatus();
+  if (!hasFullAccess(useTier())) {
+    const hasLapsed = status === 'paused';
+    return (
+      <EmptyState icon="sync-outline" {...(hasLapsed ? text.lapsed : text.locked)}>
+        <Button label={text.unlock} onPress={() => navigate('Purchase')} />
+        {hasLapsed && <Button variant="quiet" label={text.turnOff} onPress={() => setSyncOn(false)} />}
+      </EmptyState>
+    );
+  }
+  return status === 'off' ? (
+    <EmptyState icon="sync-outline" {...text.off}>
+      <Button label={text.turnOn} onPress={() => setSyncOn(true)} />
+    </EmptyState>
+  ) : (
+    <>
+      <SyncSummary />
+      <ShowCode />
+      <EnterCode />
+      <AppText variant="detail" tone="neutral">
+        {text.whatSyncs}
+      </AppText>
+      <Unpair />
+    </>
+  );
+}
+
+export function SyncScreen(): ReactElement {
+  const hasSynced = useHasSynced();
   return (
     <Screen title={text.title} back>
-      {status === 'locked' || status === 'off' ? (
-        <EmptyState icon="sync-outline" {...text[status]}>
-          {status === 'locked' ? (
-            <Button label={text.unlock} onPress={() => navigate('Purchase')} />
-          ) : (
-            <Button label={text.turnOn} onPress={() => setSyncOn(true)} />
-          )}
-        </EmptyState>
-      ) : (
-        <>
-          <SyncSummary />
-          <ShowCode />
-          <EnterCode />
-          <AppText variant="detail" tone="neutral">
-            {text.whatSyncs}
-          </AppText>
-          <Unpair />
-        </>
-      )}
+      <SyncControls />
+      {hasSynced && <ConfirmedRequest text={text.remove} request={remove} />}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { standIn } from '../../../__tests__/support/standInServer';
 import { FREE_ENTITLEMENT } from '../../../domain/tiers';
 import { stampChanges } from '../../../domain/stamps';
 import { localFiles } from '../../../shared/services/files/localFileStore';
+import { readBackup, readIndex } from '../../backups/backupFiles';
 import { useEntitlement } from '../../billing/entitlementStore';
 import { useIsLive } from '../../live/liveGate';
 import { loadSettings } from '../../persistence/settingsStore';
@@ -35,9 +36,15 @@ export async function relaunch(stored?) {
 }
 
 /** An edit that another device has sent. */
-export function editElsewhere(id, change) {
+export function editElsewhere(id, change, time = Date.now() + standIn.clockLeadMs) {
   const theirs = standIn.wedding(id);
-  standIn.put(stampChanges(theirs, change(theirs), new Date()));
+  standIn.put(stampChanges(theirs, change(theirs), new Date(time)));
+}
+
+/** Oldest first. */
+export async function backupsOf(id) {
+  const { entries } = await readIndex(id);
+  return Promise.all([...entries].reverse().map(async (entry) => (await readBackup(id, entry)).value));
 }
 
 export function addWedding(fields = {}) {

@@ -4,14 +4,22 @@ import { addTracks, removeMoment, updateMoment, updateTrack, updateWedding } fro
 import { allTracks } from '../../../domain/records';
 import { files } from '../../../shared/services/files';
 import { checkTrackAudio } from '../../../music/track-audio';
-import { readBackup, readIndex } from '../../backups/backupFiles';
 import { deleteWedding } from '../../weddings/deletions';
 import { useSettings } from '../../persistence/settingsStore';
 import { editWedding } from '../../weddings/weddingEdits';
 import { getWedding } from '../../weddings/weddingsStore';
 import { setSyncOn } from '../syncActions';
 import { syncNow } from '../watchSync';
-import { addSyncedWedding, duringNext, editElsewhere, momentNames, pass, problem, puts } from './device';
+import {
+  addSyncedWedding,
+  backupsOf,
+  duringNext,
+  editElsewhere,
+  momentNames,
+  pass,
+  problem,
+  puts,
+} from './device';
 
 jest.mock('../../../music/track-audio', () => ({
   checkTrackAudio: jest.fn(async ({ source }) => (source === 'original' ? 'needsDownload' : 'missing')),
@@ -19,10 +27,7 @@ jest.mock('../../../music/track-audio', () => ({
 
 const statesOf = (id) => allTracks(getWedding(id)).map(({ offlineState }) => offlineState);
 
-async function latestBackup(id) {
-  const [entry] = (await readIndex(id)).entries;
-  return (await readBackup(id, entry)).value;
-}
+const latestBackup = async (id) => (await backupsOf(id)).at(-1);
 
 test('another device’s weddings arrive, and the first becomes the active one', async () => {
   const weddings = Array.from({ length: 60 }, () => standIn.put(aWedding({ moments: [aMoment()] })));
@@ -82,6 +87,27 @@ describe('offline state', () => {
     expect(statesOf(id)).toEqual(['missing', 'ready', 'ready', 'missing', 'needsDownload']);
     expect(checkTrackAudio).toHaveBeenCalledTimes(3);
   });
+});
+
+test('what a device measured is never sent or taken, and goes when the track gets other audio', async () => {
+  const sound = { loudnessLufs: -14, firstSoundMs: 1, musicStartMs: 2, musicEndMs: 3000 };
+  const tracks = [aTrack({ sound }), aTrack({ sound })];
+  const { id, moments } = await addSyncedWedding({ moments: [aMoment({ tracks })] });
+  expect(JSON.stringify(standIn.wedding(id))).not.toContain('loudnessLufs');
+  editElsewhere(id, updateTrack(moments[0].id, tracks[0].id, { title: 'Renamed' }));
+  editElsewhere(id, updateTrack(moments[0].id, tracks[1].id, { sourceId: 'audio/other.wav' }));
+  editElsewhere(id, addTracks(moments[0].id, [aTrack({ sound })]));
+  await syncNow();
+  expect(allTracks(getWedding(id)).map((track) => track.sound)).toEqual([sound, null, null]);
+});
+
+test('a wedding that is over a limit on the server is named, is fetched once, and is not taken', async () => {
+  const { id } = standIn.put(aWedding({ moments: Array.from({ length: 101 }, () => aMoment()) }));
+  setSyncOn(true);
+  await pass(100_000);
+  expect(getWedding(id)).toBeUndefined();
+  expect(problem()).toEqual({ code: 'wedding_too_large', weddingName: 'Our Day', limit: 'moments' });
+  expect(standIn.calls().filter((call) => call.endsWith(id))).toHaveLength(1);
 });
 
 describe('a delete from another device', () => {

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { aWedding } from '../../../__tests__/support/fixtures';
 import { standIn } from '../../../__tests__/support/standInServer';
 import { removeMoment, updateMoment, updateWedding } from '../../../domain/changes';
+import { latestStamp } from '../../../domain/stamps';
 import { api } from '../../../shared/services/api';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { keyValue } from '../../../shared/services/key-value';
@@ -9,7 +10,8 @@ import { deleteWedding } from '../../weddings/deletions';
 import { editWedding } from '../../weddings/weddingEdits';
 import { getWedding, getWeddings } from '../../weddings/weddingsStore';
 import { saveNow } from '../../persistence/writeQueue';
-import { leaveGroup, startAgain } from '../syncActions';
+import { leaveGroup, removeFromServer, startAgain } from '../syncActions';
+import { useLedger } from '../syncState';
 import { syncNow } from '../watchSync';
 import { addSyncedWedding, editElsewhere, momentNames, pass, problem, relaunch } from './device';
 
@@ -110,4 +112,83 @@ test('unpairing sends the last edits first', async () => {
   editWedding(id, updateWedding({ name: 'Ours' }));
   await leaveGroup();
   expect(standIn.calls().slice(-2)).toEqual([`PUT /weddings/${id}`, 'POST /sync-group/leave']);
+});
+
+describe('a server restored from an older copy', () => {
+  test('gets back the edits, weddings and deletes that it lost', async () => {
+    const { id, moments } = await addSyncedWedding();
+    const deleted = await addSyncedWedding({ name: 'Deleted' });
+    const older = new Map(standIn.stored);
+    await pass(5000);
+    editElsewhere(id, updateMoment(moments[0].id, { name: 'Theirs' }));
+    editWedding(id, removeMoment(moments[2].id));
+    await deleteWedding(deleted.id);
+    await addSyncedWedding({ name: 'New' });
+
+    standIn.stored = older;
+    await pass(5000);
+    editElsewhere(id, updateMoment(moments[1].id, { name: 'Since' }));
+    await pass(30_000);
+    const onServer = [...standIn.stored.values()].flatMap(({ wedding }) => wedding ?? []);
+    expect([namesOf(getWeddings()), namesOf(onServer)]).toEqual(Array(2).fill(['New', 'Our Day']));
+    expect([getWedding(id), standIn.wedding(id)].map(momentNames)).toEqual(
+      Array(2).fill(['Theirs', 'Since']),
+    );
+  });
+
+  test('is not confused with a pairing that brings a deleted wedding back', async () => {
+    const wedding = await addSyncedWedding();
+    await deleteWedding(wedding.id);
+    await pass(5000);
+    standIn.put(wedding);
+    await syncNow();
+    expect(getWedding(wedding.id).name).toBe('Our Day');
+  });
+});
+
+test('a device that last synced in format 1 takes the fields that it could not see', async () => {
+  const { id, moments } = await addSyncedWedding();
+  editElsewhere(id, updateMoment(moments[0].id, { volumeDb: -6 }));
+  editElsewhere(id, updateMoment(moments[1].id, { matchLoudness: true }));
+  await syncNow();
+  const agreed = { [id]: latestStamp(getWedding(id)) };
+  await pass(2000);
+  editWedding(id, updateMoment(moments[1].id, { note: 'Unsent' }));
+  await saveNow();
+  const { data } = JSON.parse(storedNow()[`wedding:${id}`], (key, value) =>
+    /^(volumeDb|matchLoudness|closeGaps|fileName|sound|editedAt)$/.test(key) ? undefined : value,
+  );
+  const ledger = {
+    isOn: true,
+    installId: 'old',
+    cursor: new Date().toISOString(),
+    agreed,
+    unsentDeletes: [],
+  };
+  localFiles.reset();
+  await relaunch({
+    [`wedding:${id}`]: JSON.stringify({ version: 1, data }),
+    sync: JSON.stringify({ version: 1, data: ledger }),
+  });
+  for (const wedding of [getWedding(id), standIn.wedding(id)])
+    expect(wedding.moments).toMatchObject([{ volumeDb: -6 }, { matchLoudness: true, note: 'Unsent' }, {}]);
+});
+
+describe('removing the weddings from the server', () => {
+  test('takes their last edits first, keeps them here, and sends nothing more', async () => {
+    const { id } = await addSyncedWedding();
+    editElsewhere(id, updateWedding({ name: 'Theirs' }));
+    await removeFromServer();
+    editWedding(id, updateWedding({ date: '2030-06-01' }));
+    await pass(120_000);
+    expect([standIn.calls().at(-1), standIn.stored.size]).toEqual(['DELETE /sync-group', 0]);
+    expect([getWedding(id).name, await localFiles.list('sync')]).toEqual(['Theirs', []]);
+  });
+
+  test('changes nothing if the server does not answer', async () => {
+    await addSyncedWedding();
+    standIn.failure = 'network';
+    await expect(removeFromServer()).rejects.toMatchObject({ code: 'unreachable' });
+    expect([useLedger.getState().isOn, standIn.stored.size]).toEqual([true, 1]);
+  });
 });
