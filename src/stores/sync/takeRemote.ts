@@ -5,7 +5,7 @@ import type { TrackRef, Wedding } from '../../domain/schemas';
 import { isSameVersion, isSynced, mapRecords } from '../../domain/syncCopies';
 import { findPassedLimit } from '../../domain/weddingLimits';
 import { syncText } from '../../i18n/sync';
-import { checkTrackAudio } from '../../music/track-audio';
+import { checkTrackAudio, readTrackSound } from '../../music/track-audio';
 import { showToast } from '../../shared/services/toast';
 import { backUpWedding } from '../backups/backupFiles';
 import { updateSettings, useSettings } from '../persistence/settingsStore';
@@ -27,7 +27,11 @@ async function withNewAudioChecked(theirs: Wedding, turn: Turn): Promise<Wedding
     const own = known.get(track.id);
     if (own && audioKey(own) === audioKey(track)) continue;
     await turn();
-    checked.set(track.id, { offlineState: await checkTrackAudio(track).catch(() => 'missing' as const) });
+    const offlineState = await checkTrackAudio(track).catch(() => 'missing' as const);
+    checked.set(track.id, {
+      offlineState,
+      sound: offlineState === 'ready' ? await readTrackSound(track).catch(() => null) : null,
+    });
   }
   return mapRecords(theirs, (record) => ({ ...record, ...checked.get(record.id) }));
 }
