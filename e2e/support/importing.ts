@@ -20,17 +20,26 @@ export function savedTracks(page: Page): Promise<TrackRef[]> {
   });
 }
 
-/** The paths of the files in one audio folder of the browser's app storage. */
-export function storedAudioPaths(page: Page, folder = 'audio'): Promise<string[]> {
+/** The path and size of each file in one folder of the browser's app storage. */
+function storedFiles(page: Page, folder: string): Promise<{ path: string; size: number }[]> {
   return page.evaluate(async (prefix) => {
     if (!(await indexedDB.databases()).some(({ name }) => name === 'wedding-music-files')) return [];
     const opening = indexedDB.open('wedding-music-files');
     await new Promise((resolve) => opening.addEventListener('success', resolve));
-    const listing = opening.result.transaction('files-v1').objectStore('files-v1').getAllKeys();
-    await new Promise((resolve) => listing.addEventListener('success', resolve));
-    return (listing.result as string[]).filter((path) => path.startsWith(prefix));
+    const store = opening.result.transaction('files-v1').objectStore('files-v1');
+    const [paths, blobs] = [store.getAllKeys(), store.getAll()];
+    await new Promise((resolve) => blobs.addEventListener('success', resolve));
+    return (paths.result as string[])
+      .map((path, index) => ({ path, size: blobs.result[index].size }))
+      .filter(({ path }) => path.startsWith(prefix));
   }, `${folder}/`);
 }
+
+export const storedAudioPaths = async (page: Page, folder = 'audio'): Promise<string[]> =>
+  (await storedFiles(page, folder)).map(({ path }) => path);
+
+export const storedAudioBytes = async (page: Page): Promise<number> =>
+  (await storedFiles(page, 'audio')).reduce((total, { size }) => total + size, 0);
 
 /** The opening bytes of a file in the browser's app storage. */
 export async function storedBytes(page: Page, path: string, length: number): Promise<Buffer> {
