@@ -1,9 +1,10 @@
 // Compressed files made by FFmpeg. What the player is given must match FFmpeg's own decoding, sample for sample.
 import { execFileSync } from 'node:child_process';
 import { readFileSync, truncateSync, statSync, writeFileSync } from 'node:fs';
+import { basename } from 'node:path';
 
 import { findFfmpeg } from '../scripts/support/programs';
-import { chooseFiles, savedTracks, storedBytes } from './support/importing';
+import { chooseFiles, savedTracks, storedAudioPaths, storedBytes } from './support/importing';
 import { addMoment, button, createWedding, row } from './support/steps';
 import { expect, test } from './support/test';
 
@@ -11,7 +12,12 @@ const ffmpegPath = findFfmpeg();
 test.skip(!ffmpegPath, 'needs FFmpeg');
 
 const ffmpeg = (...args: string[]) =>
-  execFileSync(ffmpegPath, ['-v', 'error', ...args], { maxBuffer: 2 ** 28 });
+  execFileSync(ffmpegPath, ['-v', 'fatal', ...args], { maxBuffer: 2 ** 28 });
+const decode = (path: string) =>
+  new Float32Array(Uint8Array.from(ffmpeg('-i', path, '-f', 'f32le', '-')).buffer);
+const peakOf = (samples: Float32Array) =>
+  samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
+const MP3_STEP_DB = 20 * Math.log10(2 ** 0.25);
 const MUSIC = 'aevalsrc=0.3*sin(2*PI*440*t)*sin(t)+0.02*random(0)|0.25*sin(2*PI*441*t)*gt(sin(t)\\,0)';
 
 function makeFile(name: string, options: string, seconds = 3): string {
@@ -44,26 +50,19 @@ for (const [kind, name, options, seconds] of KINDS) {
     const path = makeFile(name, options, seconds);
     await chooseFiles(page, path);
     await expect(row(page, 'Air')).toBeVisible({ timeout: 60_000 });
-    const [{ sourceId, durationMs, gainDb }] = await savedTracks(page);
+    const [{ durationMs, gainDb }] = await savedTracks(page);
     expect(Math.abs(durationMs - (seconds ?? 3) * 1000)).toBeLessThan(25);
 
-    const copy = await storedBytes(page, sourceId.replace(/\w+$/, 'play.wav'), 8_000_044);
-    const played = new Int16Array(Uint8Array.from(copy.subarray(44)).buffer);
-    // A mono file's copy has the same samples on both sides.
-    const doubling = options.includes('-ac 1') ? ['-af', 'pan=stereo|c0=c0|c1=c0'] : [];
-    const decoded = new Float32Array(
-      Uint8Array.from(ffmpeg('-i', path, ...doubling, '-f', 'f32le', '-')).buffer,
-    );
-    const gain = 10 ** (gainDb / 20);
-    const worstError = played.reduce(
-      (worst, sample, index) => Math.max(worst, Math.abs(sample / 32767 - decoded[index] * gain)),
-      0,
-    );
+    const copyPath = (await storedAudioPaths(page)).find((stored) => stored.includes('.play.'));
+    const copy = test.info().outputPath(basename(copyPath));
+    writeFileSync(copy, await storedBytes(page, copyPath, 8_000_044));
+    const [played, decoded] = [copy, path].map(decode);
+    // An MP3 is raised in whole steps, and the player turns down what is over.
+    const inCopyDb = copyPath.endsWith('.mp3') ? Math.ceil(gainDb / MP3_STEP_DB) * MP3_STEP_DB : gainDb;
+    const gain = 10 ** (inCopyDb / 20);
     expect(played.length).toBeGreaterThan(100_000);
-    expect(worstError).toBeLessThan(0.0005);
-    expect(
-      20 * Math.log10(decoded.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0) * gain),
-    ).toBeCloseTo(-3, 1);
+    expect(peakOf(played.map((sample, index) => sample - decoded[index] * gain))).toBeLessThan(0.0005);
+    expect(20 * Math.log10(peakOf(decoded)) + gainDb).toBeCloseTo(-3, 1);
   });
 }
 

@@ -1,6 +1,5 @@
 import { importText } from '../../i18n/audioImport';
 import { isStorageFull } from '../../shared/services/files';
-import { keepAwake } from '../../shared/services/keep-awake';
 import { holdingStoredAudio } from './cleanUp';
 import type { ImportOptions } from './pacing';
 import { Refusal, type RefusalReason } from './refusal';
@@ -19,23 +18,17 @@ export class ImportError extends Error {
   }
 }
 
-let importCount = 0;
-
 /**
  * Brings a file into app storage, measured and ready to play, or rejects with an `ImportError` and leaves nothing
  * behind. If the result is not put in a wedding at once, wrap both steps in `holdingStoredAudio`.
  */
 export function importAudioFile(file: IncomingFile, options: ImportOptions = {}): Promise<ImportedAudio> {
   return holdingStoredAudio(async () => {
-    // Android stops the timers that an import waits on when its screen goes off.
-    const letSleep = keepAwake(`import-${++importCount}`);
     try {
       const { runImport } = await import('./pipeline').catch(() => Promise.reject(new Refusal('notLoaded')));
       return await inTurn(() => runImport(file, options));
     } catch (error) {
       throw new ImportError(file.name, error);
-    } finally {
-      letSleep();
     }
   });
 }

@@ -71,4 +71,3 @@ function firstSoundIn(step: Samples, start: number): number {
   while (isSilentAt(index)) index++;
   return index;
 }
-

@@ -8,7 +8,9 @@ const TYPES =
 
 /** Opens the system's picker. Empty if the user backs out. Pass each file to `files.discardOutside` when done. */
 export async function pickAudioFiles({ multiple }: { multiple: boolean }): Promise<IncomingFile[]> {
-  const { assets } = await getDocumentAsync({ type: TYPES, multiple, base64: false });
+  // Android's picker would copy every file on the main thread. iOS lends a file only for the length of that copy.
+  const copyToCacheDirectory = Platform.OS !== 'android';
+  const { assets } = await getDocumentAsync({ type: TYPES, multiple, base64: false, copyToCacheDirectory });
   return (assets ?? []).map(({ name, uri, file }) => {
     if (!file) return { name, uri };
     URL.revokeObjectURL(uri);

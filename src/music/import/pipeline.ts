@@ -1,5 +1,5 @@
 import { LIMITS } from '../../domain/limits';
-import { files, type ByteSource } from '../../shared/services/files';
+import { files, isStorageFull, type ByteSource } from '../../shared/services/files';
 import { contentHash } from './contentHash';
 import { guessExtension, openAudio } from './formats/openAudio';
 import type { AudioStream } from './formats/types';
@@ -26,7 +26,8 @@ async function allOrNothing<Result>(paths: string[], work: () => Promise<Result>
 }
 
 async function openIncoming(file: IncomingFile): Promise<ByteSource> {
-  const refuse = (): Promise<never> => Promise.reject(new Refusal('unreadable'));
+  const refuse = (error: unknown): Promise<never> =>
+    Promise.reject(new Refusal(isStorageFull(error) ? 'storageFull' : 'unreadable'));
   const { size, read } = await files.openOutsideBytes(file).catch(refuse);
   if (size === 0) throw new Refusal('empty');
   if (size > LIMITS.audioFileBytes) throw new Refusal('tooLarge');

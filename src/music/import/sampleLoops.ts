@@ -92,7 +92,7 @@ function weightedPower(samples: Float32Array, start: number, end: number, weight
   return energy / (end - start);
 }
 
-/** Weighting every sample would triple a phone's time. This share gives a song's loudness to 0.2 LU or so. */
+/** Weighting every sample would triple a phone's time. This share gives a song's loudness to about half an LU. */
 const SHARE_WEIGHTED = 1 / 8;
 const GOLDEN_RATIO = 0.618034;
 

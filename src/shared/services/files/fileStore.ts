@@ -29,6 +29,28 @@ function locateOutside({ uri }: OutsideFile): File {
   return new File(uri);
 }
 
+/** By the address that Android's picker gave. */
+const fetched = new Map<string, Promise<File>>();
+
+/** What another Android app provides may be a stream that cannot seek, so it is copied once, off the main thread. */
+async function fetchOutside(outside: OutsideFile): Promise<File> {
+  const file = locateOutside(outside);
+  if (!file.uri.startsWith('content:')) return file;
+  async function copy(): Promise<File> {
+    const draft = newDraft();
+    try {
+      await file.copy(draft);
+      return draft;
+    } catch (error) {
+      fetched.delete(file.uri);
+      discard(draft);
+      throw error;
+    }
+  }
+  if (!fetched.has(file.uri)) fetched.set(file.uri, copy());
+  return fetched.get(file.uri)!;
+}
+
 function newDraft(extension = ''): File {
   const drafts = new Directory(Paths.document, '.drafts');
   // Whatever is there at the first write was left by a run that was killed.
@@ -86,18 +108,21 @@ function bytesOf(file: File): ByteSource {
 
 export const files: FileStore = {
   write: (path, content) => publish(path, (draft) => fillWith(draft, content)),
-  copyIn: (path, file) => publish(path, (draft) => locateOutside(file).copy(draft)),
+  copyIn: (path, file) => publish(path, async (draft) => (await fetchOutside(file)).copy(draft)),
   readText: async (path) => locateExisting(path).text(),
   readBytes: async (path) => locateExisting(path).bytes(),
   openBytes: async (path) => bytesOf(locateExisting(path)),
   async openOutsideBytes(outside) {
-    const file = locateOutside(outside);
+    const file = await fetchOutside(outside);
     if (!file.exists) throw missingFileError(file.uri);
     return bytesOf(file);
   },
   async discardOutside(outside) {
     const file = locateOutside(outside);
-    if (file.uri.startsWith(Paths.cache.uri)) discard(file);
+    const copying = fetched.get(file.uri);
+    fetched.delete(file.uri);
+    if (copying) discard(await copying);
+    else if (file.uri.startsWith(Paths.cache.uri)) discard(file);
   },
   lend: async (path) => ({ uri: locateExisting(path).uri }),
   openUri: async (path) => ({ uri: locateExisting(path).uri, close: () => undefined }),
