@@ -1,9 +1,7 @@
 import { z } from 'zod';
-import { audioKey } from '../../domain/replaceAudio';
+import { audioKey, type AudioAddress } from '../../domain/replaceAudio';
 import { decodeEnvelope, encodeEnvelope } from '../../domain/storedFormat';
 import { files } from '../../shared/services/files';
-
-type AudioAddress = Parameters<typeof audioKey>[0];
 
 const FOLDER = 'own-copies';
 /** File systems allow 255 bytes. */

@@ -1,5 +1,6 @@
 import { audioOf } from '../../domain/backupIndex';
 import { allTracks } from '../../domain/records';
+import { files } from '../../shared/services/files';
 import { tabs } from '../../shared/services/tabs';
 import { removeAudioExcept } from '../../music/track-audio';
 import { useIsLive, whenNotLive } from '../live/liveGate';
@@ -8,6 +9,9 @@ import { useStorageHealth } from '../persistence/storageHealth';
 import { getWeddings } from '../weddings/weddingsStore';
 import { saveNow } from '../persistence/writeQueue';
 import { listBackedUpWeddings, readIndex } from './backupFiles';
+
+/** Where a wedding file's songs wait for import, one at a time. */
+export const UNPACKING_FOLDER = 'unpacking';
 
 type AudioInUse = ReturnType<typeof audioOf>;
 
@@ -39,7 +43,12 @@ export async function cleanUpAudio(): Promise<void> {
   await removeAudioExcept(findAudioInUse).catch(() => undefined);
 }
 
+/** What an app that was killed while opening a wedding file left behind. */
+async function cleanUpUnpacking(): Promise<void> {
+  for (const path of await files.list(UNPACKING_FOLDER)) if (await tabs.isAlone()) await files.remove(path);
+}
+
 export function startAudioCleanUp(): () => void {
-  const timer = setTimeout(() => void cleanUpAudio());
+  const timer = setTimeout(() => void Promise.allSettled([cleanUpUnpacking(), cleanUpAudio()]));
   return () => clearTimeout(timer);
 }

@@ -17,8 +17,8 @@ export function onWeddingDeleted(listener: (wedding: Wedding) => void): () => vo
   return () => void listeners.delete(listener);
 }
 
-/** Runs a delete only when a backup holds the wedding exactly as it then is. */
-async function afterBackup(
+/** Runs a delete or a replace only when a backup holds the wedding exactly as it then is. */
+export async function afterBackup(
   weddingId: string,
   trigger: BackupTrigger,
   remove: (wedding: Wedding) => EditResult,

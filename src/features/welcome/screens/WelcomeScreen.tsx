@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { commonText } from '../../../i18n/common';
+import { weddingFileText } from '../../../i18n/weddingFile';
 import { welcomeText as text } from '../../../i18n/welcome';
-import { AppText, Button, Row, Screen, Touchable } from '../../../shared/components';
+import { AppText, Button, ButtonRow, Row, Screen, Touchable } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
 import { startDemo } from '../../../stores/weddings/demo';
 
@@ -20,7 +21,15 @@ export function WelcomeScreen(): ReactElement {
       footer={
         <>
           <Button label={text.start} onPress={() => navigation.navigate('WeddingForm', { mode: 'create' })} />
-          <Button variant="quiet" icon="play" label={text.tryDemo} onPress={tryDemo} />
+          <ButtonRow>
+            <Button variant="quiet" icon="play" label={text.tryDemo} onPress={tryDemo} />
+            <Button
+              variant="quiet"
+              icon="folder-open-outline"
+              label={weddingFileText.open.title}
+              onPress={() => navigation.navigate('OpenWeddingFile')}
+            />
+          </ButtonRow>
           <Touchable onPress={openWeddings} style={styles.link}>
             <AppText variant="detail" tone="accent" centered>
               {text.alreadyPlanned}

@@ -29,6 +29,14 @@ test('a file written in parts is read back in pieces', async () => {
   expect([...(await source.read(4, 9))]).toEqual([5]);
 });
 
+test('an excerpt is a file of the same kind until it is closed', async () => {
+  await files.write('parts/a.mp3', parts([1, 2, 3, 4, 5]));
+  const { uri, close } = await files.openExcerpt('parts/a.mp3', Uint8Array.of(9), { start: 1, size: 3 });
+  expect([uri.slice(-4), ...(await new File(uri).bytes())]).toEqual(['.mp3', 9, 2, 3, 4]);
+  close();
+  expect(new File(uri).exists).toBe(false);
+});
+
 test('a write that fails keeps the old content and leaves no draft', async () => {
   await files.write('full/a.bin', 'old');
   const error = await files

@@ -1,0 +1,63 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { TrackRef } from '../../../domain/schemas';
+import { latestStamp } from '../../../domain/stamps';
+import { weddingFileText } from '../../../i18n/weddingFile';
+import { ImportError } from '../../../music/import';
+import { useLongWork, type LongWork, type WorkOptions } from '../../../shared/hooks/useLongWork';
+import { useQuestion, type Question } from '../../../shared/hooks/useQuestion';
+import { pickDocument } from '../../../shared/services/documents';
+import { files, isStorageFull, type OutsideFile } from '../../../shared/services/files';
+import { findEarlierCopy, openWeddingFile } from '../../../stores/wedding-file/open';
+import { readWeddingFile, WeddingFileError } from '../../../stores/wedding-file/read';
+
+const text = weddingFileText.refusals;
+
+export type EarlierCopyQuestion = Question<{ name: string; isNewer: boolean }, 'replace' | 'keep'>;
+
+interface Opening extends Omit<LongWork, 'run'> {
+  /** The wedding's name, once the file has been read. */
+  name: string | undefined;
+  question: EarlierCopyQuestion | null;
+  choose: () => void;
+}
+
+function describeFailure(error: unknown): string {
+  if (error instanceof WeddingFileError) return error.message;
+  if (error instanceof ImportError) return error.reason === 'storageFull' ? text.full : error.message;
+  return isStorageFull(error) ? text.full : text.unreadable;
+}
+
+/** Opens the picker at once, and then the file that is chosen. */
+export function useOpening(onOpened: (id: string, damaged: TrackRef[]) => void): Opening {
+  const { run, ...work } = useLongWork(describeFailure);
+  const [question, ask] = useQuestion<EarlierCopyQuestion['subject'], 'replace' | 'keep'>();
+  const [name, setName] = useState<string>();
+
+  async function open(picked: OutsideFile, options: WorkOptions): Promise<void> {
+    setName(undefined);
+    const file = await readWeddingFile(picked);
+    setName(file.wedding.name);
+    const ours = await findEarlierCopy(file);
+    const answer = ours
+      ? await ask({ name: ours.name, isNewer: latestStamp(ours) > latestStamp(file.wedding) }, options.signal)
+      : 'keep';
+    if (answer === null) return;
+    const { id, damaged } = await openWeddingFile(file, answer === 'replace', options);
+    if (!options.signal.aborted) onOpened(id, damaged);
+  }
+
+  function choose(): void {
+    pickDocument().then(
+      (picked) =>
+        picked &&
+        run((options) =>
+          open(picked, options).finally(() => files.discardOutside(picked).catch(() => undefined)),
+        ),
+      (error: unknown) => run(() => Promise.reject(error)),
+    );
+  }
+
+  const start = useEffectEvent(choose);
+  useEffect(() => start(), []);
+  return { ...work, name, question, choose };
+}

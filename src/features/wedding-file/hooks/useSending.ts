@@ -1,0 +1,41 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { weddingFileText } from '../../../i18n/weddingFile';
+import { useLongWork } from '../../../shared/hooks/useLongWork';
+import { isStorageFull } from '../../../shared/services/files';
+import { packParcel, planParcel, type Parcel } from '../../../stores/wedding-file/send';
+import { getWedding } from '../../../stores/weddings/weddingsStore';
+
+const text = weddingFileText.send;
+
+interface Sending {
+  parcel: Parcel | null;
+  fraction: number | null;
+  failure: string | null;
+  isSent: boolean;
+  send: () => void;
+}
+
+/** Sends at once if every track can travel, and otherwise waits for `send`. */
+export function useSending(weddingId: string): Sending {
+  const { fraction, failure, run } = useLongWork((error) => (isStorageFull(error) ? text.full : text.failed));
+  const [parcel, setParcel] = useState<Parcel | null>(null);
+  const [share, setShare] = useState<() => Promise<void>>();
+
+  const send = (): void =>
+    run(async (options) => {
+      if (share) return share();
+      const wedding = getWedding(weddingId);
+      if (!wedding) throw new Error('The wedding has gone');
+      const planned = parcel ?? (await planParcel(wedding));
+      setParcel(planned);
+      if (!parcel && planned.leftBehind.length > 0) return;
+      const handOver = await packParcel(planned, options);
+      if (options.signal.aborted) return;
+      setShare(() => handOver);
+      await handOver();
+    });
+
+  const start = useEffectEvent(send);
+  useEffect(() => start(), []);
+  return { parcel, fraction, failure, isSent: share !== undefined, send };
+}

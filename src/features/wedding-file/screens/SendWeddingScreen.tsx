@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { weddingFileText } from '../../../i18n/weddingFile';
+import type { ScreenProps } from '../../../navigation/routes';
+import { Button, EmptyState, Notice, Screen } from '../../../shared/components';
+import { ProgressCard } from '../../../shared/components/ProgressCard';
+import { useWedding } from '../../../stores/weddings/weddingsStore';
+import { LeftBehind } from '../components/LeftBehind';
+import { useSending } from '../hooks/useSending';
+
+const text = weddingFileText.send;
+
+export function SendWeddingScreen({ route }: ScreenProps<'SendWedding'>): ReactElement {
+  const { weddingId } = route.params;
+  const navigation = useNavigation();
+  const { parcel, fraction, failure, isSent, send } = useSending(weddingId);
+  const contents = parcel ? text.contents(parcel.songs.length, parcel.bytes) : undefined;
+  const frame = { title: text.title, subtitle: useWedding(weddingId)?.name, back: true };
+
+  if (fraction !== null || (!parcel && failure === null)) {
+    return (
+      <Screen {...frame}>
+        <ProgressCard
+          title={parcel ? text.packing : text.checking}
+          detail={contents}
+          fraction={fraction ?? 0}
+          onCancel={navigation.goBack}
+        />
+      </Screen>
+    );
+  }
+  if (failure !== null) {
+    return (
+      <Screen {...frame}>
+        <Notice tone="error" message={failure} action={{ label: text.retry, onPress: send }} />
+      </Screen>
+    );
+  }
+  if (parcel && !isSent) {
+    return (
+      <Screen
+        {...frame}
+        scroll={false}
+        footer={<Button icon="share-outline" label={text.sendAnyway} onPress={send} />}
+      >
+        <LeftBehind tracks={parcel.leftBehind} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen {...frame}>
+      <EmptyState icon="checkmark-circle-outline" title={text.ready} hint={`${contents}. ${text.howToOpen}`}>
+        <Button label={text.done} onPress={navigation.goBack} />
+        <Button variant="quiet" icon="share-outline" label={text.again} onPress={send} />
+      </EmptyState>
+    </Screen>
+  );
+}

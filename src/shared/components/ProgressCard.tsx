@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { commonText } from '../../i18n/common';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Card } from './Card';
+import { ProgressBar } from './ProgressBar';
+
+interface Props {
+  title: string;
+  detail?: string;
+  /** From 0 to 1. */
+  fraction: number;
+  onCancel: () => void;
+}
+
+export function ProgressCard({ title, detail, fraction, onCancel }: Props): ReactElement {
+  return (
+    <Card>
+      <AppText variant="subheading" aria-live="polite">
+        {title}
+      </AppText>
+      {!!detail && <AppText tone="neutral">{detail}</AppText>}
+      <ProgressBar label={title} value={fraction} />
+      <Button variant="quiet" label={commonText.cancel} onPress={onCancel} />
+    </Card>
+  );
+}

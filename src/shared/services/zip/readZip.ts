@@ -1,0 +1,47 @@
+import { unzipRaw, type ZipEntry } from 'unzipit';
+import type { ByteSource } from '../files';
+import './inflateStream';
+
+const PIECE_BYTES = 1024 ** 2;
+/** Far more than the list of a wedding's files, which is read whole. */
+const LONGEST_READ_BYTES = 16 * 1024 ** 2;
+const METHODS = { stored: 0, deflated: 8 };
+
+export interface ZippedFile {
+  name: string;
+  size: number;
+  /** False if it needs a password, or a method of compression other than the usual one. */
+  isReadable: boolean;
+  /** Rejects if the file is not exactly `size` long. */
+  pieces: () => AsyncIterable<Uint8Array>;
+}
+
+async function* piecesOf(entry: ZipEntry): AsyncIterable<Uint8Array> {
+  const reader = (await entry.stream({ chunkSize: PIECE_BYTES })).getReader();
+  try {
+    for (let next = await reader.read(); !next.done; next = await reader.read()) yield next.value;
+  } finally {
+    await reader.cancel().catch(() => undefined);
+  }
+}
+
+export async function startsAsZip(source: ByteSource): Promise<boolean> {
+  return String.fromCharCode(...(await source.read(0, 2))) === 'PK';
+}
+
+/** The files that a zip lists at its end. Rejects if that list is missing or damaged. */
+export async function readZip(source: ByteSource): Promise<ZippedFile[]> {
+  const { entries } = await unzipRaw({
+    getLength: async () => source.size,
+    async read(start, length) {
+      if (length > LONGEST_READ_BYTES) throw new Error('The list of files is too long');
+      return (await source.read(start, length)) as Uint8Array<ArrayBuffer>;
+    },
+  });
+  return entries.map((entry) => ({
+    name: entry.name,
+    size: entry.size,
+    isReadable: !entry.encrypted && Object.values(METHODS).includes(entry.compressionMethod),
+    pieces: () => piecesOf(entry),
+  }));
+}

@@ -1,0 +1,261 @@
+import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, zipSync } from 'fflate';
+import { randomUUID } from 'node:crypto';
+import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
+import { addTracks, removeMoment, removeTrack, updateMoment } from '../../../domain/changes';
+import { mergeWeddings } from '../../../domain/merge';
+import { allTracks } from '../../../domain/records';
+import type { Wedding } from '../../../domain/schemas';
+import { latestStamp } from '../../../domain/stamps';
+import { isSamePlan } from '../../../domain/weddingFile';
+import { storedPathOf } from '../../../music/track-audio';
+import { joinBytes } from '../../../shared/services/files';
+import { localFiles } from '../../../shared/services/files/localFileStore';
+import { copyDisk, DISK_FULL, failWrites, openWith } from '../../__tests__/support/device';
+import { cleanUpAudio } from '../../backups/audioCleanUp';
+import { findLatestBackup } from '../../backups/restore';
+import { recheckReadiness } from '../../music/readiness';
+import { saveNow } from '../../persistence/writeQueue';
+import { deleteWedding } from '../../weddings/deletions';
+import { editWedding } from '../../weddings/weddingEdits';
+import { getWedding, getWeddings } from '../../weddings/weddingsStore';
+import { findEarlierCopy } from '../open';
+import { planParcel } from '../send';
+import { importedTrack, open, read, sent } from './transfer';
+
+// As on Hermes.
+Reflect.deleteProperty(globalThis, 'DecompressionStream');
+
+const NAMES = ['01 Entrée - Zoë AC DC - Sam.wav', '02 Entrée - Air.wav', '03 Signing - Joy.wav'];
+const states = () =>
+  getWeddings()
+    .flatMap(allTracks)
+    .map(({ offlineState }) => offlineState);
+const ALL_READY = ['ready', 'ready', 'ready', 'ready'];
+
+let wedding: Wedding;
+let zip: Uint8Array;
+
+beforeAll(async () => {
+  await openWith();
+  const ours = await importedTrack({ title: 'Zoë AC/DC', hz: 400 }, { artist: 'Sam', trimStartMs: 100 });
+  const [air, joy] = [
+    await importedTrack({ title: 'Air', hz: 600 }),
+    await importedTrack({ title: 'Joy', hz: 800 }),
+  ];
+  const download = { id: 'joy', path: joy.sourceId, durationMs: joy.durationMs, peakDbfs: -9, gainDb: 6 };
+  await localFiles.write('originals/joy.json', JSON.stringify({ version: 1, data: download }));
+  const original = { ...joy, source: 'original', sourceId: 'joy' } as const;
+  wedding = aWedding({
+    moments: [
+      aMoment({ name: 'Entrée', tracks: [ours, air] }),
+      aMoment({ name: 'Signing', crossfadeSec: 4, tracks: [original, { ...air, id: randomUUID() }] }),
+    ],
+  });
+  zip = await sent(wedding);
+});
+
+beforeEach(() => openWith());
+
+const withMembers = (change: (members: Record<string, Uint8Array>) => void) => {
+  const members = unzipSync(zip);
+  change(members);
+  return zipSync(members, { level: 0 });
+};
+
+const withManifest = (change: (manifest) => void) =>
+  withMembers((members) => {
+    const manifest = JSON.parse(strFromU8(members['wedding.json']));
+    change(manifest);
+    members['wedding.json'] = strToU8(JSON.stringify(manifest));
+  });
+
+/** Deflated, with data descriptors. */
+function zippedAgain(namesOf: (name: string) => string[]) {
+  const parts = [];
+  const again = new Zip((_, part) => parts.push(part));
+  for (const [name, bytes] of Object.entries(unzipSync(zip)).reverse()) {
+    for (const newName of namesOf(name)) {
+      const entry = new ZipDeflate(newName);
+      again.add(entry);
+      entry.push(newName.includes('._') ? strToU8('attributes') : bytes, true);
+    }
+  }
+  again.end();
+  return joinBytes(parts);
+}
+
+/** Sets a field of a member's entry in the list at the zip's end. */
+function withListed(name: string, offset: number, value: number, bytes: number) {
+  const changed = Buffer.from(zippedAgain((same) => [same]));
+  changed.writeUIntLE(value, changed.lastIndexOf(name) - 46 + offset, bytes);
+  return Uint8Array.from(changed);
+}
+
+test('the file is a plain zip with each song once, named in playing order', () => {
+  expect(Object.keys(unzipSync(zip))).toEqual(['wedding.json', ...NAMES]);
+});
+
+test.each([
+  ['as it was sent', () => zip],
+  [
+    'zipped again on a Mac',
+    () => zippedAgain((name) => [`Día/${name}`.normalize('NFD'), `__MACOSX/Día/._${name}`]),
+  ],
+  [
+    'zipped again on Windows, with backslashes and a legacy code page',
+    () => {
+      const again = Buffer.from(zippedAgain((name) => [`2027 Day\\${name.replace(/[éë]/g, '~')}`]));
+      return Uint8Array.from(
+        Buffer.from(again.toString('latin1').replaceAll('Entr~e', 'Entr\x82e'), 'latin1'),
+      );
+    },
+  ],
+])('it opens ready to play %s, and survives the clean-up', async (_, make) => {
+  expect(await open(make())).toEqual({ id: wedding.id, damaged: [] });
+  expect(isSamePlan(getWedding(wedding.id), wedding)).toBe(true);
+  await cleanUpAudio();
+  await recheckReadiness();
+  expect(states()).toEqual(ALL_READY);
+  expect(await localFiles.list('unpacking')).toEqual([]);
+});
+
+test('an opened wedding can be sent on whole', async () => {
+  await open(zip);
+  const onward = await sent(getWedding(wedding.id));
+  await openWith();
+  await open(onward);
+  expect(states()).toEqual(ALL_READY);
+});
+
+test('the tracks that cannot travel are known beforehand', async () => {
+  const tracks = [
+    aTrack({ source: 'streaming', sourceId: 'sample-library:canon-in-d' }),
+    aTrack({ source: 'original', sourceId: 'joy' }),
+    aTrack({ sourceId: 'backups/private.json' }),
+  ];
+  await localFiles.write('backups/private.json', 'Not music');
+  const parcel = await planParcel(aWedding({ moments: [aMoment({ tracks })] }));
+  expect(parcel).toMatchObject({ songs: [], leftBehind: tracks.map(({ id }) => ({ id })) });
+});
+
+test.each([
+  ['cut off', () => zip.slice(0, -30), /end was cut off/],
+  ['empty', () => new Uint8Array(0), /end was cut off/],
+  ['no zip', () => strToU8('{"version":2}'), /not a wedding file/],
+  [
+    'a zip of something else',
+    () => withMembers((members) => delete members['wedding.json']),
+    /holds no wedding/,
+  ],
+  ...['../a.wav', 'a\\..\\..\\b', '/etc/a', 'C:\\a'].map((path) => [
+    `holding ${path}`,
+    () => withMembers((members) => (members[path] = strToU8('x'))),
+    /lead outside itself/,
+  ]),
+  ['from a newer version', () => withManifest((manifest) => (manifest.version = 999)), /newer version/],
+  [
+    'damaged in its wedding',
+    () => withManifest(({ payload }) => (payload.name = '')),
+    /wedding in this file is damaged/,
+  ],
+  [
+    '101 moments',
+    () => withManifest(({ payload }) => (payload.moments = Array(101).fill(payload.moments[0]))),
+    /up to 100 moments/,
+  ],
+  [
+    '3,001 tracks',
+    () =>
+      withManifest(
+        ({ payload: { moments } }) => (moments[0].tracks = Array(3001).fill(moments[0].tracks[0])),
+      ),
+    /up to 3,000 tracks/,
+  ],
+  [
+    'holding a song of over 1 GB',
+    () => withListed(NAMES[2], 24, 1024 ** 3 + 1, 4),
+    /Joy.wav” is too large.*1 GB/,
+  ],
+  ['holding a running order of over 10 MB', () => withListed('wedding.json', 24, 11 * 1024 ** 2, 4), /10 MB/],
+  ['locked', () => withListed(NAMES[2], 8, 1, 2), /needs a password/],
+])('a file that is %s is refused by cause, and leaves nothing', async (_, make, message) => {
+  const before = copyDisk();
+  await expect(open(make())).rejects.toThrow(message);
+  expect([copyDisk(), getWeddings()]).toEqual([before, []]);
+});
+
+test.each([
+  ['damaged', () => withMembers((members) => (members[NAMES[2]][5000] ^= 1))],
+  ['taken out', () => withMembers((members) => delete members[NAMES[2]])],
+  ['longer than its entry says', () => withListed(NAMES[2], 24, 100, 4)],
+])('a song that is %s is named and never played, and the rest opens', async (_, make) => {
+  expect((await open(make())).damaged).toMatchObject([{ title: 'Joy' }]);
+  expect(states()).toEqual(['ready', 'ready', 'needsDownload', 'ready']);
+  expect((await localFiles.list('audio')).filter((path) => /^audio\/\w+\.wav$/.test(path))).toHaveLength(2);
+});
+
+test('a song whose tags were edited in the folder still plays', async () => {
+  const tag = strToU8('LIST\x04\0\0\0INFO');
+  await open(withMembers((members) => (members[NAMES[1]] = joinBytes([members[NAMES[1]], tag]))));
+  expect(states()).toEqual(ALL_READY);
+});
+
+test('a cancel or a full disk after the first song leaves nothing', async () => {
+  const before = copyDisk();
+  const controller = new AbortController();
+  const onProgress = (done: number) => done > 0.3 && controller.abort();
+  await expect(open(zip, { signal: controller.signal, onProgress })).rejects.toThrow('stopped');
+  expect(copyDisk()).toEqual(before);
+
+  failWrites(new RegExp(wedding.moments[0].tracks[1].sourceId), DISK_FULL);
+  await expect(open(zip)).rejects.toThrow('storage is full');
+  expect([copyDisk(), getWeddings()]).toEqual([before, []]);
+});
+
+test('on a paired device it fills in the audio, and is no edit', async () => {
+  await openWith(wedding);
+  expect(await findEarlierCopy(await read(zip))).toBeNull();
+  await open(zip);
+  expect(states()).toEqual(ALL_READY);
+  expect(latestStamp(getWedding(wedding.id))).toBe(latestStamp(wedding));
+  expect(await storedPathOf(wedding.moments[1].tracks[0])).toMatch(/^audio\//);
+});
+
+describe('a second opening', () => {
+  let changed: Wedding;
+  beforeEach(async () => {
+    await open(zip);
+    const [first, second] = wedding.moments;
+    editWedding(wedding.id, removeMoment(second.id));
+    editWedding(wedding.id, removeTrack(first.id, first.tracks[0].id));
+    editWedding(wedding.id, addTracks(first.id, [aTrack()]));
+    editWedding(wedding.id, updateMoment(first.id, { note: 'Mine' }));
+    await recheckReadiness();
+    changed = getWedding(wedding.id);
+  });
+
+  test('replaces the earlier copy after a backup, and wins on a paired device', async () => {
+    expect(await findEarlierCopy(await read(zip))).toBe(changed);
+    await open(zip, { replaces: true });
+    expect(states()).toEqual(ALL_READY);
+    expect(isSamePlan(mergeWeddings(changed, getWedding(wedding.id)), wedding)).toBe(true);
+    expect(await findLatestBackup(wedding.id)).toMatchObject({ trigger: 'preReplace', payload: changed });
+    expect(await findEarlierCopy(await read(zip))).toBeNull();
+  });
+
+  test('keeps the earlier copy when told to, or when its backup fails', async () => {
+    await open(zip);
+    failWrites(/^backups\//);
+    await expect(open(zip, { replaces: true })).rejects.toThrow('Nothing was replaced');
+    expect(getWeddings()).toEqual([changed]);
+  });
+
+  test('after a delete uses an id that sync has not seen deleted, the same one each time', async () => {
+    await deleteWedding(wedding.id);
+    await saveNow();
+    const { id } = await open(zip);
+    expect(id).not.toBe(wedding.id);
+    expect((await open(zip)).id).toBe(id);
+    expect(states()).toEqual(ALL_READY);
+  });
+});

@@ -1,0 +1,64 @@
+import { LIMITS } from '../../domain/limits';
+import { allTracks } from '../../domain/records';
+import { audioKey } from '../../domain/replaceAudio';
+import type { Wedding } from '../../domain/schemas';
+import { decodeManifest, findManifest, leadsOutside, songFinder, type Song } from '../../domain/weddingFile';
+import { weddingFileText } from '../../i18n/weddingFile';
+import { decodeText } from '../../shared/services/documents';
+import { files, joinBytes, type OutsideFile } from '../../shared/services/files';
+import type { ZippedFile } from '../../shared/services/zip/readZip';
+import { describeLimit } from '../../shared/utils/describeLimit';
+
+const text = weddingFileText.refusals;
+
+/** Its message is for the user, and names the cause. */
+export class WeddingFileError extends Error {}
+
+export interface WeddingFile {
+  wedding: Wedding;
+  /** A song has no `zipped` if it was taken out of the folder. */
+  songs: (Song & { zipped: ZippedFile | undefined })[];
+}
+
+function refuse(message: string): never {
+  throw new WeddingFileError(message);
+}
+
+async function listZipped(file: OutsideFile): Promise<ZippedFile[]> {
+  const { readZip, startsAsZip } = await import('../../shared/services/zip/readZip');
+  const source = await files.openOutsideBytes(file);
+  if (!(await startsAsZip(source))) refuse(source.size === 0 ? text.cutOff : text.notZip);
+  return readZip(source).catch(() => refuse(text.cutOff));
+}
+
+async function readText(zipped: ZippedFile): Promise<string> {
+  const pieces: Uint8Array[] = [];
+  for await (const piece of zipped.pieces()) pieces.push(piece);
+  return decodeText(joinBytes(pieces));
+}
+
+/** Checks all that can be checked without unpacking the music. It writes nothing. */
+export async function readWeddingFile(file: OutsideFile): Promise<WeddingFile> {
+  const entries = await listZipped(file);
+  if (entries.some(leadsOutside)) refuse(text.leadsOutside);
+  const manifest = findManifest(entries) ?? refuse(text.noWedding);
+  if (!manifest.isReadable) refuse(text.locked);
+  if (manifest.size > LIMITS.backupFileBytes) refuse(text.planTooLarge(LIMITS.backupFileBytes));
+
+  const decoded = decodeManifest(await readText(manifest).catch(() => ''));
+  if (!decoded.ok) {
+    const { reason } = decoded;
+    refuse(reason === 'damaged' || reason === 'newer' ? text[reason] : text.overLimit(describeLimit(reason)));
+  }
+  const wedding = { ...decoded.value.payload, isDemo: false };
+  const unpacked = new Set(allTracks(wedding).map(audioKey));
+  const findSong = songFinder(entries, manifest);
+  const songs = decoded.value.songs
+    .filter((song) => unpacked.delete(audioKey(song)))
+    .map((song) => ({ ...song, zipped: findSong(song) }));
+  for (const { name, zipped } of songs) {
+    if (zipped && !zipped.isReadable) refuse(text.locked);
+    if (zipped && zipped.size > LIMITS.audioFileBytes) refuse(text.songTooLarge(name, LIMITS.audioFileBytes));
+  }
+  return { wedding, songs };
+}

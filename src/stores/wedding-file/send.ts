@@ -1,0 +1,81 @@
+import { allTracks } from '../../domain/records';
+import { audioKey } from '../../domain/replaceAudio';
+import type { TrackRef, Wedding } from '../../domain/schemas';
+import { toShared } from '../../domain/syncCopies';
+import { encodeManifest, MANIFEST_NAME, type Song } from '../../domain/weddingFile';
+import { weddingFileText as text } from '../../i18n/weddingFile';
+import { demoAudio } from '../../music/bundled';
+import { checkStoredAudio } from '../../music/import';
+import { createCheckpoint, type ImportOptions } from '../../music/import/pacing';
+import { hashOf } from '../../music/stored-files';
+import { storedPathOf } from '../../music/track-audio';
+import { fileNameFrom, prepareDocument } from '../../shared/services/documents';
+import { files } from '../../shared/services/files';
+
+export interface Parcel {
+  wedding: Wedding;
+  songs: { song: Song; path: string }[];
+  bytes: number;
+  /** The tracks whose audio this device cannot hand on. */
+  leftBehind: TrackRef[];
+}
+
+async function findAudio(track: TrackRef): Promise<{ path: string; hash: string | null } | null> {
+  const imported = await storedPathOf(track);
+  const demoId = demoAudio.idOf(track.sourceId);
+  if (imported === null) {
+    return demoId && (await demoAudio.tryToKeep(demoId))
+      ? { path: demoAudio.pathOf(demoId), hash: null }
+      : null;
+  }
+  // A track's address may have come from a backup, so only imported audio is ever sent.
+  return (await checkStoredAudio(imported)) ? { path: imported, hash: hashOf(imported) } : null;
+}
+
+/** What a wedding's file would hold. Songs are numbered in playing order, so the zip is also a plain music folder. */
+export async function planParcel(wedding: Wedding): Promise<Parcel> {
+  const parcel: Parcel = { wedding, songs: [], bytes: 0, leftBehind: [] };
+  const seen = new Set<string>();
+  const digits = Math.max(2, String(allTracks(wedding).length).length);
+  for (const moment of wedding.moments) {
+    for (const track of moment.tracks) {
+      if (seen.has(audioKey(track))) continue;
+      seen.add(audioKey(track));
+      const audio = await findAudio(track);
+      if (!audio) {
+        parcel.leftBehind.push(track);
+        continue;
+      }
+      const { path, hash } = audio;
+      const number = String(parcel.songs.length + 1).padStart(digits, '0');
+      const title = [moment.name, track.title, track.artist].filter(Boolean).join(' - ');
+      const name = `${number} ${fileNameFrom(title, path.slice(path.lastIndexOf('.')))}`;
+      const { size: bytes } = await files.openBytes(path);
+      parcel.songs.push({
+        path,
+        song: { source: track.source, sourceId: track.sourceId, name, bytes, hash },
+      });
+      parcel.bytes += bytes;
+    }
+  }
+  return parcel;
+}
+
+/** Writes the wedding file, and gives the function that hands it to the user. */
+export async function packParcel(parcel: Parcel, options: ImportOptions): Promise<() => Promise<void>> {
+  const { writeZip } = await import('../../shared/services/zip/writeZip');
+  const { wedding, songs } = parcel;
+  const manifest = encodeManifest({ payload: toShared(wedding), songs: songs.map(({ song }) => song) });
+  const members = [
+    { name: MANIFEST_NAME, text: manifest },
+    ...songs.map(({ song, path }) => ({ name: song.name, path })),
+  ];
+  const checkpoint = createCheckpoint(options);
+  let packed = 0;
+  return prepareDocument({
+    name: fileNameFrom(wedding.name, text.fileEnding),
+    mimeType: 'application/zip',
+    UTI: 'public.zip-archive',
+    pieces: writeZip(members, (bytes) => checkpoint((packed += bytes) / parcel.bytes)),
+  });
+}
