@@ -1,17 +1,13 @@
 import type { Page } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 
 import { aMoment, aTrack, aWedding } from '../src/__tests__/support/fixtures';
 import { savedTracks, watchPlayers, whatPlays } from './support/importing';
+import { addOriginal, openSource, publish } from './support/originals';
 import { openWith } from './support/seed';
-import { COMMAND, type TestServer } from './support/server';
 import {
   addMoment,
   button,
   createWedding,
-  field,
   goBack,
   goLive,
   importFiles,
@@ -20,26 +16,6 @@ import {
 } from './support/steps';
 import { expect, test } from './support/test';
 import { mp3Tone, wavTone, type ToneFile } from './support/tones';
-
-/** Short tracks, so that a whole timeline can be heard. */
-function publish({ dataDir }: TestServer, { name, buffer }: ToneFile) {
-  writeFileSync(join(dataDir, name), buffer);
-  const env = { PATH: process.env.PATH, DATA_DIR: dataDir };
-  execFileSync(process.execPath, [COMMAND, 'publish', name], { cwd: dataDir, env });
-}
-
-async function openSource(page: Page, tab: string) {
-  await button(page, 'Add Tracks').click();
-  await openTab(page, tab);
-}
-
-async function addOriginal(page: Page, title: string) {
-  await openSource(page, 'Originals');
-  await field(page, 'Search Originals').fill(title);
-  await button(page, `Download ${title}`).click();
-  await button(page, `Add ${title}`).click({ timeout: 120_000 });
-  await goBack(page);
-}
 
 async function hear(page: Page, title: string, seconds: number) {
   await expect(shown(page.getByTestId('stage'), title)).toBeVisible();
@@ -126,7 +102,7 @@ test('each kind of readiness problem has a fix that clears it', async ({ page })
   test.slow();
   const trims = { trimStartMs: 2000, trimEndMs: 9000 };
   const tracks = [
-    aTrack({ title: 'Lost', offlineState: 'missing', ...trims }),
+    aTrack({ title: 'Lost', offlineState: 'missing', durationMs: 12_000, ...trims }),
     aTrack({ title: 'Joy', source: 'original', sourceId: 'jesu-joy' }),
     aTrack({ title: 'March', source: 'streaming', sourceId: 'sample-library:wedding-march' }),
   ];
@@ -141,7 +117,7 @@ test('each kind of readiness problem has a fix that clears it', async ({ page })
     const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, name).click()]);
     await chooser.setFiles(file);
   }
-  await pickWith('Find file for Lost', wavTone({ title: 'Found', seconds: 12 }));
+  await pickWith('Find file for Lost', wavTone({ title: 'Lost', seconds: 12 }));
   await button(page, 'Add tracks to Signing').click();
   await pickWith('Choose files', wavTone({ title: 'Ours', seconds: 6 }));
   await expect(shown(page, 'No issues')).toBeVisible({ timeout: 180_000 });

@@ -1,4 +1,5 @@
 import { counted } from './common';
+import { isolated, quoted } from './names';
 
 export const readinessText = {
   title: 'Readiness',
@@ -9,7 +10,7 @@ export const readinessText = {
   noWedding: { title: 'No wedding to check', hint: 'Create or choose a wedding first.' },
   openWeddings: 'Open Weddings',
   toFix: (count: number): string => `${counted(count, 'problem')} to fix`,
-  inMoment: (moment: string): string => `In ${moment}`,
+  inMoment: (moment: string): string => `In ${isolated(moment)}`,
   downloadAll: 'Download all',
   addTracks: 'Add tracks',
   addTracksTo: (moment: string): string => `Add tracks to ${moment}`,
@@ -17,10 +18,47 @@ export const readinessText = {
   grantAccessFor: (title: string): string => `Grant access for ${title}`,
   findFile: 'Find file',
   findFileFor: (title: string): string => `Find file for ${title}`,
-  importing: (title: string): string => `Adding the file for ${title}`,
-  found: (title: string): string => `“${title}” is back, with its trims.`,
-  foundShorter: (title: string, length: string): string =>
-    `This file is only ${length} long, so the end trim of “${title}” has moved to its end.`,
-  tooShortForTrims: (fileName: string, start: string): string =>
-    `“${fileName}” is too short for this track, which is trimmed to start at ${start}. Choose the right file.`,
+  warnings: {
+    only: (count: number): string => `Ready to play, with ${counted(count, 'warning')}`,
+    neverPlay: (count: number, moment: string): string =>
+      `${counted(count, 'track')} in ${quoted(moment)} never ${count === 1 ? 'plays' : 'play'}.`,
+    repeats: 'An earlier track repeats until it is faded.',
+    openMoment: 'Open moment',
+    openMomentNamed: (moment: string): string => `Open moment ${moment}`,
+    unboosted: (title: string): string => `${quoted(title)} plays quieter than the others.`,
+    inexact: (title: string): string => `The trims of ${quoted(title)} may be a little off.`,
+    noRoom: 'There was no room for its playback copy. Free some space in Settings, under Storage.',
+    retry: 'Try again',
+    retryFor: (title: string): string => `Try again for ${title}`,
+  },
+  findAll: 'Find all files',
+  replace: 'Replace',
+  replaceTrack: (title: string): string => `Replace ${title}`,
+  remove: 'Remove',
+  removeTrack: (title: string): string => `Remove ${title}`,
+  confirmRemove: (title: string, moment: string): string => `Remove ${quoted(title)} from ${quoted(moment)}?`,
+  confirmReplace: {
+    title: (title: string, newTitle: string): string => `Replace ${quoted(title)} with ${quoted(newTitle)}?`,
+    message:
+      'The new song plays in its place, under its own title and untrimmed, on every device that has this wedding.',
+    was: (song: string): string => `Before: ${song}`,
+    chosen: (song: string): string => `Chosen: ${song}`,
+    same: 'It is the same song',
+  },
+  importing: 'Checking what you chose',
+  full: 'The storage is full. Free some space in Settings, under Storage, and try again.',
+  found: (title: string): string => `${quoted(title)} is back, with its trims.`,
+  replaced: (title: string, newTitle: string): string => `${quoted(newTitle)} has replaced ${quoted(title)}.`,
+  foundAll: (count: number): string => `Found ${counted(count, 'song')}. No file is missing now.`,
+  foundSome: (count: number, wanted: number): string => `Found ${count} of ${counted(wanted, 'song')}`,
+  leftOver: ([file, ...otherFiles]: string[], [failure, ...otherFailures]: string[]): string =>
+    [
+      file &&
+        `${quoted(file)}${otherFiles.length > 0 ? ` and ${otherFiles.length} more` : ''} matched nothing that is missing.`,
+      failure,
+      otherFailures.length > 0 && `${counted(otherFailures.length, 'other file')} could not be read.`,
+      'The rest are listed below.',
+    ]
+      .filter(Boolean)
+      .join(' '),
 };

@@ -1,86 +1,120 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { removeTrack } from '../../../domain/changes';
 import type { ReadinessProblem } from '../../../domain/readiness';
 import { readinessText as text } from '../../../i18n/readiness';
-import { Button, DownloadButton, DownloadStatus, Notice, ProgressBar } from '../../../shared/components';
+import { Button, Dialog, DownloadButton, DownloadStatus, type IconName } from '../../../shared/components';
+import { spacing } from '../../../shared/constants';
+import { describeReadinessProblem } from '../../../shared/utils/describeReadiness';
 import { cancelDownload, startDownload, useDownload } from '../../../stores/music/downloads';
 import { setLibraryAccess } from '../../../stores/music/libraryAccess';
+import { editOrTell } from '../../../stores/weddings/editOrTell';
 import { useCanEdit } from '../../../stores/weddings/weddingEdits';
-import { useFindFile } from '../hooks/useFindFile';
+import type { FileFinding } from '../hooks/useFileFinding';
+import { describeSong } from '../utils/describeSong';
 import { ProblemFrame } from './ProblemFrame';
 
-type TrackProblem = Exclude<ReadinessProblem, { kind: 'emptyMoment' }>;
+type TrackProblem = Extract<ReadinessProblem, { track: unknown }>;
 
-function EmptyMoment({ problem }: { problem: ReadinessProblem }): ReactElement {
+const ICONS: Record<TrackProblem['kind'], IconName> = {
+  needsDownload: 'cloud-download-outline',
+  missing: 'document-outline',
+  unauthorised: 'lock-closed-outline',
+};
+
+function EmptyMoment({
+  problem,
+}: {
+  problem: Extract<ReadinessProblem, { kind: 'emptyMoment' }>;
+}): ReactElement {
   const { navigate } = useNavigation();
   const { weddingId, id: momentId, name } = problem.moment;
-  const fix = (
-    <Button
-      variant="quiet"
-      label={text.addTracks}
-      accessibilityLabel={text.addTracksTo(name)}
-      disabled={!useCanEdit(weddingId)}
-      onPress={() => navigate('AddTracks', { weddingId, momentId })}
-    />
+  return (
+    <ProblemFrame icon="musical-notes-outline" title={describeReadinessProblem(problem)}>
+      <Button
+        variant="quiet"
+        label={text.addTracks}
+        accessibilityLabel={text.addTracksTo(name)}
+        disabled={!useCanEdit(weddingId)}
+        onPress={() => navigate('AddTracks', { weddingId, momentId })}
+      />
+    </ProblemFrame>
   );
-  return <ProblemFrame problem={problem} fix={fix} />;
 }
 
-function NeedsDownload({ problem }: { problem: TrackProblem }): ReactElement {
-  const { track } = problem;
+function TrackCard({ problem, finding }: { problem: TrackProblem; finding: FileFinding }): ReactElement {
+  const { kind, track, moment } = problem;
   const download = useDownload(track);
-  const fix = (
-    <DownloadButton
-      title={track.title}
-      isRunning={download.fraction !== undefined}
-      onStart={() => void startDownload(track)}
-      onCancel={() => cancelDownload(track)}
+  const canEdit = useCanEdit(moment.weddingId);
+  const [isRemoving, setIsRemoving] = useState(false);
+  const isBusy = finding.fraction !== null;
+  const action = (label: string, fullLabel: (title: string) => string, onPress: () => void): ReactElement => (
+    <Button
+      variant="quiet"
+      label={label}
+      accessibilityLabel={fullLabel(track.title)}
+      disabled={isBusy}
+      onPress={onPress}
     />
   );
+  const fixes = {
+    missing: action(text.findFile, text.findFileFor, () => finding.find(track)),
+    unauthorised: action(text.grantAccess, text.grantAccessFor, () => void setLibraryAccess(true)),
+    needsDownload: (
+      <DownloadButton
+        title={track.title}
+        isRunning={download.fraction !== undefined}
+        onStart={() => void startDownload(track)}
+        onCancel={() => cancelDownload(track)}
+      />
+    ),
+  };
+  function remove(): void {
+    setIsRemoving(false);
+    editOrTell(moment.weddingId, removeTrack(moment.id, track.id));
+  }
+
   return (
-    <ProblemFrame problem={problem} fix={fix}>
+    <ProblemFrame
+      icon={ICONS[kind]}
+      title={describeReadinessProblem(problem)}
+      details={[describeSong(track), text.inMoment(moment.name)]}
+    >
+      <View style={styles.actions}>
+        <View style={styles.fix}>{fixes[kind]}</View>
+        {canEdit && action(text.replace, text.replaceTrack, () => finding.replace(track))}
+        {canEdit && action(text.remove, text.removeTrack, () => setIsRemoving(true))}
+      </View>
       <DownloadStatus title={track.title} {...download} />
+      <Dialog
+        visible={isRemoving}
+        destructive
+        title={text.confirmRemove(track.title, moment.name)}
+        confirmLabel={text.remove}
+        onConfirm={remove}
+        onCancel={() => setIsRemoving(false)}
+      />
     </ProblemFrame>
   );
 }
 
-function Missing({ problem }: { problem: TrackProblem }): ReactElement {
-  const { track, moment } = problem;
-  const { fraction, failure, find } = useFindFile(moment.weddingId, track);
-  const fix = (
-    <Button
-      variant="quiet"
-      label={text.findFile}
-      accessibilityLabel={text.findFileFor(track.title)}
-      disabled={fraction !== null}
-      onPress={find}
-    />
-  );
-  return (
-    <ProblemFrame problem={problem} fix={fix}>
-      {fraction !== null && <ProgressBar label={text.importing(track.title)} value={fraction} />}
-      {failure !== null && <Notice tone="error" message={failure} />}
-    </ProblemFrame>
+/** A problem and its fixes. */
+export function ProblemCard({
+  problem,
+  finding,
+}: {
+  problem: ReadinessProblem;
+  finding: FileFinding;
+}): ReactElement {
+  return problem.kind === 'emptyMoment' ? (
+    <EmptyMoment problem={problem} />
+  ) : (
+    <TrackCard problem={problem} finding={finding} />
   );
 }
 
-function Unauthorised({ problem }: { problem: TrackProblem }): ReactElement {
-  const fix = (
-    <Button
-      variant="quiet"
-      label={text.grantAccess}
-      accessibilityLabel={text.grantAccessFor(problem.track.title)}
-      onPress={() => void setLibraryAccess(true)}
-    />
-  );
-  return <ProblemFrame problem={problem} fix={fix} />;
-}
-
-const TRACK_CARDS = { needsDownload: NeedsDownload, missing: Missing, unauthorised: Unauthorised };
-
-/** A problem and its fix. */
-export function ProblemCard({ problem }: { problem: ReadinessProblem }): ReactElement {
-  if (problem.kind === 'emptyMoment') return <EmptyMoment problem={problem} />;
-  const TrackCard = TRACK_CARDS[problem.kind];
-  return <TrackCard problem={problem} />;
-}
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  fix: { flexGrow: 1 },
+});

@@ -1,15 +1,21 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { weddingProblems } from '../../../domain/readiness';
-import type { Wedding } from '../../../domain/schemas';
+import { allTracks } from '../../../domain/records';
+import { audioKey } from '../../../domain/replaceAudio';
+import type { OfflineState, TrackRef, Wedding } from '../../../domain/schemas';
 import { readinessText as text } from '../../../i18n/readiness';
 import { rulesText } from '../../../i18n/rules';
 import { Button, EmptyState, Notice, screenContent, Section } from '../../../shared/components';
 import { clearDownloadFailures, startDownload } from '../../../stores/music/downloads';
 import { recheckReadiness } from '../../../stores/music/readiness';
 import { useCanEdit } from '../../../stores/weddings/weddingEdits';
+import { useFileFinding } from '../hooks/useFileFinding';
+import { weddingWarnings } from '../utils/weddingWarnings';
+import { FindingStatus } from './FindingStatus';
 import { ProblemCard } from './ProblemCard';
+import { WarningCard } from './WarningCard';
 
 /** False from each opening of the screen until its check is done, so that "No issues" is never old news. */
 function useIsChecked(weddingId: string): boolean {
@@ -33,14 +39,40 @@ export function WeddingReadiness({ wedding }: { wedding: Wedding }): ReactElemen
   const isChecked = useIsChecked(wedding.id);
   const canEdit = useCanEdit(wedding.id);
   const problems = weddingProblems(wedding);
-  const toDownload = problems.flatMap((problem) => (problem.kind === 'needsDownload' ? problem.track : []));
+  const warnings = useMemo(() => weddingWarnings(wedding), [wedding]);
+  const items = [
+    ...problems.map((problem) => ({
+      problem,
+      key: ('track' in problem ? problem.track : problem.moment).id,
+    })),
+    ...(isChecked ? warnings : []).map((warning) => ({
+      warning,
+      key: ('track' in warning ? warning.track : warning.moment).id,
+    })),
+  ];
+  const finding = useFileFinding(wedding.id);
+  function songsThatAre(state: OfflineState): TrackRef[] {
+    const tracks = allTracks(wedding).filter(({ offlineState }) => offlineState === state);
+    return [...new Map(tracks.map((track) => [audioKey(track), track])).values()];
+  }
+  const [toDownload, toFind] = [songsThatAre('needsDownload'), songsThatAre('missing')];
 
   const header = (
     <View style={styles.header}>
       {!canEdit && problems.some(({ kind }) => kind === 'emptyMoment') && (
         <Notice tone="warning" message={rulesText.readOnly} />
       )}
-      <Section title={text.toFix(problems.length)} />
+      <Section
+        title={problems.length > 0 ? text.toFix(problems.length) : text.warnings.only(warnings.length)}
+      />
+      {toFind.length > 0 && (
+        <Button
+          icon="folder-open"
+          label={text.findAll}
+          disabled={finding.fraction !== null}
+          onPress={() => finding.findAll(toFind)}
+        />
+      )}
       {toDownload.length > 1 && (
         <Button
           icon="cloud-download"
@@ -64,14 +96,22 @@ export function WeddingReadiness({ wedding }: { wedding: Wedding }): ReactElemen
   }
 
   return (
-    <FlatList
-      data={problems}
-      keyExtractor={(problem) => (problem.kind === 'emptyMoment' ? problem.moment : problem.track).id}
-      renderItem={({ item }) => <ProblemCard problem={item} />}
-      ListHeaderComponent={problems.length > 0 ? header : null}
-      ListEmptyComponent={withoutProblems()}
-      contentContainerStyle={screenContent}
-    />
+    <>
+      <FindingStatus {...finding} />
+      <FlatList
+        data={items}
+        renderItem={({ item }) =>
+          'problem' in item ? (
+            <ProblemCard problem={item.problem} finding={finding} />
+          ) : (
+            <WarningCard warning={item.warning} />
+          )
+        }
+        ListHeaderComponent={items.length > 0 ? header : null}
+        ListEmptyComponent={withoutProblems()}
+        contentContainerStyle={screenContent}
+      />
+    </>
   );
 }
 

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isSameLength } from '../../../domain/sameSong';
+import { readinessText as text } from '../../../i18n/readiness';
+import { AppText, Button, Dialog, Notice, screenContent } from '../../../shared/components';
+import { ProgressCard } from '../../../shared/components/ProgressCard';
+import type { FileFinding, ReplaceQuestion } from '../hooks/useFileFinding';
+import { describeSong } from '../utils/describeSong';
+
+function ReplaceDialog({ subject: { track, song }, answer }: ReplaceQuestion): ReactElement {
+  return (
+    <Dialog
+      title={text.confirmReplace.title(track.title, song.title)}
+      message={text.confirmReplace.message}
+      confirmLabel={text.replace}
+      onConfirm={() => answer('replace')}
+      onCancel={() => answer(null)}
+    >
+      <AppText variant="detail">{text.confirmReplace.was(describeSong(track))}</AppText>
+      <AppText variant="detail">{text.confirmReplace.chosen(describeSong(song))}</AppText>
+      {isSameLength(track, song) && (
+        <Button variant="quiet" label={text.confirmReplace.same} onPress={() => answer('same')} />
+      )}
+    </Dialog>
+  );
+}
+
+/** How the search for files is going. It stands above the list, so it shows wherever that is scrolled to. */
+export function FindingStatus({
+  fraction,
+  failure,
+  question,
+  matching,
+  cancel,
+}: FileFinding): ReactElement | null {
+  if (question) return <ReplaceDialog {...question} />;
+  if (fraction === null && failure === null && !matching) return null;
+  return (
+    <View style={styles.status}>
+      {fraction !== null && <ProgressCard title={text.importing} fraction={fraction} onCancel={cancel} />}
+      {failure !== null && <Notice tone="error" message={failure} />}
+      {fraction === null && matching && (
+        <Notice
+          tone="warning"
+          title={text.foundSome(matching.foundCount, matching.wantedCount)}
+          message={text.leftOver(matching.unmatched, matching.failures)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ status: { ...screenContent, paddingBottom: 0 } });
