@@ -48,6 +48,7 @@ test('deleting a moment adds a preDeleteMoment backup, which restores as a copy 
 
   await openBackups(page);
   await button(backupMarked(page, 'preDeleteMoment'), 'Restore as copy').click();
+  await answerDialog(page, 'Carry on with the copy');
   await row(page, 'Our Day (restored)').click();
   await expect(row(page, 'Entrance')).toBeVisible();
   await expect(row(page, 'Signing')).toBeVisible();
@@ -73,6 +74,7 @@ test('a downloaded backup restores on another device after an editor re-saved it
   await restoreFromFile(other, Buffer.from(text.slice(0, -100)));
   await expect(other.getByText("This backup can't be read.")).toBeVisible();
   await restoreFromFile(other, Buffer.from(`\uFEFF${text.replace(/\n/g, '\r\n')}`, 'utf16le'));
+  await answerDialog(other, 'Carry on with the copy');
   await row(other, 'Zoë / Sam (restored)').click();
   await row(other, 'Signing').click();
   await expect(row(other, 'Canon')).toContainText('File missing');
@@ -98,7 +100,6 @@ test("clean-up removes unused audio, and a deleted moment's music plays again af
   ]);
   await button(page, 'Options for Unused').click();
   await button(page, 'Remove track').click();
-  await answerDialog(page, 'Remove track');
   await deleteOpenMoment(page);
   expect(await storedAudio(page)).toHaveLength(2);
 
@@ -106,6 +107,7 @@ test("clean-up removes unused audio, and a deleted moment's music plays again af
   await expect.poll(() => storedAudio(page)).toHaveLength(1);
   await openBackups(page);
   await button(backupMarked(page, 'preDeleteMoment'), 'Restore as copy').click();
+  await answerDialog(page, 'Carry on with the copy');
   await row(page, 'Our Day (restored)').click();
   await goLive(page);
   await button(page, 'Play Entrance').click();

@@ -16,9 +16,11 @@ const entrySchema = z.object({
   trigger: triggerSchema,
   /** Null where the file could not be read. */
   contents: z.object({ moments: z.int(), tracks: z.int(), changedAt: stampSchema }).nullable(),
+  /** The backup itself, where there was no room for its file. */
+  text: z.string().optional(),
 });
 
-/** A summary of one wedding's backup files, from which it can always be rebuilt. */
+/** A summary of one wedding's backup files, from which it can be rebuilt. */
 export const backupIndexSchema = z.object({
   weddingName: z.string().nullable(),
   /** Newest first. */

@@ -7,6 +7,7 @@ import { contentOf, stampChanges } from './stamps';
 import { decodeVersioned, FORMAT_VERSION } from './storedFormat';
 import type { Decoded } from './storedFormat';
 import { shorten } from './text';
+import { decodeDocument, encodeDocument, type DecodedDocument } from './weddingDocument';
 
 const FILE_FORMAT = 'wedding-music-playlist-backup';
 
@@ -31,20 +32,15 @@ const backupSchema = z.object({
 export type Backup = z.infer<typeof backupSchema>;
 export type BackupTrigger = Backup['trigger'];
 
-const escapeCharacter = (character: string): string =>
-  `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+export const encodeBackup = (backup: Backup, indent = 0): string =>
+  encodeDocument({ format: FILE_FORMAT, version: FORMAT_VERSION, ...backup }, indent);
 
-/** Plain ASCII, so that no editor's choice of code page can change a name. */
-export function encodeBackup(backup: Backup, indent = 0): string {
-  const json = JSON.stringify({ format: FILE_FORMAT, version: FORMAT_VERSION, ...backup }, null, indent);
-  return `${json.replace(/[^\n -~]/g, escapeCharacter)}\n`;
-}
+/** One of this device's own, which may hold a wedding that sync has taken past a limit. */
+export const decodeBackup = (text: string): Decoded<Backup> =>
+  decodeVersioned(text, (json) => backupSchema.parse(json));
 
-export function decodeBackup(text: string): Decoded<Backup> {
-  // Left by bytes that were not text. `encodeBackup` escapes a title's own.
-  if (text.includes('\uFFFD')) return { ok: false, reason: 'damaged' };
-  return decodeVersioned(text, (json) => backupSchema.parse(json));
-}
+export const decodeSavedBackup = (text: string): DecodedDocument<Backup> =>
+  decodeDocument(text, backupSchema);
 
 /** Whether two copies differ in nothing but times, delete markers and `offlineState`. */
 export function hasSameContent(first: Wedding, second: Wedding): boolean {
@@ -58,9 +54,11 @@ export function hasSameContent(first: Wedding, second: Wedding): boolean {
   );
 }
 
-/** A new wedding with the same moments and music, and its name shortened to take the suffix. */
+/** A new wedding with the same moments and music, and its name shortened to take the suffix once. */
 export function restoredCopy(original: Wedding, suffix: string, newId: () => string, now: Date): Wedding {
-  const name = shorten(original.name, LIMITS.weddingName - suffix.length).trimEnd() + suffix;
+  let plainName = original.name;
+  while (plainName.endsWith(suffix)) plainName = plainName.slice(0, -suffix.length);
+  const name = shorten(plainName, LIMITS.weddingName - suffix.length).trimEnd() + suffix;
   const empty = {
     ...newWedding(newId(), { name, date: original.date }, now),
     syncEnabled: original.syncEnabled,

@@ -1,9 +1,10 @@
 import { counted } from './common';
+import { quoted } from './names';
 
 export const backupsText = {
   title: 'Backups',
   about: (kept: number): string =>
-    `Made every day, after changes and before every delete. The latest ${kept} of each wedding are kept. A saved backup holds the running order, not the music files.`,
+    `Made every day, after changes and before every delete. The latest ${kept} of each wedding are kept. A saved backup holds the running order alone; for the music too, use Share on the Timeline.`,
   loading: 'Loading backups',
   none: 'No backups yet',
   noneHint: 'The first is made a minute after you change a wedding.',
@@ -28,7 +29,16 @@ export const backupsText = {
   restore: 'Restore as copy',
   restoreFile: 'Restore from a file',
   save: 'Save to Files',
-  fileName: (weddingName: string, time: string): string => `${weddingName} backup ${time}`,
+  backUpNow: 'Back up now',
+  backedUp: (name: string): string => `${quoted(name)} is backed up.`,
+  notCurrent: 'A backup of your latest changes could not be made. Free some space and try again.',
+  fileEnding: (time: string): string => ` backup ${time}.json`,
+  carryOn: {
+    title: (name: string): string => `Carry on with ${quoted(name)}?`,
+    message: 'It becomes the wedding that you edit and play. Either way, both stay in Weddings.',
+    action: 'Carry on with the copy',
+  },
+  overLimit: (rule: string): string => `This backup can't be restored. ${rule}`,
   restoredSuffix: ' (restored)',
   restored: 'The copy has been added to your weddings.',
   unreadable: {
@@ -39,7 +49,7 @@ export const backupsText = {
     `This backup can't be read. A backup file is at most ${megabytes} MB.`,
   saveFailed: 'The backup could not be saved to Files. Free some space and try again.',
   nothingDeleted:
-    'Nothing was deleted, because a backup could not be made first. Free some space and try again.',
+    'Nothing was deleted, because a backup could not be made first. Free some space in Settings, under Storage, and try again.',
   storage: {
     loadFailed: 'Your weddings could not be opened',
     loadFailedHint: "This device's storage did not answer. Nothing has been changed.",
@@ -47,7 +57,7 @@ export const backupsText = {
     writeFailedHint: 'Keep the app open and free some space. Saving is tried again every few seconds.',
     backupFailed: 'A backup could not be made',
     backupFailedHint: 'Free some space. It is tried again in a minute.',
-    wedding: (name: string | null): string => `${name ? `“${name}”` : 'A wedding'} can't be read`,
+    wedding: (name: string | null): string => `${name ? quoted(name) : 'A wedding'} can't be read`,
     otherData: "Some saved settings can't be read",
     kept: {
       damaged: 'The damaged data has been kept.',

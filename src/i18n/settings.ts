@@ -5,6 +5,7 @@ export const settingsText = {
   askBeforeFadingOn: 'Fade Out asks first. The music plays on until you confirm.',
   askBeforeFadingOff: 'Fade Out starts with one tap. Turn this on to confirm it first.',
   backups: { label: 'Backups', detail: 'Restore or save an earlier version' },
+  storage: { label: 'Storage', detail: 'See what each wedding uses, and free space' },
   reminders: { label: 'Reminders', detail: 'The countdown and readiness checks' },
   purchase: 'Purchase or Pro',
   tiers: { free: 'Free', full: 'Full Access', pro: 'Professional' },

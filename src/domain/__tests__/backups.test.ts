@@ -62,6 +62,7 @@ test('a restored copy has the same music and settings under new ids', () => {
 test.each([
   ['x'.repeat(60), `${'x'.repeat(49)} (restored)`],
   ['💍'.repeat(30), `${'💍'.repeat(24)} (restored)`],
-])('a long name is shortened to take the suffix', (name, expected) => {
+  ['Ours (restored) (restored)', 'Ours (restored)'],
+])('a name takes the suffix once, and is shortened for it', (name, expected) => {
   expect(restore({ ...wedding, name }).name).toBe(expected);
 });

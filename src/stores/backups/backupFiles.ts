@@ -15,7 +15,7 @@ import type { Backup, BackupTrigger } from '../../domain/backups';
 import type { Wedding } from '../../domain/schemas';
 import { decodeEnvelope, encodeEnvelope } from '../../domain/storedFormat';
 import type { Decoded } from '../../domain/storedFormat';
-import { files } from '../../shared/services/files';
+import { files, isStorageFull } from '../../shared/services/files';
 import { keyValue } from '../../shared/services/key-value';
 import { newId } from '../../shared/utils/newId';
 
@@ -26,11 +26,16 @@ const pathOf = (weddingId: string, file: BackupFile): string => `${folderOf(wedd
 
 const oneAtATime = pLimit(1);
 
-/** Counts the backups made since launch, so that a list on screen can follow. */
-export const useBackupsMade = create<number>(() => 0);
+/** Counts the changes to backups since launch, so that a list on screen can follow. */
+export const useBackupChanges = create<number>(() => 0);
+
+const noteChange = (): void => useBackupChanges.setState((count) => count + 1);
+
+const storeIndex = (weddingId: string, index: BackupIndex): Promise<void> =>
+  keyValue.set(INDEX_PREFIX + weddingId, encodeEnvelope(index));
 
 export async function readBackup(weddingId: string, file: BackupFile): Promise<Decoded<Backup>> {
-  return decodeBackup(await files.readText(pathOf(weddingId, file)).catch(() => ''));
+  return decodeBackup(file.text ?? (await files.readText(pathOf(weddingId, file)).catch(() => '')));
 }
 
 const decodeIndex = (text: string | null): BackupIndex => {
@@ -45,7 +50,10 @@ export async function readIndex(weddingId: string): Promise<BackupIndex> {
     files.list(folderOf(weddingId)),
   ]);
   const unlisted = new Set(paths);
-  let index = keepEntries(decodeIndex(text), (entry) => unlisted.delete(pathOf(weddingId, entry)));
+  let index = keepEntries(
+    decodeIndex(text),
+    (entry) => unlisted.delete(pathOf(weddingId, entry)) || entry.text !== undefined,
+  );
   for (const path of unlisted) {
     const file = parseFileName(path.slice(path.lastIndexOf('/') + 1));
     if (!file) continue;
@@ -69,6 +77,12 @@ async function equalsBackup(wedding: Wedding, entry: BackupEntry | undefined): P
   return backup?.ok === true && hasSameContent(backup.value.payload, wedding);
 }
 
+/** A backup that the index holds has no file to remove, so it goes here, one turn after it has left the list. */
+function withoutOldText(index: BackupIndex): BackupIndex {
+  const old = new Set(index.entries.slice(BACKUPS_KEPT + 1));
+  return keepEntries(index, (entry) => entry.text === undefined || !old.has(entry));
+}
+
 async function writeBackup(wedding: Wedding, trigger: BackupTrigger): Promise<void> {
   const index = await readIndex(wedding.id);
   const [latest] = index.entries;
@@ -77,18 +91,44 @@ async function writeBackup(wedding: Wedding, trigger: BackupTrigger): Promise<vo
   const createdAt = new Date().toISOString();
   const file = { serial: (latest?.serial ?? 0) + 1, createdAt, trigger };
   const backup = { id: newId(), weddingId: wedding.id, createdAt, trigger, payload: wedding };
-  const grown = withEntry(index, file, backup);
+  const [grown, text] = [withEntry(index, file, backup), encodeBackup(backup)];
   // The index goes first: it is how a deleted wedding's files are found.
-  await keyValue.set(INDEX_PREFIX + wedding.id, encodeEnvelope(grown));
-  await files.write(pathOf(wedding.id, file), encodeBackup(backup));
+  await storeIndex(wedding.id, withoutOldText(grown));
+  await files.write(pathOf(wedding.id, file), text).catch((error: unknown) => {
+    // A delete is how a full device is freed, and AsyncStorage may have room where files have none.
+    if (!isStorageFull(error) || !trigger.startsWith('preDelete')) throw error;
+    return storeIndex(wedding.id, withoutOldText(withEntry(index, { ...file, text }, backup)));
+  });
   // One that cannot be removed now goes with the next backup.
   await Promise.allSettled(
     grown.entries.slice(BACKUPS_KEPT).map((old) => files.remove(pathOf(wedding.id, old))),
   );
-  useBackupsMade.setState((count) => count + 1);
+  noteChange();
 }
 
 /** Resolves once the backup is stored, and rejects if it could not be. The demo is never backed up. */
 export async function backUpWedding(wedding: Wedding, trigger: BackupTrigger): Promise<void> {
   if (!wedding.isDemo) await oneAtATime(() => writeBackup(wedding, trigger));
+}
+
+/** The bytes that a wedding's backups take. */
+export async function measureBackups(weddingId: string, { entries }: BackupIndex): Promise<number> {
+  const sizeOf = async (entry: BackupEntry): Promise<number> =>
+    entry.text?.length ?? (await files.openBytes(pathOf(weddingId, entry)).catch(() => ({ size: 0 }))).size;
+  return (await Promise.all(entries.map(sizeOf))).reduce((total, size) => total + size, 0);
+}
+
+/** Removes all but a wedding's newest `keptCount` backups, the oldest first. It needs no free space. */
+export function removeBackups(weddingId: string, keptCount: number): Promise<void> {
+  return oneAtATime(async () => {
+    const index = await readIndex(weddingId);
+    const kept = index.entries.slice(0, keptCount);
+    for (const old of index.entries.slice(keptCount).reverse()) await files.remove(pathOf(weddingId, old));
+    if (kept.length === 0) await keyValue.remove(INDEX_PREFIX + weddingId);
+    else
+      await storeIndex(
+        weddingId,
+        keepEntries(index, (entry) => kept.includes(entry)),
+      );
+  }).finally(noteChange);
 }

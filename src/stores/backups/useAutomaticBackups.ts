@@ -14,6 +14,11 @@ import { backUpWedding, readIndex } from './backupFiles';
 
 const QUIET_MS = 60_000;
 
+let runNow: (() => Promise<boolean>) | undefined;
+
+/** Makes the backups that are waiting for their quiet minute. True if none failed. */
+export const backUpChangesNow = async (): Promise<boolean> => runNow?.() ?? true;
+
 /** Also makes the change backup that a killed app had no time for. */
 async function backUpForToday(wedding: Wedding): Promise<void> {
   const { entries } = await readIndex(wedding.id);
@@ -50,8 +55,8 @@ function startBackups(later: (task: () => void) => void): () => void {
     return !hasFailed;
   }
 
-  function run(includesChanges: boolean): void {
-    void oneRunAtATime(async () => {
+  function run(includesChanges: boolean): Promise<boolean> {
+    return oneRunAtATime(async () => {
       if (!dayBegun || !isToday(dayBegun)) {
         dayBegun = new Date();
         getWeddings().forEach(({ id }) => dueDaily.add(id));
@@ -59,9 +64,10 @@ function startBackups(later: (task: () => void) => void): () => void {
       const changesDone =
         !includesChanges || (await backUpEach(changed, (one) => backUpWedding(one, 'change')));
       const isDone = (await backUpEach(dueDaily, backUpForToday)) && changesDone;
-      if (isStopped) return;
+      if (isStopped) return isDone;
       if (!isDone || includesChanges) useStorageHealth.setState({ hasFailedBackup: !isDone });
-      if (!isDone) later(() => run(true));
+      if (!isDone) later(() => void run(true));
+      return isDone;
     });
   }
 
@@ -70,12 +76,13 @@ function startBackups(later: (task: () => void) => void): () => void {
       const old = before.byId[wedding.id];
       if (wedding === old || wedding.isDemo || (old && hasSameContent(old, wedding))) continue;
       changed.add(wedding.id);
-      later(() => run(true));
+      later(() => void run(true));
     }
   });
-  const appState = AppState.addEventListener('change', (state) => run(state === 'background'));
+  const appState = AppState.addEventListener('change', (state) => void run(state === 'background'));
   useStorageHealth.setState({ hasFailedBackup: false });
-  run(false);
+  void run(false);
+  runNow = () => run(true);
 
   return () => {
     isStopped = true;

@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { App } from '../../../../App';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { answerDialog, launchApp, press } from '../../../__tests__/support/renderApp';
-import { updateWedding } from '../../../domain/changes';
+import { addTracks, updateWedding } from '../../../domain/changes';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { copyDisk, failWrites, mendStorage, openWith } from '../../../stores/__tests__/support/device';
 import { backUpWedding } from '../../../stores/backups/backupFiles';
@@ -16,17 +17,8 @@ import { editWedding } from '../../../stores/weddings/weddingEdits';
 import { getWeddings, putWedding } from '../../../stores/weddings/weddingsStore';
 import { saveNow } from '../../../stores/persistence/writeQueue';
 
-const mockCache = new Map<string, string>();
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  ...jest.requireActual('expo-file-system'),
-  Paths: { cache: 'cache' },
-  File: function (...parts: string[]) {
-    const uri = parts.join('/');
-    return { uri, create: () => undefined, write: (text: string) => mockCache.set(uri, text) };
-  },
-}));
 jest.useFakeTimers();
 
 const wedding = aWedding({
@@ -55,10 +47,10 @@ async function restoreFromFile(bytes: Uint8Array) {
   await press('Restore from a file');
 }
 
-async function saveToFiles() {
-  await pressIn('daily', 'Save to Files');
+async function saveToFiles(trigger = 'daily') {
+  await pressIn(trigger, 'Save to Files');
   const [uri = ''] = jest.mocked(shareAsync).mock.lastCall ?? [];
-  return { uri, text: mockCache.get(uri) ?? '' };
+  return { uri: decodeURI(uri), text: await new File(uri).text() };
 }
 
 beforeEach(async () => {
@@ -76,6 +68,7 @@ test('deleting a moment adds a preDeleteMoment backup, which restores as a copy 
   expect(await screen.findByText('preDeleteMoment')).toBeVisible();
 
   await pressIn('preDeleteMoment', 'Restore as copy');
+  await answerDialog('Cancel');
   expect(await screen.findByRole('button', { name: /^Zoë \/ Sam, 1 moment,/ })).toBeVisible();
   await press(/^Zoë \/ Sam \(restored\)/);
   expect(await screen.findByRole('button', { name: /^Entrance/ })).toBeVisible();
@@ -103,7 +96,7 @@ test.each([
   await launchApp();
   await openBackups();
   const { uri, text } = await saveToFiles();
-  expect(uri).toMatch(/^cache\/Zoë Sam backup \d{4}-\d\d-\d\d \d{4}\.json$/);
+  expect(uri).toMatch(/\/Zoë Sam backup \d{4}-\d\d-\d\d \d{4}\.json$/);
   await restoreFromFile(resave(text));
   expect(names()).toEqual(['Zoë / Sam', 'Zoë / Sam (restored)']);
 });
@@ -118,6 +111,43 @@ test('a file that is not a backup, has lost its accents or is too large changes 
     [Buffer.from(text.padEnd(10 * 1024 ** 2 + 1)), /at most 10 MB/],
   ] as const) {
     await restoreFromFile(bytes);
+    expect(await screen.findByText(message)).toBeVisible();
+  }
+  expect(getWeddings()).toEqual([wedding]);
+});
+
+test('the top entry is current as soon as Backups opens, and "Back up now" adds one', async () => {
+  await launchApp();
+  await act(async () =>
+    editWedding(wedding.id, addTracks(wedding.moments[1].id, [aTrack({ title: 'Just added' })])),
+  );
+  await openBackups();
+  expect((await saveToFiles('change')).text).toContain('Just added');
+  await press('Back up now');
+  expect((await saveToFiles('manual')).text).toContain('Just added');
+});
+
+test("the longest name leaves a saved backup's time whole", async () => {
+  await openWith({ ...wedding, name: '曲'.repeat(60) });
+  await launchApp();
+  await openBackups();
+  expect((await saveToFiles()).uri).toMatch(/\/曲{60} backup \d{4}-\d\d-\d\d \d{4}\.json$/);
+});
+
+test('a file past a limit is refused, and the limit is named', async () => {
+  await launchApp();
+  await openBackups();
+  const backup = JSON.parse((await saveToFiles()).text);
+  const [moment] = backup.payload.moments;
+  const holding = (count) => ({ ...moment, tracks: Array(count).fill(moment.tracks[0]) });
+  for (const [moments, message] of [
+    [Array(101).fill(moment), /up to 100 moments/],
+    [Array(5).fill(holding(3000)), /up to 3,000 tracks/],
+    [[holding(3001)], /up to 3,000 tracks/],
+  ] as const) {
+    await restoreFromFile(
+      Buffer.from(JSON.stringify({ ...backup, payload: { ...backup.payload, moments } })),
+    );
     expect(await screen.findByText(message)).toBeVisible();
   }
   expect(getWeddings()).toEqual([wedding]);

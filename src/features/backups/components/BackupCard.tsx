@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BackupEntry } from '../../../domain/backupIndex';
+import type { Wedding } from '../../../domain/schemas';
 import { backupsText } from '../../../i18n/backups';
 import { AppText, Badge, Button, ButtonRow, Card, Notice } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
@@ -8,8 +9,14 @@ import { readBackup } from '../../../stores/backups/backupFiles';
 import { formatBackupTime } from '../formatBackupTime';
 import { useBackupActions } from '../hooks/useBackupActions';
 
-export function BackupCard({ weddingId, entry }: { weddingId: string; entry: BackupEntry }): ReactElement {
-  const { problem, restore, save } = useBackupActions();
+interface Props {
+  weddingId: string;
+  entry: BackupEntry;
+  onRestored: (copy: Wedding) => void;
+}
+
+export function BackupCard({ weddingId, entry, onRestored }: Props): ReactElement {
+  const { problem, restore, save } = useBackupActions(onRestored);
   const { createdAt, trigger, contents } = entry;
   const read = (): ReturnType<typeof readBackup> => readBackup(weddingId, entry);
   const time = formatBackupTime(createdAt);

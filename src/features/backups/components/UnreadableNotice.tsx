@@ -6,6 +6,7 @@ import { Button, ButtonRow, Notice } from '../../../shared/components';
 import { showToast } from '../../../shared/services/toast';
 import { findLatestBackup, restoreAsCopy } from '../../../stores/backups/restore';
 import { setAside } from '../../../stores/persistence/storage';
+import { carryOnWith } from '../../../stores/weddings/editableWedding';
 import { getWedding, putWedding, useWedding, weddingIdOf } from '../../../stores/weddings/weddingsStore';
 import { saveNow } from '../../../stores/persistence/writeQueue';
 import { formatBackupTime } from '../formatBackupTime';
@@ -38,7 +39,7 @@ export function UnreadableNotice({ storageKey, reason, onDismiss }: Props): Reac
 
   async function restore(latest: Backup): Promise<void> {
     setIsBusy(true);
-    restoreAsCopy(latest);
+    carryOnWith(restoreAsCopy(latest).id);
     showToast(backupsText.restored, 'success');
     // Until the copy is stored, the next launch must make the same offer.
     if (await saveNow()) await putAway();

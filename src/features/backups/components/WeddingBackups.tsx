@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BACKUPS_KEPT } from '../../../domain/backupIndex';
+import type { Wedding } from '../../../domain/schemas';
 import { backupsText } from '../../../i18n/backups';
 import { AppText, Badge, Icon, Notice, Touchable } from '../../../shared/components';
 import { sizes, spacing } from '../../../shared/constants';
-import { readIndex, useBackupsMade } from '../../../stores/backups/backupFiles';
+import { readIndex, useBackupChanges } from '../../../stores/backups/backupFiles';
 import { useStoredQuery } from '../hooks/useStoredQuery';
 import { BackupCard } from './BackupCard';
 
@@ -13,10 +14,11 @@ interface Props {
   name: string;
   isDeleted: boolean;
   startsOpen: boolean;
+  onRestored: (copy: Wedding) => void;
 }
 
 /** A wedding's name, which opens and closes the list of its backups. */
-export function WeddingBackups({ id, name, isDeleted, startsOpen }: Props): ReactElement {
+export function WeddingBackups({ id, name, isDeleted, startsOpen, onRestored }: Props): ReactElement {
   const [choice, setChoice] = useState<boolean>();
   const isOpen = choice ?? startsOpen;
   return (
@@ -33,13 +35,13 @@ export function WeddingBackups({ id, name, isDeleted, startsOpen }: Props): Reac
         <View>{isDeleted && <Badge label={backupsText.deleted} tone="error" />}</View>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} />
       </Touchable>
-      {isOpen && <BackupCards weddingId={id} />}
+      {isOpen && <BackupCards id={id} onRestored={onRestored} />}
     </View>
   );
 }
 
-function BackupCards({ weddingId }: { weddingId: string }): ReactElement {
-  const { data, isError, refetch } = useStoredQuery([weddingId, useBackupsMade()], () =>
+function BackupCards({ id: weddingId, onRestored }: Pick<Props, 'id' | 'onRestored'>): ReactElement {
+  const { data, isError, refetch } = useStoredQuery([weddingId, useBackupChanges()], () =>
     readIndex(weddingId),
   );
   if (isError) {
@@ -51,7 +53,12 @@ function BackupCards({ weddingId }: { weddingId: string }): ReactElement {
   return (
     <>
       {data.entries.slice(0, BACKUPS_KEPT).map((entry) => (
-        <BackupCard key={`${entry.serial} ${entry.createdAt}`} weddingId={weddingId} entry={entry} />
+        <BackupCard
+          key={`${entry.serial} ${entry.createdAt}`}
+          weddingId={weddingId}
+          entry={entry}
+          onRestored={onRestored}
+        />
       ))}
     </>
   );

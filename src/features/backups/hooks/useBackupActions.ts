@@ -1,20 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import { useRef, useState } from 'react';
-import { decodeBackup, encodeBackup } from '../../../domain/backups';
+import { decodeSavedBackup, encodeBackup } from '../../../domain/backups';
 import type { Backup } from '../../../domain/backups';
 import { LIMITS } from '../../../domain/limits';
-import type { Decoded } from '../../../domain/storedFormat';
+import type { Wedding } from '../../../domain/schemas';
+import { SAVED_INDENT, type DecodedDocument } from '../../../domain/weddingDocument';
 import { backupsText } from '../../../i18n/backups';
-import { pickTextDocument, saveJsonDocument } from '../../../shared/services/documents';
-import { showToast } from '../../../shared/services/toast';
+import { fileNameFrom, pickTextDocument, saveJsonDocument } from '../../../shared/services/documents';
+import { describeLimit } from '../../../shared/utils/describeLimit';
 import { restoreAsCopy } from '../../../stores/backups/restore';
 import { recheckReadiness } from '../../../stores/music/readiness';
 
-/** Short lines, which a mail program has no reason to wrap. */
-const SAVED_INDENT = 2;
-
-type ReadBackup = () => Promise<Decoded<Backup>>;
+type ReadBackup = () => Promise<DecodedDocument<Backup>>;
 
 interface BackupActions {
   /** Why the last action failed. */
@@ -24,8 +21,7 @@ interface BackupActions {
   restoreFromFile: () => void;
 }
 
-export function useBackupActions(): BackupActions {
-  const navigation = useNavigation();
+export function useBackupActions(onRestored: (copy: Wedding) => void): BackupActions {
   const [problem, setProblem] = useState<string | null>(null);
   const isBusy = useRef(false);
 
@@ -36,7 +32,9 @@ export function useBackupActions(): BackupActions {
     try {
       const backup = await read();
       if (backup.ok) await act(backup.value);
-      else setProblem(backupsText.unreadable[backup.reason]);
+      else if (backup.reason === 'damaged' || backup.reason === 'newer')
+        setProblem(backupsText.unreadable[backup.reason]);
+      else setProblem(backupsText.overLimit(describeLimit(backup.reason)));
     } finally {
       isBusy.current = false;
     }
@@ -44,24 +42,24 @@ export function useBackupActions(): BackupActions {
 
   function restore(read: ReadBackup): void {
     void withBackup(read, (backup) => {
+      const copy = restoreAsCopy(backup);
       // The backup says where its music was then, and perhaps on another device.
-      void recheckReadiness(restoreAsCopy(backup).id);
-      showToast(backupsText.restored, 'success');
-      navigation.navigate('Weddings', { screen: 'WeddingsList' });
+      void recheckReadiness(copy.id);
+      onRestored(copy);
     });
   }
 
   function save(read: ReadBackup): void {
     withBackup(read, (backup) => {
-      const title = backupsText.fileName(backup.payload.name, format(backup.createdAt, 'yyyy-MM-dd HHmm'));
-      return saveJsonDocument(title, encodeBackup(backup, SAVED_INDENT));
+      const ending = backupsText.fileEnding(format(backup.createdAt, 'yyyy-MM-dd HHmm'));
+      return saveJsonDocument(fileNameFrom(backup.payload.name, ending), encodeBackup(backup, SAVED_INDENT));
     }).catch(() => setProblem(backupsText.saveFailed));
   }
 
   function restoreFromFile(): void {
     pickTextDocument(LIMITS.backupFileBytes).then(
       (picked) => {
-        if (picked.kind === 'text') restore(async () => decodeBackup(picked.text));
+        if (picked.kind === 'text') restore(async () => decodeSavedBackup(picked.text));
         if (picked.kind === 'tooLarge') setProblem(backupsText.tooLarge(LIMITS.backupFileBytes / 1024 ** 2));
       },
       () => setProblem(backupsText.unreadable.damaged),

@@ -1,24 +1,52 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { BACKUPS_KEPT } from '../../../domain/backupIndex';
+import type { Wedding } from '../../../domain/schemas';
 import { backupsText } from '../../../i18n/backups';
-import { AppText, Button, EmptyState, Notice, Screen, screenContent } from '../../../shared/components';
+import {
+  AppText,
+  Button,
+  ButtonRow,
+  EmptyState,
+  Notice,
+  Screen,
+  screenContent,
+} from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
-import { listBackedUpWeddings, useBackupsMade } from '../../../stores/backups/backupFiles';
+import { showToast } from '../../../shared/services/toast';
+import { listBackedUpWeddings, useBackupChanges } from '../../../stores/backups/backupFiles';
 import { useSettings } from '../../../stores/persistence/settingsStore';
 import { useWeddings } from '../../../stores/weddings/weddingsStore';
+import { CarryOnDialog } from '../components/CarryOnDialog';
 import { WeddingBackups } from '../components/WeddingBackups';
 import { useBackupActions } from '../hooks/useBackupActions';
+import { useCurrentBackups } from '../hooks/useCurrentBackups';
 import { useStoredQuery } from '../hooks/useStoredQuery';
 
 /** With more weddings than this, only the active one's backups are shown at first. */
 const FEW_WEDDINGS = 3;
 
 export function BackupsScreen(): ReactElement {
-  const { problem, restoreFromFile } = useBackupActions();
+  const navigation = useNavigation();
+  const [copy, setCopy] = useState<Wedding>();
+  const current = useCurrentBackups();
   const byId = useWeddings((state) => state.byId);
   const activeId = useSettings((settings) => settings.activeWeddingId);
-  const { data, isError, refetch } = useStoredQuery([useBackupsMade()], listBackedUpWeddings);
+  const { data, isError, refetch } = useStoredQuery([useBackupChanges()], listBackedUpWeddings);
+
+  function showWeddings(): void {
+    setCopy(undefined);
+    showToast(backupsText.restored, 'success');
+    navigation.navigate('Weddings', { screen: 'WeddingsList', pop: true });
+  }
+  function onRestored(restored: Wedding): void {
+    const { activeWeddingId, editableWeddingId } = useSettings.getState();
+    const isInUse = activeWeddingId === restored.id && (editableWeddingId ?? restored.id) === restored.id;
+    if (isInUse) showWeddings();
+    else setCopy(restored);
+  }
+  const { problem, restoreFromFile } = useBackupActions(onRestored);
 
   const weddings = (data ?? [])
     .map(({ id, name }) => ({
@@ -37,15 +65,27 @@ export function BackupsScreen(): ReactElement {
       <AppText variant="detail" tone="neutral">
         {backupsText.about(BACKUPS_KEPT)}
       </AppText>
-      <Button
-        variant="quiet"
-        icon="folder-open-outline"
-        label={backupsText.restoreFile}
-        onPress={restoreFromFile}
-      />
+      <ButtonRow>
+        {current.backUpNow && (
+          <Button
+            icon="time-outline"
+            label={backupsText.backUpNow}
+            busy={current.isBusy}
+            onPress={current.backUpNow}
+          />
+        )}
+        <Button
+          variant="quiet"
+          icon="folder-open-outline"
+          label={backupsText.restoreFile}
+          onPress={restoreFromFile}
+        />
+      </ButtonRow>
+      {current.hasFailed && <Notice tone="error" message={backupsText.notCurrent} />}
       {problem !== null && <Notice tone="error" message={problem} />}
     </View>
   );
+  const isLoading = !data || current.isCatchingUp;
   const empty = isError ? (
     <EmptyState icon="alert-circle-outline" title={backupsText.listFailed}>
       <Button label={backupsText.tryAgain} onPress={() => void refetch()} />
@@ -53,23 +93,28 @@ export function BackupsScreen(): ReactElement {
   ) : (
     <EmptyState
       icon="time-outline"
-      loading={!data}
-      title={data ? backupsText.none : backupsText.loading}
-      hint={data && backupsText.noneHint}
+      loading={isLoading}
+      title={isLoading ? backupsText.loading : backupsText.none}
+      hint={isLoading ? undefined : backupsText.noneHint}
     />
   );
 
   return (
     <Screen title={backupsText.title} back scroll={false}>
       <FlatList
-        data={weddings}
+        data={current.isCatchingUp ? [] : weddings}
         contentContainerStyle={screenContent}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
         renderItem={({ item }) => (
-          <WeddingBackups {...item} startsOpen={weddings.length <= FEW_WEDDINGS || item.id === activeId} />
+          <WeddingBackups
+            {...item}
+            onRestored={onRestored}
+            startsOpen={weddings.length <= FEW_WEDDINGS || item.id === activeId}
+          />
         )}
       />
+      {copy && <CarryOnDialog copy={copy} onClose={showWeddings} />}
     </Screen>
   );
 }

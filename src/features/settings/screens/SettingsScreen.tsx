@@ -23,6 +23,7 @@ export function SettingsScreen(): ReactElement {
       </Section>
       <Section title={text.sections.weddings}>
         <Row icon="time" tone="success" {...text.backups} onPress={() => navigate('Backups')} />
+        <Row icon="server" tone="info" {...text.storage} onPress={() => navigate('Storage')} />
         <Row icon="notifications" tone="warning" {...text.reminders} onPress={() => navigate('Reminders')} />
         <SyncRows />
       </Section>

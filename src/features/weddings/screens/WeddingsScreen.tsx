@@ -1,6 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { weddingFileText } from '../../../i18n/weddingFile';
 import { weddingsText as text } from '../../../i18n/weddings';
 import {
   Button,
@@ -32,6 +33,8 @@ export function WeddingsScreen(): ReactElement {
   const isPro = useTier() === 'pro';
   const today = useToday();
   const [query, setQuery] = useState('');
+  // A search left behind would hide a wedding that is restored, opened or made elsewhere.
+  useFocusEffect(useCallback(() => () => setQuery(''), []));
   const [optionsId, setOptionsId] = useState('');
 
   const all = useMemo(() => Object.values(byId), [byId]);
@@ -44,8 +47,10 @@ export function WeddingsScreen(): ReactElement {
     updateSettings({ activeWeddingId });
     navigation.navigate('Timeline', { screen: 'TimelineHome', pop: true });
   };
-  const openSetting = (screen: 'Sync' | 'Backups'): void =>
-    navigation.navigate('Settings', { screen, initial: false });
+  const openFile = {
+    label: weddingFileText.open.title,
+    onPress: () => navigation.navigate('OpenWeddingFile'),
+  };
 
   const header = [
     isPro && (
@@ -77,7 +82,10 @@ export function WeddingsScreen(): ReactElement {
       wide={columns > 1}
       actions={
         all.length > 0 && (
-          <IconButton icon="add-circle" size={32} tone="accent" label={text.add} onPress={create} />
+          <>
+            <IconButton icon="folder-open-outline" size={24} {...openFile} />
+            <IconButton icon="add-circle" size={32} tone="accent" label={text.add} onPress={create} />
+          </>
         )
       }
     >
@@ -103,12 +111,18 @@ export function WeddingsScreen(): ReactElement {
           ) : (
             <EmptyState icon="heart-outline" {...text.empty}>
               <Button icon="add" label={text.create} onPress={create} />
-              <Button variant="quiet" icon="sync" label={text.fromSync} onPress={() => openSetting('Sync')} />
+              <Button variant="quiet" icon="folder-open-outline" {...openFile} />
+              <Button
+                variant="quiet"
+                icon="sync"
+                label={text.fromSync}
+                onPress={() => navigation.navigate('Sync')}
+              />
               <Button
                 variant="quiet"
                 icon="time-outline"
                 label={text.fromBackup}
-                onPress={() => openSetting('Backups')}
+                onPress={() => navigation.navigate('Backups')}
               />
             </EmptyState>
           )

@@ -1,0 +1,67 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { storageText as text } from '../../../i18n/storage';
+import { Button, Dialog, EmptyState, Row, Screen, screenContent } from '../../../shared/components';
+import { showToast } from '../../../shared/services/toast';
+import { measureStorage } from '../../../stores/backups/storageUse';
+import { StorageCard } from '../components/StorageCard';
+import { useStoredQuery } from '../hooks/useStoredQuery';
+import { storageItems, type Removal } from '../storageItems';
+
+export function StorageScreen(): ReactElement {
+  const { data, isError, refetch } = useStoredQuery(['storage'], measureStorage);
+  const [removal, setRemoval] = useState<Removal>();
+  const [isRemoving, setIsRemoving] = useState(false);
+  // The screen stays mounted while a wedding is deleted in another tab.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
+  async function remove({ run }: Removal, bytesBefore: number): Promise<void> {
+    setIsRemoving(true);
+    const isDone = await run().then(
+      () => true,
+      () => false,
+    );
+    const after = (await refetch()).data?.bytes ?? bytesBefore;
+    showToast(isDone ? text.removed(bytesBefore - after) : text.removeFailed, isDone ? 'success' : 'error');
+    setIsRemoving(false);
+    setRemoval(undefined);
+  }
+
+  if (!data) {
+    return (
+      <Screen title={text.title} back>
+        <EmptyState
+          icon="alert-circle-outline"
+          loading={!isError}
+          title={isError ? text.failed : text.measuring}
+        >
+          {isError && <Button label={text.tryAgain} onPress={() => void refetch()} />}
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={text.title} back scroll={false}>
+      <FlatList
+        data={storageItems(data)}
+        contentContainerStyle={screenContent}
+        ListHeaderComponent={
+          <Row icon="server" tone="info" label={text.total(data.bytes)} detail={text.about} />
+        }
+        renderItem={({ item }) => <StorageCard item={item} onRemove={setRemoval} />}
+      />
+      {removal && (
+        <Dialog
+          destructive
+          busy={isRemoving}
+          title={removal.title}
+          message={removal.message}
+          confirmLabel={removal.label}
+          onConfirm={() => void remove(removal, data.bytes)}
+          onCancel={() => setRemoval(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
