@@ -8,6 +8,8 @@ export interface OpenedAudio {
   volume: number;
   /** Where in the track the audio at `uri` begins, if it is a cut. */
   startsAtMs?: number;
+  /** For a source that starts its own tracks. */
+  start?(player: Player): void;
   close(): void;
 }
 

@@ -51,7 +51,8 @@ export class ExpoDeck implements Deck {
     this.phase = 'playing';
     this.playedAt = this.heardAt = this.last.at = this.host.now();
     try {
-      this.player?.play();
+      if (this.player && this.audio?.start) this.audio.start(this.player);
+      else this.player?.play();
     } catch {
       // iOS refuses to start during a call.
       this.interrupt();

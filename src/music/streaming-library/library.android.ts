@@ -55,9 +55,10 @@ export const streamingLibrary: StreamingLibrary = {
   },
   availability: async (sourceId) => ((await locate(sourceId)) ? 'ready' : 'missing'),
   download: async () => undefined,
-  async open(sourceId) {
+  async prepareNext(sourceId) {
     const uri = await locate(sourceId);
     if (!uri) throw new Error('The library no longer has this track');
     return { uri, close: () => undefined };
   },
+  play: (_sourceId, player) => player.play(),
 };

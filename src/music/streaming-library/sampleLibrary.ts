@@ -50,5 +50,6 @@ export const sampleLibrary: StreamingLibrary = {
     return isHere ? 'ready' : 'needsDownload';
   },
   download: async (sourceId) => copies.keep(knownId(sourceId)),
-  open: async (sourceId) => copies.open(knownId(sourceId)),
+  prepareNext: async (sourceId) => copies.open(knownId(sourceId)),
+  play: (_sourceId, player) => player.play(),
 };

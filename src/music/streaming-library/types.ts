@@ -11,7 +11,7 @@ export type LibraryTrack = Pick<
 
 /**
  * The user's music library. It has no player of its own, since fades and crossfades need two under the app's
- * control: the engine plays a track, and prepares the next, by calling `open`.
+ * control. The engine calls `prepareNext` as it cues a track, some seconds before any join, and `play` to start it.
  */
 export interface StreamingLibrary {
   kind: 'device' | 'sample';
@@ -23,5 +23,8 @@ export interface StreamingLibrary {
   search: (query: string) => Promise<LibraryTrack[]>;
   availability: (sourceId: string) => Promise<Exclude<OfflineState, 'unauthorised'>>;
   download: (sourceId: string) => Promise<void>;
-  open: (sourceId: string) => Promise<OpenedUri>;
+  /** Gives the audio for a player to load. Rejects if the track cannot be played now. */
+  prepareNext: (sourceId: string) => Promise<OpenedUri>;
+  /** Starts a prepared track on the player that loaded it, at once: a join is timed from this call. */
+  play: (sourceId: string, player: { play(): void }) => void;
 }

@@ -1,4 +1,5 @@
 import { playerVolume } from '../../domain/gain';
+import type { OpenedAudio } from '../output/audioHost';
 import { streamingLibrary } from '../streaming-library';
 import type { TrackSource } from './types';
 
@@ -8,7 +9,12 @@ const isAuthorised = async (): Promise<boolean> =>
 export const streamingSource: TrackSource = {
   async open({ sourceId, gainDb }) {
     if (!(await isAuthorised())) throw new Error('The streaming library is not authorised');
-    return { ...(await streamingLibrary.open(sourceId)), volume: playerVolume(gainDb) };
+    const audio: OpenedAudio = {
+      ...(await streamingLibrary.prepareNext(sourceId)),
+      volume: playerVolume(gainDb),
+      start: (player) => streamingLibrary.play(sourceId, player),
+    };
+    return audio;
   },
   check: async ({ sourceId }) =>
     (await isAuthorised()) ? streamingLibrary.availability(sourceId) : 'unauthorised',
