@@ -1,4 +1,4 @@
-// Draws the app's icons and splash mark into assets/: two wedding rings as the heads of a pair of notes.
+// Draws the app's icons and splash mark into assets/ and public/: two wedding rings as the heads of a pair of notes.
 import { chromium } from '@playwright/test';
 import { join } from 'node:path';
 
@@ -20,11 +20,14 @@ const mark = (color: string, scale: number): string => `
   </g>`;
 
 const PICTURES = [
-  { file: 'icon.png', side: SIDE, body: GROUND + mark('#fff', 1), opaque: true },
+  { file: 'assets/icon.png', side: SIDE, body: GROUND + mark('#fff', 1), opaque: true },
   // Android may crop everything outside the middle 61%.
-  { file: 'adaptive-icon.png', side: SIDE, body: mark('#fff', 0.68) },
-  { file: 'splash.png', side: 512, body: mark('#c084fc', 1.2) },
-  { file: 'favicon.png', side: 64, body: GROUND + mark('#fff', 1.15), opaque: true },
+  { file: 'assets/adaptive-icon.png', side: SIDE, body: mark('#fff', 0.68) },
+  { file: 'assets/splash.png', side: 512, body: mark('#c084fc', 1.2) },
+  { file: 'assets/favicon.png', side: 64, body: GROUND + mark('#fff', 1.15), opaque: true },
+  { file: 'public/icon-192.png', side: 192, body: GROUND + mark('#fff', 1), opaque: true },
+  // A home screen may crop everything outside the middle 80%.
+  { file: 'public/icon-512.png', side: 512, body: GROUND + mark('#fff', 0.9), opaque: true },
 ];
 
 async function drawIcons(): Promise<void> {
@@ -32,7 +35,7 @@ async function drawIcons(): Promise<void> {
   for (const { file, side, body, opaque } of PICTURES) {
     const page = await browser.newPage({ viewport: { width: side, height: side } });
     await page.setContent(`<svg viewBox="0 0 ${SIDE} ${SIDE}" style="position:fixed;inset:0">${body}</svg>`);
-    await page.screenshot({ path: join(ROOT, 'assets', file), omitBackground: !opaque });
+    await page.screenshot({ path: join(ROOT, file), omitBackground: !opaque });
   }
   await browser.close();
 }
