@@ -4,7 +4,7 @@ import { delimiter, dirname, join } from 'node:path';
 const DEBIAN_POSTGRES = '/usr/lib/postgresql';
 const MAC_CHROME = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
 
-function findProgram(name: string, otherFolders: string[] = []): string | undefined {
+export function findProgram(name: string, otherFolders: string[] = []): string | undefined {
   return [...(process.env.PATH ?? '').split(delimiter), ...otherFolders]
     .map((folder) => join(folder, name))
     .find(existsSync);
