@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { BackupsScreen } from '../features/backups/screens/BackupsScreen';
+import { StorageScreen } from '../features/backups/screens/StorageScreen';
 import { MomentEditorScreen } from '../features/moment-editor/screens/MomentEditorScreen';
 import { ProSummaryScreen } from '../features/pro-summary/screens/ProSummaryScreen';
 import { ReadinessScreen } from '../features/readiness/screens/ReadinessScreen';
@@ -29,6 +30,8 @@ function WeddingsStack(): ReactElement {
     <Weddings.Navigator screenLayout={guardScreen} screenOptions={OWN_HEADERS}>
       <Weddings.Screen name="WeddingsList" component={WeddingsScreen} />
       <Weddings.Screen name="ProSummary" component={ProSummaryScreen} />
+      <Weddings.Screen name="Backups" component={BackupsScreen} />
+      <Weddings.Screen name="Sync" component={SyncScreen} />
     </Weddings.Navigator>
   );
 }
@@ -54,6 +57,7 @@ function SettingsStack(): ReactElement {
     <Settings.Navigator screenLayout={guardScreen} screenOptions={OWN_HEADERS}>
       <Settings.Screen name="SettingsHome" component={SettingsScreen} />
       <Settings.Screen name="Backups" component={BackupsScreen} />
+      <Settings.Screen name="Storage" component={StorageScreen} />
       <Settings.Screen name="Reminders" component={RemindersScreen} />
       <Settings.Screen name="Sync" component={SyncScreen} />
       <Settings.Screen name="Tutorials" component={TutorialsScreen} />
