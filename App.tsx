@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { StorageGuard } from './src/features/backups/components/StorageGuard';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { TapShield } from './src/shared/components';
 import { colors } from './src/shared/constants';
 import { queryClient } from './src/shared/services/queries';
 import { useAppStart } from './src/stores/startUp';
@@ -18,6 +19,7 @@ export function App(): ReactElement {
         <QueryClientProvider client={queryClient}>
           <StatusBar style="light" />
           <StorageGuard>{started && <RootNavigator />}</StorageGuard>
+          <TapShield />
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -5,8 +5,9 @@ import { centre } from './support/dragging';
 import { doubleTap, swipe, TOUCH_PHONE } from './support/finger';
 import { savedTracks } from './support/importing';
 import { openWith } from './support/seed';
-import { button, createWedding, field, openTab, row } from './support/steps';
+import { addMoment, button, createWedding, field, importFiles, openTab, row } from './support/steps';
 import { expect, test } from './support/test';
+import { wavTone } from './support/tones';
 
 test.use(TOUCH_PHONE);
 
@@ -80,4 +81,22 @@ test('a tap on a slider sets it', async ({ page }) => {
   await openTrack(page);
   await slider(page, 'Fade-in length').tap({ position: { x: 8, y: 22 } });
   await expect(slider(page, 'Fade-in length')).toHaveAttribute('aria-valuenow', '0.5');
+});
+
+test('rotation keeps typed text and a running preview', async ({ page }) => {
+  const turn = () =>
+    page.setViewportSize({ width: page.viewportSize().height, height: page.viewportSize().width });
+  await page.setViewportSize({ width: 390, height: 844 });
+  await createWedding(page);
+  await addMoment(page, 'Entrance');
+  await importFiles(page, [wavTone({ title: 'Canon', seconds: 90 })]);
+  await row(page, 'Canon').tap();
+  await field(page, 'Start trim').fill('0:0');
+  await turn();
+  await expect(field(page, 'Start trim')).toHaveValue('0:0');
+  await field(page, 'Start trim').fill('0:05');
+  await button(page, 'Preview').tap();
+  await turn();
+  await turn();
+  await button(page, 'Stop preview').tap();
 });

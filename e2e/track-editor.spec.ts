@@ -64,3 +64,16 @@ test('the editor has no accessibility faults', async ({ page }) => {
   await page.getByRole('switch', { name: 'Fade in' }).click();
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 });
+
+test('a click on the waveform plays from there, also where a handle covers it', async ({ page }) => {
+  const wave = await page.getByTestId('waveform').boundingBox();
+  await page.mouse.click(wave.x + wave.width / 2, wave.y + 40);
+  expect(Math.abs((await whatPlays(page)).positionMs - 91_000)).toBeLessThan(2500);
+  await expect(page.getByTestId('playhead')).toHaveText(/^1:3\d\.\d$/);
+  await button(page, 'Stop preview').click();
+  await button(page, 'Start here').click();
+  await expect(field(page, 'Start trim')).toHaveValue(/^1:3\d/);
+
+  await page.mouse.click(wave.x + wave.width - 10, wave.y + 40);
+  await expect(page.getByTestId('playhead')).toHaveText(/^2:5\d/);
+});

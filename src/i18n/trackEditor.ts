@@ -1,15 +1,39 @@
+import { isolated } from './names';
+
 export const trackEditorText = {
   trim: {
     heading: 'Trim',
-    start: 'Start trim',
-    end: 'End trim',
-    startHandle: 'Start handle',
-    endHandle: 'End handle',
+    trimStartMs: {
+      field: 'Start trim',
+      handle: 'Start handle',
+      here: 'Start here',
+      earlier: 'Start 0.1 s earlier',
+      later: 'Start 0.1 s later',
+    },
+    trimEndMs: {
+      field: 'End trim',
+      handle: 'End handle',
+      here: 'End here',
+      earlier: 'End 0.1 s earlier',
+      later: 'End 0.1 s later',
+    },
+    earlier: '−0.1 s',
+    later: '+0.1 s',
+    tapHint: 'Tap the waveform to play from there.',
     timeForm: 'Type minutes and seconds with a colon, like 0:45, or whole seconds, like 45.',
     plays: (section: string, whole: string): string => `Plays ${section} of ${whole}`,
+    passedOver: (seconds: string): string =>
+      `The shaded ${seconds} s of silence or faint sound is passed over. A trim at that end overrules this.`,
     reset: 'Use whole track',
   },
-  preview: { start: 'Preview', stop: 'Stop preview' },
+  preview: { start: 'Preview', stop: 'Stop preview', ending: 'Hear the ending' },
+  names: {
+    title: 'Title',
+    artist: 'Artist',
+    titleNeeded: 'Give the track a title: Live Mode shows it.',
+    file: (name: string): string => `File: ${isolated(name)}`,
+    useFile: 'Use the file’s name',
+  },
   fadeIn: {
     label: 'Fade in',
     detail: 'Rises from silence as the track starts.',
@@ -35,7 +59,7 @@ export const trackEditorText = {
   },
   discard: {
     title: 'Discard your changes?',
-    message: 'This track’s trims and settings have not been saved.',
+    message: 'Your changes to this track have not been saved.',
     confirmLabel: 'Discard',
   },
 };

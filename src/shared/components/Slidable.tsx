@@ -1,6 +1,7 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { Platform, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Touchable } from './Touchable';
 
 /** Whichever way a finger first goes this far decides between a slide and a scroll. */
 const DECIDING_DISTANCE = 8;
@@ -25,9 +26,13 @@ interface Props {
   onSlideStart?: () => void;
   onSlide: (slide: Slide) => void;
   onSlideEnd?: () => void;
+  /** From this view's left edge. */
+  onTap: (x: number) => void;
   /** An arrow key, or a screen reader's swipe. */
   onStep: (direction: 1 | -1) => void;
   style?: StyleProp<ViewStyle>;
+  onLayout?: ViewProps['onLayout'];
+  /** The picture. It takes no touches. */
   children: ReactNode;
 }
 
@@ -45,6 +50,8 @@ export function Slidable(props: Props): ReactElement {
     children,
   } = props;
   const downAtX = useRef(0);
+  // A browser follows a mouse's drag with a click.
+  const hasSlid = useRef(false);
   /* eslint-disable react-hooks/refs -- The gesture's builder keeps these callbacks; it does not call them. */
   const pan = Gesture.Pan()
     .withTestId(label)
@@ -52,8 +59,14 @@ export function Slidable(props: Props): ReactElement {
     .runOnJS(true)
     .activeOffsetX([-DECIDING_DISTANCE, DECIDING_DISTANCE])
     .failOffsetY([-DECIDING_DISTANCE, DECIDING_DISTANCE])
-    .onBegin(({ absoluteX }) => (downAtX.current = absoluteX))
-    .onStart(() => onSlideStart?.())
+    .onBegin(({ absoluteX }) => {
+      downAtX.current = absoluteX;
+      hasSlid.current = false;
+    })
+    .onStart(() => {
+      hasSlid.current = true;
+      onSlideStart?.();
+    })
     .onUpdate(({ x, absoluteX }) => onSlide({ x, distance: absoluteX - downAtX.current }))
     .onEnd(() => onSlideEnd?.());
   /* eslint-enable react-hooks/refs */
@@ -71,12 +84,11 @@ export function Slidable(props: Props): ReactElement {
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View
-        accessible
+      <Touchable
+        repeats
         role="slider"
-        tabIndex={disabled ? -1 : 0}
         aria-label={label}
-        aria-disabled={disabled}
+        disabled={disabled}
         aria-valuemin={range.min}
         aria-valuemax={range.max}
         aria-valuenow={range.now}
@@ -84,10 +96,18 @@ export function Slidable(props: Props): ReactElement {
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName === 'increment' ? 1 : -1)}
         {...(Platform.OS === 'web' && keyboard)}
+        // VoiceOver would otherwise tap its middle.
+        onAccessibilityTap={() => undefined}
+        onTapAt={(x) => !hasSlid.current && props.onTap(x)}
+        onLayout={props.onLayout}
         style={style}
       >
-        {children}
-      </View>
+        <View aria-hidden style={styles.picture}>
+          {children}
+        </View>
+      </Touchable>
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({ picture: { flex: 1, pointerEvents: 'none' } });

@@ -1,8 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { useRef, useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing, tones } from '../constants';
-import { isSecondTap, tapOffsetX } from '../utils/taps';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Slidable } from './Slidable';
@@ -82,30 +81,22 @@ export function StepperSlider(props: Props): ReactElement {
           onSlide={({ x }) => slideTo(valueAt(x))}
           onSlideEnd={() => onCommit?.(slidTo.current)}
           onStep={stepBy}
-          style={styles.fill}
+          onTap={(x) => commit(valueAt(x))}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          style={styles.slider}
         >
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            disabled={disabled}
-            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-            onPress={(event) => !isSecondTap(event) && commit(valueAt(tapOffsetX(event)))}
-          >
-            {/* It only draws: left to itself it takes every touch, a scroll's too. */}
-            <View style={styles.untouchable}>
-              <Slider
-                value={value}
-                minimumValue={min}
-                maximumValue={max}
-                step={step}
-                disabled={disabled}
-                minimumTrackTintColor={colors.accent}
-                maximumTrackTintColor={colors.faint}
-                thumbTintColor={tones.accent.text}
-                style={styles.slider}
-              />
-            </View>
-          </Pressable>
+          {/* It only draws: left to itself it takes every touch, a scroll's too. */}
+          <Slider
+            // As a share, since it takes a value of 0 for none.
+            value={(value - min) / (max - min)}
+            minimumValue={0}
+            maximumValue={1}
+            step={0}
+            minimumTrackTintColor={colors.accent}
+            maximumTrackTintColor={colors.faint}
+            thumbTintColor={tones.accent.text}
+            style={styles.fill}
+          />
         </Slidable>
         <IconButton
           filled
@@ -124,6 +115,5 @@ const styles = StyleSheet.create({
   stack: { gap: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
-  untouchable: { pointerEvents: 'none' },
-  slider: { height: sizes.target },
+  slider: { flex: 1, height: sizes.target },
 });

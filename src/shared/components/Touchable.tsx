@@ -9,10 +9,12 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { opacity, sizes } from '../constants';
-import { isSecondTap, rememberTap } from '../utils/taps';
+import { isSecondTap, rememberTap, tapOffsetX } from '../utils/taps';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress?: () => void;
+  /** For a surface on which the place matters: how far along it a tap fell. Its children must take no touches. */
+  onTapAt?: (x: number) => void;
   /** For a control that is meant to be tapped in quick succession, such as a stepper. */
   repeats?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -23,6 +25,7 @@ export function Touchable({
   role = 'button',
   style,
   onPress,
+  onTapAt,
   repeats,
   disabled,
   ...rest
@@ -32,14 +35,17 @@ export function Touchable({
     if (event && isSecondTap(event)) return;
     if (event && !repeats) rememberTap(event);
     onPress?.();
+    const x = event && tapOffsetX(event);
+    if (x !== undefined) onTapAt?.(x);
   };
   // In a browser only buttons answer the space bar by themselves.
   const spaceBar = Platform.OS === 'web' &&
-    role !== 'button' && {
+    role !== 'button' &&
+    onPress && {
       onKeyDown: (event: KeyboardEvent) => {
         if (event.key !== ' ' || disabled) return;
         event.preventDefault();
-        onPress?.();
+        onPress();
       },
     };
   return (
@@ -48,7 +54,7 @@ export function Touchable({
       {...spaceBar}
       role={role}
       disabled={disabled}
-      onPress={onPress && press}
+      onPress={press}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

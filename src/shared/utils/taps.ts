@@ -23,7 +23,7 @@ export function rememberTap({ nativeEvent: { pageX, pageY } }: GestureResponderE
   setTimeout(() => setTimeout(forget, DOUBLE_TAP_MS));
 }
 
-/** How far along its control a tap fell. A browser reports a press as a click, which names this differently. */
-export function tapOffsetX({ nativeEvent }: GestureResponderEvent): number {
+/** How far along its control a tap fell, unless a key made it. A browser reports a press as a click, which names this differently. */
+export function tapOffsetX({ nativeEvent }: GestureResponderEvent): number | undefined {
   return nativeEvent.locationX ?? (nativeEvent as unknown as MouseEvent).offsetX;
 }

@@ -8,26 +8,52 @@ import { audioLatency, audioOutput } from '../../music/output';
 import { reportFailure } from '../../shared/services/crash-reports';
 import { keepAwake } from '../../shared/services/keep-awake';
 import { showToast } from '../../shared/services/toast';
+import { useIsLive } from '../live/liveGate';
 
 /** Fine enough for a playhead, and far coarser than the engine's ticks. */
 const PLAYHEAD_STEP_MS = 250;
+/** As fine as a trim. */
+const PLACE_STEP_MS = 100;
+const STOP_RAMP_MS = 300;
 
 interface PreviewState {
   /** The name given to the preview that is playing. */
   playing: string | null;
-  /** From the start of the moment; for a single track, from its start trim. */
+  /** From the start of the moment. */
   playheadMs: number | null;
+  /** The track that sounds, and the time in its file. Both stay where the last preview stopped. */
+  trackId: string | null;
+  fileMs: number;
 }
 
-const IDLE: PreviewState = { playing: null, playheadMs: null };
-const usePreviewState = create<PreviewState>(() => IDLE);
+const usePreviewState = create<PreviewState>(() => ({
+  playing: null,
+  playheadMs: null,
+  trackId: null,
+  fileMs: 0,
+}));
 let endPreview: (() => void) | null = null;
 let previewCount = 0;
+/** The one that plays, and any that are still dying away. */
+let playersOpen = 0;
+
+const floorTo = (ms: number, stepMs: number): number => Math.floor(ms / stepMs) * stepMs;
 
 export function stopPreview(): void {
-  endPreview?.();
+  const end = endPreview;
   endPreview = null;
-  usePreviewState.setState(IDLE);
+  end?.();
+  usePreviewState.setState({ playing: null, playheadMs: null });
+}
+
+function showProgress(player: MomentPlayer): void {
+  const progress = player.progress();
+  if (!progress) return;
+  const shown = usePreviewState.getState();
+  const playheadMs = floorTo(progress.momentMs, PLAYHEAD_STEP_MS);
+  const fileMs = floorTo(progress.fileMs, PLACE_STEP_MS);
+  if (playheadMs !== shown.playheadMs || fileMs !== shown.fileMs)
+    usePreviewState.setState({ playheadMs, fileMs, trackId: progress.track.id });
 }
 
 function startPreview(name: string, { moment, from, fade }: Excerpt): void {
@@ -36,25 +62,31 @@ function startPreview(name: string, { moment, from, fade }: Excerpt): void {
   const fadeAtMs = (from ? from.startMs + from.offsetMs : 0) + (fade?.afterMs ?? Infinity);
   const player: MomentPlayer = new MomentPlayer(moment, from, audioOutput, audioLatency, {
     onProgress() {
-      const momentMs = player.progress()?.momentMs ?? 0;
-      if (fade && !player.fade && momentMs >= fadeAtMs) player.fadeOut(fade.lengthMs);
-      const playheadMs = Math.floor(momentMs / PLAYHEAD_STEP_MS) * PLAYHEAD_STEP_MS;
-      if (playheadMs !== usePreviewState.getState().playheadMs) usePreviewState.setState({ playheadMs });
+      showProgress(player);
+      if (fade && !player.fade && (player.progress()?.momentMs ?? 0) >= fadeAtMs)
+        player.fadeOut(fade.lengthMs);
     },
     onTrackFailed({ title }, error) {
       reportFailure('audio', error);
       showToast(rulesText.cannotPlay([title]), 'error');
     },
-    onInterrupted: stopPreview,
+    onInterrupted() {
+      player.dispose();
+      stopPreview();
+    },
     onEnd: stopPreview,
   });
   const allowSleep = keepAwake(`preview-${++previewCount}`);
-  endPreview = () => {
-    player.dispose();
-    audioOutput.close();
-    allowSleep();
-  };
+  playersOpen += 1;
+  endPreview = () =>
+    player.stop(STOP_RAMP_MS, () => {
+      playersOpen -= 1;
+      allowSleep();
+      // By now the output may be another preview's, or Live Mode's.
+      if (playersOpen === 0 && !useIsLive.getState()) audioOutput.close();
+    });
   usePreviewState.setState({ playing: name });
+  showProgress(player);
   player.play();
 }
 
@@ -65,7 +97,9 @@ function togglePreview(name: string, excerpt: Excerpt | null): void {
 
 interface Preview {
   playing: string | null;
-  /** Plays an excerpt (see `playback/excerpts`) under a name, or stops it if that one is playing. */
+  /** Plays an excerpt (see `playback/excerpts`) under a name, in place of whatever plays. */
+  play(name: string, excerpt: Excerpt): void;
+  /** The same, but stops it if that one is playing. */
   toggle(name: string, excerpt: Excerpt | null): void;
   stop(): void;
 }
@@ -88,7 +122,12 @@ export function usePreview(): Preview {
       };
     }, [navigation]),
   );
-  return { playing: usePreviewState((state) => state.playing), toggle: togglePreview, stop: stopPreview };
+  return {
+    playing: usePreviewState((state) => state.playing),
+    play: startPreview,
+    toggle: togglePreview,
+    stop: stopPreview,
+  };
 }
 
 /** A preview plays the music as it was, so it must not outlast an edit of what it sounds like. */
@@ -104,3 +143,17 @@ export function useStopPreviewOnChange(...values: unknown[]): void {
 
 /** Changes four times a second, so only the playhead itself should use it. */
 export const usePreviewPlayheadMs = (): number | null => usePreviewState((state) => state.playheadMs);
+
+const fileMsOf = (state: PreviewState, trackId: string): number | null =>
+  state.trackId === trackId ? state.fileMs : null;
+
+/** Where in a track's file a preview is, or last stopped. Null unless the last sound was this track's. */
+export const previewFileMs = (trackId: string): number | null =>
+  fileMsOf(usePreviewState.getState(), trackId);
+
+/** The same, changing ten times a second. */
+export const usePreviewFileMs = (trackId: string): number | null =>
+  usePreviewState((state) => fileMsOf(state, trackId));
+
+export const useWasPreviewed = (trackId: string): boolean =>
+  usePreviewState((state) => state.trackId === trackId);

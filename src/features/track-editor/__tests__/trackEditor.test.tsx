@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { answerDialog, press, renderApp, typeInto } from '../../../__tests__/support/renderApp';
 import { adjustSlider, holdSlider } from '../../../__tests__/support/sliding';
 import { storedApp } from '../../../__tests__/support/stored';
+import { parseClock } from '../../../domain/clockTime';
 import { getWeddings } from '../../../stores/weddings/weddingsStore';
 
 jest.useFakeTimers();
@@ -98,4 +99,103 @@ test('leaving with unsaved edits asks first', async () => {
   await press('Cancel');
   await answerDialog('Discard');
   expect(screen.getByRole('button', { name: /^Canon, 3:00/ })).toBeVisible();
+});
+
+describe('timing the walk', () => {
+  const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+  const playheadMs = () => parseClock(screen.getByTestId('playhead').props.children);
+  const trimOnScreen = (label) => parseClock(screen.getByLabelText(label).props.value);
+
+  /** The waveform is given a point for each second of the track. */
+  async function tapWaveAt(seconds) {
+    const wave = screen.getByTestId('scrubber', { includeHiddenElements: true });
+    await act(async () => fireEvent(wave, 'layout', { nativeEvent: { layout: { width: 180 } } }));
+    await act(async () => fireEvent.press(wave, { nativeEvent: { locationX: seconds } }));
+  }
+
+  test('a tap plays from there, and the trims go to the playhead with no break in the music', async () => {
+    await openEditor();
+    expect(screen.getByRole('button', { name: 'Start here' })).toBeDisabled();
+    await tapWaveAt(62);
+    expect(playheadMs()).toBe(62_000);
+    await wait(3000);
+    const startMs = playheadMs();
+    expect(startMs).toBeGreaterThan(64_000);
+    await press('Start here');
+    await wait(2000);
+    expect(Math.abs(playheadMs() - startMs - 2000)).toBeLessThanOrEqual(100);
+    await press('Stop preview');
+    const endMs = playheadMs();
+    await wait(1000);
+    await press('End here');
+    await press('Save');
+    expect(savedTrims()).toEqual([startMs, endMs]);
+  });
+
+  test('a tap plays on past the end trim, and a start beyond that trim clears it', async () => {
+    await openEditor({ trimEndMs: 30_000 });
+    await tapWaveAt(28);
+    await wait(4000);
+    await press('Start here');
+    expect(trimOnScreen('Start trim')).toBeGreaterThan(31_000);
+    expect(trimOnScreen('End trim')).toBe(180_000);
+  });
+
+  test('nudges move by 0.1 s, and while music plays the new edge is heard', async () => {
+    await openEditor({ durationMs: 179_967, trimStartMs: 45_000, trimEndMs: 179_967 });
+    expect(screen.getByRole('button', { name: 'End 0.1 s later' })).toBeDisabled();
+    await press('Preview');
+    await wait(1000);
+    await press('Start 0.1 s earlier');
+    await press('Start 0.1 s earlier');
+    await wait(300);
+    expect(playheadMs()).toBe(44_800);
+    await press('End 0.1 s earlier');
+    await wait(300);
+    expect(playheadMs()).toBe(179_800 - 5000 - 8000);
+    await press('Save');
+    expect(savedTrims()).toEqual([44_800, 179_800]);
+  });
+
+  test('Hear the ending runs into the end trim and stops there', async () => {
+    await openEditor({ trimEndMs: 60_000 });
+    await press('Hear the ending');
+    expect(playheadMs()).toBe(47_000);
+    await wait(14_000);
+    expect(screen.getByRole('button', { name: 'Preview' })).toBeVisible();
+    expect(playheadMs()).toBeGreaterThan(59_700);
+  });
+});
+
+test('a late opening is shaded as passed over, until a trim overrules it', async () => {
+  const sound = { loudnessLufs: -14, firstSoundMs: 2200, musicStartMs: 2200, musicEndMs: 170_000 };
+  await openEditor({ sound });
+  expect(screen.getByText(/^The shaded 2.2 s/)).toBeVisible();
+  expect(screen.getByText('Plays 2:57.8 of 3:00')).toBeVisible();
+  await press('Start 0.1 s later');
+  expect(screen.queryByText(/^The shaded/)).toBeNull();
+});
+
+test('the title and artist are retyped, and a title is needed', async () => {
+  await openEditor();
+  await typeInto('Title', '  ');
+  await press('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Give the track a title/);
+  await typeInto('Title', ' Our song ');
+  await typeInto('Artist', 'Мария');
+  await press('Save');
+  expect(saved()).toMatchObject({ title: 'Our song', artist: 'Мария' });
+});
+
+test.each([
+  ['Свадебный марш.mp3', 'Свадебный марш', 'Tagged'],
+  ['03 - Etta James - At Last.MP3', 'At Last', 'Etta James'],
+  ['07 At_Last.m4a', 'At Last', 'Tagged'],
+  ['99 Luftballons.wav', '99 Luftballons', 'Tagged'],
+  ['Jay-Z.aiff', 'Jay-Z', 'Tagged'],
+])('the names are taken from the file name %s', async (fileName, title, artist) => {
+  await openEditor({ fileName, artist: 'Tagged' });
+  await press('Use the file’s name');
+  await press('Save');
+  expect(saved()).toMatchObject({ title, artist });
 });

@@ -7,6 +7,7 @@ import { trackEditorText } from '../../../i18n/trackEditor';
 import { Button, ButtonRow, Dialog, Notice, Screen } from '../../../shared/components';
 import { checkEdit, editWedding, useCanEdit } from '../../../stores/weddings/weddingEdits';
 import { useTrackDraft } from '../hooks/useTrackDraft';
+import { NamesCard } from './NamesCard';
 import { PlaybackSettings } from './PlaybackSettings';
 import { TrimCard } from './TrimCard';
 
@@ -25,7 +26,7 @@ export function TrackEditor({ moment, track }: { moment: Moment; track: TrackRef
   const verdict = checkEdit(moment.weddingId, change);
   const save = (): void => {
     draft.stopTyping();
-    if (draft.isReadable) setIsSaved(editWedding(moment.weddingId, change).ok);
+    if (draft.isReadable && !draft.lacksTitle) setIsSaved(editWedding(moment.weddingId, change).ok);
   };
 
   return (
@@ -48,6 +49,7 @@ export function TrackEditor({ moment, track }: { moment: Moment; track: TrackRef
     >
       <TrimCard draft={draft} moment={moment} disabled={!canEdit} />
       <PlaybackSettings draft={draft} moment={moment} disabled={!canEdit} />
+      <NamesCard draft={draft} disabled={!canEdit} />
       {heldExit && (
         <Dialog
           destructive

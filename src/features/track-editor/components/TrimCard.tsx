@@ -1,18 +1,20 @@
-import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Moment } from '../../../domain/schemas';
-import { findTrimProblem, trimmedMs } from '../../../domain/trims';
+import { trimmedMs } from '../../../domain/trims';
 import { trackEditorText } from '../../../i18n/trackEditor';
-import { AppText, Button, ButtonRow, Card, Field } from '../../../shared/components';
+import { passedOverIn } from '../../../playback/plan';
+import { AppText, Button, Card } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
-import type { TrackDraft, TrimEdge } from '../hooks/useTrackDraft';
+import type { TrackDraft } from '../hooks/useTrackDraft';
 import { useTrackPreview } from '../hooks/useTrackPreview';
 import { formatTrim } from '../utils/trimText';
+import { TrimControls } from './TrimControls';
 import { TrimScrubber } from './TrimScrubber';
 
-const text = trackEditorText.trim;
-/** Number pads have no colon. */
-const TIME_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default';
+const { trim: text, preview: previewText } = trackEditorText;
+/** Nearly every recording opens with a few hundredths of silence, which need no explaining. */
+const NOTICEABLE_MS = 300;
 
 interface Props {
   draft: TrackDraft;
@@ -21,66 +23,68 @@ interface Props {
 }
 
 export function TrimCard({ draft, moment, disabled }: Props): ReactElement {
-  const { track } = draft;
-  const preview = useTrackPreview(track, moment.fadeOutSec);
-  const isPlayable = draft.isReadable && findTrimProblem(track) === null;
-  const isWhole = isPlayable && trimmedMs(track) === track.durationMs;
-
-  const timeField = (edge: TrimEdge, label: string): ReactElement => (
-    <View style={styles.fill}>
-      <Field
-        label={label}
-        value={draft.textOf(edge)}
-        onChangeText={(typed) => draft.type(edge, typed)}
-        onBlur={draft.stopTyping}
-        error={!draft.isTyping && draft.isUnreadable(edge) ? text.timeForm : undefined}
-        readOnly={disabled}
-        keyboardType={TIME_KEYBOARD}
-        autoCorrect={false}
-        selectTextOnFocus
-      />
-    </View>
-  );
+  const { track, isPlayable } = draft;
+  const preview = useTrackPreview(draft, moment);
+  const passedOver = useMemo(() => {
+    const index = moment.tracks.findIndex(({ id }) => id === track.id);
+    const tracks = moment.tracks.map((other) => (other.id === track.id ? track : other));
+    return isPlayable ? passedOverIn({ ...moment, tracks }, index) : undefined;
+  }, [moment, track, isPlayable]);
+  const playedMs = passedOver ? passedOver.fromMs - passedOver.untilMs : 0;
+  const passedMs = isPlayable ? trimmedMs(track) - playedMs : 0;
+  const controls = { draft, preview, disabled };
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <View style={styles.heading}>
         <AppText variant="subheading" style={styles.fill}>
           {text.heading}
         </AppText>
         {isPlayable && (
           <AppText variant="detail" tone="neutral" tabular>
-            {text.plays(formatTrim(trimmedMs(track)), formatTrim(track.durationMs))}
+            {text.plays(formatTrim(playedMs), formatTrim(track.durationMs))}
           </AppText>
         )}
       </View>
-      <TrimScrubber draft={draft} disabled={disabled} />
-      <View style={styles.times}>
-        {timeField('trimStartMs', text.start)}
-        {timeField('trimEndMs', text.end)}
+      <TrimScrubber {...controls} passedOver={passedOver} />
+      <View style={styles.trims}>
+        <TrimControls {...controls} edge="trimStartMs" />
+        <TrimControls {...controls} edge="trimEndMs" />
       </View>
-      <ButtonRow>
+      <View style={styles.trims}>
         <Button
           variant="quiet"
           icon={preview.isPlaying ? 'stop' : 'play'}
-          label={preview.isPlaying ? trackEditorText.preview.stop : trackEditorText.preview.start}
-          disabled={!isPlayable}
-          onPress={preview.toggle}
+          label={preview.isPlaying ? previewText.stop : previewText.start}
+          disabled={!isPlayable && !preview.isPlaying}
+          onPress={preview.isPlaying ? preview.stop : preview.playSection}
+          style={styles.fill}
         />
         <Button
           variant="quiet"
-          label={text.reset}
-          disabled={disabled || isWhole}
-          onPress={() => draft.set({ trimStartMs: 0, trimEndMs: track.durationMs })}
+          label={previewText.ending}
+          disabled={!isPlayable}
+          onPress={preview.playEnding}
+          style={styles.fill}
         />
-      </ButtonRow>
+      </View>
+      <Button
+        variant="quiet"
+        label={text.reset}
+        disabled={disabled || (isPlayable && trimmedMs(track) === track.durationMs)}
+        onPress={() => draft.set({ trimStartMs: 0, trimEndMs: track.durationMs })}
+      />
+      {passedMs >= NOTICEABLE_MS && (
+        <AppText variant="detail" tone="neutral">
+          {text.passedOver((passedMs / 1000).toFixed(1))}
+        </AppText>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  times: { flexDirection: 'row', gap: spacing.md },
+  trims: { flexDirection: 'row', gap: spacing.md },
   fill: { flex: 1 },
 });

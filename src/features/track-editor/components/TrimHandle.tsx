@@ -1,47 +1,43 @@
 import { useRef, type ReactElement } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { trackEditorText } from '../../../i18n/trackEditor';
 import { Slidable } from '../../../shared/components';
 import { colors, radii, sizes, tones } from '../../../shared/constants';
+import type { TrackDraft } from '../hooks/useTrackDraft';
+import { reachOf, TRIM_STEP_MS, withinReach, type TrimEdge } from '../utils/trimMoves';
 import { formatTrim } from '../utils/trimText';
 
 /** How far a handle's touch area reaches away from the section, so that two close handles can each be caught. */
 export const HANDLE_REACH = 28;
 const GRIP_WIDTH = 14;
-const DRAG_STEP_MS = 100;
 const KEY_STEP_MS = 1000;
 
 interface Props {
-  label: string;
-  side: 'start' | 'end';
-  valueMs: number;
-  minMs: number;
-  maxMs: number;
+  draft: TrackDraft;
+  edge: TrimEdge;
+  /** Where the trim lies along the waveform. */
+  x: number;
   pointsPerMs: number;
   disabled: boolean;
-  onChange: (ms: number) => void;
+  /** A handle covers part of the waveform, and passes on a tap that falls there. */
+  onTap: (x: number) => void;
 }
 
-export function TrimHandle({
-  label,
-  side,
-  valueMs,
-  minMs,
-  maxMs,
-  pointsPerMs,
-  disabled,
-  onChange,
-}: Props): ReactElement {
+export function TrimHandle({ draft, edge, x, pointsPerMs, disabled, onTap }: Props): ReactElement {
+  const { track } = draft;
+  const valueMs = Math.min(track[edge], track.durationMs);
+  const { minMs, maxMs } = reachOf(track, edge);
   const grabbedAtMs = useRef(valueMs);
-  const moveTo = (ms: number): void => onChange(Math.min(maxMs, Math.max(minMs, ms)));
+  const moveTo = (ms: number): void => draft.set({ [edge]: withinReach(track, edge, ms) });
   const dragBy = (distance: number): void => {
     const ms = grabbedAtMs.current + distance / pointsPerMs;
-    moveTo(ms >= maxMs ? maxMs : Math.round(ms / DRAG_STEP_MS) * DRAG_STEP_MS);
+    moveTo(ms >= maxMs ? maxMs : Math.round(ms / TRIM_STEP_MS) * TRIM_STEP_MS);
   };
-  const left = valueMs * pointsPerMs + (side === 'start' ? 0 : 2 * HANDLE_REACH - sizes.target);
+  const left = x + (edge === 'trimStartMs' ? 0 : 2 * HANDLE_REACH - sizes.target);
 
   return (
     <Slidable
-      label={label}
+      label={trackEditorText.trim[edge].handle}
       range={{
         min: Math.floor(minMs / 1000),
         max: Math.ceil(maxMs / 1000),
@@ -51,17 +47,16 @@ export function TrimHandle({
       disabled={disabled}
       onSlideStart={() => (grabbedAtMs.current = valueMs)}
       onSlide={({ distance }) => dragBy(distance)}
+      onTap={(offset) => onTap(left + offset - HANDLE_REACH)}
       onStep={(direction) => moveTo(valueMs + direction * KEY_STEP_MS)}
-      style={[styles.area, inBrowser, { left }]}
+      style={[styles.area, { left }]}
     >
-      <View style={[styles.grip, styles[side]]}>
+      <View style={[styles.grip, styles[edge]]}>
         <View style={styles.notch} />
       </View>
     </Slidable>
   );
 }
-
-const inBrowser = Platform.select({ web: { cursor: 'ew-resize' } as object as ViewStyle });
 
 const styles = StyleSheet.create({
   area: { position: 'absolute', top: 0, bottom: 0, width: sizes.target },
@@ -72,12 +67,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: tones.accent.text,
   },
-  start: {
+  trimStartMs: {
     marginLeft: HANDLE_REACH - GRIP_WIDTH,
     borderTopLeftRadius: radii.md,
     borderBottomLeftRadius: radii.md,
   },
-  end: {
+  trimEndMs: {
     marginLeft: sizes.target - HANDLE_REACH,
     borderTopRightRadius: radii.md,
     borderBottomRightRadius: radii.md,

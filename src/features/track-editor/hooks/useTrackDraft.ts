@@ -1,18 +1,23 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { parseClock } from '../../../domain/clockTime';
 import type { TrackRef } from '../../../domain/schemas';
+import { findTrimProblem } from '../../../domain/trims';
+import type { TrimEdge } from '../utils/trimMoves';
 import { formatTrim, parseTrimEnd } from '../utils/trimText';
 
-export type TrimEdge = 'trimStartMs' | 'trimEndMs';
-type Edits = Partial<Pick<TrackRef, TrimEdge | 'fadeInSec' | 'loop'>>;
+type Edits = Partial<Pick<TrackRef, TrimEdge | 'fadeInSec' | 'loop' | 'title' | 'artist'>>;
 
 export interface TrackDraft {
   /** The saved track with the edits so far. It may break the rules. */
   track: TrackRef;
+  /** What Save would store. */
   edits: Edits;
   isChanged: boolean;
   /** Whether both typed times could be read. */
   isReadable: boolean;
+  /** Whether the trims, as typed, give a section to play. */
+  isPlayable: boolean;
+  lacksTitle: boolean;
   /** True from a keystroke until the field is left, while a half-typed time is no mistake yet. */
   isTyping: boolean;
   textOf: (edge: TrimEdge) => string;
@@ -26,7 +31,7 @@ export function useTrackDraft(saved: TrackRef): TrackDraft {
   const [edits, setEdits] = useState<Edits>({});
   const [typed, setTyped] = useState<Partial<Record<TrimEdge, string>>>({});
   const [isTyping, setIsTyping] = useState(false);
-  const track = { ...saved, ...edits };
+  const track = useMemo(() => ({ ...saved, ...edits }), [saved, edits]);
 
   const parse = (edge: TrimEdge, text: string): number | null =>
     edge === 'trimEndMs' ? parseTrimEnd(text, saved.durationMs) : parseClock(text);
@@ -37,9 +42,16 @@ export function useTrackDraft(saved: TrackRef): TrackDraft {
 
   return {
     track,
-    edits,
+    edits: Object.fromEntries(
+      Object.entries(edits).map(([field, value]) => [
+        field,
+        typeof value === 'string' ? value.trim() : value,
+      ]),
+    ),
     isChanged: differs || !isReadable,
     isReadable,
+    isPlayable: isReadable && findTrimProblem(track) === null,
+    lacksTitle: edits.title?.trim() === '',
     isTyping,
     isUnreadable,
     textOf: (edge) => typed[edge] ?? formatTrim(track[edge]),

@@ -1,10 +1,11 @@
 import { formatClock, parseClock } from '../../../domain/clockTime';
 
+/** m:ss.t */
+export const formatTenths = (ms: number): string =>
+  `${formatClock(ms - (ms % 1000))}.${Math.floor((ms % 1000) / 100)}`;
+
 /** m:ss, with tenths where there are any. */
-export function formatTrim(ms: number): string {
-  const tenths = Math.floor((ms % 1000) / 100);
-  return formatClock(ms - (ms % 1000)) + (tenths > 0 ? `.${tenths}` : '');
-}
+export const formatTrim = (ms: number): string => formatTenths(ms).replace(/\.0$/, '');
 
 /** A track's length is shown rounded, and typing it as shown means the track's very end. */
 export function parseTrimEnd(text: string, durationMs: number): number | null {

@@ -1,0 +1,33 @@
+import { LIMITS } from '../../../domain/limits';
+import type { TrackRef } from '../../../domain/schemas';
+
+export type TrimEdge = 'trimStartMs' | 'trimEndMs';
+type Trims = Pick<TrackRef, TrimEdge>;
+type Trimmed = Trims & Pick<TrackRef, 'durationMs'>;
+
+/** The finest step of a trim, by drag or by nudge. */
+export const TRIM_STEP_MS = 100;
+
+/** How far one trim can move with the other left where it is. A typed time may lie past the track's end. */
+export function reachOf(track: Trimmed, edge: TrimEdge): { minMs: number; maxMs: number } {
+  const { trimStartMs, trimEndMs, durationMs } = track;
+  return edge === 'trimStartMs'
+    ? { minMs: 0, maxMs: Math.max(0, Math.min(trimEndMs, durationMs) - LIMITS.shortestSectionMs) }
+    : { minMs: Math.min(durationMs, trimStartMs + LIMITS.shortestSectionMs), maxMs: durationMs };
+}
+
+export function withinReach(track: Trimmed, edge: TrimEdge, ms: number): number {
+  const { minMs, maxMs } = reachOf(track, edge);
+  return Math.min(maxMs, Math.max(minMs, ms));
+}
+
+/** One step from the time as it is shown, which for an untrimmed end is cut to tenths. */
+export const nudged = (track: Trimmed, edge: TrimEdge, direction: 1 | -1): number =>
+  withinReach(track, edge, (Math.floor(track[edge] / TRIM_STEP_MS) + direction) * TRIM_STEP_MS);
+
+/** A trim put at a time. The other gives way, to its end of the track, if it would leave nothing between them. */
+export function trimsMovedTo(track: Trimmed, edge: TrimEdge, ms: number): Trims {
+  const whole = { trimStartMs: 0, trimEndMs: track.durationMs };
+  const { trimStartMs, trimEndMs } = withinReach(track, edge, ms) === ms ? track : whole;
+  return { trimStartMs, trimEndMs, [edge]: withinReach({ ...track, ...whole }, edge, ms) };
+}
