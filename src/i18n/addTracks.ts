@@ -1,4 +1,7 @@
-const tracks = (count: number): string => (count === 1 ? '1 track' : `${count} tracks`);
+import { counted } from './common';
+import { quoted } from './names';
+
+const added = (count: number): string => `Added ${counted(count, 'track')}`;
 
 export const addTracksText = {
   title: 'Add Tracks',
@@ -8,13 +11,22 @@ export const addTracksText = {
     title: 'Your own music',
     hint: 'MP3, M4A, WAV or AIFF. Each file is copied into the app, so it plays with no connection.',
     choose: 'Choose files',
+    onDevice: 'Already on this device',
+    search: 'Search this device',
+    searchPlaceholder: 'Title, artist, moment or wedding',
     importing: (position: number, count: number): string =>
       count === 1 ? 'Adding your file' : `Adding file ${position} of ${count}`,
+    sorting: 'Putting the files in order…',
+    carriesOn: 'You can carry on planning meanwhile. Keep the app open.',
     progress: 'Import progress',
     stop: 'Stop',
-    added: (count: number): string => `Added ${tracks(count)}.`,
-    stopped: (count: number): string => `Import stopped. Added ${tracks(count)}.`,
-    notAdded: (fileName: string, reason: string): string => `“${fileName}” was not added. ${reason}`,
+    added: (count: number): string => `${added(count)}.`,
+    addedTo: (count: number, moments: string[]): string =>
+      `${added(count)} to ${moments.map(quoted).join(' and ')}.`,
+    stopped: (count: number): string => `Import stopped. ${added(count)}.`,
+    refused: (count: number): string => `${counted(count, 'file')} did not come in`,
+    notAdded: (fileName: string, reason: string): string => `${quoted(fileName)} was not added. ${reason}`,
+    momentGone: 'Its moment has been deleted.',
     pickerFailed:
       'The files could not be opened. Check that they are on this device and that it has free space.',
     done: 'Done',

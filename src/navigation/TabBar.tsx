@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { ImportBar } from '../features/add-tracks/components/ImportBar';
 import { SyncPausedBar } from '../features/sync/components/SyncPausedBar';
 import { commonText } from '../i18n/common';
 import { AppText, Icon, Touchable } from '../shared/components';
@@ -65,6 +66,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
     >
       {state.routes[state.index]?.name !== 'Settings' && <SyncPausedBar />}
+      <ImportBar />
       <View role="tablist" aria-label={commonText.tabs.bar} style={styles.tabs}>
         {tabs.slice(0, 2)}
         <Tab label={commonText.tabs.GoLive} selected={false} onPress={() => navigation.navigate('GoLive')}>

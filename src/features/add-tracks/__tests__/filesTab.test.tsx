@@ -1,10 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { mp3Tone, wavTone } from '../../../../e2e/support/tones';
-import { aMoment, aWedding } from '../../../__tests__/support/fixtures';
-import { buttonNames, press, renderApp } from '../../../__tests__/support/renderApp';
+import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
+import { buttonNames, press, renderApp, typeInto } from '../../../__tests__/support/renderApp';
 import { storedApp } from '../../../__tests__/support/stored';
+import { removeMoment } from '../../../domain/changes';
 import { localFiles } from '../../../shared/services/files/localFileStore';
+import { useIsLive } from '../../../stores/live/liveGate';
+import { editWedding } from '../../../stores/weddings/weddingEdits';
 import { getWeddings } from '../../../stores/weddings/weddingsStore';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -12,8 +15,8 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 const SLOW = { timeout: 30_000 };
 const titles = () => getWeddings()[0].moments[0].tracks.map((track) => track.title);
 
-async function openFilesTab() {
-  await renderApp(storedApp([aWedding({ moments: [aMoment()] })]));
+async function openFilesTab(otherWeddings = []) {
+  await renderApp(storedApp([aWedding({ moments: [aMoment()] }), ...otherWeddings]));
   await press(/^Entrance/);
   await press('Add Tracks');
   await press('Files', 'tab');
@@ -48,23 +51,77 @@ test('one bad file is named, and the rest go in', async () => {
   expect(titles()).toEqual(['Air', 'Bell']);
 });
 
-test('Stop keeps the files that are in and adds no more', async () => {
-  await openFilesTab();
+describe('with the second of three files under way', () => {
   let finishReading;
-  const { openOutsideBytes } = localFiles;
-  jest
-    .spyOn(localFiles, 'openOutsideBytes')
-    .mockImplementationOnce(openOutsideBytes)
-    .mockImplementationOnce(
-      (file) => new Promise((resolve) => (finishReading = () => resolve(openOutsideBytes(file)))),
-    );
-  await choose(['Air', 'Bell', 'Canon'].map((title, index) => wavTone({ title, seconds: 2 + index })));
-  await screen.findByText('Adding file 2 of 3', {}, SLOW);
-  await press('Stop');
-  finishReading();
-  expect(await screen.findByText('Import stopped. Added 1 track.')).toBeVisible();
-  expect(titles()).toEqual(['Air']);
-  expect(await localFiles.list('audio')).toHaveLength(3);
+
+  beforeEach(async () => {
+    await openFilesTab();
+    const { openOutsideBytes } = localFiles;
+    const reading = new Promise((resolve) => (finishReading = resolve));
+    jest.spyOn(localFiles, 'openOutsideBytes').mockImplementation(async (file) => {
+      if (file.name === 'Bell.wav') await reading;
+      return openOutsideBytes(file);
+    });
+    await choose(['Canon', 'Air', 'Bell'].map((title, index) => wavTone({ title, seconds: 2 + index })));
+    await screen.findByText('Adding file 2 of 3', {}, SLOW);
+  });
+  afterEach(() => localFiles.openOutsideBytes.mockRestore());
+
+  test('Stop keeps the files that are in and adds no more', async () => {
+    await press('Stop');
+    finishReading();
+    expect(await screen.findByText('Import stopped. Added 1 track.')).toBeVisible();
+    expect(titles()).toEqual(['Air']);
+    const recordings = (await localFiles.list('audio')).map((path) => path.split('.')[0]);
+    expect(new Set(recordings).size).toBe(1);
+  });
+
+  test('the import carries on when its screen is left, and one Undo takes it back', async () => {
+    await press('Back');
+    expect(screen.getByRole('button', { name: 'Adding file 2 of 3' })).toBeVisible();
+    finishReading();
+    expect(await screen.findByText('Added 3 tracks to “Entrance”.', {}, SLOW)).toBeVisible();
+    expect(titles()).toEqual(['Air', 'Bell', 'Canon']);
+    await press('Undo');
+    expect(titles()).toEqual([]);
+  });
+
+  test('the rest waits for Live Mode to end', async () => {
+    await act(async () => useIsLive.setState(true, true));
+    finishReading();
+    await act(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+    expect(titles()).toEqual(['Air']);
+    await act(async () => useIsLive.setState(false, true));
+    await screen.findByText('Added 3 tracks to “Entrance”.', {}, SLOW);
+  });
+
+  test('files whose moment has gone are named in an account that waits to be read', async () => {
+    await press('Back');
+    await press('Back');
+    const [{ id, moments }] = getWeddings();
+    await act(async () => void editWedding(id, removeMoment(moments[0].id)));
+    finishReading();
+    await screen.findByText('2 files did not come in', {}, SLOW);
+    await press('2 files did not come in');
+    expect(screen.getByText('“Canon.wav” was not added. Its moment has been deleted.')).toBeVisible();
+    await press('Done');
+    expect(screen.queryByText('2 files did not come in')).toBeNull();
+  });
+});
+
+test("another wedding's music is added whole, with no picker", async () => {
+  const canon = aTrack({ trimStartMs: 45_000 });
+  const tracks = [
+    canon,
+    aTrack({ title: 'Air' }),
+    aTrack(),
+    aTrack({ title: 'Lost', offlineState: 'missing' }),
+  ];
+  await openFilesTab([aWedding({ name: 'Last June', moments: [aMoment({ tracks })] })]);
+  await typeInto('Search this device', 'june');
+  expect(buttonNames(/^Add (Air|Canon|Lost)/)).toEqual(['Add Air', 'Add Canon']);
+  await press('Add Canon');
+  expect(getWeddings()[0].moments[0].tracks).toMatchObject([{ sourceId: canon.sourceId, trimStartMs: 0 }]);
 });
 
 test('backing out of the picker stays on the screen', async () => {

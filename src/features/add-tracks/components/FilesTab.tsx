@@ -1,55 +1,84 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { matchesSearch } from '../../../domain/text';
 import { addTracksText } from '../../../i18n/addTracks';
-import {
-  AppText,
-  Button,
-  Card,
-  EmptyState,
-  Notice,
-  ProgressBar,
-  screenContent,
-} from '../../../shared/components';
-import { spacing } from '../../../shared/constants';
-import type { FileImport } from '../hooks/useFileImport';
+import { sourcesText } from '../../../i18n/sources';
+import { pickAudioFiles } from '../../../music/import';
+import { AppText, Button, EmptyState, Field, Section } from '../../../shared/components';
+import { showToast } from '../../../shared/services/toast';
+import { dismissImportAccount, importFiles, useFileImport } from '../../../stores/music/fileImport';
+import { useDeviceMusic } from '../hooks/useDeviceMusic';
+import type { TabProps } from '../types';
+import { ImportReport } from './ImportReport';
+import { SourceTrackList } from './SourceTrackList';
 
 const text = addTracksText.files;
 
-export function FilesTab({ progress, outcome, choose, stop }: FileImport): ReactElement {
+export function FilesTab(moment: TabProps): ReactElement {
   const navigation = useNavigation();
+  const isImporting = useFileImport(({ progress }) => progress?.momentIds.includes(moment.momentId) ?? false);
+  const onDevice = useDeviceMusic(moment.weddingId);
+  const [query, setQuery] = useState('');
+  const found = onDevice.filter(({ title, artist, tags }) =>
+    matchesSearch(query, `${title} ${artist} ${tags}`),
+  );
+  const isShown = useRef(false);
+  useEffect(() => {
+    isShown.current = true;
+    return () => void (isShown.current = false);
+  }, []);
+
+  async function choose(): Promise<void> {
+    const picked = await pickAudioFiles({ multiple: true }).catch(() =>
+      showToast(text.pickerFailed, 'error'),
+    );
+    if (!picked?.length) return;
+    const areAllIn = await importFiles({ ...moment, picked });
+    if (areAllIn && isShown.current && navigation.isFocused()) navigation.goBack();
+  }
+  const finish = (): void => {
+    dismissImportAccount();
+    navigation.goBack();
+  };
+
+  const chooseButton = <Button icon="add" label={text.choose} onPress={() => void choose()} />;
+  const chooser =
+    onDevice.length === 0 ? (
+      <EmptyState icon="folder-open-outline" title={text.title} hint={text.hint}>
+        {chooseButton}
+      </EmptyState>
+    ) : (
+      <>
+        {chooseButton}
+        <AppText variant="detail" tone="neutral" centered>
+          {text.hint}
+        </AppText>
+      </>
+    );
+
   return (
-    <ScrollView contentContainerStyle={screenContent}>
-      {outcome?.failures.map((message, index) => (
-        <Notice key={index} tone="error" message={message} />
-      ))}
-      {!!outcome?.addedCount && (
-        <Notice
-          tone="success"
-          message={text.added(outcome.addedCount)}
-          action={{ label: text.done, onPress: () => navigation.goBack() }}
-        />
-      )}
-      {progress ? (
-        <Card style={styles.progress}>
-          <AppText variant="subheading" aria-live="polite">
-            {text.importing(progress.index + 1, progress.count)}
-          </AppText>
-          <AppText tone="neutral" numberOfLines={2}>
-            {progress.fileName}
-          </AppText>
-          <ProgressBar label={text.progress} value={(progress.index + progress.fraction) / progress.count} />
-          <Button variant="quiet" label={text.stop} onPress={stop} />
-        </Card>
-      ) : (
-        <EmptyState icon="folder-open-outline" title={text.title} hint={text.hint}>
-          <Button icon="add" label={text.choose} onPress={choose} />
-        </EmptyState>
-      )}
-    </ScrollView>
+    <SourceTrackList
+      {...moment}
+      tracks={isImporting ? [] : found}
+      empty={query && !isImporting ? <EmptyState icon="search" {...sourcesText.noMatch} /> : null}
+      header={
+        <>
+          <ImportReport onDone={finish} />
+          {!isImporting && chooser}
+          {!isImporting && onDevice.length > 0 && (
+            <Section title={text.onDevice}>
+              <Field
+                label={text.search}
+                placeholder={text.searchPlaceholder}
+                value={query}
+                onChangeText={setQuery}
+                inputMode="search"
+                autoCorrect={false}
+              />
+            </Section>
+          )}
+        </>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  progress: { gap: spacing.md },
-});

@@ -24,6 +24,7 @@ const toTrack = (record: CatalogueRecord, download?: DownloadedAudio): SourceTra
   durationMs: (download ?? record).durationMs,
   peakDbfs: download?.peakDbfs ?? null,
   gainDb: download?.gainDb,
+  sound: download?.sound,
   offlineState: download ? 'ready' : 'needsDownload',
 });
 

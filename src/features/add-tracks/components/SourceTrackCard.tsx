@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatClock } from '../../../domain/clockTime';
 import type { TrackDetails } from '../../../domain/records';
+import { isolated } from '../../../i18n/names';
 import { sourcesText as text } from '../../../i18n/sources';
 import {
   AppText,
@@ -28,7 +29,7 @@ export function SourceTrackCard({
   track: SourceTrack;
   choice: TrackChoice;
 }): ReactElement {
-  const { title, artist, durationMs, tags } = track;
+  const { title, artist, durationMs, tags = '' } = track;
   const download = useDownload(track);
   const isReady = track.offlineState === 'ready';
   // A streaming track plays over the network before it is downloaded.
@@ -50,7 +51,7 @@ export function SourceTrackCard({
         <View style={styles.words}>
           <AppText variant="label">{title}</AppText>
           <AppText variant="detail" tone="neutral">
-            {[artist, tags, formatClock(durationMs)].filter(Boolean).join(' · ')}
+            {[artist, tags, formatClock(durationMs)].filter(Boolean).map(isolated).join(' · ')}
           </AppText>
           {uses > 0 && (
             <View aria-live="polite">

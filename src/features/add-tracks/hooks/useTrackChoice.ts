@@ -25,8 +25,8 @@ export function useTrackChoice({ weddingId, momentId }: TabProps): TrackChoice {
   return {
     add(track) {
       editOrTell(weddingId, addTracks(momentId, [newTrack(newId(), track)]));
-      // The library's word that a track is downloaded is not taken on trust.
-      if (track.source === 'streaming') void recheckReadiness(weddingId);
+      // Neither the library's word that a track is here nor another wedding's is taken on trust.
+      if (track.source !== 'original') void recheckReadiness(weddingId);
     },
     usesOf: (track) => tracks.filter((used) => audioKey(used) === audioKey(track)).length,
     isPreviewing: (track) => preview.playing === audioKey(track),

@@ -8,7 +8,6 @@ import { useMoment } from '../../../stores/weddings/weddingsStore';
 import { FilesTab } from '../components/FilesTab';
 import { OriginalsTab } from '../components/OriginalsTab';
 import { StreamingTab } from '../components/StreamingTab';
-import { useFileImport } from '../hooks/useFileImport';
 
 type Tab = keyof typeof addTracksText.tabs;
 
@@ -22,22 +21,14 @@ export function AddTracksScreen({ route }: ScreenProps<'AddTracks'>): ReactEleme
   const { weddingId, momentId } = route.params;
   const moment = useMoment(weddingId, momentId);
   const [tab, setTab] = useState<Tab>('files');
-  const fileImport = useFileImport(route.params);
 
   return (
     <Screen title={addTracksText.title} subtitle={moment?.name} back scroll={false}>
       <View style={styles.tabs}>
-        <Segmented
-          role="tab"
-          label={addTracksText.sources}
-          options={TABS}
-          value={tab}
-          onChange={setTab}
-          disabled={fileImport.progress !== null}
-        />
+        <Segmented role="tab" label={addTracksText.sources} options={TABS} value={tab} onChange={setTab} />
       </View>
       {tab === 'streaming' && <StreamingTab weddingId={weddingId} momentId={momentId} />}
-      {tab === 'files' && <FilesTab {...fileImport} />}
+      {tab === 'files' && <FilesTab weddingId={weddingId} momentId={momentId} />}
       {tab === 'originals' && <OriginalsTab weddingId={weddingId} momentId={momentId} />}
     </Screen>
   );

@@ -1,0 +1,35 @@
+import { useState, type ReactElement } from 'react';
+import { addTracksText } from '../../../i18n/addTracks';
+import { Sheet, StatusStrip } from '../../../shared/components';
+import { dismissImportAccount, useFileImport } from '../../../stores/music/fileImport';
+import { ImportReport } from './ImportReport';
+
+const text = addTracksText.files;
+
+function Bar({ label, isOver }: { label: string; isOver: boolean }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <StatusStrip
+        label={label}
+        icon={isOver ? 'warning' : 'musical-notes'}
+        tone={isOver ? 'warning' : 'accent'}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet visible={isOpen} title={text.title} onClose={() => setIsOpen(false)}>
+        <ImportReport onDone={dismissImportAccount} />
+      </Sheet>
+    </>
+  );
+}
+
+/** Follows an import that has been left to run, and leads to its account. */
+export function ImportBar(): ReactElement | null {
+  const isOver = useFileImport(({ account }) => account !== null);
+  const label = useFileImport(({ progress, account }) =>
+    progress
+      ? text.importing(progress.index + 1, progress.count)
+      : account && text.refused(account.failures.length),
+  );
+  return label === null ? null : <Bar label={label} isOver={isOver} />;
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { addTracksText } from '../../../i18n/addTracks';
+import { AppText, Button, Card, Notice, ProgressBar } from '../../../shared/components';
+import { stopImport, useFileImport } from '../../../stores/music/fileImport';
+
+const text = addTracksText.files;
+
+/** How far an import has got or, once it is over, what came in and what did not. */
+export function ImportReport({ onDone }: { onDone: () => void }): ReactElement | null {
+  const { progress, account } = useFileImport();
+  if (progress) {
+    return (
+      <Card>
+        <AppText variant="subheading" aria-live="polite">
+          {text.importing(progress.index + 1, progress.count)}
+        </AppText>
+        <AppText numberOfLines={1}>{progress.fileName || text.sorting}</AppText>
+        <ProgressBar label={text.progress} value={(progress.index + progress.fraction) / progress.count} />
+        <AppText variant="detail" tone="neutral">
+          {text.carriesOn}
+        </AppText>
+        <Button variant="quiet" label={text.stop} onPress={stopImport} />
+      </Card>
+    );
+  }
+  if (!account) return null;
+  const { addedCount, failures, isStopped } = account;
+  return (
+    <>
+      <Notice
+        tone="warning"
+        title={isStopped ? text.stopped(addedCount) : text.added(addedCount)}
+        message={text.refused(failures.length)}
+        action={{ label: text.done, onPress: onDone }}
+      />
+      {failures.map((message, index) => (
+        <Notice key={index} tone="error" message={message} />
+      ))}
+    </>
+  );
+}
