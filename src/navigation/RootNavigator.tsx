@@ -6,8 +6,11 @@ import { DemoFrame } from '../features/demo/components/DemoFrame';
 import { GoLiveScreen } from '../features/live/screens/GoLiveScreen';
 import { LiveScreen } from '../features/live/screens/LiveScreen';
 import { PurchaseScreen } from '../features/purchase/screens/PurchaseScreen';
+import { RunningOrderSheetScreen } from '../features/running-order-sheet/screens/RunningOrderSheetScreen';
 import { TrackEditorScreen } from '../features/track-editor/screens/TrackEditorScreen';
 import { TutorialScreen } from '../features/tutorials/screens/TutorialScreen';
+import { OpenWeddingFileScreen } from '../features/wedding-file/screens/OpenWeddingFileScreen';
+import { SendWeddingScreen } from '../features/wedding-file/screens/SendWeddingScreen';
 import { WeddingFormScreen } from '../features/weddings/screens/WeddingFormScreen';
 import { WelcomeScreen } from '../features/welcome/screens/WelcomeScreen';
 import { commonText } from '../i18n/common';
@@ -70,6 +73,9 @@ export function RootNavigator(): ReactElement {
         />
         <Stack.Screen name="AddTracks" component={AddTracksScreen} />
         <Stack.Screen name="TrackEditor" component={TrackEditorScreen} />
+        <Stack.Screen name="RunningOrderSheet" component={RunningOrderSheetScreen} />
+        <Stack.Screen name="SendWedding" component={SendWeddingScreen} />
+        <Stack.Screen name="OpenWeddingFile" component={OpenWeddingFileScreen} />
         <Stack.Screen name="Tutorial" component={TutorialScreen} />
         <Stack.Screen
           name="Purchase"

@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { runningOrderSheetText as text } from '../../../i18n/runningOrderSheet';
+import { AppText } from '../../../shared/components';
+import { radii, spacing } from '../../../shared/constants';
+import type { Sheet, SheetLine } from '../utils/sheet';
+
+const PAPER = '#ffffff';
+const INK = '#000000';
+
+function Line({ line }: { line: SheetLine }): ReactElement {
+  const [start, length] = line.kind === 'song' ? [line.start, line.length] : Object.values(text.columns);
+  const times = [start, length].map((time, index) => (
+    <AppText key={index} variant="caption" tabular style={[styles.ink, styles.time]}>
+      {time}
+    </AppText>
+  ));
+  if (line.kind === 'song') {
+    return (
+      <View style={styles.line}>
+        <AppText variant="detail" style={[styles.ink, styles.fill]}>
+          <AppText variant="detail" style={[styles.ink, styles.title]}>
+            {line.title}
+          </AppText>
+          {line.remarks && ` · ${line.remarks}`}
+        </AppText>
+        {times}
+      </View>
+    );
+  }
+  return (
+    <View style={styles.block}>
+      <View style={[styles.line, styles.ruled]}>
+        <AppText variant="subheading" role="heading" aria-level={2} style={[styles.ink, styles.fill]}>
+          {line.heading}
+        </AppText>
+        {times}
+      </View>
+      <AppText variant="detail" style={styles.ink}>
+        {line.facts}
+      </AppText>
+      {!!line.note && (
+        <AppText variant="detail" style={[styles.ink, styles.note]}>
+          {line.note}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** The sheet's words on paper, laid out for the width of the screen. */
+export function SheetPreview({ sheet }: { sheet: Sheet }): ReactElement {
+  return (
+    <FlatList
+      // Nothing in it takes focus, and the keyboard must be able to scroll it.
+      tabIndex={0}
+      data={sheet.lines}
+      renderItem={({ item }) => <Line line={item} />}
+      initialNumToRender={24}
+      contentContainerStyle={styles.paper}
+      ListHeaderComponent={
+        <>
+          <AppText variant="title" style={styles.ink}>
+            {sheet.title}
+          </AppText>
+          <AppText style={styles.ink}>{sheet.subtitle}</AppText>
+        </>
+      }
+      ListFooterComponent={
+        <View style={[styles.block, styles.boxed]}>
+          <AppText variant="subheading" role="heading" aria-level={2} style={styles.ink}>
+            {text.liveMode.heading}
+          </AppText>
+          {text.liveMode.lines.map((line, index) => (
+            <AppText key={line} variant="detail" style={styles.ink}>
+              {`${index + 1}. ${line}`}
+            </AppText>
+          ))}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  paper: { margin: spacing.lg, padding: spacing.lg, borderRadius: radii.sm, backgroundColor: PAPER },
+  ink: { color: INK },
+  fill: { flex: 1 },
+  block: { gap: 2, marginTop: spacing.lg, marginBottom: 2 },
+  line: { flexDirection: 'row', alignItems: 'baseline', paddingVertical: 1 },
+  ruled: { borderBottomWidth: 1, borderColor: INK },
+  boxed: { gap: spacing.xs, padding: spacing.md, borderWidth: 1, borderColor: INK },
+  title: { fontWeight: '600' },
+  note: { fontStyle: 'italic' },
+  time: { minWidth: 46, textAlign: 'right' },
+});

@@ -1,0 +1,32 @@
+export const runningOrderSheetText = {
+  title: 'Running order sheet',
+  print: 'Print or save PDF',
+  copy: 'Copy as text',
+  copied: 'Copied. Paste it into a message or an email.',
+  printFailed: 'The sheet could not be printed. Try again, or copy it as text.',
+  copyFailed: 'The text could not be copied here. Print the sheet, or save it as a PDF.',
+  empty: { title: 'No moments yet', hint: 'Add moments on the Timeline, and they appear here.' },
+  heading: 'Running order',
+  columns: { start: 'From', length: 'Length' },
+  continued: (moment: string): string => `${moment}, continued`,
+  noMusic: 'No music',
+  fadeOut: (seconds: number): string => `Fade Out ${seconds} s`,
+  crossfade: (seconds: number): string => `Crossfade ${seconds} s`,
+  loops: 'Repeats until faded',
+  song: {
+    fadeIn: (seconds: number): string => `fades in over ${seconds} s`,
+    repeats: 'repeats',
+    neverPlays: 'never plays',
+    times: (start: string, length: string): string => `from ${start}, plays ${length}`,
+  },
+  liveMode: {
+    heading: 'Working Live Mode',
+    lines: [
+      'Tap Go Live, then Start Live Mode. Nothing plays until you press the green Play button.',
+      'When a moment is over, press Fade Out once. It counts down to silence, and the next moment waits for Play.',
+      'Faded too soon? Press Bring it back while it counts down, or Previous Moment afterwards.',
+      'For a speech, press Lower music. If the music is about to run out, press Keep playing.',
+      'After a call or a lost speaker, press Resume. To go to any other moment, tap Running order.',
+    ],
+  },
+};
