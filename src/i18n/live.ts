@@ -1,41 +1,54 @@
-const quoted = (name: string): string => `“${name}”`;
-const thenCue = (next: string | undefined): string =>
-  next ? `${quoted(next)} will be cued and wait for Play.` : 'This is the last moment.';
+import { counted } from './common';
+import { isolated, quoted } from './names';
+
+const seconds = (count: number): string => counted(count, 'second');
+
+const andOthers = ([first = '', ...others]: string[]): string =>
+  others.length === 0 ? quoted(first) : `${quoted(first)} and ${others.length} more`;
 
 export const liveText = {
   exit: 'Exit',
-  play: (moment: string): string => `Play ${moment}`.trim(),
+  play: (moment: string): string => `Play ${isolated(moment)}`.trim(),
   pause: 'Pause',
   resume: 'Resume',
-  silenceNow: 'Silence now',
   fadeOut: 'Fade Out',
-  fadeLength: (seconds: number): string => `${seconds} seconds`,
+  fadeLength: seconds,
   fadingHint: 'Fading…',
+  bringBack: 'Bring it back',
+  silenceNow: 'Silence now',
   nextMoment: 'Next Moment',
   previousMoment: 'Previous Moment',
   restart: 'Restart',
+  keepPlaying: 'Keep playing',
+  lower: 'Lower music',
+  raise: 'Raise music',
   countdown: 'Fade countdown',
-  phase: {
+  status: {
     cued: 'Ready to play',
     playing: 'Playing',
     paused: 'Paused',
     interrupted: 'Interrupted. Press Resume',
     fading: 'Fading out',
     finished: 'Finished',
-    leaving: 'Leaving Live Mode',
+    leaving: 'Stopping the music',
+    lowered: (status: string): string => `${status}, music lowered`,
+    faded: 'Faded out',
+    unplayable: 'Silent',
   },
   /** Stands in for a moment's note. */
   guidance: {
     cued: 'Nothing plays until you press the green button.',
     playing: 'Press Fade Out when this moment is over.',
-    paused: 'Resume carries on from here.',
-    interrupted: 'A call or another app stopped the music.',
+    paused: 'Resume carries on from here. Restart goes back to the start.',
+    interrupted: 'A call, another app or the speaker stopped the music.',
     fading: '',
     finished: 'Press Exit when you are done.',
     leaving: '',
   },
-  silent: 'Silent',
+  fadeOver: 'Silent',
   allPlayed: 'All moments played',
+  endReached: 'End of the running order',
+  notPlayed: (moments: string[]): string => `Not played: ${andOthers(moments)}.`,
   nothingToPlay: 'No music to play',
   position: (number: number, count: number): string => `${number} of ${count}`,
   trackPosition: (number: number, count: number): string => `Track ${number} of ${count}`,
@@ -43,51 +56,75 @@ export const liveText = {
   elapsed: (clock: string): string => `${clock} elapsed`,
   remaining: (clock: string): string => `${clock} remaining`,
   left: (clock: string): string => `-${clock}`,
-  upNext: (moment: string): string => `Next: ${moment}`,
+  upNext: (moment: string): string => `Next: ${isolated(moment)}`,
   lastMoment: 'This is the last moment',
-  runningOrder: 'Running order, locked',
-  noMusic: 'No music',
+  noMusicAfter: 'Nothing after this has music',
   endingSoon: 'The music is about to end.',
-  passedOver: ([first = '', ...others]: string[]): string =>
-    others.length === 0
-      ? `Passed over ${quoted(first)}: it has no music.`
-      : `Passed over ${quoted(first)} and ${others.length} more with no music.`,
+  passedOver: (moments: string[]): string =>
+    `Passed over ${andOthers(moments)}${moments.length === 1 ? ': it has no music' : ' with no music'}.`,
   unplayable: 'No more of this moment’s music will play. Try again, or use Next Moment.',
+  runningOrder: {
+    title: 'Running order',
+    end: 'End',
+    now: 'Now',
+    played: 'Played',
+    noMusic: 'No music',
+  },
   dialogs: {
     fadeTitle: (moment: string): string => `Fade out ${quoted(moment)}?`,
     nextTitle: 'Go to the next moment?',
-    fadeThenCue: (seconds: number, next: string | undefined): string =>
-      `The music will fade over ${seconds} seconds. ${thenCue(next)}`,
-    cueSilently: (moment: string, next: string | undefined): string =>
-      `${quoted(moment)} will end where it is paused. ${thenCue(next)}`,
-    notPlayed: (moment: string, next: string | undefined): string =>
-      `${quoted(moment)} has not played yet. ${thenCue(next)}`,
-    thenCue,
+    chooseTitle: (moment: string): string => `Go to ${quoted(moment)}?`,
+    choose: 'Go to moment',
     previousTitle: 'Go back a moment?',
     restartTitle: (moment: string): string => `Restart ${quoted(moment)}?`,
     restartAllTitle: 'Restart from the first moment?',
-    cueFromStart: (moment: string, isSounding: boolean): string =>
-      `${isSounding ? 'The music will stop. ' : ''}${quoted(moment)} will be cued from its start and wait for Play.`,
     exitTitle: 'Leave Live Mode?',
-    exitMessage: (isSounding: boolean): string =>
-      `${isSounding ? 'The music will stop. ' : ''}Going live again starts from the first moment.`,
+    willFade: (count: number): string => `The music will fade over ${seconds(count)}.`,
+    willStop: 'The music will stop.',
+    hasNotPlayed: (moment: string): string => `${quoted(moment)} has not played yet.`,
+    keepsPlace: (moment: string): string => `${quoted(moment)} will keep its place.`,
+    willCue: (moment: string): string => `${quoted(moment)} will be cued and wait for Play.`,
+    willWait: (moment: string): string => `${quoted(moment)} will wait, paused, where it was left.`,
+    willRestart: (moment: string): string =>
+      `${quoted(moment)} will be cued from its start and wait for Play.`,
+    nothingFollows: 'No more music follows.',
+    canCarryOn: 'Go Live can carry on from here.',
   },
+  elsewhere: {
+    title: 'Live Mode is open in another tab',
+    hint: 'Taking over stops any music there. It then waits here, paused at the same place.',
+    takeOver: 'Take over',
+    leave: 'Leave it there',
+  },
+};
+
+export const rehearsalText = {
+  mark: 'Rehearsal',
+  again: 'Again',
+  againName: (moment: string): string => `Again from the start of ${moment}`,
+  nextTrack: 'Next track',
+  hearEnding: 'Hear the ending',
+  start: 'Start',
+  ending: 'Ending',
+  hearStartOf: (moment: string): string => `Hear the start of ${moment}`,
+  hearEndingOf: (moment: string): string => `Hear the ending of ${moment}`,
+  seek: 'Position in the moment',
+  stopwatch: 'Stopwatch',
 };
 
 export const goLiveText = {
   title: 'Go Live',
   start: 'Start Live Mode',
+  carryOn: (moment: string): string => `Carry on from ${isolated(moment)}`,
+  startFrom: 'Start from…',
   noWedding: 'Create or choose a wedding first.',
   openWeddings: 'Open Weddings',
   noMoments: 'This wedding has no moments yet.',
-  ready: (wedding: string): string => `Every track of ${quoted(wedding)} is on this device.`,
-  problems: (count: number): string => (count === 1 ? '1 problem' : `${count} problems`),
+  ready: 'Every track is on this device.',
+  problems: (count: number): string => counted(count, 'problem'),
   moreProblems: (count: number): string => `And ${count} more.`,
   stillAllowed: 'You can still go live: anything that cannot play is passed over.',
   openReadiness: 'Open Readiness',
-  cannotFadeTitle: 'This browser cannot fade',
-  cannotFade:
-    'It ignores volume changes, so fades will be cuts and crossfades will overlap at full volume. Use the app, or a browser on a computer or an Android device.',
   checklistTitle: 'Before you hand it over',
   checklist: {
     quiet: 'Do Not Disturb or airplane mode is on',

@@ -5,6 +5,7 @@ import { AddTracksScreen } from '../features/add-tracks/screens/AddTracksScreen'
 import { DemoFrame } from '../features/demo/components/DemoFrame';
 import { GoLiveScreen } from '../features/live/screens/GoLiveScreen';
 import { LiveScreen } from '../features/live/screens/LiveScreen';
+import { RehearsalScreen } from '../features/live/screens/RehearsalScreen';
 import { PurchaseScreen } from '../features/purchase/screens/PurchaseScreen';
 import { RunningOrderSheetScreen } from '../features/running-order-sheet/screens/RunningOrderSheetScreen';
 import { TrackEditorScreen } from '../features/track-editor/screens/TrackEditorScreen';
@@ -87,11 +88,10 @@ export function RootNavigator(): ReactElement {
           component={GoLiveScreen}
           options={{ presentation: 'transparentModal', animation: 'fade' }}
         />
-        <Stack.Screen
-          name="Live"
-          component={LiveScreen}
-          options={{ gestureEnabled: false, animation: 'fade' }}
-        />
+        <Stack.Group screenOptions={{ gestureEnabled: false, animation: 'fade' }}>
+          <Stack.Screen name="Live" component={LiveScreen} />
+          <Stack.Screen name="Rehearsal" component={RehearsalScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,43 +1,32 @@
 export type Phase = 'cued' | 'playing' | 'paused' | 'interrupted' | 'fading' | 'finished' | 'leaving';
-export type Control = 'playPause' | 'fadeOut' | 'next' | 'previous' | 'restart' | 'exit';
-export type ConfirmedControl = Exclude<Control, 'playPause'>;
 
-export type Action =
-  | 'play'
-  | 'pause'
-  | 'fadeThenCueNext'
-  | 'cueNext'
-  | 'cuePrevious'
-  | 'cueAgain'
-  | 'cueFirst'
-  | 'fadeThenLeave'
-  | 'leave';
+export type ConfirmedControl = 'fadeOut' | 'next' | 'previous' | 'restart' | 'choose' | 'exit';
+type RehearsalControl = 'again' | 'nextTrack' | 'hearStart' | 'hearEnding' | 'seek';
+export type Control =
+  | ConfirmedControl
+  | RehearsalControl
+  | 'playPause'
+  | 'bringBack'
+  | 'silenceNow'
+  | 'lower'
+  | 'keepPlaying'
+  | 'runningOrder';
 
-const WHILE_PAUSED = {
-  playPause: 'play',
-  fadeOut: 'cueNext',
-  next: 'cueNext',
-  previous: 'cuePrevious',
-  restart: 'cueAgain',
-  exit: 'leave',
-} as const;
+const WHILE_SILENT: Control[] = ['previous', 'runningOrder', 'choose', 'exit'];
+const PART_WAY: Control[] = [...WHILE_SILENT, 'playPause', 'next', 'restart', 'lower', 'keepPlaying'];
 
-/** What each control does in each phase. One that is left out is disabled. */
-export const ACTIONS: Record<Phase, Partial<Record<Control, Action>>> = {
-  cued: { playPause: 'play', next: 'cueNext', previous: 'cuePrevious', exit: 'leave' },
-  playing: {
-    playPause: 'pause',
-    fadeOut: 'fadeThenCueNext',
-    next: 'fadeThenCueNext',
-    previous: 'cuePrevious',
-    restart: 'cueAgain',
-    exit: 'fadeThenLeave',
-  },
-  paused: WHILE_PAUSED,
-  interrupted: WHILE_PAUSED,
-  fading: { playPause: 'cueNext', exit: 'fadeThenLeave' },
-  finished: { previous: 'cuePrevious', restart: 'cueFirst', exit: 'leave' },
-  leaving: {},
+/** The controls of each phase. One that is left out is dimmed and does nothing. */
+export const CONTROLS: Record<Phase, Control[]> = {
+  cued: [...WHILE_SILENT, 'playPause', 'next'],
+  playing: [...PART_WAY, 'fadeOut'],
+  paused: PART_WAY,
+  interrupted: PART_WAY,
+  fading: ['bringBack', 'silenceNow', 'exit'],
+  finished: [...WHILE_SILENT, 'restart'],
+  leaving: [],
 };
+
+/** What a rehearsal adds, in every phase until it leaves. */
+export const REHEARSAL_CONTROLS: Control[] = ['again', 'nextTrack', 'hearStart', 'hearEnding', 'seek'];
 
 export const DOUBLE_TAP_MS = 400;

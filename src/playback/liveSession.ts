@@ -1,28 +1,27 @@
 import type { Moment, Wedding } from '../domain/schemas';
+import { beforeEnding, placeAt } from './excerpts';
 import type { Latency } from './latency';
-import { DOUBLE_TAP_MS } from './liveControls';
-import type { Action, Control, Phase } from './liveControls';
-import { actionOf, nextWithMusic, previousWithMusic } from './liveState';
+import type { ConfirmedControl, Control, Phase } from './liveControls';
+import { movedOn, NO_HISTORY, withPlace, withPlayed } from './liveHistory';
+import type { Bookmark, History } from './liveHistory';
+import { isListening } from './liveRests';
+import { LiveSound } from './liveSound';
+import { emptyBefore, FRESH_MOMENT, isAvailable, nextWithMusic, previousWithMusic } from './liveState';
 import type { LiveState } from './liveState';
-import { MomentPlayer } from './momentPlayer';
+import { LiveView } from './liveView';
 import type { Ending } from './momentPlayer';
 import type { AudioOutput } from './output';
+import { repeating } from './plan';
 import type { Place } from './route';
 
-const EXIT_FADE_MS = 1000;
-const ZERO_LINGERS_MS = 1500;
-const ENDING_SOON_MS = 30_000;
-
-/** Enough to reopen Live Mode where it was. A null place is the start of the moment. */
-export interface Bookmark {
-  momentIndex: number;
-  place: Place | null;
-}
+const RAMP_MS = { jump: 120, pause: 300, stop: 1000 };
+const ASKING: Control[] = ['next', 'previous', 'restart', 'choose', 'exit'];
 
 export interface LiveOptions {
   wedding: Wedding;
+  isRehearsal: boolean;
   askBeforeFading: boolean;
-  from: Bookmark | null;
+  from: Bookmark;
   output: AudioOutput;
   latency: Latency;
   onChange(state: LiveState, bookmark: Bookmark): void;
@@ -30,216 +29,247 @@ export interface LiveOptions {
   onLeft(): void;
 }
 
-const UNTROUBLED = { passedOver: [], failedTitles: [], isUnplayable: false };
+export interface Press {
+  /** The state's `step` when the finger came down. */
+  beganAtStep?: number;
+  /** For a control of the running order. */
+  momentIndex?: number;
+  /** For the seek bar. */
+  momentMs?: number;
+}
 
-/** Runs one wedding in Live Mode: turns presses into sound, and sound into the state on screen. */
+/** Runs one wedding in Live Mode or a rehearsal: turns presses into sound, and sound into the state on screen. */
 export class LiveSession {
-  state: LiveState = {
-    ...UNTROUBLED,
-    phase: 'cued',
-    momentIndex: 0,
-    step: 0,
-    dialog: null,
-    trackId: null,
-    elapsedSec: 0,
-    leftSec: 0,
-    isEndingSoon: false,
-    fadeMs: null,
-    countdown: null,
-  };
-  private player: MomentPlayer | null = null;
-  private isDisposed = false;
-  private cancelLinger: (() => void) | null = null;
-  private readonly pressedAt = new Map<Control, number>();
   private readonly moments: Moment[];
+  private readonly view: LiveView;
+  private readonly sound: LiveSound;
+  /** The present moment's own place is in it from when it is paused, faded or left. */
+  private history: History;
+  private leftAt: Bookmark | null = null;
 
   constructor(private readonly options: LiveOptions) {
-    const { wedding, from } = options;
+    const { wedding, from, output, latency } = options;
+    const { momentIndex, isLowered, isRepeating, ...history } = from;
     this.moments = wedding.moments;
-    if (from?.place) this.load('paused', from.momentIndex, from.place, {});
-    else this.cue(from?.momentIndex ?? 0);
-    this.publish();
+    this.history = history;
+    this.view = new LiveView(options, (state) => options.onChange(state, this.leftAt ?? this.bookmark()));
+    this.sound = new LiveSound(output, latency, {
+      onProgress: () => this.view.showReading(this.sound.read()),
+      onInterrupted: () => this.interrupt(),
+      onRemotePlay: () => this.state.phase === 'interrupted' && this.play(),
+      onEnd: (ending) => this.ended(ending),
+      onTrackFailed: ({ title }, error) => {
+        options.onFailure(error);
+        this.view.show({ failedTitles: [...new Set([...this.state.failedTitles, title])] });
+      },
+    });
+    this.cue(momentIndex, history.places[momentIndex] ? { isLowered, isRepeating } : {});
   }
 
-  /** `beganAtStep` is the state's `step` when the finger came down. False if the press was ignored. */
-  press(control: Control, beganAtStep = this.state.step): boolean {
-    const now = this.options.output.now();
-    const action = actionOf(control, this.state, this.moments);
-    const isDoubleTap = now - (this.pressedAt.get(control) ?? -Infinity) < DOUBLE_TAP_MS;
-    if (!action || isDoubleTap || beganAtStep !== this.state.step || this.state.dialog) return false;
-    this.pressedAt.set(control, now);
-    if (control === 'playPause' || (control === 'fadeOut' && !this.options.askBeforeFading))
-      this.perform(action);
-    else this.update({ dialog: control });
+  get state(): LiveState {
+    return this.view.state;
+  }
+
+  /** False if the press was ignored. */
+  press(control: Control, press: Press = {}): boolean {
+    const { state } = this;
+    const { beganAtStep = state.step, momentIndex = state.momentIndex, momentMs = 0 } = press;
+    const isCovered = state.dialog && !(state.dialog === 'runningOrder' && 'momentIndex' in press);
+    if (isCovered || beganAtStep !== state.step || !isListening(control, this.view.rests.read()))
+      return false;
+    if (!isAvailable(control, state, this.moments, momentIndex)) return false;
+    this.view.rests.settle();
+    if (this.asks(control)) this.view.show({ dialog: control, chosen: momentIndex });
+    else this.perform(control, momentIndex, momentMs);
     return true;
   }
 
   confirm(): void {
-    const { dialog } = this.state;
-    const action = dialog && actionOf(dialog, this.state, this.moments);
-    if (action) this.perform(action);
-    this.cancel();
+    const { dialog, chosen } = this.state;
+    if (dialog) this.perform(dialog, chosen, 0);
   }
 
   cancel(): void {
-    this.update({ dialog: null });
+    this.view.show({ dialog: null });
   }
 
-  private bookmark(): Bookmark {
-    const { phase, momentIndex } = this.state;
-    if (phase === 'fading') return { momentIndex: momentIndex + 1, place: null };
-    return { momentIndex, place: phase === 'cued' ? null : (this.player?.place() ?? null) };
+  /** Ramps down and leaves, as a confirmed Exit does. */
+  leave(): void {
+    if (this.leftAt) return;
+    this.leftAt = this.bookmark();
+    this.sound.stop(RAMP_MS.stop);
+    this.view.show({ phase: 'leaving', fadeMs: null, countdown: null, isEndingSoon: false });
+    this.sound.whenSilent(() => {
+      this.dispose();
+      this.options.onLeft();
+    });
   }
 
   dispose(): void {
-    this.isDisposed = true;
-    this.silence();
+    this.view.close();
+    this.sound.cut();
     this.options.output.close();
   }
 
-  private silence(): void {
-    this.cancelLinger?.();
-    this.player?.dispose();
-    this.player = null;
-    this.options.output.letGo();
+  /** A fade that is under way counts as done. */
+  private bookmark(): Bookmark {
+    const { phase, momentIndex, upNext, isLowered, isRepeating } = this.state;
+    if (phase === 'fading') {
+      const history = movedOn(this.history, momentIndex, this.history.places[momentIndex] ?? null);
+      return { ...history, momentIndex: upNext, isLowered: false, isRepeating: false };
+    }
+    return { ...withPlace(this.history, momentIndex, this.place()), momentIndex, isLowered, isRepeating };
   }
 
-  private perform(action: Action): void {
-    const { momentIndex } = this.state;
-    switch (action) {
-      case 'play':
-        return this.play();
-      case 'pause':
-        return this.pause('paused');
-      case 'fadeThenCueNext':
-        return this.fade('fading', (this.moments[momentIndex]?.fadeOutSec ?? 0) * 1000);
-      case 'cueNext':
-        return this.cue(momentIndex + 1);
-      case 'cuePrevious':
-        return this.cue(previousWithMusic(this.moments, momentIndex));
-      case 'cueAgain':
-        return this.cue(momentIndex);
-      case 'cueFirst':
-        return this.cue(0);
-      case 'fadeThenLeave':
-        return this.fade('leaving', EXIT_FADE_MS);
-      case 'leave':
+  private asks(control: Control): control is ConfirmedControl {
+    const { isRehearsal, askBeforeFading } = this.options;
+    return !isRehearsal && (ASKING.includes(control) || (control === 'fadeOut' && askBeforeFading));
+  }
+
+  private perform(control: Control, index: number, momentMs: number): void {
+    const { phase, momentIndex, upNext, isLowered, stopwatch } = this.state;
+    const { player } = this.sound;
+    const moment = this.moments[index];
+    switch (control) {
+      case 'playPause':
+        return phase === 'playing' ? this.pause('paused') : this.play();
+      case 'fadeOut':
+      case 'next':
+      case 'choose': {
+        const target = control === 'choose' ? index : upNext;
+        return phase === 'playing' ? this.fade(target) : this.goTo(target);
+      }
+      case 'previous':
+        return this.goTo(previousWithMusic(this.moments, momentIndex));
+      case 'restart':
+        this.history = moment ? withPlace(this.history, index, null) : NO_HISTORY;
+        return this.cue(moment ? index : 0);
+      case 'bringBack':
+        player?.bringBack();
+        return this.show({ phase: 'playing', upNext: nextWithMusic(this.moments, momentIndex + 1) });
+      case 'silenceNow':
+        player?.silenceNow();
+        return this.show({});
+      case 'lower':
+        player?.setLowered(!isLowered);
+        return this.show({ isLowered: !isLowered });
+      case 'keepPlaying':
+        player?.keepPlaying();
+        return this.show({ isRepeating: true });
+      case 'runningOrder':
+        return this.view.show({ dialog: 'runningOrder' });
+      case 'exit':
         return this.leave();
+      case 'again':
+      case 'hearStart':
+        return this.jump(control === 'again' ? (stopwatch?.momentIndex ?? index) : index, null);
+      case 'hearEnding':
+        return moment && this.jump(index, beforeEnding(moment));
+      case 'nextTrack':
+        return this.seek(player?.placeOfNext() ?? null);
+      case 'seek':
+        return moment && this.seek(placeAt(moment, momentMs));
     }
   }
 
   private play(): void {
     const { momentIndex, isUnplayable } = this.state;
     if (isUnplayable) this.cue(momentIndex);
-    // The state is shown only after the sound has been asked for.
-    this.state = this.changed({ phase: 'playing', countdown: null });
-    this.player?.play();
-    if (this.state.phase !== 'playing') return;
     const nowPlaying = { title: this.moments[momentIndex]?.name ?? '', artist: this.options.wedding.name };
-    this.options.output.hold(nowPlaying, {
-      onPulse: () => this.player?.tick(),
-      onInterrupted: () => this.interrupt(),
-      onRemotePlay: () => this.state.phase === 'interrupted' && this.play(),
-    });
-    this.publish();
+    this.view.showAfter({ phase: 'playing', countdown: null }, () => this.sound.play(nowPlaying));
   }
 
   private pause(phase: Phase): void {
-    const place = this.player?.place();
-    if (place) this.load(phase, this.state.momentIndex, place, {});
-    else this.cue(this.state.momentIndex + 1);
+    const place = this.place();
+    if (!place) return this.ended('playedOut');
+    if (phase === 'interrupted') this.sound.cut();
+    this.load(this.state.momentIndex, place, RAMP_MS.pause, { phase });
   }
 
   private interrupt(): void {
     const { phase } = this.state;
     if (phase === 'playing') this.pause('interrupted');
-    else if (phase === 'fading' || phase === 'leaving') this.ended('faded');
+    else if (phase === 'fading') this.ended('faded');
+    else this.sound.endRamp();
   }
 
-  private fade(phase: Phase, lengthMs: number): void {
-    this.state = this.changed({ phase, dialog: null });
-    this.player?.fadeOut(lengthMs);
-    this.publish();
+  private fade(upNext: number): void {
+    const fadedIndex = this.state.momentIndex;
+    const place = this.place();
+    // With no place left, the music has just played to its end.
+    this.history = withPlace(
+      place ? this.history : withPlayed(this.history, fadedIndex, true),
+      fadedIndex,
+      place,
+    );
+    this.view.showAfter({ phase: 'fading', upNext, fadedIndex }, () => this.sound.fadeOut());
   }
 
   private ended(ending: Ending): void {
-    const { phase, momentIndex, failedTitles } = this.state;
-    if (phase === 'leaving') return this.leave();
-    if (ending === 'unplayable') {
-      this.silence();
-      return this.update({ ...this.reading(), phase: 'cued', dialog: null, isUnplayable: true });
+    const { phase, momentIndex, upNext, failedTitles } = this.state;
+    const { history } = this;
+    this.sound.cut();
+    this.view.rests.afterEnding();
+    if (phase === 'fading') {
+      this.history = movedOn(history, momentIndex, history.places[momentIndex] ?? null);
+      return this.cue(upNext, { countdown: 0 });
     }
-    this.cue(momentIndex + 1, ending === 'faded' ? { countdown: 0 } : { failedTitles });
-    this.cancelLinger = this.options.output.wakeAfter(ZERO_LINGERS_MS, () => {
-      if (this.state.countdown === 0) this.update({ countdown: null });
+    const isUnplayable = ending === 'unplayable';
+    this.history = withPlace(withPlayed(history, momentIndex, !isUnplayable), momentIndex, null);
+    if (isUnplayable) this.show({ ...FRESH_MOMENT, phase: 'cued', failedTitles, isUnplayable });
+    else this.cue(upNext, { failedTitles });
+  }
+
+  /** Leaves the present moment waiting where it is. */
+  private goTo(index: number): void {
+    const { momentIndex } = this.state;
+    this.history = (index > momentIndex ? movedOn : withPlace)(this.history, momentIndex, this.place());
+    this.cue(index);
+  }
+
+  private seek(place: Place | null): void {
+    const { phase, momentIndex } = this.state;
+    const isSounding = phase === 'playing' || phase === 'fading';
+    this.load(momentIndex, place, RAMP_MS.jump, {
+      phase: isSounding ? 'playing' : 'paused',
+      isUnplayable: false,
     });
+    if (isSounding) this.play();
   }
 
-  private leave(): void {
-    this.dispose();
-    this.state = this.changed({ phase: 'leaving', dialog: null });
-    this.options.onLeft();
+  private jump(index: number, place: Place | null): void {
+    this.history = withPlace(this.history, index, null);
+    this.view.stopwatch.arm();
+    this.load(index, place, RAMP_MS.jump, { ...FRESH_MOMENT, phase: 'playing' });
+    this.play();
   }
 
+  /** The first moment with music from `from` on, at its start or where it was left. */
   private cue(from: number, shown: Partial<LiveState> = {}): void {
     const index = nextWithMusic(this.moments, from);
-    const passedOver = this.moments
-      .slice(previousWithMusic(this.moments, index) + 1, index)
-      .map(({ name }) => name);
-    const phase = index < this.moments.length ? 'cued' : 'finished';
-    this.load(phase, index, null, { ...UNTROUBLED, dialog: null, passedOver, ...shown });
+    const place = this.history.places[index] ?? null;
+    const phase = index === this.moments.length ? 'finished' : place ? 'paused' : 'cued';
+    const passedOver = emptyBefore(this.moments, index);
+    this.view.stopwatch.arm();
+    this.load(index, place, RAMP_MS.stop, { ...FRESH_MOMENT, phase, passedOver, ...shown });
   }
 
-  /** Falls silent and loads fresh decks, which the system cannot resume behind our back. */
-  private load(phase: Phase, momentIndex: number, place: Place | null, shown: Partial<LiveState>): void {
-    this.silence();
+  private load(momentIndex: number, place: Place | null, rampMs: number, shown: Partial<LiveState>): void {
+    const { isLowered, isRepeating } = { ...this.state, ...shown };
     const moment = this.moments[momentIndex];
-    if (moment) {
-      this.player = new MomentPlayer(moment, place, this.options.output, this.options.latency, {
-        onProgress: () => this.update(this.reading()),
-        onInterrupted: () => this.interrupt(),
-        onEnd: (ending) => this.ended(ending),
-        onTrackFailed: ({ title }, error) => {
-          this.options.onFailure(error);
-          this.update({ failedTitles: [...new Set([...this.state.failedTitles, title])] });
-        },
-      });
-    }
-    this.update({ ...this.reading(), phase, momentIndex, ...shown });
+    this.sound.stop(rampMs);
+    if (moment) this.sound.load(isRepeating ? repeating(moment) : moment, place, isLowered);
+    // The day is over, and the phone need not be kept ready for hours.
+    else this.sound.whenSilent(() => this.options.output.close());
+    this.show({ momentIndex, upNext: nextWithMusic(this.moments, momentIndex + 1), ...shown });
   }
 
-  private reading(): Partial<LiveState> {
-    const progress = this.player?.progress();
-    const fade = this.player?.fade;
-    const elapsedSec = Math.floor((progress?.elapsedMs ?? 0) / 1000);
-    return {
-      trackId: progress?.track.id ?? null,
-      elapsedSec,
-      // Derived from the elapsed seconds, so that both figures change on the same tick.
-      leftSec: Math.max(0, Math.round((progress?.lengthMs ?? 0) / 1000) - elapsedSec),
-      isEndingSoon: !fade && (this.player?.endsWithin(ENDING_SOON_MS) ?? false),
-      fadeMs: fade?.lengthMs ?? null,
-      countdown: fade ? Math.ceil(Math.max(0, fade.leftAt(this.options.output.now())) / 1000) : null,
-      // Under a fade the countdown is the only clock.
-      ...(fade && { elapsedSec: this.state.elapsedSec, leftSec: this.state.leftSec }),
-    };
+  private place(): Place | null {
+    return this.state.phase === 'cued' ? null : (this.sound.player?.place() ?? null);
   }
 
-  private publish(): void {
-    if (!this.isDisposed) this.options.onChange(this.state, this.bookmark());
-  }
-
-  private changed(fields: Partial<LiveState>): LiveState {
-    const { state } = this;
-    const next = { ...state, ...fields };
-    if ((Object.keys(fields) as (keyof LiveState)[]).every((key) => next[key] === state[key])) return state;
-    const hasMoved = next.phase !== state.phase || next.momentIndex !== state.momentIndex;
-    return hasMoved ? { ...next, step: state.step + 1 } : next;
-  }
-
-  private update(fields: Partial<LiveState>): void {
-    const before = this.state;
-    this.state = this.changed(fields);
-    if (this.state !== before) this.publish();
+  private show(fields: Partial<LiveState>): void {
+    const { played, places } = this.history;
+    this.view.show({ ...this.sound.read(), played, waiting: Object.keys(places).map(Number), ...fields });
   }
 }

@@ -1,7 +1,11 @@
 import { allTracks } from '../../domain/records';
 import type { Moment } from '../../domain/schemas';
 import { Latency } from '../../playback/latency';
-import { LiveSession, type Bookmark } from '../../playback/liveSession';
+import type { Control } from '../../playback/liveControls';
+import { startingAt, type Bookmark } from '../../playback/liveHistory';
+import { isListening } from '../../playback/liveRests';
+import { LiveSession, type Press } from '../../playback/liveSession';
+import { isAvailable } from '../../playback/liveState';
 import { createAudioOutput } from '../../music/output/createAudioOutput';
 import { FakeAudioDevice, type DeviceOptions } from './fakeAudioDevice';
 import { aMoment, aTrack, aWedding } from './fixtures';
@@ -43,13 +47,20 @@ export const moment = (name: string, tracks, fields: Partial<Moment> = {}) =>
 
 interface RigOptions extends Partial<Omit<DeviceOptions, 'clock'>> {
   askBeforeFading?: boolean;
+  isRehearsal?: boolean;
   from?: Bookmark;
   broken?: string[];
 }
 
 /** The real session, engine and adapter on a fake device. A track's file is named by its title. */
 export async function liveRig(moments: Moment[], options: RigOptions = {}) {
-  const { os = 'ios', askBeforeFading = false, from = null, broken = [] } = options;
+  const {
+    os = 'ios',
+    askBeforeFading = false,
+    isRehearsal = false,
+    from = startingAt(0),
+    broken = [],
+  } = options;
   const clock = new VirtualClock();
   const device = new FakeAudioDevice({ ...options, os, clock });
   const wedding = aWedding({ moments });
@@ -86,9 +97,10 @@ export async function liveRig(moments: Moment[], options: RigOptions = {}) {
   const session = new LiveSession({
     wedding,
     askBeforeFading,
+    isRehearsal,
     from,
     output,
-    latency: new Latency(output),
+    latency: new Latency(),
     onChange: (state, bookmark) => Object.assign(seen, { bookmark }).states.push(state),
     onFailure: (error) => seen.failures.push(error),
     onLeft: () => (seen.hasLeft = true),
@@ -105,20 +117,32 @@ export async function liveRig(moments: Moment[], options: RigOptions = {}) {
     } while (clock.step(until));
   }
 
+  /** Waits out a control's rest, as an operator who is looking does. */
+  async function press(control: Control, details: Press = {}) {
+    const isResting = () =>
+      isAvailable(control, session.state, wedding.moments, details.momentIndex) &&
+      !isListening(control, session.state);
+    // On a locked phone the state still shows a rest that is over.
+    for (let waited = 0; isResting() && waited < 1000; waited += 4) await wait(4);
+    return session.press(control, details);
+  }
+
   /** Presses a control, confirms it if asked, and lets time pass. */
-  async function tap(control: Parameters<LiveSession['press']>[0], thenMs = 0) {
-    session.press(control);
+  async function tap(control: Control, thenMs = 0, details: Press = {}) {
+    await press(control, details);
     if (session.state.dialog) session.confirm();
     await wait(thenMs);
   }
 
-  await wait(500);
+  await wait(1020);
   return {
+    wedding,
     session,
     output,
     device,
     seen,
     wait,
+    press,
     tap,
     now: clock.now,
     /** Android stops the app's timers while the screen is locked. */

@@ -64,7 +64,7 @@ export async function leaveForReadiness() {
 export async function playLive(moment = 'Entrance') {
   await press('Go Live', 'tab');
   await press('Start Live Mode');
-  await pass(500);
+  await pass(1000);
   await press(`Play ${moment}`);
   await pass(1000);
 }

@@ -1,20 +1,20 @@
-import { z } from 'zod';
 import { create } from 'zustand';
-import { idSchema } from '../../domain/schemas';
 import type { Wedding } from '../../domain/schemas';
-import { LiveSession } from '../../playback/liveSession';
-import type { Bookmark } from '../../playback/liveSession';
-import type { LiveState } from '../../playback/liveState';
 import { audioLatency, audioOutput } from '../../music/output';
+import { startingAt } from '../../playback/liveHistory';
+import type { Bookmark } from '../../playback/liveHistory';
+import { LiveSession } from '../../playback/liveSession';
+import type { LiveOptions } from '../../playback/liveSession';
+import type { LiveState } from '../../playback/liveState';
 import { reportFailure } from '../../shared/services/crash-reports';
 import { keepAwake } from '../../shared/services/keep-awake';
-import { useIsLive } from './liveGate';
 import { stopPreview } from '../music/previewStore';
 import { useSettings } from '../persistence/settingsStore';
-import { persistStore } from '../persistence/storage';
 import { getWedding } from '../weddings/weddingsStore';
-
-const REOPEN_WITHIN_MS = 12 * 60 * 60 * 1000;
+import { useIsLive } from './liveGate';
+import { claimLiveTab } from './liveTabs';
+import type { TabClaim } from './liveTabs';
+import { loadSavedLive, recentLive, resaveLive, savedBookmark, saveLive } from './savedLive';
 
 export interface Live {
   /** As it was on going live. Later edits and syncs do not reach it. */
@@ -23,62 +23,93 @@ export interface Live {
   state: LiveState;
 }
 
-export const useLive = create<{ live: Live | null }>(() => ({ live: null }));
+interface LiveStore {
+  live: Live | null;
+  /** Another browser tab runs Live Mode. */
+  isElsewhere: boolean;
+}
 
-const placeSchema = z.object({
-  trackId: idSchema,
-  startMs: z.number(),
-  joinInMs: z.number(),
-  isRepeat: z.boolean(),
-  offsetMs: z.number(),
-});
-const savedSchema = z.object({
-  saved: z
-    .object({
-      weddingId: idSchema,
-      momentId: idSchema.nullable(),
-      place: placeSchema.nullable(),
-      at: z.number(),
-    })
-    .nullable(),
-});
-const savedLive = create<z.infer<typeof savedSchema>>(() => ({ saved: null }));
-
-export const loadSavedLive = persistStore('live', savedLive, savedSchema);
+export const useLive = create<LiveStore>(() => ({ live: null, isElsewhere: false }));
 
 let allowSleep: (() => void) | null = null;
+let claim: TabClaim | null = null;
+
+function endSession(): void {
+  allowSleep?.();
+  claim?.release();
+  allowSleep = claim = null;
+  useLive.getState().live?.session.dispose();
+}
 
 export function closeLive(): void {
-  allowSleep?.();
-  allowSleep = null;
-  useLive.getState().live?.session.dispose();
-  useLive.setState({ live: null });
+  endSession();
+  useLive.setState({ live: null, isElsewhere: false });
   useIsLive.setState(false, true);
 }
 
-export function startLive(wedding: Wedding, from: Bookmark | null = null): void {
-  if (useLive.getState().live) return;
+type Opening = Pick<LiveOptions, 'wedding' | 'from' | 'isRehearsal' | 'onChange' | 'onLeft'>;
+
+function openSession({ onChange, ...opening }: Opening): void {
   stopPreview();
   allowSleep = keepAwake('live');
   const session = new LiveSession({
-    wedding,
-    from,
+    ...opening,
     askBeforeFading: useSettings.getState().askBeforeFading,
     output: audioOutput,
     latency: audioLatency,
-    onChange: (state, { momentIndex, place }) => {
+    onChange: (state, bookmark) => {
       useLive.setState(({ live }) => ({ live: live && { ...live, state } }));
-      const momentId = wedding.moments[momentIndex]?.id ?? null;
-      savedLive.setState({ saved: { weddingId: wedding.id, momentId, place, at: Date.now() } });
+      onChange(state, bookmark);
     },
     onFailure: (error) => reportFailure('audio', error),
+  });
+  useLive.setState({ live: { wedding: opening.wedding, session, state: session.state }, isElsewhere: false });
+  useIsLive.setState(true, true);
+}
+
+export function startLive(wedding: Wedding, from: Bookmark): void {
+  if (useLive.getState().live) return;
+  const isElsewhere = (): boolean => useLive.getState().isElsewhere;
+  let savedAs = '';
+  openSession({
+    wedding,
+    from,
+    isRehearsal: false,
+    onChange: ({ phase, dialog }, bookmark) => {
+      if (claim && isElsewhere()) return;
+      if (phase === 'playing' || dialog) claim?.take();
+      if (savedAs !== JSON.stringify(bookmark)) saveLive(wedding, bookmark);
+      savedAs = JSON.stringify(bookmark);
+    },
     onLeft: () => {
-      savedLive.setState({ saved: null });
-      closeLive();
+      if (!isElsewhere()) {
+        resaveLive({ hasExited: true });
+        return closeLive();
+      }
+      endSession();
+      useLive.setState({ live: null });
     },
   });
-  useLive.setState({ live: { wedding, session, state: session.state } });
-  useIsLive.setState(true, true);
+  claim = claimLiveTab({
+    onLost: () => {
+      useLive.setState({ isElsewhere: true });
+      useLive.getState().live?.session.leave();
+    },
+    onKept: resaveLive,
+  });
+}
+
+/** The same screen and engine as Live Mode, with nothing saved. */
+export function startRehearsal(wedding: Wedding, momentIndex: number): void {
+  if (useLive.getState().live) return;
+  const from = startingAt(momentIndex);
+  openSession({ wedding, from, isRehearsal: true, onChange: () => undefined, onLeft: closeLive });
+}
+
+function openSaved(): void {
+  const wedding = getWedding(recentLive()?.weddingId ?? '');
+  const bookmark = wedding && savedBookmark(wedding);
+  if (bookmark) startLive(wedding, bookmark);
 }
 
 /**
@@ -86,10 +117,16 @@ export function startLive(wedding: Wedding, from: Bookmark | null = null): void 
  * is left alone, since Android can rebuild the screens around music that never stopped.
  */
 export function reopenLive(): void {
-  const { saved } = savedLive.getState();
-  const wedding = saved && Date.now() - saved.at < REOPEN_WITHIN_MS && getWedding(saved.weddingId);
-  if (!wedding) return;
-  const index = wedding.moments.findIndex((moment) => moment.id === saved.momentId);
-  const momentIndex = saved.momentId === null ? wedding.moments.length : Math.max(0, index);
-  startLive(wedding, { momentIndex, place: index < 0 ? null : saved.place });
+  if (!recentLive()?.hasExited) openSaved();
+}
+
+/** Moves Live Mode from another tab to this one, paused where that one has got to. */
+export async function takeOverLive(): Promise<void> {
+  await loadSavedLive();
+  if (!useLive.getState().isElsewhere) return;
+  endSession();
+  useLive.setState({ live: null });
+  openSaved();
+  if (claim) claim.take();
+  else closeLive();
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { impactAsync, notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
@@ -17,6 +18,7 @@ import { storedApp } from '../../../__tests__/support/stored';
 import { updateMoment } from '../../../domain/changes';
 import { navigationRef } from '../../../navigation/navigationRef';
 import { editWedding } from '../../../stores/weddings/weddingEdits';
+import { getWedding } from '../../../stores/weddings/weddingsStore';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -45,14 +47,16 @@ const entrance = () =>
     fadeOutSec: 8,
     note: 'Start when the doors open',
   });
-const signing = () => moment('Signing', [tone('Jesu', 90)]);
+const signing = () => moment('Signing', [tone('Jesu', 90)], { note: 'Once they are seated' });
+const dinner = () => moment('Dinner', [tone('Waltz', 90)]);
+const control = (name) => screen.getByRole('button', { name });
 
 async function goLive({ moments = [entrance(), signing()], settings = {} } = {}) {
   const wedding = aWedding({ moments });
   await renderApp(storedApp([wedding], { settings }));
   await act(async () => navigationRef.navigate('GoLive'));
   await press('Start Live Mode');
-  await wait(500);
+  await wait(1000);
   return wedding;
 }
 
@@ -79,6 +83,8 @@ test('a cued moment is the headline, with its place, note, track and what comes 
     'Canon',
     '-0:20',
     'Next: Signing',
+    'Jesu',
+    'Once they are seated',
   ]) {
     expect(screen.getByText(words)).toBeOnTheScreen();
   }
@@ -107,6 +113,9 @@ test('Fade Out counts 8 to 0, ends silent, and leaves the next moment cued but n
     await wait(1000);
   }
   expect(countdown()).toHaveTextContent('0');
+  expect(screen.getByRole('heading', { name: 'Entrance' })).toBeOnTheScreen();
+  expect(screen.getByText('Faded out')).toBeOnTheScreen();
+  expect(control('Play Signing')).toBeEnabled();
   await wait(10_000);
   expect(levels()).toEqual({});
   expect(screen.getByRole('button', { name: 'Play Signing' })).toBeEnabled();
@@ -131,10 +140,12 @@ test('there is no skip control, and Exit asks before leaving', async () => {
   await playing();
   expect(buttonNames(/./)).toEqual([
     'Exit',
+    'Running order',
     'Pause',
     'Fade Out',
     'Next Moment',
     'Previous Moment',
+    'Lower music',
     'Restart',
   ]);
   expect(screen.queryByText(/skip/i)).toBeNull();
@@ -168,7 +179,156 @@ test('Next Moment says so when the moment has not played, and the last one ends 
   await press('Next Moment');
   expect(screen.getByText(/“Signing” has not played yet/)).toBeOnTheScreen();
   await answerDialog('Next Moment');
+  expect(screen.getByText('End of the running order')).toBeOnTheScreen();
+  expect(screen.getByText('Not played: “Seating” and 1 more.')).toBeOnTheScreen();
+});
+
+test('"All moments played" is said once they were', async () => {
+  await goLive({ moments: [signing()] });
+  expect(screen.getByText('This is the last moment')).toBeOnTheScreen();
+  await press('Play Signing');
+  await wait(91_000);
   expect(screen.getByText('All moments played')).toBeOnTheScreen();
+});
+
+test('a moment with only empty ones after it is not called the last', async () => {
+  await goLive({ moments: [signing(), moment('Photos', [])] });
+  expect(screen.getByText('Nothing after this has music')).toBeOnTheScreen();
+});
+
+test('under a fade the first button names what will be cued, and Bring it back undoes the tap', async () => {
+  await playing();
+  await press('Fade Out');
+  await wait(3000);
+  for (const name of ['Play Signing', 'Fade Out', 'Previous Moment']) expect(control(name)).toBeDisabled();
+  expect(control('Silence now')).toBeEnabled();
+  await press('Bring it back');
+  await wait(1600);
+  expect([levels(), screen.queryByRole('timer')]).toEqual([{ Canon: 1 }, null]);
+});
+
+test('the first button is dimmed while it rests', async () => {
+  await goLive();
+  await press('Play Entrance');
+  await wait(900);
+  expect(control('Pause')).toBeDisabled();
+  await wait(150);
+  expect(control('Pause')).toBeEnabled();
+});
+
+test('Lower music says so, and becomes Raise music', async () => {
+  await playing();
+  await press('Lower music');
+  await wait(1100);
+  expect(screen.getByText('Playing, music lowered')).toBeOnTheScreen();
+  await press('Raise music');
+  await wait(1100);
+  expect(levels()).toEqual({ Canon: 1 });
+});
+
+test('Keep playing is offered for the last 30 s, and leaves the wedding as it was', async () => {
+  const { id } = await goLive({ moments: [signing(), dinner()] });
+  const before = getWedding(id);
+  await press('Play Signing');
+  await wait(59_000);
+  expect(buttonNames('Keep playing')).toEqual([]);
+  await wait(2000);
+  expect(screen.getByText('The music is about to end.')).toBeOnTheScreen();
+  await press('Keep playing');
+  await wait(40_000);
+  expect([levels(), buttonNames('Keep playing')]).toEqual([{ Jesu: 1 }, []]);
+  expect(screen.getByText('Repeats')).toBeOnTheScreen();
+  expect(getWedding(id)).toBe(before);
+});
+
+test('any moment is three taps away, and the list ticks what has played', async () => {
+  await playing({ moments: [entrance(), signing(), dinner()] });
+  await press('Running order');
+  await wait(400);
+  await press('Dinner');
+  expect(screen.getByText(/fade over 8 seconds.*“Dinner” will be cued/)).toBeOnTheScreen();
+  await answerDialog('Go to moment');
+  await wait(10_000);
+  expect(control('Play Dinner')).toBeEnabled();
+  await press('Running order');
+  expect(buttonNames(/^(Entrance|Signing|Dinner)/)).toEqual(['Entrance, Played', 'Signing', 'Dinner, Now']);
+});
+
+test('a right-to-left name is isolated in buttons and dialogs', async () => {
+  await goLive({ moments: [moment('חופה', [tone('Canon', 60)]), moment('الزفة', [tone('Air', 60)])] });
+  expect(control('Play \u2068חופה\u2069')).toBeOnTheScreen();
+  await press('Next Moment');
+  expect(
+    screen.getByText(/^“\u2068חופה\u2069” has not played yet. “\u2068الزفة\u2069” will/),
+  ).toBeOnTheScreen();
+});
+
+describe('Go Live', () => {
+  async function exitAndReturn() {
+    await press('Exit');
+    await answerDialog('Exit');
+    await wait(1100);
+    await relaunchApp();
+    await act(async () => navigationRef.navigate('GoLive'));
+  }
+
+  test('names its wedding, and after an Exit carries on from the same place', async () => {
+    await playing();
+    await press('Fade Out');
+    await wait(9000);
+    await press('Play Signing');
+    await wait(12_000);
+    await exitAndReturn();
+    expect(screen.getAllByRole('heading', { name: 'Our Day' }).at(-1)).toBeOnTheScreen();
+    expect(control('Start Live Mode')).toBeEnabled();
+    await press('Carry on from Signing');
+    await wait(1000);
+    expect(screen.getByTestId('elapsed')).toHaveTextContent('0:12');
+    await press('Resume');
+    await wait(80_000);
+    expect(screen.getByText('All moments played')).toBeOnTheScreen();
+  });
+
+  test('offers no carrying on where nothing had happened, and starts from any moment', async () => {
+    await goLive({ moments: [entrance(), signing(), dinner()] });
+    await exitAndReturn();
+    expect(buttonNames(/^Carry on/)).toEqual([]);
+    await press('Start from…');
+    await press('Dinner');
+    await wait(1000);
+    expect([control('Play Dinner').props.accessibilityState.disabled, levels()]).toEqual([false, {}]);
+  });
+});
+
+test('a Live Mode that format 1 saved reopens at its place', async () => {
+  const wedding = aWedding({ moments: [entrance(), signing()] });
+  const [, { id: momentId, tracks }] = wedding.moments;
+  const place = { trackId: tracks[0].id, startMs: 0, joinInMs: 0, isRepeat: false, offsetMs: 42_000 };
+  const live = { version: 1, data: { saved: { weddingId: wedding.id, momentId, place, at: Date.now() } } };
+  await renderApp({ ...storedApp([wedding]), live });
+  expect(screen.getByRole('heading', { name: 'Signing' })).toBeOnTheScreen();
+  expect(screen.getByTestId('elapsed')).toHaveTextContent('0:42');
+});
+
+test('a rehearsal is marked, starts at the chosen moment, and leaves no trace', async () => {
+  const wedding = aWedding({ moments: [entrance(), signing(), dinner()] });
+  await renderApp(storedApp([wedding]));
+  const params = { weddingId: wedding.id, momentId: wedding.moments[1].id };
+  await act(async () => navigationRef.navigate('Rehearsal', params));
+  await wait(1000);
+  expect(screen.getByText('Rehearsal')).toBeOnTheScreen();
+  await press('Play Signing');
+  await wait(7500);
+  await press('Fade Out');
+  await wait(8000);
+  expect(screen.getByRole('timer', { name: 'Stopwatch' })).toHaveTextContent('0:07');
+  await press('Again from the start of Signing');
+  await wait(1000);
+  expect(levels()).toEqual({ Jesu: 1 });
+  await press('Exit');
+  await wait(1100);
+  expect([levels(), navigationRef.getCurrentRoute().name]).toEqual([{}, 'TimelineHome']);
+  expect(await AsyncStorage.getItem('live')).toBeNull();
 });
 
 test('a call pauses the music and shows Resume, which screen readers hear', async () => {

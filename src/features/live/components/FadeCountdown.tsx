@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 import Animated, {
   Easing,
   ReduceMotion,
@@ -15,6 +15,11 @@ import { SpareSquare } from './SpareSquare';
 const RING = { cx: 50, cy: 50, r: 46, strokeWidth: 6, fill: 'none' };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+const digitSize = (size: number): TextStyle => ({
+  fontSize: Math.max(24, size),
+  lineHeight: Math.max(24, size) * 1.1,
+});
 
 interface Props {
   seconds: number;
@@ -47,10 +52,18 @@ export function FadeCountdown({ seconds, fadeMs }: Props): ReactElement {
             </Svg>
           </View>
           <View accessible role="timer" aria-label={liveText.countdown} accessibilityHint={String(seconds)}>
-            <Text allowFontScaling={false} style={[styles.digits, { fontSize: Math.max(24, side * 0.54) }]}>
+            <Text
+              allowFontScaling={false}
+              style={[styles.digits, digitSize(side * (fadeMs === null ? 0.4 : 0.54))]}
+            >
               {seconds}
             </Text>
           </View>
+          {fadeMs === null && (
+            <Text allowFontScaling={false} style={[styles.over, { fontSize: Math.max(12, side * 0.11) }]}>
+              {liveText.fadeOver}
+            </Text>
+          )}
         </>
       )}
     </SpareSquare>
@@ -59,5 +72,6 @@ export function FadeCountdown({ seconds, fadeMs }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+  over: { color: colors.textSoft, fontWeight: '700' },
   digits: { color: colors.onFill, fontWeight: '800', fontVariant: ['tabular-nums'] },
 });

@@ -1,85 +1,81 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { liveText } from '../../../i18n/live';
+import { firstButton } from '../../../playback/liveState';
 import { sizes, spacing, tones } from '../../../shared/constants';
 import type { Live } from '../../../stores/live/liveStore';
 import { useLiveLayout } from '../hooks/useLiveLayout';
 import { LiveButton } from './LiveButton';
 
 const LONG_LABEL = 18;
+const SIDE_WIDTH = 270;
 
 export function LiveControls({ live }: { live: Live }): ReactElement {
   const { scale, sharesRow, isSideBySide } = useLiveLayout();
-  const { phase, momentIndex, isUnplayable } = live.state;
-  const moment = live.wedding.moments[momentIndex];
-  const isFading = phase === 'fading';
-  const isSounding = phase === 'playing' || isFading || phase === 'leaving';
-  const isPaused = phase === 'paused' || phase === 'interrupted';
-  const playLabel = isSounding
-    ? liveText.pause
-    : isPaused
-      ? liveText.resume
-      : liveText.play(moment?.name ?? '');
+  const { state, wedding } = live;
+  const isFading = state.phase === 'fading';
+  const { does, momentIndex } = firstButton(state);
+  const name = wedding.moments[momentIndex]?.name ?? '';
+  const firstLabel = does === 'play' ? liveText.play(name) : liveText[does];
+  const fadeHint = state.fadeSec > 0 ? liveText.fadeLength(state.fadeSec) : undefined;
+
   const target = { height: Math.round(sizes.liveTarget * Math.max(1, scale)) };
   const main = isSideBySide ? styles.fills : { height: target.height * (sharesRow ? 1 : 1.1) };
-  const minor = { height: Math.round(sizes.target * scale) };
+  const minor = {
+    live,
+    textSize: 12,
+    isMinor: true,
+    style: [styles.third, { height: Math.round(sizes.target * Math.max(1, scale)) }],
+  };
 
   return (
-    <View style={[styles.controls, isSideBySide && { width: 240 * Math.max(1, scale) }]}>
+    <View style={[styles.column, isSideBySide && { width: SIDE_WIDTH * scale }]}>
       <LiveButton
         live={live}
         control="playPause"
-        label={playLabel}
-        hint={isFading ? liveText.silenceNow : undefined}
-        icon={isSounding ? 'pause' : 'play'}
-        textSize={playLabel.length > LONG_LABEL ? 16 : 22}
-        fill={(isPaused || (phase === 'cued' && !isUnplayable)) && tones.success.text}
+        label={firstLabel}
+        hint={isFading && does === 'resume' ? name : undefined}
+        icon={does === 'pause' ? 'pause' : 'play'}
+        textSize={firstLabel.length > LONG_LABEL ? 16 : 22}
         style={main}
       />
       <View
         style={[
           sharesRow ? styles.row : styles.column,
-          isSideBySide &&
-            (sharesRow ? styles.fills : [styles.fills, { flexBasis: target.height + spacing.sm }]),
+          isSideBySide && styles.fills,
+          isSideBySide && !sharesRow && { flexBasis: target.height + spacing.sm },
         ]}
       >
         <LiveButton
           live={live}
           control="fadeOut"
           label={liveText.fadeOut}
-          hint={isFading ? liveText.fadingHint : moment && liveText.fadeLength(moment.fadeOutSec)}
+          hint={isFading ? liveText.fadingHint : fadeHint}
           icon={sharesRow && isSideBySide ? undefined : 'volume-low'}
           textSize={sharesRow && isSideBySide ? 20 : 22}
-          fill={phase === 'playing' && tones.warning.text}
-          isIgnored={isFading}
           style={sharesRow ? [styles.wide, !isSideBySide && target] : main}
         />
         <LiveButton
           live={live}
-          control="next"
-          label={liveText.nextMoment}
+          control={isFading ? 'bringBack' : 'next'}
+          label={isFading ? liveText.bringBack : liveText.nextMoment}
           textSize={sharesRow ? 16 : 18}
-          fill={isUnplayable && tones.success.text}
-          isIgnored={isFading}
+          accent={isFading && tones.success.text}
           style={sharesRow ? styles.narrow : target}
         />
       </View>
       <View style={styles.row}>
+        <LiveButton {...minor} control="previous" label={liveText.previousMoment} />
         <LiveButton
-          live={live}
-          control="previous"
-          label={liveText.previousMoment}
-          textSize={13}
-          isMinor
-          style={[minor, styles.wide]}
+          {...minor}
+          control="lower"
+          label={state.isLowered ? liveText.raise : liveText.lower}
+          accent={state.isLowered && tones.warning.text}
         />
         <LiveButton
-          live={live}
-          control="restart"
-          label={liveText.restart}
-          textSize={13}
-          isMinor
-          style={[minor, styles.narrow]}
+          {...minor}
+          control={isFading ? 'silenceNow' : 'restart'}
+          label={isFading ? liveText.silenceNow : liveText.restart}
         />
       </View>
     </View>
@@ -87,10 +83,10 @@ export function LiveControls({ live }: { live: Live }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
   column: { gap: spacing.sm },
   fills: { flexGrow: 1, flexBasis: 0, minHeight: sizes.liveTarget },
   wide: { flex: 5 },
   narrow: { flex: 3 },
+  third: { flex: 1 },
 });

@@ -1,30 +1,25 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { DOUBLE_TAP_MS } from '../../../playback/liveControls';
-import { Dialog } from '../../../shared/components';
+import type { ReactElement } from 'react';
+import { liveText } from '../../../i18n/live';
+import { Dialog, Sheet } from '../../../shared/components';
 import type { Live } from '../../../stores/live/liveStore';
 import { confirmPress } from '../utils/haptics';
 import { dialogWords } from '../utils/liveWords';
+import { RunningOrder } from './RunningOrder';
 
-export function LiveDialog({ live: { wedding, session, state } }: { live: Live }): ReactElement | null {
-  const { dialog } = state;
-  const [isShielding, setIsShielding] = useState(false);
-  if (dialog && !isShielding) setIsShielding(true);
-  useEffect(() => {
-    if (dialog) return;
-    const timer = setTimeout(() => setIsShielding(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [dialog]);
-
-  // A tap meant for a dialog that has just closed must not land on Play beneath it.
-  if (!dialog)
-    return isShielding ? (
-      <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} />
-    ) : null;
+export function LiveDialog({ live }: { live: Live }): ReactElement | null {
+  const { wedding, session, state } = live;
+  if (!state.dialog) return null;
+  if (state.dialog === 'runningOrder') {
+    return (
+      <Sheet title={liveText.runningOrder.title} onClose={() => session.cancel()}>
+        <RunningOrder live={live} hasExcerpts={state.isRehearsal} />
+      </Sheet>
+    );
+  }
   return (
     <Dialog
       large
-      {...dialogWords(dialog, wedding.moments, state)}
+      {...dialogWords(state.dialog, wedding.moments, state)}
       onCancel={() => session.cancel()}
       onConfirm={() => {
         session.confirm();

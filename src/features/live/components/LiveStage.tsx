@@ -1,95 +1,135 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { liveText } from '../../../i18n/live';
+import type { LiveState } from '../../../playback/liveState';
 import { colors, radii, spacing, tones } from '../../../shared/constants';
 import type { Live } from '../../../stores/live/liveStore';
+import { useFit } from '../hooks/useFit';
 import { useLiveFeedback } from '../hooks/useLiveFeedback';
 import { useLiveLayout } from '../hooks/useLiveLayout';
-import { headlineOf, noticeOf, upcomingMoment } from '../utils/liveWords';
-import { PHASE_LOOKS } from '../utils/phaseLooks';
+import { closingWords, statusOf, troubleOf } from '../utils/liveWords';
 import { FadeCountdown } from './FadeCountdown';
-import { LiveText } from './LiveText';
+import { LiveText, Zoom } from './LiveText';
 import { NowPlaying } from './NowPlaying';
-import { PhaseEmblem } from './PhaseEmblem';
+import { Stopwatch } from './RehearsalTools';
+import { StageNotice } from './StageNotice';
+import { UpNext } from './UpNext';
 
-const headlineSize = ({ length }: string): number => (length <= 12 ? 36 : length <= 24 ? 27 : 20);
+const SMALLEST_RING = 96;
+/** On a phone the countdown needs the room of a long note. */
+const NEXT_LINES_UNDER_RING = 3;
 
-/** What is happening, in the order that a stranger needs it: the state, the moment, its note, the track. */
-export function LiveStage({ live: { wedding, state } }: { live: Live }): ReactElement {
-  const { scale } = useLiveLayout();
+const headlineSize = ({ length }: string): number => (length <= 12 ? 34 : length <= 24 ? 26 : 20);
+
+const noteSize = ({ length }: string): number => (length === 0 ? 13 : length <= 60 ? 18 : 15.5);
+
+function lampColor({ phase, isLowered, countdown }: LiveState): string {
+  if (phase === 'playing') return tones[isLowered ? 'warning' : 'success'].text;
+  const isWaiting = phase === 'paused' || phase === 'interrupted';
+  return phase === 'fading' || (isWaiting && countdown === null) ? tones.warning.text : colors.textSoft;
+}
+
+/** What is happening, in the order that a stranger needs it: the state, the moment, its note, its song, what is next. */
+export function LiveStage({ live }: { live: Live }): ReactElement {
+  const { wedding, state } = live;
+  const { moments } = wedding;
   const { phase, countdown, fadeMs } = state;
-  const moment = wedding.moments[state.momentIndex];
-  const upcoming = upcomingMoment(wedding.moments, state);
-  const headline = headlineOf(wedding.moments, state);
-  const status = state.isUnplayable ? liveText.silent : liveText.phase[phase];
-  const notice = noticeOf(state);
-  const { color } = PHASE_LOOKS[phase];
-  // With nothing to play, the notice matters more than the note, and needs its room.
-  const note = (!state.isUnplayable && moment?.note) || (notice ? '' : liveText.guidance[phase]);
-  const showsCountdown = countdown !== null && phase !== 'leaving';
-  useLiveFeedback([status, headline, notice].filter(Boolean).join('. '), countdown === 0);
+  // The 0 stays under the name of the moment that has faded, where nobody can take it for a cue.
+  const isCounting = countdown !== null;
+  const index = isCounting ? state.fadedIndex : state.momentIndex;
+  const nextIndex = isCounting && phase !== 'fading' ? state.momentIndex : state.upNext;
+  const moment = moments[index];
+  const { name, note } = moment ?? closingWords(moments, state);
+  const status = statusOf(state);
+  const trouble = isCounting ? '' : troubleOf(state);
+  const offersMore = state.isEndingSoon && phase !== 'cued';
+  const hasNotice = !!trouble || offersMore;
+  useLiveFeedback(
+    [status, name, trouble, offersMore && liveText.endingSoon].filter(Boolean).join('. '),
+    countdown === 0,
+  );
+
+  const { stageZoom, showsRunningOrder } = useLiveLayout();
+  const [room, setRoom] = useState('');
+  const subject = [room, stageZoom, index, trouble, offersMore].join();
+  const { zoom, nextLines, frame, content } = useFit(stageZoom, subject);
+  const lines = isCounting && !showsRunningOrder ? Math.min(nextLines, NEXT_LINES_UNDER_RING) : nextLines;
+  const padding = 12 * Math.min(1.5, zoom);
+  const color = lampColor(state);
 
   return (
-    <View testID="stage" style={[styles.stage, { gap: 5 * scale, padding: 10 * scale }]}>
-      <View aria-live="polite">
-        <View style={styles.status}>
-          <View style={[styles.lamp, { backgroundColor: color, width: 9 * scale }]} />
-          <LiveText size={14} weight="700" color={color}>
-            {status}
-          </LiveText>
-        </View>
-        <LiveText
-          role="heading"
-          size={headlineSize(headline)}
-          weight="800"
-          color={colors.onFill}
-          numberOfLines={2}
-        >
-          {headline}
-        </LiveText>
+    <View
+      ref={frame}
+      testID="stage"
+      onLayout={({ nativeEvent: { layout } }) => setRoom(`${layout.width}x${layout.height}`)}
+      style={styles.frame}
+    >
+      <View ref={content} style={[styles.content, { gap: 6 * zoom, padding }]}>
+        <Zoom value={zoom}>
+          <View>
+            <View style={styles.status}>
+              <View style={[styles.lamp, { backgroundColor: color, width: 9 * zoom }]} />
+              <LiveText aria-live="polite" size={14} weight="700" color={color} style={styles.fill}>
+                {status}
+              </LiveText>
+              {state.stopwatch && <Stopwatch seconds={state.stopwatch.seconds} />}
+            </View>
+            <LiveText
+              role="heading"
+              aria-live="polite"
+              size={headlineSize(name)}
+              weight="800"
+              color={colors.onFill}
+              numberOfLines={0}
+            >
+              {name}
+            </LiveText>
+          </View>
+          {isCounting ? (
+            <View style={styles.ring}>
+              <FadeCountdown seconds={countdown} fadeMs={fadeMs} />
+            </View>
+          ) : (
+            <>
+              <View style={styles.grows}>
+                {(!!note || !hasNotice) && (
+                  <LiveText
+                    size={noteSize(note)}
+                    weight="500"
+                    color={note ? colors.text : colors.textSoft}
+                    numberOfLines={0}
+                  >
+                    {note.replace(/\s+/g, ' ') || liveText.guidance[phase]}
+                  </LiveText>
+                )}
+              </View>
+              <StageNotice live={live} trouble={trouble} offersMore={offersMore} />
+              {moment && <NowPlaying live={live} moment={moment} />}
+            </>
+          )}
+          {moment && nextLines > 0 && (
+            <UpNext
+              moment={moments[nextIndex]}
+              isLast={index === moments.length - 1}
+              lines={lines}
+              padding={padding}
+            />
+          )}
+        </Zoom>
       </View>
-      {showsCountdown ? (
-        <FadeCountdown seconds={countdown} fadeMs={fadeMs} />
-      ) : (
-        <>
-          <View style={styles.noteArea}>
-            {!!note && (
-              <LiveText
-                size={note.length > 70 ? 13 : moment?.note ? 17 : 14}
-                weight="500"
-                color={moment?.note ? colors.text : colors.textSoft}
-                numberOfLines={5}
-                style={styles.note}
-              >
-                {note}
-              </LiveText>
-            )}
-            <PhaseEmblem phase={phase} />
-          </View>
-          <View aria-live="polite" style={!!notice && styles.notice}>
-            {!!notice && (
-              <LiveText size={13} weight="700" color={colors.page} numberOfLines={3}>
-                {notice}
-              </LiveText>
-            )}
-          </View>
-          {moment && <NowPlaying moment={moment} state={state} />}
-        </>
-      )}
-      {moment && (
-        <View style={[styles.next, { paddingTop: 6 * scale }]}>
-          <LiveText size={15} color={colors.textSoft}>
-            {upcoming ? liveText.upNext(upcoming.name) : liveText.lastMoment}
-          </LiveText>
-        </View>
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: {
-    flex: 1,
+  frame: { flex: 1, overflow: 'hidden' },
+  // Out of the flow, so that it takes the height that its words need, and that can be measured.
+  content: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    minHeight: '100%',
     overflow: 'hidden',
     borderRadius: radii.xl,
     borderWidth: 1,
@@ -98,13 +138,7 @@ const styles = StyleSheet.create({
   },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   lamp: { aspectRatio: 1, borderRadius: radii.round },
-  noteArea: { flex: 1, overflow: 'hidden' },
-  note: { flexShrink: 0 },
-  notice: {
-    paddingVertical: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    borderRadius: radii.md,
-    backgroundColor: tones.warning.text,
-  },
-  next: { borderTopWidth: 1, borderColor: colors.border },
+  fill: { flex: 1 },
+  grows: { flexGrow: 1 },
+  ring: { flexGrow: 1, minHeight: SMALLEST_RING },
 });

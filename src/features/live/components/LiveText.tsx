@@ -1,7 +1,11 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { colors } from '../../../shared/constants';
-import { useLiveLayout } from '../hooks/useLiveLayout';
+
+/** Multiplies every size of type below it. The system's text size is already counted in it. */
+export const Zoom = createContext(1);
+
+const SMALLEST_TYPE = 11;
 
 interface Props extends TextProps {
   /** On the smallest phone. It grows with the screen. */
@@ -11,16 +15,15 @@ interface Props extends TextProps {
 }
 
 export function LiveText({ size, weight = '600', color = colors.text, style, ...rest }: Props): ReactElement {
-  const { scale, textGrowth } = useLiveLayout();
-  const fontSize = Math.round(size * scale);
+  const fontSize = Math.max(SMALLEST_TYPE, Math.round(size * useContext(Zoom)));
   return (
     <Text
       numberOfLines={1}
-      maxFontSizeMultiplier={textGrowth}
+      allowFontScaling={false}
       {...rest}
       style={[
         styles.text,
-        { fontSize, lineHeight: Math.round(fontSize * 1.22), fontWeight: weight, color },
+        { fontSize, lineHeight: Math.round(fontSize * 1.25), fontWeight: weight, color },
         style,
       ]}
     />

@@ -16,7 +16,7 @@ export function ReadinessSummary({
 }): ReactElement {
   const problems = weddingProblems(wedding);
   if (wedding.moments.length === 0) return <Notice tone="warning" message={goLiveText.noMoments} />;
-  if (problems.length === 0) return <Notice tone="success" message={goLiveText.ready(wedding.name)} />;
+  if (problems.length === 0) return <Notice tone="success" message={goLiveText.ready} />;
 
   const lines = problems.slice(0, PROBLEMS_SHOWN).map(describeReadinessProblem);
   if (problems.length > PROBLEMS_SHOWN) lines.push(goLiveText.moreProblems(problems.length - PROBLEMS_SHOWN));

@@ -1,87 +1,64 @@
-import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { Moment } from '../../../domain/schemas';
+import { useCallback, useContext, useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { liveText } from '../../../i18n/live';
-import { Icon } from '../../../shared/components';
-import { colors, radii, spacing, tones } from '../../../shared/constants';
-import { useLiveLayout } from '../hooks/useLiveLayout';
-import { LiveText } from './LiveText';
+import { CONTROLS, type Control } from '../../../playback/liveControls';
+import { colors, spacing } from '../../../shared/constants';
+import type { Live } from '../../../stores/live/liveStore';
+import { confirmPress } from '../utils/haptics';
+import { LiveText, Zoom } from './LiveText';
+import { MomentRow, rowHeight } from './MomentRow';
 
-const ROW_HEIGHT = 36;
 const PAST_ROWS_SHOWN = 2;
 
-/** Nothing here can be pressed or scrolled: it shows as many moments around the present one as fit. */
-export const RunningOrder = memo(function RunningOrder(props: {
-  moments: Moment[];
-  current: number;
-}): ReactElement {
-  const { moments, current } = props;
-  const { scale } = useLiveLayout();
-  const [height, setHeight] = useState(0);
-  const rowHeight = ROW_HEIGHT * scale;
-  const count = Math.max(1, Math.floor(height / rowHeight));
-  const first = Math.max(0, Math.min(current - Math.min(PAST_ROWS_SHOWN, count - 1), moments.length - count));
-
+/** Every moment, to choose from. Nothing in it can be edited. */
+export function RunningOrder({ live, hasExcerpts }: { live: Live; hasExcerpts?: boolean }): ReactElement {
+  const { wedding, session, state } = live;
+  const press = useCallback(
+    (control: Control, momentIndex: number) => session.press(control, { momentIndex }) && confirmPress(),
+    [session],
+  );
+  const choose = useCallback(
+    (index: number) => (index === session.state.momentIndex ? session.cancel() : press('choose', index)),
+    [session, press],
+  );
   return (
-    <View style={{ width: 176 * scale }}>
-      <View style={[styles.row, { height: rowHeight }]}>
-        <Icon name="lock-closed" size={12 * scale} color={colors.textSoft} />
-        <LiveText size={12} color={colors.textSoft}>
-          {liveText.runningOrder}
-        </LiveText>
-      </View>
-      <View
-        role="list"
-        style={styles.list}
-        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      >
-        {moments.slice(first, first + count).map((moment, offset) => {
-          const index = first + offset;
-          const isEmpty = moment.tracks.length === 0;
-          const color = index < current || isEmpty ? colors.textSoft : colors.text;
-          return (
-            <View
-              key={moment.id}
-              role="listitem"
-              style={[styles.row, { height: rowHeight }, index === current && styles.current]}
-            >
-              <View style={{ width: 22 * scale }}>
-                {index < current && !isEmpty ? (
-                  <Icon name="checkmark" size={15 * scale} color={tones.success.text} />
-                ) : (
-                  <LiveText size={12} color={color}>
-                    {index + 1}
-                  </LiveText>
-                )}
-              </View>
-              <View style={styles.list}>
-                <LiveText size={14} weight={index === current ? '700' : '500'} color={color}>
-                  {moment.name}
-                </LiveText>
-                {isEmpty && (
-                  <LiveText size={10} color={color}>
-                    {liveText.noMusic}
-                  </LiveText>
-                )}
-              </View>
-            </View>
-          );
-        })}
-      </View>
+    <View aria-disabled={state.isSettling || !CONTROLS[state.phase].includes('choose')} style={styles.list}>
+      {wedding.moments.map((moment, index) => (
+        <MomentRow
+          key={moment.id}
+          moment={moment}
+          index={index}
+          isCurrent={index === state.momentIndex}
+          hasPlayed={state.played.includes(index)}
+          onChoose={choose}
+          onHear={hasExcerpts ? press : undefined}
+        />
+      ))}
     </View>
   );
-});
+}
+
+/** A tablet's own column for the list. One that is too long for it follows the present moment. */
+export function RunningOrderColumn({ live, width }: { live: Live; width: number }): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const y =
+    Math.max(0, live.state.momentIndex - PAST_ROWS_SHOWN) * (rowHeight(useContext(Zoom)) + spacing.xs);
+  useEffect(() => scroller.current?.scrollTo({ y, animated: false }), [y]);
+  return (
+    <View role="region" aria-label={liveText.runningOrder.title} style={[styles.column, { width }]}>
+      <LiveText size={12} color={colors.textSoft} style={styles.title}>
+        {liveText.runningOrder.title}
+      </LiveText>
+      <ScrollView ref={scroller} bounces={false} style={styles.scroller}>
+        <RunningOrder live={live} />
+      </ScrollView>
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
-  list: { flex: 1, overflow: 'hidden' },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    borderRadius: radii.md,
-    borderWidth: 2,
-    borderColor: 'transparent',
-  },
-  current: { borderColor: colors.accent, backgroundColor: tones.accent.tint },
+  list: { gap: spacing.xs },
+  column: { gap: spacing.sm },
+  title: { flexShrink: 0, paddingHorizontal: spacing.md },
+  scroller: { flex: 1 },
 });

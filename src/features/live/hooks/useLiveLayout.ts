@@ -3,33 +3,41 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes } from '../../../shared/constants';
 
+const LARGEST_TEXT = 1.6;
+/** A button keeps its size, so its label can follow the system's text size only this far. */
+const LARGEST_LABEL = 1.15;
+
 export interface LiveLayout {
   /** The controls stand beside the stage, not below it. */
   isSideBySide: boolean;
   showsRunningOrder: boolean;
   /** Too short for Fade Out and Next Moment to have a row each. */
   sharesRow: boolean;
-  /** Multiplies type and targets: 1 on the smallest phone, and a little less when it lies on its side. */
+  /** Multiplies targets and gaps: 1 on the smallest phone, and a little less when it lies on its side. */
   scale: number;
-  /** How far the system's text size may enlarge the type before it would need scrolling. */
-  textGrowth: number;
+  /** Multiplies the type of controls. */
+  labelZoom: number;
+  /** Multiplies the type of the stage, where its words leave room. */
+  stageZoom: number;
 }
 
 /** Depends on the window alone, never on the state, so that no button ever moves. */
 export function useLiveLayout(): LiveLayout {
-  const window = useWindowDimensions();
+  const { fontScale, ...window } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const width = window.width - insets.left - insets.right;
   const height = window.height - insets.top - insets.bottom;
   return useMemo(() => {
     const isSideBySide = width > height;
-    const room = isSideBySide ? Math.min(width / 740, height / 400) : Math.min(width / 320, height / 640);
+    const room = isSideBySide ? Math.min(width / 780, height / 400) : Math.min(width / 320, height / 700);
+    const scale = Math.min(1.5, Math.max(height < 340 ? 0.9 : 1, room));
     return {
       isSideBySide,
-      showsRunningOrder: window.width >= sizes.tablet,
+      showsRunningOrder: width >= sizes.tablet && height >= sizes.column,
       sharesRow: height < (isSideBySide ? 365 : 700),
-      scale: Math.min(1.55, Math.max(height < 340 ? 0.9 : 1, room)),
-      textGrowth: room > 1.1 ? 1.2 : 1,
+      scale,
+      labelZoom: scale * Math.min(LARGEST_LABEL, Math.max(1, fontScale)),
+      stageZoom: scale * Math.min(LARGEST_TEXT, Math.max(1, fontScale)),
     };
-  }, [width, height, window.width]);
+  }, [width, height, fontScale]);
 }

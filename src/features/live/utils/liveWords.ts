@@ -5,23 +5,32 @@ import type { ConfirmedControl } from '../../../playback/liveControls';
 import { nextWithMusic, previousWithMusic } from '../../../playback/liveState';
 import type { LiveState } from '../../../playback/liveState';
 
-export const upcomingMoment = (moments: Moment[], { momentIndex }: LiveState): Moment | undefined =>
-  moments[nextWithMusic(moments, momentIndex + 1)];
+const sentences = (...parts: (string | false)[]): string => parts.filter(Boolean).join(' ');
 
-export function headlineOf(moments: Moment[], { momentIndex }: LiveState): string {
-  const hasMusic = nextWithMusic(moments, 0) < moments.length;
-  return moments[momentIndex]?.name ?? (hasMusic ? liveText.allPlayed : liveText.nothingToPlay);
+export function statusOf({ phase, countdown, isLowered, isUnplayable }: LiveState): string {
+  const { status } = liveText;
+  if (phase !== 'fading' && countdown === 0) return status.faded;
+  if (isUnplayable) return status.unplayable;
+  return isLowered && (phase === 'playing' || phase === 'paused')
+    ? status.lowered(status[phase])
+    : status[phase];
 }
 
-/** The one thing that most needs the operator's attention. */
-export function noticeOf(state: LiveState): string | null {
-  if (state.isUnplayable) return liveText.unplayable;
-  const notices = [
-    state.isEndingSoon && state.phase === 'playing' && liveText.endingSoon,
-    state.failedTitles.length > 0 && rulesText.cannotPlay(state.failedTitles),
-    state.passedOver.length > 0 && state.phase !== 'playing' && liveText.passedOver(state.passedOver),
-  ];
-  return notices.filter(Boolean).join(' ') || null;
+/** The headline and its note after the last moment. */
+export function closingWords(moments: Moment[], { played }: LiveState): { name: string; note: string } {
+  const unplayed = moments.filter((_moment, index) => !played.includes(index)).map(({ name }) => name);
+  if (nextWithMusic(moments, 0) === moments.length) return { name: liveText.nothingToPlay, note: '' };
+  if (unplayed.length === 0) return { name: liveText.allPlayed, note: '' };
+  return { name: liveText.endReached, note: liveText.notPlayed(unplayed) };
+}
+
+/** What has gone wrong, or ''. */
+export function troubleOf({ phase, isUnplayable, failedTitles, passedOver }: LiveState): string {
+  if (isUnplayable) return liveText.unplayable;
+  return sentences(
+    failedTitles.length > 0 && rulesText.cannotPlay(failedTitles),
+    passedOver.length > 0 && phase !== 'playing' && liveText.passedOver(passedOver),
+  );
 }
 
 interface DialogWords {
@@ -32,41 +41,44 @@ interface DialogWords {
 
 export function dialogWords(control: ConfirmedControl, moments: Moment[], state: LiveState): DialogWords {
   const { dialogs } = liveText;
-  const { phase, momentIndex } = state;
-  const moment = moments[momentIndex];
-  const name = moment?.name ?? '';
-  const next = upcomingMoment(moments, state)?.name;
-  const isSounding = phase === 'playing' || phase === 'fading';
+  const { phase, momentIndex, upNext, chosen } = state;
+  const nameOf = (index: number): string => moments[index]?.name ?? '';
+  const name = nameOf(momentIndex);
+  const isFinished = phase === 'finished';
+  const stops = (phase === 'playing' || phase === 'fading') && dialogs.willStop;
 
-  function movingOn(): string {
-    if (isSounding) return dialogs.fadeThenCue(moment?.fadeOutSec ?? 0, next);
-    if (phase !== 'cued') return dialogs.cueSilently(name, next);
-    return state.isUnplayable ? dialogs.thenCue(next) : dialogs.notPlayed(name, next);
+  function arriving(index: number): string {
+    if (index === moments.length) return dialogs.nothingFollows;
+    return (state.waiting.includes(index) ? dialogs.willWait : dialogs.willCue)(nameOf(index));
   }
-  const cueing = (index: number): string => dialogs.cueFromStart(moments[index]?.name ?? '', isSounding);
+  function leaving(): string | false {
+    if (phase === 'playing') return dialogs.willFade(state.fadeSec);
+    if (phase !== 'cued') return !isFinished && dialogs.keepsPlace(name);
+    return !state.isUnplayable && !state.played.includes(momentIndex) && dialogs.hasNotPlayed(name);
+  }
+  const words = (title: string, confirmLabel: string, ...message: (string | false)[]): DialogWords => ({
+    title,
+    confirmLabel,
+    message: sentences(...message),
+  });
 
   switch (control) {
     case 'fadeOut':
-      return { title: dialogs.fadeTitle(name), message: movingOn(), confirmLabel: liveText.fadeOut };
+      return words(dialogs.fadeTitle(name), liveText.fadeOut, leaving(), arriving(upNext));
     case 'next':
-      return { title: dialogs.nextTitle, message: movingOn(), confirmLabel: liveText.nextMoment };
-    case 'previous':
-      return {
-        title: dialogs.previousTitle,
-        message: cueing(previousWithMusic(moments, momentIndex)),
-        confirmLabel: liveText.previousMoment,
-      };
-    case 'restart':
-      return {
-        title: moment ? dialogs.restartTitle(name) : dialogs.restartAllTitle,
-        message: cueing(moment ? momentIndex : nextWithMusic(moments, 0)),
-        confirmLabel: liveText.restart,
-      };
+      return words(dialogs.nextTitle, liveText.nextMoment, leaving(), arriving(upNext));
+    case 'choose':
+      return words(dialogs.chooseTitle(nameOf(chosen)), dialogs.choose, leaving(), arriving(chosen));
+    case 'previous': {
+      const index = previousWithMusic(moments, momentIndex);
+      return words(dialogs.previousTitle, liveText.previousMoment, stops, arriving(index));
+    }
+    case 'restart': {
+      const title = isFinished ? dialogs.restartAllTitle : dialogs.restartTitle(name);
+      const restarted = isFinished ? nameOf(nextWithMusic(moments, 0)) : name;
+      return words(title, liveText.restart, stops, dialogs.willRestart(restarted));
+    }
     case 'exit':
-      return {
-        title: dialogs.exitTitle,
-        message: dialogs.exitMessage(isSounding),
-        confirmLabel: liveText.exit,
-      };
+      return words(dialogs.exitTitle, liveText.exit, stops, !isFinished && dialogs.canCarryOn);
   }
 }

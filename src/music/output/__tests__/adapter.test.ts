@@ -43,7 +43,7 @@ describe.each(PLATFORMS)('expo-audio on %s', (os) => {
     const rig = await playing(18_000);
     await call(rig);
     expect(rig.status()).toBe('interrupted Prelude');
-    expect([...rig.device.players].filter((player) => player.isRunning)).toEqual([]);
+    expect(rig.device.decks().filter((player) => player.isRunning)).toEqual([]);
     await rig.tap('playPause', 480);
     expect(rig.levels()).toEqual({ A: expect.closeTo(0.4, 1), B: expect.closeTo(0.6, 1) });
   });
@@ -79,7 +79,17 @@ describe.each(PLATFORMS)('expo-audio on %s', (os) => {
     await rig.wait(1000);
     rig.device.remotePlay();
     await rig.wait(1000);
-    expect([rig.status(), rig.device.lockScreen.owner.isRunning]).toEqual(['cued Entrance', false]);
+    expect([rig.status(), rig.levels()]).toEqual(['cued Entrance', {}]);
+    expect(rig.device.lockScreen.owner.isRunning).toBe(os === 'android');
+  });
+
+  test('stops its silent player after the last moment, and holds the lock screen again if one is played', async () => {
+    const rig = await liveRig([moment('Only', [tone('A', 5)])], { os });
+    await rig.tap('playPause', 6000);
+    expect([...rig.device.players].filter((player) => player.isRunning)).toEqual([]);
+    await rig.tap('previous');
+    await rig.tap('playPause', 1000);
+    expect([rig.levels(), rig.device.lockScreen.owner.isRunning]).toEqual([{ A: 1 }, true]);
   });
 
   test.each([0, 18])('undoes a headset’s seek to %i s', async (seconds) => {

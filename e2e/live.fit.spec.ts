@@ -1,0 +1,120 @@
+import type { Page } from '@playwright/test';
+import { buildWedding } from './support/liveSteps';
+import { answerDialog, button, field, goBack, goLive, row } from './support/steps';
+import { expect, test } from './support/test';
+import { wavTone } from './support/tones';
+
+const SIZES = [
+  [320, 568],
+  [568, 320],
+  [390, 844],
+  [844, 390],
+  [820, 1180],
+  [1180, 820],
+];
+const MAIN_CONTROLS = [/^(Play|Pause|Resume)/, 'Fade Out', /^(Next Moment|Bring it back)/];
+const LONG_NAME = 'Entrance of the bride and her attendants';
+const LONG_NOTE =
+  'Wait until the registrar nods and the doors at the back are fully open, then start. Fade once everybody has reached the front and is still.';
+
+/** Lets a test do to the playing element what a call would. */
+const KEEP_LAST_DECK = `{
+  const { play } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = function () {
+    if (!this.loop) window.lastDeck = this;
+    return play.call(this);
+  };
+}`;
+
+const music = (title: string, seconds = 60) => [wavTone({ title, seconds, rate: 8000 })];
+
+/** A browser has no system text size, and react-native-web always reports 1. This reports a phone's largest. */
+async function useLargeText(page: Page) {
+  await page.route('**/*.js', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      body: (await response.text()).replaceAll('fontScale:1,', 'fontScale:2,'),
+    });
+  });
+}
+
+/** The texts that are off the screen or cut off from below. The next moment may give up lines, behind an ellipsis. */
+const clippedTexts = (page: Page) =>
+  page.getByRole('main').evaluate((main) =>
+    [...main.querySelectorAll('[dir=auto]')]
+      .filter((text) => {
+        const { bottom, right } = text.getBoundingClientRect();
+        let limit = innerHeight;
+        for (let box = text.parentElement; box; box = box.parentElement) {
+          if (getComputedStyle(box).overflowY === 'hidden')
+            limit = Math.min(limit, box.getBoundingClientRect().bottom);
+        }
+        const hasLostLines = text.scrollHeight > text.clientHeight + 8;
+        const isShortened = hasLostLines && !text.closest('[data-testid=next], button');
+        return bottom > limit + 1 || right > innerWidth || isShortened;
+      })
+      .map((text) => text.textContent),
+  );
+
+const CASES = [...SIZES.map((size) => [...size, 'usual']), [320, 568, 'large'], [390, 844, 'large']];
+
+test.use({ serviceWorkers: 'block' });
+
+for (const [width, height, text] of CASES as [number, number, string][]) {
+  test(`at ${width}x${height}, with ${text} text and the longest words, every state fits and no button moves`, async ({
+    page,
+  }, info) => {
+    await page.addInitScript(KEEP_LAST_DECK);
+    if (text === 'large') await useLargeText(page);
+    await buildWedding(page, [
+      {
+        name: LONG_NAME,
+        files: music('Arrival of the Queen of Sheba, for string quartet', 29),
+        fadeOutSec: 4,
+      },
+      { name: 'Signing', files: music('Air') },
+    ]);
+    for (const name of [LONG_NAME, 'Signing']) {
+      await row(page, name).click();
+      await field(page, /note/i).fill(LONG_NOTE);
+      await goBack(page);
+    }
+    await page.setViewportSize({ width, height });
+    await goLive(page);
+
+    const boxes = () =>
+      Promise.all(MAIN_CONTROLS.map((name) => button(page.getByRole('main'), name).boundingBox()));
+    await expect(button(page, /^Play/)).toBeEnabled();
+    const atFirst = await boxes();
+    expect(Math.min(...atFirst.flatMap((box) => [box.width, box.height]))).toBeGreaterThanOrEqual(72);
+    if (text === 'large')
+      await expect(page.getByText('Restart')).not.toHaveCSS('font-size', width < 390 ? '12px' : '14px');
+    async function check(state: string) {
+      await page.waitForTimeout(300);
+      await page.screenshot({ path: info.outputPath(`${state}.png`) });
+      expect.soft(await clippedTexts(page), state).toEqual([]);
+      expect(await boxes(), state).toEqual(atFirst);
+    }
+
+    await check('1-cued');
+    await button(page, /^Play/).click();
+    await expect(button(page, 'Keep playing')).toBeVisible();
+    await check('2-ending');
+    await button(page, 'Pause').click();
+    await check('3-paused');
+    await button(page, 'Resume').click();
+    await button(page, 'Keep playing').click();
+    await page.evaluate('lastDeck.pause()');
+    await expect(page.getByText('Interrupted. Press Resume')).toBeVisible();
+    await check('3-interrupted');
+    await button(page, 'Resume').click();
+    await button(page, 'Fade Out').click();
+    await check('4-fading');
+    await expect(button(page, 'Play Signing')).toBeEnabled();
+    await check('5-faded');
+    await button(page, 'Next Moment').click();
+    await answerDialog(page, 'Next Moment');
+    await check('6-finished');
+  });
+}

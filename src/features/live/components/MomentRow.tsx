@@ -1,0 +1,96 @@
+import { memo, useContext, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Moment } from '../../../domain/schemas';
+import { liveText, rehearsalText } from '../../../i18n/live';
+import { Icon, Touchable } from '../../../shared/components';
+import { colors, radii, sizes, spacing, tones } from '../../../shared/constants';
+import { LiveText, Zoom } from './LiveText';
+
+const text = liveText.runningOrder;
+
+export const rowHeight = (zoom: number): number => Math.round(sizes.target * Math.max(1, zoom));
+
+interface Props {
+  moment: Moment;
+  index: number;
+  isCurrent?: boolean;
+  hasPlayed?: boolean;
+  onChoose: (index: number) => void;
+  /** In a rehearsal. */
+  onHear?: (part: 'hearStart' | 'hearEnding', index: number) => void;
+}
+
+export const MomentRow = memo(function MomentRow(props: Props): ReactElement {
+  const { moment, index, isCurrent, hasPlayed, onChoose, onHear } = props;
+  const zoom = useContext(Zoom);
+  const isEmpty = moment.tracks.length === 0;
+  const color = isEmpty || (hasPlayed && !isCurrent) ? colors.textSoft : colors.text;
+  const name = [moment.name, isCurrent && text.now, hasPlayed && text.played, isEmpty && text.noMusic];
+  const excerpts = [
+    ['hearStart', rehearsalText.start, rehearsalText.hearStartOf],
+    ['hearEnding', rehearsalText.ending, rehearsalText.hearEndingOf],
+  ] as const;
+
+  return (
+    <View style={[styles.row, { height: rowHeight(zoom) }]}>
+      <Touchable
+        aria-label={name.filter(Boolean).join(', ')}
+        disabled={isEmpty}
+        onPress={() => onChoose(index)}
+        style={[styles.moment, isCurrent && styles.current]}
+      >
+        <View style={{ width: 20 * zoom }}>
+          {hasPlayed ? (
+            <Icon name="checkmark" size={16 * zoom} color={tones.success.text} />
+          ) : (
+            <LiveText size={12} color={colors.textSoft}>
+              {index + 1}
+            </LiveText>
+          )}
+        </View>
+        <View style={styles.words}>
+          <LiveText
+            size={14}
+            weight={isCurrent ? '800' : '600'}
+            color={color}
+            numberOfLines={isEmpty ? 1 : 2}
+          >
+            {moment.name}
+          </LiveText>
+          {isEmpty && <LiveText size={11}>{text.noMusic}</LiveText>}
+        </View>
+      </Touchable>
+      {onHear &&
+        !isEmpty &&
+        excerpts.map(([part, label, nameOf]) => (
+          <Touchable
+            key={part}
+            aria-label={nameOf(moment.name)}
+            onPress={() => onHear(part, index)}
+            style={styles.hear}
+          >
+            <Icon name="play" size={13 * zoom} color={tones.accent.text} />
+            <LiveText size={10}>{label}</LiveText>
+          </Touchable>
+        ))}
+    </View>
+  );
+});
+
+const outline = { borderRadius: radii.lg, borderWidth: 1, borderColor: colors.border };
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xs },
+  moment: {
+    ...outline,
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    backgroundColor: colors.card,
+  },
+  current: { borderColor: colors.accent, backgroundColor: tones.accent.tint },
+  words: { flex: 1, alignItems: 'flex-start' },
+  hear: { ...outline, alignItems: 'center', justifyContent: 'center', aspectRatio: 1.15 },
+});

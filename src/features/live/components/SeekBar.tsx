@@ -1,0 +1,43 @@
+import Slider from '@react-native-community/slider';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatClock } from '../../../domain/clockTime';
+import { rehearsalText } from '../../../i18n/live';
+import { colors, sizes, spacing, tones } from '../../../shared/constants';
+
+interface Props {
+  seconds: number;
+  lengthSec: number;
+  onSeek: (seconds: number) => void;
+}
+
+export function SeekBar({ seconds, lengthSec, onSeek }: Props): ReactElement {
+  // The music moves on, and must not pull the thumb from under the finger.
+  const [heldAt, setHeldAt] = useState<number | null>(null);
+  return (
+    <Slider
+      aria-label={rehearsalText.seek}
+      aria-valuemin={0}
+      aria-valuemax={lengthSec}
+      aria-valuenow={seconds}
+      aria-valuetext={formatClock(seconds * 1000)}
+      value={heldAt ?? seconds}
+      maximumValue={Math.max(1, lengthSec - 1)}
+      tapToSeek
+      onSlidingStart={() => setHeldAt(seconds)}
+      onSlidingComplete={(value) => {
+        onSeek(value);
+        setHeldAt(null);
+      }}
+      minimumTrackTintColor={colors.accent}
+      maximumTrackTintColor={colors.faint}
+      thumbTintColor={tones.accent.text}
+      style={styles.slider}
+    />
+  );
+}
+
+// Its target reaches over the words above and below, which take no touches.
+const styles = StyleSheet.create({
+  slider: { height: sizes.target, marginVertical: -spacing.md, zIndex: 1 },
+});

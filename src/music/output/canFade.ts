@@ -1,1 +1,0 @@
-export const canFade = (): boolean => true;

@@ -1,0 +1,109 @@
+import type { Latency } from './latency';
+import { NOTHING_LOADED } from './liveState';
+import type { LiveState } from './liveState';
+import { MomentPlayer } from './momentPlayer';
+import type { MomentListener } from './momentPlayer';
+import type { AudioOutput, NowPlaying } from './output';
+import type { PlayableMoment } from './plan';
+import type { Place } from './route';
+
+const ENDING_SOON_MS = 30_000;
+
+interface Listener extends MomentListener {
+  onRemotePlay(): void;
+}
+
+/** The loaded moment's player, and the one before it while that ramps down. The two never sound together. */
+export class LiveSound {
+  player: MomentPlayer | null = null;
+  private outgoing: MomentPlayer | null = null;
+  private afterSilence: (() => void) | null = null;
+  private isPlaying = false;
+  private fadeOutMs = 0;
+
+  constructor(
+    private readonly output: AudioOutput,
+    private readonly latency: Latency,
+    private readonly listener: Listener,
+  ) {}
+
+  /** Fresh decks, which the system cannot resume behind our back. */
+  load(moment: PlayableMoment, place: Place | null, isLowered: boolean): void {
+    this.fadeOutMs = moment.fadeOutSec * 1000;
+    this.player = new MomentPlayer(moment, place, this.output, this.latency, this.listener);
+    this.player.setLowered(isLowered);
+  }
+
+  play(nowPlaying: NowPlaying): void {
+    const { player } = this;
+    this.whenSilent(() => {
+      this.isPlaying = true;
+      player?.play();
+      if (!this.isPlaying) return;
+      this.output.hold(nowPlaying, {
+        onPulse: () => (this.outgoing ?? this.player)?.tick(),
+        onInterrupted: () => this.listener.onInterrupted(),
+        onRemotePlay: () => this.listener.onRemotePlay(),
+      });
+    });
+  }
+
+  /** Unloads the moment, with a ramp if it is sounding. */
+  stop(rampMs: number): void {
+    const { player, isPlaying } = this;
+    this.player = this.afterSilence = null;
+    this.isPlaying = false;
+    if (!player || !isPlaying) return player?.dispose();
+    this.outgoing = player;
+    player.stop(rampMs, () => this.endRamp());
+  }
+
+  /** For music that has ended, or that the system has stopped already. */
+  cut(): void {
+    this.player?.dispose();
+    this.player = this.afterSilence = null;
+    this.isPlaying = false;
+    this.endRamp();
+  }
+
+  endRamp(): void {
+    const { afterSilence } = this;
+    this.outgoing?.dispose();
+    this.outgoing = this.afterSilence = null;
+    this.output.letGo();
+    afterSilence?.();
+  }
+
+  whenSilent(run: () => void): void {
+    if (this.outgoing) this.afterSilence = run;
+    else run();
+  }
+
+  fadeOut(): void {
+    this.player?.fadeOut(this.fadeOutMs);
+  }
+
+  read(): Partial<LiveState> {
+    const { player } = this;
+    const progress = player?.progress();
+    if (!player || !progress) return NOTHING_LOADED;
+    const { fade } = player;
+    // Under a fade the countdown is the only clock.
+    if (fade) {
+      const countdown = Math.ceil(Math.max(0, fade.leftAt(this.output.now())) / 1000);
+      return { isEndingSoon: false, fadeMs: fade.lengthMs, countdown };
+    }
+    const elapsedSec = Math.floor(progress.elapsedMs / 1000);
+    return {
+      trackId: progress.track.id,
+      hasNextTrack: progress.next !== null,
+      elapsedSec,
+      // Derived from the elapsed seconds, so that both figures change on the same tick.
+      leftSec: Math.max(0, Math.round(progress.lengthMs / 1000) - elapsedSec),
+      isEndingSoon: player.endsWithin(ENDING_SOON_MS),
+      fadeSec: Math.ceil(player.fadeLengthMs(this.fadeOutMs) / 1000),
+      fadeMs: null,
+      countdown: null,
+    };
+  }
+}

@@ -1,0 +1,85 @@
+import { Rests } from './liveRests';
+import { firstState } from './liveState';
+import type { LiveState } from './liveState';
+import { Stopwatch } from './liveStopwatch';
+import type { AudioOutput } from './output';
+
+const ZERO_LINGERS_MS = 1500;
+
+interface Options {
+  output: AudioOutput;
+  isRehearsal: boolean;
+  askBeforeFading: boolean;
+}
+
+const isSame = (one: unknown, other: unknown): boolean =>
+  one === other || (typeof one === 'object' && JSON.stringify(one) === JSON.stringify(other));
+
+/** Holds the state on screen, with what follows from its changes: closed dialogs, rests, the stopwatch and the 0. */
+export class LiveView {
+  state: LiveState;
+  readonly rests: Rests;
+  readonly stopwatch = new Stopwatch();
+  private published: LiveState | null = null;
+  private isClosed = false;
+  private cancelLinger: (() => void) | null = null;
+
+  constructor(
+    private readonly options: Options,
+    private readonly onChange: (state: LiveState) => void,
+  ) {
+    this.state = firstState(options.isRehearsal);
+    this.rests = new Rests(options.output, options.askBeforeFading, () => this.show({}));
+    this.rests.begin();
+  }
+
+  show(fields: Partial<LiveState>): void {
+    if (this.isClosed) return;
+    this.change(fields);
+    if (this.state === this.published) return;
+    this.published = this.state;
+    this.onChange(this.state);
+  }
+
+  /** For the engine's ticks, of which most change nothing. */
+  showReading(reading: Partial<LiveState>): void {
+    const { state } = this;
+    // A rest is also ended here, since a locked phone's timers may not run.
+    let isNews = state.isRehearsal || state.isSettling || state.resting.length > 0;
+    for (const key in reading) isNews ||= reading[key as keyof LiveState] !== state[key as keyof LiveState];
+    if (isNews) this.show(reading);
+  }
+
+  /** Asks for the sound first, so that drawing never delays it. */
+  showAfter(fields: Partial<LiveState>, sound: () => void): void {
+    this.change(fields);
+    sound();
+    this.show({});
+  }
+
+  close(): void {
+    this.isClosed = true;
+    this.rests.stop();
+    this.cancelLinger?.();
+  }
+
+  private change(fields: Partial<LiveState>): void {
+    const before = this.state;
+    let next = { ...before, ...fields };
+    if (next.phase !== before.phase || next.momentIndex !== before.momentIndex) {
+      next = { ...next, step: before.step + 1, dialog: null };
+      this.cancelLinger?.();
+      if (before.phase === 'fading' && next.countdown === 0) this.linger();
+    }
+    this.rests.follow(before, next);
+    const stopwatch = next.isRehearsal ? this.stopwatch.follow(next, this.options.output.now()) : null;
+    const changes = Object.entries({ ...next, ...this.rests.read(), stopwatch }).filter(
+      ([key, value]) => !isSame(value, before[key as keyof LiveState]),
+    );
+    if (changes.length > 0) this.state = { ...before, ...Object.fromEntries(changes) };
+  }
+
+  private linger(): void {
+    this.cancelLinger = this.options.output.wakeAfter(ZERO_LINGERS_MS, () => this.show({ countdown: null }));
+  }
+}
