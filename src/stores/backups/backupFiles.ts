@@ -122,13 +122,14 @@ export async function measureBackups(weddingId: string, { entries }: BackupIndex
 export function removeBackups(weddingId: string, keptCount: number): Promise<void> {
   return oneAtATime(async () => {
     const index = await readIndex(weddingId);
-    const kept = index.entries.slice(0, keptCount);
-    for (const old of index.entries.slice(keptCount).reverse()) await files.remove(pathOf(weddingId, old));
-    if (kept.length === 0) await keyValue.remove(INDEX_PREFIX + weddingId);
-    else
+    const old = index.entries.slice(keptCount).reverse();
+    for (const entry of old) await files.remove(pathOf(weddingId, entry));
+    if (keptCount === 0) return keyValue.remove(INDEX_PREFIX + weddingId);
+    // The index follows the files by itself, so it is written only to drop the backups that it holds.
+    if (old.some(({ text }) => text !== undefined))
       await storeIndex(
         weddingId,
-        keepEntries(index, (entry) => kept.includes(entry)),
+        keepEntries(index, (entry) => !old.includes(entry)),
       );
   }).finally(noteChange);
 }
