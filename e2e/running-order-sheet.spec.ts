@@ -47,7 +47,7 @@ async function printedPages(page: Page, format: string): Promise<number> {
 for (const [name, songCounts, pages] of [
   ['a short ceremony', [6, 1, 2, 1], 1],
   ['a nine-moment day with 60 songs', [8, 1, 1, 3, 1, 10, 14, 1, 21], 1],
-  ['a day of 150 songs', [50, 50, 50], 3],
+  ['a day of 180 songs', [60, 60, 60], 4],
 ] as const) {
   test(`${name} prints on ${pages} of either paper's pages`, async ({ page }) => {
     await openSheet(page, [...songCounts]);

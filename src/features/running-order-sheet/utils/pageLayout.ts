@@ -3,9 +3,9 @@ import type { MomentLine, SheetLine } from './sheet';
 /** What US Letter, the shorter paper, holds: lines to a column, and letters to a line beside a song's times. */
 const ONE_COLUMN = { fontPt: 11, lines: 34, letters: 80 };
 const TWO_COLUMNS = [
-  { fontPt: 9, lines: 46, letters: 44 },
-  { fontPt: 8, lines: 53, letters: 50 },
-  { fontPt: 7.5, lines: 58, letters: 54 },
+  { fontPt: 9, lines: 49, letters: 44 },
+  { fontPt: 8, lines: 55, letters: 51 },
+  { fontPt: 7.5, lines: 58, letters: 55 },
 ];
 const MANY_PAGES_FONT_PT = 9;
 /** A heading, its facts, and the space above them. */

@@ -17,10 +17,12 @@ const STYLE = `
   .sheet .line { display: flex; align-items: baseline; break-inside: avoid }
   .sheet .line > :first-child { flex: 1; min-width: 0 }
   .sheet .head { border-bottom: 0.5pt solid; margin-bottom: 0.15em }
-  .sheet .head small { font-size: 0.85em }
+  .sheet small { font-size: 0.85em }
   .sheet .time { flex: none; width: 3.4em; text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums }
-  .sheet .note { font-style: italic }
-  .sheet b { font-weight: 600 }
+  .sheet small.time { width: 4em }
+  .sheet .note { font-style: italic; padding-bottom: 0.2em }
+  .sheet .song > :first-child { padding-left: 1em; text-indent: -1em }
+  .sheet .column:only-child .song { border-bottom: 0.5pt dotted #999 }
   .sheet footer { margin-top: 10pt; padding: 6pt 8pt; border: 1pt solid; font-size: 9pt; break-inside: avoid }
   .sheet ol { padding-left: 1.4em }
 `;
@@ -31,11 +33,11 @@ const head = (heading: string): string =>
 
 function lineHtml(line: SheetLine): string {
   if (line.kind === 'moment') {
-    const note = `<p class="note">${escape(line.note)}</p>`;
+    const note = line.note && `<p class="note">${escape(line.note)}</p>`;
     return `<div class="moment">${head(line.heading)}<p>${escape(line.facts)}</p>${note}</div>`;
   }
   return (
-    `<div class="line"><span><b>${escape(line.title)}</b>${line.remarks && ` · ${escape(line.remarks)}`}</span>` +
+    `<div class="line song"><span>${escape(line.title)}<small>${line.remarks && ` · ${escape(line.remarks)}`}</small></span>` +
     `<span class="time">${line.start}</span><span class="time">${line.length}</span></div>`
   );
 }
