@@ -76,8 +76,8 @@ test('cut-off and copy-protected files are refused by name', async ({ page }) =>
   writeFileSync(paths[2], readFileSync(paths[2], 'latin1').replace('mp4a', 'drms'), 'latin1');
   await chooseFiles(page, paths);
   await expect(page.getByRole('alert')).toHaveText([
+    /“bought.m4a” is copy-protected/,
     /“cut.mp3” is incomplete/,
     /“cut.m4a” is incomplete/,
-    /“bought.m4a” is copy-protected/,
   ]);
 });

@@ -9,7 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { opacity, sizes } from '../constants';
-import { isSecondTap, rememberTap, tapOffsetX } from '../utils/taps';
+import { isSecondTap, rememberTap, tapOf } from '../utils/taps';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress?: () => void;
@@ -31,12 +31,12 @@ export function Touchable({
   ...rest
 }: Props): ReactElement {
   const press = (event?: GestureResponderEvent): void => {
+    const tap = tapOf(event);
     // A phone can send the second tap before it has drawn the TapShield.
-    if (event && isSecondTap(event)) return;
-    if (event && !repeats) rememberTap(event);
+    if (tap && isSecondTap(tap)) return;
+    if (tap && !repeats) rememberTap(tap);
     onPress?.();
-    const x = event && tapOffsetX(event);
-    if (x !== undefined) onTapAt?.(x);
+    if (tap) onTapAt?.(tap.offsetX);
   };
   // In a browser only buttons answer the space bar by themselves.
   const spaceBar = Platform.OS === 'web' &&

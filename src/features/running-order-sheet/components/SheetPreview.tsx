@@ -19,9 +19,7 @@ function Line({ line }: { line: SheetLine }): ReactElement {
     return (
       <View style={styles.line}>
         <AppText variant="detail" style={[styles.ink, styles.fill]}>
-          <AppText variant="detail" style={[styles.ink, styles.title]}>
-            {line.title}
-          </AppText>
+          {line.title}
           {line.remarks && ` · ${line.remarks}`}
         </AppText>
         {times}
@@ -90,7 +88,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'baseline', paddingVertical: 1 },
   ruled: { borderBottomWidth: 1, borderColor: INK },
   boxed: { gap: spacing.xs, padding: spacing.md, borderWidth: 1, borderColor: INK },
-  title: { fontWeight: '600' },
   note: { fontStyle: 'italic' },
   time: { minWidth: 46, textAlign: 'right' },
 });

@@ -6,7 +6,7 @@ import type { Sheet, SheetLine } from './sheet';
 /** In a browser this joins the app's own page, so every rule stays inside `.sheet`. */
 const STYLE = `
   @page { margin: 12mm }
-  .sheet { color: #000; background: #fff; font-family: -apple-system, 'Helvetica Neue', Roboto, Arial, sans-serif; line-height: 1.3; overflow-wrap: anywhere; -webkit-text-size-adjust: none }
+  .sheet { padding: 0 1pt; color: #000; background: #fff; font-family: -apple-system, 'Helvetica Neue', Roboto, Arial, sans-serif; line-height: 1.3; overflow-wrap: anywhere; -webkit-text-size-adjust: none }
   .sheet * { margin: 0; padding: 0 }
   .sheet header { padding-bottom: 5pt; border-bottom: 1.5pt solid; font-size: 10pt }
   .sheet h1 { font-size: 18pt; line-height: 1.2 }

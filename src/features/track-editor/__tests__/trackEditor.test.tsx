@@ -110,7 +110,9 @@ describe('timing the walk', () => {
   async function tapWaveAt(seconds) {
     const wave = screen.getByTestId('scrubber', { includeHiddenElements: true });
     await act(async () => fireEvent(wave, 'layout', { nativeEvent: { layout: { width: 180 } } }));
-    await act(async () => fireEvent.press(wave, { nativeEvent: { locationX: seconds } }));
+    await act(async () =>
+      fireEvent.press(wave, { nativeEvent: { pageX: 30 + seconds, locationX: seconds } }),
+    );
   }
 
   test('a tap plays from there, and the trims go to the playhead with no break in the music', async () => {
