@@ -4,6 +4,7 @@ import { chromium, expect, type Page } from '@playwright/test';
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, dirname, join, parse, resolve } from 'node:path';
 
+import { sectionOf } from '../../src/playback/section';
 import { launchOptions, PHONE } from '../support/browser';
 import { chooseFiles, savedTracks, storedAudioPaths, watchPlayers, whatPlays } from '../support/importing';
 import { startServer } from '../support/server';
@@ -60,6 +61,9 @@ async function checkImport(page: Page, expected: Expected): Promise<string> {
   await row(page, track.title).click();
   await button(page, 'Preview').click();
   const playing = await whatPlays(page, { sampleRate: expected.sampleRate });
+  // The player is given a cut of an MP3, which begins at its first sound.
+  const isCut = (await storedAudioPaths(page)).some((stored) => stored.endsWith('.frames'));
+  if (isCut) playing.durationMs += sectionOf(track, 'firstSound', 'file').fromMs;
   if (playing.durationMs < track.durationMs - TOLERANCE.playedMs) {
     throw new Error(`the player has ${playing.durationMs} ms of a track listed as ${track.durationMs} ms`);
   }

@@ -19,13 +19,18 @@ export interface PlayableAudio extends OpenedUri {
 export async function openStoredAudio(path: string, track: TrackRef, fromMs: number): Promise<PlayableAudio> {
   const companions = companionsOf(path);
   if (!companions) throw new Error(`Not imported audio: ${path}`);
-  const { copy = null, frames = null, originalPlays = true } = (await readAudioRecord(path)) ?? {};
+  const {
+    copy = null,
+    frames = null,
+    sound = null,
+    originalPlays = true,
+  } = (await readAudioRecord(path)) ?? {};
   // If the copy has gone, the original without its boost is better than silence.
   if (copy && originalPlays && !(await files.exists(companions[copy.format])))
     return { ...(await files.openUri(path)), volume: playerVolume(track.gainDb) };
 
   const audio = copy ? companions[copy.format] : path;
-  const volume = playerVolume(heardGainDb(track) - (copy?.gainDb ?? 0));
+  const volume = playerVolume(heardGainDb({ ...track, sound }) - (copy?.gainDb ?? 0));
   // A phone has to write the cut down. If it has no room, a rough seek is better than silence too.
   const cut =
     frames &&

@@ -5,9 +5,10 @@ import { reportFailure } from '../../shared/services/crash-reports';
 import { completeStoredAudio, listUnmeasuredAudio } from '../../music/import';
 import { checkTrackAudio, readTrackSound, storedPathOf } from '../../music/track-audio';
 import { onForeground } from '../../shared/utils/onForeground';
-import { useIsLive, whenNotLive } from '../live/liveGate';
+import { whenNotLive } from '../live/liveGate';
 import { useSettings } from '../persistence/settingsStore';
 import { getWedding, getWeddings, putWedding } from '../weddings/weddingsStore';
+import { outsideLive } from './outsideLive';
 
 /** A phone's file calls never yield by themselves. */
 const LONGEST_TURN_MS = 8;
@@ -76,18 +77,10 @@ export async function recheckReadiness(weddingId?: string): Promise<void> {
   for (const id of new Set(ids)) await checkWedding(pass, id);
 }
 
-/** Measures stored audio again. Live Mode stops that at once, and it begins afresh afterwards. It never rejects. */
-async function completeOutsideLive(path: string): Promise<void> {
-  await whenNotLive();
-  const goingLive = new AbortController();
-  const stopWatching = useIsLive.subscribe(() => goingLive.abort());
-  try {
-    await completeStoredAudio(path, { signal: goingLive.signal }).finally(stopWatching);
-  } catch (error) {
-    if (goingLive.signal.aborted) return completeOutsideLive(path);
-    reportFailure('audio', error);
-  }
-}
+const completeOutsideLive = (path: string): Promise<void> =>
+  outsideLive((signal) => completeStoredAudio(path, { signal })).catch((error: unknown) =>
+    reportFailure('audio', error),
+  );
 
 /** Tries again for a playback copy that did not fit. The track's `sound` then says whether it still lacks one. */
 export async function retryCopy(track: TrackRef): Promise<void> {

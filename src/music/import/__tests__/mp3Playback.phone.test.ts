@@ -68,11 +68,14 @@ test.each([
   expect(storedBytes()).toBeLessThan(2 * bytes.length + 4000);
 });
 
-test('a loud constant-rate MP3 is handed over as it is, even in mono', async () => {
-  const tone = Float32Array.from({ length: 96000 }, (_, index) => 0.9 * Math.sin(index / 9));
-  const bytes = await encodeMp3([tone], 48000, { bitrate: 128 });
-  const played = await given(await importTrack(bytes), 500);
-  expect([played.startsAtMs, played.bytes.length]).toEqual([undefined, bytes.length]);
+test('a loud constant-rate MP3 needs no copy, even in mono, and a long one no cut', async () => {
+  const tone = Float32Array.from({ length: 80_000 }, (_, index) => 0.9 * sin(index / 9));
+  const bytes = await encodeMp3([tone], 8000, { bitrate: 16 });
+  expect((await given(await importTrack(bytes), 500)).startsAtMs).toBe(500);
+  const mix = Buffer.concat(Array(91).fill(bytes));
+  const played = await given(await importTrack(mix), 500);
+  expect([played.startsAtMs, played.bytes.length]).toEqual([undefined, mix.length]);
+  expect(storedPaths().filter((path) => path.includes('.play.'))).toEqual([]);
 });
 
 test('a cut ends soon after the end trim', async () => {

@@ -89,6 +89,13 @@ async function fillWith(draft: File, content: FileContent): Promise<void> {
   }
 }
 
+/** Handles block, and a fade may be waiting for its next event. Timers stop on a locked Android, but this read does not. */
+async function letEventsIn(): Promise<void> {
+  const empty = new File(Paths.cache, 'empty');
+  if (!empty.exists) empty.create();
+  await empty.text();
+}
+
 function bytesOf(file: File): ByteSource {
   const { size } = file;
   return {
@@ -130,8 +137,10 @@ export const files: FileStore = {
     const { read } = bytesOf(locateExisting(path));
     async function* pieces(): AsyncIterable<Uint8Array> {
       yield head;
-      for (let done = 0; done < size; done += PIECE_BYTES)
+      for (let done = 0; done < size; done += PIECE_BYTES) {
         yield await read(start + done, Math.min(PIECE_BYTES, size - done));
+        await letEventsIn();
+      }
     }
     // iOS tells a file's format by its extension.
     const excerpt = newDraft(path.slice(path.lastIndexOf('.')));
