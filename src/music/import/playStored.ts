@@ -7,6 +7,8 @@ import { companionsOf, readAudioRecord } from './storedAudio';
 
 /** A cut runs on past the end trim, since a deck is stopped just after the next one is heard. */
 const CUT_MARGIN_MS = 2000;
+/** A phone has to write each cut down. For more than this of a constant-rate mix, a near seek is the better deal. */
+const LONGEST_STEADY_CUT_MS = 15 * 60_000;
 
 export interface PlayableAudio extends OpenedUri {
   /** From 0 to 1: the part of the track's gain that is not in the audio already. */
@@ -31,9 +33,11 @@ export async function openStoredAudio(path: string, track: TrackRef, fromMs: num
 
   const audio = copy ? companions[copy.format] : path;
   const volume = playerVolume(heardGainDb({ ...track, sound }) - (copy?.gainDb ?? 0));
-  // A phone has to write the cut down. If it has no room, a rough seek is better than silence too.
+  const isLeftWhole = frames?.isSteady && (fromMs === 0 || track.trimEndMs - fromMs > LONGEST_STEADY_CUT_MS);
+  // If there is no room for a cut, a rough seek is better than silence too.
   const cut =
     frames &&
+    !isLeftWhole &&
     (await openMp3Cut(
       { audio, index: companions.frames },
       frames,

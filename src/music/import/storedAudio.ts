@@ -15,6 +15,8 @@ const framesSchema = z.object({
   length: z.int(),
   /** Where the frames begin in the file that plays. */
   start: z.int(),
+  /** Whether players can seek that file by themselves, to within a frame or so. */
+  isSteady: z.boolean(),
 });
 export type StoredFrames = z.infer<typeof framesSchema>;
 
@@ -33,7 +35,7 @@ const recordSchema = z.object({
   sound: soundSchema.nullable(),
   /** The playback copy and the gain in it, or null if the original is what plays. */
   copy: z.object({ format: z.enum(['wav', 'mp3']), gainDb: z.number() }).nullable(),
-  /** Null for a file that players seek exactly by themselves. */
+  /** Null unless what plays is an MP3 that can be cut. */
   frames: framesSchema.nullable(),
 });
 

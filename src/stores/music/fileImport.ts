@@ -8,9 +8,10 @@ import { files } from '../../shared/services/files';
 import { keepAwake } from '../../shared/services/keep-awake';
 import { showToast } from '../../shared/services/toast';
 import { newId } from '../../shared/utils/newId';
-import { useIsLive, whenNotLive } from '../live/liveGate';
+import { whenNotLive } from '../live/liveGate';
 import { editWedding } from '../weddings/weddingEdits';
 import { getWedding } from '../weddings/weddingsStore';
+import { outsideLive } from './outsideLive';
 import { recheckReadiness } from './readiness';
 
 const text = addTracksText.files;
@@ -62,25 +63,6 @@ function report({ batches, doneCount }: Run, fileName: string, fraction: number)
   useFileImport.setState({ progress: { fileName, index: doneCount, count, fraction, momentIds } });
 }
 
-/** Gives way to Live Mode at once, and begins the file again after Exit. */
-async function importOutsideLive(run: Run, file: IncomingFile): ReturnType<typeof importAudioFile> {
-  await whenNotLive();
-  const attempt = new AbortController();
-  const abort = (): void => attempt.abort();
-  const stopWatching = useIsLive.subscribe(abort);
-  run.stopping.signal.addEventListener('abort', abort);
-  try {
-    const onProgress = (fraction: number): void => report(run, file.name, fraction);
-    return await importAudioFile(file, { signal: attempt.signal, onProgress });
-  } catch (error) {
-    if (attempt.signal.aborted && !run.stopping.signal.aborted) return importOutsideLive(run, file);
-    throw error;
-  } finally {
-    stopWatching();
-    run.stopping.signal.removeEventListener('abort', abort);
-  }
-}
-
 async function addFile(run: Run, batch: Batch, file: IncomingFile): Promise<void> {
   const { weddingId, momentId } = batch;
   const requireMomentName = (): string => {
@@ -90,7 +72,12 @@ async function addFile(run: Run, batch: Batch, file: IncomingFile): Promise<void
   };
   requireMomentName();
   report(run, file.name, 0);
-  const track = newTrack(newId(), { ...(await importOutsideLive(run, file)), source: 'file' });
+  const onProgress = (fraction: number): void => report(run, file.name, fraction);
+  const audio = await outsideLive(
+    (signal) => importAudioFile(file, { signal, onProgress }),
+    run.stopping.signal,
+  );
+  const track = newTrack(newId(), { ...audio, source: 'file' });
   const momentName = requireMomentName();
   const result = editWedding(weddingId, addTracks(momentId, [track]), { group: batch });
   if (!result.ok) throw new Error(text.notAdded(file.name, result.message));

@@ -68,13 +68,14 @@ test.each([
   expect(storedBytes()).toBeLessThan(2 * bytes.length + 4000);
 });
 
-test('a loud constant-rate MP3 needs no copy, even in mono, and a long one no cut', async () => {
+test('a loud constant-rate MP3 needs no copy, even in mono, and is cut unless that would be long or needless', async () => {
   const tone = Float32Array.from({ length: 80_000 }, (_, index) => 0.9 * sin(index / 9));
   const bytes = await encodeMp3([tone], 8000, { bitrate: 16 });
-  expect((await given(await importTrack(bytes), 500)).startsAtMs).toBe(500);
-  const mix = Buffer.concat(Array(91).fill(bytes));
-  const played = await given(await importTrack(mix), 500);
-  expect([played.startsAtMs, played.bytes.length]).toEqual([undefined, mix.length]);
+  const mix = await importTrack(Buffer.concat(Array(91).fill(bytes)));
+  const startOf = async (fromMs, trimEndMs) => (await given({ ...mix, trimEndMs }, fromMs)).startsAtMs;
+  expect(await startOf(500, 6000)).toBe(500);
+  expect(await startOf(0, 6000)).toBeUndefined();
+  expect(await startOf(500, mix.durationMs)).toBeUndefined();
   expect(storedPaths().filter((path) => path.includes('.play.'))).toEqual([]);
 });
 

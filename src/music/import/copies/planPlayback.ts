@@ -6,12 +6,6 @@ import { frameOffsets, mp3GainDbFor, renderMp3Copy } from './mp3Copy';
 import { mp3Note } from './mp3Note';
 import { renderWavCopy } from './wavCopy';
 
-/**
- * Players seek a constant-rate MP3 to within a frame or so, and a cut does better. But a phone has to write each
- * cut down, which for a long mix is not worth the wait.
- */
-const LONGEST_STEADY_CUT_SEC = 15 * 60;
-
 /** How a file can be played: from its original, and better from a copy where it needs one. */
 export interface PlaybackPlan {
   /** `frames` is set where it has to be cut to start exactly. Null if no player can be given it. */
@@ -27,9 +21,8 @@ export interface PlaybackPlan {
 export function planPlayback(stream: AudioStream, measured: Measurement, gainDb: number): PlaybackPlan {
   const { mp3, plays, sampleRate, length } = stream;
   const asItIs = plays === 'never' ? null : { frames: null };
-  const isLeftWhole = plays === 'exactly' && (!mp3 || length / sampleRate > LONGEST_STEADY_CUT_SEC);
-  if (isLeftWhole && gainDb <= 0) return { original: asItIs, copy: null, index: null };
   if (!mp3) {
+    if (plays === 'exactly' && gainDb <= 0) return { original: asItIs, copy: null, index: null };
     // Float samples can lie so far over full scale that the largest cut would still leave them clipping.
     const inCopy = Math.min(gainDb, -20 * Math.log10(measured.peak));
     const render = (checkpoint: Checkpoint): AsyncIterable<Uint8Array> =>
@@ -38,14 +31,16 @@ export function planPlayback(stream: AudioStream, measured: Measurement, gainDb:
   }
   const { header, skip, start } = mp3;
   const offsets = frameOffsets(mp3.frames);
-  const framesAt = (at: number): StoredFrames => ({
+  const framesAt = (at: number, isSteady = false): StoredFrames => ({
     header,
     count: mp3.frames.length,
     skip,
     length,
     start: at,
+    isSteady,
   });
-  const inPlace = plays !== 'never' && start !== null ? { frames: framesAt(start) } : null;
+  const inPlace =
+    plays !== 'never' && start !== null ? { frames: framesAt(start, plays === 'exactly') } : null;
   const note = mp3Note(header, offsets, skip, length);
   const inCopy = mp3GainDbFor(gainDb);
   return {
