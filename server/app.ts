@@ -3,17 +3,14 @@ import { join } from 'node:path';
 
 import type { Backend } from './backend';
 import { answerErrors } from './middleware/answerErrors';
+import { securityHeaders } from './middleware/securityHeaders';
 import { apiRoutes } from './routes/api';
 import { webAppRoutes } from './routes/webApp';
 
 export function createApp(backend: Backend, webFolder = join(__dirname, '../dist/web')): Express {
   return express()
-    .disable('x-powered-by')
     .set('trust proxy', backend.settings.TRUSTED_PROXIES)
-    .use((_request, response, next) => {
-      response.set('X-Content-Type-Options', 'nosniff');
-      next();
-    })
+    .use(securityHeaders)
     .use('/api', apiRoutes(backend))
     .use(webAppRoutes(webFolder))
     .use(answerErrors(backend.log));

@@ -32,6 +32,16 @@ test('a screen’s address opens the app, but a missing file or call does not', 
   expect((await app.get('/api/gone').expect(404)).body.code).toBe('not_found');
 });
 
+test('the page runs only its own scripts, cannot be framed elsewhere, and does not insist on HTTPS', async () => {
+  const { headers } = await (await openBuiltApp()).get('/').expect('X-Content-Type-Options', 'nosniff');
+  const policy = headers['content-security-policy'].split(';');
+  expect(policy).toEqual(
+    expect.arrayContaining(["script-src 'self' 'wasm-unsafe-eval'", "frame-ancestors 'self'"]),
+  );
+  expect(policy).not.toContain('upgrade-insecure-requests');
+  expect(headers['x-powered-by']).toBeUndefined();
+});
+
 test('without a build, the page says how to make one', async () => {
   await request((await openApp({})).url)
     .get('/')

@@ -1,21 +1,10 @@
 import type { z } from 'zod';
 import { allRecords, indexById } from './records';
 import { momentSchema, trackSchema, weddingSchema } from './schemas';
-import type { OfflineState, TrackRef, Wedding } from './schemas';
+import type { Wedding } from './schemas';
 import { contentOf, type WeddingRecord } from './stamps';
 
 export const isSynced = (wedding: Wedding): boolean => wedding.syncEnabled && !wedding.isDemo;
-
-export const withOfflineStates = (wedding: Wedding, stateOf: (track: TrackRef) => OfflineState): Wedding => ({
-  ...wedding,
-  moments: wedding.moments.map((moment) => ({
-    ...moment,
-    tracks: moment.tracks.map((track) => {
-      const offlineState = stateOf(track);
-      return offlineState === track.offlineState ? track : { ...track, offlineState };
-    }),
-  })),
-});
 
 /** The fields that format 1 lacks, each with the value that its absence stands for. */
 export const ADDED_FIELDS: Record<string, unknown> = Object.fromEntries(

@@ -11,23 +11,11 @@ import { createScheduler, hasUnsentWork } from './scheduler';
 import { isUnsent } from './syncRound';
 import { isSyncActive, LEDGER_KEY, loadLedger, stopTracking, useLedger, useSyncProgress } from './syncState';
 
-const BEFORE_LIVE_MS = 1500;
 const CLOSE_POLL_MS = 1500;
 
 let scheduler = createScheduler();
 
 export const syncNow = (): Promise<void> => scheduler.syncNow();
-
-/** Resolves once other devices' edits are in, or after a short wait: no network may hold up a ceremony. */
-export function fetchBeforeLive(): Promise<void> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, BEFORE_LIVE_MS);
-    void syncNow().then(() => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
-}
 
 /** Fetches now, and every few seconds until stopped, so that Live Mode can start on the latest without waiting. */
 export function syncClosely(): () => void {
