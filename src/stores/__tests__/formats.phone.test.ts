@@ -6,32 +6,48 @@ import { findLatestBackup } from '../backups/restore';
 import { useEntitlement } from '../billing/entitlementStore';
 import { useSettings } from '../persistence/settingsStore';
 import { useStorageHealth } from '../persistence/storageHealth';
+import { readServerCopy } from '../sync/serverCopies';
+import { useLedger } from '../sync/syncState';
 import { getWeddings } from '../weddings/weddingsStore';
 import { reopen } from './support/device';
 
 // These files stand for what users already have. Never edit them: a new format gets new ones.
 const fixture = (name: string) => readFileSync(join(__dirname, 'fixtures', name), 'utf8');
-const device = JSON.parse(fixture('device-v1.json'));
-const { format: _format, version: _version, ...backup } = JSON.parse(fixture('backup-v1.json'));
 
-test('a version 1 device store opens whole', async () => {
+/** Opens the app on one version's device, and returns what that holds under a key. */
+async function openDevice(version: number) {
+  const { asyncStorage, files } = JSON.parse(fixture(`device-v${version}.json`));
   await reopen({
     values: Object.fromEntries(
-      Object.entries(device.asyncStorage).map(([key, value]) => [key, JSON.stringify(value)]),
+      Object.entries(asyncStorage).map(([key, value]) => [key, JSON.stringify(value)]),
     ),
-    files: new Map(
-      Object.entries<string>(device.files).map(([path, name]) => [path, Buffer.from(fixture(name))]),
-    ),
+    files: new Map(Object.entries<string>(files).map(([path, name]) => [path, Buffer.from(fixture(name))])),
   });
-  const stored = (key: string) => device.asyncStorage[key].data;
-  expect(useStorageHealth.getState().unreadable).toEqual({});
-  expect(useSettings.getState()).toMatchObject(stored('settings'));
-  expect(useEntitlement.getState()).toMatchObject(stored('entitlement'));
-  expect(getWeddings()).toMatchObject([stored(`wedding:${backup.weddingId}`)]);
-  expect(await readIndex(backup.weddingId)).toMatchObject(stored(`backups:${backup.weddingId}`));
-  expect(await findLatestBackup(backup.weddingId)).toMatchObject(backup);
+  return (key: string) => asyncStorage[key].data;
+}
+
+describe.each([1, 2])('version %i', (version) => {
+  const backupText = fixture(`backup-v${version}.json`);
+  const { format: _format, version: _version, ...backup } = JSON.parse(backupText);
+
+  test('a device store opens whole', async () => {
+    const stored = await openDevice(version);
+    expect(useStorageHealth.getState().unreadable).toEqual({});
+    expect(useSettings.getState()).toMatchObject(stored('settings'));
+    expect(useEntitlement.getState()).toMatchObject(stored('entitlement'));
+    expect(getWeddings()).toMatchObject([stored(`wedding:${backup.weddingId}`)]);
+    expect(await readIndex(backup.weddingId)).toMatchObject(stored(`backups:${backup.weddingId}`));
+    expect(await findLatestBackup(backup.weddingId)).toMatchObject(backup);
+  });
+
+  test('a backup file opens whole', () => {
+    expect(decodeBackup(backupText)).toMatchObject({ ok: true, value: backup });
+  });
 });
 
-test('a version 1 backup file opens whole', () => {
-  expect(decodeBackup(fixture('backup-v1.json'))).toMatchObject({ ok: true, value: backup });
+test('what sync keeps in version 2 opens whole', async () => {
+  const stored = await openDevice(2);
+  const { data } = JSON.parse(fixture('server-copy-v2.json'));
+  expect(useLedger.getState()).toMatchObject(stored('sync'));
+  expect(await readServerCopy(data.wedding.id)).toMatchObject(data);
 });
