@@ -26,7 +26,7 @@ export const syncText = {
   tryAgain: 'Try again',
   startAgain: 'Start again',
   whatSyncs:
-    'Moments, track lists, trims and fades sync. Music files stay on each device: open Readiness on the other one to add them there.',
+    'Moments, track lists, trims and fades sync. Music files stay on each device: to copy them, use Share, Send with music on the Timeline.',
   deletedElsewhere: (name: string): string =>
     `${quoted(name)} was deleted on another device. It is in Backups.`,
 
