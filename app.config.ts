@@ -4,6 +4,10 @@ import { withCrashReports } from './firebase.config';
 const APP_ID = 'app.weddingmusicplaylist';
 const PAGE_COLOR = '#0d1117';
 
+/** Release builds refuse `http://`, so it is allowed only in a build whose own server has such an address. */
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+const clearTextHost = /^http:/i.test(serverUrl) ? new URL(serverUrl).hostname : undefined;
+
 const config: ExpoConfig = {
   name: 'Wedding Music Playlist',
   slug: 'wedding-music-playlist',
@@ -12,18 +16,42 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'dark',
   backgroundColor: PAGE_COLOR,
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        'To download music from your server and sync with it, if it is on this network.',
+      NSAppTransportSecurity: {
+        NSAllowsLocalNetworking: true,
+        ...(clearTextHost && {
+          NSExceptionDomains: { [clearTextHost]: { NSExceptionAllowsInsecureHTTPLoads: true } },
+        }),
+      },
+    },
+  },
   android: {
     package: APP_ID,
-    // expo-media-library adds these, and the app only ever reads audio.
     blockedPermissions: [
+      // Expo's template adds this for its debugging overlay.
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      // react-native-device-info links Google's install referrer, and carries on when it is refused.
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+      // expo-media-library adds these, and the app only ever reads audio.
       'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#7e22ce' },
   },
   web: { output: 'single', bundler: 'metro', favicon: './assets/favicon.png', themeColor: PAGE_COLOR },
+  // Plugins change the native projects from last to first.
   plugins: [
+    './plugins/withoutPush',
+    // Before Firebase's plugins, which need a line of the app delegate that scene support removes.
+    [
+      'expo-build-properties',
+      { ios: { enableSceneSupport: true }, android: { usesCleartextTraffic: clearTextHost !== undefined } },
+    ],
     './plugins/withStorageRoom',
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: PAGE_COLOR }],
     'expo-background-task',

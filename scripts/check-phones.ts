@@ -1,44 +1,85 @@
 // What can be checked of the phone apps without Apple's or Google's tools.
-import { execFileSync } from 'node:child_process';
-import { z } from 'zod';
+import {
+  generateNativeProjects,
+  linkedLibraries,
+  mergePermissions,
+  type NativeProjects,
+} from './support/nativeProjects';
+import { run } from './support/run';
 
-import { run, TOOL_OPTIONS } from './support/run';
+const WANTED_PERMISSIONS = [
+  'ACCESS_NETWORK_STATE',
+  'ACCESS_WIFI_STATE',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+  'INTERNET',
+  'MODIFY_AUDIO_SETTINGS',
+  'POST_NOTIFICATIONS',
+  'READ_EXTERNAL_STORAGE',
+  'READ_MEDIA_AUDIO',
+  'RECEIVE_BOOT_COMPLETED',
+  'VIBRATE',
+];
 
-const manifestEntries = z.array(z.object({ $: z.record(z.string(), z.unknown()) })).default([]);
-const nativeConfigSchema = z.object({
-  ios: z.object({ infoPlist: z.looseObject({ UIBackgroundModes: z.array(z.string()).default([]) }) }),
-  android: z.object({
-    manifest: z.object({
-      manifest: z.object({
-        'uses-permission': manifestEntries,
-        application: z.tuple([z.object({ service: manifestEntries })]),
-      }),
-    }),
-  }),
-});
+type Claims = Record<string, boolean>;
 
-function checkNativeConfig(): boolean {
-  const printed = execFileSync('expo', ['config', '--type', 'introspect', '--json'], TOOL_OPTIONS);
-  const { ios, android } = nativeConfigSchema.parse(JSON.parse(String(printed))._internal.modResults);
-  const { application, 'uses-permission': entries } = android.manifest.manifest;
-  const permissions = entries
-    .filter(({ $ }) => $['tools:node'] !== 'remove')
-    .map(({ $ }) => String($['android:name']));
-  const asksFor = (pattern: RegExp) =>
-    [...Object.keys(ios.infoPlist), ...permissions].some((name) => pattern.test(name));
+const libraries = linkedLibraries();
 
-  const checks = {
-    'iOS plays in the background': ios.infoPlist.UIBackgroundModes.includes('audio'),
+function claimsOfEveryBuild({ infoPlist, entitlements, appDelegate, manifest }: NativeProjects): Claims {
+  const { asked, blocked } = mergePermissions(manifest, libraries);
+  const unwanted = asked.filter((name) => !WANTED_PERMISSIONS.includes(name));
+  return {
+    'iOS plays in the background':
+      /UIBackgroundModes<\/key>\s*<array>(\s*<string>\w+<\/string>)*\s*<string>audio</.test(infoPlist),
+    'iOS starts through a scene':
+      infoPlist.includes('EXExpoAppSceneDelegate') && appDelegate.includes('ExpoReactNativeFactoryProvider'),
+    'iOS needs no entitlement, so a free account can sign it': !entitlements.includes('<key>'),
+    'iOS says why it uses the local network': infoPlist.includes('NSLocalNetworkUsageDescription'),
+    'iOS asks for no microphone, camera or photos': !/NS(Microphone|Camera|PhotoLibrary)/.test(infoPlist),
     'Android plays in the background':
-      asksFor(/FOREGROUND_SERVICE_MEDIA_PLAYBACK/) &&
-      application[0].service.some(({ $ }) => $['android:foregroundServiceType'] === 'mediaPlayback'),
-    'neither asks for the microphone': !asksFor(/microphone|RECORD_AUDIO/i),
-    'neither asks for photos': !asksFor(
-      /NSPhotoLibrary|NSCamera|\.CAMERA|READ_MEDIA_(IMAGES|VIDEO|VISUAL)|MEDIA_LOCATION/,
+      asked.includes('FOREGROUND_SERVICE_MEDIA_PLAYBACK') &&
+      manifest.includes('foregroundServiceType="mediaPlayback"'),
+    [`Android asks for nothing unwanted ${unwanted.join(', ')}`]: unwanted.length === 0,
+    'Android cannot ask the Play Store who referred the install': blocked.includes(
+      'BIND_GET_INSTALL_REFERRER_SERVICE',
     ),
   };
-  for (const [claim, holds] of Object.entries(checks)) console.log(`${holds ? 'ok    ' : 'FAILED'} ${claim}`);
-  return Object.values(checks).every(Boolean);
+}
+
+function report(heading: string, claims: Claims): boolean {
+  console.log(heading);
+  for (const [claim, holds] of Object.entries(claims))
+    console.log(`  ${holds ? 'ok    ' : 'FAILED'} ${claim}`);
+  return Object.values(claims).every(Boolean);
+}
+
+function checkNativeProjects(): boolean {
+  const plain = generateNativeProjects('https://music.example.com', false);
+  const full = generateNativeProjects('http://music.example.com:3000', true);
+  return [
+    report('With an https server and no crash reports:', {
+      ...claimsOfEveryBuild(plain),
+      "the app's native libraries are linked": ['expo-audio', 'react-native-screens'].every((name) =>
+        libraries.includes(name),
+      ),
+      'neither allows clear text': !/usesCleartextTraffic="true"|NSExceptionDomains/.test(
+        plain.manifest + plain.infoPlist,
+      ),
+      'neither starts Firebase': !/firebase/i.test(plain.appDelegate + plain.gradle),
+    }),
+    report('With an http server and crash reports:', {
+      ...claimsOfEveryBuild(full),
+      'Android may reach the server': full.manifest.includes('usesCleartextTraffic="true"'),
+      'iOS may reach the server':
+        /music\.example\.com<\/key>\s*<dict>\s*<key>NSExceptionAllowsInsecureHTTPLoads<\/key>\s*<true/.test(
+          full.infoPlist,
+        ),
+      'iOS starts Firebase, linked statically':
+        full.appDelegate.includes('FirebaseApp.configure()') &&
+        full.podSettings.includes('"ios.useFrameworks": "static"'),
+      'Android starts Crashlytics': full.gradle.includes('com.google.firebase.crashlytics'),
+    }),
+  ].every(Boolean);
 }
 
 /** The bundles catch imports that only a browser accepts. Hermes' compiler has no build for Arm Linux. */
@@ -57,4 +98,4 @@ function exportBundles(): boolean {
   );
 }
 
-process.exitCode = [checkNativeConfig(), exportBundles()].every(Boolean) ? 0 : 1;
+process.exitCode = [checkNativeProjects(), exportBundles()].every(Boolean) ? 0 : 1;
