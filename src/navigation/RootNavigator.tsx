@@ -24,6 +24,7 @@ import { getWeddings } from '../stores/weddings/weddingsStore';
 import { guardScreen } from './guardScreen';
 import { navigationRef } from './navigationRef';
 import type { RootStackParams } from './routes';
+import { STACK_OPTIONS } from './stackOptions';
 import { TabNavigator } from './TabNavigator';
 import { useBrowserBack } from './useBrowserBack';
 import { useReminderLinks } from './useReminderLinks';
@@ -63,7 +64,7 @@ export function RootNavigator(): ReactElement {
         layout={({ children }) => <Frame>{children}</Frame>}
         screenLayout={guardScreen}
         initialRouteName={firstRoute}
-        screenOptions={{ headerShown: false }}
+        screenOptions={STACK_OPTIONS}
       >
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
         <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -16,6 +16,7 @@ import { WeddingsScreen } from '../features/weddings/screens/WeddingsScreen';
 import { useSettings } from '../stores/persistence/settingsStore';
 import { guardScreen } from './guardScreen';
 import type { SettingsStackParams, TabParams, TimelineStackParams, WeddingsStackParams } from './routes';
+import { STACK_OPTIONS } from './stackOptions';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -23,11 +24,9 @@ const Weddings = createNativeStackNavigator<WeddingsStackParams>();
 const Timeline = createNativeStackNavigator<TimelineStackParams>();
 const Settings = createNativeStackNavigator<SettingsStackParams>();
 
-const OWN_HEADERS = { headerShown: false };
-
 function WeddingsStack(): ReactElement {
   return (
-    <Weddings.Navigator screenLayout={guardScreen} screenOptions={OWN_HEADERS}>
+    <Weddings.Navigator screenLayout={guardScreen} screenOptions={STACK_OPTIONS}>
       <Weddings.Screen name="WeddingsList" component={WeddingsScreen} />
       <Weddings.Screen name="ProSummary" component={ProSummaryScreen} />
       <Weddings.Screen name="Backups" component={BackupsScreen} />
@@ -44,7 +43,7 @@ function TimelineStack(): ReactElement {
         <TimelineFrame openMomentId={state.routes[state.index]?.params?.momentId}>{children}</TimelineFrame>
       )}
       screenLayout={guardScreen}
-      screenOptions={OWN_HEADERS}
+      screenOptions={STACK_OPTIONS}
     >
       <Timeline.Screen name="TimelineHome" component={TimelineScreen} />
       <Timeline.Screen name="MomentEditor" component={MomentEditorScreen} navigationKey={weddingId} />
@@ -54,7 +53,7 @@ function TimelineStack(): ReactElement {
 
 function SettingsStack(): ReactElement {
   return (
-    <Settings.Navigator screenLayout={guardScreen} screenOptions={OWN_HEADERS}>
+    <Settings.Navigator screenLayout={guardScreen} screenOptions={STACK_OPTIONS}>
       <Settings.Screen name="SettingsHome" component={SettingsScreen} />
       <Settings.Screen name="Backups" component={BackupsScreen} />
       <Settings.Screen name="Storage" component={StorageScreen} />
@@ -71,7 +70,7 @@ export function TabNavigator(): ReactElement {
       screenLayout={guardScreen}
       initialRouteName="Timeline"
       backBehavior="initialRoute"
-      screenOptions={OWN_HEADERS}
+      screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Weddings" component={WeddingsStack} />
