@@ -87,21 +87,27 @@ const PROGRESS = {
   fade: (share: number) => Math.acos(2 * share - 1) / Math.PI,
 };
 
+/** A busy machine can drop this much sound, which is not the end of a ramp. */
+const DROPOUT_FRAMES = 200 / FRAME_MS;
+
 /** Fits a line to a tone's first rise, or to its last fall or raised-cosine fade, between 5% and 95%. */
 export function findRamp(levels: number[], kind: keyof typeof PROGRESS): Ramp {
   const full = fullLevel(levels);
   const shares = levels.map((level) => level / full);
   // Searched outward from the top, since another tone's abrupt edge clicks at every pitch.
   const isFull = (share: number) => share > 0.95;
+  const isQuiet = (...frames: number[]) => frames.every((frame) => (shares[frame] ?? 0) < 0.05);
   const top = kind === 'rise' ? shares.findIndex(isFull) : shares.findLastIndex(isFull) + 1;
   const [from, to] =
     kind === 'rise'
-      ? [shares.findLastIndex((share, frame) => frame < top && share < 0.05) + 1, top]
-      : [top, shares.findIndex((share, frame) => frame >= top && share < 0.05)];
+      ? [shares.findLastIndex((_, frame) => frame < top && isQuiet(frame, frame - DROPOUT_FRAMES)) + 1, top]
+      : [top, shares.findIndex((_, frame) => frame >= top && isQuiet(frame, frame + DROPOUT_FRAMES))];
   const ramp = shares.slice(from, to);
   if (ramp.length < 5) throw new Error(`The tone is cut: it has no ${kind}.`);
 
-  const points = ramp.map((share, index) => [(from + index + 0.5) * FRAME_MS, PROGRESS[kind](share)]);
+  const points = ramp.flatMap((share, index) =>
+    isQuiet(from + index) ? [] : [[(from + index + 0.5) * FRAME_MS, PROGRESS[kind](share)]],
+  );
   const mean = (of: (point: number[]) => number) =>
     points.reduce((sum, point) => sum + of(point), 0) / points.length;
   const [middleMs, middle] = [mean(([ms]) => ms), mean(([, progress]) => progress)];

@@ -1,5 +1,7 @@
 /** Long enough to join up levels that arrive one output buffer apart. */
 const SMOOTHING_SEC = 0.01;
+/** After 30 s of pure silence Chromium closes its output, and the next Play would wait for it to reopen. */
+const NOT_QUITE_SILENCE = 1e-10;
 
 /** Sets how loud one media element is. */
 export type Fader = (level: number) => void;
@@ -26,6 +28,9 @@ export const directMixer: Mixer = {
 export function createGainMixer(): Mixer {
   // The smallest buffers crackle on a phone, and the largest loosen the joins.
   const context = new AudioContext({ latencyHint: 'balanced' });
+  const keepAwake = new ConstantSourceNode(context, { offset: NOT_QUITE_SILENCE });
+  keepAwake.connect(context.destination);
+  keepAwake.start();
   return {
     attach(element) {
       const node = new GainNode(context);
