@@ -121,13 +121,14 @@ async function runAsAnOperator(page: Page) {
   for (const name of ['Fade Out', 'Next Moment', 'Previous Moment', 'Restart', 'Exit'])
     await checkDialog(page, name, `operator asks ${name}`, live);
   await button(page, 'Pause').click();
+  await button(page, 'Resume').click({ trial: true });
   await check('paused');
   await button(page, 'Resume').click();
   await button(page, 'Fade Out').click();
   await answerDialog(page, 'Fade Out');
   await check('fading');
   for (const name of ['Signing', 'Recessional']) {
-    await button(page, `Play ${name}`).waitFor();
+    await button(page, `Play ${name}`).click({ trial: true });
     await button(page, 'Next Moment').click();
     await answerDialog(page, 'Next Moment');
   }

@@ -32,13 +32,13 @@ for (const [width, height] of [
     await button(page, 'Fade Out').click();
 
     const tip = await page.getByRole('complementary').boundingBox();
-    const names = ['Exit', 'Pause', 'Fade Out', 'Next Moment', 'Previous Moment', 'Restart'];
+    const names = ['Exit', 'Play Entrance', 'Fade Out', 'Bring it back', 'Previous Moment', 'Silence now'];
     for (const control of [page.getByRole('timer'), ...names.map((name) => button(page, name))]) {
       await expect(control).toBeInViewport({ ratio: 0.99 });
       expect((await control.boundingBox()).y).toBeGreaterThanOrEqual(tip.y + tip.height);
     }
     expect(await button(page, 'Fade Out').boundingBox()).toEqual(before);
-    await expect(button(page, 'Play Entrance')).toBeVisible();
+    await expect(button(page, 'Play Entrance')).toBeEnabled();
     await button(page, 'Exit').click();
     await answerDialog(page, 'Exit');
     await expect(shown(page, /Ask before fading/)).toBeVisible();

@@ -7,8 +7,8 @@ import { expect } from './support/test';
 import { mp3Tone, wavTone } from './support/tones';
 
 async function buildCeremony(page: Page) {
-  const quietWav = wavTone({ title: 'Quiet', seconds: 7, hz: 1000, peakDbfs: -12 });
-  const loudMp3 = await mp3Tone({ title: 'Loud', seconds: 40, hz: 2000, peakDbfs: -1 });
+  const quietWav = wavTone({ title: 'First', seconds: 7, hz: 1000, peakDbfs: -12 });
+  const loudMp3 = await mp3Tone({ title: 'Second', seconds: 40, hz: 2000, peakDbfs: -1 });
   await buildWedding(page, [
     { name: 'Entrance', files: [quietWav, loudMp3], crossfadeSec: 4, fadeOutSec: 8 },
     { name: 'Signing', files: [wavTone({ title: 'Next', seconds: 10, hz: 3000 })] },

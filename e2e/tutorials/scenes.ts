@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { addDays, format } from 'date-fns';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -39,6 +39,7 @@ const wait =
   (ms: number): Shot =>
   (page) =>
     page.waitForTimeout(ms);
+const untilCued = (page: Page) => expect(button(page, 'Play Entrance')).toBeEnabled({ timeout: 20_000 });
 const startWedding = (page: Page) =>
   createWedding(page, 'Our Day', format(addDays(new Date(), 41), 'yyyy-MM-dd'));
 
@@ -115,8 +116,9 @@ export const SCENES: Record<TutorialId, Scene> = {
     shots: [
       (page) => tap(tab(page, 'Go Live'), 3000).then(() => tap(button(page, 'Start Live Mode'), 0)),
       (page) => page.waitForTimeout(1000).then(() => tap(button(page, 'Play Prelude'), 4000)),
-      (page) => page.waitForTimeout(2500).then(() => tap(button(page, 'Fade Out'), 0)),
-      (page) => button(page, 'Play Entrance').waitFor(),
+      (page) => page.waitForTimeout(2800).then(() => tap(button(page, 'Fade Out'), 0)),
+      (page) => page.waitForTimeout(1200).then(() => tap(button(page, 'Bring it back'), 2000)),
+      (page) => tap(button(page, 'Fade Out'), 0).then(() => untilCued(page)),
       (page) => page.waitForTimeout(2500).then(() => tap(button(page, 'Play Entrance'), 4000)),
     ],
   },
@@ -134,7 +136,7 @@ export const SCENES: Record<TutorialId, Scene> = {
       async (page) => {
         await tap(button(page, 'Fade Out'), 1200);
         await tap(button(page.getByRole('alertdialog'), 'Fade Out'));
-        await button(page, 'Play Entrance').waitFor();
+        await untilCued(page);
         await page.waitForTimeout(2000);
       },
     ],

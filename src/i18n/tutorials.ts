@@ -37,6 +37,7 @@ export const tutorialsText = {
         'On the day, tap Go Live, go through the checklist and start.',
         'Nothing plays until you press the green button.',
         'When the moment is over, tap Fade Out once.',
+        'Too soon? Tap Bring it back, and the song carries on.',
         'The countdown shows the seconds left until silence.',
         'The next moment is cued, and waits for you to press Play.',
       ],

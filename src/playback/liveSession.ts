@@ -36,6 +36,8 @@ export interface Press {
   momentIndex?: number;
   /** For the seek bar. */
   momentMs?: number;
+  /** It is aimed at nothing on the screen, so no rest holds it back. */
+  isSystemBack?: boolean;
 }
 
 /** Runs one wedding in Live Mode or a rehearsal: turns presses into sound, and sound into the state on screen. */
@@ -75,8 +77,8 @@ export class LiveSession {
     const { state } = this;
     const { beganAtStep = state.step, momentIndex = state.momentIndex, momentMs = 0 } = press;
     const isCovered = state.dialog && !(state.dialog === 'runningOrder' && 'momentIndex' in press);
-    if (isCovered || beganAtStep !== state.step || !isListening(control, this.view.rests.read()))
-      return false;
+    const listens = press.isSystemBack || isListening(control, this.view.rests.read());
+    if (isCovered || beganAtStep !== state.step || !listens) return false;
     if (!isAvailable(control, state, this.moments, momentIndex)) return false;
     this.view.rests.settle();
     if (this.asks(control)) this.view.show({ dialog: control, chosen: momentIndex });

@@ -8,6 +8,7 @@ import type { LiveOptions } from '../../playback/liveSession';
 import type { LiveState } from '../../playback/liveState';
 import { reportFailure } from '../../shared/services/crash-reports';
 import { keepAwake } from '../../shared/services/keep-awake';
+import { hideToast } from '../../shared/services/toast';
 import { stopPreview } from '../music/previewStore';
 import { useSettings } from '../persistence/settingsStore';
 import { getWedding } from '../weddings/weddingsStore';
@@ -51,6 +52,7 @@ type Opening = Pick<LiveOptions, 'wedding' | 'from' | 'isRehearsal' | 'onChange'
 
 function openSession({ onChange, ...opening }: Opening): void {
   stopPreview();
+  hideToast();
   allowSleep = keepAwake('live');
   const session = new LiveSession({
     ...opening,

@@ -40,7 +40,12 @@ export function LiveButton(props: Props): ReactElement {
 
   return (
     // A rest is marked here and not on the button, which a browser would rob of the keyboard's focus.
-    <View aria-disabled={!listens} onPointerDown={begin} style={[style, isResting && styles.resting]}>
+    <View
+      collapsable={false}
+      aria-disabled={!listens}
+      onPointerDown={begin}
+      style={[style, isResting && styles.resting]}
+    >
       <Touchable
         aria-label={name}
         accessibilityHint={hint}
@@ -94,7 +99,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.lg,
-    backgroundColor: 'transparent',
+    backgroundColor: colors.page,
     borderColor: colors.border,
   },
   resting: { opacity: opacity.disabled },

@@ -23,7 +23,10 @@ export function LiveDesk({ live }: { live: Live }): ReactElement {
   const { isSideBySide, showsRunningOrder, scale, labelZoom } = useLiveLayout();
   const { top, right, bottom, left } = useSafeAreaInsets();
   useSystemBack(
-    useCallback(() => (session.state.dialog ? session.cancel() : session.press('exit')), [session]),
+    useCallback(
+      () => (session.state.dialog ? session.cancel() : session.press('exit', { isSystemBack: true })),
+      [session],
+    ),
   );
   const pressBold = useCallback(() => {
     const control = boldControl(session.state);
@@ -65,7 +68,7 @@ export function LiveDesk({ live }: { live: Live }): ReactElement {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
-  rehearsal: { backgroundColor: tones.accent.tint },
+  rehearsal: { backgroundColor: tones.accent.border },
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
 });

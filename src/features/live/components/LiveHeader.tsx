@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { liveText, rehearsalText } from '../../../i18n/live';
-import { colors, radii, spacing } from '../../../shared/constants';
+import { colors, spacing } from '../../../shared/constants';
 import type { Live } from '../../../stores/live/liveStore';
 import { useLiveLayout } from '../hooks/useLiveLayout';
 import { LiveButton } from './LiveButton';
@@ -21,9 +21,9 @@ export function LiveHeader({ live }: { live: Live }): ReactElement {
   return (
     <View style={styles.header}>
       <LiveButton live={live} control="exit" label={liveText.exit} icon="close" textSize={14} isMinor />
-      <View style={[styles.middle, isRehearsal && styles.rehearsal]}>
+      <View style={styles.middle}>
         {isRehearsal ? (
-          <LiveText size={15} weight="800" color={colors.onFill}>
+          <LiveText size={15} weight="800" color={colors.onFill} style={styles.mark}>
             {rehearsalText.mark}
           </LiveText>
         ) : (
@@ -55,7 +55,7 @@ export function LiveHeader({ live }: { live: Live }): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', gap: spacing.sm },
   middle: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  rehearsal: { borderRadius: radii.sm, backgroundColor: colors.accentDarkest },
+  mark: { textTransform: 'uppercase', letterSpacing: 0.6 },
   name: { maxWidth: '100%' },
   position: { alignSelf: 'center', flexShrink: 0, paddingHorizontal: spacing.sm },
 });

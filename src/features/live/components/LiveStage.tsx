@@ -86,7 +86,7 @@ export function LiveStage({ live }: { live: Live }): ReactElement {
             </LiveText>
           </View>
           {isCounting ? (
-            <View style={styles.ring}>
+            <View style={[styles.grows, { minHeight: SMALLEST_RING * zoom }]}>
               <FadeCountdown seconds={countdown} fadeMs={fadeMs} />
             </View>
           ) : (
@@ -140,5 +140,4 @@ const styles = StyleSheet.create({
   lamp: { aspectRatio: 1, borderRadius: radii.round },
   fill: { flex: 1 },
   grows: { flexGrow: 1 },
-  ring: { flexGrow: 1, minHeight: SMALLEST_RING },
 });

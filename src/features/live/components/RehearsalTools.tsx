@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatClock } from '../../../domain/clockTime';
 import { rehearsalText as text } from '../../../i18n/live';
 import { Icon } from '../../../shared/components';
-import { colors, sizes, spacing, tones } from '../../../shared/constants';
+import { colors, sizes, spacing } from '../../../shared/constants';
 import type { Live } from '../../../stores/live/liveStore';
 import { useLiveLayout } from '../hooks/useLiveLayout';
 import { LiveButton } from './LiveButton';
@@ -13,7 +13,7 @@ export function RehearsalTools({ live }: { live: Live }): ReactElement {
   const { scale } = useLiveLayout();
   const { stopwatch, momentIndex } = live.state;
   const practised = live.wedding.moments[stopwatch?.momentIndex ?? momentIndex]?.name ?? '';
-  const tool = { live, textSize: 12, isMinor: true, accent: tones.accent.text, style: styles.tool };
+  const tool = { live, textSize: 12, isMinor: true, style: styles.tool };
   return (
     <View style={[styles.tools, { height: Math.round(sizes.target * Math.max(1, scale)) }]}>
       <LiveButton
@@ -35,7 +35,7 @@ export function Stopwatch({ seconds }: { seconds: number }): ReactElement {
   return (
     <View style={styles.stopwatch}>
       <Icon name="stopwatch-outline" size={15 * zoom} color={colors.text} />
-      <LiveText role="timer" aria-label={text.stopwatch} accessibilityHint={clock} size={14} weight="800">
+      <LiveText role="timer" aria-label={text.stopwatch} accessibilityHint={clock} size={16} weight="800">
         {clock}
       </LiveText>
     </View>

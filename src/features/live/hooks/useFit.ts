@@ -2,11 +2,11 @@ import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 
 const SHRINK = 0.95;
-/** Down to here every word is kept, and a note's type is 13 points. */
+/** The type shrinks to this share of its size before any word is given up. */
+const KEPT_SHARE = 0.8;
+/** Here a long note's type is 13 points. */
 const SMALL_ZOOM = 0.85;
 const SMALLEST_ZOOM = 0.7;
-/** Then the next moment gives up its lines, the last first. */
-const NEXT_LINES = [4, 3, 2, 1];
 
 export interface Fit {
   zoom: number;
@@ -14,14 +14,26 @@ export interface Fit {
   nextLines: number;
 }
 
-/** Ever tighter ways to set the stage. */
-function fitsFrom(zoom: number): Fit[] {
+/** Ever tighter ways to set the stage: smaller type and fewer lines for the next moment, by turns. */
+function fitsFrom(wanted: number): Fit[] {
+  const stages = [
+    { nextLines: Infinity, leastZoom: Math.max(SMALL_ZOOM, wanted * KEPT_SHARE) },
+    { nextLines: 4, leastZoom: Math.max(SMALL_ZOOM, wanted * KEPT_SHARE) },
+    { nextLines: 3, leastZoom: SMALL_ZOOM },
+    { nextLines: 2, leastZoom: SMALL_ZOOM },
+    { nextLines: 1, leastZoom: SMALLEST_ZOOM },
+    { nextLines: 0, leastZoom: SMALLEST_ZOOM },
+  ];
   const fits: Fit[] = [];
-  for (let size = zoom; size > SMALL_ZOOM; size *= SHRINK) fits.push({ zoom: size, nextLines: Infinity });
-  fits.push(...[Infinity, ...NEXT_LINES].map((nextLines) => ({ zoom: SMALL_ZOOM, nextLines })));
-  for (let size = SMALL_ZOOM * SHRINK; size > SMALLEST_ZOOM; size *= SHRINK)
-    fits.push({ zoom: size, nextLines: 1 });
-  return [...fits, { zoom: SMALLEST_ZOOM, nextLines: 0 }];
+  let zoom = wanted;
+  for (const { nextLines, leastZoom } of stages) {
+    fits.push({ zoom, nextLines });
+    while (zoom > leastZoom) {
+      zoom = Math.max(leastZoom, zoom * SHRINK);
+      fits.push({ zoom, nextLines });
+    }
+  }
+  return fits;
 }
 
 interface Fitting extends Fit {

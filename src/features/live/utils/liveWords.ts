@@ -21,7 +21,10 @@ export function closingWords(moments: Moment[], { played }: LiveState): { name: 
   const unplayed = moments.filter((_moment, index) => !played.includes(index)).map(({ name }) => name);
   if (nextWithMusic(moments, 0) === moments.length) return { name: liveText.nothingToPlay, note: '' };
   if (unplayed.length === 0) return { name: liveText.allPlayed, note: '' };
-  return { name: liveText.endReached, note: liveText.notPlayed(unplayed) };
+  return {
+    name: liveText.endReached,
+    note: sentences(liveText.notPlayed(unplayed), liveText.guidance.finished),
+  };
 }
 
 /** What has gone wrong, or ''. */
