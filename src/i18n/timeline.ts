@@ -29,6 +29,7 @@ export const timelineText = {
   options: { rename: 'Rename', renameTitle: 'Rename moment', duplicate: 'Duplicate', copySuffix: ' (copy)' },
   choose: { title: 'Choose a moment', hint: 'Its music and its fades open here.' },
   runningOrder: 'Running order',
+  dragHint: 'Hold a number to drag',
   addMoment: 'Add moment',
   newMoment: 'New moment',
   namePlaceholder: 'e.g. Entrance',

@@ -4,11 +4,12 @@ import { updateMoment } from '../../../domain/changes';
 import { CROSSFADE_SEC } from '../../../domain/limits';
 import { momentEditorText } from '../../../i18n/momentEditor';
 import { aroundJoin } from '../../../playback/excerpts';
+import { passAfter, planMoment, type Pass, type PlayableMoment } from '../../../playback/plan';
+import { isSpacer } from '../../../playback/section';
 import { AppText, Card, IconButton, Notice, Row, StepperSlider } from '../../../shared/components';
 import { editOrTell } from '../../../stores/weddings/editOrTell';
 import { useSliderSetting } from '../hooks/useSliderSetting';
 import type { EditorProps } from '../types';
-import { passesToDraw } from '../utils/passes';
 import { JoinStrip } from './JoinStrip';
 import { PreviewButton } from './PreviewButton';
 
@@ -18,6 +19,14 @@ interface Props extends EditorProps {
   /** By the index of the track before it. */
   chosenJoin: number;
   onChooseJoin: (join: number) => void;
+}
+
+/** Each track that plays and, in a moment that loops, the first repeat. A join lies between each two. */
+function passesToDraw(moment: PlayableMoment): Pass[] {
+  const { passes } = planMoment(moment);
+  const last = passes.at(-1);
+  const repeat = last && passAfter(moment, last);
+  return repeat ? [...passes, repeat] : passes;
 }
 
 export function CrossfadeCard({ moment, editable, preview, chosenJoin, onChooseJoin }: Props): ReactElement {
@@ -35,7 +44,8 @@ export function CrossfadeCard({ moment, editable, preview, chosenJoin, onChooseJ
 
   const shortened = passes.flatMap((to, index) => {
     const from = passes[index - 1];
-    return from && to.joinInMs < crossfadeSec * 1000 ? [{ from, to }] : [];
+    if (!from || isSpacer(from.track) || isSpacer(to.track)) return [];
+    return to.joinInMs < crossfadeSec * 1000 ? [{ from, to }] : [];
   });
   const example = shortened.find(({ from }) => from === passes[join]) ?? shortened[0];
 

@@ -18,7 +18,6 @@ import type { TrackSheet } from '../types';
 import { EditorFooter } from './EditorFooter';
 import { EditorToolbar, type EditorView } from './EditorToolbar';
 import { MomentSettings } from './MomentSettings';
-import { NowPlayingProvider } from './NowPlaying';
 import { TrackRow } from './TrackRow';
 import { TrackSheets } from './TrackSheets';
 
@@ -103,30 +102,28 @@ export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Mo
           view={view}
           onView={hasPanel ? undefined : setView}
         />
-        <NowPlayingProvider moment={moment} plan={plan}>
-          <ReorderList
-            // Each view starts at its top.
-            key={view}
-            items={view === 'tracks' ? tracks : NO_TRACKS}
-            editable={editable}
-            marked={selection.ids ?? undefined}
-            cardHeight={HEIGHT_PER_TRACK}
-            nameOf={({ title }) => title}
-            renderItem={renderTrack}
-            onOptions={showOptions}
-            onToggle={onToggle}
-            onMove={({ id }, toIndex) => editOrTell(weddingId, moveTrack(momentId, id, toIndex))}
-            header={
-              (isEmpty || !editable) && (
-                <View style={styles.notices}>
-                  {!editable && <Notice tone="warning" message={rulesText.readOnly} />}
-                  {isEmpty && <EmptyState {...text.noTracks} />}
-                </View>
-              )
-            }
-            footer={settingsFollow && settings}
-          />
-        </NowPlayingProvider>
+        <ReorderList
+          // Each view starts at its top.
+          key={view}
+          items={view === 'tracks' ? tracks : NO_TRACKS}
+          editable={editable}
+          marked={selection.ids ?? undefined}
+          cardHeight={HEIGHT_PER_TRACK}
+          nameOf={({ title }) => title}
+          renderItem={renderTrack}
+          onOptions={showOptions}
+          onToggle={onToggle}
+          onMove={({ id }, toIndex) => editOrTell(weddingId, moveTrack(momentId, id, toIndex))}
+          header={
+            (isEmpty || !editable) && (
+              <View style={styles.notices}>
+                {!editable && <Notice tone="warning" message={rulesText.readOnly} />}
+                {isEmpty && <EmptyState {...text.noTracks} />}
+              </View>
+            )
+          }
+          footer={settingsFollow && settings}
+        />
       </TwoColumns>
       {sheet && (
         <TrackSheets

@@ -8,7 +8,7 @@ import { isolated } from '../../../i18n/names';
 import { AppText, Badge, Touchable } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
 import { describeGain } from '../../../shared/utils/describeRules';
-import { PlayingOr } from './NowPlaying';
+import { PlayingOr } from './PlayingOr';
 
 const text = momentEditorText.track;
 
@@ -50,7 +50,7 @@ export const TrackRow = memo(function TrackRow(props: Props): ReactElement {
       <AppText variant="subheading" numberOfLines={1}>
         {track.title}
       </AppText>
-      <PlayingOr trackId={track.id}>
+      <PlayingOr track={track}>
         <View style={styles.facts}>
           <AppText variant="detail" tone="neutral" numberOfLines={1} style={styles.artist}>
             {[length, isolated(track.artist)].filter(Boolean).join(' · ')}

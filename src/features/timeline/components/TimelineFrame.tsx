@@ -3,7 +3,6 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { timelineText as text } from '../../../i18n/timeline';
-import { AppText } from '../../../shared/components';
 import { colors, sizes, spacing } from '../../../shared/constants';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
 import { useCanEdit } from '../../../stores/weddings/weddingEdits';
@@ -11,6 +10,7 @@ import { useActiveWedding } from '../../../stores/weddings/weddingsStore';
 import { TimelineActionsContext, type TimelineSheet } from '../hooks/useTimelineActions';
 import { AddMomentButton } from './AddMomentButton';
 import { RunningOrder } from './RunningOrder';
+import { RunningOrderHeading } from './RunningOrderHeading';
 import { TimelineSheets } from './TimelineSheets';
 
 const SIDEBAR_WIDTH = 372;
@@ -50,9 +50,7 @@ export function TimelineFrame({ openMomentId, children }: Props): ReactElement {
             style={[styles.sidebar, { marginTop: insets.top, marginLeft: insets.left }]}
           >
             <View style={styles.header}>
-              <AppText variant="heading" role="heading" aria-level={2}>
-                {text.runningOrder}
-              </AppText>
+              <RunningOrderHeading canReorder={editable && wedding.moments.length > 1} />
             </View>
             <RunningOrder key={weddingId} wedding={wedding} openMomentId={openMomentId} />
             {editable && (

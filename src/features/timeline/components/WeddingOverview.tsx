@@ -6,15 +6,7 @@ import type { Moment, Wedding } from '../../../domain/schemas';
 import { commonText } from '../../../i18n/common';
 import { rulesText } from '../../../i18n/rules';
 import { timelineText as text } from '../../../i18n/timeline';
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  Notice,
-  Screen,
-  Section,
-  UndoButtons,
-} from '../../../shared/components';
+import { Button, EmptyState, IconButton, Notice, Screen, UndoButtons } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
 import { newId } from '../../../shared/utils/newId';
@@ -26,6 +18,7 @@ import { useTimelineActions } from '../hooks/useTimelineActions';
 import { AddMomentButton } from './AddMomentButton';
 import { DaySummary } from './DaySummary';
 import { RunningOrder } from './RunningOrder';
+import { RunningOrderHeading } from './RunningOrderHeading';
 
 /** The prelude loops, because nobody knows how long the guests will wait. */
 const typicalMoments = (): Moment[] => [
@@ -66,7 +59,12 @@ export function WeddingOverview({ wedding }: { wedding: Wedding }): ReactElement
           )}
         </EmptyState>
       )}
-      {!isEmpty && (wide ? <EmptyState {...text.choose} /> : <Section title={text.runningOrder} />)}
+      {!isEmpty &&
+        (wide ? (
+          <EmptyState {...text.choose} />
+        ) : (
+          <RunningOrderHeading canReorder={editable && wedding.moments.length > 1} />
+        ))}
     </View>
   );
 

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatClock } from '../../../domain/clockTime';
+import type { TrackRef } from '../../../domain/schemas';
+import { trimmedMs } from '../../../domain/trims';
+import { momentEditorText } from '../../../i18n/momentEditor';
+import { AppText, Icon } from '../../../shared/components';
+import { spacing, tones } from '../../../shared/constants';
+import { usePreviewFileMs, usePreviewPlayheadMs } from '../../../stores/music/previewStore';
+
+/** Its children, or in their place the track's time while it plays. The playhead redraws nothing else of a row. */
+export function PlayingOr({ track, children }: { track: TrackRef; children: ReactElement }): ReactElement {
+  const fileMs = usePreviewFileMs(track.id);
+  const isPlaying = usePreviewPlayheadMs() !== null;
+  if (!isPlaying || fileMs === null) return children;
+  const elapsedSec = Math.max(0, Math.floor((fileMs - track.trimStartMs) / 1000));
+  return (
+    <View style={styles.line}>
+      <Icon name="volume-high" size={14} color={tones.success.text} />
+      <AppText variant="detail" tone="success" tabular numberOfLines={1}>
+        {momentEditorText.track.playing(formatClock(elapsedSec * 1000), formatClock(trimmedMs(track)))}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs } });
