@@ -104,18 +104,26 @@ test('streaming tracks are named beforehand, and a second opening offers to repl
 });
 
 test('with the quota full, a wedding is deleted and Storage frees its music', async ({ page, server }) => {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Storage.overrideQuotaForOrigin', {
+    origin: new URL(server.url).origin,
+    quotaSize: 2 ** 26,
+  });
   await createWedding(page);
   await addMoment(page, 'Entrance');
   await importFiles(page, [wavTone({ title: 'Canon', seconds: 30, channels: 2, peakDbfs: -1 })]);
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Storage.overrideQuotaForOrigin', { origin: new URL(server.url).origin, quotaSize: 1 });
-  // The browser counts on the room that it last saw until it is asked for more.
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
   await page.evaluate(async () => {
     const opening = indexedDB.open('wedding-music-files');
     await new Promise((resolve) => (opening.onsuccess = resolve));
-    const writing = opening.result.transaction('files-v1', 'readwrite');
-    writing.objectStore('files-v1').put(new Blob(['x']), 'probe');
-    await new Promise((resolve, reject) => Object.assign(writing, { onabort: resolve, oncomplete: reject }));
+    const fits = (size: number) => {
+      const writing = opening.result.transaction('files-v1', 'readwrite');
+      writing.objectStore('files-v1').put(new Blob([new Uint8Array(size)]), `filler/${Math.random()}`);
+      return new Promise(
+        (resolve) => (writing.onabort = writing.oncomplete = ({ type }) => resolve(type === 'complete')),
+      );
+    };
+    for (let size = 2 ** 24; size >= 64;) if (!(await fits(size))) size /= 4;
   });
 
   await openTab(page, 'Weddings');
@@ -123,6 +131,10 @@ test('with the quota full, a wedding is deleted and Storage frees its music', as
   await button(page, 'Delete').click();
   await answerDialog(page, 'Delete wedding');
   await expect(shown(page, 'No weddings yet')).toBeVisible();
+  expect(
+    await page.evaluate(() => JSON.stringify(localStorage)),
+    'a backup that found no room as a file',
+  ).toContain('payload');
   await openTab(page, 'Settings');
   await button(page, 'Storage').click();
   await button(page, 'Remove music of Our Day').click();

@@ -2,6 +2,8 @@ import { Zip, ZipPassThrough } from 'fflate';
 import { files } from '../files';
 
 const PIECE_BYTES = 1024 ** 2;
+/** Info-ZIP takes the names in a zip from DOS, the default, for a DOS code page, even when they are marked UTF-8. */
+const UNIX_FILE = { os: 3, attrs: 0o100644 << 16 };
 
 /** Text, or a file in app storage. */
 export type ZipMember = { name: string; text: string } | { name: string; path: string };
@@ -20,7 +22,7 @@ export async function* writeZip(
     written.push(bytes);
   });
   for (const member of members) {
-    const entry = new ZipPassThrough(member.name);
+    const entry = Object.assign(new ZipPassThrough(member.name), UNIX_FILE);
     zip.add(entry);
     if ('path' in member) {
       const file = await files.lend(member.path);
