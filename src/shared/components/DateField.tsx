@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
@@ -17,9 +17,16 @@ export function DateField({ value, onChange, ...words }: DateFieldProps): ReactE
   const [picking, setPicking] = useState(false);
   const day = value ? parseISO(value) : null;
   const shown = value ? formatDay(value) : commonText.chooseDate;
+  const picker = {
+    mode: 'date',
+    value: day ?? new Date(),
+    onValueChange: (_event: unknown, picked: Date) => onChange(format(picked, 'yyyy-MM-dd')),
+  } as const;
   const togglePicker = (): void => {
     Keyboard.dismiss();
-    setPicking(!picking);
+    // As a component, Android's dialog would go back to `value` each time that the form is drawn.
+    if (Platform.OS === 'android') DateTimePickerAndroid.open(picker);
+    else setPicking(!picking);
   };
   return (
     <FieldFrame {...words}>
@@ -40,17 +47,10 @@ export function DateField({ value, onChange, ...words }: DateFieldProps): ReactE
       {picking && (
         <DateTimePicker
           testID="date-picker"
-          mode="date"
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          {...picker}
+          display="inline"
           themeVariant="dark"
           accentColor={colors.accent}
-          value={day ?? new Date()}
-          onDismiss={() => setPicking(false)}
-          onValueChange={(_event, picked) => {
-            // Android's picker is a dialog that closes itself; the iOS calendar stays while months are turned.
-            if (Platform.OS === 'android') setPicking(false);
-            onChange(format(picked, 'yyyy-MM-dd'));
-          }}
         />
       )}
     </FieldFrame>
