@@ -3,6 +3,7 @@ import { registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import { AppState, Platform } from 'react-native';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
+import { returnToApp } from '../../../__tests__/support/phoneSystem';
 import { launchApp, press } from '../../../__tests__/support/renderApp';
 import { openSetting, pass, PRO, startWithPlan } from '../../../__tests__/support/tiers';
 import { updateWedding } from '../../../domain/changes';
@@ -77,6 +78,23 @@ test('a refusal is not asked again unprompted, and the screen offers the way out
   expect(centre.requests.size).toBe(0);
 });
 
+test('reminders follow a change of permission in the system’s settings', async () => {
+  await start();
+  const { permission: granted, requests } = centre;
+  const scheduled = [...requests.keys()];
+  expect(scheduled).not.toEqual([]);
+  for (const [permission, expected] of [
+    [{ status: 'denied', granted: false, canAskAgain: false }, []],
+    [granted, scheduled],
+  ]) {
+    centre.permission = permission;
+    await returnToApp();
+    await pass(2000);
+    expect([...requests.keys()]).toEqual(expected);
+  }
+  expect(notificationsModule.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
 test('the system never holds more than 60, even while they are being replaced', async () => {
   const weddings = Array.from({ length: 30 }, () => aWedding({ date: '2027-06-01' }));
   await start(weddings);
@@ -93,6 +111,15 @@ test('a tap opens the wedding or the summary, from any screen', async () => {
   expect(shown()).toEqual(['TimelineHome', dated.id]);
   await act(async () => centre.onResponse(tapOn('proSummary')));
   expect(shown()[0]).toBe('ProSummary');
+});
+
+test('a tap on the reminder of a wedding that has gone leaves the open wedding open', async () => {
+  await start();
+  const tap = tapOn('countdown');
+  screen.unmount();
+  await start([undated]);
+  await act(async () => centre.onResponse(tap));
+  expect(shown()[1]).toBe(undated.id);
 });
 
 test('a tap that launches the app is followed once', async () => {
