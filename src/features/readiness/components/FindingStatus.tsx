@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isSameLength } from '../../../domain/sameSong';
 import { readinessText as text } from '../../../i18n/readiness';
-import { AppText, Button, Dialog, Notice, screenContent } from '../../../shared/components';
-import { ProgressCard } from '../../../shared/components/ProgressCard';
+import { AppText, Button, Dialog, Notice, ProgressCard, screenContent } from '../../../shared/components';
 import type { FileFinding, ReplaceQuestion } from '../hooks/useFileFinding';
 import { describeSong } from '../utils/describeSong';
 

@@ -97,7 +97,7 @@ export function WeddingReadiness({ wedding }: { wedding: Wedding }): ReactElemen
 
   return (
     <>
-      <FindingStatus {...finding} />
+      {problems.length > 0 && <FindingStatus {...finding} />}
       <FlatList
         data={items}
         renderItem={({ item }) =>

@@ -22,7 +22,7 @@ import { findEarlierCopy } from '../open';
 import { planParcel } from '../send';
 import { importedTrack, open, read, sent } from './transfer';
 
-// As on Hermes.
+// As on Hermes. The preset has already installed Expo's streams.
 Reflect.deleteProperty(globalThis, 'DecompressionStream');
 
 const NAMES = ['01 Entrée - Zoë AC DC - Sam.wav', '02 Entrée - Air.wav', '03 Signing - Joy.wav'];

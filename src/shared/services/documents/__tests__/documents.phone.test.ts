@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { fileNameFrom, pickTextDocument, prepareDocument, saveJsonDocument } from '..';
 import { localFiles } from '../../files/localFileStore';
 
@@ -34,5 +35,9 @@ test.each([
   const uri = localFiles.placeOutside('backup.json', new TextEncoder().encode('{}'));
   jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ uri }] } as never);
   expect(await pickTextDocument(maxBytes)).toEqual(picked);
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({
+    base64: false,
+    copyToCacheDirectory: Platform.OS === 'ios',
+  });
   await expect(localFiles.openOutsideBytes({ uri })).rejects.toThrow('No file');
 });

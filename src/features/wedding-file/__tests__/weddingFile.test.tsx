@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
+import { press, renderApp } from '../../../__tests__/support/renderApp';
+import { storedApp } from '../../../__tests__/support/stored';
+import { pass } from '../../../__tests__/support/tiers';
+import { allTracks } from '../../../domain/records';
+import { localFiles } from '../../../shared/services/files/localFileStore';
+import { getWeddings } from '../../../stores/weddings/weddingsStore';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.useFakeTimers();
+
+function willPick(bytes: Uint8Array) {
+  const assets = [{ uri: localFiles.placeOutside('wedding.zip', bytes) }];
+  jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets } as never);
+}
+
+test(`on ${Platform.OS} a wedding goes through the share sheet, and opens from Welcome after a bad copy`, async () => {
+  const tracks = [aTrack({ title: 'March', source: 'streaming', sourceId: 'sample-library:wedding-march' })];
+  await renderApp(storedApp([aWedding({ name: 'Zoë / Sam', moments: [aMoment({ tracks })] })]));
+  await press('Share');
+  await press('Send with music');
+  expect(await screen.findByText('1 track cannot travel')).toBeVisible();
+  expect(shareAsync).not.toHaveBeenCalled();
+  await press('Send without them');
+  expect(await screen.findByText('The wedding file is ready')).toBeVisible();
+  const [uri, options] = jest.mocked(shareAsync).mock.lastCall;
+  expect(decodeURI(uri)).toMatch(/\/Zoë Sam - wedding\.zip$/);
+  expect(options).toMatchObject({ mimeType: 'application/zip' });
+  const zip = await new File(uri).bytes();
+
+  screen.unmount();
+  await renderApp();
+  willPick(zip.slice(0, -10));
+  await press('Open a wedding file');
+  expect(await screen.findByText(/its end was cut off/)).toBeVisible();
+  willPick(zip);
+  await press('Choose a file');
+  await pass(1000);
+  expect(await screen.findByText('1 problem to fix')).toBeVisible();
+  expect(getWeddings().flatMap(allTracks)).toMatchObject([{ title: 'March' }]);
+});
