@@ -86,7 +86,7 @@ export function replacedBy(ours: Wedding, theirs: Wedding, newId: () => string, 
 }
 
 const BOOKKEEPING =
-  /^(id|weddingId|momentId|position|createdAt|updatedAt|deletions|syncEnabled|offlineState|sound)$/;
+  /^(id|weddingId|momentId|position|createdAt|updatedAt|editedAt|deletions|syncEnabled|offlineState|sound)$/;
 
 /** Whether two copies hold the same plan, whatever their ids and history. */
 export function isSamePlan(first: Wedding, second: Wedding): boolean {

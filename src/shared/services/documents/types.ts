@@ -1,4 +1,4 @@
-export interface Document {
+interface Document {
   name: string;
   mimeType: string;
   /** Apple's name for the type. */
