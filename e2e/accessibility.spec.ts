@@ -83,7 +83,7 @@ async function planAsACouple(page: Page) {
   await button(page, 'Close').click();
   await openTab(page, 'Settings');
   await check('settings');
-  for (const name of ['Backups', 'Reminders', 'Sync', 'Purchase'])
+  for (const name of ['Backups', 'Storage', 'Reminders', 'Sync', 'Purchase'])
     await checkScreen(page, name, `couple ${name}`);
   await row(page, 'Tutorials').click();
   await check('tutorials');
