@@ -10,7 +10,7 @@ export type TrackAudio = AudioAddress &
 export const audioKey = ({ source, sourceId }: AudioAddress): string => `${source} ${sourceId}`;
 
 /** The track with other audio and its own title, fades and trims. An end that was not trimmed stays untrimmed. */
-export function withAudio(track: TrackRef, audio: TrackAudio): TrackRef {
+function withAudio(track: TrackRef, audio: TrackAudio): TrackRef {
   const { source, sourceId, durationMs, peakDbfs, gainDb, sound = null } = audio;
   const trimEndMs = track.trimEndMs < track.durationMs ? Math.min(track.trimEndMs, durationMs) : durationMs;
   return { ...track, source, sourceId, durationMs, peakDbfs, gainDb, sound, trimEndMs };
