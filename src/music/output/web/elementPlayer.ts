@@ -3,6 +3,8 @@ import type { Player, PlayerStatus } from '../audioHost';
 import type { Lease } from './elementPool';
 
 const STATUS_EVENTS = ['canplay', 'play', 'pause', 'waiting', 'timeupdate', 'ended', 'error'] as const;
+/** The browser inside another Android app has none. */
+const lockScreen: MediaSession | undefined = navigator.mediaSession;
 
 /** expo-audio's player, on a borrowed media element. The library's own makes a new element for every track. */
 export class ElementPlayer implements Player {
@@ -91,18 +93,18 @@ export class ElementPlayer implements Player {
 
   setActiveForLockScreen(_isActive: boolean, metadata: AudioMetadata = {}): void {
     this.updateLockScreenMetadata(metadata);
-    navigator.mediaSession.setActionHandler('play', () => this.play());
-    navigator.mediaSession.setActionHandler('pause', () => this.pause());
+    lockScreen?.setActionHandler('play', () => this.play());
+    lockScreen?.setActionHandler('pause', () => this.pause());
   }
 
   updateLockScreenMetadata({ title, artist }: AudioMetadata): void {
-    navigator.mediaSession.metadata = new MediaMetadata({ title, artist });
+    if (lockScreen) lockScreen.metadata = new MediaMetadata({ title, artist });
   }
 
   clearLockScreenControls(): void {
-    navigator.mediaSession.metadata = null;
-    navigator.mediaSession.setActionHandler('play', null);
-    navigator.mediaSession.setActionHandler('pause', null);
+    if (lockScreen) lockScreen.metadata = null;
+    lockScreen?.setActionHandler('play', null);
+    lockScreen?.setActionHandler('pause', null);
   }
 
   remove(): void {
