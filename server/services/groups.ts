@@ -22,7 +22,7 @@ export async function createGroup(trx: Database, clock = Date.now()): Promise<Gr
 }
 
 /** Keeps the install in its group until the commit, and returns that group's id. */
-export async function lockInstall(trx: Database, installId: string): Promise<string> {
+async function lockInstall(trx: Database, installId: string): Promise<string> {
   const { group_id } = await trx
     .updateTable('installs')
     .set({ last_write_at: Date.now() })
