@@ -16,8 +16,10 @@ export function parseAsSent(body: unknown): Wedding {
   const wedding = weddingSchema.parse(body);
   const sent = indexById(allRecords(body as Wedding));
   return mapRecords(wedding, (record) => {
-    const isKept = (field: string) => field !== 'sound' && field in (sent.get(record.id) ?? {});
-    return Object.fromEntries(Object.entries(record).filter(([field]) => isKept(field))) as typeof record;
+    const asSent = sent.get(record.id) ?? {};
+    for (const field of ADDED)
+      if (field === 'sound' || !(field in asSent)) Reflect.deleteProperty(record, field);
+    return record;
   });
 }
 

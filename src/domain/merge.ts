@@ -1,6 +1,6 @@
 import { audioKey } from './replaceAudio';
 import type { Moment, TrackRef, Wedding } from './schemas';
-import { contentOf, type WeddingRecord } from './stamps';
+import { contentOf, hasSameFields, type WeddingRecord } from './stamps';
 
 /** Makes one record of two versions. Its children and this device's own fields are dealt with afterwards. */
 export type MergeRecord = <Item extends WeddingRecord>(ours: Item, theirs: Item) => Item;
@@ -8,7 +8,7 @@ export type MergeRecord = <Item extends WeddingRecord>(ours: Item, theirs: Item)
 /** Equal times are settled by content, so that both sides choose the same record. */
 export const lastWritten: MergeRecord = (ours, theirs) => {
   if (ours.updatedAt !== theirs.updatedAt) return ours.updatedAt > theirs.updatedAt ? ours : theirs;
-  return contentOf(ours) >= contentOf(theirs) ? ours : theirs;
+  return hasSameFields(ours, theirs) || contentOf(ours) >= contentOf(theirs) ? ours : theirs;
 };
 
 /**

@@ -2,7 +2,7 @@ import { lastWritten, mergeWeddings, type MergeRecord } from './merge';
 import { allRecords, indexById } from './records';
 import { audioKey } from './replaceAudio';
 import { trackSchema, type Wedding } from './schemas';
-import { contentFields, contentOf, editTimeOf, latestStamp, SAME_TIME_MS, withTimes } from './stamps';
+import { contentFields, editTimeOf, hasSameFields, latestStamp, SAME_TIME_MS, withTimes } from './stamps';
 import type { WeddingRecord } from './stamps';
 import { ADDED_FIELDS } from './syncCopies';
 
@@ -42,7 +42,7 @@ export function reconcile({ ours, theirs, base, wasFormat1, ourTime, theirTime }
   const stampMs = Math.max(...[ours, theirs].map((wedding) => Date.parse(latestStamp(wedding)))) + 1;
 
   const mergeRecord: MergeRecord = (our, their) => {
-    if (contentOf(our) === contentOf(their)) return lastWritten(our, their);
+    if (hasSameFields(our, their)) return lastWritten(our, their);
     const was = baseRecords.get(our.id);
     const haveBothChanged = !was || (our.updatedAt > was.updatedAt && their.updatedAt > was.updatedAt);
     const isTie = our.updatedAt === their.updatedAt;
@@ -53,7 +53,7 @@ export function reconcile({ ours, theirs, base, wasFormat1, ourTime, theirTime }
     // One version in two forms has passed through format 1 on one side.
     const known = was && haveBothChanged ? was : isTie || wasFormat1 ? ADDED_FIELDS : {};
     const merged = isOursLater ? combine(our, their, known) : combine(their, our, known);
-    const isTheirs = contentOf(merged) === contentOf(their) && their.updatedAt >= our.updatedAt;
+    const isTheirs = hasSameFields(merged, their) && their.updatedAt >= our.updatedAt;
     return isTheirs ? their : withTimes(merged, stampMs, editTimeOf(our));
   };
   return mergeWeddings(ours, theirs, mergeRecord);

@@ -25,6 +25,12 @@ export const contentFields = <Item extends WeddingRecord>(record: Item): (keyof 
 export const contentOf = (record: WeddingRecord): string =>
   JSON.stringify(record, contentFields(record).sort());
 
+/** Like comparing `contentOf`, without the cost of making the text. */
+export function hasSameFields<Item extends WeddingRecord>(first: Item, second: Item): boolean {
+  const fields = contentFields(first);
+  return fields.length === contentFields(second).length && fields.every((key) => first[key] === second[key]);
+}
+
 export const editTimeOf = (record: WeddingRecord): number => Date.parse(record.editedAt ?? record.updatedAt);
 
 export function withTimes<Item extends WeddingRecord>(record: Item, stampMs: number, editTime: number): Item {

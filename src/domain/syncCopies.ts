@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { allRecords, indexById } from './records';
 import { momentSchema, trackSchema, weddingSchema } from './schemas';
 import type { Wedding } from './schemas';
-import { contentOf, type WeddingRecord } from './stamps';
+import { hasSameFields, type WeddingRecord } from './stamps';
 
 export const isSynced = (wedding: Wedding): boolean => wedding.syncEnabled && !wedding.isDemo;
 
@@ -32,7 +32,7 @@ export function changedIds(before: Wedding, after: Wedding): string[] {
   const old = indexById(allRecords(before));
   const records = allRecords(after).filter((record) => {
     const was = old.get(record.id);
-    return was?.updatedAt !== record.updatedAt || contentOf(was) !== contentOf(record);
+    return was?.updatedAt !== record.updatedAt || !hasSameFields(was, record);
   });
   const markers = Object.keys(after.deletions).filter((id) => after.deletions[id] !== before.deletions[id]);
   return [...records.map(({ id }) => id), ...markers];
