@@ -53,5 +53,5 @@ test('the keyboard alone leads from the first launch to a Fade Out', async ({ pa
   await expect(shown(page, '0:01')).toBeVisible();
   await activate(page, button(page, 'Fade Out'), 'Space');
   await expect(page.getByRole('timer', { name: 'Fade countdown' })).toHaveText('3');
-  await expect(shown(page, 'All moments played')).toBeVisible();
+  await expect(shown(page, 'End of the running order')).toBeVisible();
 });

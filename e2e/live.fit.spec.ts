@@ -50,7 +50,8 @@ const clippedTexts = (page: Page) =>
           if (getComputedStyle(box).overflowY === 'hidden')
             limit = Math.min(limit, box.getBoundingClientRect().bottom);
         }
-        const hasLostLines = text.scrollHeight > text.clientHeight + 8;
+        const hasLostLines =
+          getComputedStyle(text).overflowY !== 'visible' && text.scrollHeight > text.clientHeight + 8;
         const isShortened = hasLostLines && !text.closest('[data-testid=next], button');
         return bottom > limit + 1 || right > innerWidth || isShortened;
       })

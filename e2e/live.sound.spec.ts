@@ -146,12 +146,15 @@ test('a Fade Out takes its whole length across a crossfade', async ({ page, stud
 });
 
 test('Keep playing brings the song round with no hole', async ({ page, studio }) => {
-  await play(page, { files: [wavTone({ title: 'Walk', seconds: 6 })] });
+  // Two pitches, since a tone that is crossfaded with itself can cancel out.
+  const pitches = [1000, 2000];
+  await play(page, { files: pitches.map((hz) => wavTone({ title: `${hz} Hz`, seconds: 4, hz })) });
   const recording = await studio.record(async () => {
     await button(page, 'Keep playing').click();
-    await page.waitForTimeout(7000);
+    await page.waitForTimeout(8000);
   });
-  expect(Math.min(...sharesOf(recording, 1000))).toBeGreaterThan(0.5);
+  const [first, second] = pitches.map((hz) => sharesOf(recording, hz));
+  expect(Math.min(...first.map((share, step) => share + second[step]))).toBeGreaterThan(0.5);
   await expect(button(page, 'Fade Out')).toBeEnabled();
 });
 

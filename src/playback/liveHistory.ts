@@ -23,7 +23,7 @@ export const startingAt = (momentIndex: number): Bookmark => ({
   isRepeating: false,
 });
 
-export const hasBegun = (place: Place | null): place is Place =>
+const hasBegun = (place: Place | null): place is Place =>
   place !== null && place.startMs + place.offsetMs > 0;
 
 /** A null place is the start of the moment. */

@@ -20,6 +20,8 @@ interface Props {
   hint?: string;
   icon?: IconName;
   textSize: number;
+  /** The most that the label may take. */
+  lines?: number;
   isMinor?: boolean;
   /** An outline in this colour draws the eye, without rivalling the bold button. */
   accent?: string | false;
@@ -27,7 +29,19 @@ interface Props {
 }
 
 export function LiveButton(props: Props): ReactElement {
-  const { live, control, label, name = label, hint, icon, textSize, isMinor, accent, style } = props;
+  const {
+    live,
+    control,
+    label,
+    name = label,
+    hint,
+    icon,
+    textSize,
+    lines = 2,
+    isMinor,
+    accent,
+    style,
+  } = props;
   const { state, session, wedding } = live;
   const zoom = useContext(Zoom);
   const beganAtStep = useRef<number>(undefined);
@@ -66,7 +80,7 @@ export function LiveButton(props: Props): ReactElement {
       >
         {icon && <Icon name={icon} size={Math.round(textSize * 1.1 * zoom)} color={ink} />}
         <View style={styles.words}>
-          <LiveText size={textSize} weight="700" color={ink} numberOfLines={2} style={styles.centered}>
+          <LiveText size={textSize} weight="700" color={ink} numberOfLines={lines} style={styles.centered}>
             {label}
           </LiveText>
           {!!hint && (

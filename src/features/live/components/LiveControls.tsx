@@ -37,6 +37,7 @@ export function LiveControls({ live }: { live: Live }): ReactElement {
         hint={isFading && does === 'resume' ? name : undefined}
         icon={does === 'pause' ? 'pause' : 'play'}
         textSize={firstLabel.length > LONG_LABEL ? 16 : 22}
+        lines={sharesRow ? 2 : 3}
         style={main}
       />
       <View

@@ -16,10 +16,8 @@ import { StageNotice } from './StageNotice';
 import { UpNext } from './UpNext';
 
 const SMALLEST_RING = 96;
-/** On a phone the countdown needs the room of a long note. */
-const NEXT_LINES_UNDER_RING = 3;
 
-const headlineSize = ({ length }: string): number => (length <= 12 ? 34 : length <= 24 ? 26 : 20);
+const headlineSize = ({ length }: string): number => (length <= 12 ? 34 : length <= 24 ? 28 : 24);
 
 const noteSize = ({ length }: string): number => (length === 0 ? 13 : length <= 60 ? 18 : 15.5);
 
@@ -49,11 +47,12 @@ export function LiveStage({ live }: { live: Live }): ReactElement {
     countdown === 0,
   );
 
-  const { stageZoom, showsRunningOrder } = useLiveLayout();
+  const { stageZoom, scale } = useLiveLayout();
+  // Larger type would crowd out the countdown and the next note, just when they are needed.
+  const wantedZoom = isCounting ? scale : stageZoom;
   const [room, setRoom] = useState('');
-  const subject = [room, stageZoom, index, trouble, offersMore].join();
-  const { zoom, nextLines, frame, content } = useFit(stageZoom, subject);
-  const lines = isCounting && !showsRunningOrder ? Math.min(nextLines, NEXT_LINES_UNDER_RING) : nextLines;
+  const subject = [room, wantedZoom, index, isCounting, trouble, offersMore].join();
+  const { zoom, nextLines, frame, content } = useFit(wantedZoom, subject);
   const padding = 12 * Math.min(1.5, zoom);
   const color = lampColor(state);
 
@@ -111,7 +110,7 @@ export function LiveStage({ live }: { live: Live }): ReactElement {
             <UpNext
               moment={moments[nextIndex]}
               isLast={index === moments.length - 1}
-              lines={lines}
+              lines={nextLines}
               padding={padding}
             />
           )}

@@ -8,7 +8,7 @@ const KEPT_SHARE = 0.8;
 const SMALL_ZOOM = 0.85;
 const SMALLEST_ZOOM = 0.7;
 
-export interface Fit {
+interface Fit {
   zoom: number;
   /** For the next moment: its name, its first song, then its note. */
   nextLines: number;
