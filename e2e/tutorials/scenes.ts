@@ -56,6 +56,7 @@ async function planCeremony(page: Page) {
     await importFiles(page, files);
     await goBack(page);
   }
+  await shown(page, /^Added \d/).waitFor({ state: 'hidden' });
 }
 
 /** Trims the first track, so that the join falls in the midst of its music rather than in its last chord. */
