@@ -1,3 +1,4 @@
+import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { aMoment, aTrack, aWedding } from '../src/__tests__/support/fixtures';
@@ -69,9 +70,10 @@ test('the sheet is printed in place of the app, with markup as text, until it is
   await expect(button(page, 'Add moment')).toBeVisible();
 });
 
-test('the sheet is copied as text', async ({ page, context }) => {
+test('the sheet has no accessibility faults, and is copied as text', async ({ page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  await openSheet(page, [2]);
+  await openSheet(page, [40]);
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
   await button(page, 'Copy as text').click();
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))

@@ -4,8 +4,9 @@ import { aMoment, aTrack, aWedding } from '../src/__tests__/support/fixtures';
 import { centre } from './support/dragging';
 import { doubleTap, swipe, TOUCH_PHONE } from './support/finger';
 import { savedTracks } from './support/importing';
+import { openSource, publish } from './support/originals';
 import { openWith } from './support/seed';
-import { addMoment, button, createWedding, field, importFiles, openTab, row } from './support/steps';
+import { addMoment, button, createWedding, field, importFiles, row } from './support/steps';
 import { expect, test } from './support/test';
 import { wavTone } from './support/tones';
 
@@ -32,8 +33,7 @@ test.describe('a double tap', () => {
   test('on Add adds the song once', async ({ page }) => {
     await openWith(page, [aWedding({ moments: [aMoment()] })]);
     await row(page, 'Entrance').tap();
-    await button(page, 'Add Tracks').tap();
-    await openTab(page, 'Streaming library');
+    await openSource(page, 'Streaming library');
     await button(page, /^Allow/).tap();
     await doubleTap(page, button(page, /^Add (?!Tracks)/).first());
     await button(page, /^Add (?!Tracks)/)
@@ -41,6 +41,32 @@ test.describe('a double tap', () => {
       .tap();
     await expect.poll(async () => new Set((await savedTracks(page)).map(({ title }) => title)).size).toBe(2);
     expect(await savedTracks(page)).toHaveLength(2);
+  });
+
+  test('on Download does not cancel the download', async ({ page, server }) => {
+    publish(server, wavTone({ title: 'Aisle Tone', seconds: 60 }));
+    await openWith(page, [aWedding({ moments: [aMoment()] })]);
+    await row(page, 'Entrance').tap();
+    await openSource(page, 'Originals');
+    await doubleTap(page, button(page, 'Download Aisle Tone'));
+    await expect(button(page, 'Add Aisle Tone')).toBeVisible();
+    expect(await savedTracks(page)).toEqual([]);
+  });
+
+  test('on Try demo opens its Timeline and nothing more', async ({ page }) => {
+    await page.goto('/');
+    await doubleTap(page, button(page, 'Try demo'));
+    await expect(button(page, 'Close walkthrough')).toBeVisible();
+    await expect(button(page, 'Add moment')).toBeVisible();
+  });
+
+  test('on a confirmation does not reach what lay beneath it', async ({ page }) => {
+    await openTrack(page);
+    await field(page, 'Start trim').fill('0:45');
+    await button(page, 'Cancel').tap();
+    await doubleTap(page, button(page, 'Discard'));
+    await expect(row(page, 'Canon')).toHaveAccessibleName(/^Canon, 2:30/);
+    await expect(page.getByRole('slider', { name: 'Crossfade' })).toHaveAttribute('aria-valuenow', '0');
   });
 
   test('that opens a sheet leaves it open, with the keyboard in its field', async ({ page }) => {

@@ -18,7 +18,6 @@ export const addTracksText = {
       count === 1 ? 'Adding your file' : `Adding file ${position} of ${count}`,
     sorting: 'Putting the files in order…',
     carriesOn: 'You can carry on planning meanwhile. Keep the app open.',
-    progress: 'Import progress',
     stop: 'Stop',
     added: (count: number): string => `${added(count)}.`,
     addedTo: (count: number, moments: string[]): string =>

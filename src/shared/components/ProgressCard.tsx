@@ -10,10 +10,12 @@ interface Props {
   detail?: string;
   /** From 0 to 1. */
   fraction: number;
+  /** For work that keeps what it has done so far. */
+  cancelLabel?: string;
   onCancel: () => void;
 }
 
-export function ProgressCard({ title, detail, fraction, onCancel }: Props): ReactElement {
+export function ProgressCard({ title, detail, fraction, cancelLabel, onCancel }: Props): ReactElement {
   return (
     <Card>
       <AppText variant="subheading" aria-live="polite">
@@ -21,7 +23,7 @@ export function ProgressCard({ title, detail, fraction, onCancel }: Props): Reac
       </AppText>
       {!!detail && <AppText tone="neutral">{detail}</AppText>}
       <ProgressBar label={title} value={fraction} />
-      <Button variant="quiet" label={commonText.cancel} onPress={onCancel} />
+      <Button variant="quiet" label={cancelLabel ?? commonText.cancel} onPress={onCancel} />
     </Card>
   );
 }

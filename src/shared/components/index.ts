@@ -20,6 +20,7 @@ export { ProgressCard } from './ProgressCard';
 export { ReorderList } from './ReorderList';
 export { Row } from './Row';
 export { Screen, screenContent } from './Screen';
+export { SearchField } from './SearchField';
 export { Section } from './Section';
 export { Segmented } from './Segmented';
 export { Sheet } from './Sheet';

@@ -4,7 +4,7 @@ import { matchesSearch } from '../../../domain/text';
 import { addTracksText } from '../../../i18n/addTracks';
 import { sourcesText } from '../../../i18n/sources';
 import { pickAudioFiles } from '../../../music/import';
-import { AppText, Button, EmptyState, Field, Section } from '../../../shared/components';
+import { AppText, Button, EmptyState, SearchField, Section } from '../../../shared/components';
 import { showToast } from '../../../shared/services/toast';
 import { dismissImportAccount, importFiles, useFileImport } from '../../../stores/music/fileImport';
 import { useDeviceMusic } from '../hooks/useDeviceMusic';
@@ -67,13 +67,11 @@ export function FilesTab(moment: TabProps): ReactElement {
           {!isImporting && chooser}
           {!isImporting && onDevice.length > 0 && (
             <Section title={text.onDevice}>
-              <Field
+              <SearchField
                 label={text.search}
                 placeholder={text.searchPlaceholder}
                 value={query}
                 onChangeText={setQuery}
-                inputMode="search"
-                autoCorrect={false}
               />
             </Section>
           )}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { addTracksText } from '../../../i18n/addTracks';
-import { AppText, Button, Card, Notice, ProgressBar } from '../../../shared/components';
+import { AppText, Notice, ProgressCard } from '../../../shared/components';
 import { stopImport, useFileImport } from '../../../stores/music/fileImport';
 
 const text = addTracksText.files;
@@ -10,17 +10,18 @@ export function ImportReport({ onDone }: { onDone: () => void }): ReactElement |
   const { progress, account } = useFileImport();
   if (progress) {
     return (
-      <Card>
-        <AppText variant="subheading" aria-live="polite">
-          {text.importing(progress.index + 1, progress.count)}
-        </AppText>
-        <AppText numberOfLines={1}>{progress.fileName || text.sorting}</AppText>
-        <ProgressBar label={text.progress} value={(progress.index + progress.fraction) / progress.count} />
-        <AppText variant="detail" tone="neutral">
+      <>
+        <ProgressCard
+          title={text.importing(progress.index + 1, progress.count)}
+          detail={progress.fileName || text.sorting}
+          fraction={(progress.index + progress.fraction) / progress.count}
+          cancelLabel={text.stop}
+          onCancel={stopImport}
+        />
+        <AppText variant="detail" tone="neutral" centered>
           {text.carriesOn}
         </AppText>
-        <Button variant="quiet" label={text.stop} onPress={stopImport} />
-      </Card>
+      </>
     );
   }
   if (!account) return null;

@@ -3,7 +3,7 @@ import type { CatalogueRecord } from '../../../domain/api';
 import { indexById } from '../../../domain/records';
 import { matchesSearch } from '../../../domain/text';
 import { sourcesText } from '../../../i18n/sources';
-import { EmptyState, Field, Notice } from '../../../shared/components';
+import { EmptyState, Notice, SearchField } from '../../../shared/components';
 import type { DownloadedAudio } from '../../../music/originals';
 import { useCatalogue } from '../../../stores/music/originalsCatalogue';
 import type { TabProps } from '../types';
@@ -59,14 +59,12 @@ export function OriginalsTab(moment: TabProps): ReactElement {
             />
           )}
           {records.length > 0 && (
-            <Field
+            <SearchField
               label={text.search}
               placeholder={text.placeholder}
               hint={text.count(tracks.length)}
               value={query}
               onChangeText={setQuery}
-              inputMode="search"
-              autoCorrect={false}
             />
           )}
         </>

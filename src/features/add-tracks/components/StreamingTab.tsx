@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useDebounce } from 'use-debounce';
 import { unboostedGainDb } from '../../../domain/gain';
 import { sourcesText } from '../../../i18n/sources';
-import { Button, EmptyState, Field, Notice, Row } from '../../../shared/components';
+import { Button, EmptyState, Notice, Row, SearchField } from '../../../shared/components';
 import { streamingLibrary, type LibraryTrack } from '../../../music/streaming-library';
 import { setLibraryAccess } from '../../../stores/music/libraryAccess';
 import { refreshDeviceQueries, useDeviceQuery } from '../../../stores/music/useDeviceQuery';
@@ -57,13 +57,11 @@ export function StreamingTab(moment: TabProps): ReactElement {
             <Row label={text.access} toggle={{ value: true, onChange: () => void setLibraryAccess(false) }} />
           )}
           {isGranted && (
-            <Field
+            <SearchField
               label={text.search}
               placeholder={text.placeholder}
               value={typed}
               onChangeText={setTyped}
-              inputMode="search"
-              autoCorrect={false}
             />
           )}
         </>

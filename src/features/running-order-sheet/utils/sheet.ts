@@ -15,7 +15,7 @@ export interface MomentLine {
   note: string;
 }
 
-export interface SongLine {
+interface SongLine {
   kind: 'song';
   title: string;
   /** The artist, and anything unusual about how it plays. */

@@ -124,8 +124,8 @@ describe('timing the walk', () => {
     const startMs = playheadMs();
     expect(startMs).toBeGreaterThan(64_000);
     await press('Start here');
-    await wait(2000);
-    expect(Math.abs(playheadMs() - startMs - 2000)).toBeLessThanOrEqual(100);
+    await wait(6000);
+    expect(Math.abs(playheadMs() - startMs - 6000)).toBeLessThanOrEqual(100);
     await press('Stop preview');
     const endMs = playheadMs();
     await wait(1000);

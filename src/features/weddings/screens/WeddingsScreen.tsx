@@ -6,12 +6,12 @@ import { weddingsText as text } from '../../../i18n/weddings';
 import {
   Button,
   EmptyState,
-  Field,
   IconButton,
   Notice,
   Row,
   Screen,
   screenContent,
+  SearchField,
 } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
@@ -63,14 +63,12 @@ export function WeddingsScreen(): ReactElement {
     ),
     !isPro && all.filter(({ isDemo }) => !isDemo).length > 1 && <Notice key="cap" message={text.overCap} />,
     (all.length >= SEARCHABLE_FROM || query !== '') && (
-      <Field
+      <SearchField
         key="search"
         label={text.search}
         placeholder={text.searchPlaceholder}
         value={query}
         onChangeText={setQuery}
-        inputMode="search"
-        autoCorrect={false}
       />
     ),
   ].filter(Boolean);
