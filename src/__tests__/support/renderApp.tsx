@@ -9,7 +9,8 @@ import { seededAudio } from './seededAudio';
 /** Shows the app in a process that is already running, as Android does with a new activity. */
 export async function mountApp() {
   render(<App />);
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  // The first render of a file loads the app, which on real timers outlasts the usual second.
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true), { timeout: 30_000 });
 }
 
 /** Starts the real app on whatever storage holds, as a second launch does. */
