@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { mp3Tone, wavTone } from '../../../../e2e/support/tones';
@@ -11,6 +12,8 @@ import { editWedding } from '../../../stores/weddings/weddingEdits';
 import { getWeddings } from '../../../stores/weddings/weddingsStore';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+// The editor beneath reads each new track's waveform, on a real timer that may fire between a test's steps.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 const SLOW = { timeout: 30_000 };
 const titles = () => getWeddings()[0].moments[0].tracks.map((track) => track.title);
