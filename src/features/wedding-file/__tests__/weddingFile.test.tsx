@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { press, renderApp } from '../../../__tests__/support/renderApp';
 import { storedApp } from '../../../__tests__/support/stored';
@@ -20,7 +19,7 @@ function willPick(bytes: Uint8Array) {
   jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: false, assets } as never);
 }
 
-test(`on ${Platform.OS} a wedding goes through the share sheet, and opens from Welcome after a bad copy`, async () => {
+test('a wedding goes through the share sheet, and opens from Welcome after a bad copy', async () => {
   const tracks = [aTrack({ title: 'March', source: 'streaming', sourceId: 'sample-library:wedding-march' })];
   await renderApp(storedApp([aWedding({ name: 'Zoë / Sam', moments: [aMoment({ tracks })] })]));
   await press('Share');
