@@ -46,6 +46,7 @@ test('the screen stays awake for as long as a preview plays', async () => {
   expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
   expect(deactivateKeepAwake).not.toHaveBeenCalled();
   await press('Stop');
+  await pass(500);
   expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });
 

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shuffleTracks } from '../../../domain/changes';
 import { momentEditorText as text } from '../../../i18n/momentEditor';
 import { AppText, Icon, Touchable, type IconName } from '../../../shared/components';
 import { colors, spacing, tones } from '../../../shared/constants';
-import { editOrTell } from '../../../stores/weddings/editOrTell';
 import type { Selection } from '../hooks/useTrackSelection';
 import type { EditorProps } from '../types';
 
@@ -15,6 +13,7 @@ interface Props extends EditorProps {
   view: EditorView;
   /** Left out where the tracks and the settings stand side by side. */
   onView?: (view: EditorView) => void;
+  onShuffle: () => void;
 }
 
 function Action({
@@ -58,7 +57,7 @@ function ViewTabs({ view, onView }: Required<Pick<Props, 'view' | 'onView'>>): R
 }
 
 /** Pinned above the tracks, so that the settings and Select are one tap from anywhere in a long list. */
-export function EditorToolbar({ moment, editable, selection, view, onView }: Props): ReactElement {
+export function EditorToolbar({ moment, editable, selection, view, onView, onShuffle }: Props): ReactElement {
   const { ids, select } = selection;
   const { tracks } = moment;
   if (ids) {
@@ -78,7 +77,6 @@ export function EditorToolbar({ moment, editable, selection, view, onView }: Pro
       </View>
     );
   }
-  const shuffle = (): void => void editOrTell(moment.weddingId, shuffleTracks(moment.id, Math.random));
   return (
     <View style={styles.bar}>
       {onView ? (
@@ -90,7 +88,7 @@ export function EditorToolbar({ moment, editable, selection, view, onView }: Pro
       )}
       {editable && view === 'tracks' && (
         <View style={styles.group}>
-          {tracks.length > 1 && <Action icon="shuffle" label={text.shuffle} onPress={shuffle} />}
+          {tracks.length > 1 && <Action icon="shuffle" label={text.shuffle} onPress={onShuffle} />}
           {tracks.length > 0 && <Action label={text.selection.start} onPress={() => select([])} />}
         </View>
       )}

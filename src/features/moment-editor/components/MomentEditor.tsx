@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { moveTrack } from '../../../domain/changes';
+import { moveTrack, shuffleTracks } from '../../../domain/changes';
 import { formatClock } from '../../../domain/clockTime';
 import type { Moment, TrackRef, Wedding } from '../../../domain/schemas';
 import { momentEditorText as text } from '../../../i18n/momentEditor';
@@ -40,6 +40,7 @@ export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Mo
   const [sheet, showSheet] = useState<TrackSheet | null>(null);
   const [chosenView, setView] = useState<EditorView>('tracks');
   const [chosenJoin, setChosenJoin] = useState(0);
+  const [shuffles, setShuffles] = useState(0);
   const hasPanel = useWindowDimensions().width >= THREE_COLUMNS;
   const view = hasPanel || selection.ids ? 'tracks' : chosenView;
 
@@ -64,6 +65,9 @@ export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Mo
     [fadeOutSec, reached, onToggle, openTrack],
   );
   const showOptions = useCallback((trackId: string) => showSheet({ kind: 'options', trackId }), []);
+  const shuffle = (): void => {
+    if (editOrTell(weddingId, shuffleTracks(momentId, Math.random))) setShuffles(shuffles + 1);
+  };
 
   const editor = { moment, plan, editable, preview };
   const settings = (
@@ -74,8 +78,9 @@ export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Mo
       onChooseJoin={setChosenJoin}
     />
   );
-  const settingsFollow =
-    !hasPanel && !selection.ids && (view === 'settings' || tracks.length <= MOST_TRACKS_ABOVE_SETTINGS);
+  // Under the tracks they are drawn a frame later, so that the music shows at once.
+  const hasRoomBelow = useDeferredValue(!selection.ids && tracks.length <= MOST_TRACKS_ABOVE_SETTINGS, false);
+  const settingsFollow = !hasPanel && (view === 'settings' || hasRoomBelow);
   const isEmpty = tracks.length === 0 && view === 'tracks';
 
   return (
@@ -101,10 +106,11 @@ export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Mo
           selection={selection}
           view={view}
           onView={hasPanel ? undefined : setView}
+          onShuffle={shuffle}
         />
         <ReorderList
-          // Each view starts at its top.
-          key={view}
+          // Each view and each shuffle starts at the top, with only the rows that show.
+          key={`${view} ${shuffles}`}
           items={view === 'tracks' ? tracks : NO_TRACKS}
           editable={editable}
           marked={selection.ids ?? undefined}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { addMoments } from '../../../domain/changes';
 import { newMoment } from '../../../domain/records';
@@ -27,7 +27,11 @@ const typicalMoments = (): Moment[] => [
 ];
 
 /** The day's summary, and under it the running order, unless a tablet shows that alongside. */
-export function WeddingOverview({ wedding }: { wedding: Wedding }): ReactElement {
+export const WeddingOverview = memo(function WeddingOverview({
+  wedding,
+}: {
+  wedding: Wedding;
+}): ReactElement {
   const { id: weddingId } = wedding;
   const { showSheet } = useTimelineActions();
   const editable = useCanEdit(weddingId);
@@ -88,6 +92,6 @@ export function WeddingOverview({ wedding }: { wedding: Wedding }): ReactElement
       {wide ? summary : <RunningOrder wedding={wedding} header={summary} />}
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({ summary: { gap: spacing.md }, inList: { marginTop: spacing.xs } });

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useDeferredValue, type ReactElement } from 'react';
 import { timelineText as text } from '../../../i18n/timeline';
 import { Button, EmptyState, Screen } from '../../../shared/components';
 import { useActiveWedding } from '../../../stores/weddings/weddingsStore';
@@ -7,7 +7,10 @@ import { WeddingOverview } from '../components/WeddingOverview';
 
 export function TimelineScreen(): ReactElement {
   const { navigate } = useNavigation();
-  const wedding = useActiveWedding();
+  const latest = useActiveWedding();
+  // Under an editor it catches up after the editor has answered the tap.
+  const deferred = useDeferredValue(latest);
+  const wedding = useIsFocused() ? latest : deferred;
   if (wedding) return <WeddingOverview key={wedding.id} wedding={wedding} />;
   return (
     <Screen title={text.title}>
