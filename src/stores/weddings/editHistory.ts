@@ -5,13 +5,13 @@ import type { Edit, Successors } from '../../domain/undo';
 const MOST_STEPS = 200;
 
 /** What one press of Undo or Redo takes back. */
-export interface Step {
+interface Step {
   edits: Edit[];
   summary: EditSummary;
   group?: object;
 }
 
-export interface History {
+interface History {
   undo: Step[];
   redo: Step[];
   successors: Successors;
