@@ -100,6 +100,7 @@ test.describe('with a finger', () => {
     await drag(page, 'Prelude', 'Processional');
     await expect.poll(async () => (await order(page)).slice(0, 2)).toEqual(['Processional', 'Prelude']);
     await scrollToEnd(page, 'First dance');
+    expect((await order(page)).slice(0, 2)).toEqual(['Processional', 'Prelude']);
     await drag(page, 'First dance', 'Recessional');
     const end = async () => (await order(page)).slice(4);
     await expect.poll(end).toEqual(['First dance', 'Recessional', 'Drinks reception']);
@@ -107,7 +108,7 @@ test.describe('with a finger', () => {
     await expect.poll(end).toEqual(['Recessional', 'Drinks reception', 'First dance']);
   });
 
-  test('so does a track far down a long list, after the rows above it have changed height', async ({
+  test('a track lands where it is dropped far down a long list, after the rows above it have changed height', async ({
     page,
   }) => {
     const tracks = numbered('Song', 40).map((title) => aTrack({ title }));
@@ -124,6 +125,19 @@ test.describe('with a finger', () => {
     await drag(page, 'Song 40', 'Song 38');
     await expect.poll(async () => (await order(page)).slice(-3)).toEqual(['Song 40', 'Song 38', 'Song 39']);
   });
+});
+
+test('a sweep over the list after a drop moves nothing, on a page too busy to be idle', async ({ page }) => {
+  await page.addInitScript('window.requestIdleCallback = () => 0');
+  await openWith(page, [weddingOf(numbered('Part', 4))]);
+  await dragByMouse(page, 'Part 1', 'Part 2');
+  await expect.poll(async () => (await order(page))[0]).toBe('Part 2');
+  await page.mouse.move(200, 100);
+  await page.mouse.down();
+  await page.mouse.move(200, 400, { steps: DRAG_STEPS });
+  await page.mouse.up();
+  await page.waitForTimeout(1500);
+  expect((await order(page))[0]).toBe('Part 2');
 });
 
 test('a card thrown past the first lands first', async ({ page }) => {

@@ -44,6 +44,11 @@ export function useReorderDrag<Item>({ list, count, margins, onDrop }: Options<I
   const [dragging, setDragging] = useState(false);
   const { hoverOffset, activeCellSize, scrollViewSize, spacerIndexAnim, isDraggingCell } = values ?? {};
 
+  // The library lets go of a dropped card late or never, and until then takes the next scroll for a second drop.
+  useEffect(() => {
+    if (!dragging) values?.activeIndexAnim.set(-1);
+  }, [dragging, values]);
+
   // The library's own edge scrolling reads a stale offset under Reanimated 4, and jumps.
   useEffect(() => {
     if (!dragging || !values) return undefined;
@@ -90,9 +95,7 @@ export function useReorderDrag<Item>({ list, count, margins, onDrop }: Options<I
     },
     onDragEnd({ from, to }) {
       setDragging(false);
-      if (to >= 0 && to !== from) onDrop(from, to);
-      // It lets go of a card only when the order changes.
-      else values?.activeIndexAnim.set(-1);
+      if (dragging && to >= 0 && to !== from) onDrop(from, to);
     },
   };
 }
