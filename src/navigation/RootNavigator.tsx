@@ -1,17 +1,10 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { AddTracksScreen } from '../features/add-tracks/screens/AddTracksScreen';
 import { DemoFrame } from '../features/demo/components/DemoFrame';
 import { GoLiveScreen } from '../features/live/screens/GoLiveScreen';
 import { LiveScreen } from '../features/live/screens/LiveScreen';
 import { RehearsalScreen } from '../features/live/screens/RehearsalScreen';
-import { PurchaseScreen } from '../features/purchase/screens/PurchaseScreen';
-import { RunningOrderSheetScreen } from '../features/running-order-sheet/screens/RunningOrderSheetScreen';
-import { TrackEditorScreen } from '../features/track-editor/screens/TrackEditorScreen';
-import { TutorialScreen } from '../features/tutorials/screens/TutorialScreen';
-import { OpenWeddingFileScreen } from '../features/wedding-file/screens/OpenWeddingFileScreen';
-import { SendWeddingScreen } from '../features/wedding-file/screens/SendWeddingScreen';
 import { WeddingFormScreen } from '../features/weddings/screens/WeddingFormScreen';
 import { WelcomeScreen } from '../features/welcome/screens/WelcomeScreen';
 import { commonText } from '../i18n/common';
@@ -22,6 +15,7 @@ import { useIsLive } from '../stores/live/liveGate';
 import { useSettings } from '../stores/persistence/settingsStore';
 import { getWeddings } from '../stores/weddings/weddingsStore';
 import { guardScreen } from './guardScreen';
+import { laterScreen, useLaterScreens } from './laterScreen';
 import { navigationRef } from './navigationRef';
 import type { RootStackParams } from './routes';
 import { STACK_OPTIONS } from './stackOptions';
@@ -54,6 +48,7 @@ export function RootNavigator(): ReactElement {
   const [firstRoute] = useState(chooseFirstRoute);
   useReminderLinks();
   useBrowserBack();
+  useLaterScreens();
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -73,15 +68,15 @@ export function RootNavigator(): ReactElement {
           component={WeddingFormScreen}
           options={{ animation: 'slide_from_bottom' }}
         />
-        <Stack.Screen name="AddTracks" component={AddTracksScreen} />
-        <Stack.Screen name="TrackEditor" component={TrackEditorScreen} />
-        <Stack.Screen name="RunningOrderSheet" component={RunningOrderSheetScreen} />
-        <Stack.Screen name="SendWedding" component={SendWeddingScreen} />
-        <Stack.Screen name="OpenWeddingFile" component={OpenWeddingFileScreen} />
-        <Stack.Screen name="Tutorial" component={TutorialScreen} />
+        <Stack.Screen name="AddTracks" component={laterScreen('AddTracks')} />
+        <Stack.Screen name="TrackEditor" component={laterScreen('TrackEditor')} />
+        <Stack.Screen name="RunningOrderSheet" component={laterScreen('RunningOrderSheet')} />
+        <Stack.Screen name="SendWedding" component={laterScreen('SendWedding')} />
+        <Stack.Screen name="OpenWeddingFile" component={laterScreen('OpenWeddingFile')} />
+        <Stack.Screen name="Tutorial" component={laterScreen('Tutorial')} />
         <Stack.Screen
           name="Purchase"
-          component={PurchaseScreen}
+          component={laterScreen('Purchase')}
           options={{ animation: 'slide_from_bottom' }}
         />
         <Stack.Screen

@@ -1,20 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { BackupsScreen } from '../features/backups/screens/BackupsScreen';
-import { StorageScreen } from '../features/backups/screens/StorageScreen';
 import { MomentEditorScreen } from '../features/moment-editor/screens/MomentEditorScreen';
-import { ProSummaryScreen } from '../features/pro-summary/screens/ProSummaryScreen';
 import { ReadinessScreen } from '../features/readiness/screens/ReadinessScreen';
-import { RemindersScreen } from '../features/reminders/screens/RemindersScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
-import { SyncScreen } from '../features/sync/screens/SyncScreen';
 import { TimelineFrame } from '../features/timeline/components/TimelineFrame';
 import { TimelineScreen } from '../features/timeline/screens/TimelineScreen';
-import { TutorialsScreen } from '../features/tutorials/screens/TutorialsScreen';
 import { WeddingsScreen } from '../features/weddings/screens/WeddingsScreen';
 import { useSettings } from '../stores/persistence/settingsStore';
 import { guardScreen } from './guardScreen';
+import { laterScreen } from './laterScreen';
 import type { SettingsStackParams, TabParams, TimelineStackParams, WeddingsStackParams } from './routes';
 import { STACK_OPTIONS } from './stackOptions';
 import { TabBar } from './TabBar';
@@ -28,9 +23,9 @@ function WeddingsStack(): ReactElement {
   return (
     <Weddings.Navigator screenLayout={guardScreen} screenOptions={STACK_OPTIONS}>
       <Weddings.Screen name="WeddingsList" component={WeddingsScreen} />
-      <Weddings.Screen name="ProSummary" component={ProSummaryScreen} />
-      <Weddings.Screen name="Backups" component={BackupsScreen} />
-      <Weddings.Screen name="Sync" component={SyncScreen} />
+      <Weddings.Screen name="ProSummary" component={laterScreen('ProSummary')} />
+      <Weddings.Screen name="Backups" component={laterScreen('Backups')} />
+      <Weddings.Screen name="Sync" component={laterScreen('Sync')} />
     </Weddings.Navigator>
   );
 }
@@ -55,11 +50,11 @@ function SettingsStack(): ReactElement {
   return (
     <Settings.Navigator screenLayout={guardScreen} screenOptions={STACK_OPTIONS}>
       <Settings.Screen name="SettingsHome" component={SettingsScreen} />
-      <Settings.Screen name="Backups" component={BackupsScreen} />
-      <Settings.Screen name="Storage" component={StorageScreen} />
-      <Settings.Screen name="Reminders" component={RemindersScreen} />
-      <Settings.Screen name="Sync" component={SyncScreen} />
-      <Settings.Screen name="Tutorials" component={TutorialsScreen} />
+      <Settings.Screen name="Backups" component={laterScreen('Backups')} />
+      <Settings.Screen name="Storage" component={laterScreen('Storage')} />
+      <Settings.Screen name="Reminders" component={laterScreen('Reminders')} />
+      <Settings.Screen name="Sync" component={laterScreen('Sync')} />
+      <Settings.Screen name="Tutorials" component={laterScreen('Tutorials')} />
     </Settings.Navigator>
   );
 }
