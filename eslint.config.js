@@ -21,7 +21,8 @@ const zones = [
     except: [`./${name}`],
   })),
   { target: './src', from: './server' },
-  { target: './server', from: './src', except: ['./domain'] },
+  // `publish` must judge a file exactly as the app's import will.
+  { target: './server', from: './src', except: ['./domain', './music/import/inspect.ts'] },
 ];
 
 module.exports = defineConfig([

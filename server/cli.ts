@@ -6,6 +6,7 @@ import { openBackend, type Backend } from './backend';
 import { publish } from './commands/publish';
 import { render } from './commands/render';
 import { serve } from './commands/serve';
+import { unpublish } from './commands/unpublish';
 import { messageOf } from './errors';
 import { ENSEMBLES, OCCASIONS } from './originals/scoreHeader';
 import type { TrackDetails } from './services/originals';
@@ -25,6 +26,8 @@ function parsePeak(text: string): number {
   if (!/^[+-]?\d+(\.\d+)?$/.test(text)) throw new InvalidOptionArgumentError('Give a number, such as -1.5.');
   return Number(text);
 }
+
+const parseText = (text: string): string => text.normalize().trim();
 
 const program = new Command(name)
   .description(description)
@@ -50,15 +53,22 @@ program
 program
   .command('publish')
   .description('add a track to the Originals')
-  .argument('<file>', 'an MP3, M4A (AAC) or WAV file of up to 100 MB')
-  .option('--title <text>', "instead of the file's tag or name")
-  .option('--composer <text>', "instead of the file's tag")
+  .argument('<file>', 'an MP3, M4A, WAV or AIFF file of up to 100 MB')
+  .option('--title <text>', "instead of the file's tag or name", parseText)
+  .option('--composer <text>', "instead of the file's tag", parseText)
+  .option('--keywords <text>', 'what else people may search for it by', parseText)
   .addOption(new Option('--occasion <name>', 'when it suits').choices([...OCCASIONS]))
   .addOption(new Option('--ensemble <name>', 'what plays it').choices([...ENSEMBLES]))
   .option('--peak-dbfs <number>', 'its loudness value', parsePeak)
   .action((file: string, details: Partial<TrackDetails>) =>
     withBackend((backend) => publish(backend, file, details)),
   );
+
+program
+  .command('unpublish')
+  .description('withdraw a published track from the Originals')
+  .argument('<track>', 'its id or title')
+  .action((track: string) => withBackend((backend) => unpublish(backend, track)));
 
 program.parseAsync().catch((error: unknown) => {
   console.error(messageOf(error));

@@ -22,6 +22,7 @@ const settingsSchema = z.object({
     .default([]),
   REQUESTS_PER_MINUTE: count.min(1, 'must be at least 1').default(1200),
   INSTALLS_PER_HOUR: count.min(1, 'must be at least 1').default(120),
+  RENDER_AHEAD: z.stringbool('must be on or off').default(true),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -37,6 +38,7 @@ const MEANINGS: Record<keyof Settings, string> = {
   ALLOWED_ORIGINS: 'other sites that may call the API, comma-separated',
   REQUESTS_PER_MINUTE: 'API calls from one address (1200)',
   INSTALLS_PER_HOUR: 'new installs from one address (120)',
+  RENDER_AHEAD: 'render the Originals before they are asked for: on or off (on)',
   LOG_LEVEL: 'debug, info, warn, error or silent (info)',
 };
 

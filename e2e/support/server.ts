@@ -19,7 +19,13 @@ export interface TestServer {
 
 async function launch(dataDir: string, settings: Record<string, string>) {
   // Only these settings reach the server, so a developer's own DATABASE_URL or .env is never touched.
-  const env = { PATH: process.env.PATH, DATA_DIR: dataDir, LOG_LEVEL: 'warn', ...settings };
+  const env = {
+    PATH: process.env.PATH,
+    DATA_DIR: dataDir,
+    LOG_LEVEL: 'warn',
+    RENDER_AHEAD: 'off',
+    ...settings,
+  };
   const child = spawn(process.execPath, [COMMAND], { cwd: dataDir, env });
   const closed = once(child, 'close');
   const killChild = () => child.kill('SIGKILL');

@@ -15,7 +15,8 @@ export async function buildServer(): Promise<void> {
     bundle: true,
     platform: 'node',
     target: 'node20',
-    external: Object.keys(dependencies),
+    // The phones' decoder does not load in Node, which the import's code allows for.
+    external: [...Object.keys(dependencies), 'react-native-audio-api'],
     write: false,
   });
   mkdirSync(outdir, { recursive: true });

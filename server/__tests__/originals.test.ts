@@ -1,9 +1,12 @@
-import { readdirSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import request from 'supertest';
 
 import { mp3Tone, wavTone } from '../../e2e/support/tones';
 import { catalogueSchema } from '../../src/domain/api';
+import { id3, music, wav, wavInfo } from '../../src/music/import/__tests__/makeAudio';
+import { unpublish } from '../commands/unpublish';
 import { listScores } from '../originals/catalogue';
 import { RenderQueue } from '../services/renderQueue';
 import { onBothDatabases } from './support/databases';
@@ -82,12 +85,56 @@ test('fileUrl follows the host that was asked, and forwarded names only behind a
   expect(await fileUrlWith('1')).toBe('https://music.example/api/originals/scale.mp3');
 });
 
+test('a caller that will not wait for a render is told to ask again', async () => {
+  let finish;
+  jest.spyOn(RenderQueue.prototype, 'render').mockReturnValue(new Promise((resolve) => (finish = resolve)));
+  const { url } = await openApp({}, { scores: scoresNamed('scale') });
+  const ask = (wait: number) =>
+    request(url).head('/api/originals/scale.mp3').set('Prefer', `respond-async, wait=${wait}`);
+  await ask(0).expect(202);
+  finish(Buffer.from('audio'));
+  await ask(30).expect(200);
+});
+
+test('rendering ahead starts with the best known, passes over a failure and clears outdated renders', async () => {
+  const renders = jest.spyOn(RenderQueue.prototype, 'render').mockResolvedValue(Buffer.from('audio'));
+  renders.mockRejectedValueOnce(new Error('Out of memory'));
+  const { backend, dataDir } = await openApp(
+    {},
+    { scores: scoresNamed('aria', 'bridal-chorus', 'canon-in-d') },
+  );
+  const folder = join(dataDir, 'originals');
+  mkdirSync(folder);
+  for (const name of ['aria.0123456789abcdef.0.9.0.mp3', 'orig_1.mp3']) writeFileSync(join(folder, name), '');
+  const onFailure = jest.fn();
+  await backend.originals.renderAhead(onFailure);
+  expect(renders.mock.calls.map(([path]) => basename(path, '.abc'))).toEqual([
+    'canon-in-d',
+    'bridal-chorus',
+    'aria',
+  ]);
+  expect(onFailure).toHaveBeenCalledTimes(1);
+  expect(readdirSync(folder).map((name) => name.split('.')[0])).toEqual(['aria', 'bridal-chorus', 'orig_1']);
+});
+
+test('by default a running server renders before it is asked', async () => {
+  const { dataDir } = await startProcess({ RENDER_AHEAD: '' });
+  const rendered = () =>
+    readdirSync(dataDir, { recursive: true, encoding: 'utf8' }).filter((name) => name.endsWith('.mp3'));
+  while (rendered().length === 0) await setTimeout(200);
+  expect(rendered()).toEqual([expect.stringContaining('canon-in-d')]);
+}, 180_000);
+
+const tone = wavTone({ title: 'tone', seconds: 3 }).buffer;
+
 test.each([
-  ['notes.mp3', Buffer.from('These are not sounds.'), 'not audio'],
-  ['empty.wav', Buffer.alloc(0), 'not audio'],
-  ['blip.wav', wavTone({ title: 'blip', seconds: 0.2 }).buffer, 'less than a second'],
-])('publishing %s is refused with the cause', async (name, buffer, cause) => {
-  const { code, stderr } = await runCommand(['publish', saved({ name, buffer })]);
+  ['notes.mp3', Buffer.from('These are not sounds.'), [], 'not audio'],
+  ['empty.wav', Buffer.alloc(0), [], 'is empty'],
+  ['blip.wav', wavTone({ title: 'blip', seconds: 0.2 }).buffer, [], 'at least 1 second'],
+  ['half.wav', tone.subarray(0, tone.length / 2), [], 'cut off'],
+  ['blank.wav', tone, ['--title', ' \u200b'], 'title is blank'],
+])('publishing %s is refused with the cause', async (name, buffer, options, cause) => {
+  const { code, stderr } = await runCommand(['publish', saved({ name, buffer }), ...options]);
   expect([code, stderr]).toEqual([1, expect.stringContaining(cause)]);
 });
 
@@ -95,6 +142,17 @@ test('publishing a file that is not there says so', async () => {
   expect((await runCommand(['publish', 'gone.mp3'])).stderr).toBe(
     'Cannot publish gone.mp3: there is no such file.\n',
   );
+});
+
+test('a published track is named as the app would name it', async () => {
+  const { url, dataDir } = await openApp({});
+  const mp3 = await mp3Tone({ title: 'tone', seconds: 2 });
+  for (const buffer of [
+    wav(music(), { before: [wavInfo(Buffer.from('Dvořák'))] }),
+    Buffer.concat([id3({ TIT2: 'Thunder', TPE1: 'AC/DC' }), mp3.buffer]),
+  ])
+    await runCommand(['publish', saved({ name: 'track', buffer })], { DATA_DIR: dataDir });
+  expect(await catalogue(url)).toMatchObject([{ title: 'Dvořák' }, { title: 'Thunder', composer: 'AC/DC' }]);
 });
 
 onBothDatabases((newDatabase) => {
@@ -120,20 +178,37 @@ onBothDatabases((newDatabase) => {
     const env = { ...database, DATA_DIR: database.DATABASE_URL ? scratchFolder() : dataDir };
     const publish = async (...args: string[]) =>
       expect(await runCommand(['publish', ...args], env)).toMatchObject({ code: 0, stderr: '' });
-    const wav = wavTone({ title: 'Première danse', seconds: 2 });
+    const dance = wavTone({ title: 'Première danse', seconds: 2 });
 
-    await publish(saved(wav));
+    await publish(saved(dance), '--occasion', 'reception', '--composer', 'Us');
     const [track] = await catalogue(url, addedAt);
     expect(track).toMatchObject({ title: 'Première danse', durationMs: 2000 });
-    expect((await download(track.fileUrl).expect(200)).body.equals(wav.buffer)).toBe(true);
+    expect((await download(track.fileUrl).expect(200)).body.equals(dance.buffer)).toBe(true);
 
     const mp3 = await mp3Tone({ title: 'misnamed', seconds: 3 });
     await publish(saved({ ...mp3, name: 'misnamed.wav' }), '--peak-dbfs', '-6', '--occasion', 'signing');
-    await publish(saved(wav), '--title', 'First dance');
+    await publish(saved(dance), '--title', 'First dance');
     expect(await catalogue(url, track.addedAt)).toMatchObject([
       { peakDbfs: -6, occasion: 'signing', fileUrl: expect.stringMatching(/\.mp3$/) },
-      { id: track.id, title: 'First dance' },
+      { id: track.id, title: 'First dance', occasion: 'reception', composer: 'Us' },
     ]);
+  });
+
+  test('unpublish withdraws the one track that it names, and otherwise says why not', async () => {
+    const database = await newDatabase();
+    const { url, dataDir, backend } = await openApp(database, { scores: scoresNamed('scale') });
+    const run = (...args: string[]) => runCommand(args, { ...database, DATA_DIR: dataDir });
+    for (const seconds of [2, 3]) await run('publish', saved(wavTone({ title: 'Waltz', seconds })));
+    const [builtIn, first, second] = await catalogue(url);
+    await download(first.fileUrl).expect(200);
+
+    await expect(unpublish(backend, 'Waltz')).rejects.toThrow(second.id);
+    await expect(unpublish(backend, 'Scale')).rejects.toThrow('built in');
+    expect((await run('unpublish', first.id)).code).toBe(0);
+    expect(await catalogue(url)).toEqual([builtIn, second]);
+    await download(first.fileUrl).expect(404);
+    expect(readdirSync(join(dataDir, 'originals'))).toEqual([]);
+    await expect(unpublish(backend, first.id)).rejects.toThrow('not among the published');
   });
 
   test('only a name in the catalogue is served', async () => {

@@ -8,7 +8,8 @@ export async function publish(
   details: Partial<TrackDetails>,
 ): Promise<void> {
   const track = await readNewTrack(path, details);
-  await publishTrack(db, track);
+  const { title } = await publishTrack(db, track);
   const where = settings.DATABASE_URL ? 'the database in DATABASE_URL' : settings.DATA_DIR;
-  console.log(`Published "${track.details.title}" as ${track.id}, in ${where}.`);
+  console.log(`Published "${title}" as ${track.id}, in ${where}.`);
+  if (!track.streams) console.log('Some devices can preview this kind of file only after downloading it.');
 }

@@ -13,7 +13,7 @@ const KEEP_ALIVE_MS = 75_000;
 
 /** Resolves when the server has been told to stop, and has. */
 export async function serve(backend: Backend): Promise<void> {
-  const { HOST, PORT } = backend.settings;
+  const { HOST, PORT, RENDER_AHEAD } = backend.settings;
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(backend)).listen(PORT, HOST);
   await once(server, 'listening').catch((error: unknown) => {
     throw new Error(`Cannot listen (${messageOf(error)}). Set PORT or HOST to another value.`);
@@ -22,6 +22,8 @@ export async function serve(backend: Backend): Promise<void> {
   const toldToStop = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   const { port } = server.address() as AddressInfo;
   console.log(`Wedding Music Playlist is running at http://${isIPv6(HOST) ? `[${HOST}]` : HOST}:${port}`);
+  if (RENDER_AHEAD)
+    void backend.originals.renderAhead((error) => backend.log.warn(error, 'Rendering ahead failed'));
 
   await toldToStop;
   setTimeout(() => server.closeAllConnections(), GRACE_MS).unref();

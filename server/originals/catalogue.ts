@@ -4,6 +4,7 @@ import { basename, join } from 'node:path';
 
 import { SCORES_FOLDER } from '../paths';
 import knownDurations from './durations.json';
+import { byFame, keywordsOf } from './findability';
 import { readVoices } from './readVoices';
 import { readHeader, type ScoreHeader } from './scoreHeader';
 import { durationMsOf } from './timing';
@@ -12,6 +13,8 @@ export interface Score extends ScoreHeader {
   id: string;
   /** The length of the rendered file, tail included. */
   durationMs: number;
+  /** What else people may search for it by. */
+  keywords: string;
   path: string;
   /** Changes whenever the score's text does. */
   hash: string;
@@ -40,16 +43,19 @@ export function readScoreFiles(folder = SCORES_FOLDER): ScoreFile[] {
     .map((name) => readScoreFile(join(folder, name)));
 }
 
+/** The best known come first. */
 export function listScores(folder = SCORES_FOLDER): Score[] {
-  return readScoreFiles(folder).map(({ abc, ...file }) => {
+  const scores = readScoreFiles(folder).map(({ abc, ...file }) => {
     try {
       return {
         ...file,
         ...readHeader(abc),
+        keywords: keywordsOf(file.id, abc),
         durationMs: durations[file.hash] ?? durationMsOf(readVoices(abc)),
       };
     } catch (cause) {
       throw new Error(`Cannot read the score ${file.path}: ${String(cause)}`, { cause });
     }
   });
+  return scores.sort(byFame);
 }

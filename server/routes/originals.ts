@@ -1,8 +1,19 @@
 import { Router } from 'express';
 import { basename, dirname } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 
 import { catalogueQuerySchema } from '../../src/domain/api';
 import type { Backend } from '../backend';
+
+const LONGEST_WAIT_SEC = 60;
+
+/** The path, or null once a caller that sent `Prefer: respond-async, wait=5` (RFC 7240) has waited that long. */
+function withinWait(finding: Promise<string>, prefer = ''): Promise<string | null> {
+  const waitSec = prefer.includes('respond-async') && /\bwait=(\d+)/.exec(prefer)?.[1];
+  if (!waitSec) return finding;
+  const waitMs = Math.min(Number(waitSec), LONGEST_WAIT_SEC) * 1000;
+  return Promise.race([finding, setTimeout(waitMs, null, { ref: false })]);
+}
 
 export function originalRoutes({ originals }: Backend): Router {
   return Router()
@@ -12,7 +23,8 @@ export function originalRoutes({ originals }: Backend): Router {
       response.json(await originals.list(new Date(since).getTime(), folderUrl));
     })
     .get('/:file', async (request, response) => {
-      const path = await originals.audioPath(request.params.file);
+      const path = await withinWait(originals.audioPath(request.params.file), request.get('Prefer'));
+      if (!path) return void response.status(202).end();
       // With a root, a DATA_DIR under a hidden folder is still served.
       response.set('Cache-Control', 'no-cache').sendFile(basename(path), { root: dirname(path) });
     });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 /** Audio files on this server's disk. Each is made once, and any can be deleted and made again. */
@@ -20,6 +20,11 @@ export class AudioCache {
     }
     await this.making.get(name);
     return path;
+  }
+
+  async removeWhere(isUnwanted: (name: string) => boolean): Promise<void> {
+    const names = existsSync(this.folder) ? await readdir(this.folder) : [];
+    await Promise.all(names.filter(isUnwanted).map((name) => rm(join(this.folder, name), { force: true })));
   }
 
   private async store(path: string, make: () => Promise<Uint8Array>): Promise<void> {

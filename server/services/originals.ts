@@ -18,6 +18,9 @@ interface Listing {
 }
 
 const fileNameOf = (score: Score) => `${score.id}.mp3`;
+/** The name holds the score's hash and our version, so a change to either renders it afresh. */
+const renderNameOf = (score: Score) => `${score.id}.${score.hash}.${version}.mp3`;
+const RENDER_NAME = /\.[\da-f]{16}\..+\.mp3$/;
 
 /** A score is "added" when this database first meets it, so `since` finds those that an upgrade brings. */
 async function listingsOf(db: Database, scores: Score[]): Promise<Listing[]> {
@@ -32,8 +35,8 @@ async function listingsOf(db: Database, scores: Score[]): Promise<Listing[]> {
   const rows = await db.selectFrom('score_listings').selectAll().execute();
   const addedAt = new Map(rows.map((row) => [row.id, row.added_at]));
   return scores.map((score) => {
-    const { id, title, durationMs, composer, occasion, ensemble } = score;
-    const details = { title, durationMs, composer, occasion, ensemble };
+    const { id, title, durationMs, composer, occasion, ensemble, keywords } = score;
+    const details = { title, durationMs, composer, occasion, ensemble, keywords };
     return { id, addedAt: addedAt.get(id) ?? now, fileName: fileNameOf(score), details };
   });
 }
@@ -77,11 +80,20 @@ export class Originals {
       }));
   }
 
-  /** The name holds the score's hash and our version, so a change to either renders it afresh. */
   renderedPath(score: Score): Promise<string> {
-    return this.cache.pathOf(`${score.id}.${score.hash}.${version}.mp3`, () =>
-      this.renders.render(score.path),
-    );
+    return this.cache.pathOf(renderNameOf(score), () => this.renders.render(score.path));
+  }
+
+  /** Clears outdated renders, then makes the rest one at a time, so that a track that is asked for goes next. */
+  async renderAhead(onFailure: (error: unknown) => void): Promise<void> {
+    const current = this.scores.map(renderNameOf);
+    await this.cache
+      .removeWhere((name) => RENDER_NAME.test(name) && !current.includes(name))
+      .catch(onFailure);
+    for (const score of this.scores) {
+      if (this.renders.isStopped) return;
+      await this.renderedPath(score).catch((error: unknown) => this.renders.isStopped || onFailure(error));
+    }
   }
 
   /** Only a name in the catalogue ever reaches the disk. */
@@ -96,6 +108,11 @@ export class Originals {
       fileName,
       async () => (await track.select('audio').executeTakeFirstOrThrow()).audio,
     );
+  }
+
+  async withdraw(publishedId: string): Promise<void> {
+    await this.db.deleteFrom('published_tracks').where('id', '=', publishedId).execute();
+    await this.cache.removeWhere((name) => name.startsWith(`${publishedId}.`));
   }
 
   stopRendering(): void {

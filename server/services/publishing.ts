@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { statSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import { parse } from 'node:path';
+import { basename } from 'node:path';
 
 import { LIMITS } from '../../src/domain/limits';
 import type { Database } from '../database/tables';
@@ -9,57 +9,63 @@ import { megabytes, messageOf } from '../errors';
 import type { TrackDetails } from './originals';
 
 const MAX_BYTES = 100 * 1024 ** 2;
-
-/** By container and codec: what iOS, Android and browsers all play. */
-const PLAYABLE = [
-  { extension: 'mp3', format: /^MPEG MPEG [\d.]+ Layer 3$/ },
-  { extension: 'm4a', format: /MPEG-4\/AAC$/ },
-  { extension: 'wav', format: /^WAVE (PCM|IEEE_FLOAT|non-PCM \(65534\))$/ },
-];
+const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
 
 export interface NewTrack {
   id: string;
   fileName: string;
   audio: Buffer;
-  details: TrackDetails;
+  /** What the file says of itself. */
+  own: TrackDetails;
+  /** What the operator said. */
+  given: Partial<TrackDetails>;
+  /** Whether players can stream the file as it is. The app plays the others once it has imported them. */
+  streams: boolean;
 }
 
-/** Details that are not given come from the file's tags, and the title at last from its name. */
 export async function readNewTrack(path: string, given: Partial<TrackDetails>): Promise<NewTrack> {
   const refuse = (cause: string) => new Error(`Cannot publish ${path}: ${cause}`);
   const file = statSync(path, { throwIfNoEntry: false });
   if (!file?.isFile()) throw refuse('there is no such file.');
   if (file.size > MAX_BYTES) throw refuse(`it is over the limit of ${megabytes(MAX_BYTES)}.`);
   const audio = await readFile(path);
-  const { parseBuffer } = await import('music-metadata');
-  const { format, common } = await parseBuffer(audio, undefined, { duration: true, skipCovers: true }).catch(
-    (error: unknown) => {
-      throw refuse(`it is not audio that can be read (${messageOf(error)}).`);
-    },
-  );
+  // A copy each time, since a Buffer's `slice` shares memory where the app's readers expect their own.
+  const read = async (start: number, length: number) => new Uint8Array(audio.subarray(start, start + length));
+  const { inspectAudio } = await import('../../src/music/import/inspect');
+  const { extension, plays, composer, ...own } = await inspectAudio(
+    { size: audio.length, read },
+    basename(path),
+  ).catch((error: unknown) => {
+    throw refuse(messageOf(error));
+  });
 
-  const playable = PLAYABLE.find((kind) => kind.format.test(`${format.container} ${format.codec}`));
-  if (!playable || format.hasVideo) throw refuse('it is not an MP3, M4A (AAC) or WAV file.');
-  const durationMs = Math.round((format.duration ?? 0) * 1000);
-  if (durationMs < LIMITS.shortestSectionMs) throw refuse('it holds less than a second of sound.');
-
-  const id = `orig_${createHash('sha256').update(audio).digest('hex').slice(0, 16)}`;
-  const title = given.title || common.title || parse(path).name;
-  const composer = given.composer || common.composer?.[0] || common.artist;
-  if ([title, composer ?? ''].some((text) => text.length > LIMITS.trackText)) {
+  const title = given.title ?? own.title;
+  if (!VISIBLE.test(title)) throw refuse('its title is blank. Give one with --title.');
+  if ([title, given.composer ?? composer].some((text) => text.length > LIMITS.trackText)) {
     throw refuse(`its title or composer is over the limit of ${LIMITS.trackText} characters.`);
   }
+  const id = `orig_${createHash('sha256').update(audio).digest('hex').slice(0, 16)}`;
   return {
     id,
-    fileName: `${id}.${playable.extension}`,
+    fileName: `${id}.${extension}`,
     audio,
-    details: { ...given, title, composer, durationMs },
+    own: { ...own, composer: composer || undefined },
+    given,
+    streams: plays !== 'never',
   };
 }
 
-/** The audio goes in the database, where every server finds it. Publishing a file again corrects its details. */
-export async function publishTrack(db: Database, { id, fileName, audio, details }: NewTrack): Promise<void> {
-  await db.transaction().execute(async (trx) => {
+/** The audio goes in the database, where every server finds it. Publishing a file again changes only what is given. */
+export function publishTrack(db: Database, track: NewTrack): Promise<TrackDetails> {
+  const { id, fileName, audio, own, given } = track;
+  return db.transaction().execute(async (trx) => {
+    const row = await trx
+      .selectFrom('published_tracks')
+      .select('details')
+      .where('id', '=', id)
+      .executeTakeFirst();
+    const earlier: Partial<TrackDetails> = row ? JSON.parse(row.details) : {};
+    const details = { ...own, ...earlier, ...given, durationMs: own.durationMs };
     const listing = { added_at: 0, details: JSON.stringify(details) };
     await trx
       .insertInto('published_tracks')
@@ -68,5 +74,6 @@ export async function publishTrack(db: Database, { id, fileName, audio, details 
       .execute();
     // Stamped after the slow upload, so that it is not older than a track that became visible meanwhile.
     await trx.updateTable('published_tracks').set({ added_at: Date.now() }).where('id', '=', id).execute();
+    return details;
   });
 }

@@ -17,6 +17,10 @@ export class RenderQueue {
   private readonly limit = pLimit(RENDERS_AT_ONCE);
   private readonly stopping = new AbortController();
 
+  get isStopped(): boolean {
+    return this.stopping.signal.aborted;
+  }
+
   render(scorePath: string): Promise<Buffer> {
     return this.limit(() => this.runWorker(scorePath));
   }

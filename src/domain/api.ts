@@ -44,6 +44,8 @@ export const catalogueRecordSchema = z.object({
   composer: z.string().optional(),
   occasion: z.string().optional(),
   ensemble: z.string().optional(),
+  /** What else people may search for it by. */
+  keywords: z.string().optional(),
 });
 /** The reply to GET /originals, oldest first. */
 export const catalogueSchema = z.array(catalogueRecordSchema);

@@ -2,6 +2,7 @@ import { listScores, readScoreFiles } from '../catalogue';
 import { checkScore } from '../checks/checkScore';
 import { findSharedMelodies } from '../checks/findSharedMelodies';
 import durations from '../durations.json';
+import { FIRST_DANCES, STANDARDS } from '../findability';
 import { readVoices } from '../readVoices';
 import { ENSEMBLES, OCCASIONS } from '../scoreHeader';
 import { durationMsOf } from '../timing';
@@ -14,6 +15,12 @@ test('there are more than 70 pieces, each with its own title, for every occasion
   expect(new Set(scores.map((score) => score.title)).size).toBe(scores.length);
   expect(new Set(scores.map((score) => score.occasion))).toEqual(new Set(OCCASIONS));
   expect(new Set(scores.map((score) => score.ensemble))).toEqual(new Set(ENSEMBLES));
+});
+
+test('every piece that is given keywords exists', () => {
+  expect(pieces.map(({ id }) => id)).toEqual(
+    expect.arrayContaining([...Object.keys(STANDARDS), ...FIRST_DANCES]),
+  );
 });
 
 test.each(pieces)('$id passes the score checks', ({ id, abc }) => {

@@ -1,3 +1,4 @@
+import { LIMITS } from '../../domain/limits';
 import type { Sound } from '../../domain/sound';
 import type { AudioStream, Samples } from './formats/types';
 import { Meter } from './meter';
@@ -17,6 +18,13 @@ export interface Measurement {
   /** Each bar's peak, from 0 to 100 of the track's. */
   waveform: Uint8Array;
   samples: () => AsyncIterable<Samples> | Iterable<Samples>;
+}
+
+export function checkedDurationMs(length: number, sampleRate: number): number {
+  // Rounded down, so that the player always reaches it.
+  const durationMs = Math.floor((length * 1000) / sampleRate);
+  if (durationMs < LIMITS.shortestSectionMs) throw new Refusal('tooShort');
+  return durationMs;
 }
 
 export async function measure(

@@ -1,21 +1,13 @@
 import { normalisationGainDb, peakDbfsOf } from '../../domain/gain';
-import { LIMITS } from '../../domain/limits';
 import { files } from '../../shared/services/files';
 import { planPlayback } from './copies/planPlayback';
 import type { AudioStream } from './formats/types';
-import { measure, type Measurement } from './measure';
+import { checkedDurationMs, measure, type Measurement } from './measure';
 import type { Checkpoint } from './pacing';
 import { blameFile, DecoderUnavailable, Refusal } from './refusal';
 import { companionsOf, readRecordIfComplete, type AudioRecord, type Companions } from './storedAudio';
 
 const COPY_FORMATS = ['wav', 'mp3'] as const;
-
-function checkedDurationMs(length: number, sampleRate: number): number {
-  // Rounded down, so that the player always reaches it.
-  const durationMs = Math.floor((length * 1000) / sampleRate);
-  if (durationMs < LIMITS.shortestSectionMs) throw new Refusal('tooShort');
-  return durationMs;
-}
 
 /** Null where this build has no decoder for a file that its players can play all the same. */
 export async function measureIfPossible(

@@ -7,6 +7,7 @@ import type { AudioStream } from './formats/types';
 export interface Tags {
   title?: string;
   artist?: string;
+  composer?: string;
   disc?: number | null;
   track?: number | null;
 }
@@ -69,6 +70,7 @@ export async function readTags(source: ByteSource, extension: AudioStream['exten
     return {
       title: id3(/^(TIT2|TT2)$/) || others?.title,
       artist: id3(/^(TPE1|TP1)$/) || others?.artist,
+      composer: id3(/^(TCOM|TCM)$/) || parsed.common?.composer?.[0],
       disc: parsed.common?.disk.no,
       track: parsed.common?.track.no,
     };

@@ -1,4 +1,5 @@
-import { joinBytes, type ByteSource } from '../../../shared/services/files';
+import type { ByteSource } from '../../../shared/services/files';
+import { joinBytes } from '../../../shared/services/files/joinBytes';
 import { readSpans } from './bytes';
 import { decodeFrames, findFrames, lengthOf, type HeaderReader } from './frames';
 import type { AudioStream, Frame, Samples, Span } from './types';

@@ -1,0 +1,39 @@
+// The server's `publish` runs this too, so nothing that it imports may need React Native.
+import { importText } from '../../i18n/audioImport';
+import type { ByteSource } from '../../shared/services/files';
+import { openAudio } from './formats/openAudio';
+import type { AudioStream } from './formats/types';
+import { checkedDurationMs, measure } from './measure';
+import { trackNames } from './names';
+import { createCheckpoint } from './pacing';
+import { blameFile, DecoderUnavailable, Refusal } from './refusal';
+import { readTags } from './tags';
+
+export interface Inspection extends Pick<AudioStream, 'extension' | 'plays'> {
+  durationMs: number;
+  title: string;
+  /** The artist, where no composer is named. */
+  composer: string;
+}
+
+async function inspect(source: ByteSource, fileName: string): Promise<Inspection> {
+  if (source.size === 0) throw new Refusal('empty');
+  const stream = await openAudio(source).catch(blameFile);
+  const { extension, plays, length, sampleRate } = stream;
+  const durationMs = checkedDurationMs(length, sampleRate);
+  await measure(stream, createCheckpoint()).catch(
+    (error: unknown) => error instanceof DecoderUnavailable || blameFile(error),
+  );
+  const tags = await readTags(source, extension);
+  const { title, artist } = trackNames({ ...tags, artist: tags.composer || tags.artist }, fileName);
+  return { extension, plays, durationMs, title, composer: artist };
+}
+
+/** What an import would make of a file, without storing it. A refusal is an error in the import's own words. */
+export function inspectAudio(source: ByteSource, fileName: string): Promise<Inspection> {
+  return inspect(source, fileName).catch((error: unknown) => {
+    throw error instanceof Refusal
+      ? new Error(importText.refused(fileName, importText.refusals[error.reason](error.detail)))
+      : error;
+  });
+}
