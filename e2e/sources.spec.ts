@@ -75,6 +75,23 @@ test('one playlist plays a file, an Original and a streaming track', async ({ pa
   await hear(page, 'Canon in D', 179);
 });
 
+test('an Original plays from the server before it is downloaded, with Stop in sight', async ({
+  page,
+  server,
+}) => {
+  publish(server, await mp3Tone({ title: 'Aisle Tone', seconds: 60, peakDbfs: -3 }));
+  await createWedding(page);
+  await addMoment(page, 'Entrance');
+  await openSource(page, 'Originals');
+  await button(page, 'Preview Aisle Tone').click();
+  expect((await whatPlays(page)).peakDbfs).toBeCloseTo(-3, 0);
+  await expect(button(page, 'Download Aisle Tone')).toBeVisible();
+  await button(page, "Preview Trumpet Voluntary (The Prince of Denmark's March)").scrollIntoViewIfNeeded();
+  await expect(button(page, 'Stop preview')).toBeInViewport();
+  await button(page, 'Stop preview').click();
+  await expect(button(page, 'Preview Aisle Tone')).toBeVisible();
+});
+
 test('the catalogue shows a new track on the next opening, and cached entries offline', async ({
   page,
   server,
@@ -82,6 +99,7 @@ test('the catalogue shows a new track on the next opening, and cached entries of
   await createWedding(page);
   await addMoment(page, 'Entrance');
   await openSource(page, 'Originals');
+  await page.getByRole('radio', { name: 'All' }).click();
   await expect(shown(page, /^7\d tracks/)).toBeVisible();
   publish(server, wavTone({ title: 'Brand New', seconds: 2 }));
   await goBack(page);

@@ -87,14 +87,14 @@ export async function whatPlays(page: Page, { fromMs = 0, sampleRate = 48_000 } 
     const player = [...players].find((one) => !one.paused && !one.loop && one.currentTime > fromSec + 0.25);
     if (!player) return null;
     return {
-      blob: blobs.get(player.src),
+      blob: blobs.get(player.src) ?? fetch(player.src),
       volume: gains.get(player).value,
       positionMs: player.currentTime * 1000,
       durationMs: player.duration * 1000,
     };
   }, fromMs / 1000);
   return found.evaluate(async ({ blob, volume, ...times }, rate) => {
-    const audio = await new OfflineAudioContext(1, 1, rate).decodeAudioData(await blob.arrayBuffer());
+    const audio = await new OfflineAudioContext(1, 1, rate).decodeAudioData(await (await blob).arrayBuffer());
     let peak = 0;
     for (let channel = 0; channel < audio.numberOfChannels; channel += 1) {
       for (const sample of audio.getChannelData(channel)) peak = Math.max(peak, Math.abs(sample));

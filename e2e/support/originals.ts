@@ -1,10 +1,10 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { COMMAND, type TestServer } from './server';
-import { button, field, goBack, openTab } from './steps';
+import { button, field, goBack, openTab, shown } from './steps';
 import type { ToneFile } from './tones';
 
 /** Short tracks, so that a whole timeline can be heard. */
@@ -22,7 +22,8 @@ export async function openSource(page: Page, tab: string) {
 export async function addOriginal(page: Page, title: string) {
   await openSource(page, 'Originals');
   await field(page, 'Search Originals').fill(title);
-  await button(page, `Download ${title}`).click();
-  await button(page, `Add ${title}`).click({ timeout: 120_000 });
+  await button(page, `Add ${title}`).click();
+  await expect(shown(page, 'In this moment')).toBeVisible();
+  await expect(shown(page, 'Not downloaded')).toBeHidden({ timeout: 120_000 });
   await goBack(page);
 }

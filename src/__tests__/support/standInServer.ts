@@ -26,6 +26,10 @@ const freshState = () => ({
   delayMs: 0,
   /** `network` drops the connection; an error code is sent as the server would. */
   failure: null,
+  /** A wifi network answers every request with its own page. */
+  isBehindSignIn: false,
+  /** Until then, audio is still being rendered. */
+  rendersUntil: 0,
   /** 401 for every call that carries a token, however fresh. */
   refusesTokens: false,
   /** Awaited after a request has had its effect and before its reply leaves. */
@@ -108,6 +112,10 @@ function writeWedding(wedding, revision) {
 
 function answer({ call, token, params, body }) {
   if (standIn.failure) return refuse(standIn.failure);
+  if (call.startsWith('HEAD ')) {
+    if (!standIn.catalogue.some(({ fileUrl }) => call.endsWith(fileUrl))) return refuse('not_found');
+    return { status: Date.now() < standIn.rendersUntil ? 202 : 200, data: '' };
+  }
   if (call === 'POST /installs') return issueTokens(`refresh-${++ticks}`);
   if (call === 'POST /installs/refresh')
     return standIn.refreshTokens.has(body.refreshToken)
@@ -158,7 +166,10 @@ async function adapter(config) {
   if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, Math.min(delayMs, limitMs)));
   if (delayMs >= limitMs) throw new Error('Timed out');
   if (standIn.failure === 'network') throw new Error('Network Error');
+  if (standIn.isBehindSignIn)
+    return { status: 200, data: '<html>Welcome</html>', headers: { 'content-type': 'text/html' }, config };
   const { status, data } = answer(request);
+  if (status === 202) await new Promise((resolve) => setTimeout(resolve, 5000));
   const text = data === '' ? '' : JSON.stringify(data);
   await standIn.beforeReply(request);
   return { status, data: text, headers: {}, config };

@@ -4,7 +4,7 @@ import { soundSchema } from '../../domain/sound';
 import { decodeEnvelope, encodeEnvelope } from '../../domain/storedFormat';
 import { holdingStoredAudio, importAudioFile } from '../import';
 import { files } from '../../shared/services/files';
-import { fetchFile } from './fetchFile';
+import { fetchServed } from './serverAudio';
 import type { FetchOptions } from './types';
 
 const FOLDER = 'originals';
@@ -43,7 +43,10 @@ export async function downloadOriginal(
   { id, title, fileUrl }: CatalogueRecord,
   { onProgress, signal, beforeImport }: FetchOptions & { beforeImport: () => Promise<void> },
 ): Promise<void> {
-  const file = await fetchFile(fileUrl, { signal, onProgress: (done) => onProgress(done * FETCHING_SHARE) });
+  const file = await fetchServed(fileUrl, {
+    signal,
+    onProgress: (done) => onProgress(done * FETCHING_SHARE),
+  });
   try {
     await beforeImport();
     await holdingStoredAudio(async () => {

@@ -1,11 +1,8 @@
 import { File, Paths } from 'expo-file-system';
 import { newId } from '../../shared/utils/newId';
-import { loadAxios } from '../../shared/services/api/connection';
 import type { FetchFile } from './types';
 
 export const fetchFile: FetchFile = async (url, { onProgress, signal }) => {
-  // The server may have to render the track first, and Android's downloader gives up after 10 s of silence.
-  await (await loadAxios()).head(url, { signal, validateStatus: null });
   const draft = new File(Paths.cache, `${newId()}.download`);
   try {
     await File.downloadFileAsync(url, draft, {

@@ -1,7 +1,7 @@
 import { playerVolume } from '../../domain/gain';
 import { checkStoredAudio, openStoredAudio } from '../import';
 import { demoAudio } from '../bundled';
-import { listDownloads, readDownload } from '../originals';
+import { auditionUrlOf, listDownloads, readDownload } from '../originals';
 import type { TrackSource } from './types';
 
 const storedPath = async (sourceId: string): Promise<string | null> =>
@@ -14,8 +14,10 @@ export const originalSource: TrackSource = {
     const demoId = demoAudio.idOf(sourceId);
     if (demoId) return { ...(await demoAudio.open(demoId)), volume: playerVolume(gainDb) };
     const path = await storedPath(sourceId);
-    if (!path) throw new Error('This Original is not downloaded');
-    return openStoredAudio(path, track, fromMs);
+    if (path) return openStoredAudio(path, track, fromMs);
+    const uri = auditionUrlOf(track.id);
+    if (!uri) throw new Error('This Original is not downloaded');
+    return { uri, volume: playerVolume(gainDb), close: () => undefined };
   },
   async check({ sourceId }) {
     const demoId = demoAudio.idOf(sourceId);

@@ -7,11 +7,12 @@ import { ProgressBar } from './ProgressBar';
 interface Props {
   title: string;
   fraction?: number;
+  isQueued?: boolean;
   failure?: string;
 }
 
 /** A download's progress or failure; nothing while there is neither. */
-export function DownloadStatus({ title, fraction, failure }: Props): ReactElement | null {
+export function DownloadStatus({ title, fraction, isQueued, failure }: Props): ReactElement | null {
   if (failure) return <Notice tone="error" message={failure} />;
   if (fraction === undefined) return null;
   return (
@@ -19,7 +20,7 @@ export function DownloadStatus({ title, fraction, failure }: Props): ReactElemen
       <ProgressBar label={text.downloading(title)} value={fraction} />
       {fraction === 0 && (
         <AppText variant="detail" tone="neutral">
-          {text.preparing}
+          {isQueued ? text.queued : text.preparing}
         </AppText>
       )}
     </>

@@ -13,12 +13,18 @@ interface Props<Value extends string> {
   onChange: (value: Value) => void;
   role?: 'radio' | 'tab';
   disabled?: boolean;
+  /** Three to a row, for more options than one row holds. */
+  wraps?: boolean;
 }
 
 export function Segmented<Value extends string>(props: Props<Value>): ReactElement {
-  const { label, options, value, onChange, role = 'radio', disabled } = props;
+  const { label, options, value, onChange, role = 'radio', disabled, wraps } = props;
   return (
-    <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.group}>
+    <View
+      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.group, wraps && styles.wrapping]}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         const tone = chosen ? 'accent' : 'neutral';
@@ -30,7 +36,7 @@ export function Segmented<Value extends string>(props: Props<Value>): ReactEleme
             {...(role === 'tab' ? { 'aria-selected': chosen } : { 'aria-checked': chosen })}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.tile, chosen && styles.chosen]}
+            style={[styles.tile, wraps && styles.third, chosen && styles.chosen]}
           >
             {option.icon && <Icon name={option.icon} color={tones[tone].text} />}
             <AppText variant="detail" tone={tone} centered style={styles.label}>
@@ -57,6 +63,8 @@ const styles = StyleSheet.create({
     borderColor: colors.input,
     backgroundColor: colors.input,
   },
+  wrapping: { flexWrap: 'wrap' },
+  third: { flexBasis: '30%' },
   chosen: { borderColor: colors.accent, backgroundColor: tones.accent.tint },
   label: { fontWeight: '600' },
 });

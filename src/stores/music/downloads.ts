@@ -6,11 +6,12 @@ import type { TrackRef } from '../../domain/schemas';
 import { sourcesText as text } from '../../i18n/sources';
 import { ImportError } from '../../music/import';
 import { demoAudio } from '../../music/bundled';
+import { failureCodeOf } from '../../shared/services/api';
 import { isStorageFull } from '../../shared/services/files';
-import { downloadOriginal, readCachedCatalogue, readDownload } from '../../music/originals';
+import { downloadOriginal, NotServed, readDownload } from '../../music/originals';
 import { streamingLibrary } from '../../music/streaming-library';
 import { whenNotLive } from '../live/liveGate';
-import { refreshCatalogue } from './originalsCatalogue';
+import { findRecord } from './originalsCatalogue';
 import { recheckReadiness } from './readiness';
 import { refreshDeviceQueries } from './useDeviceQuery';
 import { editWedding } from '../weddings/weddingEdits';
@@ -21,29 +22,31 @@ export type Downloadable = Pick<TrackRef, 'source' | 'sourceId' | 'title'>;
 interface Download {
   /** From 0 to 1 while it waits or runs. */
   fraction?: number;
+  /** It waits for one of those that run to end. */
+  isQueued?: boolean;
   failure?: string;
 }
 
 /** Two platforms' decoders measure one file slightly differently, which is no reason to edit a wedding. */
 const SAME_AUDIO = { withinMs: 200, withinDb: 0.3 };
+const AT_ONCE = 3;
 
 const useDownloads = create<Record<string, Download | undefined>>(() => ({}));
 const running = new Map<string, AbortController>();
-const threeAtATime = pLimit(3);
+const inTurn = pLimit(AT_ONCE);
 
 export const useDownload = (track: Downloadable): Download =>
   useDownloads((downloads) => downloads[audioKey(track)]) ?? {};
 
-class Withdrawn extends Error {}
-
-/** A score may have been revised since a track was added, on this device or another. */
+/** A track may have been added before it was measured, or its score revised since. */
 async function fitTracksToDownload(sourceId: string): Promise<void> {
   const download = await readDownload(sourceId);
   if (!download) return;
   const audio = { ...download, source: 'original', sourceId } as const;
   const differs = (track: TrackRef): boolean =>
     audioKey(track) === audioKey(audio) &&
-    (Math.abs(track.durationMs - audio.durationMs) > SAME_AUDIO.withinMs ||
+    ((track.peakDbfs === null && audio.peakDbfs !== null) ||
+      Math.abs(track.durationMs - audio.durationMs) > SAME_AUDIO.withinMs ||
       Math.abs(track.gainDb - audio.gainDb) > SAME_AUDIO.withinDb);
   for (const wedding of getWeddings()) {
     if (allTracks(wedding).some(differs))
@@ -55,24 +58,25 @@ async function fetchAudio(track: Downloadable, signal: AbortSignal): Promise<voi
   const { source, sourceId } = track;
   await whenNotLive();
   if (signal.aborted) return;
+  const onProgress = (fraction: number): void => {
+    if (!signal.aborted) useDownloads.setState({ [audioKey(track)]: { fraction } });
+  };
+  onProgress(0);
   if (source === 'streaming') return streamingLibrary.download(sourceId);
   const demoId = demoAudio.idOf(sourceId);
   if (demoId) return demoAudio.keep(demoId);
 
-  const isWanted = ({ id }: { id: string }): boolean => id === sourceId;
-  const record = (await readCachedCatalogue()).find(isWanted) ?? (await refreshCatalogue()).find(isWanted);
-  if (!record) throw new Withdrawn();
-  const onProgress = (fraction: number): void => {
-    if (!signal.aborted) useDownloads.setState({ [audioKey(track)]: { fraction } });
-  };
-  await downloadOriginal(record, { signal, onProgress, beforeImport: whenNotLive });
+  await downloadOriginal(await findRecord(sourceId), { signal, onProgress, beforeImport: whenNotLive });
   await fitTracksToDownload(sourceId);
 }
 
-function describeFailure({ title }: Downloadable, error: unknown): string {
-  if (error instanceof ImportError) return error.message;
-  if (error instanceof Withdrawn) return text.withdrawn(title);
-  return isStorageFull(error) ? text.storageFull(title) : text.downloadFailed(title);
+/** Undefined where the connection simply failed. */
+export function describeKnownFailure({ title }: Downloadable, error: unknown): string | undefined {
+  if (error instanceof NotServed) return text[error.reason](title);
+  if (failureCodeOf(error) === 'bad_reply') return text.signInPage(title);
+  if (error instanceof ImportError)
+    return error.reason === 'webPage' ? text.signInPage(title) : error.message;
+  return isStorageFull(error) ? text.storageFull(title) : undefined;
 }
 
 /** Downloads an Original or a streaming track. It outlives the screen, and `useDownload` shows how it goes. */
@@ -81,17 +85,18 @@ export async function startDownload(track: Downloadable): Promise<void> {
   if (running.has(key)) return;
   const controller = new AbortController();
   running.set(key, controller);
-  useDownloads.setState({ [key]: { fraction: 0 } });
+  const isQueued = running.size > AT_ONCE;
+  useDownloads.setState({ [key]: { fraction: 0, isQueued } });
   let failure: string | undefined;
   try {
-    await threeAtATime(() => fetchAudio(track, controller.signal));
+    await inTurn(() => fetchAudio(track, controller.signal));
     refreshDeviceQueries();
     const users = getWeddings().filter((wedding) =>
       allTracks(wedding).some((used) => audioKey(used) === key),
     );
     await Promise.all(users.map(({ id }) => recheckReadiness(id)));
   } catch (error) {
-    failure = describeFailure(track, error);
+    failure = describeKnownFailure(track, error) ?? text.downloadFailed(track.title);
   }
   if (controller.signal.aborted) return;
   running.delete(key);

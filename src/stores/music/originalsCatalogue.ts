@@ -2,12 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import type { CatalogueRecord } from '../../domain/api';
 import { hasFullAccess } from '../../domain/tiers';
 import { api, failureCodeOf } from '../../shared/services/api';
-import { fetchCatalogue, listDownloads, readCachedCatalogue } from '../../music/originals';
+import { fetchCatalogue, listDownloads, NotServed, readCachedCatalogue } from '../../music/originals';
 import type { DownloadedAudio } from '../../music/originals';
 import { currentTier } from '../billing/entitlementStore';
 import { useDeviceQuery } from './useDeviceQuery';
 
-export async function refreshCatalogue(): Promise<CatalogueRecord[]> {
+async function refreshCatalogue(): Promise<CatalogueRecord[]> {
   try {
     return await fetchCatalogue();
   } catch (error) {
@@ -18,12 +18,21 @@ export async function refreshCatalogue(): Promise<CatalogueRecord[]> {
   }
 }
 
+export async function findRecord(id: string): Promise<CatalogueRecord> {
+  const isWanted = (record: CatalogueRecord): boolean => record.id === id;
+  const record = (await readCachedCatalogue()).find(isWanted) ?? (await refreshCatalogue()).find(isWanted);
+  if (!record) throw new NotServed('withdrawn');
+  return record;
+}
+
 interface Catalogue {
   /** The cached entries until the server answers. */
   records: CatalogueRecord[];
   downloads: DownloadedAudio[];
   isLoading: boolean;
   isUnreachable: boolean;
+  /** Something answered, but not with the catalogue. */
+  isIntercepted: boolean;
   retry: () => void;
 }
 
@@ -36,6 +45,7 @@ export function useCatalogue(): Catalogue {
     downloads: downloads.data ?? [],
     isLoading: fresh.isFetching || cached.isPending || downloads.isPending,
     isUnreachable: fresh.isError,
+    isIntercepted: failureCodeOf(fresh.error) === 'bad_reply',
     retry: () => void fresh.refetch(),
   };
 }

@@ -1,19 +1,23 @@
 import { useState, type ReactElement } from 'react';
 import type { CatalogueRecord } from '../../../domain/api';
 import { indexById } from '../../../domain/records';
-import { matchesSearch } from '../../../domain/text';
+import { occasionsText } from '../../../i18n/occasions';
 import { sourcesText } from '../../../i18n/sources';
-import { EmptyState, Notice, SearchField } from '../../../shared/components';
+import { Button, EmptyState, Notice, SearchField, Segmented } from '../../../shared/components';
 import type { DownloadedAudio } from '../../../music/originals';
 import { useCatalogue } from '../../../stores/music/originalsCatalogue';
+import { useMoment } from '../../../stores/weddings/weddingsStore';
+import type { SourceTrack } from '../hooks/useAudition';
 import type { TabProps } from '../types';
-import type { SourceTrack } from './SourceTrackCard';
+import { findOriginals, occasionOf, OCCASIONS, type OccasionFilter } from '../utils/findOriginals';
 import { SourceTrackList } from './SourceTrackList';
 
 const text = sourcesText.originals;
 
-const newestFirst = (a: CatalogueRecord, b: CatalogueRecord): number =>
-  Date.parse(b.addedAt) - Date.parse(a.addedAt);
+const FILTERS = [
+  { value: 'all' as const, label: text.allOccasions },
+  ...OCCASIONS.map((value) => ({ value, label: occasionsText[value].label })),
+];
 
 const toTrack = (record: CatalogueRecord, download?: DownloadedAudio): SourceTrack => ({
   source: 'original',
@@ -25,20 +29,31 @@ const toTrack = (record: CatalogueRecord, download?: DownloadedAudio): SourceTra
   peakDbfs: download?.peakDbfs ?? null,
   gainDb: download?.gainDb,
   sound: download?.sound,
+  previewUrl: download ? undefined : record.fileUrl,
   offlineState: download ? 'ready' : 'needsDownload',
 });
 
 export function OriginalsTab(moment: TabProps): ReactElement {
-  const { records, downloads, isLoading, isUnreachable, retry } = useCatalogue();
+  const { records, downloads, isLoading, isUnreachable, isIntercepted, retry } = useCatalogue();
   const [query, setQuery] = useState('');
+  const [chosenFilter, setChosenFilter] = useState<OccasionFilter>();
+  const momentName = useMoment(moment.weddingId, moment.momentId)?.name ?? '';
+  // The moment's name is only a guess, so it must not hide what a search asks for.
+  const filter = chosenFilter ?? (query.trim() ? 'all' : occasionOf(momentName));
+  const advice = records.length > 0 ? text.showingCached : text.nothingCached;
   const downloadsById = indexById(downloads);
-  const tracks = [...records]
-    .sort(newestFirst)
-    .map((record) => toTrack(record, downloadsById.get(record.id)))
-    .filter(({ title, artist, tags }) => matchesSearch(query, `${title} ${artist} ${tags}`));
+  const tracks = findOriginals(records, query, filter).map((record) =>
+    toTrack(record, downloadsById.get(record.id)),
+  );
 
   function whenEmpty(): ReactElement | null {
-    if (records.length > 0) return <EmptyState icon="search" {...sourcesText.noMatch} />;
+    if (records.length > 0) {
+      return (
+        <EmptyState icon="search" {...sourcesText.noMatch}>
+          {filter !== 'all' && <Button label={text.showAll} onPress={() => setChosenFilter('all')} />}
+        </EmptyState>
+      );
+    }
     if (isLoading) return <EmptyState loading title={text.loading} />;
     return isUnreachable ? null : <EmptyState {...text.empty} />;
   }
@@ -54,18 +69,27 @@ export function OriginalsTab(moment: TabProps): ReactElement {
             <Notice
               tone="warning"
               title={text.unreachable}
-              message={records.length > 0 ? text.showingCached : text.nothingCached}
+              message={isIntercepted ? `${text.intercepted} ${advice}` : advice}
               action={{ label: sourcesText.tryAgain, onPress: retry }}
             />
           )}
           {records.length > 0 && (
-            <SearchField
-              label={text.search}
-              placeholder={text.placeholder}
-              hint={text.count(tracks.length)}
-              value={query}
-              onChangeText={setQuery}
-            />
+            <>
+              <SearchField
+                label={text.search}
+                placeholder={text.placeholder}
+                hint={text.count(tracks.length)}
+                value={query}
+                onChangeText={setQuery}
+              />
+              <Segmented
+                wraps
+                label={text.occasion}
+                options={FILTERS}
+                value={filter}
+                onChange={setChosenFilter}
+              />
+            </>
           )}
         </>
       }

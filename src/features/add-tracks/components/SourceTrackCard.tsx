@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatClock } from '../../../domain/clockTime';
-import type { TrackDetails } from '../../../domain/records';
 import { isolated } from '../../../i18n/names';
 import { sourcesText as text } from '../../../i18n/sources';
 import {
@@ -15,35 +14,20 @@ import {
 } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
 import { cancelDownload, startDownload, useDownload } from '../../../stores/music/downloads';
+import type { Audition, SourceTrack } from '../hooks/useAudition';
 import type { TrackChoice } from '../hooks/useTrackChoice';
 
-export interface SourceTrack extends TrackDetails {
-  /** What else helps to choose it, such as its instrument. */
-  tags?: string;
-}
-
-export function SourceTrackCard({
-  track,
-  choice,
-}: {
+interface Props {
   track: SourceTrack;
   choice: TrackChoice;
-}): ReactElement {
+  audition: Audition;
+}
+
+export function SourceTrackCard({ track, choice, audition }: Props): ReactElement {
   const { title, artist, durationMs, tags = '' } = track;
   const download = useDownload(track);
-  const isReady = track.offlineState === 'ready';
-  // A streaming track plays over the network before it is downloaded.
-  const plays = isReady || track.source === 'streaming';
-  const isPreviewing = choice.isPreviewing(track);
+  const isPreviewing = audition.track?.sourceId === track.sourceId;
   const uses = choice.usesOf(track);
-  const downloadButton = !isReady && (
-    <DownloadButton
-      title={title}
-      isRunning={download.fraction !== undefined}
-      onStart={() => void startDownload(track)}
-      onCancel={() => cancelDownload(track)}
-    />
-  );
 
   return (
     <Card>
@@ -59,33 +43,38 @@ export function SourceTrackCard({
             </View>
           )}
         </View>
-        {plays ? (
-          <>
-            <IconButton
-              filled
-              icon={isPreviewing ? 'stop' : 'play'}
-              label={isPreviewing ? text.stopPreview(title) : text.preview(title)}
-              onPress={() => choice.togglePreview(track)}
-            />
-            <Button
-              label={text.add}
-              accessibilityLabel={text.addTrack(title)}
-              onPress={() => choice.add(track)}
-            />
-          </>
-        ) : (
-          downloadButton
-        )}
+        <IconButton
+          filled
+          icon={isPreviewing ? 'stop' : 'play'}
+          label={isPreviewing ? text.stopPreview(title) : text.preview(title)}
+          onPress={isPreviewing ? audition.stop : () => audition.start(track)}
+        />
+        <Button
+          label={text.add}
+          accessibilityLabel={text.addTrack(title)}
+          onPress={() => choice.add(track)}
+        />
       </View>
-      {plays && downloadButton && (
-        <View style={styles.row}>
-          <View style={styles.words}>
-            <Badge tone="warning" icon="cloud-outline" label={text.notDownloaded} />
+      {track.offlineState !== 'ready' && (
+        <>
+          <View style={styles.row}>
+            <View style={styles.words}>
+              <Badge
+                tone={uses > 0 ? 'warning' : 'neutral'}
+                icon="cloud-outline"
+                label={text.notDownloaded}
+              />
+            </View>
+            <DownloadButton
+              title={title}
+              isRunning={download.fraction !== undefined}
+              onStart={() => void startDownload(track)}
+              onCancel={() => cancelDownload(track)}
+            />
           </View>
-          {downloadButton}
-        </View>
+          <DownloadStatus title={title} {...download} />
+        </>
       )}
-      {!isReady && <DownloadStatus title={title} {...download} />}
     </Card>
   );
 }

@@ -2,9 +2,11 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { screenContent } from '../../../shared/components';
 import { clearDownloadFailures } from '../../../stores/music/downloads';
+import { useAudition, type SourceTrack } from '../hooks/useAudition';
 import { useTrackChoice } from '../hooks/useTrackChoice';
 import type { TabProps } from '../types';
-import { SourceTrackCard, type SourceTrack } from './SourceTrackCard';
+import { AuditionBar } from './AuditionBar';
+import { SourceTrackCard } from './SourceTrackCard';
 
 interface Props extends TabProps {
   tracks: SourceTrack[];
@@ -14,18 +16,22 @@ interface Props extends TabProps {
 
 export function SourceTrackList({ tracks, header, empty, ...moment }: Props): ReactElement {
   const choice = useTrackChoice(moment);
+  const audition = useAudition();
   useEffect(() => clearDownloadFailures, []);
   return (
-    <FlatList
-      data={tracks}
-      extraData={choice}
-      keyExtractor={({ sourceId }) => sourceId}
-      renderItem={({ item }) => <SourceTrackCard track={item} choice={choice} />}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListEmptyComponent={empty}
-      contentContainerStyle={screenContent}
-      keyboardShouldPersistTaps="handled"
-    />
+    <>
+      <FlatList
+        data={tracks}
+        extraData={[choice, audition]}
+        keyExtractor={({ sourceId }) => sourceId}
+        renderItem={({ item }) => <SourceTrackCard track={item} choice={choice} audition={audition} />}
+        ListHeaderComponent={<View style={styles.header}>{header}</View>}
+        ListEmptyComponent={empty}
+        contentContainerStyle={screenContent}
+        keyboardShouldPersistTaps="handled"
+      />
+      <AuditionBar {...audition} />
+    </>
   );
 }
 

@@ -6,8 +6,8 @@ import { Button, EmptyState, Notice, Row, SearchField } from '../../../shared/co
 import { streamingLibrary, type LibraryTrack } from '../../../music/streaming-library';
 import { setLibraryAccess } from '../../../stores/music/libraryAccess';
 import { refreshDeviceQueries, useDeviceQuery } from '../../../stores/music/useDeviceQuery';
+import type { SourceTrack } from '../hooks/useAudition';
 import type { TabProps } from '../types';
-import type { SourceTrack } from './SourceTrackCard';
 import { SourceTrackList } from './SourceTrackList';
 
 const text = sourcesText.streaming;

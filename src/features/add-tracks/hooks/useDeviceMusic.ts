@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { naturalOrder } from '../../../domain/fileOrder';
 import { useWeddings } from '../../../stores/weddings/weddingsStore';
-import type { SourceTrack } from '../components/SourceTrackCard';
+import type { SourceTrack } from './useAudition';
 
 /** Each imported file that a wedding on this device plays, once, by title. It is tagged with where it is used. */
 export function useDeviceMusic(weddingId: string): SourceTrack[] {

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sourcesText as text } from '../../../i18n/sources';
+import { AppText, Button } from '../../../shared/components';
+import { colors, spacing } from '../../../shared/constants';
+import type { Audition } from '../hooks/useAudition';
+
+/** Stands below the list, so Stop is in sight wherever the track has been scrolled or searched away to. */
+export function AuditionBar({ track, isWaiting, stop }: Audition): ReactElement | null {
+  if (!track) return null;
+  return (
+    <View style={styles.bar}>
+      <View aria-live="polite" style={styles.words}>
+        <AppText variant="label" numberOfLines={2}>
+          {(isWaiting ? text.preparingPreview : text.previewing)(track.title)}
+        </AppText>
+      </View>
+      <Button
+        variant="quiet"
+        icon="stop"
+        label={text.stop}
+        accessibilityLabel={text.stopAnyPreview}
+        onPress={stop}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  words: { flex: 1 },
+});
