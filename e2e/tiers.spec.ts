@@ -29,14 +29,14 @@ test('an empty moment is reminded of only after the upgrade', async ({ page }) =
   await createWedding(page, 'Our Day', day(addDays(new Date(), 10)));
   await addMoment(page, 'Entrance');
   await runReminderCheck(page);
-  await expect(shown(page, /· countdown/)).toHaveCount(2);
-  await expect(shown(page, /· (emptyMoment|offline|authLost|dayBefore)/)).toHaveCount(0);
+  await expect(shown(page, /· Countdown/)).toHaveCount(2);
+  await expect(shown(page, /· (\w+ check|Day-before summary)/)).toHaveCount(0);
 
   await goBack(page);
   await upgrade(page);
   await runReminderCheck(page);
-  await expect(shown(page, /09:00 · emptyMoment/)).toHaveCount(1);
-  await expect(shown(page, /18:00 · dayBefore/)).toHaveCount(1);
+  await expect(shown(page, /09:00 · Music check/)).toHaveCount(1);
+  await expect(shown(page, /18:00 · Day-before summary/)).toHaveCount(1);
 
   await row(page, 'Our Day').click();
   await expect(button(page, 'Add moment')).toBeVisible();
@@ -65,9 +65,9 @@ test.describe('in New York, as the clocks go forward', () => {
     await upgrade(page);
     await runReminderCheck(page);
     await expect(shown(page, / · /)).toHaveText([
-      /Tue 9 Mar 2027, 09:00 · countdown/,
-      /Mon 15 Mar 2027, 09:00 · countdown/,
-      /Mon 15 Mar 2027, 18:00 · dayBefore/,
+      /Tue 9 Mar 2027, 09:00 · Countdown/,
+      /Mon 15 Mar 2027, 09:00 · Countdown/,
+      /Mon 15 Mar 2027, 18:00 · Day-before summary/,
     ]);
   });
 });

@@ -1,7 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { weddingProblems } from './readiness';
+import { problemKinds } from './readiness';
 import type { Wedding } from './schemas';
 
 export const SUMMARY_MONTHS = 24;
@@ -35,7 +35,7 @@ export function outlooksFrom(today: string, weddings: Wedding[]): Outlook[] {
     const { id, name, date, isDemo, moments } = wedding;
     if (isDemo || date === null || date < today) continue;
     const issues = { offline: 0, emptyMoment: 0, authLost: 0 };
-    for (const { kind } of weddingProblems(wedding)) issues[ISSUE_OF_PROBLEM[kind]] += 1;
+    for (const kind of problemKinds(wedding)) issues[ISSUE_OF_PROBLEM[kind]] += 1;
     outlooks.push({ id, name, date, hasMoments: moments.length > 0, issues });
   }
   return outlooks.sort((a, b) => (a.date + a.id < b.date + b.id ? -1 : 1));
@@ -48,9 +48,6 @@ export const openIssues = ({ issues }: Outlook): IssueKind[] =>
 export function needingAttention(day: string, outlooks: Outlook[]): Outlook[] {
   const lastDay = calendarDay(addMonths(parseISO(day), SUMMARY_MONTHS));
   return outlooks.filter(
-    (outlook) =>
-      outlook.date >= day &&
-      outlook.date <= lastDay &&
-      (!outlook.hasMoments || openIssues(outlook).length > 0),
+    (outlook) => outlook.date >= day && outlook.date <= lastDay && openIssues(outlook).length > 0,
   );
 }

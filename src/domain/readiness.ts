@@ -14,6 +14,10 @@ export function momentProblems(moment: Moment): ReadinessProblem[] {
 export const weddingProblems = (wedding: Wedding): ReadinessProblem[] =>
   wedding.moments.flatMap(momentProblems);
 
+/** One for each problem, wherever they are counted. A wedding with no moments has no music either. */
+export const problemKinds = (wedding: Wedding): ReadinessProblem['kind'][] =>
+  wedding.moments.length === 0 ? ['emptyMoment'] : weddingProblems(wedding).map(({ kind }) => kind);
+
 /** A track that plays, but without its boost or with rough trims, since its playback copy did not fit. */
 export interface Shortfall {
   kind: 'unboosted' | 'inexact';

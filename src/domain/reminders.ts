@@ -13,8 +13,6 @@ const EVENING = '18';
 const COUNTDOWN_DAYS = [30, 7, 1];
 /** Issues are raised every morning in these last days, and on Mondays before them. */
 const DAILY_ISSUE_DAYS = 30;
-/** Only the nearest weddings with issues are raised one by one; the weekly summary holds the rest. */
-const ISSUE_WEDDINGS = 5;
 /** Summaries keep coming for this many weeks if no check runs. */
 const SUMMARY_WEEKS = 4;
 /** iOS keeps 64 pending notifications and drops the others. */
@@ -55,8 +53,7 @@ const dayBefore = (wedding: Outlook): Draft => ({
 
 function issueReminders(nextMorning: string, outlooks: Outlook[]): Draft[] {
   return outlooks
-    .filter((wedding) => wedding.date >= nextMorning && openIssues(wedding).length > 0)
-    .slice(0, ISSUE_WEDDINGS)
+    .filter((wedding) => wedding.date >= nextMorning)
     .flatMap((wedding) => {
       const isNear = shiftDay(wedding.date, -DAILY_ISSUE_DAYS) <= nextMorning;
       const slot = at(isNear ? nextMorning : mondayFrom(nextMorning), MORNING);
@@ -74,6 +71,14 @@ function weeklySummaries(nextMorning: string, outlooks: Outlook[]): Draft[] {
     }));
 }
 
+const bySlot = (a: Draft, b: Draft): number => Number(a.slot > b.slot) - Number(a.slot < b.slot);
+
+/** Where not all fit, each list is sure of half the places, so that one Monday's issues push out no countdown. */
+function soonestThatFit(issues: Draft[], dated: Draft[]): Draft[] {
+  const keptIssues = issues.sort(bySlot).slice(0, Math.max(MOST_PENDING / 2, MOST_PENDING - dated.length));
+  return [...dated.sort(bySlot).slice(0, MOST_PENDING - keptIssues.length), ...keptIssues].sort(bySlot);
+}
+
 /** Every reminder that should be pending now, soonest first, at wall-clock times in `timeZone`. */
 export function planReminders(
   weddings: Wedding[],
@@ -87,13 +92,14 @@ export function planReminders(
   const nextMorning = thisHour < at(today, MORNING) ? today : shiftDay(today, 1);
   const outlooks = outlooksFrom(today, weddings);
 
-  const drafts = outlooks.flatMap(countdowns);
-  if (hasFullAccess(tier)) drafts.push(...outlooks.map(dayBefore), ...issueReminders(nextMorning, outlooks));
-  if (tier === 'pro') drafts.push(...weeklySummaries(nextMorning, outlooks));
+  const issues = hasFullAccess(tier) ? issueReminders(nextMorning, outlooks) : [];
+  const dated = outlooks.flatMap(countdowns);
+  if (hasFullAccess(tier)) dated.push(...outlooks.map(dayBefore));
+  if (tier === 'pro') dated.push(...weeklySummaries(nextMorning, outlooks));
+  const ahead = dated.filter(({ slot }) => slot > thisHour);
 
-  return drafts
-    .filter(({ slot }) => slot > thisHour)
-    .sort((a, b) => Number(a.slot > b.slot) - Number(a.slot < b.slot))
-    .slice(0, MOST_PENDING)
-    .map(({ slot, ...subject }) => ({ ...subject, fireAt: fromZonedTime(`${slot}:00:00`, timeZone) }));
+  return soonestThatFit(issues, ahead).map(({ slot, ...subject }) => ({
+    ...subject,
+    fireAt: fromZonedTime(`${slot}:00:00`, timeZone),
+  }));
 }

@@ -18,10 +18,10 @@ export function tierAt(entitlement: Entitlement, now: Date): Tier {
 
 export const hasFullAccess = (tier: Tier): boolean => tier !== 'free';
 
-const counted = (weddings: Wedding[]): Wedding[] => weddings.filter((wedding) => !wedding.isDemo);
+export const ownWeddings = (weddings: Wedding[]): Wedding[] => weddings.filter((wedding) => !wedding.isDemo);
 
 export const canAddWedding = (tier: Tier, weddings: Wedding[]): boolean =>
-  tier === 'pro' || counted(weddings).length === 0;
+  tier === 'pro' || ownWeddings(weddings).length === 0;
 
 /** Below Pro one wedding is editable: the chosen one or, in the instant before one is chosen, the oldest. */
 export function canEditWedding(
@@ -31,7 +31,7 @@ export function canEditWedding(
   chosenId: string | null,
 ): boolean {
   if (tier === 'pro' || wedding.isDemo) return true;
-  const candidates = counted(weddings);
+  const candidates = ownWeddings(weddings);
   const editable =
     candidates.find(({ id }) => id === chosenId) ??
     candidates.reduce(

@@ -13,6 +13,8 @@ export const purchaseText = {
     buy: 'Unlock Full Access',
     owned: 'Unlocked',
     included: 'Included in Pro',
+    buyBesidePro: 'Buy it once, and it stays yours if Pro ends.',
+    staysAfterPro: 'It stays yours if Pro ends.',
   },
   pro: {
     terms: (hasTrial: boolean): string =>

@@ -114,13 +114,27 @@ test('in any zone at any time, every reminder lies ahead, in order, at its local
   );
 });
 
-test('200 weddings give the soonest 60 reminders, and issues do not crowd out the rest', () => {
+test('a wedding with no moments has an issue', () => {
+  expect(only('emptyMoment', plan([aWedding({ date: '2027-01-10' })], 'full'))).toEqual([
+    'emptyMoment 2027-01-07T09:00',
+  ]);
+});
+
+test.each([6, 12, 30])('each of %d weddings with an issue is reminded of', (length) => {
+  const weddings = Array.from({ length }, () => withEmptyMoment('2027-06-01'));
+  const issues = planReminders(weddings, 'pro', new Date(WEDNESDAY_NOON), 'UTC').filter(
+    ({ kind }) => kind === 'emptyMoment',
+  );
+  expect(new Set(issues.map(({ wedding }) => wedding.id)).size).toBe(length);
+});
+
+test('200 weddings give 60 reminders, and issues do not crowd out the rest', () => {
   const weddings = Array.from({ length: 200 }, (_, index) =>
     withEmptyMoment(new Date(Date.UTC(2027, 0, 8 + index * 3)).toISOString().slice(0, 10)),
   );
   const planned = plan(weddings.reverse(), 'pro');
   expect(planned).toHaveLength(60);
-  expect(only('emptyMoment', planned)).toHaveLength(5);
+  expect(only('emptyMoment', planned)).toHaveLength(30);
   expect(planned).toContain('dayBefore 2027-01-07T18:00');
   expect(planned).toContain('proSummary 2027-01-11T09:00');
 });

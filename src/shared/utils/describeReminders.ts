@@ -1,14 +1,15 @@
-import { openIssues, type Outlook } from '../../domain/attention';
+import { openIssues, type IssueKind, type Outlook } from '../../domain/attention';
 import type { PlannedReminder } from '../../domain/reminders';
 import { remindersText as text } from '../../i18n/reminders';
 import { rulesText } from '../../i18n/rules';
 import type { ReminderWords } from '../services/reminders';
 
+const describeIssue = (wedding: Outlook, kind: IssueKind): string =>
+  wedding.hasMoments ? text.issues[kind](wedding.issues[kind]) : text.noMoments;
+
 /** One sentence for each thing that a wedding still needs. */
 export const describeNeeds = (wedding: Outlook): string[] =>
-  wedding.hasMoments
-    ? openIssues(wedding).map((kind) => text.issues[kind](wedding.issues[kind]))
-    : [text.noMoments];
+  openIssues(wedding).map((kind) => describeIssue(wedding, kind));
 
 export function describeReminder(reminder: PlannedReminder): ReminderWords {
   if (reminder.kind === 'proSummary') {
@@ -23,6 +24,6 @@ export function describeReminder(reminder: PlannedReminder): ReminderWords {
     case 'dayBefore':
       return { title: text.tomorrow(wedding.name), body: describeNeeds(wedding).join(' ') || text.allReady };
     default:
-      return { title: wedding.name, body: text.issues[reminder.kind](wedding.issues[reminder.kind]) };
+      return { title: wedding.name, body: describeIssue(wedding, reminder.kind) };
   }
 }

@@ -34,6 +34,15 @@ test('Full Access is bought once, without payment, and is still there after a re
   expect(screen.getByText('Full Access restored.')).toBeVisible();
 });
 
+test('a Pro can buy Full Access, and falls back to it', async () => {
+  await openPurchase(PRO);
+  await press('Unlock Full Access');
+  expect(currentTier()).toBe('pro');
+  expect(screen.queryByRole('button', { name: 'Unlock Full Access' })).toBeNull();
+  await press('Let Pro lapse now');
+  expect(screen.getByText('Your plan: Full Access')).toBeVisible();
+});
+
 test('restoring with nothing bought says so', async () => {
   await openPurchase();
   await press('Restore purchase');

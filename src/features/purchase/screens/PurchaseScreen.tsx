@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { purchaseText as text } from '../../../i18n/purchase';
-import { Button, Notice, Screen } from '../../../shared/components';
+import { AppText, Button, Notice, Screen } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
 import { billing, billingSimulator, type PurchaseOutcome } from '../../../shared/services/billing';
@@ -36,7 +36,12 @@ export function PurchaseScreen(): ReactElement {
           benefits={text.full.benefits}
           badge={tier === 'free' ? undefined : fullBadge}
         >
-          {tier === 'free' && (
+          {tier === 'pro' && (
+            <AppText variant="label">
+              {ownsFullAccess ? text.full.staysAfterPro : text.full.buyBesidePro}
+            </AppText>
+          )}
+          {!ownsFullAccess && (
             <Button label={text.full.buy} onPress={() => void purchase(() => billing.buyFull())} />
           )}
         </PlanCard>

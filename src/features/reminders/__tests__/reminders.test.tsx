@@ -31,7 +31,7 @@ test('an empty moment is reminded of only after the upgrade', async () => {
   await press('Back');
   await press('Check now');
   expect(await kinds()).toEqual(['countdown', 'countdown', 'dayBefore', 'emptyMoment']);
-  expect(screen.getByText(/1 moment has no music\.\sThu 7 Jan 2027, 09:00 · emptyMoment/)).toBeVisible();
+  expect(screen.getByText(/1 moment has no music\.\sThu 7 Jan 2027, 09:00 · Music check/)).toBeVisible();
 });
 
 test('a second check schedules nothing, and an edit leaves other weddings’ reminders alone', async () => {
@@ -83,5 +83,33 @@ test('a check that fails says so, and the next one makes up for it', async () =>
   schedule.mockRestore();
   await press('Check now');
   expect(screen.queryByText(/could not be scheduled/)).toBeNull();
-  expect(await kinds()).toEqual(['countdown', 'countdown', 'dayBefore']);
+  expect(await kinds()).toEqual(['countdown', 'countdown', 'dayBefore', 'emptyMoment']);
+});
+
+test('a wedding with no moments has a reminder and a badge, and no row shows a kind’s code name', async () => {
+  await startWithPlan(PRO, [aWedding({ date: '2027-01-16' })]);
+  await openSetting('Reminders');
+  expect(await screen.findByText(/^There are no moments yet\.\sThu 7 Jan/)).toBeVisible();
+  expect(screen.queryAllByText(/[a-z][A-Z]/)).toEqual([]);
+  await press('Weddings', 'tab');
+  expect(screen.getByRole('button', { name: /^Our Day.*1 to fix/ })).toBeVisible();
+});
+
+test.each([
+  [{ date: '2027-01-07' }, /so near/],
+  [{ date: '2027-01-06' }, /so near/],
+  [{ date: '2027-01-05' }, /wedding that has passed/],
+  [{ date: null }, /Give a wedding a date/],
+  [{ date: '2027-03-01', isDemo: true }, /wedding of your own/],
+])('an empty list gives the true reason for %j', async (fields, reason) => {
+  await startWithPlan({}, [aWedding(fields)]);
+  await openSetting('Reminders');
+  expect(await screen.findByText(reason)).toBeVisible();
+});
+
+test('an empty list does not blame the date when notifications are off', async () => {
+  jest.spyOn(reminders, 'permission').mockResolvedValue('blocked');
+  await startWithPlan({}, [wedding]);
+  await openSetting('Reminders');
+  expect(await screen.findByText(/only while notifications are allowed/)).toBeVisible();
 });

@@ -1,8 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
 import { remindersText as text } from '../../../i18n/reminders';
-import { Button, EmptyState, Screen, Section } from '../../../shared/components';
+import { Button, Screen, Section } from '../../../shared/components';
 import { showToast } from '../../../shared/services/toast';
 import { checkReminders, useReminderStatus } from '../../../stores/reminders/reminderChecks';
+import { NothingScheduled } from '../components/NothingScheduled';
 import { ReminderNotices } from '../components/ReminderNotices';
 import { ReminderRow } from '../components/ReminderRow';
 
@@ -12,7 +13,7 @@ async function checkNow(): Promise<void> {
 }
 
 export function RemindersScreen(): ReactElement {
-  const { scheduled, permission } = useReminderStatus();
+  const { scheduled, permission, hasFailed } = useReminderStatus();
   useEffect(() => void checkReminders(), []);
   return (
     <Screen back title={text.title}>
@@ -25,8 +26,8 @@ export function RemindersScreen(): ReactElement {
           ))}
         </Section>
       )}
-      {scheduled.length === 0 && permission !== null && (
-        <EmptyState icon="notifications-outline" title={text.none} hint={text.noneHint} />
+      {scheduled.length === 0 && permission !== null && !hasFailed && (
+        <NothingScheduled permission={permission} />
       )}
     </Screen>
   );

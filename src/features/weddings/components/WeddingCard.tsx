@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { daysUntil } from '../../../domain/countdown';
-import { weddingProblems } from '../../../domain/readiness';
+import { problemKinds } from '../../../domain/readiness';
 import type { Wedding } from '../../../domain/schemas';
 import { commonText } from '../../../i18n/common';
 import { rulesText } from '../../../i18n/rules';
@@ -28,7 +28,7 @@ export function WeddingCard({ wedding, today, onOpen, onOptions }: Props): React
   const facts = [wedding.date && formatDay(wedding.date), text.moments(wedding.moments.length)].filter(
     Boolean,
   );
-  const problems = days !== null && days < 0 ? 0 : weddingProblems(wedding).length;
+  const problems = days !== null && days < 0 ? 0 : problemKinds(wedding).length;
   const toFix = problems > 0 && timelineText.readiness(problems);
   const states = [
     toFix,
