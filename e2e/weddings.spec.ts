@@ -19,9 +19,11 @@ test.describe('west of Greenwich, late in the evening', () => {
   });
 });
 
-for (const [kind, keys] of [
-  ['half typed', '06'],
-  ['typed with a two-digit year', '061130'],
+for (const [kind, keys, problem] of [
+  ['half typed', '06', 'unfinished'],
+  ['typed with a two-digit year', '061130', 'four-digit year'],
+  ['31 February', '02312030', 'no such day'],
+  ['29 February in a common year', '02292030', 'no such day'],
 ]) {
   test(`a date that is ${kind} is refused, not dropped or misread`, async ({ page }) => {
     await page.goto('/');
@@ -29,7 +31,7 @@ for (const [kind, keys] of [
     await field(page, 'Wedding name').fill('Our Day');
     await field(page, 'Wedding date').pressSequentially(keys);
     await button(page, 'Save').click();
-    await expect(page.getByRole('alert')).toContainText('Enter the whole date');
+    await expect(page.getByRole('alert')).toContainText(problem);
   });
 }
 

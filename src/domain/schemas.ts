@@ -1,13 +1,16 @@
 import { z } from 'zod';
 import { CROSSFADE_SEC, FADE_IN_SEC, FADE_OUT_SEC, GAIN_DB, LIMITS, VOLUME_DB } from './limits';
 import { soundSchema } from './sound';
+import { isVisible } from './text';
 
 export const idSchema = z.uuid();
 /** Always UTC with milliseconds, so that stamps compare as strings. */
 export const stampSchema = z.iso.datetime({ precision: 3 });
-export const weddingNameSchema = z.string().trim().min(1).max(LIMITS.weddingName);
+const storedName = (limit: number): z.ZodString => z.string().trim().min(1).max(limit);
+/** A name that is typed must show. One that is already stored opens even if it does not. */
+export const weddingNameSchema = storedName(LIMITS.weddingName).refine(isVisible);
+export const momentNameSchema = storedName(LIMITS.momentName).refine(isVisible);
 export const weddingDateSchema = z.iso.date().nullable();
-export const momentNameSchema = z.string().trim().min(1).max(LIMITS.momentName);
 
 const timedRecord = {
   id: idSchema,
@@ -48,7 +51,7 @@ export const trackSchema = z
 export const momentSchema = z.object({
   ...orderedRecord,
   weddingId: idSchema,
-  name: momentNameSchema,
+  name: storedName(LIMITS.momentName),
   note: z.string().max(LIMITS.note),
   fadeOutSec: z.int().min(FADE_OUT_SEC.min).max(FADE_OUT_SEC.max),
   crossfadeSec: z.int().min(CROSSFADE_SEC.min).max(CROSSFADE_SEC.max),
@@ -65,7 +68,7 @@ export const momentSchema = z.object({
  */
 export const weddingSchema = z.object({
   ...timedRecord,
-  name: weddingNameSchema,
+  name: storedName(LIMITS.weddingName),
   date: weddingDateSchema,
   isDemo: z.boolean(),
   createdAt: stampSchema,
@@ -90,6 +93,8 @@ export const settingsSchema = z.object({
   activeWeddingId: idSchema.nullable(),
   /** The user's choice when there are more weddings than the tier can edit. */
   editableWeddingId: idSchema.nullable(),
+  /** Where leaving the demo returns to. */
+  weddingIdBeforeDemo: idSchema.nullish(),
 });
 
 export type TrackRef = z.infer<typeof trackSchema>;

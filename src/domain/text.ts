@@ -15,3 +15,8 @@ export function matchesSearch(query: string, text: string): boolean {
     .split(/\s+/)
     .every((word) => searched.includes(word));
 }
+
+/** Spaces, control and formatting characters, fillers, selectors, and the blanks of Braille and music. */
+const BLANK = /^[\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800\ufffc\u{1d159}]*$/u;
+
+export const isVisible = (text: string): boolean => !BLANK.test(text);

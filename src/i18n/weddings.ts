@@ -44,7 +44,9 @@ export const weddingsText = {
     copyHint: (name: string): string => `The copy gets every moment, track and timing of ${quoted(name)}.`,
     date: 'Wedding date',
     dateHint: 'Optional. It sets your countdown and reminders.',
-    dateRule: 'Enter the whole date, with a four-digit year, or leave it empty.',
+    // A browser does not tell 31 February from a date that is half typed.
+    noSuchDay: 'That month has no such day, or the date is unfinished. Correct it, or leave it empty.',
+    shortYear: 'Enter a four-digit year.',
     discard: {
       title: 'Discard your changes?',
       message: 'They have not been saved.',

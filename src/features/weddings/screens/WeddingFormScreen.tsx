@@ -19,10 +19,12 @@ import { useWedding } from '../../../stores/weddings/weddingsStore';
 
 const text = weddingsText.form;
 
+/** A browser reads a year typed as "27" as the year 27. */
+const hasShortYear = (date: string | null): boolean => date?.startsWith('0') ?? false;
+
 const formSchema = z.object({
   name: weddingNameSchema,
-  // A browser reads a year typed as "27" as the year 27.
-  date: weddingDateSchema.refine((date) => !date?.startsWith('0')),
+  date: weddingDateSchema.refine((date) => !hasShortYear(date)),
 });
 
 type Details = z.infer<typeof formSchema>;
@@ -106,7 +108,7 @@ export function WeddingFormScreen({ route }: ScreenProps<'WeddingForm'>): ReactE
             hint={text.dateHint}
             value={field.value}
             onChange={field.onChange}
-            error={fieldState.error && text.dateRule}
+            error={fieldState.error && (hasShortYear(field.value) ? text.shortYear : text.noSuchDay)}
           />
         )}
       />
