@@ -1,8 +1,9 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { expectUsable } from './support/access';
 import { storedAudioPaths, watchPlayers, whatPlays } from './support/importing';
-import { answerDialog, button, field, goLive, openTab, shown } from './support/steps';
+import { addMoment, answerDialog, button, field, goLive, openTab, shown } from './support/steps';
 import { expect, test } from './support/test';
 
 const demoFiles = (page: Page) => expect.poll(async () => (await storedAudioPaths(page, 'demo')).length);
@@ -69,4 +70,24 @@ test('acceptance 12: exiting the demo removes its tracks and opens an empty form
   await page.reload();
   await openTab(page, 'Weddings');
   await expect(shown(page, 'No weddings yet')).toBeVisible();
+});
+
+test('an edited demo is kept as a wedding, and Settings opens a new one', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await tryDemo(page);
+  await button(page, 'Close walkthrough').click();
+  await addMoment(page, 'First dance');
+  await button(page, 'Exit demo').click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await expectUsable(page, 'keep the demo');
+  await answerDialog(page, 'Keep my work');
+  await field(page, 'Wedding name').fill('Ana & Bo');
+  await button(page, 'Save').click();
+
+  await openTab(page, 'Settings');
+  await button(page, 'Practise with the demo').click();
+  await expect(shown(page, 'Demo wedding')).toBeVisible();
+  await button(page, 'Exit demo').click();
+  await expect(button(page, /^Ana & Bo.*5 moments.*Active/)).toBeVisible();
+  await demoFiles(page).toBe(5);
 });

@@ -8,6 +8,17 @@ export const demoText = {
   },
   badge: 'Demo',
   exit: 'Exit demo',
+  edited: {
+    title: 'Keep your work?',
+    message: 'You have changed the demo, and it has no backup.',
+    keepSwitch: 'Keep it as a wedding',
+    ifKept: 'All its moments and songs stay, the samples too.',
+    ifKeptOverCap:
+      'It stays whole beside your own wedding, and is read-only until you choose to edit it instead.',
+    ifDiscarded: 'Your changes, and the songs that you added, go for good.',
+    keep: 'Keep my work',
+    discard: 'Discard my work',
+  },
   open: 'Show walkthrough',
   close: 'Close walkthrough',
   next: 'Next tip',

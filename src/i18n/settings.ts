@@ -9,5 +9,6 @@ export const settingsText = {
   reminders: { label: 'Reminders', detail: 'The countdown and readiness checks' },
   purchase: 'Purchase or Pro',
   tiers: { free: 'Free', full: 'Full Access', pro: 'Professional' },
+  demo: { label: 'Practise with the demo', detail: 'Try Live Mode on a sample wedding' },
   tutorials: { label: 'Tutorials', detail: 'Short videos of each step' },
 };

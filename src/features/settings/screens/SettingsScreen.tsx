@@ -5,12 +5,17 @@ import { purchaseText } from '../../../i18n/purchase';
 import { Row, Screen, Section } from '../../../shared/components';
 import { restorePurchase, useTier } from '../../../stores/billing/entitlementStore';
 import { updateSettings, useSettings } from '../../../stores/persistence/settingsStore';
+import { startDemo } from '../../../stores/weddings/demo';
 import { SyncRows } from '../components/SyncRows';
 
 export function SettingsScreen(): ReactElement {
   const { navigate } = useNavigation();
   const asks = useSettings((settings) => settings.askBeforeFading);
   const tier = useTier();
+  const openDemo = (): void => {
+    startDemo();
+    navigate('Timeline', { screen: 'TimelineHome', pop: true });
+  };
   return (
     <Screen title={text.title}>
       <Section title={text.sections.live}>
@@ -43,6 +48,7 @@ export function SettingsScreen(): ReactElement {
       </Section>
       <Section title={text.sections.help}>
         <Row icon="play-circle" tone="info" {...text.tutorials} onPress={() => navigate('Tutorials')} />
+        <Row icon="sparkles" {...text.demo} onPress={openDemo} />
       </Section>
     </Screen>
   );
