@@ -66,6 +66,7 @@ test.describe('in New York, as the clocks go forward', () => {
     await runReminderCheck(page);
     await expect(shown(page, / · /)).toHaveText([
       /Tue 9 Mar 2027, 09:00 · Countdown/,
+      /Tue 9 Mar 2027, 09:00 · Music check/,
       /Mon 15 Mar 2027, 09:00 · Countdown/,
       /Mon 15 Mar 2027, 18:00 · Day-before summary/,
     ]);

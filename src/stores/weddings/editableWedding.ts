@@ -1,4 +1,5 @@
 import { calendarDay } from '../../domain/attention';
+import { ownWeddings } from '../../domain/tiers';
 import { weddingInUse } from '../../domain/weddingInUse';
 import { currentTier, useEntitlement } from '../billing/entitlementStore';
 import { updateSettings, useSettings } from '../persistence/settingsStore';
@@ -6,7 +7,7 @@ import { getWeddings, useWeddings } from './weddingsStore';
 
 function settle(): void {
   const { editableWeddingId: chosenId, activeWeddingId } = useSettings.getState();
-  const weddings = currentTier() === 'pro' ? [] : getWeddings().filter(({ isDemo }) => !isDemo);
+  const weddings = currentTier() === 'pro' ? [] : ownWeddings(getWeddings());
   const isOverCap = weddings.length > 1;
   if (isOverCap && weddings.some(({ id }) => id === chosenId)) return;
   const editableWeddingId =
