@@ -49,8 +49,10 @@ export async function lockMembers(trx: Database, installId: string): Promise<str
     .where('group_id', '=', await findGroupId(trx, installId))
     .orderBy('id')
     .execute();
-  for (const { id } of members) await lockInstall(trx, id);
-  return lockInstall(trx, installId);
+  const groupIds = new Map<string, string>();
+  for (const { id } of members) groupIds.set(id, await lockInstall(trx, id));
+  // Each row only once: at a second update PostgreSQL also locks the row's group, out of order.
+  return groupIds.get(installId) ?? lockInstall(trx, installId);
 }
 
 /** Moves the group's clock to now, or on by 1 ms if it is already there. */
