@@ -16,6 +16,8 @@ export function placeIn(pass: Pass, offsetMs: number): Place {
 /** The way through a moment's plan, around the tracks that have failed. */
 export class Route {
   private playable: PlayableMoment;
+  /** Every tick asks what follows, so the answers are kept until the route changes. */
+  private readonly following = new WeakMap<Pass, { on: PlayableMoment; next: Pass | null }>();
 
   constructor(private moment: PlayableMoment) {
     this.playable = moment;
@@ -48,6 +50,14 @@ export class Route {
   }
 
   after(pass: Pass): Pass | null {
+    const known = this.following.get(pass);
+    if (known?.on === this.playable) return known.next;
+    const next = this.planAfter(pass);
+    this.following.set(pass, { on: this.playable, next });
+    return next;
+  }
+
+  private planAfter(pass: Pass): Pass | null {
     const isCurrent = this.playable.tracks[pass.trackIndex] === pass.track;
     const current = isCurrent ? pass : this.passOf(pass.track.id, pass);
     return current ? passAfter(this.playable, current) : this.insteadOf(pass);
