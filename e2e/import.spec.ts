@@ -61,7 +61,7 @@ test('a browser that is out of storage says so and keeps nothing', async ({ page
     quotaSize: 100_000,
   });
   await button(page, 'Add Tracks').click();
-  await chooseFiles(page, wavTone({ title: 'Long', seconds: 300, peakDbfs: -1 }));
+  await chooseFiles(page, wavTone({ title: 'Long', seconds: 100, peakDbfs: -1 }));
   await expect(page.getByRole('alert')).toHaveText(
     /“Long.wav” could not be saved because the storage is full/,
   );
