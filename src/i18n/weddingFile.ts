@@ -30,6 +30,7 @@ export const weddingFileText = {
     failed: 'The wedding file could not be made. Try again.',
   },
   open: {
+    short: 'Open',
     title: 'Open a wedding file',
     headline: 'A wedding, with its music',
     hint: 'Choose the zip file that “Send with music” made. It opens ready to play, with no network.',

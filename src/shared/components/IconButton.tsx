@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii, tones, type Tone } from '../constants';
+import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -8,7 +9,9 @@ interface Props {
   icon: IconName;
   /** The accessible name. */
   label: string;
-  onPress: () => void;
+  /** A word of the label, shown under an icon that does not explain itself. */
+  caption?: string;
+  onPress?: () => void;
   tone?: Tone;
   filled?: boolean;
   disabled?: boolean;
@@ -17,10 +20,23 @@ interface Props {
   repeats?: boolean;
 }
 
-export function IconButton({ icon, label, tone, filled, size = 22, ...control }: Props): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  caption,
+  tone,
+  filled,
+  size = 22,
+  ...control
+}: Props): ReactElement {
   return (
     <Touchable aria-label={label} {...control} style={[styles.button, filled && styles.filled]}>
       <Icon name={icon} size={size} color={tone ? tones[tone].text : colors.text} />
+      {caption !== undefined && (
+        <AppText variant="caption" maxFontSizeMultiplier={1.2}>
+          {caption}
+        </AppText>
+      )}
     </Touchable>
   );
 }

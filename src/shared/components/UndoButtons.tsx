@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { undoText as text } from '../../i18n/undo';
-import { colors } from '../constants';
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { IconButton } from './IconButton';
 
 /** The word is shown, since the arrow alone reads as Back or Reply. */
 function StepButton({ step, onPress }: { step: 'undo' | 'redo'; onPress?: () => void }): ReactElement {
   return (
-    <Touchable repeats aria-label={text[step]} disabled={!onPress} onPress={onPress} style={styles.button}>
-      <Icon name={`arrow-${step}-outline`} color={colors.text} />
-      <AppText variant="caption" maxFontSizeMultiplier={1.2}>
-        {text[step]}
-      </AppText>
-    </Touchable>
+    <IconButton
+      repeats
+      icon={`arrow-${step}-outline`}
+      label={text[step]}
+      caption={text[step]}
+      disabled={!onPress}
+      onPress={onPress}
+    />
   );
 }
 
@@ -28,7 +27,4 @@ export function UndoButtons({ onUndo, onRedo }: { onUndo?: () => void; onRedo?: 
   );
 }
 
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row' },
-  button: { alignItems: 'center', justifyContent: 'center' },
-});
+const styles = StyleSheet.create({ pair: { flexDirection: 'row' } });

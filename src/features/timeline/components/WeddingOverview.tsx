@@ -82,6 +82,7 @@ export const WeddingOverview = memo(function WeddingOverview({
           <IconButton
             icon="share-outline"
             label={text.share.title}
+            caption={text.share.title}
             disabled={isEmpty}
             onPress={() => showSheet({ kind: 'share' })}
           />

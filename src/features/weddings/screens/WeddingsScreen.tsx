@@ -81,7 +81,7 @@ export function WeddingsScreen(): ReactElement {
       actions={
         all.length > 0 && (
           <>
-            <IconButton icon="folder-open-outline" size={24} {...openFile} />
+            <IconButton icon="folder-open-outline" caption={weddingFileText.open.short} {...openFile} />
             <IconButton icon="add-circle" size={32} tone="accent" label={text.add} onPress={create} />
           </>
         )
