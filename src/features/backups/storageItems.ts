@@ -60,7 +60,7 @@ export function storageItems({ weddings, downloads, unused }: StorageUse): Stora
     key: 'unused',
     name: text.unused,
     details: [describeMusic(unused)],
-    removals: [removal('unused', unused.bytes, () => removeMusic(unused))],
+    removals: unused.bytes > 0 ? [removal('unused', unused.bytes, () => removeMusic(unused))] : [],
   };
   const downloadsItem = {
     key: 'downloads',
@@ -71,5 +71,6 @@ export function storageItems({ weddings, downloads, unused }: StorageUse): Stora
       all.bytes > spare.bytes && removal('downloads', all.bytes, () => removeMusic(all, true)),
     ].filter((one) => one !== false),
   };
-  return [...(unused.bytes > 0 ? [unusedItem] : []), downloadsItem, ...weddings.map(weddingItem)];
+  const removable = [unusedItem, downloadsItem].filter(({ removals }) => removals.length > 0);
+  return [...removable, ...weddings.map(weddingItem)];
 }

@@ -96,6 +96,7 @@ test('unused downloads go alone, and the rest with a warning', async () => {
     'needsDownload',
   ]);
   expect(buttonNames(/downloads/)).toEqual([]);
+  expect(screen.queryByText('Downloaded Originals')).toBeNull();
 });
 
 test('music that only backups play, and older backups, can go', async () => {
