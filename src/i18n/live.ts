@@ -62,7 +62,7 @@ export const liveText = {
   endingSoon: 'The music is about to end.',
   passedOver: (moments: string[]): string =>
     `Passed over ${andOthers(moments)}${moments.length === 1 ? ': it has no music' : ' with no music'}.`,
-  unplayable: 'No more of this moment’s music will play. Try again, or use Next Moment.',
+  unplayable: 'This moment’s music won’t play. Press Play to try again, or Next Moment.',
   runningOrder: {
     title: 'Running order',
     end: 'End',

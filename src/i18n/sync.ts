@@ -13,7 +13,10 @@ export const syncText = {
     upToDate: 'Up to date',
     paused: 'Sync paused',
   },
-  locked: { title: 'Sync comes with Full Access', hint: 'Plan on your phone and play from your tablet.' },
+  locked: {
+    title: 'Sync comes with Full Access',
+    hint: 'It keeps your edits the same on your phone and tablet. To copy a wedding once, free, use Share on the Timeline.',
+  },
   lapsed: {
     title: 'Sync stopped when your plan ended',
     hint: `${SAFE} They will reach your other devices once you have Full Access or Pro again.`,
