@@ -1,4 +1,4 @@
-// Records the tutorials and the README's picture from the built app. Arguments choose some: `live screens`.
+// Records the tutorials and the manual's pictures from the built app. Arguments choose some: `live screens`.
 import type { Page } from '@playwright/test';
 import { statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -12,28 +12,33 @@ import { openStudio, type Studio } from '../support/recorder';
 import { startServer } from '../support/server';
 import { film, SCALE, STAGE } from './camera';
 import { writeComposite, writeVideo } from './encode';
-import { photographScreens, SCENES } from './scenes';
+import { photographScreens } from './pictures';
+import { SCENES } from './scenes';
 
-const PICTURE = 'screens';
-const SUBJECTS = [...Object.keys(SCENES), PICTURE];
+const PICTURES = 'screens';
+const SUBJECTS = [...Object.keys(SCENES), PICTURES];
 
-async function recordVideo(studio: Studio, page: Page, id: TutorialId): Promise<string> {
+async function recordVideo(studio: Studio, page: Page, id: TutorialId): Promise<string[]> {
   const path = join(ROOT, `assets/tutorials/${id}.mp4`);
   await SCENES[id].prepare(page);
   const footage = await film(studio, page, tutorialsText.tutorials[id].captions, SCENES[id].shots);
   await page.goto('about:blank');
   lengths[id] = Math.round(await writeVideo(page, footage, path));
   writeFileSync(join(ROOT, 'assets/tutorials/seconds.json'), `${JSON.stringify(lengths, null, 2)}\n`);
-  return path;
+  return [path];
 }
 
-async function takePicture(page: Page): Promise<string> {
-  const path = join(ROOT, 'docs/images/screens.png');
+async function takePictures(page: Page): Promise<string[]> {
   await page.setViewportSize(PHONE);
-  const screens = await photographScreens(page);
+  const pictures = await photographScreens(page);
   await page.goto('about:blank');
-  await writeComposite(page, screens, path);
-  return path;
+  const paths: string[] = [];
+  for (const [name, screens] of Object.entries(pictures)) {
+    const path = join(ROOT, `docs/images/${name}.png`);
+    await writeComposite(page, screens, path);
+    paths.push(path);
+  }
+  return paths;
 }
 
 async function record(subjects: string[]): Promise<void> {
@@ -50,10 +55,10 @@ async function record(subjects: string[]): Promise<void> {
         viewport: STAGE,
         deviceScaleFactor: SCALE,
       });
-      const path = await (subject === PICTURE
-        ? takePicture(page)
+      const paths = await (subject === PICTURES
+        ? takePictures(page)
         : recordVideo(studio, page, subject as TutorialId));
-      console.log(`${path}: ${Math.round(statSync(path).size / 1000)} KB`);
+      for (const path of paths) console.log(`${path}: ${Math.round(statSync(path).size / 1000)} KB`);
       await page.close();
     }
   } finally {

@@ -8,17 +8,7 @@ import { ROOT } from '../../scripts/support/run';
 import type { TutorialId } from '../../src/i18n/tutorials';
 import { dragByMouse } from '../support/dragging';
 import { chooseFiles } from '../support/importing';
-import {
-  addMoment,
-  button,
-  createWedding,
-  field,
-  goBack,
-  goLive,
-  importFiles,
-  row,
-  shown,
-} from '../support/steps';
+import { addMoment, button, createWedding, field, goBack, importFiles, row, shown } from '../support/steps';
 import { scrollTo, tap, type Shot } from './camera';
 
 export interface Scene {
@@ -60,7 +50,7 @@ async function planCeremony(page: Page) {
 }
 
 /** Trims the first track, so that the join falls in the midst of its music rather than in its last chord. */
-async function planJoin(page: Page) {
+export async function planJoin(page: Page) {
   await planCeremony(page);
   await row(page, 'Prelude').click();
   await row(page, 'Air on the G String').click();
@@ -143,25 +133,3 @@ export const SCENES: Record<TutorialId, Scene> = {
     ],
   },
 };
-
-/** The Timeline, the Moment Editor, and Live Mode in the middle of a fade. */
-export async function photographScreens(page: Page): Promise<Buffer[]> {
-  await planJoin(page);
-  await row(page, 'Prelude').click();
-  await button(page, 'Longer crossfade').click({ clickCount: 6 });
-  await button(page, 'Longer fade-out').click({ clickCount: 3 });
-  await page.getByRole('heading', { name: /^2 tracks/ }).evaluate((heading) => {
-    heading.style.scrollMarginTop = '12px';
-    heading.scrollIntoView();
-  });
-  await page.waitForTimeout(500);
-  const editor = await page.screenshot();
-  await goBack(page);
-  const timeline = await page.screenshot();
-  await goLive(page);
-  await button(page, 'Play Prelude').click();
-  await shown(page, '0:01').waitFor();
-  await button(page, 'Fade Out').click();
-  await page.getByRole('timer').filter({ hasText: '5' }).waitFor();
-  return [timeline, editor, await page.screenshot()];
-}

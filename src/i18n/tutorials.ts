@@ -12,7 +12,7 @@ export const tutorialsText = {
       about: 'Moments, their order and their music',
       captions: [
         'Your day is a timeline of moments. Start from a typical running order.',
-        'Drag a moment by its handle to move it.',
+        'Hold a moment’s number, and drag to move it.',
         'Open a moment and tap Add Tracks.',
         'Use your own files, your music library or the free Originals.',
         'A green badge means that the moment is ready to play offline.',
