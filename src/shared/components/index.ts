@@ -15,7 +15,6 @@ export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { MoveActions } from './MoveActions';
 export { Notice } from './Notice';
-export { ProgressBar } from './ProgressBar';
 export { ProgressCard } from './ProgressCard';
 export { ReorderList } from './ReorderList';
 export { Row } from './Row';
