@@ -10,7 +10,7 @@ const SETTLE_MS = 600;
 /** The middle of the enabled control with this name, if a tap there would reach it. */
 const middleOf = (name: string) => `[...document.querySelectorAll('[role], input, button')]
   .filter((control) => (control.ariaLabel ?? control.textContent).match(${new RegExp(`^${name}$`, 'i')}))
-  .filter((control) => control.role !== 'heading' && control.ariaDisabled !== 'true')
+  .filter((control) => control.role !== 'heading' && !control.closest('[aria-disabled=true]'))
   .map((control) => {
     control.scrollIntoView({ block: 'nearest' });
     const { x, y, width, height } = control.getBoundingClientRect();
