@@ -84,7 +84,11 @@ export interface Playing {
 export async function whatPlays(page: Page, { fromMs = 0, sampleRate = 48_000 } = {}): Promise<Playing> {
   const found = await page.waitForFunction((fromSec) => {
     const { players, blobs, gains } = window['seenByTest'];
-    const player = [...players].find((one) => !one.paused && !one.loop && one.currentTime > fromSec + 0.25);
+    // A player may begin part-way, and its gain shows only once the graph has run.
+    const player = [...players].find(
+      ({ paused, loop, played, currentTime }) =>
+        !paused && !loop && played.length > 0 && currentTime > Math.max(fromSec, played.start(0)) + 0.25,
+    );
     if (!player) return null;
     return {
       blob: blobs.get(player.src) ?? fetch(player.src),
