@@ -1,6 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { ownWeddings } from '../../../domain/tiers';
 import { weddingFileText } from '../../../i18n/weddingFile';
 import { weddingsText as text } from '../../../i18n/weddings';
 import {
@@ -61,7 +62,7 @@ export function WeddingsScreen(): ReactElement {
         onPress={() => navigation.navigate('ProSummary')}
       />
     ),
-    !isPro && all.filter(({ isDemo }) => !isDemo).length > 1 && <Notice key="cap" message={text.overCap} />,
+    !isPro && ownWeddings(all).length > 1 && <Notice key="cap" message={text.overCap} />,
     (all.length >= SEARCHABLE_FROM || query !== '') && (
       <SearchField
         key="search"
