@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { listScores, readScoreFile } from '../server/originals/catalogue';
 import { checkSound, decodeMp3 } from '../server/originals/checks/checkSound';
 import { renderScore } from '../server/originals/renderScore';
-import { normalisationGainDb } from '../src/domain/gain';
+import { normalisationGainDb } from '../src/domain/audio/gain';
 import { measureSamples } from './support/measureSamples';
 import { ROOT } from './support/run';
 

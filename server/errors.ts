@@ -1,4 +1,4 @@
-import type { ApiErrorCode } from '../src/domain/api';
+import type { ApiErrorCode } from '../src/domain/api/api';
 
 /** A refusal that the caller is told about. Any other error is logged and answered with a 500. */
 export class ApiError extends Error {

@@ -3,7 +3,7 @@ import { setTimeout as wait } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { report, type Measure } from '../../bench/support/report';
 import { findProgram } from '../../scripts/support/programs';
-import { FADE_OUT_SEC } from '../../src/domain/limits';
+import { FADE_OUT_SEC } from '../../src/domain/wedding/limits';
 import { encodedTone } from '../support/encodedTones';
 import { openRoom, type Room } from '../support/recorder';
 import { startServer } from '../support/server';

@@ -1,6 +1,6 @@
 import type { FileChooser, Page } from '@playwright/test';
 
-import type { TrackRef } from '../../src/domain/schemas';
+import type { TrackRef } from '../../src/domain/wedding/schemas';
 import { button } from './steps';
 
 /** On the Files tab, hands files to the system picker. */

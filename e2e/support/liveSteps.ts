@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { FADE_OUT_SEC } from '../../src/domain/limits';
+import { FADE_OUT_SEC } from '../../src/domain/wedding/limits';
 import { addMoment, button, createWedding, goBack, importFiles } from './steps';
 import type { ToneFile } from './tones';
 

@@ -1,4 +1,4 @@
-import { weddingSchema } from '../../src/domain/schemas';
+import { weddingSchema } from '../../src/domain/wedding/schemas';
 import { onBothDatabases } from './support/databases';
 import { Device } from './support/device';
 import { openApp } from './support/servers';

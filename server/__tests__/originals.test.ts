@@ -4,7 +4,7 @@ import { setTimeout } from 'node:timers/promises';
 import request from 'supertest';
 
 import { mp3Tone, wavTone } from '../../e2e/support/tones';
-import { catalogueSchema } from '../../src/domain/api';
+import { catalogueSchema } from '../../src/domain/api/api';
 import { id3, music, wav, wavInfo } from '../../src/music/import/__tests__/makeAudio';
 import { unpublish } from '../commands/unpublish';
 import { listScores } from '../originals/catalogue';

@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
 
-import { revisionsSchema, weddingUpdateSchema } from '../../src/domain/api';
+import { revisionsSchema, weddingUpdateSchema } from '../../src/domain/api/api';
 import { onBothDatabases } from './support/databases';
 import { Device } from './support/device';
 import { openApp } from './support/servers';

@@ -1,4 +1,4 @@
-import { LIMITS } from '../../src/domain/limits';
+import { LIMITS } from '../../src/domain/wedding/limits';
 import { GROUP_LIMITS } from '../services/weddingRows';
 import { onBothDatabases } from './support/databases';
 import { Device } from './support/device';

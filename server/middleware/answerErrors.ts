@@ -2,8 +2,8 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { ZodError } from 'zod';
 
-import { API_ERROR_STATUS, type ApiErrorReply } from '../../src/domain/api';
-import { LIMITS } from '../../src/domain/limits';
+import { API_ERROR_STATUS, type ApiErrorReply } from '../../src/domain/api/api';
+import { LIMITS } from '../../src/domain/wedding/limits';
 import { ApiError, megabytes } from '../errors';
 
 const ISSUES_SHOWN = 3;

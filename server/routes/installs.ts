@@ -1,6 +1,6 @@
 import { Router } from 'express';
 
-import { refreshRequestSchema } from '../../src/domain/api';
+import { refreshRequestSchema } from '../../src/domain/api/api';
 import type { Backend } from '../backend';
 import { jsonBody } from '../middleware/jsonBody';
 import { limitNewGroups } from '../middleware/rateLimits';

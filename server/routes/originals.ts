@@ -2,7 +2,7 @@ import { Router } from 'express';
 import { basename, dirname } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
-import { catalogueQuerySchema } from '../../src/domain/api';
+import { catalogueQuerySchema } from '../../src/domain/api/api';
 import type { Backend } from '../backend';
 
 const LONGEST_WAIT_SEC = 60;

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 
-import { joinRequestSchema } from '../../src/domain/api';
+import { joinRequestSchema } from '../../src/domain/api/api';
 import type { Backend } from '../backend';
 import { jsonBody } from '../middleware/jsonBody';
 import { limitNewGroups, limitPairingGuesses } from '../middleware/rateLimits';

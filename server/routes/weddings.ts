@@ -2,8 +2,8 @@ import compression from 'compression';
 import { Router } from 'express';
 import { z } from 'zod';
 
-import { changesQuerySchema, putQuerySchema } from '../../src/domain/api';
-import { idSchema } from '../../src/domain/schemas';
+import { changesQuerySchema, putQuerySchema } from '../../src/domain/api/api';
+import { idSchema } from '../../src/domain/wedding/schemas';
 import type { Backend } from '../backend';
 import { ApiError } from '../errors';
 import { jsonBody } from '../middleware/jsonBody';

@@ -1,4 +1,4 @@
-import type { Changes, Revisions } from '../../src/domain/api';
+import type { Changes, Revisions } from '../../src/domain/api/api';
 import type { Database } from '../database/tables';
 import { unknownInstall } from './groups';
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import type { Wedding } from '../../src/domain/schemas';
+import type { Wedding } from '../../src/domain/wedding/schemas';
 import type { Database } from '../database/tables';
 import { mergeDocuments, toDocument } from './documents';
 import type { Group } from './groups';

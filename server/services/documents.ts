@@ -1,12 +1,12 @@
 // A wedding is stored as it was sent. A field that format 1 lacks stays absent rather than taking its default, so
 // that a device which has not updated cannot be taken to have reset it.
-import { LIMITS } from '../../src/domain/limits';
-import { lastWritten, mergeWeddings } from '../../src/domain/merge';
-import { allRecords, indexById } from '../../src/domain/records';
-import { weddingSchema, type Wedding } from '../../src/domain/schemas';
-import type { WeddingRecord } from '../../src/domain/stamps';
-import { ADDED_FIELDS, mapRecords } from '../../src/domain/syncCopies';
-import { findPassedLimit } from '../../src/domain/weddingLimits';
+import { LIMITS } from '../../src/domain/wedding/limits';
+import { lastWritten, mergeWeddings } from '../../src/domain/merge/merge';
+import { allRecords, indexById } from '../../src/domain/wedding/records';
+import { weddingSchema, type Wedding } from '../../src/domain/wedding/schemas';
+import type { WeddingRecord } from '../../src/domain/merge/stamps';
+import { ADDED_FIELDS, mapRecords } from '../../src/domain/merge/syncCopies';
+import { findPassedLimit } from '../../src/domain/wedding/weddingLimits';
 import { ApiError, megabytes } from '../errors';
 
 const ADDED = Object.keys(ADDED_FIELDS);

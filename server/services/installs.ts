@@ -1,6 +1,6 @@
 import { createHash, randomUUID, type KeyObject } from 'node:crypto';
 
-import type { Tokens } from '../../src/domain/api';
+import type { Tokens } from '../../src/domain/api/api';
 import type { Database } from '../database/tables';
 import { createGroup, unknownInstall } from './groups';
 import { randomSecret, signToken } from './tokens';

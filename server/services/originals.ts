@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 
 import { version } from '../../package.json';
-import type { CatalogueRecord } from '../../src/domain/api';
+import type { CatalogueRecord } from '../../src/domain/api/api';
 import type { Database } from '../database/tables';
 import { ApiError } from '../errors';
 import type { Score } from '../originals/catalogue';

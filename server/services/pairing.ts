@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { PAIRING_CODE, type PairingCode, type SyncGroup } from '../../src/domain/api';
+import { PAIRING_CODE, type PairingCode, type SyncGroup } from '../../src/domain/api/api';
 import type { Database } from '../database/tables';
 import { ApiError } from '../errors';
 import { copyWeddings, reportAllAsChanged } from './copyWeddings';

@@ -3,7 +3,7 @@ import { statSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 
-import { LIMITS } from '../../src/domain/limits';
+import { LIMITS } from '../../src/domain/wedding/limits';
 import type { Database } from '../database/tables';
 import { megabytes, messageOf } from '../errors';
 import type { TrackDetails } from './originals';

@@ -1,6 +1,6 @@
-import type { WeddingUpdate } from '../../src/domain/api';
-import type { Wedding } from '../../src/domain/schemas';
-import { changedIds, partOf } from '../../src/domain/syncCopies';
+import type { WeddingUpdate } from '../../src/domain/api/api';
+import type { Wedding } from '../../src/domain/wedding/schemas';
+import { changedIds, partOf } from '../../src/domain/merge/syncCopies';
 import type { Database } from '../database/tables';
 import { ApiError } from '../errors';
 import { mergeDocuments, toDocument } from './documents';

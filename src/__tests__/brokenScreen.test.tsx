@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import * as clockTime from '../domain/clockTime';
+import * as clockTime from '../domain/text/clockTime';
 import { navigationRef } from '../navigation/navigationRef';
 import * as crashReports from '../shared/services/crash-reports';
 import { fileSource } from '../music/track-audio/fileSource';

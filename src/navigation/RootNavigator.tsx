@@ -11,7 +11,7 @@ import { commonText } from '../i18n/common';
 import { ToastHost } from '../shared/components';
 import { colors } from '../shared/constants';
 import { useLayers } from '../shared/hooks/useLayer';
-import { useIsLive } from '../stores/live/liveGate';
+import { useIsLive } from '../stores/liveGate';
 import { useSettings } from '../stores/persistence/settingsStore';
 import { getWeddings } from '../stores/weddings/weddingsStore';
 import { guardScreen } from './guardScreen';

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { brokenScreenText as text } from '../i18n/brokenScreen';
 import { Button, EmptyState, ErrorBoundary, Screen } from '../shared/components';
-import { useIsLive } from '../stores/live/liveGate';
+import { useIsLive } from '../stores/liveGate';
 
 function BrokenScreen({ onRetry }: { onRetry: () => void }): ReactElement {
   const isLive = useIsLive();

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useLayers } from '../shared/hooks/useLayer';
-import { useIsLive } from '../stores/live/liveGate';
+import { useIsLive } from '../stores/liveGate';
 import { navigationRef } from './navigationRef';
 
 /** What Back would do now: close the topmost sheet or dialog, or else the screen. */

@@ -1,5 +1,5 @@
-import { LIMITS } from '../domain/limits';
-import type { TrackRef } from '../domain/schemas';
+import { LIMITS } from '../domain/wedding/limits';
+import type { TrackRef } from '../domain/wedding/schemas';
 import { planMoment } from './plan';
 import type { PlayableMoment } from './plan';
 import { placeIn } from './route';

@@ -1,4 +1,4 @@
-import { amplitudeOf } from '../domain/gain';
+import { amplitudeOf } from '../domain/audio/gain';
 import { fadeLevel, unit } from './plan';
 import type { Voice } from './voice';
 

@@ -1,4 +1,4 @@
-import type { Moment, Wedding } from '../domain/schemas';
+import type { Moment, Wedding } from '../domain/wedding/schemas';
 import { beforeEnding, placeAt } from './excerpts';
 import type { Latency } from './latency';
 import type { ConfirmedControl, Control, Phase } from './liveControls';

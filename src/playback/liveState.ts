@@ -1,4 +1,4 @@
-import type { Moment } from '../domain/schemas';
+import type { Moment } from '../domain/wedding/schemas';
 import { CONTROLS, REHEARSAL_CONTROLS } from './liveControls';
 import type { ConfirmedControl, Control, Phase } from './liveControls';
 

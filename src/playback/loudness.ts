@@ -1,5 +1,5 @@
-import { amplitudeOf, heardGainDb } from '../domain/gain';
-import type { Moment, TrackRef } from '../domain/schemas';
+import { amplitudeOf, heardGainDb } from '../domain/audio/gain';
+import type { Moment, TrackRef } from '../domain/wedding/schemas';
 
 const LARGEST_MATCH_DB = 9;
 

@@ -1,4 +1,4 @@
-import type { TrackRef } from '../domain/schemas';
+import type { TrackRef } from '../domain/wedding/schemas';
 import { Fader, type FadeOut } from './fader';
 import { hasMoreToPlay, isJoinDue, isOver, isStandbyDue, needsFineTicks } from './joinTiming';
 import type { Latency } from './latency';

@@ -1,4 +1,4 @@
-import type { TrackRef } from '../domain/schemas';
+import type { TrackRef } from '../domain/wedding/schemas';
 
 /** One track, loaded at a position and played once from there. It is silent until given a level. */
 export interface Deck {

@@ -1,4 +1,4 @@
-import type { Moment, TrackRef } from '../domain/schemas';
+import type { Moment, TrackRef } from '../domain/wedding/schemas';
 import { volumeOf, type MomentLevels } from './loudness';
 import { isSpacer, sectionOf, type Section, type SectionStart } from './section';
 

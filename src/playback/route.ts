@@ -1,4 +1,4 @@
-import type { TrackRef } from '../domain/schemas';
+import type { TrackRef } from '../domain/wedding/schemas';
 import { OPENING, passAfter, planPass, repeating } from './plan';
 import type { Pass, PassEntry, PlayableMoment } from './plan';
 

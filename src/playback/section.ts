@@ -1,5 +1,5 @@
-import { LIMITS } from '../domain/limits';
-import type { TrackRef } from '../domain/schemas';
+import { LIMITS } from '../domain/wedding/limits';
+import type { TrackRef } from '../domain/wedding/schemas';
 
 /** The part of a file that one pass plays. */
 export interface Section {

@@ -8,7 +8,7 @@ import { loadEntitlement, watchEntitlement } from './billing/entitlementStore';
 import { recheckReadiness, watchReadiness } from './music/readiness';
 import { checkReminders, watchReminders } from './reminders/reminderChecks';
 import { watchReminderTaps } from './reminders/reminderTaps';
-import { useIsLive } from './live/liveGate';
+import { useIsLive } from './liveGate';
 import { reopenLive } from './live/liveStore';
 import { loadSavedLive } from './live/savedLive';
 import { loadSettings } from './persistence/settingsStore';

@@ -1,7 +1,7 @@
 import request from 'supertest';
 
-import { changesSchema, pairingCodeSchema, tokensSchema, type Changes } from '../../../src/domain/api';
-import type { Wedding } from '../../../src/domain/schemas';
+import { changesSchema, pairingCodeSchema, tokensSchema, type Changes } from '../../../src/domain/api/api';
+import type { Wedding } from '../../../src/domain/wedding/schemas';
 
 /** One install, calling the API as the app does. */
 export class Device {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Moment, Wedding } from '../../../src/domain/schemas';
+import type { Moment, Wedding } from '../../../src/domain/wedding/schemas';
 
 // These are in format 1, as the first release sends them.
 

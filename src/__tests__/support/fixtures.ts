@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { newMoment, newTrack, newWedding } from '../../domain/records';
-import type { Moment, TrackRef, Wedding } from '../../domain/schemas';
-import { stampChanges } from '../../domain/stamps';
+import { newMoment, newTrack, newWedding } from '../../domain/wedding/records';
+import type { Moment, TrackRef, Wedding } from '../../domain/wedding/schemas';
+import { stampChanges } from '../../domain/merge/stamps';
 import { seededPathOf } from './seededAudio';
 
 export function aTrack(fields: Partial<TrackRef> = {}): TrackRef {

@@ -1,5 +1,5 @@
-import { allTracks } from '../../domain/records';
-import type { Moment } from '../../domain/schemas';
+import { allTracks } from '../../domain/wedding/records';
+import type { Moment } from '../../domain/wedding/schemas';
 import { Latency } from '../../playback/latency';
 import type { Control } from '../../playback/liveControls';
 import { startingAt, type Bookmark } from '../../playback/liveHistory';

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { allTracks } from '../../domain/records';
+import { allTracks } from '../../domain/wedding/records';
 
 /** Where a fixture's track keeps its audio. */
 export const seededPathOf = (title: string) => `audio/${createHash('md5').update(title).digest('hex')}.wav`;

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { wavTone } from '../../../e2e/support/tones';
-import { allTracks } from '../../domain/records';
+import { allTracks } from '../../domain/wedding/records';
 import { localFiles } from '../../shared/services/files/localFileStore';
 import { getWeddings } from '../../stores/weddings/weddingsStore';
 import { aMoment, aWedding } from './fixtures';

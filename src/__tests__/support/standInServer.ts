@@ -1,9 +1,9 @@
 import { gunzipSync } from 'node:zlib';
 import { idsChangedSince, withWrite } from '../../../server/services/history';
-import { API_ERROR_STATUS } from '../../domain/api';
-import { mergeWeddings } from '../../domain/merge';
-import { weddingSchema } from '../../domain/schemas';
-import { changedIds, partOf } from '../../domain/syncCopies';
+import { API_ERROR_STATUS } from '../../domain/api/api';
+import { mergeWeddings } from '../../domain/merge/merge';
+import { weddingSchema } from '../../domain/wedding/schemas';
+import { changedIds, partOf } from '../../domain/merge/syncCopies';
 
 const ADDRESS = 'https://stand-in.invalid';
 

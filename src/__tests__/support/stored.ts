@@ -1,5 +1,5 @@
-import type { Wedding } from '../../domain/schemas';
-import { encodeEnvelope } from '../../domain/storedFormat';
+import type { Wedding } from '../../domain/wedding/schemas';
+import { encodeEnvelope } from '../../domain/formats/storedFormat';
 
 const envelope = (data: unknown) => JSON.parse(encodeEnvelope(data));
 

@@ -1,6 +1,6 @@
 import { backupsText } from '../../i18n/backups';
 import { storageText as text } from '../../i18n/storage';
-import { removeBackups } from '../../stores/backups/backupFiles';
+import { removeBackups } from '../../stores/persistence/backupFiles';
 import { removeMusic, type Music, type StorageUse, type WeddingUse } from '../../stores/backups/storageUse';
 
 export interface Removal {

@@ -1,4 +1,4 @@
-import { LIMITS } from '../../domain/limits';
+import { LIMITS } from '../../domain/wedding/limits';
 import { syncText } from '../../i18n/sync';
 import { failureCodeOf } from '../../shared/services/api';
 import type { SyncProblem } from '../../stores/sync/syncState';

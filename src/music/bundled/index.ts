@@ -1,4 +1,4 @@
-import type { Sound } from '../../domain/sound';
+import type { Sound } from '../../domain/audio/sound';
 import { files, type OpenedUri } from '../../shared/services/files';
 import { bundledUri } from './bundledUri';
 import { BUNDLED_IDS, BUNDLED_TRACKS, type BundledId } from './tracks';

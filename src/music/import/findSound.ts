@@ -1,4 +1,4 @@
-import type { Sound } from '../../domain/sound';
+import type { Sound } from '../../domain/audio/sound';
 
 /** A recording's course, in even hops. */
 export interface Levels {

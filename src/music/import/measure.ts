@@ -1,5 +1,5 @@
-import { LIMITS } from '../../domain/limits';
-import type { Sound } from '../../domain/sound';
+import { LIMITS } from '../../domain/wedding/limits';
+import type { Sound } from '../../domain/audio/sound';
 import type { AudioStream, Samples } from './formats/types';
 import { Meter } from './meter';
 import { inSteps, type Checkpoint } from './pacing';

@@ -1,5 +1,5 @@
-import { amplitudeOf } from '../../domain/gain';
-import type { Sound } from '../../domain/sound';
+import { amplitudeOf } from '../../domain/audio/gain';
+import type { Sound } from '../../domain/audio/sound';
 import { findSound } from './findSound';
 import type { Samples } from './formats/types';
 import { peakBetween, powerBetween, weightingAt, type Weighting } from './sampleLoops';

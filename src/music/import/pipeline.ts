@@ -1,4 +1,4 @@
-import { LIMITS } from '../../domain/limits';
+import { LIMITS } from '../../domain/wedding/limits';
 import { files, isStorageFull, type ByteSource } from '../../shared/services/files';
 import { contentHash } from './contentHash';
 import { guessExtension, openAudio } from './formats/openAudio';

@@ -1,6 +1,6 @@
-import { heardGainDb, playerVolume } from '../../domain/gain';
-import type { TrackRef } from '../../domain/schemas';
-import type { Sound } from '../../domain/sound';
+import { heardGainDb, playerVolume } from '../../domain/audio/gain';
+import type { TrackRef } from '../../domain/wedding/schemas';
+import type { Sound } from '../../domain/audio/sound';
 import { files, type OpenedUri } from '../../shared/services/files';
 import { openMp3Cut } from './copies/mp3Cut';
 import { companionsOf, readAudioRecord } from './storedAudio';

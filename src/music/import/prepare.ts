@@ -1,4 +1,4 @@
-import { normalisationGainDb, peakDbfsOf } from '../../domain/gain';
+import { normalisationGainDb, peakDbfsOf } from '../../domain/audio/gain';
 import { files } from '../../shared/services/files';
 import { planPlayback } from './copies/planPlayback';
 import type { AudioStream } from './formats/types';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { soundSchema } from '../../domain/sound';
+import { soundSchema } from '../../domain/audio/sound';
 import { files } from '../../shared/services/files';
 
 export const AUDIO_FOLDER = 'audio';

@@ -1,4 +1,4 @@
-import type { TrackRef } from '../../domain/schemas';
+import type { TrackRef } from '../../domain/wedding/schemas';
 import type { OutsideFile } from '../../shared/services/files';
 
 /** A picked, downloaded or bundled file, under the name that its user knows it by. */

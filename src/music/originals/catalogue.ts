@@ -1,5 +1,5 @@
-import { catalogueSchema, type CatalogueRecord } from '../../domain/api';
-import { decodeEnvelope, encodeEnvelope } from '../../domain/storedFormat';
+import { catalogueSchema, type CatalogueRecord } from '../../domain/api/api';
+import { decodeEnvelope, encodeEnvelope } from '../../domain/formats/storedFormat';
 import { api } from '../../shared/services/api';
 import { files } from '../../shared/services/files';
 

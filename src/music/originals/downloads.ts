@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { catalogueRecordSchema, type CatalogueRecord } from '../../domain/api';
-import { soundSchema } from '../../domain/sound';
-import { decodeEnvelope, encodeEnvelope } from '../../domain/storedFormat';
+import { catalogueRecordSchema, type CatalogueRecord } from '../../domain/api/api';
+import { soundSchema } from '../../domain/audio/sound';
+import { decodeEnvelope, encodeEnvelope } from '../../domain/formats/storedFormat';
 import { holdingStoredAudio, importAudioFile } from '../import';
 import { files } from '../../shared/services/files';
 import { fetchServed } from './serverAudio';

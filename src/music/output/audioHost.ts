@@ -1,5 +1,5 @@
 import type { AudioPlayer, AudioPlayerOptions, AudioSource, AudioMode, AudioStatus } from 'expo-audio';
-import type { TrackRef } from '../../domain/schemas';
+import type { TrackRef } from '../../domain/wedding/schemas';
 import type { AudioOutput } from '../../playback/output';
 
 export interface OpenedAudio {

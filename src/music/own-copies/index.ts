@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { audioKey, type AudioAddress } from '../../domain/replaceAudio';
-import { decodeEnvelope, encodeEnvelope } from '../../domain/storedFormat';
+import { audioKey, type AudioAddress } from '../../domain/audio/replaceAudio';
+import { decodeEnvelope, encodeEnvelope } from '../../domain/formats/storedFormat';
 import { files } from '../../shared/services/files';
 
 const FOLDER = 'own-copies';

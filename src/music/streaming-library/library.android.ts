@@ -8,8 +8,8 @@ import {
   type AssetMetadata,
 } from 'expo-media-library';
 import { Linking } from 'react-native';
-import { LIMITS } from '../../domain/limits';
-import { matchesSearch } from '../../domain/text';
+import { LIMITS } from '../../domain/wedding/limits';
+import { matchesSearch } from '../../domain/text/text';
 import { trackNames } from '../import/names';
 import type { LibraryTrack, StreamingLibrary } from './types';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { decodeEnvelope, encodeEnvelope } from '../../domain/storedFormat';
-import { matchesSearch } from '../../domain/text';
+import { decodeEnvelope, encodeEnvelope } from '../../domain/formats/storedFormat';
+import { matchesSearch } from '../../domain/text/text';
 import { BUNDLED_IDS, BUNDLED_TRACKS, BundledCopies, type BundledId } from '../bundled';
 import { keyValue } from '../../shared/services/key-value';
 import type { AuthorisationStatus, LibraryTrack, StreamingLibrary } from './types';

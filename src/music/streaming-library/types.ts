@@ -1,4 +1,4 @@
-import type { OfflineState, TrackRef } from '../../domain/schemas';
+import type { OfflineState, TrackRef } from '../../domain/wedding/schemas';
 import type { OpenedUri } from '../../shared/services/files';
 
 export type AuthorisationStatus = 'undetermined' | 'granted' | 'denied';

@@ -1,6 +1,6 @@
-import type { AudioAddress } from '../../domain/replaceAudio';
-import type { OfflineState, TrackRef } from '../../domain/schemas';
-import type { Sound } from '../../domain/sound';
+import type { AudioAddress } from '../../domain/audio/replaceAudio';
+import type { OfflineState, TrackRef } from '../../domain/wedding/schemas';
+import type { Sound } from '../../domain/audio/sound';
 import { bundledSound, bundledWaveform } from '../bundled';
 import { readStoredSound, readStoredWaveform, removeStoredAudioExcept, type PlayableAudio } from '../import';
 import { withOwnCopy } from '../own-copies';

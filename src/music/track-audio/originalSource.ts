@@ -1,4 +1,4 @@
-import { playerVolume } from '../../domain/gain';
+import { playerVolume } from '../../domain/audio/gain';
 import { checkStoredAudio, openStoredAudio } from '../import';
 import { demoAudio } from '../bundled';
 import { auditionUrlOf, listDownloads, readDownload } from '../originals';

@@ -1,4 +1,4 @@
-import { playerVolume } from '../../domain/gain';
+import { playerVolume } from '../../domain/audio/gain';
 import type { OpenedAudio } from '../output/audioHost';
 import { streamingLibrary } from '../streaming-library';
 import type { TrackSource } from './types';

@@ -1,4 +1,4 @@
-import type { OfflineState, TrackRef } from '../../domain/schemas';
+import type { OfflineState, TrackRef } from '../../domain/wedding/schemas';
 import type { PlayableAudio } from '../import';
 
 /** How the tracks of one source reach the player. */

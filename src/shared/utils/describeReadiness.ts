@@ -1,4 +1,4 @@
-import type { ReadinessProblem } from '../../domain/readiness';
+import type { ReadinessProblem } from '../../domain/wedding/readiness';
 import { rulesText } from '../../i18n/rules';
 
 export const describeReadinessProblem = (problem: ReadinessProblem): string =>

@@ -1,5 +1,5 @@
-import { openIssues, type IssueKind, type Outlook } from '../../domain/attention';
-import type { PlannedReminder } from '../../domain/reminders';
+import { openIssues, type IssueKind, type Outlook } from '../../domain/reminders/attention';
+import type { PlannedReminder } from '../../domain/reminders/reminders';
 import { remindersText as text } from '../../i18n/reminders';
 import { rulesText } from '../../i18n/rules';
 import type { ReminderWords } from '../services/reminders';

@@ -1,9 +1,9 @@
-import { formatClock } from '../../domain/clockTime';
-import type { EditProblem } from '../../domain/editRules';
-import { gainKind } from '../../domain/gain';
-import { FADE_IN_SEC, FADE_OUT_SEC, LIMITS } from '../../domain/limits';
-import type { TrackRef } from '../../domain/schemas';
-import { trimmedMs } from '../../domain/trims';
+import { formatClock } from '../../domain/text/clockTime';
+import type { EditProblem } from '../../domain/wedding/editRules';
+import { gainKind } from '../../domain/audio/gain';
+import { FADE_IN_SEC, FADE_OUT_SEC, LIMITS } from '../../domain/wedding/limits';
+import type { TrackRef } from '../../domain/wedding/schemas';
+import { trimmedMs } from '../../domain/wedding/trims';
 import { rulesText } from '../../i18n/rules';
 
 export const describeGain = (track: Pick<TrackRef, 'peakDbfs' | 'gainDb'>): string =>

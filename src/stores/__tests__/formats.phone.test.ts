@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { decodeBackup } from '../../domain/backups';
-import { readIndex } from '../backups/backupFiles';
+import { decodeBackup } from '../../domain/backups/backups';
+import { readIndex } from '../persistence/backupFiles';
 import { findLatestBackup } from '../backups/restore';
 import { useEntitlement } from '../billing/entitlementStore';
 import { useSettings } from '../persistence/settingsStore';

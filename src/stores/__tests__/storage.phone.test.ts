@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { aMoment, aTrack, aWedding } from '../../__tests__/support/fixtures';
-import { addMoments, updateWedding } from '../../domain/changes';
-import { stampChanges } from '../../domain/stamps';
-import { encodeEnvelope } from '../../domain/storedFormat';
+import { addMoments, updateWedding } from '../../domain/wedding/changes';
+import { stampChanges } from '../../domain/merge/stamps';
+import { encodeEnvelope } from '../../domain/formats/storedFormat';
 import { localFiles } from '../../shared/services/files/localFileStore';
 import { deleteWedding } from '../weddings/deletions';
 import { updateSettings, useSettings } from '../persistence/settingsStore';

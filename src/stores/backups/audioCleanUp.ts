@@ -1,14 +1,14 @@
-import { audioOf } from '../../domain/backupIndex';
-import { allTracks } from '../../domain/records';
+import { audioOf } from '../../domain/backups/backupIndex';
+import { allTracks } from '../../domain/wedding/records';
 import { files } from '../../shared/services/files';
 import { tabs } from '../../shared/services/tabs';
 import { removeAudioExcept } from '../../music/track-audio';
-import { useIsLive, whenNotLive } from '../live/liveGate';
+import { useIsLive, whenNotLive } from '../liveGate';
 import { listSetAside } from '../persistence/storage';
 import { useStorageHealth } from '../persistence/storageHealth';
 import { getWeddings } from '../weddings/weddingsStore';
 import { saveNow } from '../persistence/writeQueue';
-import { listBackedUpWeddings, readIndex } from './backupFiles';
+import { listBackedUpWeddings, readIndex } from '../persistence/backupFiles';
 
 /** Where a wedding file's songs wait for import, one at a time. */
 export const UNPACKING_FOLDER = 'unpacking';

@@ -1,11 +1,11 @@
-import { restoredCopy } from '../../domain/backups';
-import type { Backup } from '../../domain/backups';
-import type { Wedding } from '../../domain/schemas';
+import { restoredCopy } from '../../domain/backups/backups';
+import type { Backup } from '../../domain/backups/backups';
+import type { Wedding } from '../../domain/wedding/schemas';
 import { backupsText } from '../../i18n/backups';
 import { newId } from '../../shared/utils/newId';
 import { updateSettings, useSettings } from '../persistence/settingsStore';
 import { getWedding, putWedding } from '../weddings/weddingsStore';
-import { readBackup, readIndex } from './backupFiles';
+import { readBackup, readIndex } from '../persistence/backupFiles';
 
 /** Adds a copy on every tier. Over the cap of one, the user chooses which wedding is editable. */
 export function restoreAsCopy(backup: Backup): Wedding {

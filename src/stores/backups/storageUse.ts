@@ -1,6 +1,6 @@
-import { audioOf } from '../../domain/backupIndex';
-import { allTracks } from '../../domain/records';
-import { audioKey, type AudioAddress } from '../../domain/replaceAudio';
+import { audioOf } from '../../domain/backups/backupIndex';
+import { allTracks } from '../../domain/wedding/records';
+import { audioKey, type AudioAddress } from '../../domain/audio/replaceAudio';
 import { listDownloads } from '../../music/originals';
 import { hashOf, measureStoredAudio, removeStoredAudio } from '../../music/stored-files';
 import { storedPathOf } from '../../music/track-audio';
@@ -9,7 +9,7 @@ import { refreshDeviceQueries } from '../music/useDeviceQuery';
 import { useStorageHealth } from '../persistence/storageHealth';
 import { saveNow } from '../persistence/writeQueue';
 import { getWedding, getWeddings, weddingIdOf } from '../weddings/weddingsStore';
-import { listBackedUpWeddings, measureBackups, readIndex } from './backupFiles';
+import { listBackedUpWeddings, measureBackups, readIndex } from '../persistence/backupFiles';
 
 export interface Music {
   hashes: string[];

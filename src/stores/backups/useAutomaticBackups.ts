@@ -3,14 +3,14 @@ import pLimit from 'p-limit';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
-import { hasSameContent } from '../../domain/backups';
-import type { Wedding } from '../../domain/schemas';
-import { latestStamp } from '../../domain/stamps';
+import { hasSameContent } from '../../domain/backups/backups';
+import type { Wedding } from '../../domain/wedding/schemas';
+import { latestStamp } from '../../domain/merge/stamps';
 import { reportFailure } from '../../shared/services/crash-reports';
-import { whenNotLive } from '../live/liveGate';
+import { whenNotLive } from '../liveGate';
 import { useStorageHealth } from '../persistence/storageHealth';
 import { getWedding, getWeddings, useWeddings } from '../weddings/weddingsStore';
-import { backUpWedding, readIndex } from './backupFiles';
+import { backUpWedding, readIndex } from '../persistence/backupFiles';
 
 const QUIET_MS = 60_000;
 

@@ -1,13 +1,13 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import { entitlementSchema } from '../../domain/schemas';
-import type { Entitlement, Tier } from '../../domain/schemas';
-import { FREE_ENTITLEMENT } from '../../domain/tiers';
+import { entitlementSchema } from '../../domain/wedding/schemas';
+import type { Entitlement, Tier } from '../../domain/wedding/schemas';
+import { FREE_ENTITLEMENT } from '../../domain/tiers/tiers';
 import { purchaseText } from '../../i18n/purchase';
 import { billing } from '../../shared/services/billing';
 import { showToast } from '../../shared/services/toast';
 import { onForeground } from '../../shared/utils/onForeground';
-import { whenNotLive } from '../live/liveGate';
+import { whenNotLive } from '../liveGate';
 import { persistStore } from '../persistence/storage';
 
 /** A longer timer would overflow 32 bits. */

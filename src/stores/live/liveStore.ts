@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { Wedding } from '../../domain/schemas';
+import type { Wedding } from '../../domain/wedding/schemas';
 import { audioLatency, audioOutput } from '../../music/output';
 import { startingAt } from '../../playback/liveHistory';
 import type { Bookmark } from '../../playback/liveHistory';
@@ -12,7 +12,7 @@ import { hideToast } from '../../shared/services/toast';
 import { stopPreview } from '../music/previewStore';
 import { useSettings } from '../persistence/settingsStore';
 import { getWedding } from '../weddings/weddingsStore';
-import { useIsLive } from './liveGate';
+import { useIsLive } from '../liveGate';
 import { claimLiveTab } from './liveTabs';
 import type { TabClaim } from './liveTabs';
 import { loadSavedLive, recentLive, resaveLive, savedBookmark, saveLive } from './savedLive';

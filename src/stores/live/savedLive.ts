@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { create } from 'zustand';
-import { idSchema } from '../../domain/schemas';
-import type { Wedding } from '../../domain/schemas';
+import { idSchema } from '../../domain/wedding/schemas';
+import type { Wedding } from '../../domain/wedding/schemas';
 import type { Bookmark } from '../../playback/liveHistory';
 import { nextWithMusic } from '../../playback/liveState';
 import { persistStore } from '../persistence/storage';

@@ -1,14 +1,14 @@
 import { create } from 'zustand';
-import { addTracks } from '../../domain/changes';
-import { inPlayingOrder } from '../../domain/fileOrder';
-import { newTrack } from '../../domain/records';
+import { addTracks } from '../../domain/wedding/changes';
+import { inPlayingOrder } from '../../domain/audio/fileOrder';
+import { newTrack } from '../../domain/wedding/records';
 import { addTracksText } from '../../i18n/addTracks';
 import { importAudioFile, readTrackPlace, type IncomingFile } from '../../music/import';
 import { files } from '../../shared/services/files';
 import { keepAwake } from '../../shared/services/keep-awake';
 import { showToast } from '../../shared/services/toast';
 import { newId } from '../../shared/utils/newId';
-import { whenNotLive } from '../live/liveGate';
+import { whenNotLive } from '../liveGate';
 import { editWedding } from '../weddings/weddingEdits';
 import { getWedding } from '../weddings/weddingsStore';
 import { outsideLive } from './outsideLive';

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import type { CatalogueRecord } from '../../domain/api';
-import { hasFullAccess } from '../../domain/tiers';
+import type { CatalogueRecord } from '../../domain/api/api';
+import { hasFullAccess } from '../../domain/tiers/tiers';
 import { api, failureCodeOf } from '../../shared/services/api';
 import { fetchCatalogue, listDownloads, NotServed, readCachedCatalogue } from '../../music/originals';
 import type { DownloadedAudio } from '../../music/originals';

@@ -1,4 +1,4 @@
-import { useIsLive, whenNotLive } from '../live/liveGate';
+import { useIsLive, whenNotLive } from '../liveGate';
 
 /** Runs heavy work that gives way to Live Mode at once and begins again after Exit. `stop` ends it for good. */
 export async function outsideLive<Result>(

@@ -8,7 +8,7 @@ import { audioLatency, audioOutput } from '../../music/output';
 import { reportFailure } from '../../shared/services/crash-reports';
 import { keepAwake } from '../../shared/services/keep-awake';
 import { showToast } from '../../shared/services/toast';
-import { useIsLive } from '../live/liveGate';
+import { useIsLive } from '../liveGate';
 
 /** Fine enough for a playhead, and far coarser than the engine's ticks. */
 const PLAYHEAD_STEP_MS = 250;

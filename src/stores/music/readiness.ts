@@ -1,11 +1,11 @@
-import { allTracks } from '../../domain/records';
-import { audioKey } from '../../domain/replaceAudio';
-import type { TrackRef } from '../../domain/schemas';
+import { allTracks } from '../../domain/wedding/records';
+import { audioKey } from '../../domain/audio/replaceAudio';
+import type { TrackRef } from '../../domain/wedding/schemas';
 import { reportFailure } from '../../shared/services/crash-reports';
 import { completeStoredAudio, listUnmeasuredAudio } from '../../music/import';
 import { checkTrackAudio, readTrackSound, storedPathOf } from '../../music/track-audio';
 import { onForeground } from '../../shared/utils/onForeground';
-import { whenNotLive } from '../live/liveGate';
+import { whenNotLive } from '../liveGate';
 import { useSettings } from '../persistence/settingsStore';
 import { getWedding, getWeddings, putWedding } from '../weddings/weddingsStore';
 import { outsideLive } from './outsideLive';

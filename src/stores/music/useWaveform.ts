@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { TrackRef } from '../../domain/schemas';
+import type { TrackRef } from '../../domain/wedding/schemas';
 import { readTrackWaveform } from '../../music/track-audio';
 
 const NO_BARS: number[] = [];

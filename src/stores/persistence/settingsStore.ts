@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import { settingsSchema } from '../../domain/schemas';
-import type { Settings } from '../../domain/schemas';
+import { settingsSchema } from '../../domain/wedding/schemas';
+import type { Settings } from '../../domain/wedding/schemas';
 import { persistStore } from './storage';
 
 export const useSettings = create<Settings>(() => ({

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type { StoreApi } from 'zustand';
-import { decodeEnvelope, encodeEnvelope } from '../../domain/storedFormat';
+import { decodeEnvelope, encodeEnvelope } from '../../domain/formats/storedFormat';
 import { files } from '../../shared/services/files';
 import { keyValue } from '../../shared/services/key-value';
 import { newId } from '../../shared/utils/newId';

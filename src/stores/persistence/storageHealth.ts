@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { Unreadable } from '../../domain/storedFormat';
+import type { Unreadable } from '../../domain/formats/storedFormat';
 
 interface StorageHealth {
   /** Why each key's contents could not be read. Such a key is never written to. */

@@ -1,14 +1,14 @@
 import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { planReminders } from '../../domain/reminders';
-import { withoutSpareCopies } from '../../domain/weddingInUse';
+import { planReminders } from '../../domain/reminders/reminders';
+import { withoutSpareCopies } from '../../domain/wedding/weddingInUse';
 import { reportFailure } from '../../shared/services/crash-reports';
 import { reminders, type Reminder, type ReminderPermission } from '../../shared/services/reminders';
 import { describeReminder } from '../../shared/utils/describeReminders';
 import { onForeground } from '../../shared/utils/onForeground';
 import { currentTier, useEntitlement } from '../billing/entitlementStore';
-import { whenNotLive } from '../live/liveGate';
+import { whenNotLive } from '../liveGate';
 import { useSettings } from '../persistence/settingsStore';
 import { getWeddings, useWeddings } from '../weddings/weddingsStore';
 

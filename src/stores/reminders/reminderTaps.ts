@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { reminders } from '../../shared/services/reminders';
-import { useIsLive, whenNotLive } from '../live/liveGate';
+import { useIsLive, whenNotLive } from '../liveGate';
 import { updateSettings } from '../persistence/settingsStore';
 import { getWedding } from '../weddings/weddingsStore';
 

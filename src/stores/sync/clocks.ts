@@ -1,4 +1,4 @@
-import { editTimeOf, type WeddingRecord } from '../../domain/stamps';
+import { editTimeOf, type WeddingRecord } from '../../domain/merge/stamps';
 
 /** A smaller difference may be the reply's time on the line. */
 const TRUSTED_WITHIN_MS = 5000;

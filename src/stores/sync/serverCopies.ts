@@ -1,6 +1,6 @@
 import type { z } from 'zod';
-import { weddingUpdateSchema } from '../../domain/api';
-import { decodeEnvelope, encodeEnvelope } from '../../domain/storedFormat';
+import { weddingUpdateSchema } from '../../domain/api/api';
+import { decodeEnvelope, encodeEnvelope } from '../../domain/formats/storedFormat';
 import { files } from '../../shared/services/files';
 
 const serverCopySchema = weddingUpdateSchema.pick({ revision: true, wedding: true });

@@ -1,4 +1,4 @@
-import type { SyncGroup } from '../../domain/api';
+import type { SyncGroup } from '../../domain/api/api';
 import { api, failureCodeOf } from '../../shared/services/api';
 import { stopTracking, useLedger } from './syncState';
 import { syncNow } from './watchSync';

@@ -1,7 +1,7 @@
-import type { Revisions } from '../../domain/api';
-import type { Wedding } from '../../domain/schemas';
-import { latestStamp } from '../../domain/stamps';
-import { isSynced } from '../../domain/syncCopies';
+import type { Revisions } from '../../domain/api/api';
+import type { Wedding } from '../../domain/wedding/schemas';
+import { latestStamp } from '../../domain/merge/stamps';
+import { isSynced } from '../../domain/merge/syncCopies';
 import { api, failureCodeOf } from '../../shared/services/api';
 import { useSettings } from '../persistence/settingsStore';
 import { getWedding, getWeddings } from '../weddings/weddingsStore';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { create } from 'zustand';
-import { idSchema, stampSchema } from '../../domain/schemas';
-import { hasFullAccess } from '../../domain/tiers';
+import { idSchema, stampSchema } from '../../domain/wedding/schemas';
+import { hasFullAccess } from '../../domain/tiers/tiers';
 import type { ApiFailureCode } from '../../shared/services/api';
 import { currentTier, useTier } from '../billing/entitlementStore';
 import { persistStore } from '../persistence/storage';

@@ -1,8 +1,8 @@
-import { mergeWeddings } from '../../domain/merge';
-import type { Wedding } from '../../domain/schemas';
-import { latestStamp, withTimes } from '../../domain/stamps';
-import { changedIds, isSynced, mapRecords, partOf, toShared } from '../../domain/syncCopies';
-import { findPassedLimit } from '../../domain/weddingLimits';
+import { mergeWeddings } from '../../domain/merge/merge';
+import type { Wedding } from '../../domain/wedding/schemas';
+import { latestStamp, withTimes } from '../../domain/merge/stamps';
+import { changedIds, isSynced, mapRecords, partOf, toShared } from '../../domain/merge/syncCopies';
+import { findPassedLimit } from '../../domain/wedding/weddingLimits';
 import { api, failureCodeOf, type ApiFailureCode } from '../../shared/services/api';
 import { saveNow } from '../persistence/writeQueue';
 import { getWedding } from '../weddings/weddingsStore';

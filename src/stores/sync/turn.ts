@@ -1,4 +1,4 @@
-import { whenNotLive } from '../live/liveGate';
+import { whenNotLive } from '../liveGate';
 import { isSyncActive } from './syncState';
 
 /** Awaited before each request and each change to a wedding. Rejects once the round should end. */

@@ -1,7 +1,7 @@
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
-import type { Wedding } from '../../domain/schemas';
-import { isSynced } from '../../domain/syncCopies';
+import type { Wedding } from '../../domain/wedding/schemas';
+import { isSynced } from '../../domain/merge/syncCopies';
 import { tabs } from '../../shared/services/tabs';
 import { onWeddingDeleted } from '../weddings/deletions';
 import { useEntitlement } from '../billing/entitlementStore';

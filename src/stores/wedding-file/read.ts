@@ -1,8 +1,14 @@
-import { LIMITS } from '../../domain/limits';
-import { allTracks } from '../../domain/records';
-import { audioKey } from '../../domain/replaceAudio';
-import type { Wedding } from '../../domain/schemas';
-import { decodeManifest, findManifest, leadsOutside, songFinder, type Song } from '../../domain/weddingFile';
+import { LIMITS } from '../../domain/wedding/limits';
+import { allTracks } from '../../domain/wedding/records';
+import { audioKey } from '../../domain/audio/replaceAudio';
+import type { Wedding } from '../../domain/wedding/schemas';
+import {
+  decodeManifest,
+  findManifest,
+  leadsOutside,
+  songFinder,
+  type Song,
+} from '../../domain/formats/weddingFile';
 import { weddingFileText } from '../../i18n/weddingFile';
 import { decodeText } from '../../shared/services/documents';
 import { files, joinBytes, type OutsideFile } from '../../shared/services/files';

@@ -1,8 +1,8 @@
-import { allTracks } from '../../domain/records';
-import { audioKey } from '../../domain/replaceAudio';
-import type { TrackRef, Wedding } from '../../domain/schemas';
-import { toShared } from '../../domain/syncCopies';
-import { encodeManifest, MANIFEST_NAME, type Song } from '../../domain/weddingFile';
+import { allTracks } from '../../domain/wedding/records';
+import { audioKey } from '../../domain/audio/replaceAudio';
+import type { TrackRef, Wedding } from '../../domain/wedding/schemas';
+import { toShared } from '../../domain/merge/syncCopies';
+import { encodeManifest, MANIFEST_NAME, type Song } from '../../domain/formats/weddingFile';
 import { weddingFileText as text } from '../../i18n/weddingFile';
 import { demoAudio } from '../../music/bundled';
 import { checkStoredAudio } from '../../music/import';

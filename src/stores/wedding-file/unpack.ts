@@ -1,7 +1,7 @@
-import { allTracks } from '../../domain/records';
-import { audioKey } from '../../domain/replaceAudio';
-import { isSameLength } from '../../domain/sameSong';
-import type { TrackRef } from '../../domain/schemas';
+import { allTracks } from '../../domain/wedding/records';
+import { audioKey } from '../../domain/audio/replaceAudio';
+import { isSameLength } from '../../domain/audio/sameSong';
+import type { TrackRef } from '../../domain/wedding/schemas';
 import { checkStoredAudio, ImportError } from '../../music/import';
 import { createCheckpoint, stageOf, type Checkpoint, type ImportOptions } from '../../music/import/pacing';
 import { hashOf } from '../../music/stored-files';

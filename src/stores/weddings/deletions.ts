@@ -1,10 +1,10 @@
-import { hasSameContent } from '../../domain/backups';
-import type { BackupTrigger } from '../../domain/backups';
-import { removeMoment } from '../../domain/changes';
-import type { Wedding } from '../../domain/schemas';
+import { hasSameContent } from '../../domain/backups/backups';
+import type { BackupTrigger } from '../../domain/backups/backups';
+import { removeMoment } from '../../domain/wedding/changes';
+import type { Wedding } from '../../domain/wedding/schemas';
 import { backupsText } from '../../i18n/backups';
 import { rulesText } from '../../i18n/rules';
-import { backUpWedding } from '../backups/backupFiles';
+import { backUpWedding } from '../persistence/backupFiles';
 import { checkEdit, editWedding } from './weddingEdits';
 import type { EditResult } from './weddingEdits';
 import { dropWedding, getWedding } from './weddingsStore';

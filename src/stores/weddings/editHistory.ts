@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import { summariseEdit, type EditSummary } from '../../domain/editSummary';
-import type { Edit, Successors } from '../../domain/undo';
+import { summariseEdit, type EditSummary } from '../../domain/undo/editSummary';
+import type { Edit, Successors } from '../../domain/undo/undo';
 
 const MOST_STEPS = 200;
 

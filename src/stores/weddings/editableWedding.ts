@@ -1,6 +1,6 @@
-import { calendarDay } from '../../domain/attention';
-import { ownWeddings } from '../../domain/tiers';
-import { weddingInUse } from '../../domain/weddingInUse';
+import { calendarDay } from '../../domain/reminders/attention';
+import { ownWeddings } from '../../domain/tiers/tiers';
+import { weddingInUse } from '../../domain/wedding/weddingInUse';
 import { currentTier, useEntitlement } from '../billing/entitlementStore';
 import { updateSettings, useSettings } from '../persistence/settingsStore';
 import { getWeddings, useWeddings } from './weddingsStore';

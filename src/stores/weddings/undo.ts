@@ -1,6 +1,6 @@
-import type { EditSummary } from '../../domain/editSummary';
-import type { Wedding } from '../../domain/schemas';
-import { revertEdit } from '../../domain/undo';
+import type { EditSummary } from '../../domain/undo/editSummary';
+import type { Wedding } from '../../domain/wedding/schemas';
+import { revertEdit } from '../../domain/undo/undo';
 import { undoText as text } from '../../i18n/undo';
 import { showToast } from '../../shared/services/toast';
 import { newId } from '../../shared/utils/newId';

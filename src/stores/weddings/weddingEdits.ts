@@ -1,9 +1,9 @@
-import type { WeddingChange } from '../../domain/changes';
-import { findEditProblem } from '../../domain/editRules';
-import { newWedding } from '../../domain/records';
-import type { Moment, Wedding } from '../../domain/schemas';
-import { stampChanges } from '../../domain/stamps';
-import { canAddWedding, canEditWedding } from '../../domain/tiers';
+import type { WeddingChange } from '../../domain/wedding/changes';
+import { findEditProblem } from '../../domain/wedding/editRules';
+import { newWedding } from '../../domain/wedding/records';
+import type { Moment, Wedding } from '../../domain/wedding/schemas';
+import { stampChanges } from '../../domain/merge/stamps';
+import { canAddWedding, canEditWedding } from '../../domain/tiers/tiers';
 import { rulesText } from '../../i18n/rules';
 import { describeEditProblem } from '../../shared/utils/describeRules';
 import { newId } from '../../shared/utils/newId';

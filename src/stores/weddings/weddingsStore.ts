@@ -1,9 +1,9 @@
 import { create } from 'zustand';
-import { hasSameContent } from '../../domain/backups';
-import { mergeWeddings } from '../../domain/merge';
-import { weddingSchema } from '../../domain/schemas';
-import type { Moment, Wedding } from '../../domain/schemas';
-import { encodeEnvelope } from '../../domain/storedFormat';
+import { hasSameContent } from '../../domain/backups/backups';
+import { mergeWeddings } from '../../domain/merge/merge';
+import { weddingSchema } from '../../domain/wedding/schemas';
+import type { Moment, Wedding } from '../../domain/wedding/schemas';
+import { encodeEnvelope } from '../../domain/formats/storedFormat';
 import { keyValue } from '../../shared/services/key-value';
 import { tabs } from '../../shared/services/tabs';
 import { useSettings } from '../persistence/settingsStore';

@@ -5,9 +5,9 @@ import { mp3Tone, wavTone } from '../../../../e2e/support/tones';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { buttonNames, press, renderApp, typeInto } from '../../../__tests__/support/renderApp';
 import { storedApp } from '../../../__tests__/support/stored';
-import { removeMoment } from '../../../domain/changes';
+import { removeMoment } from '../../../domain/wedding/changes';
 import { localFiles } from '../../../shared/services/files/localFileStore';
-import { useIsLive } from '../../../stores/live/liveGate';
+import { useIsLive } from '../../../stores/liveGate';
 import { editWedding } from '../../../stores/weddings/weddingEdits';
 import { getWeddings } from '../../../stores/weddings/weddingsStore';
 

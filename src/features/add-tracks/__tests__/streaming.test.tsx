@@ -11,7 +11,7 @@ import { audioDevice } from '../../../__tests__/support/audioDevice';
 import { phoneMedia } from '../../../__tests__/support/mediaLibrary';
 import { buttonNames, press, relaunchApp, typeInto } from '../../../__tests__/support/renderApp';
 import { pass } from '../../../__tests__/support/tiers';
-import { amplitudeOf } from '../../../domain/gain';
+import { amplitudeOf } from '../../../domain/audio/gain';
 
 jest.useFakeTimers();
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { matchesSearch } from '../../../domain/text';
+import { matchesSearch } from '../../../domain/text/text';
 import { addTracksText } from '../../../i18n/addTracks';
 import { sourcesText } from '../../../i18n/sources';
 import { pickAudioFiles } from '../../../music/import';

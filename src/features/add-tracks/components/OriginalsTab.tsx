@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import type { CatalogueRecord } from '../../../domain/api';
-import { indexById } from '../../../domain/records';
+import type { CatalogueRecord } from '../../../domain/api/api';
+import { indexById } from '../../../domain/wedding/records';
 import { occasionsText } from '../../../i18n/occasions';
 import { sourcesText } from '../../../i18n/sources';
 import { Button, EmptyState, Notice, SearchField, Segmented } from '../../../shared/components';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatClock } from '../../../domain/clockTime';
+import { formatClock } from '../../../domain/text/clockTime';
 import { isolated } from '../../../i18n/names';
 import { sourcesText as text } from '../../../i18n/sources';
 import {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useDebounce } from 'use-debounce';
-import { unboostedGainDb } from '../../../domain/gain';
+import { unboostedGainDb } from '../../../domain/audio/gain';
 import { sourcesText } from '../../../i18n/sources';
 import { Button, EmptyState, Notice, Row, SearchField } from '../../../shared/components';
 import { streamingLibrary, type LibraryTrack } from '../../../music/streaming-library';

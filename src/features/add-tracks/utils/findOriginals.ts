@@ -1,5 +1,5 @@
-import type { CatalogueRecord } from '../../../domain/api';
-import { matchesSearch, plain } from '../../../domain/text';
+import type { CatalogueRecord } from '../../../domain/api/api';
+import { matchesSearch, plain } from '../../../domain/text/text';
 import { ensembleCues, FILLER_WORDS, occasionsText } from '../../../i18n/occasions';
 
 export type Occasion = keyof typeof occasionsText;

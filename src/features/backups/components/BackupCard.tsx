@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { BackupEntry } from '../../../domain/backupIndex';
-import type { Wedding } from '../../../domain/schemas';
+import type { BackupEntry } from '../../../domain/backups/backupIndex';
+import type { Wedding } from '../../../domain/wedding/schemas';
 import { backupsText } from '../../../i18n/backups';
 import { AppText, Badge, Button, ButtonRow, Card, Notice } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
-import { readBackup } from '../../../stores/backups/backupFiles';
+import { readBackup } from '../../../stores/persistence/backupFiles';
 import { formatBackupTime } from '../formatBackupTime';
 import { useBackupActions } from '../hooks/useBackupActions';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Wedding } from '../../../domain/schemas';
+import type { Wedding } from '../../../domain/wedding/schemas';
 import { backupsText } from '../../../i18n/backups';
 import { Dialog } from '../../../shared/components';
 import { carryOnWith } from '../../../stores/weddings/editableWedding';

@@ -4,7 +4,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { backupsText } from '../../../i18n/backups';
 import { Button, EmptyState, Notice } from '../../../shared/components';
 import { sizes, spacing } from '../../../shared/constants';
-import { useIsLive } from '../../../stores/live/liveGate';
+import { useIsLive } from '../../../stores/liveGate';
 import { useStorageHealth } from '../../../stores/persistence/storageHealth';
 import { retryAppStart } from '../../../stores/startUp';
 import { useWeddings, weddingIdOf } from '../../../stores/weddings/weddingsStore';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import type { Backup } from '../../../domain/backups';
-import type { Unreadable } from '../../../domain/storedFormat';
+import type { Backup } from '../../../domain/backups/backups';
+import type { Unreadable } from '../../../domain/formats/storedFormat';
 import { backupsText } from '../../../i18n/backups';
 import { Button, ButtonRow, Notice } from '../../../shared/components';
 import { showToast } from '../../../shared/services/toast';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BACKUPS_KEPT } from '../../../domain/backupIndex';
-import type { Wedding } from '../../../domain/schemas';
+import { BACKUPS_KEPT } from '../../../domain/backups/backupIndex';
+import type { Wedding } from '../../../domain/wedding/schemas';
 import { backupsText } from '../../../i18n/backups';
 import { AppText, Badge, Icon, Notice, Touchable } from '../../../shared/components';
 import { sizes, spacing } from '../../../shared/constants';
-import { readIndex, useBackupChanges } from '../../../stores/backups/backupFiles';
+import { readIndex, useBackupChanges } from '../../../stores/persistence/backupFiles';
 import { useStoredQuery } from '../hooks/useStoredQuery';
 import { BackupCard } from './BackupCard';
 

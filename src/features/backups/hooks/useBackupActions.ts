@@ -1,10 +1,10 @@
 import { format } from 'date-fns/format';
 import { useRef, useState } from 'react';
-import { decodeSavedBackup, encodeBackup } from '../../../domain/backups';
-import type { Backup } from '../../../domain/backups';
-import { LIMITS } from '../../../domain/limits';
-import type { Wedding } from '../../../domain/schemas';
-import { SAVED_INDENT, type DecodedDocument } from '../../../domain/weddingDocument';
+import { decodeSavedBackup, encodeBackup } from '../../../domain/backups/backups';
+import type { Backup } from '../../../domain/backups/backups';
+import { LIMITS } from '../../../domain/wedding/limits';
+import type { Wedding } from '../../../domain/wedding/schemas';
+import { SAVED_INDENT, type DecodedDocument } from '../../../domain/formats/weddingDocument';
 import { backupsText } from '../../../i18n/backups';
 import { fileNameFrom, pickTextDocument, saveJsonDocument } from '../../../shared/services/documents';
 import { describeLimit } from '../../../shared/utils/describeLimit';

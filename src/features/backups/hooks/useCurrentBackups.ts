@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { backupsText } from '../../../i18n/backups';
 import { showToast } from '../../../shared/services/toast';
-import { backUpWedding } from '../../../stores/backups/backupFiles';
+import { backUpWedding } from '../../../stores/persistence/backupFiles';
 import { backUpChangesNow } from '../../../stores/backups/useAutomaticBackups';
 import { useActiveWedding } from '../../../stores/weddings/weddingsStore';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { BACKUPS_KEPT } from '../../../domain/backupIndex';
-import type { Wedding } from '../../../domain/schemas';
+import { BACKUPS_KEPT } from '../../../domain/backups/backupIndex';
+import type { Wedding } from '../../../domain/wedding/schemas';
 import { backupsText } from '../../../i18n/backups';
 import {
   AppText,
@@ -15,7 +15,7 @@ import {
 } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
 import { showToast } from '../../../shared/services/toast';
-import { listBackedUpWeddings, useBackupChanges } from '../../../stores/backups/backupFiles';
+import { listBackedUpWeddings, useBackupChanges } from '../../../stores/persistence/backupFiles';
 import { useSettings } from '../../../stores/persistence/settingsStore';
 import { useWeddings } from '../../../stores/weddings/weddingsStore';
 import { CarryOnDialog } from '../components/CarryOnDialog';

@@ -5,7 +5,7 @@ import { aMoment, aWedding } from '../../../__tests__/support/fixtures';
 import { answerDialog, press, relaunchApp, renderApp, typeInto } from '../../../__tests__/support/renderApp';
 import { standIn } from '../../../__tests__/support/standInServer';
 import { openSetting, pass, PRO, startWithPlan } from '../../../__tests__/support/tiers';
-import { removeMoment, updateMoment, updateWedding } from '../../../domain/changes';
+import { removeMoment, updateMoment, updateWedding } from '../../../domain/wedding/changes';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { useSettings } from '../../../stores/persistence/settingsStore';
 import { checkEdit, editWedding } from '../../../stores/weddings/weddingEdits';

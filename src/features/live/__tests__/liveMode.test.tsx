@@ -15,7 +15,7 @@ import {
   renderApp,
 } from '../../../__tests__/support/renderApp';
 import { storedApp } from '../../../__tests__/support/stored';
-import { updateMoment } from '../../../domain/changes';
+import { updateMoment } from '../../../domain/wedding/changes';
 import { navigationRef } from '../../../navigation/navigationRef';
 import { editWedding } from '../../../stores/weddings/weddingEdits';
 import { getWedding } from '../../../stores/weddings/weddingsStore';

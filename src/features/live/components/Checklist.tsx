@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { allTracks } from '../../../domain/records';
-import type { Wedding } from '../../../domain/schemas';
+import { allTracks } from '../../../domain/wedding/records';
+import type { Wedding } from '../../../domain/wedding/schemas';
 import { goLiveText } from '../../../i18n/live';
 import { withFadeOut } from '../../../playback/excerpts';
 import { AppText, Button, Card, Icon, Section, type IconName } from '../../../shared/components';
-import { FADE_OUT_SEC } from '../../../domain/limits';
+import { FADE_OUT_SEC } from '../../../domain/wedding/limits';
 import { spacing, tones } from '../../../shared/constants';
 import { usePreview } from '../../../stores/music/previewStore';
 

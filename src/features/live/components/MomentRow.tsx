@@ -1,6 +1,6 @@
 import { memo, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Moment } from '../../../domain/schemas';
+import type { Moment } from '../../../domain/wedding/schemas';
 import { liveText, rehearsalText } from '../../../i18n/live';
 import { Icon, Touchable } from '../../../shared/components';
 import { colors, radii, sizes, spacing, tones } from '../../../shared/constants';

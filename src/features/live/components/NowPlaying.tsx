@@ -1,7 +1,7 @@
 import { useContext, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatClock } from '../../../domain/clockTime';
-import type { Moment } from '../../../domain/schemas';
+import { formatClock } from '../../../domain/text/clockTime';
+import type { Moment } from '../../../domain/wedding/schemas';
 import { liveText } from '../../../i18n/live';
 import { planMoment } from '../../../playback/plan';
 import { colors, radii, spacing, tones } from '../../../shared/constants';

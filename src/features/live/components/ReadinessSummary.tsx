@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { weddingProblems } from '../../../domain/readiness';
-import type { Wedding } from '../../../domain/schemas';
+import { weddingProblems } from '../../../domain/wedding/readiness';
+import type { Wedding } from '../../../domain/wedding/schemas';
 import { goLiveText } from '../../../i18n/live';
 import { Notice } from '../../../shared/components';
 import { describeReadinessProblem } from '../../../shared/utils/describeReadiness';

@@ -1,6 +1,6 @@
 import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatClock } from '../../../domain/clockTime';
+import { formatClock } from '../../../domain/text/clockTime';
 import { rehearsalText as text } from '../../../i18n/live';
 import { Icon } from '../../../shared/components';
 import { colors, sizes, spacing } from '../../../shared/constants';

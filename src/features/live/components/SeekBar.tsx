@@ -1,7 +1,7 @@
 import Slider from '@react-native-community/slider';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatClock } from '../../../domain/clockTime';
+import { formatClock } from '../../../domain/text/clockTime';
 import { rehearsalText } from '../../../i18n/live';
 import { colors, sizes, spacing, tones } from '../../../shared/constants';
 

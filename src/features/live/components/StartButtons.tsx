@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Wedding } from '../../../domain/schemas';
+import type { Wedding } from '../../../domain/wedding/schemas';
 import { goLiveText as text } from '../../../i18n/live';
 import { startingAt, type Bookmark } from '../../../playback/liveHistory';
 import { Button, ButtonRow, Sheet } from '../../../shared/components';

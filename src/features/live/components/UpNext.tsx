@@ -1,6 +1,6 @@
 import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Moment } from '../../../domain/schemas';
+import type { Moment } from '../../../domain/wedding/schemas';
 import { liveText } from '../../../i18n/live';
 import { Icon } from '../../../shared/components';
 import { colors, spacing } from '../../../shared/constants';

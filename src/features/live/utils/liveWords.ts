@@ -1,4 +1,4 @@
-import type { Moment } from '../../../domain/schemas';
+import type { Moment } from '../../../domain/wedding/schemas';
 import { liveText } from '../../../i18n/live';
 import { rulesText } from '../../../i18n/rules';
 import type { ConfirmedControl } from '../../../playback/liveControls';

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { updateMoment } from '../../../domain/changes';
-import { CROSSFADE_SEC } from '../../../domain/limits';
+import { updateMoment } from '../../../domain/wedding/changes';
+import { CROSSFADE_SEC } from '../../../domain/wedding/limits';
 import { momentEditorText } from '../../../i18n/momentEditor';
 import { aroundJoin } from '../../../playback/excerpts';
 import { passAfter, planMoment, type Pass, type PlayableMoment } from '../../../playback/plan';

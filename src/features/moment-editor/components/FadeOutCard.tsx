@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FADE_OUT_SEC } from '../../../domain/limits';
-import { fadeExcessMs } from '../../../domain/trims';
+import { FADE_OUT_SEC } from '../../../domain/wedding/limits';
+import { fadeExcessMs } from '../../../domain/wedding/trims';
 import { momentEditorText } from '../../../i18n/momentEditor';
 import { withFadeOut } from '../../../playback/excerpts';
 import { fadeLevel } from '../../../playback/plan';

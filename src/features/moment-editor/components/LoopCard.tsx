@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { updateMoment } from '../../../domain/changes';
+import { updateMoment } from '../../../domain/wedding/changes';
 import { momentEditorText } from '../../../i18n/momentEditor';
 import { AppText, Card, Notice, Segmented } from '../../../shared/components';
 import { editOrTell } from '../../../stores/weddings/editOrTell';

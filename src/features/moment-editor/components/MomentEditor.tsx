@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { moveTrack, shuffleTracks } from '../../../domain/changes';
-import { formatClock } from '../../../domain/clockTime';
-import type { Moment, TrackRef, Wedding } from '../../../domain/schemas';
+import { moveTrack, shuffleTracks } from '../../../domain/wedding/changes';
+import { formatClock } from '../../../domain/text/clockTime';
+import type { Moment, TrackRef, Wedding } from '../../../domain/wedding/schemas';
 import { momentEditorText as text } from '../../../i18n/momentEditor';
 import { rulesText } from '../../../i18n/rules';
 import { planMoment } from '../../../playback/plan';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { updateMoment } from '../../../domain/changes';
-import { LIMITS } from '../../../domain/limits';
-import { momentNameSchema } from '../../../domain/schemas';
+import { updateMoment } from '../../../domain/wedding/changes';
+import { LIMITS } from '../../../domain/wedding/limits';
+import { momentNameSchema } from '../../../domain/wedding/schemas';
 import { commonText } from '../../../i18n/common';
 import { momentEditorText } from '../../../i18n/momentEditor';
 import { Field } from '../../../shared/components';

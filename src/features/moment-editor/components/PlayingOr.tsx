@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatClock } from '../../../domain/clockTime';
-import type { TrackRef } from '../../../domain/schemas';
-import { trimmedMs } from '../../../domain/trims';
+import { formatClock } from '../../../domain/text/clockTime';
+import type { TrackRef } from '../../../domain/wedding/schemas';
+import { trimmedMs } from '../../../domain/wedding/trims';
 import { momentEditorText } from '../../../i18n/momentEditor';
 import { AppText, Icon } from '../../../shared/components';
 import { spacing, tones } from '../../../shared/constants';

@@ -1,8 +1,8 @@
 import { memo, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatClock } from '../../../domain/clockTime';
-import type { TrackRef } from '../../../domain/schemas';
-import { fadeExcessMs, trimmedMs } from '../../../domain/trims';
+import { formatClock } from '../../../domain/text/clockTime';
+import type { TrackRef } from '../../../domain/wedding/schemas';
+import { fadeExcessMs, trimmedMs } from '../../../domain/wedding/trims';
 import { momentEditorText } from '../../../i18n/momentEditor';
 import { isolated } from '../../../i18n/names';
 import { AppText, Badge, Touchable } from '../../../shared/components';

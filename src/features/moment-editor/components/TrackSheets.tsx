@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactElement } from 'react';
-import { moveTrack } from '../../../domain/changes';
-import type { Moment } from '../../../domain/schemas';
+import { moveTrack } from '../../../domain/wedding/changes';
+import type { Moment } from '../../../domain/wedding/schemas';
 import { momentEditorText as text } from '../../../i18n/momentEditor';
 import { placeIn } from '../../../playback/route';
 import { Button, MoveActions, Row, Sheet } from '../../../shared/components';

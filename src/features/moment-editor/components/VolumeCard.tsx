@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { updateMoment } from '../../../domain/changes';
-import { VOLUME_DB } from '../../../domain/limits';
+import { updateMoment } from '../../../domain/wedding/changes';
+import { VOLUME_DB } from '../../../domain/wedding/limits';
 import { momentEditorText } from '../../../i18n/momentEditor';
 import { loudnessJumpLu } from '../../../playback/loudness';
 import { AppText, Card, Row, StepperSlider } from '../../../shared/components';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { updateMoment } from '../../../domain/changes';
-import type { Moment } from '../../../domain/schemas';
+import { updateMoment } from '../../../domain/wedding/changes';
+import type { Moment } from '../../../domain/wedding/schemas';
 import { editWedding } from '../../../stores/weddings/weddingEdits';
 
 interface SliderSetting {

@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import type { TrackRef } from '../../../domain/schemas';
+import type { TrackRef } from '../../../domain/wedding/schemas';
 
 export interface Selection {
   /** Null unless tracks are being selected. */

@@ -1,4 +1,4 @@
-import type { Moment } from '../../../domain/schemas';
+import type { Moment } from '../../../domain/wedding/schemas';
 import type { MomentPlan } from '../../../playback/plan';
 import type { usePreview } from '../../../stores/music/previewStore';
 

@@ -1,5 +1,5 @@
-import { copyTracks, moveTracks, removeTracks } from '../../../domain/changes';
-import type { Moment } from '../../../domain/schemas';
+import { copyTracks, moveTracks, removeTracks } from '../../../domain/wedding/changes';
+import type { Moment } from '../../../domain/wedding/schemas';
 import { momentEditorText as text } from '../../../i18n/momentEditor';
 import { showToast } from '../../../shared/services/toast';
 import { newId } from '../../../shared/utils/newId';

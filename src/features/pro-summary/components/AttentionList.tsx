@@ -1,8 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { calendarDay, needingAttention, outlooksFrom, type Outlook } from '../../../domain/attention';
-import { daysUntil } from '../../../domain/countdown';
+import {
+  calendarDay,
+  needingAttention,
+  outlooksFrom,
+  type Outlook,
+} from '../../../domain/reminders/attention';
+import { daysUntil } from '../../../domain/wedding/countdown';
 import { proSummaryText } from '../../../i18n/proSummary';
 import { remindersText } from '../../../i18n/reminders';
 import { rulesText } from '../../../i18n/rules';

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { SUMMARY_MONTHS } from '../../../domain/attention';
+import { SUMMARY_MONTHS } from '../../../domain/reminders/attention';
 import { proSummaryText as text } from '../../../i18n/proSummary';
 import { remindersText } from '../../../i18n/reminders';
 import { Button, EmptyState, Screen } from '../../../shared/components';

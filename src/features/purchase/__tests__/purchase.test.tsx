@@ -2,10 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { aWedding } from '../../../__tests__/support/fixtures';
 import { launchApp, press } from '../../../__tests__/support/renderApp';
 import { NOW, openSetting, pass, PRO, startWithPlan } from '../../../__tests__/support/tiers';
-import { updateWedding } from '../../../domain/changes';
+import { updateWedding } from '../../../domain/wedding/changes';
 import { rulesText } from '../../../i18n/rules';
 import { currentTier } from '../../../stores/billing/entitlementStore';
-import { useIsLive } from '../../../stores/live/liveGate';
+import { useIsLive } from '../../../stores/liveGate';
 import { checkEdit, createWedding } from '../../../stores/weddings/weddingEdits';
 
 jest.useFakeTimers();

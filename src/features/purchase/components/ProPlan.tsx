@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
-import type { Entitlement } from '../../../domain/schemas';
-import type { ProPeriod } from '../../../domain/subscription';
+import type { Entitlement } from '../../../domain/wedding/schemas';
+import type { ProPeriod } from '../../../domain/tiers/subscription';
 import { purchaseText } from '../../../i18n/purchase';
 import { AppText, Button, ButtonRow } from '../../../shared/components';
 import { useEntitlement } from '../../../stores/billing/entitlementStore';

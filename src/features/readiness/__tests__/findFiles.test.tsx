@@ -5,7 +5,7 @@ import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { answerDialog, press, relaunchApp, renderApp } from '../../../__tests__/support/renderApp';
 import { storedApp } from '../../../__tests__/support/stored';
 import { pass } from '../../../__tests__/support/tiers';
-import { isSameVersion } from '../../../domain/syncCopies';
+import { isSameVersion } from '../../../domain/merge/syncCopies';
 import { openTrackAudio } from '../../../music/track-audio';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { importedTrack } from '../../../stores/wedding-file/__tests__/transfer';

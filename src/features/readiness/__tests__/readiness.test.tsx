@@ -5,9 +5,9 @@ import { buttonNames, press, renderApp } from '../../../__tests__/support/render
 import { standIn } from '../../../__tests__/support/standInServer';
 import { storedApp } from '../../../__tests__/support/stored';
 import { pass } from '../../../__tests__/support/tiers';
-import { latestStamp } from '../../../domain/stamps';
+import { latestStamp } from '../../../domain/merge/stamps';
 import { localFiles } from '../../../shared/services/files/localFileStore';
-import { useIsLive } from '../../../stores/live/liveGate';
+import { useIsLive } from '../../../stores/liveGate';
 import { recheckReadiness } from '../../../stores/music/readiness';
 import { getWedding, useWeddings } from '../../../stores/weddings/weddingsStore';
 

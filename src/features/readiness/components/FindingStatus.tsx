@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isSameLength } from '../../../domain/sameSong';
+import { isSameLength } from '../../../domain/audio/sameSong';
 import { readinessText as text } from '../../../i18n/readiness';
 import { AppText, Button, Dialog, Notice, ProgressCard, screenContent } from '../../../shared/components';
 import type { FileFinding, ReplaceQuestion } from '../hooks/useFileFinding';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { removeTrack } from '../../../domain/changes';
-import type { ReadinessProblem } from '../../../domain/readiness';
+import { removeTrack } from '../../../domain/wedding/changes';
+import type { ReadinessProblem } from '../../../domain/wedding/readiness';
 import { readinessText as text } from '../../../i18n/readiness';
 import { Button, Dialog, DownloadButton, DownloadStatus, type IconName } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';

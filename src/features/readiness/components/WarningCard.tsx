@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import type { Shortfall } from '../../../domain/readiness';
+import type { Shortfall } from '../../../domain/wedding/readiness';
 import { readinessText } from '../../../i18n/readiness';
 import { Button } from '../../../shared/components';
 import { showToast } from '../../../shared/services/toast';

@@ -1,10 +1,10 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { weddingProblems } from '../../../domain/readiness';
-import { allTracks } from '../../../domain/records';
-import { audioKey } from '../../../domain/replaceAudio';
-import type { OfflineState, TrackRef, Wedding } from '../../../domain/schemas';
+import { weddingProblems } from '../../../domain/wedding/readiness';
+import { allTracks } from '../../../domain/wedding/records';
+import { audioKey } from '../../../domain/audio/replaceAudio';
+import type { OfflineState, TrackRef, Wedding } from '../../../domain/wedding/schemas';
 import { readinessText as text } from '../../../i18n/readiness';
 import { rulesText } from '../../../i18n/rules';
 import { Button, EmptyState, Notice, screenContent, Section } from '../../../shared/components';

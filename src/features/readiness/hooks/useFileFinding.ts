@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { isSameSong } from '../../../domain/sameSong';
-import type { TrackRef } from '../../../domain/schemas';
+import { isSameSong } from '../../../domain/audio/sameSong';
+import type { TrackRef } from '../../../domain/wedding/schemas';
 import { addTracksText } from '../../../i18n/addTracks';
 import { readinessText as text } from '../../../i18n/readiness';
 import { pickAudioFiles, type IncomingFile } from '../../../music/import';
@@ -8,7 +8,7 @@ import { useLongWork, type LongWork, type WorkOptions } from '../../../shared/ho
 import { useQuestion, type Question } from '../../../shared/hooks/useQuestion';
 import { files, isStorageFull } from '../../../shared/services/files';
 import { showToast } from '../../../shared/services/toast';
-import { useIsLive } from '../../../stores/live/liveGate';
+import { useIsLive } from '../../../stores/liveGate';
 import { recheckReadiness } from '../../../stores/music/readiness';
 import { matchFiles, tryFile, type Matching, type PickedSong, type Verdict } from '../utils/findFiles';
 

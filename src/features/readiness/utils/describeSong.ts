@@ -1,5 +1,5 @@
-import { formatClock } from '../../../domain/clockTime';
-import type { TrackRef } from '../../../domain/schemas';
+import { formatClock } from '../../../domain/text/clockTime';
+import type { TrackRef } from '../../../domain/wedding/schemas';
 import { isolated } from '../../../i18n/names';
 
 /** What to look for: the file's name, the artist and the length, where each is known. */

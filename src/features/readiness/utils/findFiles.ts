@@ -1,6 +1,6 @@
-import { audioKey } from '../../../domain/replaceAudio';
-import { isSameSong, replaceSong, sharesName } from '../../../domain/sameSong';
-import type { TrackRef } from '../../../domain/schemas';
+import { audioKey } from '../../../domain/audio/replaceAudio';
+import { isSameSong, replaceSong, sharesName } from '../../../domain/audio/sameSong';
+import type { TrackRef } from '../../../domain/wedding/schemas';
 import { ImportError, type IncomingFile } from '../../../music/import';
 import { keepOwnCopy } from '../../../music/own-copies';
 import { withTrialImports, type TrialAudio } from '../../../music/stored-files/withTrialImports';

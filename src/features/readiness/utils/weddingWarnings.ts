@@ -1,5 +1,5 @@
-import { weddingShortfalls, type Shortfall } from '../../../domain/readiness';
-import type { Moment, Wedding } from '../../../domain/schemas';
+import { weddingShortfalls, type Shortfall } from '../../../domain/wedding/readiness';
+import type { Moment, Wedding } from '../../../domain/wedding/schemas';
 import { planMoment } from '../../../playback/plan';
 
 /** The wedding plays, but perhaps not as its owner expects. */

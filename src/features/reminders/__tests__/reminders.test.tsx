@@ -2,10 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { press } from '../../../__tests__/support/renderApp';
 import { openSetting, pass, PRO, startWithPlan } from '../../../__tests__/support/tiers';
-import { addTracks, updateWedding } from '../../../domain/changes';
+import { addTracks, updateWedding } from '../../../domain/wedding/changes';
 import { reminders } from '../../../shared/services/reminders';
 import { deleteWedding } from '../../../stores/weddings/deletions';
-import { useIsLive } from '../../../stores/live/liveGate';
+import { useIsLive } from '../../../stores/liveGate';
 import { editWedding } from '../../../stores/weddings/weddingEdits';
 
 jest.useFakeTimers();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { calendarDay, outlooksFrom } from '../../../domain/attention';
-import type { Wedding } from '../../../domain/schemas';
-import { ownWeddings } from '../../../domain/tiers';
+import { calendarDay, outlooksFrom } from '../../../domain/reminders/attention';
+import type { Wedding } from '../../../domain/wedding/schemas';
+import { ownWeddings } from '../../../domain/tiers/tiers';
 import { remindersText as text } from '../../../i18n/reminders';
 import { EmptyState } from '../../../shared/components';
 import { useToday } from '../../../shared/hooks/useToday';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
-import { hasFullAccess } from '../../../domain/tiers';
+import { hasFullAccess } from '../../../domain/tiers/tiers';
 import { remindersText as text } from '../../../i18n/reminders';
 import { Notice } from '../../../shared/components';
 import { useTier } from '../../../stores/billing/entitlementStore';

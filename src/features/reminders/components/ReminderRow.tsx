@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
-import type { ReminderKind } from '../../../domain/reminders';
+import type { ReminderKind } from '../../../domain/reminders/reminders';
 import { remindersText as text } from '../../../i18n/reminders';
 import { Row, type IconName } from '../../../shared/components';
 import type { Tone } from '../../../shared/constants';

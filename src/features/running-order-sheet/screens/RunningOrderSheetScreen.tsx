@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useMemo, type ReactElement } from 'react';
-import type { Wedding } from '../../../domain/schemas';
+import type { Wedding } from '../../../domain/wedding/schemas';
 import { runningOrderSheetText as text } from '../../../i18n/runningOrderSheet';
 import type { ScreenProps } from '../../../navigation/routes';
 import { Button, ButtonRow, EmptyState, Screen } from '../../../shared/components';

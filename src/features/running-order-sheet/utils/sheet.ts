@@ -1,6 +1,6 @@
-import { formatClock } from '../../../domain/clockTime';
-import type { Moment, TrackRef, Wedding } from '../../../domain/schemas';
-import { trimmedMs } from '../../../domain/trims';
+import { formatClock } from '../../../domain/text/clockTime';
+import type { Moment, TrackRef, Wedding } from '../../../domain/wedding/schemas';
+import { trimmedMs } from '../../../domain/wedding/trims';
 import { isolated } from '../../../i18n/names';
 import { runningOrderSheetText as text } from '../../../i18n/runningOrderSheet';
 import { planMoment, type Pass } from '../../../playback/plan';

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { joinRequestSchema, PAIRING_CODE } from '../../../domain/api';
+import { joinRequestSchema, PAIRING_CODE } from '../../../domain/api/api';
 import { syncText } from '../../../i18n/sync';
 import { Button, Card, Field, Section } from '../../../shared/components';
 import { showToast } from '../../../shared/services/toast';

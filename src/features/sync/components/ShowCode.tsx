@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { PAIRING_CODE } from '../../../domain/api';
+import { PAIRING_CODE } from '../../../domain/api/api';
 import { syncText } from '../../../i18n/sync';
 import { AppText, Button, Card, Notice, Section } from '../../../shared/components';
 import { api } from '../../../shared/services/api';

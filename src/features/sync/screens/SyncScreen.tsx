@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { hasFullAccess } from '../../../domain/tiers';
+import { hasFullAccess } from '../../../domain/tiers/tiers';
 import { syncText as text } from '../../../i18n/sync';
 import { AppText, Button, EmptyState, Screen } from '../../../shared/components';
 import { showToast } from '../../../shared/services/toast';

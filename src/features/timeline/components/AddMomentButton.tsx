@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { addMoments } from '../../../domain/changes';
-import { newMoment } from '../../../domain/records';
+import { addMoments } from '../../../domain/wedding/changes';
+import { newMoment } from '../../../domain/wedding/records';
 import { timelineText as text } from '../../../i18n/timeline';
 import { Button } from '../../../shared/components';
 import { showToast } from '../../../shared/services/toast';

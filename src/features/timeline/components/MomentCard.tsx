@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatClock } from '../../../domain/clockTime';
-import { momentProblems } from '../../../domain/readiness';
-import type { Moment } from '../../../domain/schemas';
+import { formatClock } from '../../../domain/text/clockTime';
+import { momentProblems } from '../../../domain/wedding/readiness';
+import type { Moment } from '../../../domain/wedding/schemas';
 import { timelineText } from '../../../i18n/timeline';
 import { planMoment } from '../../../playback/plan';
 import { AppText, Badge, Icon, Touchable, type IconName } from '../../../shared/components';

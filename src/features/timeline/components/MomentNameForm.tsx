@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { LIMITS } from '../../../domain/limits';
-import { momentNameSchema } from '../../../domain/schemas';
+import { LIMITS } from '../../../domain/wedding/limits';
+import { momentNameSchema } from '../../../domain/wedding/schemas';
 import { commonText } from '../../../i18n/common';
 import { timelineText as text } from '../../../i18n/timeline';
 import { Button, ButtonRow, Field } from '../../../shared/components';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { duplicateMoment, moveMoment } from '../../../domain/changes';
-import { LIMITS } from '../../../domain/limits';
-import type { Moment, Wedding } from '../../../domain/schemas';
-import { shorten } from '../../../domain/text';
+import { duplicateMoment, moveMoment } from '../../../domain/wedding/changes';
+import { LIMITS } from '../../../domain/wedding/limits';
+import type { Moment, Wedding } from '../../../domain/wedding/schemas';
+import { shorten } from '../../../domain/text/text';
 import { timelineText as text } from '../../../i18n/timeline';
 import { DeleteMomentButton, MoveActions, Row } from '../../../shared/components';
 import { newId } from '../../../shared/utils/newId';

@@ -1,6 +1,6 @@
 import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { moveMoment } from '../../../domain/changes';
-import type { Moment, Wedding } from '../../../domain/schemas';
+import { moveMoment } from '../../../domain/wedding/changes';
+import type { Moment, Wedding } from '../../../domain/wedding/schemas';
 import { ReorderList } from '../../../shared/components';
 import { editOrTell } from '../../../stores/weddings/editOrTell';
 import { useCanEdit } from '../../../stores/weddings/weddingEdits';

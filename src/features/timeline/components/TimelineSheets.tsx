@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { addMoments, updateMoment } from '../../../domain/changes';
-import { newMoment } from '../../../domain/records';
-import type { Wedding } from '../../../domain/schemas';
+import { addMoments, updateMoment } from '../../../domain/wedding/changes';
+import { newMoment } from '../../../domain/wedding/records';
+import type { Wedding } from '../../../domain/wedding/schemas';
 import { timelineText as text } from '../../../i18n/timeline';
 import { Sheet } from '../../../shared/components';
 import { newId } from '../../../shared/utils/newId';

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { addMoments } from '../../../domain/changes';
-import { newMoment } from '../../../domain/records';
-import type { Moment, Wedding } from '../../../domain/schemas';
+import { addMoments } from '../../../domain/wedding/changes';
+import { newMoment } from '../../../domain/wedding/records';
+import type { Moment, Wedding } from '../../../domain/wedding/schemas';
 import { commonText } from '../../../i18n/common';
 import { rulesText } from '../../../i18n/rules';
 import { timelineText as text } from '../../../i18n/timeline';

@@ -3,7 +3,7 @@ import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { answerDialog, press, renderApp, typeInto } from '../../../__tests__/support/renderApp';
 import { adjustSlider, holdSlider } from '../../../__tests__/support/sliding';
 import { storedApp } from '../../../__tests__/support/stored';
-import { parseClock } from '../../../domain/clockTime';
+import { parseClock } from '../../../domain/text/clockTime';
 import { getWeddings } from '../../../stores/weddings/weddingsStore';
 
 jest.useFakeTimers();

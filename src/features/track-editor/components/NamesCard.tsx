@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { LIMITS } from '../../../domain/limits';
+import { LIMITS } from '../../../domain/wedding/limits';
 import { trackEditorText } from '../../../i18n/trackEditor';
 import { AppText, Button, Card, Field } from '../../../shared/components';
 import type { TrackDraft } from '../hooks/useTrackDraft';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { gainKind } from '../../../domain/gain';
-import { FADE_IN_SEC } from '../../../domain/limits';
-import type { Moment } from '../../../domain/schemas';
+import { gainKind } from '../../../domain/audio/gain';
+import { FADE_IN_SEC } from '../../../domain/wedding/limits';
+import type { Moment } from '../../../domain/wedding/schemas';
 import { trackEditorText } from '../../../i18n/trackEditor';
 import { Card, Notice, Row, StepperSlider } from '../../../shared/components';
 import { describeGain } from '../../../shared/utils/describeRules';

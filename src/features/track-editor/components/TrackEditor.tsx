@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { updateTrack } from '../../../domain/changes';
-import type { Moment, TrackRef } from '../../../domain/schemas';
+import { updateTrack } from '../../../domain/wedding/changes';
+import type { Moment, TrackRef } from '../../../domain/wedding/schemas';
 import { commonText } from '../../../i18n/common';
 import { trackEditorText } from '../../../i18n/trackEditor';
 import { Button, ButtonRow, Dialog, Notice, Screen } from '../../../shared/components';

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Moment } from '../../../domain/schemas';
-import { trimmedMs } from '../../../domain/trims';
+import type { Moment } from '../../../domain/wedding/schemas';
+import { trimmedMs } from '../../../domain/wedding/trims';
 import { trackEditorText } from '../../../i18n/trackEditor';
 import { passedOverIn } from '../../../playback/plan';
 import { AppText, Button, Card } from '../../../shared/components';

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
-import { parseClock } from '../../../domain/clockTime';
-import type { TrackRef } from '../../../domain/schemas';
-import { findTrimProblem } from '../../../domain/trims';
+import { parseClock } from '../../../domain/text/clockTime';
+import type { TrackRef } from '../../../domain/wedding/schemas';
+import { findTrimProblem } from '../../../domain/wedding/trims';
 import type { TrimEdge } from '../utils/trimMoves';
 import { formatTrim, parseTrimEnd } from '../utils/trimText';
 

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
-import type { Moment } from '../../../domain/schemas';
+import type { Moment } from '../../../domain/wedding/schemas';
 import { singleTrack, trackEnding, trackFrom, type Excerpt } from '../../../playback/excerpts';
 import { volumeOf } from '../../../playback/loudness';
 import { previewFileMs, usePreview, useWasPreviewed } from '../../../stores/music/previewStore';

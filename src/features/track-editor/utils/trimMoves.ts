@@ -1,5 +1,5 @@
-import { LIMITS } from '../../../domain/limits';
-import type { TrackRef } from '../../../domain/schemas';
+import { LIMITS } from '../../../domain/wedding/limits';
+import type { TrackRef } from '../../../domain/wedding/schemas';
 
 export type TrimEdge = 'trimStartMs' | 'trimEndMs';
 type Trims = Pick<TrackRef, TrimEdge>;

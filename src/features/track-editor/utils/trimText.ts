@@ -1,4 +1,4 @@
-import { formatClock, parseClock } from '../../../domain/clockTime';
+import { formatClock, parseClock } from '../../../domain/text/clockTime';
 
 /** m:ss.t */
 export const formatTenths = (ms: number): string =>

@@ -6,7 +6,7 @@ import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { press, renderApp } from '../../../__tests__/support/renderApp';
 import { storedApp } from '../../../__tests__/support/stored';
 import { pass } from '../../../__tests__/support/tiers';
-import { allTracks } from '../../../domain/records';
+import { allTracks } from '../../../domain/wedding/records';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { getWeddings } from '../../../stores/weddings/weddingsStore';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import type { TrackRef } from '../../../domain/schemas';
+import type { TrackRef } from '../../../domain/wedding/schemas';
 import { weddingFileText } from '../../../i18n/weddingFile';
 import { Notice, Row, screenContent } from '../../../shared/components';
 

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { TrackRef } from '../../../domain/schemas';
-import { latestStamp } from '../../../domain/stamps';
+import type { TrackRef } from '../../../domain/wedding/schemas';
+import { latestStamp } from '../../../domain/merge/stamps';
 import { weddingFileText } from '../../../i18n/weddingFile';
 import { ImportError } from '../../../music/import';
 import { useLongWork, type LongWork, type WorkOptions } from '../../../shared/hooks/useLongWork';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { allTracks } from '../../../domain/records';
-import type { TrackRef } from '../../../domain/schemas';
+import { allTracks } from '../../../domain/wedding/records';
+import type { TrackRef } from '../../../domain/wedding/schemas';
 import { weddingFileText } from '../../../i18n/weddingFile';
 import { Button, Dialog, EmptyState, Notice, ProgressCard, Screen } from '../../../shared/components';
 import { showToast } from '../../../shared/services/toast';

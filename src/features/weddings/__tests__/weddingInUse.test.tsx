@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { aMoment, aWedding } from '../../../__tests__/support/fixtures';
 import { answerDialog, press, relaunchApp, typeInto } from '../../../__tests__/support/renderApp';
 import { NOW, openSetting, pass, PRO, startWithPlan } from '../../../__tests__/support/tiers';
-import { removeMoment } from '../../../domain/changes';
+import { removeMoment } from '../../../domain/wedding/changes';
 import { reminders } from '../../../shared/services/reminders';
 import { updateSettings, useSettings } from '../../../stores/persistence/settingsStore';
 import { checkEdit, editWedding } from '../../../stores/weddings/weddingEdits';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { daysUntil } from '../../../domain/countdown';
-import { problemKinds } from '../../../domain/readiness';
-import type { Wedding } from '../../../domain/schemas';
+import { daysUntil } from '../../../domain/wedding/countdown';
+import { problemKinds } from '../../../domain/wedding/readiness';
+import type { Wedding } from '../../../domain/wedding/schemas';
 import { commonText } from '../../../i18n/common';
 import { rulesText } from '../../../i18n/rules';
 import { timelineText } from '../../../i18n/timeline';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { updateWedding } from '../../../domain/changes';
-import type { Wedding } from '../../../domain/schemas';
+import { updateWedding } from '../../../domain/wedding/changes';
+import type { Wedding } from '../../../domain/wedding/schemas';
 import { commonText } from '../../../i18n/common';
 import { weddingsText as text } from '../../../i18n/weddings';
 import { Dialog, Notice, Row, Sheet } from '../../../shared/components';

@@ -3,11 +3,11 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useEffect, useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { updateWedding } from '../../../domain/changes';
-import { LIMITS } from '../../../domain/limits';
-import { copyMoments } from '../../../domain/records';
-import { weddingDateSchema, weddingNameSchema, type Wedding } from '../../../domain/schemas';
-import { shorten } from '../../../domain/text';
+import { updateWedding } from '../../../domain/wedding/changes';
+import { LIMITS } from '../../../domain/wedding/limits';
+import { copyMoments } from '../../../domain/wedding/records';
+import { weddingDateSchema, weddingNameSchema, type Wedding } from '../../../domain/wedding/schemas';
+import { shorten } from '../../../domain/text/text';
 import { commonText } from '../../../i18n/common';
 import { weddingsText } from '../../../i18n/weddings';
 import type { RootStackParams, ScreenProps } from '../../../navigation/routes';

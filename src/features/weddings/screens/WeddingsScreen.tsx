@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { ownWeddings } from '../../../domain/tiers';
+import { ownWeddings } from '../../../domain/tiers/tiers';
 import { weddingFileText } from '../../../i18n/weddingFile';
 import { weddingsText as text } from '../../../i18n/weddings';
 import {

@@ -1,6 +1,6 @@
-import { daysUntil } from '../../../domain/countdown';
-import type { Wedding } from '../../../domain/schemas';
-import { matchesSearch } from '../../../domain/text';
+import { daysUntil } from '../../../domain/wedding/countdown';
+import type { Wedding } from '../../../domain/wedding/schemas';
+import { matchesSearch } from '../../../domain/text/text';
 import { formatDay } from '../../../shared/utils/formatDay';
 
 const UNDATED_RANK = 1e7;

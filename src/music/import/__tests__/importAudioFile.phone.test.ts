@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { mp3Tone } from '../../../../e2e/support/tones';
-import { gainKind, heardGainDb } from '../../../domain/gain';
+import { gainKind, heardGainDb } from '../../../domain/audio/gain';
 import { aTrack } from '../../../__tests__/support/fixtures';
 import { AudioManager, decodeAudioData } from '../../../__tests__/support/nativeDecoder';
 import { localFiles } from '../../../shared/services/files/localFileStore';

@@ -1,6 +1,6 @@
 // The stand-in for the player is mpg123, which shares no code with the cutting and boosting under test.
 import * as fc from 'fast-check';
-import { weddingShortfalls } from '../../../domain/readiness';
+import { weddingShortfalls } from '../../../domain/wedding/readiness';
 import { aMoment, aWedding } from '../../../__tests__/support/fixtures';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { checkTrackAudio } from '../../track-audio';

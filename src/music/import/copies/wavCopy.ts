@@ -1,4 +1,4 @@
-import { amplitudeOf } from '../../../domain/gain';
+import { amplitudeOf } from '../../../domain/audio/gain';
 import { WAV_CODEC, wavFormatChunk, wavHeader } from '../formats/wavHeader';
 import type { Measurement } from '../measure';
 import { inSteps, type Checkpoint } from '../pacing';

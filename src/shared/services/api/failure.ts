@@ -1,4 +1,4 @@
-import type { ApiErrorCode } from '../../../domain/api';
+import type { ApiErrorCode } from '../../../domain/api/api';
 
 /**
  * The server's own refusals, and four of the client's: no answer, an answer that fails its schema, a build with

@@ -1,6 +1,6 @@
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
-import { apiErrorSchema } from '../../../domain/api';
+import { apiErrorSchema } from '../../../domain/api/api';
 import { loadAxios, serverAddress } from './connection';
 import { ApiFailure } from './failure';
 

@@ -7,9 +7,15 @@ import {
   revisionsSchema,
   syncGroupSchema,
   weddingUpdateSchema,
-} from '../../../domain/api';
-import type { CatalogueRecord, PairingCode, Revisions, SyncGroup, WeddingUpdate } from '../../../domain/api';
-import type { Wedding } from '../../../domain/schemas';
+} from '../../../domain/api/api';
+import type {
+  CatalogueRecord,
+  PairingCode,
+  Revisions,
+  SyncGroup,
+  WeddingUpdate,
+} from '../../../domain/api/api';
+import type { Wedding } from '../../../domain/wedding/schemas';
 import { forgetInstall, openInstall, sendAsInstall as call } from './install';
 
 export { failureCodeOf, type ApiFailureCode } from './failure';

@@ -1,8 +1,8 @@
 import type { AxiosRequestConfig } from 'axios';
 import pLimit from 'p-limit';
 import { z } from 'zod';
-import { tokensSchema } from '../../../domain/api';
-import { decodeEnvelope, encodeEnvelope } from '../../../domain/storedFormat';
+import { tokensSchema } from '../../../domain/api/api';
+import { decodeEnvelope, encodeEnvelope } from '../../../domain/formats/storedFormat';
 import { newId } from '../../utils/newId';
 import { ApiFailure, failureCodeOf } from './failure';
 import { send } from './http';

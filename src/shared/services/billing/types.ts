@@ -1,5 +1,5 @@
-import type { Entitlement } from '../../../domain/schemas';
-import type { ProPeriod } from '../../../domain/subscription';
+import type { Entitlement } from '../../../domain/wedding/schemas';
+import type { ProPeriod } from '../../../domain/tiers/subscription';
 
 export type PurchaseOutcome = 'purchased' | 'cancelled' | 'refused';
 

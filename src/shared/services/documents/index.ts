@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
-import { shorten } from '../../../domain/text';
+import { shorten } from '../../../domain/text/text';
 import { files, type OutsideFile } from '../files';
 import { prepareDocument } from './prepareDocument';
 

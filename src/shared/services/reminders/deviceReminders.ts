@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { z } from 'zod';
-import { REMINDER_KINDS } from '../../../domain/reminders';
+import { REMINDER_KINDS } from '../../../domain/reminders/reminders';
 import { remindersText } from '../../../i18n/reminders';
 import { reminderId } from './reminderId';
 import type { Reminder, ReminderPermission, Reminders } from './types';

@@ -1,4 +1,4 @@
-import type { ReminderKind } from '../../../domain/reminders';
+import type { ReminderKind } from '../../../domain/reminders/reminders';
 
 export interface ReminderWords {
   title: string;

@@ -1,4 +1,4 @@
-import type { Wedding } from '../../../domain/schemas';
+import type { Wedding } from '../../../domain/wedding/schemas';
 import { useStorageHealth } from '../../persistence/storageHealth';
 import { getWeddings } from '../../weddings/weddingsStore';
 import { saveNow } from '../../persistence/writeQueue';

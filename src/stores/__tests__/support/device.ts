@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { encodeEnvelope } from '../../../domain/storedFormat';
+import { encodeEnvelope } from '../../../domain/formats/storedFormat';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { loadEntitlement } from '../../billing/entitlementStore';
 import { loadSettings } from '../../persistence/settingsStore';

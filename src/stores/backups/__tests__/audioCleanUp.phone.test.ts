@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
-import { removeTrack } from '../../../domain/changes';
+import { removeTrack } from '../../../domain/wedding/changes';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { tabs } from '../../../shared/services/tabs';
 import { cleanUpAudio } from '../audioCleanUp';
-import { backUpWedding } from '../backupFiles';
+import { backUpWedding } from '../../persistence/backupFiles';
 import { deleteWedding } from '../../weddings/deletions';
 import { setAside } from '../../persistence/storage';
 import { editWedding } from '../../weddings/weddingEdits';

@@ -4,7 +4,7 @@ import { press } from '../../../__tests__/support/renderApp';
 import { CATALOGUE, standIn } from '../../../__tests__/support/standInServer';
 import { pass } from '../../../__tests__/support/tiers';
 import { readDownload } from '../../../music/originals';
-import { useIsLive } from '../../../stores/live/liveGate';
+import { useIsLive } from '../../liveGate';
 import { startDownload } from '../../../stores/music/downloads';
 
 jest.useFakeTimers();

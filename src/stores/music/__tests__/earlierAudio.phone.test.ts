@@ -1,8 +1,8 @@
 // Audio as version 1 of the record left it: every variable-rate MP3 beside a WAV copy, and no loudness.
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { decodeAudioData } from '../../../__tests__/support/nativeDecoder';
-import { weddingShortfalls } from '../../../domain/readiness';
-import { allTracks } from '../../../domain/records';
+import { weddingShortfalls } from '../../../domain/wedding/readiness';
+import { allTracks } from '../../../domain/wedding/records';
 import {
   encodeMp3,
   given,
@@ -15,7 +15,7 @@ import { music, wav } from '../../../music/import/__tests__/makeAudio';
 import { readTrackWaveform } from '../../../music/track-audio';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { openWith } from '../../__tests__/support/device';
-import { useIsLive } from '../../live/liveGate';
+import { useIsLive } from '../../liveGate';
 import { getWedding } from '../../weddings/weddingsStore';
 import { retryCopy, watchReadiness } from '../readiness';
 

@@ -1,6 +1,12 @@
 import { aMoment, aTrack } from '../../../__tests__/support/fixtures';
 import { standIn } from '../../../__tests__/support/standInServer';
-import { moveMoment, removeTrack, updateMoment, updateTrack, updateWedding } from '../../../domain/changes';
+import {
+  moveMoment,
+  removeTrack,
+  updateMoment,
+  updateTrack,
+  updateWedding,
+} from '../../../domain/wedding/changes';
 import { editWedding } from '../../weddings/weddingEdits';
 import { getWedding } from '../../weddings/weddingsStore';
 import { setSyncOn } from '../syncActions';

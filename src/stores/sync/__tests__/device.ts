@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { standIn } from '../../../__tests__/support/standInServer';
-import { FREE_ENTITLEMENT } from '../../../domain/tiers';
-import { stampChanges } from '../../../domain/stamps';
+import { FREE_ENTITLEMENT } from '../../../domain/tiers/tiers';
+import { stampChanges } from '../../../domain/merge/stamps';
 import { localFiles } from '../../../shared/services/files/localFileStore';
-import { readBackup, readIndex } from '../../backups/backupFiles';
+import { readBackup, readIndex } from '../../persistence/backupFiles';
 import { useEntitlement } from '../../billing/entitlementStore';
-import { useIsLive } from '../../live/liveGate';
+import { useIsLive } from '../../liveGate';
 import { loadSettings } from '../../persistence/settingsStore';
 import { getWedding, loadWeddings, putWedding } from '../../weddings/weddingsStore';
 import { saveNow } from '../../persistence/writeQueue';

@@ -1,7 +1,13 @@
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { standIn } from '../../../__tests__/support/standInServer';
-import { addTracks, removeMoment, updateMoment, updateTrack, updateWedding } from '../../../domain/changes';
-import { allTracks } from '../../../domain/records';
+import {
+  addTracks,
+  removeMoment,
+  updateMoment,
+  updateTrack,
+  updateWedding,
+} from '../../../domain/wedding/changes';
+import { allTracks } from '../../../domain/wedding/records';
 import { files } from '../../../shared/services/files';
 import { checkTrackAudio } from '../../../music/track-audio';
 import { deleteWedding } from '../../weddings/deletions';

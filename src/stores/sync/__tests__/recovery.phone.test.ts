@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { aWedding } from '../../../__tests__/support/fixtures';
 import { standIn } from '../../../__tests__/support/standInServer';
-import { removeMoment, updateMoment, updateWedding } from '../../../domain/changes';
-import { latestStamp } from '../../../domain/stamps';
+import { removeMoment, updateMoment, updateWedding } from '../../../domain/wedding/changes';
+import { latestStamp } from '../../../domain/merge/stamps';
 import { api } from '../../../shared/services/api';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { keyValue } from '../../../shared/services/key-value';

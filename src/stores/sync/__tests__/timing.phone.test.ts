@@ -1,9 +1,9 @@
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { standIn } from '../../../__tests__/support/standInServer';
-import { updateWedding } from '../../../domain/changes';
+import { updateWedding } from '../../../domain/wedding/changes';
 import { reportFailure } from '../../../shared/services/crash-reports';
-import { useIsLive } from '../../live/liveGate';
+import { useIsLive } from '../../liveGate';
 import { editWedding } from '../../weddings/weddingEdits';
 import { getWedding } from '../../weddings/weddingsStore';
 import { setSyncOn } from '../syncActions';

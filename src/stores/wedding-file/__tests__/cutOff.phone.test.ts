@@ -1,12 +1,12 @@
 import { aMoment, aWedding } from '../../../__tests__/support/fixtures';
-import { allTracks } from '../../../domain/records';
-import type { Wedding } from '../../../domain/schemas';
+import { allTracks } from '../../../domain/wedding/records';
+import type { Wedding } from '../../../domain/wedding/schemas';
 import { checkTrackAudio } from '../../../music/track-audio';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { checkEveryCutOff } from '../../__tests__/support/cutOff';
 import { beforeEachWrite, copyDisk, DISK_FULL, openWith, reopen } from '../../__tests__/support/device';
 import { cleanUpAudio } from '../../backups/audioCleanUp';
-import { backUpWedding, listBackedUpWeddings, removeBackups } from '../../backups/backupFiles';
+import { backUpWedding, listBackedUpWeddings, removeBackups } from '../../persistence/backupFiles';
 import { findLatestBackup } from '../../backups/restore';
 import { measureStorage, removeMusic } from '../../backups/storageUse';
 import { saveNow } from '../../persistence/writeQueue';

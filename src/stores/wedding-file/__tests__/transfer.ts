@@ -1,6 +1,6 @@
 import { wavTone, type Tone } from '../../../../e2e/support/tones';
 import { aTrack } from '../../../__tests__/support/fixtures';
-import type { Wedding } from '../../../domain/schemas';
+import type { Wedding } from '../../../domain/wedding/schemas';
 import { importAudioFile } from '../../../music/import';
 import * as documents from '../../../shared/services/documents/prepareDocument';
 import { joinBytes } from '../../../shared/services/files';

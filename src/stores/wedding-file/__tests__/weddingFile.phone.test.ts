@@ -1,12 +1,12 @@
 import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, zipSync } from 'fflate';
 import { randomUUID } from 'node:crypto';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
-import { addTracks, removeMoment, removeTrack, updateMoment } from '../../../domain/changes';
-import { mergeWeddings } from '../../../domain/merge';
-import { allTracks } from '../../../domain/records';
-import type { Wedding } from '../../../domain/schemas';
-import { latestStamp } from '../../../domain/stamps';
-import { isSamePlan } from '../../../domain/weddingFile';
+import { addTracks, removeMoment, removeTrack, updateMoment } from '../../../domain/wedding/changes';
+import { mergeWeddings } from '../../../domain/merge/merge';
+import { allTracks } from '../../../domain/wedding/records';
+import type { Wedding } from '../../../domain/wedding/schemas';
+import { latestStamp } from '../../../domain/merge/stamps';
+import { isSamePlan } from '../../../domain/formats/weddingFile';
 import { storedPathOf } from '../../../music/track-audio';
 import { joinBytes } from '../../../shared/services/files';
 import { localFiles } from '../../../shared/services/files/localFileStore';

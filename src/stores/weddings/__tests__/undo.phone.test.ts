@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
-import * as changes from '../../../domain/changes';
-import { mergeWeddings } from '../../../domain/merge';
-import { allTracks } from '../../../domain/records';
-import { stampChanges } from '../../../domain/stamps';
+import * as changes from '../../../domain/wedding/changes';
+import { mergeWeddings } from '../../../domain/merge/merge';
+import { allTracks } from '../../../domain/wedding/records';
+import { stampChanges } from '../../../domain/merge/stamps';
 import { useToast } from '../../../shared/services/toast';
 import { newId } from '../../../shared/utils/newId';
 import { openWith } from '../../__tests__/support/device';

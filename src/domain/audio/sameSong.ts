@@ -1,0 +1,46 @@
+import type { WeddingChange } from '../wedding/changes';
+import { newTrack, type TrackDetails } from '../wedding/records';
+import { audioKey } from './replaceAudio';
+import type { TrackRef } from '../wedding/schemas';
+import { plain } from '../text/text';
+
+/** Encoders pad a recording a little. Any more, and its trims would fall in the wrong places. */
+const SAME_LENGTH_MS = 1000;
+
+type SongDetails = Pick<TrackRef, 'title' | 'artist' | 'fileName' | 'durationMs'>;
+
+export const isSameLength = (first: { durationMs: number }, second: { durationMs: number }): boolean =>
+  Math.abs(first.durationMs - second.durationMs) <= SAME_LENGTH_MS;
+
+/** Without case, accents, punctuation, or a remark in brackets such as "(Remastered)" or a download's "(1)". */
+const bare = (name: string): string =>
+  plain(name)
+    .replace(/\s[([][^)\]]*[)\]]/g, '')
+    .replace(/[\s!-/:-@[-`{-~\u2010-\u2027]+/g, '');
+
+const namesOf = ({ title, fileName }: Pick<SongDetails, 'title' | 'fileName'>): string[] =>
+  [bare(title), bare(fileName.replace(/\.\w+$/, ''))].filter(Boolean);
+
+/** Whether a title or file name of one is a title or file name of the other. */
+export function sharesName(first: Pick<SongDetails, 'title' | 'fileName'>, second: typeof first): boolean {
+  return namesOf(first).some((name) => namesOf(second).includes(name));
+}
+
+/** Whether two files are copies of one recording: they last as long, and go by one name. */
+export const isSameSong = (first: SongDetails, second: SongDetails): boolean =>
+  isSameLength(first, second) && sharesName(first, second);
+
+/** Puts another recording in each place of an old one. It brings its own title, and the old trims do not fit it. */
+export const replaceSong =
+  (old: TrackRef, song: TrackDetails): WeddingChange =>
+  (wedding) => ({
+    ...wedding,
+    moments: wedding.moments.map((moment) => ({
+      ...moment,
+      tracks: moment.tracks.map((track) =>
+        audioKey(track) === audioKey(old)
+          ? { ...newTrack(track.id, song), fadeInSec: track.fadeInSec, loop: track.loop }
+          : track,
+      ),
+    })),
+  });

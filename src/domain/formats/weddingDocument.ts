@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { decodeVersioned } from './storedFormat';
+import type { Decoded } from './storedFormat';
+import { findPassedLimit } from '../wedding/weddingLimits';
+
+/** Short lines, which a mail program has no reason to wrap. */
+export const SAVED_INDENT = 2;
+
+export type DecodedDocument<Value> = Decoded<Value> | { ok: false; reason: 'moments' | 'tracks' };
+
+const escapeCharacter = (character: string): string =>
+  `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+
+/** JSON in plain ASCII, so that no editor's choice of code page can change a name. */
+export const encodeDocument = (document: object, indent: number): string =>
+  `${JSON.stringify(document, null, indent).replace(/[^\n -~]/g, escapeCharacter)}\n`;
+
+const outlineSchema = z.object({
+  payload: z.object({ moments: z.array(z.object({ tracks: z.array(z.unknown()) })) }),
+});
+
+/** Reads a document from outside the app, whose `payload` is a wedding. The limits come before any other check. */
+export function decodeDocument<Value>(text: string, schema: z.ZodType<Value>): DecodedDocument<Value> {
+  // Left by bytes that were not text. `encodeDocument` escapes a title's own.
+  if (text.includes('\uFFFD')) return { ok: false, reason: 'damaged' };
+  const decoded = decodeVersioned(text, (json): DecodedDocument<Value> => {
+    const limit = findPassedLimit(outlineSchema.parse(json).payload);
+    return limit ? { ok: false, reason: limit } : { ok: true, value: schema.parse(json) };
+  });
+  return decoded.ok ? decoded.value : decoded;
+}

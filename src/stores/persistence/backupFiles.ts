@@ -1,0 +1,135 @@
+import pLimit from 'p-limit';
+import { create } from 'zustand';
+import {
+  backupIndexSchema,
+  BACKUPS_KEPT,
+  EMPTY_INDEX,
+  fileNameOf,
+  keepEntries,
+  parseFileName,
+  withEntry,
+} from '../../domain/backups/backupIndex';
+import type { BackupEntry, BackupFile, BackupIndex } from '../../domain/backups/backupIndex';
+import { decodeBackup, encodeBackup, hasSameContent } from '../../domain/backups/backups';
+import type { Backup, BackupTrigger } from '../../domain/backups/backups';
+import type { Wedding } from '../../domain/wedding/schemas';
+import { decodeEnvelope, encodeEnvelope } from '../../domain/formats/storedFormat';
+import type { Decoded } from '../../domain/formats/storedFormat';
+import { files, isStorageFull } from '../../shared/services/files';
+import { keyValue } from '../../shared/services/key-value';
+import { newId } from '../../shared/utils/newId';
+
+const INDEX_PREFIX = 'backups:';
+
+const folderOf = (weddingId: string): string => `backups/${weddingId}`;
+const pathOf = (weddingId: string, file: BackupFile): string => `${folderOf(weddingId)}/${fileNameOf(file)}`;
+
+const oneAtATime = pLimit(1);
+
+/** Counts the changes to backups since launch, so that a list on screen can follow. */
+export const useBackupChanges = create<number>(() => 0);
+
+const noteChange = (): void => useBackupChanges.setState((count) => count + 1);
+
+const storeIndex = (weddingId: string, index: BackupIndex): Promise<void> =>
+  keyValue.set(INDEX_PREFIX + weddingId, encodeEnvelope(index));
+
+export async function readBackup(weddingId: string, file: BackupFile): Promise<Decoded<Backup>> {
+  return decodeBackup(file.text ?? (await files.readText(pathOf(weddingId, file)).catch(() => '')));
+}
+
+const decodeIndex = (text: string | null): BackupIndex => {
+  const decoded = decodeEnvelope(text ?? '', backupIndexSchema);
+  return decoded.ok ? decoded.value : EMPTY_INDEX;
+};
+
+/** A wedding's backups. The files are the truth: an index that was cut off or damaged is set right. */
+export async function readIndex(weddingId: string): Promise<BackupIndex> {
+  const [text, paths] = await Promise.all([
+    keyValue.get(INDEX_PREFIX + weddingId),
+    files.list(folderOf(weddingId)),
+  ]);
+  const unlisted = new Set(paths);
+  let index = keepEntries(
+    decodeIndex(text),
+    (entry) => unlisted.delete(pathOf(weddingId, entry)) || entry.text !== undefined,
+  );
+  for (const path of unlisted) {
+    const file = parseFileName(path.slice(path.lastIndexOf('/') + 1));
+    if (!file) continue;
+    const backup = await readBackup(weddingId, file);
+    index = withEntry(index, file, backup.ok ? backup.value : null);
+  }
+  return index;
+}
+
+/** Every wedding that has been backed up, deleted ones included, with its name where that is known. */
+export async function listBackedUpWeddings(): Promise<{ id: string; name: string | null }[]> {
+  const texts = await keyValue.getAll(INDEX_PREFIX);
+  return [...texts].map(([key, text]) => ({
+    id: key.slice(INDEX_PREFIX.length),
+    name: decodeIndex(text).weddingName,
+  }));
+}
+
+async function equalsBackup(wedding: Wedding, entry: BackupEntry | undefined): Promise<boolean> {
+  const backup = entry && (await readBackup(wedding.id, entry));
+  return backup?.ok === true && hasSameContent(backup.value.payload, wedding);
+}
+
+/** A backup that the index holds has no file to remove, so it goes here, one turn after it has left the list. */
+function withoutOldText(index: BackupIndex): BackupIndex {
+  const old = new Set(index.entries.slice(BACKUPS_KEPT + 1));
+  return keepEntries(index, (entry) => entry.text === undefined || !old.has(entry));
+}
+
+async function writeBackup(wedding: Wedding, trigger: BackupTrigger): Promise<void> {
+  const index = await readIndex(wedding.id);
+  const [latest] = index.entries;
+  if (trigger === 'change' && (await equalsBackup(wedding, latest))) return;
+
+  const createdAt = new Date().toISOString();
+  const file = { serial: (latest?.serial ?? 0) + 1, createdAt, trigger };
+  const backup = { id: newId(), weddingId: wedding.id, createdAt, trigger, payload: wedding };
+  const [grown, text] = [withEntry(index, file, backup), encodeBackup(backup)];
+  // The index goes first: it is how a deleted wedding's files are found.
+  await storeIndex(wedding.id, withoutOldText(grown));
+  await files.write(pathOf(wedding.id, file), text).catch((error: unknown) => {
+    // A delete is how a full device is freed, and AsyncStorage may have room where files have none.
+    if (!isStorageFull(error) || !trigger.startsWith('preDelete')) throw error;
+    return storeIndex(wedding.id, withoutOldText(withEntry(index, { ...file, text }, backup)));
+  });
+  // One that cannot be removed now goes with the next backup.
+  await Promise.allSettled(
+    grown.entries.slice(BACKUPS_KEPT).map((old) => files.remove(pathOf(wedding.id, old))),
+  );
+  noteChange();
+}
+
+/** Resolves once the backup is stored, and rejects if it could not be. The demo is never backed up. */
+export async function backUpWedding(wedding: Wedding, trigger: BackupTrigger): Promise<void> {
+  if (!wedding.isDemo) await oneAtATime(() => writeBackup(wedding, trigger));
+}
+
+/** The bytes that a wedding's backups take. */
+export async function measureBackups(weddingId: string, { entries }: BackupIndex): Promise<number> {
+  const sizeOf = async (entry: BackupEntry): Promise<number> =>
+    entry.text?.length ?? (await files.openBytes(pathOf(weddingId, entry)).catch(() => ({ size: 0 }))).size;
+  return (await Promise.all(entries.map(sizeOf))).reduce((total, size) => total + size, 0);
+}
+
+/** Removes all but a wedding's newest `keptCount` backups, the oldest first. It needs no free space. */
+export function removeBackups(weddingId: string, keptCount: number): Promise<void> {
+  return oneAtATime(async () => {
+    const index = await readIndex(weddingId);
+    const old = index.entries.slice(keptCount).reverse();
+    for (const entry of old) await files.remove(pathOf(weddingId, entry));
+    if (keptCount === 0) return keyValue.remove(INDEX_PREFIX + weddingId);
+    // The index follows the files by itself, so it is written only to drop the backups that it holds.
+    if (old.some(({ text }) => text !== undefined))
+      await storeIndex(
+        weddingId,
+        keepEntries(index, (entry) => !old.includes(entry)),
+      );
+  }).finally(noteChange);
+}
