@@ -8,7 +8,23 @@ const features = readdirSync(join(__dirname, 'src/features'));
 
 /** Each layer may import only from those after it. */
 const LAYERS = ['features', 'stores', 'music', 'shared', 'i18n', 'playback', 'domain'];
+/** The same holds among the stores' folders. */
+const STORES = [
+  'reminders',
+  'wedding-file',
+  'sync',
+  'backups',
+  'live',
+  'music',
+  'weddings',
+  'billing',
+  'persistence',
+];
 const zones = [
+  ...STORES.slice(1).map((store, index) => ({
+    target: `./src/stores/${store}`,
+    from: STORES.slice(0, index + 1).map((above) => `./src/stores/${above}`),
+  })),
   ...LAYERS.slice(1).map((layer, index) => ({
     target: `./src/${layer}`,
     from: ['navigation', ...LAYERS.slice(0, index + 1)].map((above) => `./src/${above}`),

@@ -173,7 +173,7 @@ test('a server restored from an older copy heals, and removing the weddings from
   await expect(shown(tablet, /were removed from the server/)).toBeVisible();
 });
 
-test('a wedding of 2,500 tracks syncs at 400 kbit/s, and one fade then costs under 2 KB each way', async ({
+test('a wedding of 3,000 tracks syncs at 400 kbit/s, and one fade then costs under 2 KB each way', async ({
   page: phone,
   newDevice,
 }) => {
@@ -181,7 +181,7 @@ test('a wedding of 2,500 tracks syncs at 400 kbit/s, and one fade then costs und
   const tablet = await newDevice();
   // Every hash differs, as real ones do, so the wedding compresses no better than a real one.
   const aSong = () => aTrack({ source: 'file', sourceId: `audio/${randomBytes(32).toString('hex')}.mp3` });
-  const dancing = Array.from({ length: 10 }, () => aMoment({ tracks: Array.from({ length: 250 }, aSong) }));
+  const dancing = Array.from({ length: 9 }, () => aMoment({ tracks: Array.from({ length: 333 }, aSong) }));
   await pair(phone, tablet, [...threeMoments(), ...dancing], async (page) => {
     await page.evaluate(() => navigator.serviceWorker.ready);
     await throttle(page, 400);

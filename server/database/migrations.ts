@@ -77,6 +77,8 @@ const migrations: Record<string, Migration> = {
       await schema.alterTable('weddings').addColumn('history', 'text').execute();
     },
   },
+  // Documents are converted as they are read. Its name alone keeps out an earlier server, which would damage them.
+  '004-wedding-format-3': { up: async () => undefined },
 };
 
 /** Refuses a database that a newer version has migrated. */

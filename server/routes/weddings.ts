@@ -5,11 +5,10 @@ import { z } from 'zod';
 import { changesQuerySchema, putQuerySchema } from '../../src/domain/api/api';
 import { idSchema } from '../../src/domain/wedding/schemas';
 import type { Backend } from '../backend';
-import { ApiError } from '../errors';
 import { jsonBody } from '../middleware/jsonBody';
 import { requireInstall } from '../middleware/requireInstall';
 import { readChanges, readRevisions } from '../services/changes';
-import { parseAsSent } from '../services/documents';
+import { revisionOf } from '../services/revisions';
 import { deleteWedding, putWedding, readWedding } from '../services/weddings';
 
 const pathSchema = z.object({ id: idSchema });
@@ -33,12 +32,10 @@ export function weddingRoutes({ db, signingKey }: Backend): Router {
     })
     .put('/:id', jsonBody, async (request, response) => {
       const expected = putQuerySchema.parse(request.query).revision;
-      const wedding = parseAsSent(request.body);
-      if (wedding.id !== request.params.id)
-        throw new ApiError('invalid_request', 'id: it differs from the id in the path.');
-      const { document, revision } = await putWedding(db, response.locals.installId, wedding, expected);
-      if (expected) response.json({ revision });
-      else response.type('json').send(document);
+      const { id } = pathSchema.parse(request.params);
+      const row = await putWedding(db, response.locals.installId, { id, json: request.body, expected });
+      if (expected) response.json({ revision: revisionOf(row) });
+      else response.type('json').send(row.document);
     })
     .delete('/:id', async (request, response) => {
       await deleteWedding(db, response.locals.installId, pathSchema.parse(request.params).id);

@@ -1,4 +1,5 @@
 import type { Changes, Revisions } from '../../src/domain/api/api';
+import { FORMAT_VERSION } from '../../src/domain/formats/storedFormat';
 import type { Database } from '../database/tables';
 import { unknownInstall } from './groups';
 
@@ -63,7 +64,12 @@ export async function readRevisions(db: Database, installId: string): Promise<Re
     .orderBy('changed_at')
     .execute();
   if (rows.length === 0) throw unknownInstall();
-  const revisions: Revisions = { now: new Date(Date.now()).toISOString(), weddings: {}, deleted: {} };
+  const revisions: Revisions = {
+    format: FORMAT_VERSION,
+    now: new Date(Date.now()).toISOString(),
+    weddings: {},
+    deleted: {},
+  };
   for (const { id, changed_at, bytes } of rows)
     if (id && changed_at) revisions[bytes ? 'weddings' : 'deleted'][id] = new Date(changed_at).toISOString();
   return revisions;

@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
 
-import type { Wedding } from '../../src/domain/wedding/schemas';
 import type { Database } from '../database/tables';
-import { mergeDocuments, toDocument } from './documents';
+import { mergeIntoDocument } from './documents';
 import type { Group } from './groups';
 import { readRow, writeDocument } from './weddingRows';
 
@@ -18,8 +17,8 @@ export async function copyWeddings(trx: Database, fromId: string, to: Group): Pr
   for (const { id } of shared) {
     const brought = (await readRow(trx, fromId, id))?.document;
     if (!brought) continue;
-    const held: Wedding = JSON.parse((await readRow(trx, to.id, id))?.document ?? brought);
-    await writeDocument(trx, to, id, toDocument(mergeDocuments(held, JSON.parse(brought)), held));
+    const held = (await readRow(trx, to.id, id))?.document ?? brought;
+    await writeDocument(trx, to, id, mergeIntoDocument(id, JSON.parse(brought), held).document);
   }
 
   const copied = ['id', 'changed_at', 'bytes', 'document'] as const;

@@ -1,47 +1,64 @@
-// A wedding is stored as it was sent. A field that format 1 lacks stays absent rather than taking its default, so
-// that a device which has not updated cannot be taken to have reset it.
+// The stored form of a wedding, which is also what the API replies with. One from an earlier release is read as
+// its client wrote it, and takes today's form at its next write.
+import { tombstonesOf } from '../../src/domain/merge/assemble';
+import { changedIds, partOf } from '../../src/domain/merge/compare';
+import { mergeWeddings } from '../../src/domain/merge/merge';
+import { timeOf } from '../../src/domain/merge/values';
 import { LIMITS } from '../../src/domain/wedding/limits';
-import { lastWritten, mergeWeddings } from '../../src/domain/merge/merge';
-import { allRecords, indexById } from '../../src/domain/wedding/records';
-import { weddingSchema, type Wedding } from '../../src/domain/wedding/schemas';
-import type { WeddingRecord } from '../../src/domain/merge/stamps';
-import { ADDED_FIELDS, mapRecords } from '../../src/domain/merge/syncCopies';
+import { weddingSchema, type WeddingRecord } from '../../src/domain/wedding/schemas';
 import { findPassedLimit } from '../../src/domain/wedding/weddingLimits';
 import { ApiError, megabytes } from '../errors';
 
-const ADDED = Object.keys(ADDED_FIELDS);
-
-/** Checks a request's wedding, and takes back the defaults that checking adds. `sound` is one device's own. */
-export function parseAsSent(body: unknown): Wedding {
-  const wedding = weddingSchema.parse(body);
-  const sent = indexById(allRecords(body as Wedding));
-  return mapRecords(wedding, (record) => {
-    const asSent = sent.get(record.id) ?? {};
-    for (const field of ADDED)
-      if (field === 'sound' || !(field in asSent)) Reflect.deleteProperty(record, field);
-    return record;
-  });
+function readDocument(document: string): WeddingRecord {
+  const wedding = weddingSchema.parse(JSON.parse(document));
+  return mergeWeddings(wedding, wedding);
 }
 
-function withFieldsItLacks<Item extends WeddingRecord>(record: Item, other: Item): Item {
-  // What was said of one recording does not hold for the one that replaced it.
-  if ('sourceId' in record && 'sourceId' in other && record.sourceId !== other.sourceId) return record;
-  const lacking = ADDED.filter((field) => field in other && !(field in record)) as (keyof Item)[];
-  return lacking.reduce((filled, field) => ({ ...filled, [field]: other[field] }), record);
+/** Adds what the API promises and the records do not hold: a marker for each delete, and `offlineState`. */
+function toReply(wedding: WeddingRecord): object {
+  const deletions = { ...wedding.deletions };
+  for (const record of tombstonesOf(wedding))
+    if (record.isDeleted) deletions[record.id] ??= new Date(timeOf(record, 'isDeleted')).toISOString();
+  const moments = wedding.moments.map((moment) => ({
+    ...moment,
+    tracks: moment.tracks.map((track) => ({ ...track, offlineState: 'missing' })),
+  }));
+  return { ...wedding, moments, deletions };
 }
 
-export const mergeDocuments = (stored: Wedding, sent: Wedding): Wedding =>
-  mergeWeddings(stored, sent, (first, second) =>
-    lastWritten(withFieldsItLacks(first, second), withFieldsItLacks(second, first)),
+const tooLarge = (limit: string): ApiError =>
+  new ApiError('wedding_too_large', `The wedding would pass the limit of ${limit}.`);
+
+function checkCounts(wedding: unknown, stored: WeddingRecord | undefined): void {
+  const passed = findPassedLimit(wedding, stored);
+  if (passed) throw tooLarge(`${LIMITS[passed]} ${passed}`);
+}
+
+/** Value times and deleted records do not count. */
+const bytesOf = (wedding: WeddingRecord | undefined): number =>
+  Buffer.byteLength(
+    JSON.stringify(wedding?.moments ?? [], (key, value) => (key === 'times' ? undefined : value)),
   );
 
-/** Also for a merge: two copies within the limits can make one that no device could send back, or read. */
-export function toDocument(wedding: Wedding, stored?: Wedding): string {
-  const document = JSON.stringify(wedding);
-  const refuse = (limit: string) =>
-    new ApiError('wedding_too_large', `"${wedding.name}" would pass the limit of ${limit}.`);
-  if (Buffer.byteLength(document) > LIMITS.requestBytes) throw refuse(megabytes(LIMITS.requestBytes));
-  const passed = findPassedLimit(wedding, stored);
-  if (passed) throw refuse(`${LIMITS[passed]} ${passed}`);
-  return document;
+/** Merges unchecked JSON into a stored document, if there is one, and says which records that changed. */
+export function mergeIntoDocument(
+  id: string,
+  json: unknown,
+  storedDocument?: string | null,
+): { document: string; ids: string[] } {
+  const stored = storedDocument ? readDocument(storedDocument) : undefined;
+  checkCounts(json, stored);
+  const sent = weddingSchema.parse(json);
+  if (sent.id !== id) throw new ApiError('invalid_request', 'id: it differs from the id in the path.');
+  // Two copies within the limits can make one that no device could send back, or read.
+  const merged = mergeWeddings(stored ?? sent, sent);
+  checkCounts(merged, stored);
+  const document = JSON.stringify(toReply(merged));
+  const isLarge = Buffer.byteLength(document) > LIMITS.requestBytes;
+  if (isLarge && bytesOf(merged) > Math.max(LIMITS.requestBytes, bytesOf(stored)))
+    throw tooLarge(megabytes(LIMITS.requestBytes));
+  return { document, ids: stored ? changedIds(stored, merged) : [id] };
 }
+
+export const partOfDocument = (document: string, ids: string[]): object =>
+  toReply(partOf(readDocument(document), ids));

@@ -1,15 +1,12 @@
-import type { Database, Tables } from '../database/tables';
+import type { Database } from '../database/tables';
 import { ApiError, megabytes } from '../errors';
 import type { Group } from './groups';
+import type { WeddingRow } from './revisions';
 
 export const GROUP_LIMITS = { weddings: 10_000, bytes: 256 * 1024 ** 2 };
 
-/** Undefined if the group never had the wedding; without a document if it was deleted. */
-export function readRow(
-  trx: Database,
-  groupId: string,
-  id: string,
-): Promise<Pick<Tables['weddings'], 'changed_at' | 'document' | 'history'> | undefined> {
+/** Undefined if the group never had the wedding. */
+export function readRow(trx: Database, groupId: string, id: string): Promise<WeddingRow | undefined> {
   return trx
     .selectFrom('weddings')
     .select(['changed_at', 'document', 'history'])

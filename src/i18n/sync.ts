@@ -30,6 +30,8 @@ export const syncText = {
   startAgain: 'Start again',
   whatSyncs:
     'Moments, track lists, trims and fades sync. Music files stay on each device: to copy them, use Share, Send with music on the Timeline.',
+  editLost: (name: string): string =>
+    `Another device’s change to ${quoted(name)} replaced one made here. This device’s version is in Backups.`,
   deletedElsewhere: (name: string): string =>
     `${quoted(name)} was deleted on another device. It is in Backups.`,
 

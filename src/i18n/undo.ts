@@ -26,7 +26,9 @@ export const undoText = {
     redo: (step: string, reason: string): string => `Could not redo ${step}. ${reason}`,
   },
   overtaken: 'It has since been changed elsewhere.',
+  partly: (step: string): string => `${step}, except what has since been changed elsewhere`,
   lists: {
+    editTracks: (names: string[]): string => `the changes to ${namedOrCounted(names, 'track')}`,
     addMoments: (names: string[]): string => `adding ${namedOrCounted(names, 'moment')}`,
     removeMoments: (names: string[]): string => `deleting ${namedOrCounted(names, 'moment')}`,
     addTracks: (names: string[]): string => `adding ${namedOrCounted(names, 'track')}`,
@@ -35,9 +37,10 @@ export const undoText = {
   },
   momentField: (field: string, name: string): string =>
     `the change to the ${MOMENT_FIELDS[field] ?? 'settings'} of ${quoted(name)}`,
-  named: {
-    track: (title: string): string => `the changes to ${quoted(title)}`,
-    trackOrder: (name: string): string => `reordering the tracks of ${quoted(name)}`,
+  trackOrder: (name: string): string => `reordering the tracks of ${quoted(name)}`,
+  whole: {
+    details: 'the change of name or date',
+    momentOrder: 'moving a moment',
+    weddingFile: 'the changes from a wedding file',
   },
-  whole: { details: 'the change of name or date', momentOrder: 'moving a moment' },
 };

@@ -39,10 +39,9 @@ export const weddingFileText = {
     unpacking: 'Bringing in the music',
     earlierCopy: (name: string): string => `Replace ${quoted(name)}?`,
     earlierCopyHint:
-      'This device already has this wedding, and the file differs from it. A backup is made before it is replaced.',
-    isOlder: 'The copy on this device was changed more recently than the one in the file.',
+      'The copy on this device has changes that the file lacks. Replace it with the file, or keep the changes of both. A backup is made first.',
     replace: 'Replace wedding',
-    onlyMusic: 'Keep mine, and add the music',
+    keepBoth: 'Keep the changes of both',
     opened: (name: string): string => `${quoted(name)} is on this device, with its music.`,
     openedWithout: (name: string): string => `${quoted(name)} is open, but some of its music is not here.`,
     damaged: ([first = '', ...others]: string[]): string =>

@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { ArrivedCopyOffer } from '../features/backups/components/ArrivedCopyOffer';
 import { DemoFrame } from '../features/demo/components/DemoFrame';
 import { GoLiveScreen } from '../features/live/screens/GoLiveScreen';
 import { LiveScreen } from '../features/live/screens/LiveScreen';
@@ -40,6 +41,7 @@ function Frame({ children }: { children: ReactNode }): ReactElement {
   return (
     <DemoFrame>
       <ToastHost isCovered={isCovered}>{children}</ToastHost>
+      <ArrivedCopyOffer />
     </DemoFrame>
   );
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Moment, Wedding } from '../../../src/domain/wedding/schemas';
 
-// These are in format 1, as the first release sends them.
+// These have no value times and no optional fields, as the simplest client sends them.
 
 /** A time on a device's clock, in seconds from an arbitrary start. */
 export const stamp = (seconds: number) => new Date(Date.UTC(2027, 0, 1) + seconds * 1000).toISOString();
@@ -30,7 +30,7 @@ export function aMoment(
     loop: false,
     peakDbfs: -6.020599913279624,
     gainDb: 3.020599913279624,
-    offlineState: 'ready' as const,
+    offlineState: 'missing' as const,
   }));
   const fades = { fadeOutSec: 5, crossfadeSec: 0, loopMode: 'off' as const };
   return {

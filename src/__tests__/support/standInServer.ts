@@ -1,9 +1,8 @@
 import { gunzipSync } from 'node:zlib';
-import { idsChangedSince, withWrite } from '../../../server/services/history';
+import { revisionOf, rowAfterPut, updateSince } from '../../../server/services/revisions';
 import { API_ERROR_STATUS } from '../../domain/api/api';
-import { mergeWeddings } from '../../domain/merge/merge';
+import { FORMAT_VERSION } from '../../domain/formats/storedFormat';
 import { weddingSchema } from '../../domain/wedding/schemas';
-import { changedIds, partOf } from '../../domain/merge/syncCopies';
 
 const ADDRESS = 'https://stand-in.invalid';
 
@@ -37,7 +36,7 @@ const freshState = () => ({
   catalogue: [...CATALOGUE],
   /** `{ call: 'PUT /weddings/…', token, params, body }` for each request, in order. */
   requests: [],
-  /** By id: `{ wedding, changedAt, history }`, where a deleted wedding is null. */
+  /** By id, the rows that the real server would hold. */
   stored: new Map(),
   refreshTokens: new Set(),
   tokens: new Set(),
@@ -53,8 +52,11 @@ let ticks = 0;
 
 const now = () => Date.now() + standIn.clockLeadMs;
 const nextWriteAt = () => (standIn.lastWriteAt = Math.max(now(), standIn.lastWriteAt + 1));
-const revisionOf = (id) =>
-  standIn.stored.has(id) ? new Date(standIn.stored.get(id).changedAt).toISOString() : 'none';
+
+function write(id, json, expected?) {
+  standIn.stored.set(id, rowAfterPut(standIn.stored.get(id), { id, json, expected }, nextWriteAt()));
+  return revisionOf(standIn.stored.get(id));
+}
 
 /** The backend in memory, for one sync group. It is reset before each test. */
 export const standIn = {
@@ -62,18 +64,18 @@ export const standIn = {
   address: ADDRESS,
   reset: () => void Object.assign(standIn, freshState()),
   calls: () => standIn.requests.map(({ call }) => call),
-  wedding: (id) => standIn.stored.get(id)?.wedding,
-  /** A write as any device of the group makes it. */
-  put(wedding) {
-    const row = standIn.stored.get(wedding.id);
-    const merged = mergeWeddings(row?.wedding ?? wedding, wedding);
-    const ids = row?.wedding && changedIds(row.wedding, merged);
-    const history = ids ? withWrite(row.history, { from: row.changedAt, ids }) : null;
-    if (ids?.length !== 0)
-      standIn.stored.set(wedding.id, { wedding: merged, changedAt: nextWriteAt(), history });
-    return merged;
+  /** Null once it is deleted. */
+  wedding(id) {
+    const document = standIn.stored.get(id)?.document;
+    return document && weddingSchema.parse(JSON.parse(document));
   },
-  remove: (id) => void standIn.stored.set(id, { wedding: null, changedAt: nextWriteAt() }),
+  weddings: () => [...standIn.stored.keys()].flatMap((id) => standIn.wedding(id) ?? []),
+  /** A write as any device of the group makes it. It overrules a delete, as a pairing does. */
+  put(wedding) {
+    write(wedding.id, JSON.parse(JSON.stringify(wedding)), revisionOf(standIn.stored.get(wedding.id)));
+    return standIn.wedding(wedding.id);
+  },
+  remove: (id) => void standIn.stored.set(id, { document: null, changed_at: nextWriteAt(), history: null }),
   /** An axios adapter, so that the app's own client runs in full above it. */
   adapter,
 };
@@ -89,25 +91,18 @@ function issueTokens(refreshToken) {
 }
 
 function listRevisions() {
-  const listing = { now: new Date(now()).toISOString(), weddings: {}, deleted: {} };
-  for (const [id, { wedding }] of standIn.stored)
-    listing[wedding ? 'weddings' : 'deleted'][id] = revisionOf(id);
+  const listing = { format: FORMAT_VERSION, now: new Date(now()).toISOString(), weddings: {}, deleted: {} };
+  for (const [id, row] of standIn.stored)
+    listing[row.document ? 'weddings' : 'deleted'][id] = revisionOf(row);
   return ok(listing);
 }
 
-function readWedding(id, updatedSince) {
-  const { wedding, history } = standIn.stored.get(id) ?? {};
-  if (!wedding) return refuse(wedding === null ? 'wedding_deleted' : 'not_found');
-  const ids = idsChangedSince(history, Date.parse(updatedSince));
-  return ok({ revision: revisionOf(id), isWhole: !ids, wedding: ids ? partOf(wedding, ids) : wedding });
-}
-
-function writeWedding(wedding, revision) {
-  if (!weddingSchema.safeParse(wedding).success) return refuse('invalid_request');
-  if (standIn.wedding(wedding.id) === null) return refuse('wedding_deleted');
-  if (revision !== revisionOf(wedding.id)) return refuse('wedding_changed');
-  standIn.put(wedding);
-  return ok({ revision: revisionOf(wedding.id) });
+function okOrRefused(reply) {
+  try {
+    return ok(reply());
+  } catch (error) {
+    return refuse(error.code ?? 'invalid_request');
+  }
 }
 
 function answer({ call, token, params, body }) {
@@ -129,9 +124,9 @@ function answer({ call, token, params, body }) {
     case 'GET /originals':
       return ok(standIn.catalogue.filter(({ addedAt }) => !(new Date(addedAt) <= new Date(params?.since))));
     case 'GET /weddings/:id':
-      return readWedding(id, params.updatedSince);
+      return okOrRefused(() => updateSince(standIn.stored.get(id), Date.parse(params.updatedSince)));
     case 'PUT /weddings/:id':
-      return writeWedding(body, params.revision);
+      return okOrRefused(() => ({ revision: write(id, body, params.revision) }));
     case 'DELETE /weddings/:id':
       standIn.remove(id);
       return { status: 204, data: '' };

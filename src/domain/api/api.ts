@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { FORMAT_VERSION } from '../formats/storedFormat';
 import { idSchema, stampSchema, weddingSchema } from '../wedding/schemas';
 
 /** Each refusal of the API, with its HTTP status. */
@@ -62,16 +63,18 @@ export const changesSchema = z.object({
 
 /** The reply to GET /weddings/revisions. A revision is when a wedding last changed, on the server's clock. */
 export const revisionsSchema = z.object({
+  /** An earlier server would drop what it does not know, so the app waits for it to be updated. */
+  format: z.int().min(FORMAT_VERSION),
   now: stampSchema,
   weddings: z.record(idSchema, stampSchema),
   deleted: z.record(idSchema, stampSchema),
 });
-/** Makes a PUT depend on the revision that its sender merged with; `none` if the server lacked the wedding. */
+/** Makes a PUT depend on the revision that its sender merged with; `none` if the server lacked the wedding. A delete's own revision brings the wedding back. */
 export const putQuerySchema = z.object({ revision: z.union([stampSchema, z.literal('none')]).optional() });
 /** The reply to such a PUT. */
 export const revisionSchema = z.object({ revision: stampSchema });
-/** The reply to GET /weddings/:id. Unless it is whole, it holds what changed after `updatedSince`. */
-export const weddingUpdateSchema = revisionSchema.extend({ isWhole: z.boolean(), wedding: weddingSchema });
+/** The reply to GET /weddings/:id. Unless it is whole, it holds what changed after `updatedSince`. Its reader checks the wedding's limits before parsing it. */
+export const weddingUpdateSchema = revisionSchema.extend({ isWhole: z.boolean(), wedding: z.unknown() });
 
 /** No 0, 1, I, L, O or U, which are misread. */
 export const PAIRING_CODE = { alphabet: '23456789ABCDEFGHJKMNPQRSTVWXYZ', length: 8, minutes: 10 } as const;

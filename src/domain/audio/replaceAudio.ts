@@ -1,16 +1,13 @@
+import { audioKey, type AudioAddress } from './audioKey';
 import type { WeddingChange } from '../wedding/changes';
-import type { TrackRef } from '../wedding/schemas';
+import type { TrackRecord, TrackRef } from '../wedding/schemas';
 
-export type AudioAddress = Pick<TrackRef, 'source' | 'sourceId'>;
 export type TrackAudio = AudioAddress &
   Pick<TrackRef, 'durationMs' | 'peakDbfs' | 'gainDb'> &
   Partial<Pick<TrackRef, 'sound'>>;
 
-/** Equal for tracks that play the same audio. */
-export const audioKey = ({ source, sourceId }: AudioAddress): string => `${source} ${sourceId}`;
-
 /** The track with other audio and its own title, fades and trims. An end that was not trimmed stays untrimmed. */
-function withAudio(track: TrackRef, audio: TrackAudio): TrackRef {
+export function withAudio<Track extends TrackRecord>(track: Track, audio: TrackAudio): Track {
   const { source, sourceId, durationMs, peakDbfs, gainDb, sound = null } = audio;
   const trimEndMs = track.trimEndMs < track.durationMs ? Math.min(track.trimEndMs, durationMs) : durationMs;
   return { ...track, source, sourceId, durationMs, peakDbfs, gainDb, sound, trimEndMs };

@@ -1,6 +1,6 @@
 import type { WeddingChange } from '../wedding/changes';
 import { newTrack, type TrackDetails } from '../wedding/records';
-import { audioKey } from './replaceAudio';
+import { audioKey } from './audioKey';
 import type { TrackRef } from '../wedding/schemas';
 import { plain } from '../text/text';
 

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { triggerSchema } from './backups';
 import type { Backup } from './backups';
 import { allTracks } from '../wedding/records';
-import { audioKey } from '../audio/replaceAudio';
-import { stampSchema, trackSchema } from '../wedding/schemas';
+import { audioKey } from '../audio/audioKey';
+import { stampSchema, TRACK_VALUES } from '../wedding/schemas';
 import type { TrackRef } from '../wedding/schemas';
 import { latestStamp } from '../merge/stamps';
 
@@ -68,7 +68,7 @@ export function withEntry(index: BackupIndex, file: BackupFile, backup: Backup |
 export const audioOf = (index: BackupIndex): Pick<TrackRef, 'source' | 'sourceId'>[] =>
   Object.keys(index.audio).map((key) => {
     const [source, ...sourceId] = key.split(' ');
-    return { source: trackSchema.shape.source.parse(source), sourceId: sourceId.join(' ') };
+    return { source: TRACK_VALUES.plan.source.parse(source), sourceId: sourceId.join(' ') };
   });
 
 /** Keeps only some entries, and only the audio that those may need. */

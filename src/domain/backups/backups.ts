@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { withoutAudioStates } from '../audio/audioStates';
+import { stampChanges } from '../merge/stamps';
 import { LIMITS } from '../wedding/limits';
-import { allRecords, copyMoments, newWedding } from '../wedding/records';
+import { copyMoments, newWedding } from '../wedding/records';
 import { idSchema, stampSchema, weddingSchema } from '../wedding/schemas';
-import type { Wedding } from '../wedding/schemas';
-import { contentOf, stampChanges } from '../merge/stamps';
+import type { WeddingRecord } from '../wedding/schemas';
 import { decodeVersioned, FORMAT_VERSION } from '../formats/storedFormat';
 import type { Decoded } from '../formats/storedFormat';
 import { shorten } from '../text/text';
@@ -32,8 +33,11 @@ const backupSchema = z.object({
 export type Backup = z.infer<typeof backupSchema>;
 export type BackupTrigger = Backup['trigger'];
 
-export const encodeBackup = (backup: Backup, indent = 0): string =>
-  encodeDocument({ format: FILE_FORMAT, version: FORMAT_VERSION, ...backup }, indent);
+/** A restore makes new records, so it has no use for deleted ones. */
+export function encodeBackup(backup: Backup, indent = 0): string {
+  const payload = { ...withoutAudioStates(backup.payload), tombstones: undefined, deletions: {} };
+  return encodeDocument({ format: FILE_FORMAT, version: FORMAT_VERSION, ...backup, payload }, indent);
+}
 
 /** One of this device's own, which may hold a wedding that sync has taken past a limit. */
 export const decodeBackup = (text: string): Decoded<Backup> =>
@@ -42,26 +46,23 @@ export const decodeBackup = (text: string): Decoded<Backup> =>
 export const decodeSavedBackup = (text: string): DecodedDocument<Backup> =>
   decodeDocument(text, backupSchema);
 
-/** Whether two copies differ in nothing but times, delete markers and `offlineState`. */
-export function hasSameContent(first: Wedding, second: Wedding): boolean {
-  const [ours, theirs] = [allRecords(first), allRecords(second)];
-  return (
-    ours.length === theirs.length &&
-    ours.every((record, index) => {
-      const other = theirs[index];
-      return record === other || (other !== undefined && contentOf(record) === contentOf(other));
-    })
-  );
-}
+/** Equal for a wedding and every copy that was restored from it. */
+export const firstOfLine = ({ id, restoredFrom }: WeddingRecord): string => restoredFrom ?? id;
 
 /** A new wedding with the same moments and music, and its name shortened to take the suffix once. */
-export function restoredCopy(original: Wedding, suffix: string, newId: () => string, now: Date): Wedding {
+export function restoredCopy(
+  original: WeddingRecord,
+  suffix: string,
+  newId: () => string,
+  now: Date,
+): WeddingRecord {
   let plainName = original.name;
   while (plainName.endsWith(suffix)) plainName = plainName.slice(0, -suffix.length);
   const name = shorten(plainName, LIMITS.weddingName - suffix.length).trimEnd() + suffix;
   const empty = {
     ...newWedding(newId(), { name, date: original.date }, now),
     syncEnabled: original.syncEnabled,
+    restoredFrom: firstOfLine(original),
   };
   return stampChanges(empty, { ...empty, moments: copyMoments(original.moments, newId) }, now);
 }

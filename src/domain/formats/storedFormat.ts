@@ -1,10 +1,7 @@
 import { z } from 'zod';
 
-/**
- * Of everything that the app stores on a device, backup files included. Version 2 only adds fields, so the
- * schemas' defaults are the migration from version 1.
- */
-export const FORMAT_VERSION = 2;
+/** Of everything that the app stores on a device, backups and wedding files included. The schemas read all earlier ones. */
+export const FORMAT_VERSION = 3;
 
 export type Unreadable = 'damaged' | 'newer';
 export type Decoded<Value> = { ok: true; value: Value } | { ok: false; reason: Unreadable };

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { decodeVersioned } from './storedFormat';
 import type { Decoded } from './storedFormat';
-import { findPassedLimit } from '../wedding/weddingLimits';
+import { findPassedLimit, type CountLimit } from '../wedding/weddingLimits';
 
 /** Short lines, which a mail program has no reason to wrap. */
 export const SAVED_INDENT = 2;
 
-export type DecodedDocument<Value> = Decoded<Value> | { ok: false; reason: 'moments' | 'tracks' };
+export type DecodedDocument<Value> = Decoded<Value> | { ok: false; reason: CountLimit };
 
 const escapeCharacter = (character: string): string =>
   `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
@@ -15,9 +15,7 @@ const escapeCharacter = (character: string): string =>
 export const encodeDocument = (document: object, indent: number): string =>
   `${JSON.stringify(document, null, indent).replace(/[^\n -~]/g, escapeCharacter)}\n`;
 
-const outlineSchema = z.object({
-  payload: z.object({ moments: z.array(z.object({ tracks: z.array(z.unknown()) })) }),
-});
+const outlineSchema = z.object({ payload: z.unknown() });
 
 /** Reads a document from outside the app, whose `payload` is a wedding. The limits come before any other check. */
 export function decodeDocument<Value>(text: string, schema: z.ZodType<Value>): DecodedDocument<Value> {

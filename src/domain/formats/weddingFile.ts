@@ -1,9 +1,6 @@
 import { z } from 'zod';
+import { atMost, TRACK_VALUES, weddingSchema } from '../wedding/schemas';
 import { LIMITS } from '../wedding/limits';
-import { allRecords, allTracks, indexById } from '../wedding/records';
-import { trackSchema, weddingSchema } from '../wedding/schemas';
-import type { Wedding } from '../wedding/schemas';
-import { stampChanges } from '../merge/stamps';
 import { FORMAT_VERSION } from './storedFormat';
 import { decodeDocument, encodeDocument, SAVED_INDENT, type DecodedDocument } from './weddingDocument';
 
@@ -11,8 +8,8 @@ export const MANIFEST_NAME = 'wedding.json';
 const FILE_FORMAT = 'wedding-music-playlist-wedding';
 
 const songSchema = z.object({
-  source: trackSchema.shape.source,
-  sourceId: trackSchema.shape.sourceId,
+  source: TRACK_VALUES.plan.source,
+  sourceId: TRACK_VALUES.plan.sourceId,
   /** Its name in the zip, which starts with a number of its own. */
   name: z.string().regex(/^\d+ /),
   bytes: z.int().positive(),
@@ -20,7 +17,10 @@ const songSchema = z.object({
   hash: z.string().nullable(),
 });
 
-const manifestSchema = z.object({ payload: weddingSchema, songs: z.array(songSchema).max(LIMITS.tracks) });
+const manifestSchema = z.object({
+  payload: weddingSchema,
+  songs: atMost(LIMITS.tracks, z.array(songSchema)),
+});
 
 export type Song = z.infer<typeof songSchema>;
 export type Manifest = z.infer<typeof manifestSchema>;
@@ -65,34 +65,4 @@ export function songFinder<Item extends Entry>(
     const candidates = byNumber.get(numberOf(name)) ?? [];
     return candidates.find(({ size }) => size === bytes) ?? candidates[0];
   };
-}
-
-/**
- * Our wedding made to equal theirs, as an edit of ours, so that it wins on paired devices too. A delete is final
- * and a track stays in its moment, so a record that comes back or has moved gets a new id.
- */
-export function replacedBy(ours: Wedding, theirs: Wedding, newId: () => string, now: Date): Wedding {
-  const [known, ourTracks] = [indexById(allRecords(ours)), indexById(allTracks(ours))];
-  const isFree = (id: string): boolean => !known.has(id) && !(id in ours.deletions);
-  const moments = theirs.moments.map((moment) => {
-    const id = moment.id in ours.deletions ? newId() : moment.id;
-    const tracks = moment.tracks.map((track) => {
-      const keepsId = isFree(track.id) || ourTracks.get(track.id)?.momentId === id;
-      return keepsId ? track : { ...track, id: newId() };
-    });
-    return { ...moment, id, tracks };
-  });
-  return stampChanges(ours, { ...ours, name: theirs.name, date: theirs.date, moments }, now);
-}
-
-const BOOKKEEPING =
-  /^(id|weddingId|momentId|position|createdAt|updatedAt|editedAt|deletions|syncEnabled|offlineState|sound)$/;
-
-/** Whether two copies hold the same plan, whatever their ids and history. */
-export function isSamePlan(first: Wedding, second: Wedding): boolean {
-  const planOf = (wedding: Wedding): string => {
-    const fields = new Set(allRecords(wedding).flatMap(Object.keys));
-    return JSON.stringify(wedding, [...fields].filter((field) => !BOOKKEEPING.test(field)).sort());
-  };
-  return planOf(first) === planOf(second);
 }

@@ -1,101 +1,120 @@
-import { assignPositions } from '../wedding/positions';
-import { allRecords, indexById } from '../wedding/records';
-import type { Moment, TrackRef, Wedding } from '../wedding/schemas';
-
-export type WeddingRecord = Wedding | Moment | TrackRef;
-
-/** Children, bookkeeping, and the fields that belong to a single device. */
-const NOT_CONTENT = new Set([
-  'moments',
-  'tracks',
-  'deletions',
-  'updatedAt',
-  'editedAt',
-  'offlineState',
-  'sound',
-]);
-
-/** A stamp this near to the time of its edit stands for that time. */
-export const SAME_TIME_MS = 1000;
-
-export const contentFields = <Item extends WeddingRecord>(record: Item): (keyof Item & string)[] =>
-  (Object.keys(record) as (keyof Item & string)[]).filter((key) => !NOT_CONTENT.has(key));
-
-/** A record's own shared fields, as text that is equal exactly when they are. */
-export const contentOf = (record: WeddingRecord): string =>
-  JSON.stringify(record, contentFields(record).sort());
-
-/** Like comparing `contentOf`, without the cost of making the text. */
-export function hasSameFields<Item extends WeddingRecord>(first: Item, second: Item): boolean {
-  const fields = contentFields(first);
-  return fields.length === contentFields(second).length && fields.every((key) => first[key] === second[key]);
-}
-
-export const editTimeOf = (record: WeddingRecord): number => Date.parse(record.editedAt ?? record.updatedAt);
-
-export function withTimes<Item extends WeddingRecord>(record: Item, stampMs: number, editTime: number): Item {
-  const timed = { ...record, updatedAt: new Date(stampMs).toISOString() };
-  if (Math.abs(stampMs - editTime) >= SAME_TIME_MS) timed.editedAt = new Date(editTime).toISOString();
-  else if (timed.editedAt) delete timed.editedAt;
-  return timed;
-}
+import { withPositions } from '../wedding/positions';
+import { indexById } from '../wedding/records';
+import type { TrackRecord, WeddingRecord } from '../wedding/schemas';
+import { assemble, childRecords, isDeleted, markerTime, tombstonesOf } from './assemble';
+import { changedRecords } from './compare';
+import { changedValues, isTrack, RECORDING, timeOf, withTimes } from './values';
+import type { AnyRecord, ChildRecord } from './values';
 
 /** When anything in the wedding last changed. */
-export function latestStamp(wedding: Wedding): string {
-  const stamps = allRecords(wedding).map((record) => record.updatedAt);
-  return [...stamps, ...Object.values(wedding.deletions)].reduce(
-    (latest, stamp) => (stamp > latest ? stamp : latest),
+export const latestStamp = (wedding: WeddingRecord): string =>
+  childRecords(wedding).reduce(
+    (latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest),
     wedding.updatedAt,
+  );
+
+/** State that an edit sets, and which is stamped even where it stays the same. */
+type State = Partial<Pick<TrackRecord, 'isDeleted' | 'deletedWith' | 'isReplaced'>>;
+
+/** Stamps what differs from `old`: at `time`, but always after the value that it replaces. */
+function stamp<Item extends AnyRecord>(
+  old: Item,
+  edited: Item,
+  time: number,
+  alsoEdited: string[] = [],
+): Item {
+  const names = new Set([...changedValues(old, edited).map(({ name }) => name), ...alsoEdited]);
+  if (names.size === 0) return old;
+  return withTimes(edited, ({ name }) =>
+    names.has(name) ? Math.max(time, timeOf(old, name) + 1) : timeOf(old, name),
   );
 }
 
-/**
- * Completes a plain edit with parents, positions, times and delete markers. Untouched records keep their
- * identity, and an edit that changes nothing returns `before` itself.
- */
-export function stampChanges(before: Wedding, after: Wedding, now: Date): Wedding {
-  // Later than anything seen, so an edit wins over what it replaced even on a slow clock.
-  const stampMs = Math.max(now.getTime(), Date.parse(latestStamp(before)) + 1);
-  const stamp = new Date(stampMs).toISOString();
-  const deletions = { ...before.deletions };
-
-  function stamped<Item extends WeddingRecord>(old: Item | undefined, item: Item): Item {
-    return old && contentOf(old) === contentOf(item) ? item : withTimes(item, stampMs, now.getTime());
+function stampTrack(old: TrackRecord, track: TrackRecord, time: number, state: State): TrackRecord {
+  const { isDeleted: wasDeleted, deletedWith, isReplaced } = old;
+  const edited = {
+    ...track,
+    isDeleted: wasDeleted,
+    deletedWith,
+    isReplaced,
+    ...state,
+    crossedTrim: undefined,
+  };
+  const changed = [...changedValues(old, edited).map(({ name }) => name), ...Object.keys(state)];
+  if (changed.length === 0) return old;
+  if (changed.includes('sourceId')) {
+    const replacedAt = Math.max(time, timeOf(old, 'sourceId') + 1);
+    return stamp(old, { ...edited, isReplaced: true }, replacedAt, [
+      ...changed,
+      ...RECORDING,
+      'fileName',
+      'isReplaced',
+    ]);
   }
-
-  function stampList<Item extends Moment | TrackRef>(
-    oldItems: Item[],
-    items: Item[],
-    complete: (item: Item, old: Item | undefined) => Item,
-  ): Item[] {
-    if (items === oldItems) return oldItems;
-    const oldById = indexById(oldItems);
-    const kept = indexById(items);
-    for (const { id } of oldItems) if (!kept.has(id)) deletions[id] = stamp;
-    const positions = assignPositions(items.map((item) => oldById.get(item.id)?.position ?? null));
-    const result = items.map((item, index) => {
-      const old = oldById.get(item.id);
-      const position = positions[index] ?? 0;
-      if (item === old && position === old.position) return old;
-      return sameOrNew(old, stamped(old, complete({ ...item, position }, old)));
-    });
-    return result.length === oldItems.length && result.every((item, i) => item === oldItems[i])
-      ? oldItems
-      : result;
-  }
-
-  const moments = stampList(before.moments, after.moments, (moment, old) => ({
-    ...moment,
-    weddingId: before.id,
-    tracks: stampList(old?.tracks ?? [], moment.tracks, (track) => ({ ...track, momentId: moment.id })),
-  }));
-  const wedding = stamped(before, { ...after, moments, deletions });
-  if (wedding.updatedAt === before.updatedAt) return moments === before.moments ? before : wedding;
-  // "Sync this wedding" is no edit of the name or date, and must not make an old one look recent.
-  const isOnlySwitched = contentOf({ ...wedding, syncEnabled: before.syncEnabled }) === contentOf(before);
-  return isOnlySwitched ? withTimes(wedding, stampMs, editTimeOf(before)) : wedding;
+  // The user has now seen which of two crossed trims stands.
+  return stamp(old, edited, time, [...changed, ...Object.keys(old.crossedTrim ?? {})]);
 }
 
-function sameOrNew<Item extends object>(old: Item | undefined, item: Item): Item {
-  return old && (Object.keys(item) as (keyof Item)[]).every((key) => item[key] === old[key]) ? old : item;
+function stampNew(record: ChildRecord, time: number): ChildRecord {
+  // A copy must not inherit the state of its original.
+  const state = isTrack(record) && { deletedWith: null, isReplaced: undefined, crossedTrim: undefined };
+  const created = { ...record, ...state, isDeleted: undefined, times: { others: time } };
+  return withTimes(created, ({ name }) => timeOf(created, name));
+}
+
+/**
+ * Completes a plain edit with parents, positions, times and tombstones. Untouched records keep their identity, and
+ * an edit that changes nothing returns `before` itself.
+ */
+export function stampChanges(before: WeddingRecord, plain: WeddingRecord, now: Date): WeddingRecord {
+  const { moments, tombstones, deletions } = before;
+  const after = withPositions(plain, before);
+  const [shown, edited] = [
+    indexById(changedRecords(before, after)),
+    indexById(changedRecords(after, before)),
+  ];
+  const deleted = indexById(tombstonesOf(before));
+  const stamped = new Map<string, ChildRecord>();
+
+  function write(old: ChildRecord, record: ChildRecord, state: State): void {
+    const time = Math.max(now.getTime(), markerTime(deletions, old.id) + 1);
+    const result =
+      isTrack(old) && isTrack(record)
+        ? stampTrack(old, record, time, state)
+        : stamp(old, { ...record, isDeleted: old.isDeleted, ...state }, time, Object.keys(state));
+    if (result !== old) stamped.set(old.id, result);
+  }
+
+  // A moment's marker goes when the moment comes back, and what it hid must stay hidden.
+  for (const track of tombstones.tracks)
+    if (track.momentId in deletions && edited.has(track.momentId) && !edited.has(track.id))
+      write(track, track, { deletedWith: track.momentId });
+
+  for (const [id, record] of edited) {
+    // A record that left only a marker comes back with the times that it brings.
+    const old = shown.get(id) ?? deleted.get(id) ?? (id in deletions ? record : undefined);
+    if (!old) {
+      stamped.set(id, stampNew(record, now.getTime()));
+      continue;
+    }
+    const arrives = isTrack(record) && isTrack(old) && (!shown.has(id) || old.momentId !== record.momentId);
+    write(old, record, {
+      ...(isDeleted(deletions, old) && { isDeleted: false }),
+      ...(arrives && { deletedWith: null }),
+    });
+  }
+
+  for (const [id, old] of shown) {
+    if (edited.has(id)) continue;
+    write(
+      old,
+      old,
+      isTrack(old) && !edited.has(old.momentId) ? { deletedWith: old.momentId } : { isDeleted: true },
+    );
+  }
+
+  const wedding = stamp(before, { ...after, moments, tombstones, deletions }, now.getTime());
+  if (stamped.size === 0) return wedding;
+  const added = [...stamped.values()].filter(({ id }) => !shown.has(id) && !deleted.has(id));
+  return assemble(wedding, [...childRecords(before).map((old) => stamped.get(old.id) ?? old), ...added]);
 }

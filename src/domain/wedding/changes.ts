@@ -1,7 +1,7 @@
-import { copyMoments } from './records';
-import type { Moment, TrackRef, Wedding } from './schemas';
+import { copyMoments, copyTrack } from './records';
+import type { Moment, MOMENT_VALUES, TrackRef, Wedding } from './schemas';
 
-/** A plain edit. Positions, times and delete markers are added afterwards by `stampChanges`. */
+/** A plain edit. Positions, times and tombstones are added afterwards by `stampChanges`. */
 export type WeddingChange = (wedding: Wedding) => Wedding;
 
 const withMoments =
@@ -29,7 +29,7 @@ export const addMoments = (added: Moment[]): WeddingChange =>
 
 export const updateMoment = (
   momentId: string,
-  fields: Partial<Omit<Moment, 'id' | 'weddingId' | 'position' | 'updatedAt' | 'tracks'>>,
+  fields: Partial<Pick<Moment, keyof typeof MOMENT_VALUES.plan>>,
 ): WeddingChange => withMoment(momentId, (moment) => ({ ...moment, ...fields }));
 
 export const moveMoment = (momentId: string, toIndex: number): WeddingChange =>
@@ -69,21 +69,22 @@ export const removeTracks = ({ momentId, trackIds }: TrackSelection): WeddingCha
 export const removeTrack = (momentId: string, trackId: string): WeddingChange =>
   removeTracks({ momentId, trackIds: new Set([trackId]) });
 
+const selected = ({ moments }: Wedding, { momentId, trackIds }: TrackSelection): TrackRef[] =>
+  moments.find(({ id }) => id === momentId)?.tracks.filter(({ id }) => trackIds.has(id)) ?? [];
+
 /** Adds copies, with their trims and fades, to the end of a moment. */
 export const copyTracks =
-  ({ momentId, trackIds }: TrackSelection, toMomentId: string, newId: () => string): WeddingChange =>
+  (selection: TrackSelection, toMomentId: string, newId: () => string): WeddingChange =>
   (wedding) => {
-    const tracks = wedding.moments.find(({ id }) => id === momentId)?.tracks ?? [];
-    const copies = tracks.filter(({ id }) => trackIds.has(id)).map((track) => ({ ...track, id: newId() }));
+    const copies = selected(wedding, selection).map((track) => copyTrack(track, newId()));
     return addTracks(toMomentId, copies)(wedding);
   };
 
-/** A track belongs to one moment for life, so in another it takes a new id. */
 export const moveTracks =
-  (selection: TrackSelection, toMomentId: string, newId: () => string): WeddingChange =>
+  (selection: TrackSelection, toMomentId: string): WeddingChange =>
   (wedding) =>
     wedding.moments.some(({ id }) => id === toMomentId)
-      ? removeTracks(selection)(copyTracks(selection, toMomentId, newId)(wedding))
+      ? addTracks(toMomentId, selected(wedding, selection))(removeTracks(selection)(wedding))
       : wedding;
 
 /** Any other order, each as likely as the next. `random` gives numbers from 0 up to 1. */

@@ -1,21 +1,25 @@
 import { indexById } from './records';
 import { momentSchema, trackSchema, weddingSchema } from './schemas';
-import type { Moment, TrackRef, Wedding } from './schemas';
+import type { MomentRecord, TrackRecord, WeddingRecord } from './schemas';
 import { fadeExcessMs, findTrimProblem } from './trims';
 import type { TrimProblem } from './trims';
 import { findPassedLimit } from './weddingLimits';
 
 export type EditProblem =
   | { kind: 'tooManyMoments' | 'tooManyTracks' }
-  | { kind: TrimProblem; track: TrackRef }
-  | { kind: 'fadesTooLong'; track: TrackRef; fadeOutSec: number; edited: 'fadeOut' | 'track' }
+  | { kind: TrimProblem; track: TrackRecord }
+  | { kind: 'fadesTooLong'; track: TrackRecord; fadeOutSec: number; edited: 'fadeOut' | 'track' }
   | { kind: 'invalid'; field: string };
 
 /**
  * Why an edit must be refused. A wedding that arrived over a limit may stay there but not get worse.
  * An undo may bring back fades that were too long for their track, since they were accepted before.
  */
-export function findEditProblem(before: Wedding, after: Wedding, isUndo = false): EditProblem | null {
+export function findEditProblem(
+  before: WeddingRecord,
+  after: WeddingRecord,
+  isUndo = false,
+): EditProblem | null {
   const limit = findPassedLimit(after, before);
   if (limit) return { kind: limit === 'moments' ? 'tooManyMoments' : 'tooManyTracks' };
 
@@ -25,12 +29,19 @@ export function findEditProblem(before: Wedding, after: Wedding, isUndo = false)
     const problem = moment === old ? null : findMomentProblem(old, moment, isUndo);
     if (problem) return problem;
   }
-  return invalidField(weddingSchema.safeParse({ ...after, moments: [], deletions: {} }));
+  return invalidField(
+    weddingSchema.safeParse({ ...after, moments: [], tombstones: undefined, deletions: {} }),
+  );
 }
 
-function findMomentProblem(old: Moment | undefined, moment: Moment, isUndo: boolean): EditProblem | null {
+function findMomentProblem(
+  old: MomentRecord | undefined,
+  moment: MomentRecord,
+  isUndo: boolean,
+): EditProblem | null {
   const oldTracks = indexById(old?.tracks ?? []);
   for (const track of moment.tracks) {
+    if (track === oldTracks.get(track.id) && moment.fadeOutSec === old?.fadeOutSec) continue;
     const oldTrack = oldTracks.get(track.id);
     if (track !== oldTrack) {
       const kind = findTrimProblem(track);

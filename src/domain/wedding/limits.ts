@@ -5,6 +5,9 @@ export const LIMITS = {
   trackText: 200,
   moments: 100,
   tracks: 3000,
+  /** Of moments, and of tracks. An older one shrinks to a delete marker. */
+  tombstones: 500,
+  deleteMarkers: 20_000,
   shortestSectionMs: 1000,
   audioFileBytes: 1024 ** 3,
   backupFileBytes: 10 * 1024 ** 2,
@@ -19,3 +22,4 @@ export const FADE_IN_SEC = { min: 0.5, max: 10 } as const;
 /** A moment's Volume only turns down. */
 export const VOLUME_DB = { min: -20, max: 0 } as const;
 export const GAIN_DB = { min: -20, max: 12 } as const;
+export const LASTS_MIN = { min: 1, max: 24 * 60 } as const;

@@ -1,10 +1,41 @@
+import type { MomentRecord, TrackRecord, WeddingRecord } from './schemas';
+
 const SPACING = 1024;
+
+type Ordered = MomentRecord | TrackRecord;
+
+export const byId = (a: Ordered, b: Ordered): number => (a.id < b.id ? -1 : 1);
+
+export const byPosition = (a: Ordered, b: Ordered): number => a.position - b.position || byId(a, b);
+
+/** Gives each item its parent, and a position that puts it where it stands. One that has both is left as it is. */
+function placed<Item extends Ordered>(items: Item[], momentId?: string): Item[] {
+  const isPlaced = (item: Ordered): boolean =>
+    item.updatedAt !== '' && (!('momentId' in item) || item.momentId === momentId);
+  const follows = (item: Item, previous?: Item): boolean => !previous || byPosition(previous, item) < 0;
+  if (items.every((item, index) => isPlaced(item) && follows(item, items[index - 1]))) return items;
+  const positions = assignPositions(items.map((item) => (isPlaced(item) ? item.position : null)));
+  return items.map((item, index) =>
+    isPlaced(item) && item.position === positions[index]
+      ? item
+      : { ...item, ...(momentId && { momentId }), position: positions[index] },
+  );
+}
+
+/** Makes the order of a plain edit's lists into positions. */
+export function withPositions(wedding: WeddingRecord, before: WeddingRecord): WeddingRecord {
+  const untouched = new Set(before.moments);
+  const moments = wedding.moments.map((moment) =>
+    untouched.has(moment) ? moment : { ...moment, tracks: placed(moment.tracks, moment.id) },
+  );
+  return { ...wedding, moments: placed(moments) };
+}
 
 /**
  * Positions for a list in its new order, given the ones it had (null for a new item). As few as possible
  * change, because each changed position is a write that can beat another device's edit of that record.
  */
-export function assignPositions(previous: (number | null)[]): number[] {
+function assignPositions(previous: (number | null)[]): number[] {
   const positions: number[] = [];
   for (const [index, own] of previous.entries()) {
     const floor = positions.at(-1) ?? -Infinity;

@@ -1,6 +1,7 @@
 import { normalisationGainDb } from '../audio/gain';
 import { FADE_OUT_SEC, LIMITS } from './limits';
-import type { Moment, TrackRef, Wedding } from './schemas';
+import { MOMENT_DEFAULTS } from './schemas';
+import type { Moment, MomentRecord, TrackRecord, TrackRef, Wedding } from './schemas';
 import { shorten } from '../text/text';
 
 /** `stampChanges` gives a new record its parent, position and time when it joins a wedding. */
@@ -17,6 +18,7 @@ export function newWedding(id: string, details: Pick<Wedding, 'name' | 'date'>, 
     updatedAt: createdAt,
     syncEnabled: true,
     moments: [],
+    tombstones: { moments: [], tracks: [] },
     deletions: {},
   };
 }
@@ -31,9 +33,7 @@ export function newMoment(id: string, name: string): Moment {
     fadeOutSec: FADE_OUT_SEC.initial,
     crossfadeSec: 0,
     loopMode: 'off',
-    closeGaps: true,
-    matchLoudness: false,
-    volumeDb: 0,
+    ...MOMENT_DEFAULTS,
     tracks: [],
   };
 }
@@ -66,21 +66,26 @@ export function newTrack(id: string, details: TrackDetails): TrackRef {
   };
 }
 
+export const copyTrack = <Track extends TrackRecord>(track: Track, id: string): Track => ({
+  ...track,
+  ...UNPLACED,
+  id,
+});
+
 /** The same moments and music under new ids, for a duplicate or a restore. */
-export const copyMoments = (moments: Moment[], newId: () => string): Moment[] =>
+export const copyMoments = <Item extends MomentRecord>(moments: Item[], newId: () => string): Item[] =>
   moments.map((moment) => ({
     ...moment,
+    ...UNPLACED,
     id: newId(),
-    tracks: moment.tracks.map((track) => ({ ...track, id: newId() })),
+    tracks: moment.tracks.map((track) => copyTrack(track, newId())),
   }));
 
-export const allTracks = (wedding: Wedding): TrackRef[] => wedding.moments.flatMap((moment) => moment.tracks);
+export const allTracks = <Track>(wedding: { moments: { tracks: Track[] }[] }): Track[] =>
+  wedding.moments.flatMap((moment) => moment.tracks);
 
-export const allRecords = (wedding: Wedding): (Wedding | Moment | TrackRef)[] => [
-  wedding,
-  ...wedding.moments,
-  ...allTracks(wedding),
-];
-
-export const indexById = <Item extends { id: string }>(items: readonly Item[]): Map<string, Item> =>
-  new Map(items.map((item) => [item.id, item]));
+export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
+  const index = new Map<string, Item>();
+  items.forEach((item) => index.set(item.id, item));
+  return index;
+}

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { CROSSFADE_SEC, FADE_IN_SEC, FADE_OUT_SEC, GAIN_DB, LIMITS, VOLUME_DB } from './limits';
+import { CROSSFADE_SEC, FADE_IN_SEC, FADE_OUT_SEC, GAIN_DB, LASTS_MIN, LIMITS, VOLUME_DB } from './limits';
 import { soundSchema } from '../audio/sound';
+import { valueTimesSchema, withValueTimes } from '../merge/valueTimes';
 import { isVisible } from '../text/text';
 
 export const idSchema = z.uuid();
@@ -12,69 +13,143 @@ export const weddingNameSchema = storedName(LIMITS.weddingName).refine(isVisible
 export const momentNameSchema = storedName(LIMITS.momentName).refine(isVisible);
 export const weddingDateSchema = z.iso.date().nullable();
 
-const timedRecord = {
-  id: idSchema,
-  /** Orders a record's versions, so it runs ahead of the clock once any device's clock has. */
-  updatedAt: stampSchema,
-  /** When the edit was really made, where `updatedAt` does not say. */
-  editedAt: stampSchema.optional(),
-};
-const orderedRecord = { ...timedRecord, position: z.int() };
+/** Refuses a list or map by its size alone, since describing each of a million bad items takes gigabytes. */
+export const atMost = <Value>(count: number, schema: z.ZodType<Value>): z.ZodType<Value> =>
+  z
+    .unknown()
+    .refine(
+      (items) => (Array.isArray(items) ? items : Object.keys(items ?? {})).length <= count,
+      `There can be at most ${count}.`,
+    )
+    .pipe(schema);
 
-export const trackSchema = z
-  .object({
-    ...orderedRecord,
-    momentId: idSchema,
+// Each record has the values that its user plans, which Undo takes back, and its state, which the app keeps.
+// Both are merged value by value.
+
+export const TRACK_VALUES = {
+  plan: {
     source: z.enum(['streaming', 'file', 'original']),
     sourceId: z.string().min(1).max(1024),
     title: z.string().max(LIMITS.trackText),
     artist: z.string().max(LIMITS.trackText),
     /** The name of the file that the user chose, where there was one. */
-    fileName: z.string().max(LIMITS.trackText).default(''),
+    fileName: z.string().max(LIMITS.trackText).optional(),
     durationMs: z.int().positive(),
     trimStartMs: z.int().nonnegative(),
     trimEndMs: z.int().positive(),
     fadeInSec: z.number().min(0).max(FADE_IN_SEC.max),
+    /** Whether an end trim fades. Where this was never set, it fades only if it ends the moment. */
+    fadeAtEnd: z.boolean().optional(),
     loop: z.boolean(),
     peakDbfs: z.number().nullable(),
     gainDb: z.number().min(GAIN_DB.min).max(GAIN_DB.max),
-    offlineState: z.enum(['ready', 'needsDownload', 'missing', 'unauthorised']),
-    /** Of this device's copy of the audio, so it never syncs. Null until that is measured. */
-    sound: soundSchema.nullable().default(null),
+  },
+  state: {
+    momentId: idSchema,
+    position: z.int(),
+    isDeleted: z.boolean().optional(),
+    /** The moment that held the track when that was deleted. The track is hidden while it is still there. */
+    deletedWith: idSchema.nullish(),
+    /** Set by each change of recording, so that its time tells a track's recordings apart. */
+    isReplaced: z.boolean().optional(),
+  },
+};
+
+export const MOMENT_VALUES = {
+  plan: {
+    name: storedName(LIMITS.momentName),
+    note: z.string().max(LIMITS.note),
+    /** A wall-clock time, as HH:mm. */
+    startsAt: z.iso.time({ precision: -1 }).nullish(),
+    lastsMin: z.int().min(LASTS_MIN.min).max(LASTS_MIN.max).nullish(),
+    noMusic: z.boolean().optional(),
+    fadeOutSec: z.int().min(FADE_OUT_SEC.min).max(FADE_OUT_SEC.max),
+    crossfadeSec: z.int().min(CROSSFADE_SEC.min).max(CROSSFADE_SEC.max),
+    loopMode: z.enum(['off', 'track', 'moment']),
+    closeGaps: z.boolean().optional(),
+    matchLoudness: z.boolean().optional(),
+    volumeDb: z.int().min(VOLUME_DB.min).max(VOLUME_DB.max).optional(),
+  },
+  state: { position: z.int(), isDeleted: z.boolean().optional() },
+};
+
+export const WEDDING_VALUES = {
+  plan: { name: storedName(LIMITS.weddingName), date: weddingDateSchema },
+  state: {
+    isDemo: z.boolean(),
+    createdAt: stampSchema,
+    syncEnabled: z.boolean(),
+    /** In a restored copy, the first wedding of its line. */
+    restoredFrom: idSchema.optional(),
+  },
+};
+
+export const MOMENT_DEFAULTS = {
+  startsAt: null as string | null,
+  lastsMin: null as number | null,
+  noMusic: false,
+  closeGaps: true,
+  matchLoudness: false,
+  volumeDb: 0,
+};
+
+const recordFields = { id: idSchema, updatedAt: stampSchema, times: valueTimesSchema.optional() };
+
+export const trackSchema = z
+  .object({
+    ...recordFields,
+    ...TRACK_VALUES.plan,
+    ...TRACK_VALUES.state,
+    /** The earlier of two trims that crossed in a merge. It does not apply, but later merges need it. */
+    crossedTrim: z.partialRecord(z.enum(['trimStartMs', 'trimEndMs']), z.int().nonnegative()).optional(),
   })
   .refine(
     (track) =>
       track.trimEndMs <= track.durationMs && track.trimEndMs - track.trimStartMs >= LIMITS.shortestSectionMs,
     'The trimmed section must lie within the track and last at least 1 second.',
-  );
+  )
+  .transform((track) => withValueTimes(track, { fileName: '' }));
 
-export const momentSchema = z.object({
-  ...orderedRecord,
-  weddingId: idSchema,
-  name: storedName(LIMITS.momentName),
-  note: z.string().max(LIMITS.note),
-  fadeOutSec: z.int().min(FADE_OUT_SEC.min).max(FADE_OUT_SEC.max),
-  crossfadeSec: z.int().min(CROSSFADE_SEC.min).max(CROSSFADE_SEC.max),
-  loopMode: z.enum(['off', 'track', 'moment']),
-  closeGaps: z.boolean().default(true),
-  matchLoudness: z.boolean().default(false),
-  volumeDb: z.int().min(VOLUME_DB.min).max(VOLUME_DB.max).default(0),
-  tracks: z.array(trackSchema).max(LIMITS.tracks),
-});
+const momentWith = (mostTracks: number) =>
+  z
+    .object({
+      ...recordFields,
+      ...MOMENT_VALUES.plan,
+      ...MOMENT_VALUES.state,
+      weddingId: idSchema,
+      tracks: atMost(mostTracks, z.array(trackSchema)),
+    })
+    .transform((moment) => {
+      for (const track of moment.tracks) track.momentId = moment.id;
+      return withValueTimes(moment, MOMENT_DEFAULTS);
+    });
 
-/**
- * A wedding with its moments and tracks, each in playing order. Every record's `updatedAt` covers its own
- * fields alone, and `deletions` holds when each removed moment or track went.
- */
-export const weddingSchema = z.object({
-  ...timedRecord,
-  name: storedName(LIMITS.weddingName),
-  date: weddingDateSchema,
-  isDemo: z.boolean(),
-  createdAt: stampSchema,
-  syncEnabled: z.boolean(),
-  moments: z.array(momentSchema),
-  deletions: z.record(idSchema, stampSchema),
+export const momentSchema = momentWith(LIMITS.tracks);
+
+/** A wedding with its moments and tracks in playing order. It reads every released format. */
+export const weddingSchema = z
+  .object({
+    ...recordFields,
+    ...WEDDING_VALUES.plan,
+    ...WEDDING_VALUES.state,
+    moments: z.array(momentSchema),
+    /** Deleted records keep their values, so that an edit made meanwhile is there if one is brought back. */
+    tombstones: z
+      .object({
+        moments: atMost(LIMITS.tombstones, z.array(momentWith(0))),
+        tracks: atMost(LIMITS.tombstones, z.array(trackSchema)),
+      })
+      .default(() => ({ moments: [], tracks: [] })),
+    /** Delete markers, for deletes that come with no tombstone. */
+    deletions: atMost(2 * LIMITS.deleteMarkers, z.record(idSchema, stampSchema)),
+  })
+  .transform((wedding) => withValueTimes(wedding, {}));
+
+/** What one device knows of a piece of audio. It is kept by `audioKey`, and never leaves the device. */
+export const audioStateSchema = z.object({
+  offlineState: z.enum(['ready', 'needsDownload', 'missing', 'unauthorised']),
+  /** Null until the audio is measured. */
+  sound: soundSchema.nullable().default(null),
 });
 
 export const entitlementSchema = z.object({
@@ -95,11 +170,23 @@ export const settingsSchema = z.object({
   editableWeddingId: idSchema.nullable(),
   /** Where leaving the demo returns to. */
   weddingIdBeforeDemo: idSchema.nullish(),
+  /** The restored copies that this device has already offered to carry on with. */
+  offeredCopyIds: z.array(idSchema).optional(),
+  /** How far the server's clock was last seen to be ahead of this device's. */
+  serverLeadMs: z.int().optional(),
 });
 
-export type TrackRef = z.infer<typeof trackSchema>;
-export type Moment = z.infer<typeof momentSchema>;
-export type Wedding = z.infer<typeof weddingSchema>;
+/** The records, as they are stored, synced and sent. */
+export type TrackRecord = z.infer<typeof trackSchema>;
+export type MomentRecord = z.infer<typeof momentSchema>;
+export type WeddingRecord = z.infer<typeof weddingSchema>;
+
+/** The records joined with what this device knows of their audio, as screens and playback read them. */
+export type AudioState = z.infer<typeof audioStateSchema>;
+export type TrackRef = TrackRecord & AudioState;
+export type Moment = Omit<MomentRecord, 'tracks'> & { tracks: TrackRef[] };
+export type Wedding = Omit<WeddingRecord, 'moments'> & { moments: Moment[] };
+
 export type Entitlement = z.infer<typeof entitlementSchema>;
 export type Settings = z.infer<typeof settingsSchema>;
 export type OfflineState = TrackRef['offlineState'];

@@ -1,20 +1,26 @@
 import { LIMITS } from './limits';
 
-/** Enough of a wedding to count, so that a file can be refused before it is checked in full. */
-interface Countable {
-  moments: { tracks: unknown[] }[];
+export type CountLimit = 'moments' | 'tracks';
+
+function listIn(value: unknown, field: CountLimit): unknown[] {
+  const list: unknown = value && typeof value === 'object' && Reflect.get(value, field);
+  return Array.isArray(list) ? list : [];
 }
 
-const countTracks = ({ moments }: Countable): number =>
-  moments.reduce((sum, { tracks }) => sum + tracks.length, 0);
+const trackCounts = (wedding: unknown): number[] =>
+  listIn(wedding, 'moments').map((moment) => listIn(moment, 'tracks').length);
 
-/** The limit that a wedding passes. One that was over a limit `before` may stay there but not get worse. */
-export function findPassedLimit(
-  wedding: Countable,
-  before: Countable = { moments: [] },
-): 'moments' | 'tracks' | null {
-  if (wedding.moments.length > Math.max(LIMITS.moments, before.moments.length)) return 'moments';
+const sum = (counts: number[]): number => counts.reduce((total, count) => total + count, 0);
+
+/**
+ * The limit that a wedding passes. One that was over a limit `before` may stay there but not get worse. It takes
+ * unchecked JSON, so that what is too large is refused before any other work.
+ */
+export function findPassedLimit(wedding: unknown, before?: unknown): CountLimit | null {
+  if (listIn(wedding, 'moments').length > Math.max(LIMITS.moments, listIn(before, 'moments').length))
+    return 'moments';
+  const counts = trackCounts(wedding);
   // The schema could not read such a moment back.
-  if (wedding.moments.some(({ tracks }) => tracks.length > LIMITS.tracks)) return 'tracks';
-  return countTracks(wedding) > Math.max(LIMITS.tracks, countTracks(before)) ? 'tracks' : null;
+  if (counts.some((count) => count > LIMITS.tracks)) return 'tracks';
+  return sum(counts) > Math.max(LIMITS.tracks, sum(trackCounts(before))) ? 'tracks' : null;
 }

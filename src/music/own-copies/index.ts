@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { audioKey, type AudioAddress } from '../../domain/audio/replaceAudio';
+import { audioKey, type AudioAddress } from '../../domain/audio/audioKey';
 import { decodeEnvelope, encodeEnvelope } from '../../domain/formats/storedFormat';
 import { files } from '../../shared/services/files';
 

@@ -1,5 +1,5 @@
-import type { AudioAddress } from '../../domain/audio/replaceAudio';
-import type { OfflineState, TrackRef } from '../../domain/wedding/schemas';
+import type { AudioAddress } from '../../domain/audio/audioKey';
+import type { OfflineState, TrackRecord, TrackRef } from '../../domain/wedding/schemas';
 import type { Sound } from '../../domain/audio/sound';
 import { bundledSound, bundledWaveform } from '../bundled';
 import { readStoredSound, readStoredWaveform, removeStoredAudioExcept, type PlayableAudio } from '../import';
@@ -28,7 +28,7 @@ export async function openTrackAudio(track: TrackRef, fromMs = 0): Promise<Playa
 }
 
 /** Whether the track would play offline now. A lost playback copy is made again on the way. */
-export async function checkTrackAudio(track: TrackRef): Promise<OfflineState> {
+export async function checkTrackAudio(track: TrackRecord): Promise<OfflineState> {
   const played = await withOwnCopy(track);
   return SOURCES[played.source].check(played);
 }

@@ -2,7 +2,7 @@ import { formatClock } from '../../domain/text/clockTime';
 import type { EditProblem } from '../../domain/wedding/editRules';
 import { gainKind } from '../../domain/audio/gain';
 import { FADE_IN_SEC, FADE_OUT_SEC, LIMITS } from '../../domain/wedding/limits';
-import type { TrackRef } from '../../domain/wedding/schemas';
+import type { TrackRecord, TrackRef } from '../../domain/wedding/schemas';
 import { trimmedMs } from '../../domain/wedding/trims';
 import { rulesText } from '../../i18n/rules';
 
@@ -31,7 +31,7 @@ export function describeEditProblem(problem: EditProblem): string {
 }
 
 function adviseOnFades(
-  track: TrackRef,
+  track: TrackRecord,
   lengthSec: number,
   fadeOutSec: number,
   edited: 'fadeOut' | 'track',

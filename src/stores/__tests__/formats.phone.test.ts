@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { allTracks } from '../../domain/wedding/records';
 import { decodeBackup } from '../../domain/backups/backups';
 import { readIndex } from '../persistence/backupFiles';
 import { findLatestBackup } from '../backups/restore';
@@ -26,16 +27,33 @@ async function openDevice(version: number) {
   return (key: string) => asyncStorage[key].data;
 }
 
-describe.each([1, 2])('version %i', (version) => {
+/** The fields that the records no longer hold. A device keeps the last two by audio, and no backup needs any. */
+const [RETIRED, BY_AUDIO] = [
+  ['editedAt', 'localVersion', 'audio'],
+  ['offlineState', 'sound'],
+];
+const without = (fields: string[], data: unknown) =>
+  JSON.parse(JSON.stringify(data), (key, value) => (fields.includes(key) ? undefined : value));
+
+describe.each([1, 2, 3])('version %i', (version) => {
   const backupText = fixture(`backup-v${version}.json`);
-  const { format: _format, version: _version, ...backup } = JSON.parse(backupText);
+  const {
+    format: _format,
+    version: _version,
+    ...backup
+  } = without([...RETIRED, ...BY_AUDIO], JSON.parse(backupText));
 
   test('a device store opens whole', async () => {
     const stored = await openDevice(version);
     expect(useStorageHealth.getState().unreadable).toEqual({});
     expect(useSettings.getState()).toMatchObject(stored('settings'));
     expect(useEntitlement.getState()).toMatchObject(stored('entitlement'));
-    expect(getWeddings()).toMatchObject([stored(`wedding:${backup.weddingId}`)]);
+    expect(getWeddings()).toMatchObject([without(RETIRED, stored(`wedding:${backup.weddingId}`))]);
+    expect(allTracks(getWeddings()[0]).map(({ offlineState }) => offlineState)).toEqual([
+      'ready',
+      'needsDownload',
+      'unauthorised',
+    ]);
     expect(await readIndex(backup.weddingId)).toMatchObject(stored(`backups:${backup.weddingId}`));
     expect(await findLatestBackup(backup.weddingId)).toMatchObject(backup);
   });
@@ -49,5 +67,5 @@ test('what sync keeps in version 2 opens whole', async () => {
   const stored = await openDevice(2);
   const { data } = JSON.parse(fixture('server-copy-v2.json'));
   expect(useLedger.getState()).toMatchObject(stored('sync'));
-  expect(await readServerCopy(data.wedding.id)).toMatchObject(data);
+  expect(await readServerCopy(data.wedding.id)).toMatchObject(without([...RETIRED, ...BY_AUDIO], data));
 });

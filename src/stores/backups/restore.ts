@@ -1,15 +1,39 @@
-import { restoredCopy } from '../../domain/backups/backups';
+import { firstOfLine, restoredCopy } from '../../domain/backups/backups';
 import type { Backup } from '../../domain/backups/backups';
-import type { Wedding } from '../../domain/wedding/schemas';
+import type { WeddingRecord } from '../../domain/wedding/schemas';
 import { backupsText } from '../../i18n/backups';
 import { newId } from '../../shared/utils/newId';
+import { serverNow } from '../persistence/serverClock';
 import { updateSettings, useSettings } from '../persistence/settingsStore';
-import { getWedding, putWedding } from '../weddings/weddingsStore';
+import { getWedding, putWedding, useWeddings } from '../weddings/weddingsStore';
 import { readBackup, readIndex } from '../persistence/backupFiles';
 
+export const noteCopyOffered = (id: string): void =>
+  updateSettings({ offeredCopyIds: [...(useSettings.getState().offeredCopyIds ?? []), id] });
+
+/** A copy that was restored elsewhere and has come here, where an earlier wedding of its line is. */
+export function useCopyToOffer(): WeddingRecord | undefined {
+  const offeredIds = useSettings((settings) => settings.offeredCopyIds);
+  return useWeddings(({ byId }) => {
+    const weddings = Object.values(byId);
+    return weddings.find(
+      (copy) =>
+        copy.restoredFrom &&
+        !offeredIds?.includes(copy.id) &&
+        weddings.some(
+          (other) =>
+            firstOfLine(other) === copy.restoredFrom &&
+            (!other.restoredFrom || other.createdAt < copy.createdAt),
+        ),
+    );
+  });
+}
+
 /** Adds a copy on every tier. Over the cap of one, the user chooses which wedding is editable. */
-export function restoreAsCopy(backup: Backup): Wedding {
-  const copy = restoredCopy(backup.payload, backupsText.restoredSuffix, newId, new Date());
+export function restoreAsCopy(backup: Backup): WeddingRecord {
+  const copy = restoredCopy(backup.payload, backupsText.restoredSuffix, newId, serverNow());
+  // Whoever restores it is asked there and then.
+  noteCopyOffered(copy.id);
   putWedding(copy);
   if (!getWedding(useSettings.getState().activeWeddingId ?? '')) updateSettings({ activeWeddingId: copy.id });
   return copy;

@@ -1,6 +1,6 @@
 import { audioOf } from '../../domain/backups/backupIndex';
 import { allTracks } from '../../domain/wedding/records';
-import { audioKey, type AudioAddress } from '../../domain/audio/replaceAudio';
+import { audioKey, type AudioAddress } from '../../domain/audio/audioKey';
 import { listDownloads } from '../../music/originals';
 import { hashOf, measureStoredAudio, removeStoredAudio } from '../../music/stored-files';
 import { storedPathOf } from '../../music/track-audio';

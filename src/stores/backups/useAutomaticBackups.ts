@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
-import { hasSameContent } from '../../domain/backups/backups';
+import { isSamePlan } from '../../domain/merge/compare';
 import type { Wedding } from '../../domain/wedding/schemas';
 import { latestStamp } from '../../domain/merge/stamps';
 import { reportFailure } from '../../shared/services/crash-reports';
@@ -74,7 +74,7 @@ function startBackups(later: (task: () => void) => void): () => void {
   const stopWatching = useWeddings.subscribe(({ byId }, before) => {
     for (const wedding of Object.values(byId)) {
       const old = before.byId[wedding.id];
-      if (wedding === old || wedding.isDemo || (old && hasSameContent(old, wedding))) continue;
+      if (wedding === old || wedding.isDemo || (old && !old.isDemo && isSamePlan(old, wedding))) continue;
       changed.add(wedding.id);
       later(() => void run(true));
     }

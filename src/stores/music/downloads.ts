@@ -1,7 +1,8 @@
 import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { allTracks } from '../../domain/wedding/records';
-import { audioKey, replaceAudio } from '../../domain/audio/replaceAudio';
+import { audioKey } from '../../domain/audio/audioKey';
+import { replaceAudio } from '../../domain/audio/replaceAudio';
 import type { TrackRef } from '../../domain/wedding/schemas';
 import { sourcesText as text } from '../../i18n/sources';
 import { ImportError } from '../../music/import';

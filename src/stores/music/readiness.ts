@@ -1,30 +1,28 @@
+import type { AudioStates } from '../../domain/audio/audioStates';
+import { changedRecords } from '../../domain/merge/compare';
+import { isTrack } from '../../domain/merge/values';
 import { allTracks } from '../../domain/wedding/records';
-import { audioKey } from '../../domain/audio/replaceAudio';
-import type { TrackRef } from '../../domain/wedding/schemas';
+import { audioKey } from '../../domain/audio/audioKey';
+import type { AudioState, TrackRecord, TrackRef, Wedding } from '../../domain/wedding/schemas';
 import { reportFailure } from '../../shared/services/crash-reports';
 import { completeStoredAudio, listUnmeasuredAudio } from '../../music/import';
 import { checkTrackAudio, readTrackSound, storedPathOf } from '../../music/track-audio';
 import { onForeground } from '../../shared/utils/onForeground';
 import { whenNotLive } from '../liveGate';
 import { useSettings } from '../persistence/settingsStore';
-import { getWedding, getWeddings, putWedding } from '../weddings/weddingsStore';
+import { getWedding, getWeddings, putAudioStates, useWeddings } from '../weddings/weddingsStore';
 import { outsideLive } from './outsideLive';
 
 /** A phone's file calls never yield by themselves. */
 const LONGEST_TURN_MS = 8;
 
-/** What belongs to this device alone. */
-type Answer = Pick<TrackRef, 'offlineState' | 'sound'>;
-
 /** The newest answer for each piece of audio. Passes overlap, and a slow one must not undo a later one. */
-const answers = new Map<string, { pass: number; answer: Answer }>();
+const answers = new Map<string, { pass: number; state: AudioState }>();
 let passCount = 0;
 let turnStart = 0;
 
-function answerSince(pass: number, track: TrackRef): Answer | undefined {
-  const newest = answers.get(audioKey(track));
-  return newest && newest.pass >= pass ? newest.answer : undefined;
-}
+const isAnswered = (pass: number, track: TrackRecord): boolean =>
+  (answers.get(audioKey(track))?.pass ?? 0) >= pass;
 
 async function takeTurn(): Promise<void> {
   if (Date.now() - turnStart > LONGEST_TURN_MS) {
@@ -34,47 +32,56 @@ async function takeTurn(): Promise<void> {
   await whenNotLive();
 }
 
-async function checkTrack(pass: number, track: TrackRef): Promise<void> {
-  let answer: Answer = { offlineState: 'missing', sound: null };
+async function checkTrack(pass: number, track: TrackRecord): Promise<void> {
+  let state: AudioState = { offlineState: 'missing', sound: null };
   try {
-    answer = { offlineState: await checkTrackAudio(track), sound: await readTrackSound(track) };
+    state = { offlineState: await checkTrackAudio(track), sound: await readTrackSound(track) };
   } catch (error) {
     reportFailure('audio', error);
   }
-  if (!answerSince(pass, track)) answers.set(audioKey(track), { pass, answer });
+  if (!isAnswered(pass, track)) answers.set(audioKey(track), { pass, state });
 }
 
-function withAnswer(track: TrackRef, { offlineState, sound }: Answer = track): TrackRef {
-  const isSame = offlineState === track.offlineState && JSON.stringify(sound) === JSON.stringify(track.sound);
-  return isSame ? track : { ...track, offlineState, sound };
-}
-
-async function checkWedding(pass: number, id: string): Promise<void> {
-  const before = getWedding(id);
-  for (const track of before ? allTracks(before) : []) {
-    if (answerSince(pass, track)) continue;
+async function checkTracks(pass: number, weddingId: string, tracks: TrackRecord[]): Promise<void> {
+  for (const track of tracks) {
+    if (isAnswered(pass, track)) continue;
     await takeTurn();
-    if (getWedding(id)) await checkTrack(pass, track);
+    if (!getWedding(weddingId)) return;
+    await checkTrack(pass, track);
   }
   await whenNotLive();
-  const wedding = getWedding(id);
-  const checked = (track: TrackRef): TrackRef => withAnswer(track, answerSince(pass, track));
-  if (!wedding || allTracks(wedding).every((track) => checked(track) === track)) return;
-  const moments = wedding.moments.map((moment) => ({ ...moment, tracks: moment.tracks.map(checked) }));
-  putWedding({ ...wedding, moments });
+  const states: AudioStates = new Map();
+  for (const key of tracks.map(audioKey)) {
+    const answer = answers.get(key);
+    if (answer) states.set(key, answer.state);
+  }
+  putAudioStates(states);
+}
+
+function startPass(): number {
+  turnStart = Date.now();
+  return ++passCount;
 }
 
 /**
- * Brings `offlineState` and `sound` up to date in one wedding, or in all of them with the active one first. This is not an
- * edit: it stamps nothing and works on a read-only wedding. Shared audio is checked once. It never rejects.
+ * Checks the audio of one wedding, or of all of them with the active one first. Shared audio is checked once. It
+ * never rejects.
  */
 export async function recheckReadiness(weddingId?: string): Promise<void> {
-  const pass = ++passCount;
-  turnStart = Date.now();
+  const pass = startPass();
   const ids = weddingId
     ? [weddingId]
     : [useSettings.getState().activeWeddingId ?? '', ...getWeddings().map(({ id }) => id)];
-  for (const id of new Set(ids)) await checkWedding(pass, id);
+  for (const id of new Set(ids)) await checkTracks(pass, id, allTracks(getWedding(id) ?? { moments: [] }));
+}
+
+/** However audio comes into a wedding, by an edit, an undo, a restore or a merge, what was known of it may be stale. */
+function checkNewAudio(wedding: Wedding, before: Wedding = { ...wedding, moments: [] }): void {
+  const known = new Set(changedRecords(before, wedding).filter(isTrack).map(audioKey));
+  const added = changedRecords(wedding, before)
+    .filter(isTrack)
+    .filter((track) => !known.has(audioKey(track)));
+  if (added.length > 0) void checkTracks(startPass(), wedding.id, added);
 }
 
 const completeOutsideLive = (path: string): Promise<void> =>
@@ -97,7 +104,7 @@ async function measureEarlierAudio(isWanted: () => boolean): Promise<void> {
   if (paths.length > 0 && isWanted()) await recheckReadiness();
 }
 
-/** Checks once the first screen is up, on each return to the app, and whenever another wedding is opened. */
+/** Checks once the first screen is up, on each return to the app, and whenever a wedding is opened or gains audio. */
 export function watchReadiness(): () => void {
   const recheckAll = (): void => void recheckReadiness();
   let isWatching = true;
@@ -108,6 +115,10 @@ export function watchReadiness(): () => void {
   });
   const stops = [
     onForeground(recheckAll),
+    useWeddings.subscribe(({ byId }, before) => {
+      for (const wedding of Object.values(byId))
+        if (wedding !== before.byId[wedding.id]) checkNewAudio(wedding, before.byId[wedding.id]);
+    }),
     useSettings.subscribe(({ activeWeddingId: id }, before) => {
       if (id && id !== before.activeWeddingId) void recheckReadiness(id);
     }),

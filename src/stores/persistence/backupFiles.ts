@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { create } from 'zustand';
+import { isSamePlan } from '../../domain/merge/compare';
 import {
   backupIndexSchema,
   BACKUPS_KEPT,
@@ -10,7 +11,7 @@ import {
   withEntry,
 } from '../../domain/backups/backupIndex';
 import type { BackupEntry, BackupFile, BackupIndex } from '../../domain/backups/backupIndex';
-import { decodeBackup, encodeBackup, hasSameContent } from '../../domain/backups/backups';
+import { decodeBackup, encodeBackup } from '../../domain/backups/backups';
 import type { Backup, BackupTrigger } from '../../domain/backups/backups';
 import type { Wedding } from '../../domain/wedding/schemas';
 import { decodeEnvelope, encodeEnvelope } from '../../domain/formats/storedFormat';
@@ -74,7 +75,7 @@ export async function listBackedUpWeddings(): Promise<{ id: string; name: string
 
 async function equalsBackup(wedding: Wedding, entry: BackupEntry | undefined): Promise<boolean> {
   const backup = entry && (await readBackup(wedding.id, entry));
-  return backup?.ok === true && hasSameContent(backup.value.payload, wedding);
+  return backup?.ok === true && isSamePlan(backup.value.payload, wedding);
 }
 
 /** A backup that the index holds has no file to remove, so it goes here, one turn after it has left the list. */

@@ -1,13 +1,18 @@
 import type { Revisions } from '../../domain/api/api';
 import type { Wedding } from '../../domain/wedding/schemas';
-import { latestStamp } from '../../domain/merge/stamps';
-import { isSynced } from '../../domain/merge/syncCopies';
 import { api, failureCodeOf } from '../../shared/services/api';
+import { noteServerTime } from '../persistence/serverClock';
 import { useSettings } from '../persistence/settingsStore';
-import { getWedding, getWeddings } from '../weddings/weddingsStore';
-import { ourEditClock } from './clocks';
-import { isDeletedInGroup, setRevision, stopTracking, useLedger, type SyncProblem } from './syncState';
-import { syncWedding, type Round } from './syncWedding';
+import { getWedding, getWeddings, localVersionOf } from '../weddings/weddingsStore';
+import {
+  isDeletedInGroup,
+  isSynced,
+  setRevision,
+  stopTracking,
+  useLedger,
+  type SyncProblem,
+} from './syncState';
+import { syncWedding } from './syncWedding';
 import { takeDelete } from './takeRemote';
 import type { Turn } from './turn';
 
@@ -15,7 +20,7 @@ import type { Turn } from './turn';
 const tooLarge = new Map<string, { ours?: Wedding; listed?: string; problem: SyncProblem }>();
 
 export const isUnsent = (wedding: Wedding): boolean =>
-  isSynced(wedding) && useLedger.getState().agreed[wedding.id] !== latestStamp(wedding);
+  isSynced(wedding) && useLedger.getState().agreed[wedding.id] !== localVersionOf(wedding.id);
 
 async function sendDelete(id: string, turn: Turn): Promise<void> {
   await turn();
@@ -56,11 +61,7 @@ function differs(id: string, listed: string | undefined): boolean {
   return !listed || listed !== revisions[id] || (ours ? isUnsent(ours) : id in agreed);
 }
 
-async function syncIfNeeded(
-  id: string,
-  listed: string | undefined,
-  round: Round,
-): Promise<SyncProblem | null> {
+async function syncIfNeeded(id: string, listed: string | undefined, turn: Turn): Promise<SyncProblem | null> {
   const ours = getWedding(id);
   if (ours && !isSynced(ours)) {
     if (listed) setRevision(id, listed);
@@ -69,7 +70,7 @@ async function syncIfNeeded(
   if (isDeletedInGroup(id) || !differs(id, listed)) return null;
   const refused = tooLarge.get(id);
   if (refused && refused.ours === ours && refused.listed === listed) return refused.problem;
-  const problem = await syncWedding(id, listed, round);
+  const problem = await syncWedding(id, listed, turn);
   if (problem?.code.endsWith('too_large')) tooLarge.set(id, { ours, listed, problem });
   else tooLarge.delete(id);
   return problem;
@@ -82,8 +83,9 @@ export async function runRound(turn: Turn): Promise<SyncProblem | null> {
   if (installId !== useLedger.getState().installId) useLedger.setState({ installId });
   await sendDeletes(turn);
   await turn();
+  const askedAt = Date.now();
   const listing = await api.weddings.revisions();
-  const round = { turn, ourTime: ourEditClock(listing.now) };
+  noteServerTime(listing.now, askedAt);
   await takeDeletes(listing, turn);
 
   const ids = [...Object.keys(listing.weddings), ...getWeddings().map(({ id }) => id)];
@@ -92,7 +94,7 @@ export async function runRound(turn: Turn): Promise<SyncProblem | null> {
   let problem: SyncProblem | null = null;
   for (const id of new Set([...inUse, ...ids])) {
     await turn();
-    problem = (await syncIfNeeded(id, listing.weddings[id], round)) ?? problem;
+    problem = (await syncIfNeeded(id, listing.weddings[id], turn)) ?? problem;
   }
   return problem;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { create } from 'zustand';
-import { idSchema, stampSchema } from '../../domain/wedding/schemas';
+import { idSchema, stampSchema, type WeddingRecord } from '../../domain/wedding/schemas';
 import { hasFullAccess } from '../../domain/tiers/tiers';
 import type { ApiFailureCode } from '../../shared/services/api';
 import { currentTier, useTier } from '../billing/entitlementStore';
@@ -13,16 +13,15 @@ const ledgerSchema = z.object({
   isOn: z.boolean(),
   /** Null until this device has first synced. */
   installId: z.string().nullable(),
-  /**
-   * For each wedding that the server may have, its latest stamp when both copies last agreed, or null if they
-   * did not. Every edit raises that stamp, so unsent work is found again after the app is killed.
-   */
-  agreed: z.record(idSchema, stampSchema.nullable()),
+  /** For each wedding that the server may have, its `localVersion` when both copies last agreed, or null. */
+  agreed: z.record(idSchema, z.string().nullable()),
   /** The server's revision of each wedding that this device has dealt with. */
   revisions: z.record(idSchema, stampSchema).default({}),
   /** The server's delete markers, as last listed. */
   deleted: z.record(idSchema, stampSchema).default({}),
   unsentDeletes: z.array(idSchema),
+  /** Opened from a file and not sent since. These overrule a delete. */
+  reopened: z.array(idSchema).default([]),
 });
 
 export const useLedger = create<z.infer<typeof ledgerSchema>>(() => ({
@@ -32,13 +31,29 @@ export const useLedger = create<z.infer<typeof ledgerSchema>>(() => ({
   revisions: {},
   deleted: {},
   unsentDeletes: [],
+  reopened: [],
 }));
 
 export const loadLedger = persistStore(LEDGER_KEY, useLedger, ledgerSchema);
 
-export function setAgreed(id: string, stamp: string | null): void {
+export function setAgreed(id: string, version: string | null): void {
   const { agreed } = useLedger.getState();
-  if (agreed[id] !== stamp) useLedger.setState({ agreed: { ...agreed, [id]: stamp } });
+  if (agreed[id] !== version) useLedger.setState({ agreed: { ...agreed, [id]: version } });
+}
+
+const without = (ids: string[], id: string): string[] => ids.filter((other) => other !== id);
+
+export const noteReopened = (id: string): void =>
+  useLedger.setState(({ reopened, unsentDeletes }) => ({
+    reopened: [...without(reopened, id), id],
+    unsentDeletes: without(unsentDeletes, id),
+  }));
+
+/** The server has the wedding, so any delete from now on is a later one. */
+export function noteSent(id: string): void {
+  const { reopened, deleted } = useLedger.getState();
+  const { [id]: _overruled, ...others } = deleted;
+  if (reopened.includes(id)) useLedger.setState({ reopened: without(reopened, id), deleted: others });
 }
 
 export function setRevision(id: string, revision: string): void {
@@ -55,9 +70,11 @@ export async function stopTracking(id: string): Promise<void> {
 
 /** Whether sync would delete a wedding that had this id. */
 export function isDeletedInGroup(id: string): boolean {
-  const { deleted, unsentDeletes } = useLedger.getState();
-  return id in deleted || unsentDeletes.includes(id);
+  const { deleted, unsentDeletes, reopened } = useLedger.getState();
+  return unsentDeletes.includes(id) || (id in deleted && !reopened.includes(id));
 }
+
+export const isSynced = (wedding: WeddingRecord): boolean => wedding.syncEnabled && !wedding.isDemo;
 
 export const isSyncActive = (): boolean => useLedger.getState().isOn && hasFullAccess(currentTier());
 

@@ -1,21 +1,25 @@
+import { withoutAudioStates } from '../../domain/audio/audioStates';
+import { shownRecords } from '../../domain/merge/assemble';
+import { changedIds, partOf } from '../../domain/merge/compare';
 import { mergeWeddings } from '../../domain/merge/merge';
-import type { Wedding } from '../../domain/wedding/schemas';
-import { latestStamp, withTimes } from '../../domain/merge/stamps';
-import { changedIds, isSynced, mapRecords, partOf, toShared } from '../../domain/merge/syncCopies';
+import { indexById } from '../../domain/wedding/records';
+import { weddingSchema, type WeddingRecord } from '../../domain/wedding/schemas';
 import { findPassedLimit } from '../../domain/wedding/weddingLimits';
 import { api, failureCodeOf, type ApiFailureCode } from '../../shared/services/api';
 import { saveNow } from '../persistence/writeQueue';
-import { getWedding } from '../weddings/weddingsStore';
-import { theirEditClock, type EditClock } from './clocks';
+import { getWedding, localVersionOf } from '../weddings/weddingsStore';
 import { readServerCopy, writeServerCopy, type ServerCopy } from './serverCopies';
-import { setAgreed, setRevision, useLedger, type SyncProblem } from './syncState';
+import {
+  isDeletedInGroup,
+  isSynced,
+  setAgreed,
+  noteSent,
+  setRevision,
+  useLedger,
+  type SyncProblem,
+} from './syncState';
 import { takeDelete, takeWedding } from './takeRemote';
 import type { Turn } from './turn';
-
-export interface Round {
-  turn: Turn;
-  ourTime: EditClock;
-}
 
 /** Refusals of one wedding, which must not hold back the others. */
 const REFUSALS: ApiFailureCode[] = [
@@ -27,63 +31,54 @@ const REFUSALS: ApiFailureCode[] = [
 /** How often in a row another device may write first before the round gives up. */
 const MOST_TRIES = 4;
 
-/** By wedding, what a PUT carried whose reply never came. */
-const unanswered = new Map<string, { part: Wedding; ids: string[] }>();
-
-/** If that PUT did arrive, its edits are our own and not another device's, and undoing one is an edit too. */
-function withUnanswered(base: Wedding | undefined, theirs: Wedding): Wedding | undefined {
-  const sent = unanswered.get(theirs.id);
-  if (!sent) return base;
-  const differing = new Set(changedIds(theirs, sent.part));
-  return sent.ids.some((id) => !differing.has(id)) ? mergeWeddings(base ?? sent.part, sent.part) : base;
-}
+/** Past this many records, the deleted ones take a request of their own, so that they use none of the room. */
+const MOST_IN_ONE_REQUEST = 1000;
 
 async function fetchCopy(
   id: string,
   known: ServerCopy | undefined,
-): Promise<ServerCopy & { isWhole: boolean }> {
-  const update = await api.weddings.read(id, known?.revision);
-  const arrived = toShared(update.wedding);
-  if (update.isWhole || !known) return { ...update, wedding: arrived };
-  return { ...update, wedding: mergeWeddings(known.wedding, arrived, (_known, newer) => newer) };
+): Promise<(ServerCopy & { isWhole: boolean }) | SyncProblem> {
+  const { revision, isWhole, wedding: json } = await api.weddings.read(id, known?.revision);
+  const limit = findPassedLimit(json, getWedding(id));
+  if (limit)
+    return { code: 'wedding_too_large', weddingName: String(Reflect.get(Object(json), 'name')), limit };
+  const arrived = weddingSchema.safeParse(json).data;
+  if (arrived?.id !== id) return { code: 'bad_reply' };
+  return { revision, isWhole, wedding: mergeWeddings(isWhole || !known ? arrived : known.wedding, arrived) };
 }
 
-/** Sends what the server's copy lacks, if anything, and resolves to that copy as it then is. */
-async function send(ours: Wedding, theirs: ServerCopy | undefined, { ourTime }: Round): Promise<ServerCopy> {
-  const ids = theirs ? changedIds(theirs.wedding, ours) : [ours.id];
-  if (theirs && ids.length === 0) return theirs;
-  const part = mapRecords(toShared(theirs ? partOf(ours, ids) : ours), (record) =>
-    withTimes(record, Date.parse(record.updatedAt), ourTime(record)),
-  );
-  // Noted first: the server may keep the wedding even though its reply is lost.
-  setAgreed(ours.id, null);
-  unanswered.set(ours.id, { part, ids });
-  const revision = await api.weddings.put(part, theirs?.revision);
-  const copy = { revision, wedding: mergeWeddings(theirs?.wedding ?? part, part) };
-  await writeServerCopy(copy);
-  unanswered.delete(ours.id);
-  return copy;
+function partsToSend(ours: WeddingRecord, theirs: WeddingRecord | undefined): WeddingRecord[] {
+  const blank = { ...partOf(ours, []), id: '' };
+  const ids = changedIds(theirs ?? blank, ours);
+  const shown = indexById([ours, ...shownRecords(ours)]);
+  const [kept, deleted] = [ids.filter((id) => shown.has(id)), ids.filter((id) => !shown.has(id))];
+  // Deletes go first, to make room for what is added.
+  const batches = ids.length <= MOST_IN_ONE_REQUEST ? [ids] : theirs ? [deleted, kept] : [kept, deleted];
+  return batches.filter(({ length }) => length > 0).map((batch) => partOf(ours, batch));
 }
 
-async function exchange(id: string, listed: string | undefined, round: Round): Promise<SyncProblem | null> {
-  const { turn, ourTime } = round;
+/** Sends what the server's copy lacks, if anything. */
+async function send(ours: WeddingRecord, theirs: ServerCopy | undefined): Promise<void> {
+  let copy = theirs;
+  for (const part of partsToSend(withoutAudioStates(ours), theirs?.wedding)) {
+    // Noted first: the server may keep the wedding even though its reply is lost.
+    setAgreed(ours.id, null);
+    const revision = await api.weddings.put(part, copy?.revision ?? useLedger.getState().deleted[ours.id]);
+    copy = { revision, wedding: mergeWeddings(copy?.wedding ?? part, part) };
+    await writeServerCopy(copy);
+  }
+  if (copy) setRevision(ours.id, copy.revision);
+}
+
+async function exchange(id: string, listed: string | undefined, turn: Turn): Promise<SyncProblem | null> {
   const known = await readServerCopy(id);
   await turn();
   const fetched = listed && listed !== known?.revision ? await fetchCopy(id, known) : undefined;
+  if (fetched && 'code' in fetched) return fetched;
   const theirs = listed ? (fetched ?? known) : undefined;
   if (theirs) {
-    const { agreed, revisions } = useLedger.getState();
-    const outcome = await takeWedding(
-      {
-        theirs: theirs.wedding,
-        base: withUnanswered(known?.wedding, theirs.wedding),
-        followsBase: !fetched?.isWhole,
-        wasFormat1: id in agreed && !(id in revisions),
-        ourTime,
-        theirTime: theirEditClock(theirs.revision),
-      },
-      turn,
-    );
+    const arrival = { theirs: theirs.wedding, sent: known?.wedding, isWhole: fetched?.isWhole ?? false };
+    const outcome = await takeWedding(arrival, turn);
     if (outcome === 'unwanted') setRevision(id, theirs.revision);
     if (outcome !== 'taken') return outcome === 'unwanted' ? null : outcome;
     // The wedding is stored first, then the server's copy, then the ledger, so a kill means taking it again.
@@ -92,16 +87,17 @@ async function exchange(id: string, listed: string | undefined, round: Round): P
   }
 
   await turn();
-  const ours = getWedding(id);
-  if (!ours || !isSynced(ours)) return null;
+  const [ours, version] = [getWedding(id), localVersionOf(id)];
+  if (!ours || !isSynced(ours) || isDeletedInGroup(id)) return null;
   try {
-    setRevision(id, (await send(ours, theirs, round)).revision);
+    await send(ours, theirs);
   } catch (error) {
     const code = failureCodeOf(error);
     if (!code || !REFUSALS.includes(code)) throw error;
     return { code, weddingName: ours.name, limit: findPassedLimit(ours, theirs?.wedding) ?? undefined };
   }
-  setAgreed(id, latestStamp(ours));
+  setAgreed(id, version);
+  noteSent(id);
   return null;
 }
 
@@ -109,17 +105,22 @@ async function exchange(id: string, listed: string | undefined, round: Round): P
 export async function syncWedding(
   id: string,
   listed: string | undefined,
-  round: Round,
+  turn: Turn,
 ): Promise<SyncProblem | null> {
   for (let tries = 1, revision = listed; ; tries++) {
     try {
-      return await exchange(id, revision, round);
+      return await exchange(id, revision, turn);
     } catch (error) {
       const code = failureCodeOf(error);
-      if (code === 'wedding_deleted') return takeDelete(id, round.turn).then(() => null);
-      if (code !== 'wedding_changed' || tries === MOST_TRIES) throw error;
-      await round.turn();
-      revision = (await api.weddings.revisions()).weddings[id];
+      if ((code !== 'wedding_changed' && code !== 'wedding_deleted') || tries === MOST_TRIES) throw error;
+      await turn();
+      const listing = await api.weddings.revisions();
+      const deletedAt = listing.deleted[id];
+      if (deletedAt) {
+        useLedger.setState(({ deleted }) => ({ deleted: { ...deleted, [id]: deletedAt } }));
+        await takeDelete(id, turn);
+      }
+      revision = listing.weddings[id];
     }
   }
 }

@@ -1,63 +1,44 @@
-import { losesEdit, reconcile, type Meeting } from '../../domain/merge/reconcile';
-import { allTracks, indexById } from '../../domain/wedding/records';
-import { audioKey } from '../../domain/audio/replaceAudio';
-import type { TrackRef, Wedding } from '../../domain/wedding/schemas';
-import { isSameVersion, isSynced, mapRecords } from '../../domain/merge/syncCopies';
+import { changedIds, losesEdit, removesMoment } from '../../domain/merge/compare';
+import { mergeWeddings } from '../../domain/merge/merge';
+import type { Wedding, WeddingRecord } from '../../domain/wedding/schemas';
 import { findPassedLimit } from '../../domain/wedding/weddingLimits';
 import { syncText } from '../../i18n/sync';
-import { checkTrackAudio, readTrackSound } from '../../music/track-audio';
 import { showToast } from '../../shared/services/toast';
 import { backUpWedding } from '../persistence/backupFiles';
 import { updateSettings, useSettings } from '../persistence/settingsStore';
 import { dropWedding, getWedding, putWedding } from '../weddings/weddingsStore';
-import { isDeletedInGroup, stopTracking, type SyncProblem } from './syncState';
+import { isDeletedInGroup, isSynced, stopTracking, type SyncProblem } from './syncState';
 import type { Turn } from './turn';
 
-export interface Arrival extends Omit<Meeting, 'ours'> {
-  /** False where the server could not show that its copy grew from `base`, as after a restore or a pairing. */
-  followsBase: boolean;
+interface Arrival {
+  theirs: WeddingRecord;
+  /** The server's copy as this device last saw it. */
+  sent: WeddingRecord | undefined;
+  /** The server could not show that its copy grew from `sent`, so even a sent edit may have lost, as in a pairing. */
+  isWhole: boolean;
 }
 
-/** A track that another device has pointed at a different file is as new as one that it added. */
-async function withNewAudioChecked(theirs: Wedding, turn: Turn): Promise<Wedding> {
-  const ours = getWedding(theirs.id);
-  const known = indexById(ours ? allTracks(ours) : []);
-  const checked = new Map<string, Partial<TrackRef>>();
-  for (const track of allTracks(theirs)) {
-    const own = known.get(track.id);
-    if (own && audioKey(own) === audioKey(track)) continue;
-    await turn();
-    const offlineState = await checkTrackAudio(track).catch(() => 'missing' as const);
-    checked.set(track.id, {
-      offlineState,
-      sound: offlineState === 'ready' ? await readTrackSound(track).catch(() => null) : null,
-    });
-  }
-  return mapRecords(theirs, (record) => ({ ...record, ...checked.get(record.id) }));
-}
-
-/** Backs up each side from which the merge takes something. Ours goes last, to head the list. */
-async function backUpLosers(ours: Wedding, merged: Wedding, arrival: Arrival): Promise<void> {
-  const { theirs, base, followsBase } = arrival;
-  if (losesEdit(theirs, merged, base)) await backUpWedding(theirs, 'syncConflict');
-  if (ours.moments.some(({ id }) => id in merged.deletions)) await backUpWedding(ours, 'preDeleteMoment');
-  else if (losesEdit(ours, merged, followsBase ? base : undefined)) await backUpWedding(ours, 'syncConflict');
-}
-
-/** Merges the server's copy into the wedding as it is now, with whatever was edited during any wait. */
-export async function takeWedding(arrival: Arrival, turn: Turn): Promise<'taken' | 'unwanted' | SyncProblem> {
-  const theirs = await withNewAudioChecked(arrival.theirs, turn);
-  for (;;) {
+/** Merges the server's copy into the wedding as it is now, once a backup holds whatever that takes away. */
+export async function takeWedding(
+  { theirs, sent, isWhole }: Arrival,
+  turn: Turn,
+): Promise<'taken' | 'unwanted' | SyncProblem> {
+  for (let backedUp: Wedding | undefined; ;) {
     await turn();
     const ours = getWedding(theirs.id);
     if (!isSynced(ours ?? theirs) || isDeletedInGroup(theirs.id)) return 'unwanted';
-    const merged = ours ? reconcile({ ...arrival, ours, theirs }) : theirs;
+    const merged = ours ? mergeWeddings(ours, theirs) : theirs;
     const limit = findPassedLimit(merged, ours);
     if (limit) return { code: 'wedding_too_large', weddingName: merged.name, limit };
-    if (ours) await backUpLosers(ours, merged, arrival);
-    await turn();
-    if (getWedding(theirs.id) !== ours) continue;
-    if (!ours || !isSameVersion(ours, merged)) putWedding(merged);
+    if (ours && ours !== backedUp) {
+      const isRemoval = removesMoment(ours, merged);
+      if (isRemoval || losesEdit(ours, merged, isWhole ? undefined : sent)) {
+        await backUpWedding((backedUp = ours), isRemoval ? 'preDeleteMoment' : 'syncConflict');
+        continue;
+      }
+    }
+    if (!ours || changedIds(ours, merged).length > 0) putWedding(merged);
+    if (backedUp && losesEdit(backedUp, merged, sent)) showToast(syncText.editLost(merged.name), 'warning');
     if (!useSettings.getState().activeWeddingId) updateSettings({ activeWeddingId: theirs.id });
     return 'taken';
   }
@@ -69,6 +50,7 @@ export async function takeDelete(id: string, turn: Turn): Promise<void> {
   for (;;) {
     await turn();
     const ours = getWedding(id);
+    if (ours && !isDeletedInGroup(id)) return;
     if (!ours || !isSynced(ours)) break;
     if (ours === backedUp) {
       dropWedding(id);

@@ -1,7 +1,6 @@
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import type { Wedding } from '../../domain/wedding/schemas';
-import { isSynced } from '../../domain/merge/syncCopies';
 import { tabs } from '../../shared/services/tabs';
 import { onWeddingDeleted } from '../weddings/deletions';
 import { useEntitlement } from '../billing/entitlementStore';
@@ -9,7 +8,15 @@ import { useWeddings } from '../weddings/weddingsStore';
 import { isWaiting } from '../persistence/writeQueue';
 import { createScheduler, hasUnsentWork } from './scheduler';
 import { isUnsent } from './syncRound';
-import { isSyncActive, LEDGER_KEY, loadLedger, stopTracking, useLedger, useSyncProgress } from './syncState';
+import {
+  isSyncActive,
+  isSynced,
+  LEDGER_KEY,
+  loadLedger,
+  stopTracking,
+  useLedger,
+  useSyncProgress,
+} from './syncState';
 
 const CLOSE_POLL_MS = 1500;
 

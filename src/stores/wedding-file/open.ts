@@ -1,76 +1,89 @@
 import { v5 } from 'uuid';
-import { newWedding } from '../../domain/wedding/records';
-import type { TrackRef, Wedding } from '../../domain/wedding/schemas';
-import { toShared } from '../../domain/merge/syncCopies';
-import { isSamePlan, replacedBy } from '../../domain/formats/weddingFile';
+import { changedIds, isSamePlan } from '../../domain/merge/compare';
+import { mergeWeddings } from '../../domain/merge/merge';
+import { stampChanges } from '../../domain/merge/stamps';
+import type { TrackRecord, Wedding, WeddingRecord } from '../../domain/wedding/schemas';
+import { findPassedLimit } from '../../domain/wedding/weddingLimits';
 import { weddingFileText as text } from '../../i18n/weddingFile';
 import type { ImportOptions } from '../../music/import/pacing';
 import { keepOwnCopy } from '../../music/own-copies';
 import { withTrialImports } from '../../music/stored-files/withTrialImports';
-import { newId } from '../../shared/utils/newId';
-import { listBackedUpWeddings } from '../persistence/backupFiles';
+import { describeLimit } from '../../shared/utils/describeLimit';
 import { recheckReadiness } from '../music/readiness';
+import { serverNow } from '../persistence/serverClock';
 import { updateSettings } from '../persistence/settingsStore';
 import { useStorageHealth } from '../persistence/storageHealth';
-import { isDeletedInGroup } from '../sync/syncState';
+import { noteReopened } from '../sync/syncState';
 import { afterBackup } from '../weddings/deletions';
+import { recordEdit } from '../weddings/editHistory';
 import { getWedding, putWedding, weddingIdOf } from '../weddings/weddingsStore';
 import { WeddingFileError, type WeddingFile } from './read';
 import { unpackSongs } from './unpack';
 
-/**
- * A wedding keeps its id, so that a second opening, or pairing, finds it. Sync would delete it again under an id
- * that was deleted, so it then takes the next of a fixed series.
- */
-async function idOnThisDevice(sent: Wedding): Promise<string> {
-  const spent = new Set([
-    ...(await listBackedUpWeddings()).map(({ id }) => id),
-    ...Object.keys(useStorageHealth.getState().unreadable).map(weddingIdOf),
-  ]);
-  const isTaken = (id: string): boolean => getWedding(id)?.isDemo ?? (spent.has(id) || isDeletedInGroup(id));
+/** A wedding keeps its id, unless here that belongs to the demo or to data that cannot be read. */
+function withFreeId(sent: WeddingRecord): WeddingRecord {
+  const unreadable = Object.keys(useStorageHealth.getState().unreadable).map(weddingIdOf);
   let { id } = sent;
-  while (isTaken(id)) id = v5('again', id);
-  return id;
+  while (getWedding(id)?.isDemo ?? unreadable.includes(id)) id = v5('again', id);
+  return { ...sent, id };
 }
 
-/** This device's copy of the file's wedding, if it has one whose plan differs. */
-export async function findEarlierCopy({ wedding }: WeddingFile): Promise<Wedding | null> {
-  const ours = getWedding(await idOnThisDevice(wedding));
-  return ours && !isSamePlan(ours, wedding) ? ours : null;
+/** This device's copy of the file's wedding, if it has edits that the file lacks. */
+export function findEditedCopy(file: WeddingFile): Wedding | null {
+  const sent = withFreeId(file.wedding);
+  const ours = getWedding(sent.id);
+  return ours && !isSamePlan(mergeWeddings(ours, sent), sent) ? ours : null;
 }
 
-function add(sent: Wedding, id: string): void {
-  const now = new Date();
-  putWedding(id === sent.id ? sent : replacedBy(newWedding(id, sent, now), sent, newId, now));
+/** To replace is to merge, and then to edit away whatever the file lacks, so that it wins on paired devices too. */
+function updated(ours: Wedding, sent: WeddingRecord, replaces: boolean): WeddingRecord {
+  const merged = mergeWeddings(ours, sent);
+  const { name, date, moments } = replaces ? sent : merged;
+  const wedding = stampChanges(
+    merged,
+    { ...merged, name, date, moments, syncEnabled: ours.syncEnabled },
+    serverNow(),
+  );
+  const limit = findPassedLimit(wedding, ours);
+  if (limit) throw new WeddingFileError(text.refusals.overLimit(describeLimit(limit)));
+  return wedding;
 }
 
-async function replace(sent: Wedding, id: string): Promise<void> {
-  const result = await afterBackup(id, 'preReplace', (ours) => {
-    const wedding = replacedBy(ours, sent, newId, new Date());
-    putWedding(wedding);
-    return { ok: true, wedding };
+async function takeIn(sent: WeddingRecord, replaces: boolean): Promise<void> {
+  const ours = getWedding(sent.id);
+  if (!ours) {
+    noteReopened(sent.id);
+    return putWedding(mergeWeddings(sent, sent));
+  }
+  const wedding = updated(ours, sent, replaces);
+  if (isSamePlan(ours, wedding))
+    return changedIds(ours, wedding).length > 0 ? putWedding(wedding) : undefined;
+  const result = await afterBackup(sent.id, 'preReplace', (before) => {
+    putWedding(updated(before, sent, replaces));
+    const after = getWedding(sent.id) ?? before;
+    recordEdit({ before, after }, { summary: { kind: 'weddingFile' } });
+    return { ok: true, wedding: after };
   });
   if (!result.ok) throw new WeddingFileError(text.refusals.noBackup);
 }
 
 /**
  * Brings in the music and then the wedding, on any tier, and makes that the active one. An earlier copy keeps its
- * own plan unless `replaces`. A failure or a cancel leaves nothing behind.
+ * own edits too, unless `replaces`. A failure or a cancel leaves nothing behind.
  */
 export async function openWeddingFile(
   file: WeddingFile,
   replaces: boolean,
   options: Required<ImportOptions>,
-): Promise<{ id: string; damaged: TrackRef[] }> {
+): Promise<{ id: string; damaged: TrackRecord[] }> {
   const opened = await withTrialImports(async (trial) => {
     const { arrived, damaged } = await unpackSongs(file, trial, options);
-    const [id, sent] = [await idOnThisDevice(file.wedding), toShared(file.wedding)];
     if (options.signal.aborted) throw new Error('Cancelled');
     for (const [track, audio] of arrived) await keepOwnCopy(track, audio);
-    if (!getWedding(id)) add(sent, id);
-    else if (replaces) await replace(sent, id);
+    const sent = withFreeId(file.wedding);
+    await takeIn(sent, replaces);
     arrived.forEach(trial.keep);
-    return { id, damaged };
+    return { id: sent.id, damaged };
   });
   updateSettings({ activeWeddingId: opened.id });
   await recheckReadiness(opened.id);

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../domain/wedding/limits';
 import { allTracks } from '../../domain/wedding/records';
-import { audioKey } from '../../domain/audio/replaceAudio';
-import type { Wedding } from '../../domain/wedding/schemas';
+import { audioKey } from '../../domain/audio/audioKey';
+import type { WeddingRecord } from '../../domain/wedding/schemas';
 import {
   decodeManifest,
   findManifest,
@@ -21,7 +21,7 @@ const text = weddingFileText.refusals;
 export class WeddingFileError extends Error {}
 
 export interface WeddingFile {
-  wedding: Wedding;
+  wedding: WeddingRecord;
   /** A song has no `zipped` if it was taken out of the folder. */
   songs: (Song & { zipped: ZippedFile | undefined })[];
 }

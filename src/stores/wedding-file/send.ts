@@ -1,7 +1,7 @@
+import { withoutAudioStates } from '../../domain/audio/audioStates';
 import { allTracks } from '../../domain/wedding/records';
-import { audioKey } from '../../domain/audio/replaceAudio';
+import { audioKey } from '../../domain/audio/audioKey';
 import type { TrackRef, Wedding } from '../../domain/wedding/schemas';
-import { toShared } from '../../domain/merge/syncCopies';
 import { encodeManifest, MANIFEST_NAME, type Song } from '../../domain/formats/weddingFile';
 import { weddingFileText as text } from '../../i18n/weddingFile';
 import { demoAudio } from '../../music/bundled';
@@ -65,7 +65,10 @@ export async function planParcel(wedding: Wedding): Promise<Parcel> {
 export async function packParcel(parcel: Parcel, options: ImportOptions): Promise<() => Promise<void>> {
   const { writeZip } = await import('../../shared/services/zip/writeZip');
   const { wedding, songs } = parcel;
-  const manifest = encodeManifest({ payload: toShared(wedding), songs: songs.map(({ song }) => song) });
+  const manifest = encodeManifest({
+    payload: withoutAudioStates(wedding),
+    songs: songs.map(({ song }) => song),
+  });
   const members = [
     { name: MANIFEST_NAME, text: manifest },
     ...songs.map(({ song, path }) => ({ name: song.name, path })),

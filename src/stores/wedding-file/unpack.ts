@@ -1,7 +1,7 @@
 import { allTracks } from '../../domain/wedding/records';
-import { audioKey } from '../../domain/audio/replaceAudio';
+import { audioKey } from '../../domain/audio/audioKey';
 import { isSameLength } from '../../domain/audio/sameSong';
-import type { TrackRef } from '../../domain/wedding/schemas';
+import type { TrackRecord } from '../../domain/wedding/schemas';
 import { checkStoredAudio, ImportError } from '../../music/import';
 import { createCheckpoint, stageOf, type Checkpoint, type ImportOptions } from '../../music/import/pacing';
 import { hashOf } from '../../music/stored-files';
@@ -59,7 +59,7 @@ async function importZipped(
 }
 
 /** A file of another size has had its tags edited. One of the same size and another hash is damaged. */
-function isWhole(song: WeddingFile['songs'][number], track: TrackRef, audio: TrialAudio): boolean {
+function isWhole(song: WeddingFile['songs'][number], track: TrackRecord, audio: TrialAudio): boolean {
   const isUntouched = song.hash !== null && song.zipped?.size === song.bytes;
   return isUntouched ? hashOf(audio.sourceId) === song.hash : isSameLength(track, audio);
 }
@@ -69,11 +69,11 @@ export async function unpackSongs(
   { wedding, songs }: WeddingFile,
   trial: Trial,
   { signal, onProgress }: Required<ImportOptions>,
-): Promise<{ arrived: Map<TrackRef, TrialAudio>; damaged: TrackRef[] }> {
+): Promise<{ arrived: Map<TrackRecord, TrialAudio>; damaged: TrackRecord[] }> {
   const tracks = new Map(allTracks(wedding).map((track) => [audioKey(track), track]));
   const total = songs.reduce((sum, { bytes }) => sum + bytes, 0);
-  const arrived = new Map<TrackRef, TrialAudio>();
-  const damaged: TrackRef[] = [];
+  const arrived = new Map<TrackRecord, TrialAudio>();
+  const damaged: TrackRecord[] = [];
   let before = 0;
   for (const song of songs) {
     const track = tracks.get(audioKey(song));

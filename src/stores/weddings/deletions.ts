@@ -1,12 +1,12 @@
-import { hasSameContent } from '../../domain/backups/backups';
 import type { BackupTrigger } from '../../domain/backups/backups';
+import { isSamePlan, removesMoment } from '../../domain/merge/compare';
 import { removeMoment } from '../../domain/wedding/changes';
 import type { Wedding } from '../../domain/wedding/schemas';
 import { backupsText } from '../../i18n/backups';
 import { rulesText } from '../../i18n/rules';
 import { backUpWedding } from '../persistence/backupFiles';
 import { checkEdit, editWedding } from './weddingEdits';
-import type { EditResult } from './weddingEdits';
+import type { Change, EditOptions, EditResult } from './weddingEdits';
 import { dropWedding, getWedding } from './weddingsStore';
 
 const listeners = new Set<(wedding: Wedding) => void>();
@@ -25,23 +25,32 @@ export async function afterBackup(
 ): Promise<EditResult> {
   let backedUp: Wedding | undefined;
   for (let wedding = getWedding(weddingId); wedding; wedding = getWedding(weddingId)) {
-    if (backedUp && hasSameContent(backedUp, wedding)) return remove(wedding);
+    if (backedUp && isSamePlan(backedUp, wedding)) return remove(wedding);
     try {
       await backUpWedding(wedding, trigger);
     } catch {
-      return { ok: false, message: backupsText.nothingDeleted };
+      return { ok: false, message: backupsText.nothingDeleted, canRetry: true };
     }
     backedUp = wedding;
   }
   return { ok: false, message: rulesText.weddingGone };
 }
 
-export async function deleteMoment(weddingId: string, momentId: string): Promise<EditResult> {
-  const change = removeMoment(momentId);
-  const check = checkEdit(weddingId, change);
-  if (!check.ok || check.wedding === getWedding(weddingId)) return check;
-  return afterBackup(weddingId, 'preDeleteMoment', () => editWedding(weddingId, change));
+/** For an edit that may remove a moment, which is only done after a backup. */
+export async function editWithBackup(
+  weddingId: string,
+  change: Change,
+  options?: EditOptions,
+): Promise<EditResult> {
+  const [before, check] = [getWedding(weddingId), checkEdit(weddingId, change, options)];
+  const edit = (): EditResult => editWedding(weddingId, change, options);
+  return before && check.ok && removesMoment(before, check.wedding)
+    ? afterBackup(weddingId, 'preDeleteMoment', edit)
+    : edit();
 }
+
+export const deleteMoment = (weddingId: string, momentId: string): Promise<EditResult> =>
+  editWithBackup(weddingId, removeMoment(momentId));
 
 export function deleteWedding(weddingId: string): Promise<EditResult> {
   return afterBackup(weddingId, 'preDeleteWedding', (wedding) => {

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { summariseEdit, type EditSummary } from '../../domain/undo/editSummary';
-import type { Edit, Successors } from '../../domain/undo/undo';
+import type { Edit } from '../../domain/undo/undo';
 
 const MOST_STEPS = 200;
 
@@ -14,7 +14,6 @@ interface Step {
 interface History {
   undo: Step[];
   redo: Step[];
-  successors: Successors;
 }
 
 /** Each wedding's steps since the app was opened, the latest last. They share all that they did not change. */
@@ -28,15 +27,18 @@ function continued(edits: Edit[], edit: Edit): Edit[] {
     : [...edits, edit];
 }
 
-export function recordEdit(edit: Edit, group?: object): void {
+export function recordEdit(edit: Edit, { group, summary: given }: Partial<Step> = {}): void {
   const { id } = edit.after;
-  const { undo = [], successors = new Map() } = useHistories.getState()[id] ?? {};
-  if (!summariseEdit(edit)) return;
+  const { undo = [] } = useHistories.getState()[id] ?? {};
+  const own = given ?? summariseEdit(edit);
+  if (!own) return;
   const grouped = group && undo.at(-1)?.group === group ? undo.at(-1) : undefined;
   const edits = continued(grouped?.edits ?? [], edit);
-  const summary = summariseEdit({ before: edits[0]?.before ?? edit.before, after: edit.after });
+  const summary = grouped
+    ? summariseEdit({ before: edits[0]?.before ?? edit.before, after: edit.after })
+    : own;
   const earlier = undo.slice(1 - MOST_STEPS, grouped ? -1 : undefined);
   // Typing a letter and deleting it again leaves no step.
   const steps = summary ? [...earlier, { edits, summary, group }] : earlier;
-  useHistories.setState({ [id]: { undo: steps, redo: [], successors } });
+  useHistories.setState({ [id]: { undo: steps, redo: [] } });
 }

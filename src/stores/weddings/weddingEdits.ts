@@ -1,36 +1,39 @@
-import type { WeddingChange } from '../../domain/wedding/changes';
 import { findEditProblem } from '../../domain/wedding/editRules';
 import { newWedding } from '../../domain/wedding/records';
-import type { Moment, Wedding } from '../../domain/wedding/schemas';
+import type { Moment, Wedding, WeddingRecord } from '../../domain/wedding/schemas';
 import { stampChanges } from '../../domain/merge/stamps';
 import { canAddWedding, canEditWedding } from '../../domain/tiers/tiers';
 import { rulesText } from '../../i18n/rules';
 import { describeEditProblem } from '../../shared/utils/describeRules';
 import { newId } from '../../shared/utils/newId';
 import { currentTier, useTier } from '../billing/entitlementStore';
+import { serverNow } from '../persistence/serverClock';
 import { updateSettings, useSettings } from '../persistence/settingsStore';
 import { recordEdit } from './editHistory';
-import { getWedding, getWeddings, putWedding, useWeddings } from './weddingsStore';
+import { getWedding, getWeddings, putWedding, useWeddings, withKnownAudio } from './weddingsStore';
 
-export type EditResult = { ok: true; wedding: Wedding } | { ok: false; message: string };
+export type EditResult = { ok: true; wedding: Wedding } | { ok: false; message: string; canRetry?: boolean };
 
 const refuse = (message: string): EditResult => ({ ok: false, message });
 
-interface EditOptions {
+/** A `WeddingChange`, or one that also brings records back. */
+export type Change = (wedding: Wedding) => WeddingRecord;
+
+export interface EditOptions {
   /** Edits in a row that pass the same object, such as a name's keystrokes, are undone as one. */
   group?: object;
   /** `upkeep` is the app's own change, which Undo passes over. `undo` keeps its own history. */
   kind?: 'upkeep' | 'undo';
 }
 
-function applyChange(before: Wedding, change: WeddingChange, { kind }: EditOptions = {}): EditResult {
-  const wedding = stampChanges(before, change(before), new Date());
+function applyChange(before: Wedding, change: Change, { kind }: EditOptions = {}): EditResult {
+  const wedding = stampChanges(before, change(before), serverNow());
   const problem = findEditProblem(before, wedding, kind === 'undo');
-  return problem ? refuse(describeEditProblem(problem)) : { ok: true, wedding };
+  return problem ? refuse(describeEditProblem(problem)) : { ok: true, wedding: withKnownAudio(wedding) };
 }
 
 /** What an edit would give, without making it. */
-export function checkEdit(weddingId: string, change: WeddingChange, options?: EditOptions): EditResult {
+export function checkEdit(weddingId: string, change: Change, options?: EditOptions): EditResult {
   const wedding = getWedding(weddingId);
   if (!wedding) return refuse(rulesText.weddingGone);
   const isEditable = canEditWedding(
@@ -43,12 +46,12 @@ export function checkEdit(weddingId: string, change: WeddingChange, options?: Ed
 }
 
 /** The one path that every edit takes: tier, rules, stamps, storage, history. */
-export function editWedding(weddingId: string, change: WeddingChange, options: EditOptions = {}): EditResult {
+export function editWedding(weddingId: string, change: Change, options: EditOptions = {}): EditResult {
   const before = getWedding(weddingId);
   const result = checkEdit(weddingId, change, options);
   if (before && result.ok && result.wedding !== before) {
     putWedding(result.wedding);
-    if (!options.kind) recordEdit({ before, after: result.wedding }, options.group);
+    if (!options.kind) recordEdit({ before, after: result.wedding }, options);
   }
   return result;
 }
@@ -59,7 +62,7 @@ export function createWedding(
 ): EditResult {
   const { moments = [], isDemo = false } = details;
   if (!isDemo && !canAddWedding(currentTier(), getWeddings())) return refuse(rulesText.weddingCap);
-  const empty = { ...newWedding(newId(), details, new Date()), isDemo };
+  const empty = { ...newWedding(newId(), details, serverNow()), isDemo };
   const result = applyChange(empty, (wedding) => ({ ...wedding, moments }));
   if (result.ok) {
     putWedding(result.wedding);

@@ -1,11 +1,16 @@
 import { create } from 'zustand';
-import { hasSameContent } from '../../domain/backups/backups';
+import { withAudioStates, type AudioStates } from '../../domain/audio/audioStates';
+import {
+  encodeStoredWedding,
+  storedWeddingSchema,
+  type StoredWedding,
+} from '../../domain/formats/storedWedding';
+import { changedIds } from '../../domain/merge/compare';
 import { mergeWeddings } from '../../domain/merge/merge';
-import { weddingSchema } from '../../domain/wedding/schemas';
-import type { Moment, Wedding } from '../../domain/wedding/schemas';
-import { encodeEnvelope } from '../../domain/formats/storedFormat';
+import type { Moment, Wedding, WeddingRecord } from '../../domain/wedding/schemas';
 import { keyValue } from '../../shared/services/key-value';
 import { tabs } from '../../shared/services/tabs';
+import { newId } from '../../shared/utils/newId';
 import { useSettings } from '../persistence/settingsStore';
 import { decodeStored, forgetKeys } from '../persistence/storage';
 import { isUnreadable, markUnreadable } from '../persistence/storageHealth';
@@ -15,6 +20,8 @@ const KEY_PREFIX = 'wedding:';
 
 /** Each key's text as this tab last read or wrote it. Any other text there is another tab's. */
 let knownTexts = new Map<string, string>();
+const localVersions = new Map<string, string>();
+const audioStates: AudioStates = new Map();
 
 export const weddingIdOf = (key: string): string | null =>
   key.startsWith(KEY_PREFIX) ? key.slice(KEY_PREFIX.length) : null;
@@ -34,9 +41,15 @@ export const useActiveWedding = (): Wedding | undefined =>
 export const useMoment = (weddingId: string, momentId: string): Moment | undefined =>
   useWeddings(({ byId }) => byId[weddingId]?.moments.find((moment) => moment.id === momentId));
 
-function decodeWedding(key: string, text: string): Wedding | null {
-  const wedding = decodeStored(key, text, weddingSchema);
-  if (!wedding || wedding.id === weddingIdOf(key)) return wedding;
+/** Changes whenever the wedding's records do. */
+export const localVersionOf = (id: string): string => localVersions.get(id) ?? '';
+
+export const withKnownAudio = (wedding: WeddingRecord): Wedding =>
+  withAudioStates(wedding, audioStates, getWedding(wedding.id));
+
+function decodeWedding(key: string, text: string): StoredWedding | null {
+  const stored = decodeStored(key, text, storedWeddingSchema);
+  if (!stored || stored.wedding.id === weddingIdOf(key)) return stored;
   markUnreadable(key, 'damaged');
   return null;
 }
@@ -44,16 +57,35 @@ function decodeWedding(key: string, text: string): Wedding | null {
 export async function loadWeddings(): Promise<void> {
   forgetKeys((key) => key.startsWith(KEY_PREFIX));
   knownTexts = await keyValue.getAll(KEY_PREFIX);
-  const byId: Record<string, Wedding> = {};
-  for (const [key, text] of knownTexts) {
-    const wedding = decodeWedding(key, text);
-    if (wedding) byId[wedding.id] = wedding;
+  const stored = [...knownTexts].flatMap(([key, text]) => decodeWedding(key, text) ?? []);
+  audioStates.clear();
+  for (const { wedding, localVersion, audio } of stored) {
+    localVersions.set(wedding.id, localVersion);
+    for (const [key, state] of audio) if (!audioStates.get(key)?.sound) audioStates.set(key, state);
   }
-  useWeddings.setState({ byId });
+  const joined = stored.map(({ wedding }) => [wedding.id, withAudioStates(wedding, audioStates)]);
+  useWeddings.setState({ byId: Object.fromEntries(joined) });
 }
 
-function remember(wedding: Wedding): void {
+function remember(record: WeddingRecord, localVersion: string): void {
+  const wedding = withKnownAudio(record);
+  localVersions.set(wedding.id, localVersion);
   useWeddings.setState(({ byId }) => ({ byId: { ...byId, [wedding.id]: wedding } }));
+}
+
+/** Gives the weddings that have changed as a result. */
+function rememberAudio(states: AudioStates): Wedding[] {
+  const news = [...states].filter(
+    ([key, state]) => JSON.stringify(state) !== JSON.stringify(audioStates.get(key)),
+  );
+  if (news.length === 0) return [];
+  for (const [key, state] of news) audioStates.set(key, state);
+  const changed = getWeddings()
+    .map((wedding) => withAudioStates(wedding, audioStates))
+    .filter((wedding) => wedding !== getWedding(wedding.id));
+  const changedById = Object.fromEntries(changed.map((wedding) => [wedding.id, wedding]));
+  if (changed.length > 0) useWeddings.setState(({ byId }) => ({ byId: { ...byId, ...changedById } }));
+  return changed;
 }
 
 function forget(id: string): void {
@@ -67,14 +99,15 @@ function forget(id: string): void {
 /** Merges in what another tab stored. True if this tab has something that the stored copy lacks. */
 function takeIn(key: string, text: string): boolean {
   if (text === knownTexts.get(key)) return false;
-  const theirs = decodeWedding(key, text);
-  if (!theirs) return false;
+  const stored = decodeWedding(key, text);
+  if (!stored) return false;
   knownTexts.set(key, text);
-  const ours = getWedding(theirs.id);
-  // Theirs goes first so that its `offlineState`, the more recently checked, is kept.
-  const merged = ours ? mergeWeddings(theirs, ours) : theirs;
-  remember(merged);
-  return !hasSameContent(merged, theirs);
+  rememberAudio(stored.audio);
+  const [ours, theirs] = [getWedding(stored.wedding.id), stored.wedding];
+  const merged = ours ? mergeWeddings(ours, theirs) : theirs;
+  const hasMore = changedIds(theirs, merged).length > 0;
+  remember(merged, hasMore ? newId() : stored.localVersion);
+  return hasMore;
 }
 
 async function save(id: string): Promise<void> {
@@ -84,7 +117,7 @@ async function save(id: string): Promise<void> {
   if (isUnreadable(key)) return;
   const wedding = getWedding(id);
   if (wedding) {
-    const text = encodeEnvelope(wedding);
+    const text = encodeStoredWedding(wedding, localVersionOf(id));
     await keyValue.set(key, text);
     knownTexts.set(key, text);
   } else {
@@ -96,9 +129,14 @@ async function save(id: string): Promise<void> {
 const queueSave = (id: string): void => queueWrite(KEY_PREFIX + id, () => save(id));
 
 /** Stores a wedding as it is. A user's edit goes through `editWedding` instead. */
-export function putWedding(wedding: Wedding): void {
-  remember(wedding);
+export function putWedding(wedding: WeddingRecord): void {
+  remember(wedding, newId());
   queueSave(wedding.id);
+}
+
+/** Shows what has been found out about some audio in every wedding that plays it. This is no edit. */
+export function putAudioStates(states: AudioStates): void {
+  for (const { id } of rememberAudio(states)) queueSave(id);
 }
 
 /** Forgets a wedding at once. A user's delete goes through `deleteWedding` instead. */

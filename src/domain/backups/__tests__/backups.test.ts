@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
+import { withoutAudioStates } from '../../audio/audioStates';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { decodeBackup, encodeBackup, restoredCopy } from '../backups';
 import type { Backup } from '../backups';
@@ -16,7 +17,7 @@ const backupOf = (payload: Wedding): Backup => ({
   weddingId: payload.id,
   createdAt: payload.createdAt,
   trigger: 'daily',
-  payload,
+  payload: withoutAudioStates(payload),
 });
 const restore = (original: Wedding) => restoredCopy(original, ' (restored)', randomUUID, new Date());
 

@@ -26,11 +26,11 @@ describe('stamping an edit', () => {
     expect(edited(before, updateMoment(before.moments[0].id, { crossfadeSec: 0 }))).toBe(before);
   });
 
-  test('leaves a marker for a delete, and moves no other moment', () => {
+  test('leaves a tombstone for a delete, and moves no other moment', () => {
     const before = withMoments(3);
     const after = edited(before, removeMoment(before.moments[0].id));
-    expect([after.deletions, restamped(after)]).toEqual([
-      { [before.moments[0].id]: TUESDAY.toISOString() },
+    expect([after.tombstones.moments, restamped(after)]).toMatchObject([
+      [{ id: before.moments[0].id, isDeleted: true, updatedAt: TUESDAY.toISOString() }],
       [],
     ]);
   });

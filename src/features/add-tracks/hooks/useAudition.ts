@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { FADE_OUT_SEC } from '../../../domain/wedding/limits';
 import { newTrack, type TrackDetails } from '../../../domain/wedding/records';
-import { audioKey } from '../../../domain/audio/replaceAudio';
+import { audioKey } from '../../../domain/audio/audioKey';
 import { sourcesText as text } from '../../../i18n/sources';
 import { allowAudition, whenServed } from '../../../music/originals';
 import { singleTrack } from '../../../playback/excerpts';

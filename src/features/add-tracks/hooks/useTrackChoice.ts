@@ -1,6 +1,6 @@
 import { addTracks } from '../../../domain/wedding/changes';
 import { newTrack, type TrackDetails } from '../../../domain/wedding/records';
-import { audioKey } from '../../../domain/audio/replaceAudio';
+import { audioKey } from '../../../domain/audio/audioKey';
 import { newId } from '../../../shared/utils/newId';
 import { editOrTell } from '../../../stores/weddings/editOrTell';
 import { startDownload } from '../../../stores/music/downloads';

@@ -3,11 +3,12 @@ import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { answerDialog, buttonNames, press, renderApp } from '../../../__tests__/support/renderApp';
 import { storedApp } from '../../../__tests__/support/stored';
 import { openSetting, pass } from '../../../__tests__/support/tiers';
-import { removeTrack } from '../../../domain/wedding/changes';
+import { addTracks, removeTrack } from '../../../domain/wedding/changes';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { beforeEachWrite, DISK_FULL, mendStorage } from '../../../stores/__tests__/support/device';
 import { backUpWedding, listBackedUpWeddings, readIndex } from '../../../stores/persistence/backupFiles';
 import { findLatestBackup } from '../../../stores/backups/restore';
+import { measureStorage, removeMusic } from '../../../stores/backups/storageUse';
 import { deleteMoment, deleteWedding } from '../../../stores/weddings/deletions';
 import { editWedding } from '../../../stores/weddings/weddingEdits';
 import { getWedding } from '../../../stores/weddings/weddingsStore';
@@ -115,4 +116,15 @@ test('music that only backups play, and older backups, can go', async () => {
   await remove('Remove older backups', 'Ours');
   expect(screen.getByText(/was freed/)).toBeVisible();
   expect((await readIndex(ours.id)).entries).toMatchObject([{ trigger: 'manual' }]);
+});
+
+test('music that a wedding has taken up since it was listed as unused stays', async () => {
+  await act(async () => void editWedding(ours.id, removeTrack(ours.moments[0].id, own.id)));
+  const { unused } = await measureStorage();
+  expect(unused.hashes).toHaveLength(1);
+  await act(async () => {
+    editWedding(past.id, addTracks(past.moments[0].id, [aTrack({ title: 'Own' })]));
+    await removeMusic(unused);
+  });
+  expect(isStored(own.sourceId)).toEqual([true]);
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BackupEntry } from '../../../domain/backups/backupIndex';
-import type { Wedding } from '../../../domain/wedding/schemas';
+import type { WeddingRecord } from '../../../domain/wedding/schemas';
 import { backupsText } from '../../../i18n/backups';
 import { AppText, Badge, Button, ButtonRow, Card, Notice } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
@@ -12,7 +12,7 @@ import { useBackupActions } from '../hooks/useBackupActions';
 interface Props {
   weddingId: string;
   entry: BackupEntry;
-  onRestored: (copy: Wedding) => void;
+  onRestored: (copy: WeddingRecord) => void;
 }
 
 export function BackupCard({ weddingId, entry, onRestored }: Props): ReactElement {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import type { Wedding } from '../../../domain/wedding/schemas';
+import type { WeddingRecord } from '../../../domain/wedding/schemas';
 import { backupsText } from '../../../i18n/backups';
 import { Dialog } from '../../../shared/components';
 import { carryOnWith } from '../../../stores/weddings/editableWedding';
 
 const text = backupsText.carryOn;
 
-export function CarryOnDialog({ copy, onClose }: { copy: Wedding; onClose: () => void }): ReactElement {
+export function CarryOnDialog({ copy, onClose }: { copy: WeddingRecord; onClose: () => void }): ReactElement {
   function carryOn(): void {
     carryOnWith(copy.id);
     onClose();

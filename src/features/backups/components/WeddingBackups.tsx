@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BACKUPS_KEPT } from '../../../domain/backups/backupIndex';
-import type { Wedding } from '../../../domain/wedding/schemas';
+import type { WeddingRecord } from '../../../domain/wedding/schemas';
 import { backupsText } from '../../../i18n/backups';
 import { AppText, Badge, Icon, Notice, Touchable } from '../../../shared/components';
 import { sizes, spacing } from '../../../shared/constants';
@@ -14,7 +14,7 @@ interface Props {
   name: string;
   isDeleted: boolean;
   startsOpen: boolean;
-  onRestored: (copy: Wedding) => void;
+  onRestored: (copy: WeddingRecord) => void;
 }
 
 /** A wedding's name, which opens and closes the list of its backups. */

@@ -3,13 +3,12 @@ import { useRef, useState } from 'react';
 import { decodeSavedBackup, encodeBackup } from '../../../domain/backups/backups';
 import type { Backup } from '../../../domain/backups/backups';
 import { LIMITS } from '../../../domain/wedding/limits';
-import type { Wedding } from '../../../domain/wedding/schemas';
+import type { WeddingRecord } from '../../../domain/wedding/schemas';
 import { SAVED_INDENT, type DecodedDocument } from '../../../domain/formats/weddingDocument';
 import { backupsText } from '../../../i18n/backups';
 import { fileNameFrom, pickTextDocument, saveJsonDocument } from '../../../shared/services/documents';
 import { describeLimit } from '../../../shared/utils/describeLimit';
 import { restoreAsCopy } from '../../../stores/backups/restore';
-import { recheckReadiness } from '../../../stores/music/readiness';
 
 type ReadBackup = () => Promise<DecodedDocument<Backup>>;
 
@@ -21,7 +20,7 @@ interface BackupActions {
   restoreFromFile: () => void;
 }
 
-export function useBackupActions(onRestored: (copy: Wedding) => void): BackupActions {
+export function useBackupActions(onRestored: (copy: WeddingRecord) => void): BackupActions {
   const [problem, setProblem] = useState<string | null>(null);
   const isBusy = useRef(false);
 
@@ -41,12 +40,7 @@ export function useBackupActions(onRestored: (copy: Wedding) => void): BackupAct
   }
 
   function restore(read: ReadBackup): void {
-    void withBackup(read, (backup) => {
-      const copy = restoreAsCopy(backup);
-      // The backup says where its music was then, and perhaps on another device.
-      void recheckReadiness(copy.id);
-      onRestored(copy);
-    });
+    void withBackup(read, (backup) => onRestored(restoreAsCopy(backup)));
   }
 
   function save(read: ReadBackup): void {

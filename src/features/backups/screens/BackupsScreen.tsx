@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { BACKUPS_KEPT } from '../../../domain/backups/backupIndex';
-import type { Wedding } from '../../../domain/wedding/schemas';
+import type { WeddingRecord } from '../../../domain/wedding/schemas';
 import { backupsText } from '../../../i18n/backups';
 import {
   AppText,
@@ -29,7 +29,7 @@ const FEW_WEDDINGS = 3;
 
 export function BackupsScreen(): ReactElement {
   const navigation = useNavigation();
-  const [copy, setCopy] = useState<Wedding>();
+  const [copy, setCopy] = useState<WeddingRecord>();
   const current = useCurrentBackups();
   const byId = useWeddings((state) => state.byId);
   const activeId = useSettings((settings) => settings.activeWeddingId);
@@ -40,7 +40,7 @@ export function BackupsScreen(): ReactElement {
     showToast(backupsText.restored, 'success');
     navigation.navigate('Weddings', { screen: 'WeddingsList', pop: true });
   }
-  function onRestored(restored: Wedding): void {
+  function onRestored(restored: WeddingRecord): void {
     const { activeWeddingId, editableWeddingId } = useSettings.getState();
     const isInUse = activeWeddingId === restored.id && (editableWeddingId ?? restored.id) === restored.id;
     if (isInUse) showWeddings();

@@ -5,7 +5,7 @@ import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { answerDialog, press, relaunchApp, renderApp } from '../../../__tests__/support/renderApp';
 import { storedApp } from '../../../__tests__/support/stored';
 import { pass } from '../../../__tests__/support/tiers';
-import { isSameVersion } from '../../../domain/merge/syncCopies';
+import { changedIds } from '../../../domain/merge/compare';
 import { openTrackAudio } from '../../../music/track-audio';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { importedTrack } from '../../../stores/wedding-file/__tests__/transfer';
@@ -22,7 +22,7 @@ async function openReadiness(...tracks) {
   const wedding = aWedding({ moments: [aMoment({ tracks })] });
   await renderApp(storedApp([wedding]));
   await press('Readiness', 'tab');
-  return () => isSameVersion(getWeddings()[0], wedding);
+  return () => changedIds(wedding, getWeddings()[0]).length === 0;
 }
 
 async function pick(button, tone) {

@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { weddingProblems } from '../../../domain/wedding/readiness';
 import { allTracks } from '../../../domain/wedding/records';
-import { audioKey } from '../../../domain/audio/replaceAudio';
+import { audioKey } from '../../../domain/audio/audioKey';
 import type { OfflineState, TrackRef, Wedding } from '../../../domain/wedding/schemas';
 import { readinessText as text } from '../../../i18n/readiness';
 import { rulesText } from '../../../i18n/rules';

@@ -1,4 +1,4 @@
-import { audioKey } from '../../../domain/audio/replaceAudio';
+import { audioKey } from '../../../domain/audio/audioKey';
 import { isSameSong, replaceSong, sharesName } from '../../../domain/audio/sameSong';
 import type { TrackRef } from '../../../domain/wedding/schemas';
 import { ImportError, type IncomingFile } from '../../../music/import';

@@ -31,33 +31,35 @@ export function useTrackDraft(saved: TrackRef): TrackDraft {
   const [edits, setEdits] = useState<Edits>({});
   const [typed, setTyped] = useState<Partial<Record<TrimEdge, string>>>({});
   const [isTyping, setIsTyping] = useState(false);
-  const track = useMemo(() => ({ ...saved, ...edits }), [saved, edits]);
+  const [opened] = useState(saved);
+  // A value that was put back is no edit, and must not undo another device's.
+  const changes = useMemo(
+    () => Object.entries(edits).filter(([field, value]) => opened[field as keyof Edits] !== value),
+    [opened, edits],
+  );
+  const track = useMemo(() => ({ ...saved, ...Object.fromEntries(changes) }), [saved, changes]);
 
   const parse = (edge: TrimEdge, text: string): number | null =>
     edge === 'trimEndMs' ? parseTrimEnd(text, saved.durationMs) : parseClock(text);
   const isUnreadable = (edge: TrimEdge): boolean =>
     typed[edge] !== undefined && parse(edge, typed[edge]) === null;
   const isReadable = !isUnreadable('trimStartMs') && !isUnreadable('trimEndMs');
-  const differs = Object.entries(edits).some(([field, value]) => saved[field as keyof Edits] !== value);
 
   return {
     track,
     edits: Object.fromEntries(
-      Object.entries(edits).map(([field, value]) => [
-        field,
-        typeof value === 'string' ? value.trim() : value,
-      ]),
+      changes.map(([field, value]) => [field, typeof value === 'string' ? value.trim() : value]),
     ),
-    isChanged: differs || !isReadable,
+    isChanged: changes.length > 0 || !isReadable,
     isReadable,
     isPlayable: isReadable && findTrimProblem(track) === null,
     lacksTitle: edits.title?.trim() === '',
     isTyping,
     isUnreadable,
     textOf: (edge) => typed[edge] ?? formatTrim(track[edge]),
-    set(changes) {
-      setEdits((before) => ({ ...before, ...changes }));
-      setTyped((before) => Object.fromEntries(Object.entries(before).filter(([edge]) => !(edge in changes))));
+    set(values) {
+      setEdits((before) => ({ ...before, ...values }));
+      setTyped((before) => Object.fromEntries(Object.entries(before).filter(([edge]) => !(edge in values))));
       setIsTyping(false);
     },
     type(edge, text) {

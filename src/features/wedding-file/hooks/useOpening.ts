@@ -1,18 +1,17 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { TrackRef } from '../../../domain/wedding/schemas';
-import { latestStamp } from '../../../domain/merge/stamps';
+import type { TrackRecord } from '../../../domain/wedding/schemas';
 import { weddingFileText } from '../../../i18n/weddingFile';
 import { ImportError } from '../../../music/import';
 import { useLongWork, type LongWork, type WorkOptions } from '../../../shared/hooks/useLongWork';
 import { useQuestion, type Question } from '../../../shared/hooks/useQuestion';
 import { pickDocument } from '../../../shared/services/documents';
 import { files, isStorageFull, type OutsideFile } from '../../../shared/services/files';
-import { findEarlierCopy, openWeddingFile } from '../../../stores/wedding-file/open';
+import { findEditedCopy, openWeddingFile } from '../../../stores/wedding-file/open';
 import { readWeddingFile, WeddingFileError } from '../../../stores/wedding-file/read';
 
 const text = weddingFileText.refusals;
 
-export type EarlierCopyQuestion = Question<{ name: string; isNewer: boolean }, 'replace' | 'keep'>;
+export type EarlierCopyQuestion = Question<{ name: string }, 'replace' | 'keep'>;
 
 interface Opening extends Omit<LongWork, 'run'> {
   /** The wedding's name, once the file has been read. */
@@ -28,7 +27,7 @@ function describeFailure(error: unknown): string {
 }
 
 /** Opens the picker at once, and then the file that is chosen. */
-export function useOpening(onOpened: (id: string, damaged: TrackRef[]) => void): Opening {
+export function useOpening(onOpened: (id: string, damaged: TrackRecord[]) => void): Opening {
   const { run, ...work } = useLongWork(describeFailure);
   const [question, ask] = useQuestion<EarlierCopyQuestion['subject'], 'replace' | 'keep'>();
   const [name, setName] = useState<string>();
@@ -37,10 +36,8 @@ export function useOpening(onOpened: (id: string, damaged: TrackRef[]) => void):
     setName(undefined);
     const file = await readWeddingFile(picked);
     setName(file.wedding.name);
-    const ours = await findEarlierCopy(file);
-    const answer = ours
-      ? await ask({ name: ours.name, isNewer: latestStamp(ours) > latestStamp(file.wedding) }, options.signal)
-      : 'keep';
+    const ours = findEditedCopy(file);
+    const answer = ours ? await ask({ name: ours.name }, options.signal) : 'keep';
     if (answer === null) return;
     const { id, damaged } = await openWeddingFile(file, answer === 'replace', options);
     if (!options.signal.aborted) onOpened(id, damaged);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { allTracks } from '../../../domain/wedding/records';
-import type { TrackRef } from '../../../domain/wedding/schemas';
+import type { TrackRecord } from '../../../domain/wedding/schemas';
 import { weddingFileText } from '../../../i18n/weddingFile';
 import { Button, Dialog, EmptyState, Notice, ProgressCard, Screen } from '../../../shared/components';
 import { showToast } from '../../../shared/services/toast';
@@ -19,8 +19,7 @@ function EarlierCopyDialog({ subject, answer }: EarlierCopyQuestion): ReactEleme
       onConfirm={() => answer('replace')}
       onCancel={() => answer(null)}
     >
-      {subject.isNewer && <Notice tone="warning" message={text.isOlder} />}
-      <Button variant="quiet" label={text.onlyMusic} onPress={() => answer('keep')} />
+      <Button variant="quiet" label={text.keepBoth} onPress={() => answer('keep')} />
     </Dialog>
   );
 }
@@ -31,7 +30,7 @@ export function OpenWeddingFileScreen(): ReactElement {
   const show = (screen: 'Timeline' | 'Readiness'): void =>
     navigation.reset({ routes: [{ name: 'Tabs', params: { screen } }] });
 
-  function finish(id: string, damaged: TrackRef[]): void {
+  function finish(id: string, damaged: TrackRecord[]): void {
     const wedding = getWedding(id);
     if (!wedding) return;
     const title = text.openedWithout(wedding.name);

@@ -1,12 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import { aMoment, aWedding } from '../../../__tests__/support/fixtures';
 import { answerDialog, press, relaunchApp, typeInto } from '../../../__tests__/support/renderApp';
 import { NOW, openSetting, pass, PRO, startWithPlan } from '../../../__tests__/support/tiers';
+import { restoredCopy } from '../../../domain/backups/backups';
 import { removeMoment } from '../../../domain/wedding/changes';
 import { reminders } from '../../../shared/services/reminders';
 import { updateSettings, useSettings } from '../../../stores/persistence/settingsStore';
 import { checkEdit, editWedding } from '../../../stores/weddings/weddingEdits';
-import { getWeddings, putWedding } from '../../../stores/weddings/weddingsStore';
+import { getWedding, getWeddings, putWedding } from '../../../stores/weddings/weddingsStore';
 
 jest.useFakeTimers();
 
@@ -55,6 +57,23 @@ test.each([
   expect([editable(), useSettings.getState().activeWeddingId]).toEqual([[name], id]);
   expect((await reminders.pending()).map(({ weddingId }) => weddingId)).toEqual([id, id, id]);
 });
+
+test.each([
+  ['Carry on with the copy', 'Ours (restored)'],
+  ['Cancel', 'Ours'],
+])(
+  'a copy that was restored elsewhere is offered once as it arrives, and "%s" is obeyed',
+  async (answer, name) => {
+    await startWithPlan({ tier: 'full', ownsFullAccess: true }, [ours]);
+    await act(async () => putWedding(restoredCopy(other, ' (restored)', randomUUID, new Date())));
+    expect(screen.queryByTestId('dialog')).toBeNull();
+    await act(async () => putWedding(restoredCopy(ours, ' (restored)', randomUUID, new Date())));
+    await answerDialog(answer);
+    await relaunchApp();
+    expect(screen.queryByTestId('dialog')).toBeNull();
+    expect([editable(), getWedding(useSettings.getState().activeWeddingId).name]).toEqual([[name], name]);
+  },
+);
 
 test("choosing a client in the Pro Summary closes another's editor", async () => {
   await startWithPlan(PRO, [ours, other]);

@@ -2,7 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { answerDialog, buttonNames, press, renderApp, typeInto } from '../../../__tests__/support/renderApp';
 import { storedApp } from '../../../__tests__/support/stored';
+import { stampChanges } from '../../../domain/merge/stamps';
 import { navigationRef } from '../../../navigation/navigationRef';
+import { getWedding, putWedding } from '../../../stores/weddings/weddingsStore';
 
 jest.useFakeTimers();
 beforeEach(() => jest.setSystemTime(new Date(2030, 4, 1, 12)));
@@ -49,6 +51,17 @@ test('typed text is not lost without a question', async () => {
   await press('Cancel');
   await answerDialog('Discard');
   expect(screen.getByRole('button', { name: 'Start my wedding' })).toBeVisible();
+});
+
+test('saving a new name keeps a date that another device set while the form was open', async () => {
+  const wedding = aWedding({ date: '2030-06-11' });
+  await openWeddings([wedding]);
+  await press('Options for Our Day');
+  await press('Rename');
+  await act(async () => putWedding(stampChanges(wedding, { ...wedding, date: '2030-07-01' }, new Date())));
+  await typeInto('Wedding name', 'The Big Day');
+  await press('Save');
+  expect(getWedding(wedding.id)).toMatchObject({ name: 'The Big Day', date: '2030-07-01' });
 });
 
 test('renaming changes the name and can clear the date', async () => {

@@ -57,10 +57,16 @@ export function WeddingFormScreen({ route }: ScreenProps<'WeddingForm'>): ReactE
     else navigation.reset({ routes: [{ name: 'Tabs' }] });
   }, [saved, mode, navigation]);
 
+  const { dirtyFields } = formState;
   const save = handleSubmit((details) => {
+    // Another device may have changed the other field while the form was open.
+    const changed = {
+      ...(dirtyFields.name && { name: details.name }),
+      ...(dirtyFields.date && { date: details.date }),
+    };
     const result =
       mode === 'rename'
-        ? editWedding(weddingId, updateWedding(details))
+        ? editWedding(weddingId, updateWedding(changed))
         : createWedding({ ...details, moments: copyMoments(source?.moments ?? [], newId) });
     if (!result.ok) return setError('root', { message: result.message });
     updateSettings({ demoSeen: true });

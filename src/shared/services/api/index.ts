@@ -15,7 +15,7 @@ import type {
   SyncGroup,
   WeddingUpdate,
 } from '../../../domain/api/api';
-import type { Wedding } from '../../../domain/wedding/schemas';
+import type { WeddingRecord } from '../../../domain/wedding/schemas';
 import { forgetInstall, openInstall, sendAsInstall as call } from './install';
 
 export { failureCodeOf, type ApiFailureCode } from './failure';
@@ -23,7 +23,7 @@ export { failureCodeOf, type ApiFailureCode } from './failure';
 const COMPRESS_OVER = 32 * 1024;
 
 /** Uncompressed, a large wedding's first upload would outlast the timeout on a slow line. */
-async function bodyOf(wedding: Wedding): Promise<AxiosRequestConfig> {
+async function bodyOf(wedding: WeddingRecord): Promise<AxiosRequestConfig> {
   const json = JSON.stringify(wedding);
   if (json.length <= COMPRESS_OVER) return { data: wedding };
   const { gzipSync, strToU8 } = await import('fflate');
@@ -49,7 +49,7 @@ export const api = {
     read: (id: string, updatedSince?: string): Promise<WeddingUpdate> =>
       call({ url: `/weddings/${id}`, params: { updatedSince } }, weddingUpdateSchema),
     /** Refused unless the server's copy is still at `revision`. Resolves to its new one. */
-    async put(wedding: Wedding, revision = 'none'): Promise<string> {
+    async put(wedding: WeddingRecord, revision = 'none'): Promise<string> {
       const request = { method: 'PUT', url: `/weddings/${wedding.id}`, params: { revision } };
       return (await call({ ...request, ...(await bodyOf(wedding)) }, revisionSchema)).revision;
     },

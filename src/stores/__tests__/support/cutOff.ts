@@ -6,7 +6,7 @@ import { beforeEachWrite, copyDisk, DISK_FULL, mendStorage, reopen, type Disk } 
 
 /** `lacks` is among them since an optional copy may be the write that fails. */
 const DIFFERS_EACH_RUN =
-  /^(id|weddingId|momentId|createdAt|updatedAt|editedAt|deletions|offlineState|sound)$/;
+  /^(id|weddingId|momentId|createdAt|updatedAt|times|tombstones|restoredFrom|deletions|offlineState|sound)$/;
 
 export const summarise = (wedding: Wedding): unknown =>
   JSON.parse(JSON.stringify(wedding, (key, value) => (DIFFERS_EACH_RUN.test(key) ? undefined : value)));

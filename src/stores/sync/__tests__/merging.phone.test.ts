@@ -1,3 +1,5 @@
+import { changedIds } from '../../../domain/merge/compare';
+import { LIMITS } from '../../../domain/wedding/limits';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { standIn } from '../../../__tests__/support/standInServer';
 import {
@@ -10,6 +12,7 @@ import {
 import { allTracks } from '../../../domain/wedding/records';
 import { files } from '../../../shared/services/files';
 import { checkTrackAudio } from '../../../music/track-audio';
+import { watchReadiness } from '../../music/readiness';
 import { deleteWedding } from '../../weddings/deletions';
 import { useSettings } from '../../persistence/settingsStore';
 import { editWedding } from '../../weddings/weddingEdits';
@@ -18,6 +21,7 @@ import { setSyncOn } from '../syncActions';
 import { syncNow } from '../watchSync';
 import {
   addSyncedWedding,
+  addWedding,
   backupsOf,
   duringNext,
   editElsewhere,
@@ -29,6 +33,7 @@ import {
 
 jest.mock('../../../music/track-audio', () => ({
   checkTrackAudio: jest.fn(async ({ source }) => (source === 'original' ? 'needsDownload' : 'missing')),
+  readTrackSound: async () => null,
 }));
 
 const statesOf = (id) => allTracks(getWedding(id)).map(({ offlineState }) => offlineState);
@@ -52,6 +57,30 @@ test.each(['GET /weddings', 'PUT'])('an edit made during a %s is kept and sent',
   await pass(3000);
   expect(momentNames(getWedding(id))).toEqual(['Theirs', 'First', 'In flight']);
   expect(momentNames(standIn.wedding(id))).toEqual(['Theirs', 'First', 'In flight']);
+});
+
+test('an edit made while a merge waits for its backup is kept, and is backed up too', async () => {
+  const { id, moments } = await addSyncedWedding();
+  editElsewhere(id, removeMoment(moments[0].id));
+  const { write } = files;
+  jest.spyOn(files, 'write').mockImplementationOnce((...written) => {
+    editWedding(id, updateMoment(moments[0].id, { note: 'Doomed' }));
+    editWedding(id, updateMoment(moments[1].id, { name: 'Meanwhile' }));
+    return write(...written);
+  });
+  await syncNow();
+  expect(momentNames(getWedding(id))).toEqual(['Meanwhile', 'Exit']);
+  expect((await latestBackup(id)).payload.moments[0].note).toBe('Doomed');
+});
+
+test('a full wedding with as many deleted tracks syncs in requests that fit', async () => {
+  const tracks = () => Array.from({ length: 3000 }, (_, index) => aTrack({ title: `Song number ${index}` }));
+  const { id, moments } = addWedding({ moments: [aMoment({ tracks: tracks() })] });
+  editWedding(id, (wedding) => ({ ...wedding, moments: [{ ...moments[0], tracks: tracks() }] }));
+  setSyncOn(true);
+  await syncNow();
+  expect([problem(), changedIds(standIn.wedding(id), getWedding(id))]).toEqual([null, []]);
+  expect(puts().map(({ body }) => JSON.stringify(body).length < LIMITS.requestBytes)).toEqual([true, true]);
 });
 
 test('an edit is sent even when a later one from elsewhere arrives first', async () => {
@@ -87,9 +116,12 @@ describe('offline state', () => {
   test('is checked on this device for a new track, and for one that now points at another file', async () => {
     const { id, moments } = await addSyncedWedding();
     checkTrackAudio.mockClear();
-    editElsewhere(id, addTracks(moments[2].id, [aTrack(), aTrack({ source: 'original' })]));
+    editElsewhere(id, addTracks(moments[2].id, [aTrack({ title: 'New' }), aTrack({ source: 'original' })]));
     editElsewhere(id, updateTrack(moments[0].id, moments[0].tracks[0].id, { sourceId: 'audio/other.wav' }));
+    useSettings.setState({ activeWeddingId: id });
+    const stopWatching = watchReadiness();
     await syncNow();
+    stopWatching();
     expect(statesOf(id)).toEqual(['missing', 'ready', 'ready', 'missing', 'needsDownload']);
     expect(checkTrackAudio).toHaveBeenCalledTimes(3);
   });
@@ -102,13 +134,15 @@ test('what a device measured is never sent or taken, and goes when the track get
   expect(JSON.stringify(standIn.wedding(id))).not.toContain('loudnessLufs');
   editElsewhere(id, updateTrack(moments[0].id, tracks[0].id, { title: 'Renamed' }));
   editElsewhere(id, updateTrack(moments[0].id, tracks[1].id, { sourceId: 'audio/other.wav' }));
-  editElsewhere(id, addTracks(moments[0].id, [aTrack({ sound })]));
+  editElsewhere(id, addTracks(moments[0].id, [aTrack({ title: 'New', sound })]));
   await syncNow();
   expect(allTracks(getWedding(id)).map((track) => track.sound)).toEqual([sound, null, null]);
 });
 
 test('a wedding that is over a limit on the server is named, is fetched once, and is not taken', async () => {
-  const { id } = standIn.put(aWedding({ moments: Array.from({ length: 101 }, () => aMoment()) }));
+  const large = aWedding({ moments: Array.from({ length: 101 }, () => aMoment()) });
+  const { id } = large;
+  standIn.stored.set(id, { document: JSON.stringify(large), changed_at: Date.now(), history: null });
   setSyncOn(true);
   await pass(100_000);
   expect(getWedding(id)).toBeUndefined();

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { allTracks } from '../../../domain/wedding/records';
 import { aWedding } from '../../../__tests__/support/fixtures';
 import { standIn } from '../../../__tests__/support/standInServer';
 import { removeMoment, updateMoment, updateWedding } from '../../../domain/wedding/changes';
@@ -56,7 +57,7 @@ test.each(['wedding:', 'sync'])(
       files.forEach((bytes, path) => localFiles.stored.set(path, bytes));
       standIn.stored = server;
       await relaunch(device);
-      const onServer = [...standIn.stored.values()].flatMap(({ wedding }) => wedding ?? []);
+      const onServer = standIn.weddings();
       expect([namesOf(getWeddings()), namesOf(onServer)]).toEqual(Array(2).fill(['New', 'Our Day']));
       expect([getWedding(id), standIn.wedding(id)].map(momentNames)).toEqual(
         Array(2).fill(['Ours', 'Theirs']),
@@ -129,7 +130,7 @@ describe('a server restored from an older copy', () => {
     await pass(5000);
     editElsewhere(id, updateMoment(moments[1].id, { name: 'Since' }));
     await pass(30_000);
-    const onServer = [...standIn.stored.values()].flatMap(({ wedding }) => wedding ?? []);
+    const onServer = standIn.weddings();
     expect([namesOf(getWeddings()), namesOf(onServer)]).toEqual(Array(2).fill(['New', 'Our Day']));
     expect([getWedding(id), standIn.wedding(id)].map(momentNames)).toEqual(
       Array(2).fill(['Theirs', 'Since']),
@@ -156,8 +157,11 @@ test('a device that last synced in format 1 takes the fields that it could not s
   editWedding(id, updateMoment(moments[1].id, { note: 'Unsent' }));
   await saveNow();
   const { data } = JSON.parse(storedNow()[`wedding:${id}`], (key, value) =>
-    /^(volumeDb|matchLoudness|closeGaps|fileName|sound|editedAt)$/.test(key) ? undefined : value,
+    /^(volumeDb|matchLoudness|closeGaps|fileName|sound|times|tombstones|localVersion|audio)$/.test(key)
+      ? undefined
+      : value,
   );
+  for (const track of allTracks(data)) track.offlineState = 'ready';
   const ledger = {
     isOn: true,
     installId: 'old',

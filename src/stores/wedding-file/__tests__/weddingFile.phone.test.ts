@@ -1,12 +1,13 @@
 import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, zipSync } from 'fflate';
 import { randomUUID } from 'node:crypto';
+import { withoutAudioStates } from '../../../domain/audio/audioStates';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { addTracks, removeMoment, removeTrack, updateMoment } from '../../../domain/wedding/changes';
 import { mergeWeddings } from '../../../domain/merge/merge';
 import { allTracks } from '../../../domain/wedding/records';
 import type { Wedding } from '../../../domain/wedding/schemas';
-import { latestStamp } from '../../../domain/merge/stamps';
-import { isSamePlan } from '../../../domain/formats/weddingFile';
+import { latestStamp, stampChanges } from '../../../domain/merge/stamps';
+import { isSamePlan } from '../../../domain/merge/compare';
 import { storedPathOf } from '../../../music/track-audio';
 import { joinBytes } from '../../../shared/services/files';
 import { localFiles } from '../../../shared/services/files/localFileStore';
@@ -16,9 +17,10 @@ import { findLatestBackup } from '../../backups/restore';
 import { recheckReadiness } from '../../music/readiness';
 import { saveNow } from '../../persistence/writeQueue';
 import { deleteWedding } from '../../weddings/deletions';
+import { takeBack } from '../../weddings/undo';
 import { editWedding } from '../../weddings/weddingEdits';
 import { getWedding, getWeddings } from '../../weddings/weddingsStore';
-import { findEarlierCopy } from '../open';
+import { findEditedCopy } from '../open';
 import { planParcel } from '../send';
 import { importedTrack, open, read, sent } from './transfer';
 
@@ -214,12 +216,15 @@ test('a cancel or a full disk after the first song leaves nothing', async () => 
 
 test('on a paired device it fills in the audio, and is no edit', async () => {
   await openWith(wedding);
-  expect(await findEarlierCopy(await read(zip))).toBeNull();
+  expect(findEditedCopy(await read(zip))).toBeNull();
   await open(zip);
   expect(states()).toEqual(ALL_READY);
   expect(latestStamp(getWedding(wedding.id))).toBe(latestStamp(wedding));
   expect(await storedPathOf(wedding.moments[1].tracks[0])).toMatch(/^audio\//);
 });
+
+const withoutDeleted = (copy) =>
+  JSON.parse(JSON.stringify({ ...withoutAudioStates(copy), tombstones: undefined }));
 
 describe('a second opening', () => {
   let changed: Wedding;
@@ -235,12 +240,15 @@ describe('a second opening', () => {
   });
 
   test('replaces the earlier copy after a backup, and wins on a paired device', async () => {
-    expect(await findEarlierCopy(await read(zip))).toBe(changed);
+    expect(findEditedCopy(await read(zip))).toBe(changed);
     await open(zip, { replaces: true });
     expect(states()).toEqual(ALL_READY);
     expect(isSamePlan(mergeWeddings(changed, getWedding(wedding.id)), wedding)).toBe(true);
-    expect(await findLatestBackup(wedding.id)).toMatchObject({ trigger: 'preReplace', payload: changed });
-    expect(await findEarlierCopy(await read(zip))).toBeNull();
+    expect(await findLatestBackup(wedding.id)).toMatchObject({
+      trigger: 'preReplace',
+      payload: withoutDeleted(changed),
+    });
+    expect(findEditedCopy(await read(zip))).toBeNull();
   });
 
   test('keeps the earlier copy when told to, or when its backup fails', async () => {
@@ -250,12 +258,51 @@ describe('a second opening', () => {
     expect(getWeddings()).toEqual([changed]);
   });
 
-  test('after a delete uses an id that sync has not seen deleted, the same one each time', async () => {
+  test('is taken back by Undo, with no moment twice', async () => {
+    await open(zip, { replaces: true });
+    await takeBack(wedding.id, 'undo');
+    expect(isSamePlan(getWedding(wedding.id), changed)).toBe(true);
+    await takeBack(wedding.id, 'undo');
+    expect(getWedding(wedding.id).moments).toMatchObject([{ note: '' }]);
+  });
+
+  test('after a delete brings the wedding back under its own id', async () => {
     await deleteWedding(wedding.id);
     await saveNow();
-    const { id } = await open(zip);
-    expect(id).not.toBe(wedding.id);
-    expect((await open(zip)).id).toBe(id);
+    expect((await open(zip)).id).toBe(wedding.id);
     expect(states()).toEqual(ALL_READY);
+  });
+});
+
+describe('a later version of the file', () => {
+  const edited = (earlier, change) => stampChanges(earlier, change(earlier), new Date());
+  const fileOf = (version) => withManifest((manifest) => (manifest.payload = version));
+
+  test('updates a copy that has no edits of its own, with no question', async () => {
+    const second = edited(wedding, removeMoment(wedding.moments[1].id));
+    const third = edited(second, updateMoment(wedding.moments[0].id, { note: 'Third' }));
+    for (const version of [wedding, second, third]) {
+      expect(findEditedCopy(await read(fileOf(version)))).toBeNull();
+      await open(fileOf(version));
+    }
+    expect(isSamePlan(getWedding(wedding.id), third)).toBe(true);
+  });
+
+  test('can be combined with the edits of this copy, whose sync stays on', async () => {
+    await open(zip);
+    const { id } = wedding.moments[0];
+    editWedding(wedding.id, updateMoment(id, { note: 'Mine' }));
+    const file = fileOf({
+      ...edited(wedding, updateMoment(id, { fadeOutSec: 2 })),
+      syncEnabled: false,
+      times: undefined,
+      updatedAt: new Date().toISOString(),
+    });
+    expect(findEditedCopy(await read(file))).toBe(getWedding(wedding.id));
+    await open(file);
+    expect(getWedding(wedding.id)).toMatchObject({
+      syncEnabled: true,
+      moments: [{ note: 'Mine', fadeOutSec: 2 }, {}],
+    });
   });
 });

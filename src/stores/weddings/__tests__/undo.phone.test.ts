@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { replaceAudio } from '../../../domain/audio/replaceAudio';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import * as changes from '../../../domain/wedding/changes';
 import { mergeWeddings } from '../../../domain/merge/merge';
@@ -6,7 +7,8 @@ import { allTracks } from '../../../domain/wedding/records';
 import { stampChanges } from '../../../domain/merge/stamps';
 import { useToast } from '../../../shared/services/toast';
 import { newId } from '../../../shared/utils/newId';
-import { openWith } from '../../__tests__/support/device';
+import { failWrites, mendStorage, openWith } from '../../__tests__/support/device';
+import { findLatestBackup } from '../../backups/restore';
 import { useHistories } from '../editHistory';
 import { takeBack } from '../undo';
 import { editWedding } from '../weddingEdits';
@@ -25,9 +27,9 @@ const titles = () => now().moments.map(({ tracks }) => tracks.map(({ title }) =>
 const toast = () => useToast.getState().toast.message;
 const tracksOf = (letters) => [...letters].map((title) => aTrack({ title }));
 
-const BOOKKEEPING = ['id', 'momentId', 'position', 'updatedAt', 'editedAt', 'deletions'];
+const BOOKKEEPING = ['updatedAt', 'times', 'tombstones', 'isDeleted', 'deletedWith', 'offlineState', 'sound'];
 const planOf = (wedding) =>
-  JSON.stringify(wedding, (key, value) => (BOOKKEEPING.includes(key) ? undefined : value));
+  JSON.parse(JSON.stringify(wedding, (key, value) => (BOOKKEEPING.includes(key) ? undefined : value)));
 
 /** Another device's edit, made on the wedding as it is and then merged in. */
 const arrives = (change) => putWedding(mergeWeddings(now(), stampChanges(now(), change(now()), new Date())));
@@ -66,11 +68,11 @@ function changeFor({ kind, pick, value }) {
     shuffle: changes.shuffleTracks(id, Math.random),
     remove: changes.removeTracks(some),
     copy: changes.copyTracks(some, other.id, newId),
-    send: changes.moveTracks(some, other.id === id ? '' : other.id, newId),
+    send: changes.moveTracks(some, other.id === id ? '' : other.id),
   }[kind];
 }
 
-test('any run of edits, undos and redos passes back through every state, and another device follows', () => {
+test('any run of edits, undos and redos passes back through every state, and another device follows', async () => {
   const edits =
     'rename addMoment duplicate fade moveMoment removeMoment addTrack trim moveTrack shuffle remove copy send';
   const step = fc.record({
@@ -78,7 +80,7 @@ test('any run of edits, undos and redos passes back through every state, and ano
     pick: fc.nat(11),
     value: fc.nat(15),
   });
-  const property = fc.property(fc.array(step, { maxLength: 30, size: 'max' }), (steps) => {
+  const property = fc.asyncProperty(fc.array(step, { maxLength: 30, size: 'max' }), async (steps) => {
     putWedding(start);
     useHistories.setState({}, true);
     const states = [planOf(start)];
@@ -86,10 +88,10 @@ test('any run of edits, undos and redos passes back through every state, and ano
     for (const each of [...steps, ...steps.map(() => ({ kind: 'undo' }))]) {
       const before = now();
       if (each.kind === 'undo') {
-        undo();
+        await undo();
         at = Math.max(0, at - 1);
       } else if (each.kind === 'redo') {
-        redo();
+        await redo();
         at = Math.min(states.length - 1, at + 1);
       } else if (edit(changeFor(each)).wedding !== before) states.splice(++at, Infinity, planOf(now()));
       elsewhere = mergeWeddings(elsewhere, now());
@@ -97,87 +99,163 @@ test('any run of edits, undos and redos passes back through every state, and ano
     }
     expect(at).toBe(0);
   });
-  fc.assert(property, { seed: 13, numRuns: 80 });
+  await fc.assert(property, { seed: 13, numRuns: 80 });
 });
 
 describe('with an edit from another device between a step and its undo', () => {
-  test('its other fields and its tracks stay', () => {
+  test('its other fields and its tracks stay', async () => {
     edit(changes.updateMoment(moment('Prelude').id, { fadeOutSec: 9 }));
     edit(changes.removeTracks(only('B')));
     arrives(changes.updateMoment(moment('Prelude').id, { note: 'Wait' }));
     arrives(changes.addTracks(moment('Prelude').id, tracksOf('X')));
     arrives(changes.removeTracks(only('A')));
-    undo();
-    undo();
+    await undo();
+    await undo();
     expect(moment('Prelude')).toMatchObject({ fadeOutSec: 5, note: 'Wait' });
     expect(titles()[0]).toBe('BCDX');
   });
 
-  test('its later value of the same field stays, and the step before can still be undone', () => {
+  test('its later value of the same field stays, and the step before can still be undone', async () => {
     edit(changes.removeTracks(only('A')));
     edit(changes.updateMoment(moment('Prelude').id, { fadeOutSec: 9 }));
     arrives(changes.updateMoment(moment('Prelude').id, { fadeOutSec: 12 }));
-    undo();
+    await undo();
     expect(toast()).toMatch(/^Could not undo the change to the fade-out of “Prelude”.*changed elsewhere/);
-    undo();
+    await undo();
     expect([moment('Prelude').fadeOutSec, titles()[0]]).toEqual([12, 'ABCD']);
   });
 
-  test('a moved track goes back with the trim that it was given', () => {
-    edit(changes.moveTracks(only('B'), moment('Exit').id, newId));
+  test('a moved track goes back with the trim that it was given', async () => {
+    edit(changes.moveTracks(only('B'), moment('Exit').id));
     arrives(changes.updateTrack(moment('Exit').id, track('B').id, { trimStartMs: 9000 }));
-    undo();
+    await undo();
     expect([titles(), track('B').trimStartMs]).toEqual([['ABCD', 'EF', ''], 9000]);
   });
 
-  test('a moved track stays where it is if its old moment has gone', () => {
-    edit(changes.moveTracks(only('B'), moment('Exit').id, newId));
+  test('a moved track stays where it is if its old moment has gone', async () => {
+    edit(changes.moveTracks(only('B'), moment('Exit').id));
     arrives(changes.removeMoment(moment('Prelude').id));
-    undo();
+    await undo();
     expect(titles()).toEqual(['EF', 'B']);
   });
 
-  test('a new moment that it has put music in stays', () => {
+  test('a new moment that it has put music in stays', async () => {
     edit(changes.addMoments([aMoment({ name: 'Cake' })]));
     arrives(changes.addTracks(moment('Cake').id, tracksOf('X')));
-    undo();
+    await undo();
     expect(titles()).toEqual(['ABCD', 'EF', '', 'X']);
+  });
+
+  test.each([
+    [
+      'song',
+      () => changes.addTracks(moment('Exit').id, tracksOf('X')),
+      () => changes.updateTrack(moment('Exit').id, track('X').id, { trimStartMs: 9000 }),
+    ],
+    [
+      'moment',
+      () => changes.addMoments([aMoment({ name: 'X', tracks: tracksOf('Y') })]),
+      () => changes.updateMoment(moment('X').id, { note: 'Wait' }),
+    ],
+  ])('a new %s that it has edited stays, and Undo says why', async (_what, add, editElsewhere) => {
+    edit(add());
+    arrives(editElsewhere());
+    const before = now();
+    await undo();
+    expect(now()).toBe(before);
+    expect(toast()).toBe('Could not undo adding “X”. It has since been changed elsewhere.');
+  });
+
+  test('of several new songs, only the one that it has edited stays', async () => {
+    edit(changes.addTracks(moment('Exit').id, tracksOf('XYZ')));
+    arrives(changes.updateTrack(moment('Exit').id, track('Y').id, { loop: true }));
+    await undo();
+    expect([titles()[2], toast()]).toEqual(['Y', expect.stringMatching(/^Undid adding 3 tracks, except/)]);
+  });
+
+  test('a trim that it made for a new recording does not pass to the old one', async () => {
+    edit(
+      changes.updateTrack(moment('Entrance').id, track('E').id, { sourceId: 'audio/new.wav', title: 'N' }),
+    );
+    arrives(changes.updateTrack(moment('Entrance').id, track('N').id, { trimStartMs: 9000 }));
+    await undo();
+    expect(track('N')).toMatchObject({ sourceId: 'audio/new.wav', trimStartMs: 9000 });
+  });
+
+  test('a song that it removed does not come back with its moment', async () => {
+    const elsewhere = stampChanges(now(), changes.removeTracks(only('E'))(now()), new Date());
+    edit(changes.removeMoment(moment('Entrance').id));
+    putWedding(mergeWeddings(now(), elsewhere));
+    await undo();
+    expect(titles()).toEqual(['ABCD', 'F', '']);
   });
 });
 
-test('edits of one group are one step, whatever arrives between them', () => {
+test('edits of one group are one step, whatever arrives between them', async () => {
   const group = {};
   edit(changes.addTracks(moment('Exit').id, tracksOf('X')), { group });
   arrives(changes.addTracks(moment('Exit').id, tracksOf('Y')));
   edit(changes.addTracks(moment('Exit').id, tracksOf('Z')), { group });
-  undo();
+  await undo();
   expect(titles()[2]).toBe('Y');
 });
 
-test("the sync switch and the app's own upkeep are no steps", () => {
+test("the sync switch and the app's own upkeep are no steps", async () => {
   edit(changes.removeTracks(only('A')));
   edit(changes.updateWedding({ syncEnabled: false }));
   edit(changes.updateTrack(moment('Prelude').id, track('B').id, { gainDb: -1 }), { kind: 'upkeep' });
-  undo();
+  await undo();
   expect([titles()[0], now().syncEnabled, track('B').gainDb]).toEqual(['ABCD', false, -1]);
 });
 
-test('a fade-out that was too long for its track can be brought back', () => {
+test('a fade-out that was too long for its track can be brought back', async () => {
   edit(changes.addTracks(moment('Exit').id, [aTrack({ durationMs: 4000 })]));
   edit(changes.updateMoment(moment('Exit').id, { fadeOutSec: 4 }));
-  undo();
+  await undo();
   expect(moment('Exit').fadeOutSec).toBe(5);
 });
 
-test('the limits hold for a copy, a duplicate and an undo, and a full wedding can still move tracks', () => {
+test('the limits hold for a copy, a duplicate and an undo, and a full wedding can still move tracks', async () => {
   const fill = (count) => changes.addTracks(moment('Exit').id, tracksOf('x'.repeat(count)));
   edit(changes.removeTracks(only('A')));
   arrives(fill(2995));
-  undo();
+  await undo();
   expect(toast()).toMatch(/3,000 tracks/);
   expect(edit(changes.copyTracks(only('B'), moment('Exit').id, newId)).message).toMatch(/3,000 tracks/);
   expect(edit(changes.duplicateMoment(moment('Entrance').id, 'Copy', newId)).message).toMatch(/3,000 tracks/);
-  expect(edit(changes.moveTracks(only('B'), moment('Exit').id, newId)).ok).toBe(true);
+  expect(edit(changes.moveTracks(only('B'), moment('Exit').id)).ok).toBe(true);
   edit(changes.addMoments(Array.from({ length: 97 }, () => aMoment({ name: 'Spare' }))));
   expect(edit(changes.duplicateMoment(moment('Spare').id, 'Copy', newId)).message).toMatch(/100 moments/);
+});
+
+test('an Original that was measured after it was added can still be taken back', async () => {
+  edit(changes.addTracks(moment('Exit').id, [aTrack({ title: 'X', peakDbfs: null })]));
+  const measured = { ...track('X'), durationMs: 181_000, peakDbfs: -1, gainDb: -2 };
+  edit(replaceAudio(measured, measured), { kind: 'upkeep' });
+  await undo();
+  expect(titles()[2]).toBe('');
+});
+
+test('an undo that removes a moment waits for its backup, and can be tried again if that fails', async () => {
+  edit(changes.addMoments([aMoment({ name: 'Cake' })]));
+  failWrites(/^backups/);
+  await undo();
+  expect([titles().length, toast()]).toEqual([4, expect.stringContaining('Could not undo')]);
+  mendStorage();
+  await undo();
+  expect(titles()).toHaveLength(3);
+  expect(await findLatestBackup(now().id)).toMatchObject({
+    trigger: 'preDeleteMoment',
+    payload: { moments: [{}, {}, {}, { name: 'Cake' }] },
+  });
+});
+
+test('more removed tracks than keep a tombstone all come back, here and on another device', async () => {
+  edit(changes.addTracks(moment('Exit').id, tracksOf('x'.repeat(700))));
+  const [full, { id, tracks }] = [now(), moment('Exit')];
+  edit(changes.removeTracks({ momentId: id, trackIds: new Set(tracks.map((each) => each.id)) }));
+  const elsewhere = mergeWeddings(full, now());
+  expect([allTracks(elsewhere).length, elsewhere.tombstones.tracks.length]).toEqual([6, 500]);
+  await undo();
+  expect([planOf(now()), planOf(mergeWeddings(elsewhere, now()))]).toEqual([planOf(full), planOf(full)]);
 });
