@@ -49,9 +49,16 @@ export const removeMoment = (momentId: string): WeddingChange =>
 export const addTracks = (momentId: string, added: TrackRef[]): WeddingChange =>
   withTracks(momentId, (tracks) => [...tracks, ...added]);
 
+/** Setting an end trim turns on its fade, unless the same edit says otherwise. */
+function editedTrack(track: TrackRef, fields: Partial<TrackRef>): TrackRef {
+  const edited = { ...track, ...fields };
+  const setsEndTrim = edited.trimEndMs !== track.trimEndMs && edited.trimEndMs < edited.durationMs;
+  return setsEndTrim ? { ...edited, fadeAtEnd: fields.fadeAtEnd ?? true } : edited;
+}
+
 export const updateTrack = (momentId: string, trackId: string, fields: Partial<TrackRef>): WeddingChange =>
   withTracks(momentId, (tracks) =>
-    tracks.map((track) => (track.id === trackId ? { ...track, ...fields } : track)),
+    tracks.map((track) => (track.id === trackId ? editedTrack(track, fields) : track)),
   );
 
 export const moveTrack = (momentId: string, trackId: string, toIndex: number): WeddingChange =>

@@ -4,7 +4,12 @@ export type ReadinessProblem =
   | { kind: 'emptyMoment'; moment: Moment }
   | { kind: Exclude<OfflineState, 'ready'>; moment: Moment; track: TrackRef };
 
+/** A reading, the vows or the speeches. The switch "No music here" counts only while the moment has no tracks. */
+export const isNoMusic = (moment: Pick<Moment, 'noMusic' | 'tracks'>): boolean =>
+  moment.noMusic && moment.tracks.length === 0;
+
 export function momentProblems(moment: Moment): ReadinessProblem[] {
+  if (isNoMusic(moment)) return [];
   if (moment.tracks.length === 0) return [{ kind: 'emptyMoment', moment }];
   return moment.tracks.flatMap((track) =>
     track.offlineState === 'ready' ? [] : [{ kind: track.offlineState, moment, track }],

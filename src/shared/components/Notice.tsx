@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, tones } from '../constants';
 import { AppText } from './AppText';
@@ -17,9 +17,11 @@ interface Props {
   title?: string;
   tone?: keyof typeof ICONS;
   action?: { label: string; onPress: () => void };
+  /** Controls, where one action is not enough. */
+  children?: ReactNode;
 }
 
-export function Notice({ message, title, tone = 'info', action }: Props): ReactElement {
+export function Notice({ message, title, tone = 'info', action, children }: Props): ReactElement {
   const { tint, border, text } = tones[tone];
   return (
     <View style={[styles.notice, { backgroundColor: tint, borderColor: border }]}>
@@ -31,6 +33,7 @@ export function Notice({ message, title, tone = 'info', action }: Props): ReactE
         </View>
       </View>
       {action && <Button variant="quiet" {...action} />}
+      {children}
     </View>
   );
 }

@@ -23,6 +23,7 @@ export { SearchField } from './SearchField';
 export { Section } from './Section';
 export { Segmented } from './Segmented';
 export { Sheet } from './Sheet';
+export { ShortageNotice } from './ShortageNotice';
 export { Slidable } from './Slidable';
 export { StatusStrip } from './StatusStrip';
 export { StepperSlider } from './StepperSlider';
