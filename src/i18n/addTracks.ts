@@ -1,5 +1,5 @@
 import { counted } from './common';
-import { quoted } from './names';
+import { isolated, quoted } from './names';
 
 const added = (count: number): string => `Added ${counted(count, 'track')}`;
 
@@ -7,6 +7,16 @@ export const addTracksText = {
   title: 'Add Tracks',
   sources: 'Music source',
   tabs: { streaming: 'Streaming library', files: 'Files', originals: 'Originals' },
+  replace: {
+    title: 'Replace track',
+    where: (title: string): string => `Where should ${quoted(title)} be replaced?`,
+    places: (count: number): string => `This song plays in ${count} places.`,
+    place: (position: number, title: string): string => `Track ${position}: ${isolated(title)}`,
+    chooseSong: 'Choose a song',
+    use: 'Use',
+    useTrack: (title: string): string => `Use ${title}`,
+    done: (title: string): string => `Replaced with ${quoted(title)}.`,
+  },
   files: {
     title: 'Your own music',
     hint: 'MP3, M4A, WAV or AIFF. Each file is copied into the app, so it plays with no connection.',

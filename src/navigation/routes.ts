@@ -38,7 +38,8 @@ export type RootStackParams = {
   Welcome: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   WeddingForm: { mode: 'create' | 'rename' | 'duplicate'; weddingId?: string };
-  AddTracks: MomentAddress;
+  /** With `replacedTrackId`, the one song that is chosen takes that track's place. */
+  AddTracks: MomentAddress & { replacedTrackId?: string };
   TrackEditor: MomentAddress & { trackId: string };
   Tutorial: { id: TutorialId };
   Purchase: undefined;

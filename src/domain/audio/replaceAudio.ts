@@ -1,5 +1,6 @@
 import { audioKey, type AudioAddress } from './audioKey';
 import type { WeddingChange } from '../wedding/changes';
+import { newTrack, type TrackDetails } from '../wedding/records';
 import type { TrackRecord, TrackRef } from '../wedding/schemas';
 
 export type TrackAudio = AudioAddress &
@@ -13,15 +14,21 @@ export function withAudio<Track extends TrackRecord>(track: Track, audio: TrackA
   return { ...track, source, sourceId, durationMs, peakDbfs, gainDb, sound, trimEndMs };
 }
 
-/** Gives new audio to every track that played the old. */
-export const replaceAudio =
-  (old: AudioAddress, audio: TrackAudio): WeddingChange =>
+const withEachTrack =
+  (change: (track: TrackRef) => TrackRef): WeddingChange =>
   (wedding) => ({
     ...wedding,
-    moments: wedding.moments.map((moment) => ({
-      ...moment,
-      tracks: moment.tracks.map((track) =>
-        audioKey(track) === audioKey(old) ? withAudio(track, audio) : track,
-      ),
-    })),
+    moments: wedding.moments.map((moment) => ({ ...moment, tracks: moment.tracks.map(change) })),
+  });
+
+/** Gives new audio to every track that played the old. */
+export const replaceAudio = (old: AudioAddress, audio: TrackAudio): WeddingChange =>
+  withEachTrack((track) => (audioKey(track) === audioKey(old) ? withAudio(track, audio) : track));
+
+/** Gives some tracks another recording. It brings its own title, and the old trims do not fit it. */
+export const replaceSong = (trackIds: string[], song: TrackDetails): WeddingChange =>
+  withEachTrack((track) => {
+    if (!trackIds.includes(track.id) || audioKey(track) === audioKey(song)) return track;
+    const { id, momentId, position, updatedAt, fadeInSec, fadeAtEnd, loop } = track;
+    return { ...newTrack(id, song), momentId, position, updatedAt, fadeInSec, fadeAtEnd, loop };
   });

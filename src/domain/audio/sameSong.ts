@@ -1,6 +1,3 @@
-import type { WeddingChange } from '../wedding/changes';
-import { newTrack, type TrackDetails } from '../wedding/records';
-import { audioKey } from './audioKey';
 import type { TrackRef } from '../wedding/schemas';
 import { plain } from '../text/text';
 
@@ -29,18 +26,3 @@ export function sharesName(first: Pick<SongDetails, 'title' | 'fileName'>, secon
 /** Whether two files are copies of one recording: they last as long, and go by one name. */
 export const isSameSong = (first: SongDetails, second: SongDetails): boolean =>
   isSameLength(first, second) && sharesName(first, second);
-
-/** Puts another recording in each place of an old one. It brings its own title, and the old trims do not fit it. */
-export const replaceSong =
-  (old: TrackRef, song: TrackDetails): WeddingChange =>
-  (wedding) => ({
-    ...wedding,
-    moments: wedding.moments.map((moment) => ({
-      ...moment,
-      tracks: moment.tracks.map((track) =>
-        audioKey(track) === audioKey(old)
-          ? { ...newTrack(track.id, song), fadeInSec: track.fadeInSec, loop: track.loop }
-          : track,
-      ),
-    })),
-  });

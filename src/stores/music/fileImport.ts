@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { addTracks } from '../../domain/wedding/changes';
 import { inPlayingOrder } from '../../domain/audio/fileOrder';
+import { replaceSong } from '../../domain/audio/replaceAudio';
 import { newTrack } from '../../domain/wedding/records';
 import { addTracksText } from '../../i18n/addTracks';
 import { importAudioFile, readTrackPlace, type IncomingFile } from '../../music/import';
@@ -21,6 +22,8 @@ interface Batch {
   weddingId: string;
   momentId: string;
   picked: IncomingFile[];
+  /** The tracks that the one file is to replace. */
+  replacedIds?: string[];
 }
 
 export interface ImportProgress {
@@ -64,7 +67,7 @@ function report({ batches, doneCount }: Run, fileName: string, fraction: number)
 }
 
 async function addFile(run: Run, batch: Batch, file: IncomingFile): Promise<void> {
-  const { weddingId, momentId } = batch;
+  const { weddingId, momentId, replacedIds } = batch;
   const requireMomentName = (): string => {
     const moment = getWedding(weddingId)?.moments.find(({ id }) => id === momentId);
     if (!moment) throw new Error(text.notAdded(file.name, text.momentGone));
@@ -79,7 +82,8 @@ async function addFile(run: Run, batch: Batch, file: IncomingFile): Promise<void
   );
   const track = newTrack(newId(), { ...audio, source: 'file' });
   const momentName = requireMomentName();
-  const result = editWedding(weddingId, addTracks(momentId, [track]), { group: batch });
+  const change = replacedIds ? replaceSong(replacedIds, track) : addTracks(momentId, [track]);
+  const result = editWedding(weddingId, change, { group: batch });
   if (!result.ok) throw new Error(text.notAdded(file.name, result.message));
   run.account.addedCount += 1;
   if (!run.account.momentNames.includes(momentName)) run.account.momentNames.push(momentName);

@@ -29,7 +29,7 @@ export function FilesTab(moment: TabProps): ReactElement {
   }, []);
 
   async function choose(): Promise<void> {
-    const picked = await pickAudioFiles({ multiple: true }).catch(() =>
+    const picked = await pickAudioFiles({ multiple: !moment.replacedIds }).catch(() =>
       showToast(text.pickerFailed, 'error'),
     );
     if (!picked?.length) return;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatClock } from '../../../domain/text/clockTime';
+import { addTracksText } from '../../../i18n/addTracks';
 import { isolated } from '../../../i18n/names';
 import { sourcesText as text } from '../../../i18n/sources';
 import {
@@ -50,9 +51,9 @@ export function SourceTrackCard({ track, choice, audition }: Props): ReactElemen
           onPress={isPreviewing ? audition.stop : () => audition.start(track)}
         />
         <Button
-          label={text.add}
-          accessibilityLabel={text.addTrack(title)}
-          onPress={() => choice.add(track)}
+          label={choice.isReplacing ? addTracksText.replace.use : text.add}
+          accessibilityLabel={(choice.isReplacing ? addTracksText.replace.useTrack : text.addTrack)(title)}
+          onPress={() => choice.choose(track)}
         />
       </View>
       {track.offlineState !== 'ready' && (

@@ -1,6 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
+import { replaceSong } from '../../../domain/audio/replaceAudio';
 import { addTracks } from '../../../domain/wedding/changes';
 import { newTrack, type TrackDetails } from '../../../domain/wedding/records';
 import { audioKey } from '../../../domain/audio/audioKey';
+import { addTracksText } from '../../../i18n/addTracks';
+import { showToast } from '../../../shared/services/toast';
 import { newId } from '../../../shared/utils/newId';
 import { editOrTell } from '../../../stores/weddings/editOrTell';
 import { startDownload } from '../../../stores/music/downloads';
@@ -9,20 +13,29 @@ import { useMoment } from '../../../stores/weddings/weddingsStore';
 import type { TabProps } from '../types';
 
 export interface TrackChoice {
-  add: (track: TrackDetails) => void;
+  isReplacing: boolean;
+  choose: (track: TrackDetails) => void;
   /** How often the moment holds it already. */
   usesOf: (track: TrackDetails) => number;
 }
 
-/** Adding a library's tracks to a moment. */
-export function useTrackChoice({ weddingId, momentId }: TabProps): TrackChoice {
+/** Adding a library's tracks to a moment, or replacing a track with one. */
+export function useTrackChoice({ weddingId, momentId, replacedIds }: TabProps): TrackChoice {
+  const { goBack } = useNavigation();
   const tracks = useMoment(weddingId, momentId)?.tracks ?? [];
   return {
-    add(track) {
-      if (!editOrTell(weddingId, addTracks(momentId, [newTrack(newId(), track)]))) return;
+    isReplacing: !!replacedIds,
+    choose(track) {
+      const change = replacedIds
+        ? replaceSong(replacedIds, track)
+        : addTracks(momentId, [newTrack(newId(), track)]);
+      if (!editOrTell(weddingId, change)) return;
       // Neither the library's word that a track is here nor another wedding's is taken on trust.
       if (track.source !== 'original') void recheckReadiness(weddingId);
       else if (track.offlineState !== 'ready') void startDownload(track);
+      if (!replacedIds) return;
+      showToast(addTracksText.replace.done(track.title), 'success');
+      goBack();
     },
     usesOf: (track) => tracks.filter((used) => audioKey(used) === audioKey(track)).length,
   };

@@ -7,6 +7,7 @@ import { spacing } from '../../../shared/constants';
 import { useMoment } from '../../../stores/weddings/weddingsStore';
 import { FilesTab } from '../components/FilesTab';
 import { OriginalsTab } from '../components/OriginalsTab';
+import { ReplacePlacesDialog } from '../components/ReplacePlacesDialog';
 import { StreamingTab } from '../components/StreamingTab';
 
 type Tab = keyof typeof addTracksText.tabs;
@@ -18,18 +19,34 @@ const TABS = (['streaming', 'files', 'originals'] as const).map((value) => ({
 
 /** Each tab brings its own scrolling list, with `screenContent` as its content style. */
 export function AddTracksScreen({ route }: ScreenProps<'AddTracks'>): ReactElement {
-  const { weddingId, momentId } = route.params;
+  const { weddingId, momentId, replacedTrackId } = route.params;
   const moment = useMoment(weddingId, momentId);
   const [tab, setTab] = useState<Tab>('files');
+  const [replacedIds, setReplacedIds] = useState(replacedTrackId ? [replacedTrackId] : undefined);
+  const replaced = moment?.tracks.find(({ id }) => id === replacedTrackId);
+  const target = { weddingId, momentId, replacedIds };
 
   return (
-    <Screen title={addTracksText.title} subtitle={moment?.name} back scroll={false}>
+    <Screen
+      title={replacedIds ? addTracksText.replace.title : addTracksText.title}
+      subtitle={replaced?.title ?? moment?.name}
+      back
+      scroll={false}
+    >
       <View style={styles.tabs}>
         <Segmented role="tab" label={addTracksText.sources} options={TABS} value={tab} onChange={setTab} />
       </View>
-      {tab === 'streaming' && <StreamingTab weddingId={weddingId} momentId={momentId} />}
-      {tab === 'files' && <FilesTab weddingId={weddingId} momentId={momentId} />}
-      {tab === 'originals' && <OriginalsTab weddingId={weddingId} momentId={momentId} />}
+      {tab === 'streaming' && <StreamingTab {...target} />}
+      {tab === 'files' && <FilesTab {...target} />}
+      {tab === 'originals' && <OriginalsTab {...target} />}
+      {replaced && replacedIds && (
+        <ReplacePlacesDialog
+          weddingId={weddingId}
+          track={replaced}
+          chosenIds={replacedIds}
+          onChange={setReplacedIds}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { seeText, tracksNow, willPick } from '../../../__tests__/support/sourceSteps';
+import { act } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { wavTone } from '../../../../e2e/support/tones';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
@@ -9,6 +10,7 @@ import { changedIds } from '../../../domain/merge/compare';
 import { openTrackAudio } from '../../../music/track-audio';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { importedTrack } from '../../../stores/wedding-file/__tests__/transfer';
+import { takeBack } from '../../../stores/weddings/undo';
 import { getWeddings } from '../../../stores/weddings/weddingsStore';
 
 jest.useFakeTimers();
@@ -60,18 +62,40 @@ test.each([
   expect([isUnchanged(), tracksNow()[0].offlineState, await originals()]).toEqual([true, 'missing', []]);
 });
 
-test.each(['Find file for Canon', 'Replace Canon'])(
-  '"%s" with another song takes its title and drops the trims',
-  async (name) => {
-    await openReadiness(lost({ artist: 'Pachelbel', trimStartMs: 4000, fadeInSec: 0.5 }));
-    await pick(name, { title: 'Air', seconds: 3 });
-    await answerDialog('Replace');
-    await seeText('No issues');
-    expect(tracksNow()).toMatchObject([
-      { title: 'Air', artist: '', fileName: 'Air.wav', trimStartMs: 0, trimEndMs: 3000, fadeInSec: 0.5 },
-    ]);
-  },
-);
+test('Replace takes a file, under its title and untrimmed', async () => {
+  await openReadiness(lost({ artist: 'Pachelbel', trimStartMs: 4000, fadeInSec: 0.5 }));
+  const [{ id }] = tracksNow();
+  await press('Replace Canon');
+  await pick('Choose files', { title: 'Air', seconds: 3 });
+  await seeText('No issues');
+  expect(tracksNow()).toMatchObject([
+    { id, title: 'Air', artist: '', fileName: 'Air.wav', trimStartMs: 0, trimEndMs: 3000, fadeInSec: 0.5 },
+  ]);
+});
+
+test('Replace asks about a song that is in several places, takes an Original, and is undone in one step', async () => {
+  const moments = ['Entrance', 'Signing', 'Dinner'].map((name) =>
+    aMoment({
+      name,
+      tracks: [lost({ title: `${name} song`, sourceId: lost().sourceId, trimStartMs: 2000 })],
+    }),
+  );
+  const wedding = aWedding({ moments });
+  const songs = () => tracksNow().map(({ title, trimStartMs }) => `${title} from ${trimStartMs}`);
+  await renderApp(storedApp([wedding]));
+  const before = songs();
+  await press('Readiness', 'tab');
+  await press('Replace Entrance song');
+  await press('Dinner', 'switch');
+  await answerDialog('Choose a song');
+  await press('Originals', 'tab');
+  await press('Use Processional in D');
+  await pass(3000);
+  await seeText('1 problem to fix');
+  expect(songs()).toEqual(['Processional in D from 0', 'Signing song from 2000', 'Processional in D from 0']);
+  await act(() => takeBack(wedding.id, 'undo'));
+  expect(songs()).toEqual(before);
+});
 
 test('a file of the right length under another name can be declared the same song', async () => {
   const isUnchanged = await openReadiness(lost());

@@ -45,6 +45,7 @@ function EmptyMoment({
 
 function TrackCard({ problem, finding }: { problem: TrackProblem; finding: FileFinding }): ReactElement {
   const { kind, track, moment } = problem;
+  const { navigate } = useNavigation();
   const download = useDownload(track);
   const canEdit = useCanEdit(moment.weddingId);
   const [isRemoving, setIsRemoving] = useState(false);
@@ -70,6 +71,8 @@ function TrackCard({ problem, finding }: { problem: TrackProblem; finding: FileF
       />
     ),
   };
+  const replace = (): void =>
+    navigate('AddTracks', { weddingId: moment.weddingId, momentId: moment.id, replacedTrackId: track.id });
   function remove(): void {
     setIsRemoving(false);
     editOrTell(moment.weddingId, removeTrack(moment.id, track.id));
@@ -83,7 +86,7 @@ function TrackCard({ problem, finding }: { problem: TrackProblem; finding: FileF
     >
       <View style={styles.actions}>
         <View style={styles.fix}>{fixes[kind]}</View>
-        {canEdit && action(text.replace, text.replaceTrack, () => finding.replace(track))}
+        {canEdit && action(text.replace, text.replaceTrack, replace)}
         {canEdit && action(text.remove, text.removeTrack, () => setIsRemoving(true))}
       </View>
       <DownloadStatus title={track.title} {...download} />

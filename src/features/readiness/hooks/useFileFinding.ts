@@ -19,7 +19,6 @@ export interface FileFinding extends Omit<LongWork, 'run'> {
   /** How "Find all files" went, if it left something over. */
   matching: (Matching & { wantedCount: number }) | null;
   find: (track: TrackRef) => void;
-  replace: (track: TrackRef) => void;
   findAll: (tracks: TrackRef[]) => void;
 }
 
@@ -51,10 +50,10 @@ export function useFileFinding(weddingId: string): FileFinding {
     pickAudioFiles({ multiple }).then(start, () => showToast(addTracksText.files.pickerFailed, 'error'));
   }
 
-  const pickFor = (track: TrackRef, alwaysAsks: boolean): void =>
+  const find = (track: TrackRef): void =>
     withPicked(false, async ([file], options) => {
       const judge = async (song: PickedSong): Promise<Verdict | null> =>
-        !alwaysAsks && isSameSong(track, song) ? 'same' : ask({ track, song }, options.signal);
+        isSameSong(track, song) ? 'same' : ask({ track, song }, options.signal);
       const { song, verdict } = await tryFile({ weddingId, track, file }, judge, options);
       if (verdict)
         showToast(
@@ -75,7 +74,6 @@ export function useFileFinding(weddingId: string): FileFinding {
     question,
     matching,
     findAll,
-    find: (track) => pickFor(track, false),
-    replace: (track) => pickFor(track, true),
+    find,
   };
 }

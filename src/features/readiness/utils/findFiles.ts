@@ -1,5 +1,6 @@
 import { audioKey } from '../../../domain/audio/audioKey';
-import { isSameSong, replaceSong, sharesName } from '../../../domain/audio/sameSong';
+import { replaceSong } from '../../../domain/audio/replaceAudio';
+import { isSameSong, sharesName } from '../../../domain/audio/sameSong';
 import type { TrackRef } from '../../../domain/wedding/schemas';
 import { ImportError, type IncomingFile } from '../../../music/import';
 import { keepOwnCopy } from '../../../music/own-copies';
@@ -27,7 +28,7 @@ export function tryFile(
     const verdict = isSameFile(track, song) ? 'same' : await judge(song);
     if (verdict === 'same') await keepOwnCopy(track, song);
     if (verdict === 'replace') {
-      const result = editWedding(weddingId, replaceSong(track, song));
+      const result = editWedding(weddingId, replaceSong([track.id], song));
       if (!result.ok) throw new Error(result.message);
     }
     if (verdict) keep(song);
