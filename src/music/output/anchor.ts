@@ -4,55 +4,58 @@ import { disposePlayer, isPausedNow, saysPaused } from './players';
 
 /** On iOS each event rewrites Now Playing, so they are kept slow. */
 const UPDATE_INTERVAL_MS = 500;
-/** Longer than any pause in a ceremony. After it, Android's silent player is only using the battery. */
+/** Longer than any pause in a ceremony. After it, with the app off screen, the anchor is only using the battery. */
 const LONGEST_SILENCE_MS = 60 * 60 * 1000;
+const RESTART_AFTER_MS = 1000;
 const PLAY_AND_PAUSE_ONLY = { isLiveStream: true, showSeekForward: false, showSeekBackward: false };
 
 /**
- * A player of silence that alone owns the lock screen. Decks come and go at every join; this keeps
- * Android's playback service and audio focus alive across them.
+ * A player that loops an inaudible signal for all of Live Mode, and alone owns the lock screen. It keeps a Bluetooth
+ * speaker awake between moments. On Android it also keeps the playback service and the audio focus, which would
+ * otherwise go back to the last music app.
  */
 export class Anchor {
   private player: Player | null = null;
   private listener: HoldListener | null = null;
-  private isWanted = false;
+  private isOpen = false;
+  /** Started, and not known to have stopped since. */
+  private isRunning = false;
   /** The library's own resume after a call looks like a remote Play, so one counts only after a remote Pause. */
   private awaitsRemotePlay = false;
-  /**
-   * Android only borrows audio focus, and whenever no player runs hands it back to the last music app, which
-   * resumes. So there this one also plays through silences, until this time.
-   */
-  private keepsFocusUntil = -Infinity;
+  /** Infinity while music plays. */
+  private silentSince = Infinity;
+  private cancelRestart: (() => void) | null = null;
 
   constructor(
     private readonly host: AudioHost,
     private readonly isAnyDeckSounding: () => boolean,
   ) {}
 
+  /** Starts in a silence, once the audio mode has been set. */
+  async open(nowPlaying: NowPlaying, modeSet: Promise<void>): Promise<void> {
+    if (this.isOpen) return;
+    this.isOpen = true;
+    this.silentSince = this.host.now();
+    await modeSet;
+    if (this.isOpen && !this.isRunning) this.start(nowPlaying);
+  }
+
   hold(nowPlaying: NowPlaying, listener: HoldListener): void {
     this.listener = listener;
+    this.isOpen = true;
     this.awaitsRemotePlay = false;
-    if (this.host.os === 'android') this.keepsFocusUntil = Infinity;
-    try {
-      if (this.player) this.player.updateLockScreenMetadata(nowPlaying);
-      else this.player = this.create(nowPlaying);
-      this.player.play();
-      this.isWanted = true;
-    } catch (error) {
-      // The music matters more than the lock screen.
-      this.host.reportFailure(error);
-    }
+    this.silentSince = Infinity;
+    this.start(nowPlaying);
   }
 
   letGo(): void {
     this.awaitsRemotePlay = false;
-    this.keepsFocusUntil = Math.min(this.keepsFocusUntil, this.host.now() + LONGEST_SILENCE_MS);
-    if (!this.keepsFocus()) this.stop();
+    this.silentSince = Math.min(this.silentSince, this.host.now());
   }
 
   /** Every Android player has a media session of its own, so a headset's Pause may reach a deck instead. */
   takeRemotePause(): boolean {
-    if (this.host.os !== 'android' || !this.isWanted || !this.player || isPausedNow(this.player))
+    if (this.host.os !== 'android' || !this.isRunning || !this.player || isPausedNow(this.player))
       return false;
     this.player.pause();
     this.interrupt(true);
@@ -66,7 +69,8 @@ export class Anchor {
 
   close(): void {
     this.awaitsRemotePlay = false;
-    this.keepsFocusUntil = -Infinity;
+    this.isOpen = false;
+    this.cancelRestart?.();
     this.stop();
     this.listener = null;
     // iOS adds remote handlers at every activation and never removes them, so there it is kept for good.
@@ -76,18 +80,53 @@ export class Anchor {
     this.player = null;
   }
 
-  private keepsFocus(): boolean {
-    return this.host.now() < this.keepsFocusUntil;
+  private isNeeded(): boolean {
+    const isLongSilence = this.host.now() - this.silentSince > LONGEST_SILENCE_MS;
+    return this.isOpen && (!isLongSilence || !!this.host.isOnScreen?.());
+  }
+
+  private start(nowPlaying: NowPlaying): void {
+    try {
+      if (this.player) this.player.updateLockScreenMetadata(nowPlaying);
+      else this.player = this.create(nowPlaying);
+      this.player.play();
+      this.isRunning = true;
+    } catch (error) {
+      // The music matters more than the lock screen.
+      this.host.reportFailure(error);
+      this.restartSoon();
+    }
+  }
+
+  /**
+   * iOS pauses every player for good when a speaker goes, and a browser refuses to play before the first tap. Off
+   * screen, and on Android, the cause may be another music app, which a restart would silence.
+   */
+  private restartSoon(): void {
+    if (this.host.os === 'android') return;
+    this.cancelRestart?.();
+    this.cancelRestart = this.host.wakeAfter(RESTART_AFTER_MS, () => {
+      // The lock screen offers Play only while this player is paused.
+      if (!this.isOpen || this.isRunning || this.awaitsRemotePlay || !this.host.isOnScreen?.()) return;
+      try {
+        this.player?.play();
+        this.isRunning = true;
+      } catch {
+        // iOS refuses during a call.
+        this.restartSoon();
+      }
+    });
   }
 
   private interrupt(wasRemotePause: boolean): void {
-    this.isWanted = false;
+    this.isRunning = false;
     this.listener?.onInterrupted();
     this.awaitsRemotePlay = wasRemotePause;
+    this.restartSoon();
   }
 
   private stop(): void {
-    this.isWanted = false;
+    this.isRunning = false;
     this.player?.pause();
   }
 
@@ -105,20 +144,20 @@ export class Anchor {
 
   private read(player: Player, status: PlayerStatus): void {
     if (status.error) {
-      this.isWanted = false;
+      this.isRunning = false;
       return this.host.reportFailure(new Error(status.error));
     }
-    if (this.isWanted) {
+    if (this.isRunning) {
       // A call stops every player; the lock screen stops only this one.
       if (status.isLoaded && saysPaused(status) && isPausedNow(player))
         this.interrupt(this.isAnyDeckSounding());
-      else if (this.host.os === 'android' && !this.keepsFocus()) this.stop();
+      else if (!this.isNeeded()) this.stop();
       else this.listener?.onPulse();
     } else if (status.playing && !isPausedNow(player)) {
       if (this.awaitsRemotePlay) this.listener?.onRemotePlay();
       // After a call the library resumes this player, and with it the focus comes back.
-      this.isWanted ||= this.keepsFocus();
-      if (!this.isWanted) player.pause();
+      this.isRunning ||= this.isNeeded();
+      if (!this.isRunning) player.pause();
     }
   }
 }

@@ -56,7 +56,9 @@ export interface PlayerLibrary {
 /** What the adapter runs on: the players, the device's clocks and its stored music. */
 export interface AudioHost extends PlayerLibrary, Pick<AudioOutput, 'now' | 'wakeAfter'> {
   os: string;
+  /** Not quite silence: a Bluetooth speaker sleeps on zeros. */
   silence: AudioSource;
+  isOnScreen?(): boolean;
   openTrackAudio(track: TrackRef, fromMs: number): Promise<OpenedAudio>;
   /** Whether a Bluetooth or wired output is connected. Only where the players do not pause when it goes. */
   hasExternalSpeaker?(): Promise<boolean>;
