@@ -22,7 +22,7 @@ export class FadeOut {
   }
 }
 
-/** A move from a value towards a target that may itself be moving. */
+/** A move from a value towards a target. */
 interface Glide {
   from: number;
   startedAt: number;
@@ -38,26 +38,30 @@ const isGliding = ({ startedAt, lengthMs }: Glide, now: number): boolean => now 
 
 /**
  * The operator's hand on a moment's overall level. The plan still shares that level out between the two sides
- * of a crossfade, so the playlist goes on beneath a fade and nothing in it can raise the level.
+ * of a crossfade. Under a fade the level never rises, and no voice is louder than its plan.
  */
 export class Fader {
   fade: FadeOut | null = null;
+  /** The lowest that the plan has been during this fade. */
+  private ceiling = 1;
   private returning = AT_REST;
   private lowering = AT_REST;
   private loweredDb = 0;
 
   fadeOut(now: number, lengthMs: number, sounding: Voice[]): void {
     this.fade = new FadeOut(now, lengthMs, this.levelAt(now, sounding));
+    this.ceiling = 1;
   }
 
   bringBack(now: number, sounding: Voice[]): void {
-    this.returnFrom(this.levelAt(now, sounding), now);
+    const level = this.levelAt(now, sounding);
     this.fade = null;
+    this.returnFrom(level, now, sounding);
   }
 
-  /** Goes smoothly from `level` to whatever the plan says. */
-  returnFrom(level: number, now: number): void {
-    this.returning = { from: level, startedAt: now, lengthMs: RETURN_MS };
+  /** Goes smoothly from `level` to whatever the plan says, by closing the gap between them. */
+  returnFrom(level: number, now: number, sounding: Voice[]): void {
+    this.returning = { from: level - this.untouchedAt(now, sounding), startedAt: now, lengthMs: RETURN_MS };
   }
 
   setLowered(isLowered: boolean, now: number, isHeard: boolean): void {
@@ -71,19 +75,30 @@ export class Fader {
   }
 
   levelAt(now: number, sounding: Voice[]): number {
-    if (this.fade) return this.fade.levelAt(now);
-    return glideAt(this.returning, plannedTotal(now, sounding) * this.loweringAt(now), now);
+    if (this.fade) return Math.min(this.ceiling, this.fade.levelAt(now));
+    return unit(this.untouchedAt(now, sounding) + glideAt(this.returning, 0, now));
   }
 
   /** Each sounding voice's level. */
   levelsAt(now: number, sounding: Voice[]): number[] {
+    const planned = this.plannedAt(now, sounding);
     if (!this.fade && !isGliding(this.returning, now))
-      return sounding.map((voice) => voice.plannedLevelAt(now) * this.loweringAt(now));
+      return planned.map((part) => part * this.loweringAt(now));
+    if (sounding.length > 0) this.ceiling = Math.min(this.ceiling, this.untouchedAt(now, sounding));
     const level = this.levelAt(now, sounding);
-    if (!isCrossfade(sounding)) return sounding.map(() => level);
-    const planned = sounding.map((voice) => voice.plannedLevelAt(now));
-    const total = planned.reduce((sum, part) => sum + part);
-    return planned.map((part) => level * (total > 0 ? part / total : 1 / planned.length));
+    const whole = isCrossfade(sounding) ? planned.reduce((sum, part) => sum + part) : Math.max(...planned);
+    return planned.map((part) => (whole > 0 ? level * (part / whole) : 0));
+  }
+
+  /** The sides of a crossfade add up. At a gapless seam one only takes over from the other. */
+  private untouchedAt(now: number, sounding: Voice[]): number {
+    const [first = 0, second = 0] = this.plannedAt(now, sounding);
+    return unit(isCrossfade(sounding) ? first + second : Math.max(first, second)) * this.loweringAt(now);
+  }
+
+  /** A deck that is reopened under a fade has no soft start, which would hold the rest of the fade at silence. */
+  private plannedAt(now: number, sounding: Voice[]): number[] {
+    return sounding.map((voice) => voice.plannedLevelAt(now) * (this.fade ? 1 : voice.softStartAt(now)));
   }
 
   private loweringAt(now: number): number {
@@ -91,11 +106,4 @@ export class Fader {
   }
 }
 
-const isCrossfade = ([outgoing, incoming]: Voice[]): boolean =>
-  incoming !== undefined && Boolean(outgoing?.pass.joinOutMs);
-
-/** The sides of a crossfade add up. At a gapless seam one only takes over from the other. */
-function plannedTotal(now: number, sounding: Voice[]): number {
-  const [first = 0, second = 0] = sounding.map((voice) => voice.plannedLevelAt(now));
-  return isCrossfade(sounding) ? Math.min(1, first + second) : Math.max(first, second);
-}
+const isCrossfade = ([, incoming]: Voice[]): boolean => Boolean(incoming?.pass.rampInMs);

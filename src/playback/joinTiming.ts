@@ -41,5 +41,5 @@ export function isOver([voice, next]: Voice[], now: number): boolean {
 
 export const needsFineTicks = (voice: Voice, now: number, latency: Latency): boolean =>
   !voice.isSettled ||
-  voice.plannedLevelAt(now) < 1 ||
+  voice.plannedLevelAt(now) * voice.softStartAt(now) < 1 ||
   voice.untilJoinAt(now) < NEAR_JOIN_MS + latency.slowStartMs + voice.pass.closingFadeMs;

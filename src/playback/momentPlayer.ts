@@ -3,7 +3,7 @@ import { Fader, type FadeOut } from './fader';
 import { hasMoreToPlay, isJoinDue, isOver, isStandbyDue, needsFineTicks } from './joinTiming';
 import type { Latency } from './latency';
 import type { AudioOutput } from './output';
-import { withEndingOf, type Pass, type PlayableMoment } from './plan';
+import { underFadeOut, withEndingOf, type Pass, type PlayableMoment } from './plan';
 import { placeIn, Route, type Place } from './route';
 import { Ticker } from './ticker';
 import { Voice } from './voice';
@@ -73,14 +73,20 @@ export class MomentPlayer {
     if (this.isPlaying) this.ticker.tick();
   };
 
-  /** How long a fade that began now would take. Only the moment's own end shortens it. */
+  /** How long a fade that began now would take. A song's own ending, or the moment's, shortens it. */
   fadeLengthMs(wantedMs: number): number {
-    const fadeLeftMs = this.fade?.leftAt(this.output.now()) ?? Infinity;
-    return Math.max(0, Math.min(wantedMs, this.musicLeftMs(wantedMs), fadeLeftMs));
+    const [now, lead] = [this.output.now(), this.lead()];
+    const musicMs = lead ? this.route.msUnderFadeOut(lead.pass, lead.offsetAt(now), wantedMs) : 0;
+    return Math.max(0, Math.min(wantedMs, musicMs, this.fade?.leftAt(now) ?? Infinity));
   }
 
   fadeOut(wantedMs: number): void {
-    this.fader.fadeOut(this.output.now(), this.fadeLengthMs(wantedMs), this.sounding());
+    const [now, lead] = [this.output.now(), this.lead()];
+    this.fader.fadeOut(now, this.fadeLengthMs(wantedMs), this.sounding());
+    for (const voice of this.voices)
+      if (voice === lead || !voice.hasStarted) voice.pass = underFadeOut(voice.pass, voice.offsetAt(now));
+    const last = this.voices.findIndex(({ pass }) => pass.joinOutMs === null);
+    if (last >= 0) this.drop(last + 1, Infinity);
     this.tick();
   }
 
@@ -90,6 +96,7 @@ export class MomentPlayer {
 
   bringBack(): void {
     this.fader.bringBack(this.output.now(), this.sounding());
+    if (this.voices.at(-1)?.pass.joinOutMs === null) this.replan();
     this.tick();
   }
 
@@ -174,7 +181,7 @@ export class MomentPlayer {
     const now = this.output.now();
     if (this.fade && this.fade.leftAt(now) <= 0) this.drop(0, Infinity);
     const last = this.voices.at(-1);
-    if (last?.isSettled && last !== this.detouring && this.route.retryFailed()) this.replan();
+    if (!this.fade && last?.isSettled && last !== this.detouring && this.route.retryFailed()) this.replan();
     this.openStandby(now);
     this.startIfDue(now);
     if (isOver(this.voices, now)) this.drop(0, 1);
@@ -195,7 +202,7 @@ export class MomentPlayer {
 
   private open(pass: Pass, fromMs: number): void {
     this.voices.push(
-      new Voice(pass, fromMs, this.output, this.latency, {
+      new Voice(this.fade ? underFadeOut(pass, fromMs) : pass, fromMs, this.output, this.latency, {
         onNews: this.tick,
         onFailed: (voice, error) => this.mend(voice, { error }),
         onInterrupted: () => this.listener.onInterrupted(),
@@ -264,7 +271,8 @@ export class MomentPlayer {
     if (!pass) return;
     const level = this.fader.levelAt(now, this.sounding());
     voice.pass = withEndingOf(voice.pass, pass, voice.offsetAt(now));
-    if (this.fader.levelAt(now, this.sounding()) !== level) this.fader.returnFrom(level, now);
+    if (this.fader.levelAt(now, this.sounding()) !== level)
+      this.fader.returnFrom(level, now, this.sounding());
   }
 
   private drop(index: number, count: number): void {

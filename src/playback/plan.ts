@@ -1,4 +1,5 @@
 import type { Moment, TrackRef } from '../domain/wedding/schemas';
+import { endTrimOf, silentAtMs, type EndTrim } from './ending';
 import { volumeOf, type MomentLevels } from './loudness';
 import { isSpacer, sectionOf, type Section, type SectionStart } from './section';
 
@@ -6,6 +7,8 @@ import { isSpacer, sectionOf, type Section, type SectionStart } from './section'
 const KEPT_WRAP_MS = 2000;
 /** A join that is planned late leaves this long to load the next track, and then takes this long. */
 const LATE_JOIN = { loadMs: 300, lengthMs: 1000 };
+/** A Fade Out in the silence after a song still takes this long. */
+const SHORTEST_FADE_MS = 200;
 
 export interface PlayableMoment
   extends MomentLevels, Pick<Moment, 'fadeOutSec' | 'crossfadeSec' | 'loopMode'> {
@@ -32,8 +35,11 @@ export interface Pass extends PassEntry, Section {
   rampInMs: number;
   /** The overlap with the pass after, or null where the moment ends. */
   joinOutMs: number | null;
-  /** The fade into an end trim that closes the moment. */
+  endTrim: EndTrim;
+  /** The fade into an end trim. */
   closingFadeMs: number;
+  /** The time in the file at which the track's own ending is over. Null if it would stop dead. */
+  silentAtMs: number | null;
 }
 
 export interface MomentPlan {
@@ -78,7 +84,8 @@ function wantedJoinMs(moment: PlayableMoment, index: number): number {
 
 function sectionAt(moment: PlayableMoment, track: TrackRef, index: number, start: SectionStart): Section {
   const following = followingIndex(moment, index);
-  const endsOnMusic = following !== null && wantedJoinMs(moment, index) > 0 && closesGap(moment, following);
+  if (following === null) return sectionOf(track, start, 'lastSound');
+  const endsOnMusic = wantedJoinMs(moment, index) > 0 && closesGap(moment, following);
   return sectionOf(track, start, endsOnMusic ? 'music' : 'file');
 }
 
@@ -119,7 +126,11 @@ export function planPass(moment: PlayableMoment, trackIndex: number, entry: Pass
   const fadeOutMs = moment.fadeOutSec * 1000;
   // Fades that overrun a short track shrink together.
   const fit = Math.min(1, lengthMs / (fadeInMs + fadeOutMs));
-  const closesOnTrim = following === null && track.trimEndMs < track.durationMs;
+  const endTrim = endTrimOf(
+    track,
+    following === null ? undefined : moment.tracks[following],
+    Boolean(joinOutMs),
+  );
   return {
     startMs: entry.startMs,
     joinInMs: entry.joinInMs,
@@ -131,7 +142,9 @@ export function planPass(moment: PlayableMoment, trackIndex: number, entry: Pass
     volume: volumeOf(moment, track),
     rampInMs: Math.max(entry.joinInMs, fadeInMs * fit),
     joinOutMs,
-    closingFadeMs: closesOnTrim ? fadeOutMs * fit : 0,
+    endTrim,
+    closingFadeMs: endTrim === 'fade' ? fadeOutMs * fit : 0,
+    silentAtMs: silentAtMs(track, endTrim),
   };
 }
 
@@ -158,6 +171,10 @@ export function planMoment(moment: PlayableMoment): MomentPlan {
   };
 }
 
+/** A track's first pass. One that cannot be reached is planned as if it opened the moment. */
+export const firstPassOf = (moment: PlayableMoment, trackIndex: number): Pass | null =>
+  planMoment(moment).passes[trackIndex] ?? planPass(moment, trackIndex, OPENING);
+
 /** The file's times before and after which the track is not played, on its first pass. */
 export function passedOverIn(
   moment: PlayableMoment,
@@ -171,7 +188,7 @@ export function passedOverIn(
 
 /** A pass that is under way, with the ending of its new plan fitted in after `offsetMs`. */
 export function withEndingOf(pass: Pass, replanned: Pass, offsetMs: number): Pass {
-  const { trackIndex, joinOutMs, closingFadeMs } = replanned;
+  const { trackIndex, joinOutMs, endTrim, closingFadeMs } = replanned;
   const soonestMs = offsetMs + (joinOutMs ? LATE_JOIN.loadMs : 0);
   const neededMs = soonestMs + Math.min(joinOutMs ?? 0, LATE_JOIN.lengthMs);
   const plannedMs = replanned.fromMs + replanned.lengthMs - pass.fromMs;
@@ -183,8 +200,19 @@ export function withEndingOf(pass: Pass, replanned: Pass, offsetMs: number): Pas
     trackIndex,
     lengthMs,
     joinOutMs: joinOutMs && Math.min(joinOutMs, roomMs),
-    closingFadeMs: Math.min(closingFadeMs, roomMs),
+    endTrim,
+    closingFadeMs: closingFadeMs === pass.closingFadeMs ? closingFadeMs : Math.min(closingFadeMs, roomMs),
+    silentAtMs: replanned.silentAtMs,
   };
+}
+
+/** The pass under a Fade Out: its own ending ends the moment, unless it has none or its crossfade has begun. */
+export function underFadeOut(pass: Pass, offsetMs: number): Pass {
+  const { track, fromMs, lengthMs, joinOutMs } = pass;
+  if (pass.silentAtMs === null || joinOutMs === null) return pass;
+  if (joinOutMs > 0 && offsetMs > lengthMs - joinOutMs) return pass;
+  const endMs = Math.max(pass.silentAtMs, fromMs + offsetMs + SHORTEST_FADE_MS);
+  return { ...pass, lengthMs: Math.min(endMs, track.trimEndMs) - fromMs, joinOutMs: null };
 }
 
 export const unit = (value: number): number => Math.min(1, Math.max(0, value));

@@ -1,5 +1,5 @@
 import type { TrackRef } from '../domain/wedding/schemas';
-import { OPENING, passAfter, planPass, repeating } from './plan';
+import { OPENING, passAfter, planPass, repeating, underFadeOut } from './plan';
 import type { Pass, PassEntry, PlayableMoment } from './plan';
 
 /** A point in a moment. It is plain data, so it can be stored. */
@@ -58,6 +58,7 @@ export class Route {
   }
 
   private planAfter(pass: Pass): Pass | null {
+    if (pass.joinOutMs === null) return null;
     const isCurrent = this.playable.tracks[pass.trackIndex] === pass.track;
     const current = isCurrent ? pass : this.passOf(pass.track.id, pass);
     return current ? passAfter(this.playable, current) : this.insteadOf(pass);
@@ -81,5 +82,13 @@ export class Route {
     for (let next = this.after(pass); next && totalMs <= limitMs; next = this.after(next))
       totalMs += next.lengthMs - next.joinInMs;
     return totalMs;
+  }
+
+  /** How long the music would go on from `offsetMs` under a Fade Out, counted no further than `limitMs`. */
+  msUnderFadeOut(pass: Pass, offsetMs: number, limitMs: number): number {
+    const faded = underFadeOut(pass, offsetMs);
+    const untilJoinMs = faded.lengthMs - (faded.joinOutMs ?? 0) - offsetMs;
+    const next = faded === pass && untilJoinMs < limitMs ? this.after(pass) : null;
+    return untilJoinMs + (next ? this.msUnderFadeOut(next, 0, limitMs - untilJoinMs) : 0);
   }
 }

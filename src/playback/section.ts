@@ -8,7 +8,7 @@ export interface Section {
 }
 
 export type SectionStart = 'file' | 'firstSound' | 'music';
-export type SectionEnd = 'file' | 'music';
+export type SectionEnd = 'file' | 'lastSound' | 'music';
 
 /** A wholly silent track is a pause that someone put there. */
 export const isSpacer = (track: TrackRef): boolean => track.sound?.loudnessLufs === null;
@@ -20,8 +20,8 @@ export function sectionOf(track: TrackRef, start: SectionStart, end: SectionEnd)
   if (!sound || isSpacer(track)) return trimmed;
   const starts = { file: 0, firstSound: sound.firstSoundMs, music: sound.musicStartMs };
   const fromMs = trimStartMs > 0 ? trimStartMs : starts[start];
-  const endsOnMusic = end === 'music' && trimEndMs >= durationMs;
-  const lengthMs = (endsOnMusic ? Math.min(sound.musicEndMs, trimEndMs) : trimEndMs) - fromMs;
+  const ends = { file: durationMs, lastSound: sound.lastSoundMs ?? durationMs, music: sound.musicEndMs };
+  const lengthMs = (trimEndMs < durationMs ? trimEndMs : Math.min(ends[end], trimEndMs)) - fromMs;
   // A trim at one end can lie in what the other end would pass over.
   return lengthMs < LIMITS.shortestSectionMs ? trimmed : { fromMs, lengthMs };
 }

@@ -113,9 +113,11 @@ export class Voice {
   }
 
   plannedLevelAt(now: number): number {
-    const offsetMs = this.offsetAt(now) + HALF_BUFFER_MS;
-    const softStart = this.fromMs > 0 ? unit((offsetMs - this.fromMs) / SOFT_START_MS) : 1;
-    return passLevel(this.pass, offsetMs) * softStart;
+    return passLevel(this.pass, this.offsetAt(now) + HALF_BUFFER_MS);
+  }
+
+  softStartAt(now: number): number {
+    return this.fromMs > 0 ? unit((this.offsetAt(now) + HALF_BUFFER_MS - this.fromMs) / SOFT_START_MS) : 1;
   }
 
   /** Comes before `play`, so that the first level can be set in between. */

@@ -4,8 +4,9 @@ import { z } from 'zod';
 export const soundSchema = z.object({
   /** Integrated loudness before any gain. Null for a recording that is wholly silent. */
   loudnessLufs: z.number().nullable(),
-  /** Where its silence ends, however faint what follows. */
+  /** Between these lies its sound, however faint. Release 1.1 did not measure the end. */
   firstSoundMs: z.int().nonnegative(),
+  lastSoundMs: z.int().nonnegative().optional(),
   /** Between these lies its music, which is what a crossfade joins. */
   musicStartMs: z.int().nonnegative(),
   musicEndMs: z.int().nonnegative(),

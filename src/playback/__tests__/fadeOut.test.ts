@@ -44,7 +44,7 @@ describe.each(PLATFORMS)('Fade Out on %s', (os) => {
   });
 
   test.each([0, 1])('takes its whole length over a join, with a crossfade of %i s', async (crossfadeSec) => {
-    const rig = await playing([tone('A', 20), tone('B', 20, { fadeInSec: 5 })], { crossfadeSec }, 18_000);
+    const rig = await playing([tone('A', 20), tone('B', 20)], { crossfadeSec }, 18_000);
     await rig.tap('fadeOut', 4000);
     expect(rig.levels()).toEqual({ B: expect.closeTo(0.5, 1) });
     await rig.wait(4100);

@@ -68,6 +68,26 @@ describe('a moment’s plan', () => {
     expect(passLevel(plan([tone('A', 60)]).passes[0], 59_999)).toBe(1);
   });
 
+  const streaming = { source: 'streaming' };
+  test.each([
+    ['fade', 'another song follows', { fadeAtEnd: true }, [{}], {}],
+    ['fade', 'only it is a streaming track', { fadeAtEnd: true, ...streaming }, [{}], {}],
+    ['cut', 'another song follows and the switch was never stored', { fadeAtEnd: undefined }, [{}], {}],
+    ['fade', 'it is last and the switch was never stored', { fadeAtEnd: undefined }, [], {}],
+    ['cut', 'the switch is off', { fadeAtEnd: false }, [], {}],
+    ['crossfade', 'one covers it', { fadeAtEnd: true }, [{}], { crossfadeSec: 2 }],
+    ['repeat', 'the track loops', { fadeAtEnd: true, loop: true }, [{}], {}],
+    ['repeat', 'it is all of a looped moment', { fadeAtEnd: true }, [], { loopMode: 'moment' }],
+    ['gapless', 'both are streaming tracks', { fadeAtEnd: true, ...streaming }, [streaming], {}],
+  ])('makes an end trim a %s where %s', (endTrim, _where, track, others, fields) => {
+    const tracks = [
+      tone('A', 60, { trimEndMs: 40_000, ...track }),
+      ...others.map((next) => tone('B', 60, next)),
+    ];
+    const [pass] = plan(tracks, { fadeOutSec: 8, ...fields }).passes;
+    expect(pass).toMatchObject({ endTrim, lengthMs: 40_000, closingFadeMs: endTrim === 'fade' ? 8000 : 0 });
+  });
+
   test('shrinks fades that overrun a short track', () => {
     const [pass] = plan([tone('A', 60, { trimEndMs: 5000, fadeInSec: 4 })], { fadeOutSec: 6 }).passes;
     expect(pass).toMatchObject({ rampInMs: 2000, closingFadeMs: 3000 });
