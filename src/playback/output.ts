@@ -42,6 +42,8 @@ export interface AudioOutput {
   /** May run late, or not at all on a locked phone. Returns the function that cancels it. */
   wakeAfter(delayMs: number, wake: () => void): () => void;
   openDeck(track: TrackRef, fromMs: number, listener: DeckListener): Deck;
+  /** Keeps the speaker awake through every silence, until `close`. */
+  open(nowPlaying: NowPlaying): void;
   /** Keeps the audio session and the lock screen across changes of deck. */
   hold(nowPlaying: NowPlaying, listener: HoldListener): void;
   letGo(): void;

@@ -17,14 +17,15 @@ export function createAudioOutput(host: AudioHost): AudioOutput {
   const anchor = new Anchor(host, () => [...decks].some((deck) => deck.isSounding));
   const speaker = new SpeakerWatch(host, () => [...decks].forEach((deck) => deck.interrupt()));
   let modeSet: Promise<void> | undefined;
+  // Not for every deck: on Android each call also resets the speakerphone.
+  const setMode = (): Promise<void> =>
+    (modeSet ??= host.setAudioModeAsync(AUDIO_MODE).catch(host.reportFailure));
 
   return {
     now: host.now,
     wakeAfter: host.wakeAfter,
     openDeck(track, fromMs, listener) {
-      // Not for every deck: on Android each call also resets the speakerphone.
-      modeSet ??= host.setAudioModeAsync(AUDIO_MODE).catch(host.reportFailure);
-      const opening = modeSet.then(() => host.openTrackAudio(track, fromMs));
+      const opening = setMode().then(() => host.openTrackAudio(track, fromMs));
       const deck: ExpoDeck = new ExpoDeck(host, opening, fromMs, listener, {
         takeRemotePause: () => anchor.takeRemotePause(),
         takeRemotePlay: () => anchor.takeRemotePlay(),
@@ -34,6 +35,7 @@ export function createAudioOutput(host: AudioHost): AudioOutput {
       decks.add(deck);
       return deck;
     },
+    open: (nowPlaying) => void anchor.open(nowPlaying, setMode()),
     hold: (nowPlaying, listener) => anchor.hold(nowPlaying, listener),
     letGo() {
       speaker.forget();

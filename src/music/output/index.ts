@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import silence from '../../../assets/silence.wav';
 import { Latency } from '../../playback/latency';
 import { reportFailure } from '../../shared/services/crash-reports';
@@ -11,6 +11,7 @@ export const audioOutput = createAudioOutput({
   ...library,
   os: Platform.OS,
   silence,
+  isOnScreen: () => AppState.currentState === 'active',
   openTrackAudio,
   hasExternalSpeaker,
   reportFailure: (error) => reportFailure('audio', error),

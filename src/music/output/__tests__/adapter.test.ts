@@ -28,8 +28,7 @@ describe.each(PLATFORMS)('expo-audio on %s', (os) => {
   test('holds the lock screen across a crossfade and a change of moment, with play and pause only', async () => {
     const rig = await playing(30_000);
     await rig.tap('fadeOut', 9000);
-    // Android must keep audio focus through the silence, or another music app resumes.
-    expect(rig.device.lockScreen.owner.isRunning).toBe(os === 'android');
+    expect(rig.device.lockScreen.owner.isRunning).toBe(true);
     await rig.tap('playPause', 1000);
     expect(rig.device.lockScreen).toMatchObject({
       activations: 1,
@@ -80,7 +79,7 @@ describe.each(PLATFORMS)('expo-audio on %s', (os) => {
     rig.device.remotePlay();
     await rig.wait(1000);
     expect([rig.status(), rig.levels()]).toEqual(['cued Entrance', {}]);
-    expect(rig.device.lockScreen.owner.isRunning).toBe(os === 'android');
+    expect(rig.device.lockScreen.owner.isRunning).toBe(true);
   });
 
   test('stops its silent player after the last moment, and holds the lock screen again if one is played', async () => {
