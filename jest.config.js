@@ -23,6 +23,7 @@ const ESM_ONLY_PACKAGES = [
   'win-guid',
   'media-typer',
   'unzipit',
+  'stemmer',
 ];
 
 const testsThatReadPlatform = readdirSync(join(__dirname, 'src'), { recursive: true })
@@ -51,6 +52,7 @@ const nodeProject = (displayName, testMatch) => ({
   displayName,
   testEnvironment: 'node',
   testMatch,
+  transformIgnorePatterns: [`/node_modules/(?!${ESM_ONLY_PACKAGES.join('|')})`],
   testPathIgnorePatterns: ['\\.phone\\.test\\.ts$'],
   setupFilesAfterEnv: [SILENT_CONSOLE],
 });
@@ -62,7 +64,6 @@ module.exports = {
     {
       ...nodeProject('server', ['<rootDir>/{server,scripts}/**/*.test.ts']),
       globalSetup: '<rootDir>/server/__tests__/support/buildCommand.ts',
-      transformIgnorePatterns: [`/node_modules/(?!${ESM_ONLY_PACKAGES.join('|')})`],
     },
     phoneProject('ios', ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/**/*.phone.test.ts']),
     phoneProject('android', testsThatReadPlatform),

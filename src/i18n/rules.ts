@@ -28,6 +28,9 @@ export const rulesText = {
   },
   cannotPlay: ([first = '', ...others]: string[]): string =>
     `${quoted(first)}${others.length > 0 ? ` and ${others.length} more` : ''} could not be played.`,
+  downloadToPlay: 'It is not downloaded. Download it in Readiness.',
+  playsCopy: (fileName: string): string =>
+    fileName ? `Plays the copy ${quoted(fileName)}` : 'Plays another copy',
   weddingGone: 'This wedding no longer exists.',
   readOnly: 'This wedding is read-only. Make it the editable one in Weddings, or get a Professional Licence.',
   weddingCap: 'More than one wedding needs a Professional Licence.',

@@ -37,7 +37,7 @@ export type TabParams = {
 export type RootStackParams = {
   Welcome: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  WeddingForm: { mode: 'create' | 'rename' | 'duplicate'; weddingId?: string };
+  WeddingForm: { mode: 'create' | 'rename' | 'duplicate'; weddingId?: string; withoutMusic?: boolean };
   /** With `replacedTrackId`, the one song that is chosen takes that track's place. */
   AddTracks: MomentAddress & { replacedTrackId?: string };
   TrackEditor: MomentAddress & { trackId: string };
