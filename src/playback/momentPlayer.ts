@@ -4,7 +4,9 @@ import { hasMoreToPlay, isJoinDue, isOver, isStandbyDue, needsFineTicks } from '
 import type { Latency } from './latency';
 import type { AudioOutput } from './output';
 import { underFadeOut, withEndingOf, type Pass, type PlayableMoment } from './plan';
+import { progressOf, type Progress } from './progress';
 import { placeIn, Route, type Place } from './route';
+import { Tails } from './tails';
 import { Ticker } from './ticker';
 import { Voice } from './voice';
 
@@ -24,17 +26,6 @@ export interface MomentListener {
   onEnd(ending: Ending): void;
 }
 
-export interface Progress {
-  track: TrackRef;
-  next: TrackRef | null;
-  elapsedMs: number;
-  lengthMs: number;
-  /** From the start of the moment. */
-  momentMs: number;
-  /** From the start of the track's file. */
-  fileMs: number;
-}
-
 /** Plays one moment once, from a place. To pause, keep its `place()` and stop it. */
 export class MomentPlayer {
   /** In playing order: at most two that sound, then one on standby. */
@@ -45,6 +36,7 @@ export class MomentPlayer {
   /** The voice during which a track last failed. Failed tracks are tried again once it is past. */
   private detouring: Voice | undefined;
   private readonly fader = new Fader();
+  private readonly tails = new Tails();
   private readonly route: Route;
   private readonly ticker: Ticker;
 
@@ -137,20 +129,23 @@ export class MomentPlayer {
 
   progress(): Progress | null {
     const lead = this.lead();
-    if (!lead) return null;
-    const { track, lengthMs, startMs, fromMs } = lead.pass;
-    const elapsedMs = Math.min(lengthMs, Math.max(lead.fromMs, lead.offsetAt(this.output.now())));
-    const next = this.route.after(lead.pass)?.track ?? null;
-    return { track, next, elapsedMs, lengthMs, momentMs: startMs + elapsedMs, fileMs: fromMs + elapsedMs };
+    return lead ? progressOf(lead, this.route, this.output.now()) : null;
+  }
+
+  /** Infinity if the moment repeats. */
+  musicLeftMs(): number {
+    const lead = this.lead();
+    return lead ? lead.leftAt(this.output.now()) + this.route.msAfter(lead.pass) : 0;
   }
 
   endsWithin(ms: number): boolean {
-    return this.voices.length > 0 && this.musicLeftMs(ms) <= ms;
+    return this.voices.length > 0 && this.musicLeftMs() <= ms;
   }
 
   dispose(): void {
     this.isPlaying = false;
     this.ticker.stop();
+    this.tails.disposeDue(Infinity);
     this.drop(0, Infinity);
   }
 
@@ -167,12 +162,6 @@ export class MomentPlayer {
     return next ? placeIn(next, 0) : null;
   }
 
-  /** Exact up to `limitMs`. */
-  private musicLeftMs(limitMs: number): number {
-    const lead = this.lead();
-    return lead ? lead.leftAt(this.output.now()) + this.route.msAfter(lead.pass, limitMs) : 0;
-  }
-
   /** One step of playback. Everything follows from the clock, so a missed step does no lasting harm. */
   private advance(): number {
     for (const voice of [...this.voices]) {
@@ -184,10 +173,12 @@ export class MomentPlayer {
     if (!this.fade && last?.isSettled && last !== this.detouring && this.route.retryFailed()) this.replan();
     this.openStandby(now);
     this.startIfDue(now);
-    if (isOver(this.voices, now)) this.drop(0, 1);
+    if (isOver(this.voices, now)) this.tails.add(this.voices.shift()!, now);
     this.setLevels(now);
+    this.tails.disposeDue(now);
 
-    if (this.isPlaying && this.voices.length === 0) this.end(this.fade ? 'faded' : 'playedOut');
+    const isSilent = this.voices.length === 0 && (this.fade || this.tails.isEmpty);
+    if (this.isPlaying && isSilent) this.end(this.fade ? 'faded' : 'playedOut');
     if (this.isPlaying) this.listener.onProgress();
     const isBusy = this.sounding().some((voice) => needsFineTicks(voice, now, this.latency));
     return isBusy || this.fader.isMoving(now) ? FINE_TICK_MS : IDLE_TICK_MS;
@@ -224,6 +215,7 @@ export class MomentPlayer {
       const previous = this.voices[index - 1];
       if (!voice.isReady || (previous && !isJoinDue(previous, now, this.latency, this.ticker.gapMs))) return;
       if (index > 1) this.drop(0, 1);
+      if (previous && !previous.pass.joinOutMs) voice.takeOverFrom(previous);
       voice.startClock(now);
       this.setLevels(now);
       voice.play();

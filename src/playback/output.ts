@@ -4,6 +4,8 @@ import type { TrackRef } from '../domain/wedding/schemas';
 export interface Deck {
   /** The player says that it is waiting for data, and will carry on by itself. */
   readonly isBuffering: boolean;
+  /** Has `outgoing` ramp out just as this deck's first sound ramps in. False where the player cannot do that. */
+  duck(outgoing: Deck): boolean;
   play(): void;
   /** From 0 to 1, on top of the track's own gain. */
   setLevel(level: number): void;

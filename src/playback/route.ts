@@ -18,6 +18,7 @@ export class Route {
   private playable: PlayableMoment;
   /** Every tick asks what follows, so the answers are kept until the route changes. */
   private readonly following = new WeakMap<Pass, { on: PlayableMoment; next: Pass | null }>();
+  private rest: { from: Pass | null; ms: number } = { from: null, ms: 0 };
 
   constructor(private moment: PlayableMoment) {
     this.playable = moment;
@@ -76,12 +77,17 @@ export class Route {
     });
   }
 
-  /** How long the moment goes on after the pass, counted no further than `limitMs`. */
-  msAfter(pass: Pass, limitMs: number): number {
-    let totalMs = 0;
-    for (let next = this.after(pass); next && totalMs <= limitMs; next = this.after(next))
-      totalMs += next.lengthMs - next.joinInMs;
-    return totalMs;
+  /** How long the moment goes on after the pass. Infinity if it repeats. */
+  msAfter(pass: Pass): number {
+    const first = this.after(pass);
+    if (this.rest.from === first) return this.rest.ms;
+    let ms = 0;
+    for (let next = first, index = -1; next && ms < Infinity; next = passAfter(this.playable, next)) {
+      ms += next.trackIndex > index ? next.lengthMs - next.joinInMs : Infinity;
+      index = next.trackIndex;
+    }
+    this.rest = { from: first, ms };
+    return ms;
   }
 
   /** How long the music would go on from `offsetMs` under a Fade Out, counted no further than `limitMs`. */

@@ -34,7 +34,10 @@ export class Voice {
   private clock: DeckClock | null = null;
   private fileMs = 0;
   private awaitedSince: number | null = null;
-  private readonly deck: Deck;
+  private deck: Deck;
+  private hasRetried = false;
+  /** It stays muted until this voice has been cut. */
+  private waitsFor: Voice | null = null;
   /** Fixed, so that no change of plan makes it jump. */
   private readonly volume: number;
 
@@ -43,27 +46,10 @@ export class Voice {
     readonly fromMs: number,
     private readonly output: AudioOutput,
     private readonly latency: Latency,
-    listener: VoiceListener,
+    private readonly listener: VoiceListener,
   ) {
-    const { track } = pass;
     this.volume = pass.volume;
-    this.deck = output.openDeck(track, pass.fromMs + fromMs, {
-      onReady: (durationMs) => {
-        this.fileMs = durationMs;
-        this.isReady = true;
-        listener.onNews();
-      },
-      onPosition: (positionMs) => {
-        this.clock?.observe(output.now(), positionMs - pass.fromMs);
-        listener.onNews();
-      },
-      onEnded: () => {
-        this.hasEnded = true;
-        listener.onNews();
-      },
-      onFailed: (error) => listener.onFailed(this, error),
-      onInterrupted: () => listener.onInterrupted(),
-    });
+    this.deck = this.openDeck();
   }
 
   get hasStarted(): boolean {
@@ -129,7 +115,16 @@ export class Voice {
     this.deck.play();
   }
 
-  setLevel(level: number): void {
+  /** At a gapless seam, keeps the two sides from adding up. It comes before `play`. */
+  takeOverFrom(outgoing: Voice): void {
+    const isDucked = this.deck.duck(outgoing.deck);
+    // Waiting for a file that is about to run out would open a gap.
+    if (!isDucked && !outgoing.runsOut && outgoing.pass.silentAtMs === null) this.waitsFor = outgoing;
+  }
+
+  setLevel(wanted: number): void {
+    if (this.waitsFor?.level === 0) this.waitsFor = null;
+    const level = this.waitsFor ? 0 : wanted;
     if (level === this.level) return;
     this.level = level;
     this.deck.setLevel(level * this.volume);
@@ -147,6 +142,38 @@ export class Voice {
   }
 
   dispose(): void {
+    this.level = 0;
     this.deck.dispose();
+  }
+
+  private openDeck(): Deck {
+    const { track, fromMs } = this.pass;
+    return this.output.openDeck(track, fromMs + this.fromMs, {
+      onReady: (durationMs) => {
+        this.fileMs = durationMs;
+        this.isReady = true;
+        this.listener.onNews();
+      },
+      onPosition: (positionMs) => {
+        this.clock?.observe(this.output.now(), positionMs - fromMs);
+        this.listener.onNews();
+      },
+      onEnded: () => {
+        this.hasEnded = true;
+        this.listener.onNews();
+      },
+      onFailed: (error) => this.fail(error),
+      onInterrupted: () => this.listener.onInterrupted(),
+    });
+  }
+
+  /** A player sometimes refuses a good file, so one that fails at its start is opened once more. */
+  private fail(error: unknown): void {
+    if (this.hasRetried || this.hasMadeHeadway) return this.listener.onFailed(this, error);
+    this.dispose();
+    this.hasRetried = true;
+    this.isReady = false;
+    this.clock = this.awaitedSince = null;
+    this.deck = this.openDeck();
   }
 }

@@ -27,6 +27,8 @@ export class FakeAudioDevice {
   /** Files' lengths by address. Any other file lasts a day. */
   durations = new Map<string, number>();
   brokenFiles = new Set<string>();
+  /** Good files that fail the next time they are opened. */
+  refusedOnce = new Set<string>();
   modes = [];
   lockScreen = { owner: null, activations: 0, options: null, metadata: null };
   /** Every player that was ever started. */

@@ -12,6 +12,7 @@ export class FakePlayer {
   /** When its sound began and stopped, and its position at the beginning. */
   heard = { from: null, until: null, fromPositionMs: 0 };
   private level = 1;
+  private mutedAt: number | null = null;
   private positionMs = 0;
   private movingSince: number | null = null;
   private hasEnded = false;
@@ -32,7 +33,7 @@ export class FakePlayer {
     device.players.add(this);
     device.registered.add(this);
     device.clock.after(LOAD_MS, () => {
-      this.isLoaded = !device.brokenFiles.has(this.uri);
+      this.isLoaded = !device.brokenFiles.has(this.uri) && !device.refusedOnce.delete(this.uri);
       this.emit(this.isLoaded ? {} : { error: 'Source error' });
     });
   }
@@ -46,6 +47,8 @@ export class FakePlayer {
     const isInRange = value >= 0 && value <= 1;
     if (!isInRange && (this.device.os === 'web' || Number.isNaN(value)))
       throw new RangeError(`Volume ${value}`);
+    if (value > 0) this.mutedAt = null;
+    else if (this.level > 0 && this.isRunning) this.mutedAt = this.device.clock.now();
     this.level = Math.min(1, Math.max(0, value));
   }
 
@@ -175,7 +178,7 @@ export class FakePlayer {
   }
 
   private stop(news) {
-    this.heard.until = this.device.clock.now();
+    this.heard.until = this.mutedAt ?? this.device.clock.now();
     this.stall();
     this.isRunning = false;
     this.device.onRunningChanged();

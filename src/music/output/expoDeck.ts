@@ -1,6 +1,6 @@
 import type { Deck, DeckListener } from '../../playback/output';
 import type { AudioHost, OpenedAudio, Player, PlayerStatus } from './audioHost';
-import { disposePlayer, isPausedNow, saysPaused } from './players';
+import { disposePlayer, isPausedNow, saysPaused, type DeckPlayer } from './players';
 
 /** With a phone locked, these events are the only clock. */
 const UPDATE_INTERVAL_MS = 50;
@@ -24,7 +24,7 @@ export interface DeckOwner {
 export class ExpoDeck implements Deck {
   isBuffering = false;
   private phase: 'opening' | 'loading' | 'seeking' | 'ready' | 'playing' | 'disposed' = 'opening';
-  private player: Player | null = null;
+  private player: DeckPlayer | null = null;
   private audio: OpenedAudio | null = null;
   private subscription: { remove(): void } | null = null;
   private heardAt = 0;
@@ -45,6 +45,10 @@ export class ExpoDeck implements Deck {
 
   get isSounding(): boolean {
     return this.phase === 'playing' && this.player !== null && !isPausedNow(this.player);
+  }
+
+  duck(outgoing: ExpoDeck): boolean {
+    return Boolean(outgoing.player && this.player?.duck?.(outgoing.player));
   }
 
   play(): void {

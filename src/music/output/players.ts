@@ -1,5 +1,10 @@
 import type { Player, PlayerStatus } from './audioHost';
 
+/** Only the browser's player can duck another: see `Deck`. */
+export interface DeckPlayer extends Player {
+  duck?(outgoing: Player): boolean;
+}
+
 /** `playing` alone will not do: iOS turns it off while waiting, and Android says paused while buffering. */
 export const saysPaused = (status: PlayerStatus): boolean =>
   status.timeControlStatus === 'paused' && !status.isBuffering;

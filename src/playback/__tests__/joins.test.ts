@@ -1,4 +1,5 @@
 import { liveRig, moment, PLATFORMS, tone } from '../../__tests__/support/liveRig';
+import { sound, total } from './playerRig';
 
 /** For each join, how long both tracks were heard. Negative is silence. */
 const overlapsOf = ({ history }) =>
@@ -39,6 +40,38 @@ describe.each(PLATFORMS)('joins on %s', (os) => {
       expect(Math.max(...overlaps)).toBeLessThanOrEqual(30);
     },
   );
+
+  test.each([false, true])(
+    'a trimmed loop’s seams neither add up nor gape (locked: %s)',
+    async (isLocked) => {
+      const rig = await play(
+        [tone('A', 60, { trimStartMs: 10_000, trimEndMs: 14_300, loop: true })],
+        {},
+        500,
+      );
+      if (isLocked && os === 'android') rig.lock();
+      const totals = new Set();
+      await rig.wait(18_000, () => {
+        const heard = rig.device.sounding().filter((deck) => deck.heard.from <= rig.now());
+        totals.add(total(heard.map(({ volume }) => volume)));
+      });
+      expect([titles(rig.device), ...totals]).toEqual(['AAAAA', 1]);
+    },
+  );
+
+  test('a hard end trim is turned down before its player is stopped', async () => {
+    const rig = await play([tone('A', 60, { trimEndMs: 10_000, fadeAtEnd: false })], {}, 10_130);
+    expect(rig.device.history[0]).toMatchObject({ volume: 0, isRunning: true });
+    await rig.wait(100);
+    expect(rig.status()).toBe('cued Signing');
+  });
+
+  test('the next moment is cued as the sound ends, not the file', async () => {
+    const rig = await play([tone('A', 16, sound(0, 5, { lastSoundMs: 6000 }))], {}, 6000);
+    expect(rig.levels()).toEqual({ A: 1 });
+    await rig.wait(300);
+    expect(rig.status()).toBe('cued Signing');
+  });
 
   test('one start that was held up for seconds does not bring the next join forward', async () => {
     const rig = await liveRig([moment('Entrance', [tone('A', 10), tone('B', 10)])], { os });

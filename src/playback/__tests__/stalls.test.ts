@@ -54,6 +54,14 @@ describe.each(PLATFORMS)('a stall on %s', (os) => {
     expect(Math.abs(rig.told.place.offsetMs - 28_000)).toBeLessThan(120);
   });
 
+  test('in which a good file is refused once costs nothing', async () => {
+    const rig = await playing(1000);
+    rig.device.refusedOnce.add('B');
+    await rig.wait(40_080);
+    expect([rig.device.refusedOnce.size, rig.positionOf('B')]).toEqual([0, expect.closeTo(1, 1)]);
+    expect(rig.told).toMatchObject(untroubled);
+  });
+
   test('under a Fade Out leaves the fade its length', async () => {
     const rig = await playing(5000);
     rig.player.fadeOut(8000);

@@ -1,5 +1,6 @@
 import type { AudioMetadata } from 'expo-audio';
-import type { Player, PlayerStatus } from '../audioHost';
+import type { PlayerStatus } from '../audioHost';
+import type { DeckPlayer } from '../players';
 import type { Lease } from './elementPool';
 
 const STATUS_EVENTS = ['canplay', 'play', 'pause', 'waiting', 'timeupdate', 'ended', 'error'] as const;
@@ -7,7 +8,7 @@ const STATUS_EVENTS = ['canplay', 'play', 'pause', 'waiting', 'timeupdate', 'end
 const lockScreen: MediaSession | undefined = navigator.mediaSession;
 
 /** expo-audio's player, on a borrowed media element. The library's own makes a new element for every track. */
-export class ElementPlayer implements Player {
+export class ElementPlayer implements DeckPlayer {
   private isLoaded = false;
   private level = 1;
   private readonly element: HTMLAudioElement;
@@ -22,7 +23,7 @@ export class ElementPlayer implements Player {
     const { signal } = this.life;
     this.element.addEventListener('canplay', () => (this.isLoaded = true), { signal });
     for (const event of STATUS_EVENTS) this.element.addEventListener(event, this.report, { signal });
-    lease.setLevel(this.level);
+    lease.channel.setLevel(this.level);
     this.element.src = uri;
     // An iPhone fetches nothing until asked.
     this.element.load();
@@ -34,7 +35,7 @@ export class ElementPlayer implements Player {
 
   set volume(level: number) {
     this.level = level;
-    this.lease.setLevel(level);
+    this.lease.channel.setLevel(level);
   }
 
   get loop(): boolean {
@@ -73,8 +74,15 @@ export class ElementPlayer implements Player {
     return { remove: () => this.listeners.delete(listener) };
   }
 
+  duck(outgoing: ElementPlayer): boolean {
+    const [gate, other] = [this.lease.channel.gate, outgoing.lease.channel.gate];
+    if (other) gate?.duck(other);
+    return gate !== undefined;
+  }
+
   play(): void {
     this.lease.wake();
+    this.lease.channel.gate?.expectSound();
     // A refusal leaves the element paused, which the adapter takes for an interruption.
     this.element.play().catch(this.report);
   }

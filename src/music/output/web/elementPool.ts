@@ -1,11 +1,11 @@
-import type { Fader, Mixer } from './mixer';
+import type { Channel, Mixer } from './mixer';
 
 /** Three decks of a moment, as many of one that is ramping down, the anchor and one to spare. */
 const POOL_SIZE = 8;
 
 export interface Lease {
   element: HTMLAudioElement;
-  setLevel: Fader;
+  channel: Channel;
   /** Comes before every `play()`. */
   wake(): void;
   giveBack(): void;
@@ -13,7 +13,6 @@ export interface Lease {
 
 interface Slot {
   element: HTMLAudioElement;
-  fader?: Fader;
   isLent: boolean;
   isUnlocked: boolean;
 }
@@ -48,14 +47,15 @@ export class ElementPool {
     const slot = this.slots.find(({ isLent }) => !isLent) ?? this.addSlot();
     const { element } = slot;
     slot.isLent = true;
-    slot.fader ??= mixer.attach(element);
+    const channel = mixer.connect(element);
     mixer.wake();
     return {
       element,
-      setLevel: slot.fader,
+      channel,
       wake: mixer.wake,
       giveBack: () => {
         element.pause();
+        channel.disconnect();
         element.loop = false;
         element.removeAttribute('src');
         element.load();

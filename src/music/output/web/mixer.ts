@@ -1,22 +1,27 @@
+import { StartGate } from './startGate';
+
 /** Long enough to join up levels that arrive one output buffer apart. */
 const SMOOTHING_SEC = 0.01;
 /** After 30 s of pure silence Chromium closes its output, and the next Play would wait for it to reopen. */
 const NOT_QUITE_SILENCE = 1e-10;
 
-/** Sets how loud one media element is. */
-export type Fader = (level: number) => void;
+/** One media element's way to the speaker, for as long as it plays one file. */
+export interface Channel {
+  setLevel(level: number): void;
+  gate?: StartGate;
+  disconnect(): void;
+}
 
 /** Where the media elements' sound goes. */
 export interface Mixer {
-  /** An element is attached once, for good. */
-  attach(element: HTMLAudioElement): Fader;
+  connect(element: HTMLAudioElement): Channel;
   wake(): void;
   sleep(): void;
 }
 
 /** Each element plays straight to the speaker, at its own `volume`. */
 export const directMixer: Mixer = {
-  attach: (element) => (level) => (element.volume = level),
+  connect: (element) => ({ setLevel: (level) => (element.volume = level), disconnect() {} }),
   wake() {},
   sleep() {},
 };
@@ -31,15 +36,28 @@ export function createGainMixer(): Mixer {
   const keepAwake = new ConstantSourceNode(context, { offset: NOT_QUITE_SILENCE });
   keepAwake.connect(context.destination);
   keepAwake.start();
+  // An element can be given a source node only once.
+  const sources = new Map<HTMLAudioElement, AudioNode>();
+  // A call can stop the graph and leave the elements running on unheard.
+  context.addEventListener('statechange', () => {
+    if (context.state === 'interrupted') for (const element of sources.keys()) element.pause();
+  });
   return {
-    attach(element) {
-      const node = new GainNode(context);
-      context.createMediaElementSource(element).connect(node).connect(context.destination);
-      // A call can stop the graph and leave the element running on unheard.
-      context.addEventListener('statechange', () => context.state === 'interrupted' && element.pause());
-      return (level) => {
-        if (element.paused) node.gain.cancelScheduledValues(0).setValueAtTime(level, 0);
-        else node.gain.setTargetAtTime(level, context.currentTime, SMOOTHING_SEC);
+    connect(element) {
+      const source = sources.get(element) ?? context.createMediaElementSource(element);
+      sources.set(element, source);
+      const [gate, node] = [new StartGate(source), new GainNode(context)];
+      source.connect(node).connect(gate.node).connect(context.destination);
+      return {
+        gate,
+        setLevel(level) {
+          if (element.paused) node.gain.cancelScheduledValues(0).setValueAtTime(level, 0);
+          else node.gain.setTargetAtTime(level, context.currentTime, SMOOTHING_SEC);
+        },
+        disconnect() {
+          source.disconnect();
+          gate.dispose();
+        },
       };
     },
     // A refusal shows as a player that does not move, which the engine deals with.
