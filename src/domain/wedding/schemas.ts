@@ -150,6 +150,8 @@ export const audioStateSchema = z.object({
   offlineState: z.enum(['ready', 'needsDownload', 'missing', 'unauthorised']),
   /** Null until the audio is measured. */
   sound: soundSchema.nullable().default(null),
+  /** Set where another file plays in its place: that file's name, or empty if that is not known. */
+  copyName: z.string().optional(),
 });
 
 export const entitlementSchema = z.object({

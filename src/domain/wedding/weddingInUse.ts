@@ -1,4 +1,5 @@
 import type { Wedding } from './schemas';
+import { firstOfLine } from '../backups/backups';
 import { latestStamp } from '../merge/stamps';
 
 /**
@@ -19,10 +20,11 @@ export function weddingInUse(
     .sort((a, b) => (a.rank < b.rank ? 1 : -1))[0]?.wedding;
 }
 
-/** A read-only wedding on the editable one's day is another copy of it, and would repeat its reminders. */
+/** Leaves out the read-only copies of the editable wedding, which would repeat its reminders. */
 export function withoutSpareCopies(weddings: Wedding[], editableId: string | null): Wedding[] {
   const editable = weddings.find(({ id }) => id === editableId);
-  return editable
-    ? weddings.filter((wedding) => wedding === editable || wedding.date !== editable.date)
-    : weddings;
+  const isCopy = (wedding: Wedding): boolean =>
+    wedding.date === editable?.date &&
+    (firstOfLine(wedding) === firstOfLine(editable) || wedding.name === editable.name);
+  return weddings.filter((wedding) => wedding === editable || !isCopy(wedding));
 }

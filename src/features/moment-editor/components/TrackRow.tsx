@@ -5,6 +5,7 @@ import type { TrackRef } from '../../../domain/wedding/schemas';
 import { fadeExcessMs, trimmedMs } from '../../../domain/wedding/trims';
 import { momentEditorText } from '../../../i18n/momentEditor';
 import { isolated } from '../../../i18n/names';
+import { rulesText } from '../../../i18n/rules';
 import { AppText, Badge, Touchable } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
 import { describeGain } from '../../../shared/utils/describeRules';
@@ -25,6 +26,8 @@ function badgesFor({ track, fadeOutSec, reachable }: Props): ComponentProps<type
   const badges: ReturnType<typeof badgesFor> = [];
   if (track.offlineState !== 'ready')
     badges.push({ label: text.states[track.offlineState], tone: 'error', icon: 'alert-circle' });
+  if (track.copyName !== undefined)
+    badges.push({ label: rulesText.playsCopy(track.copyName), tone: 'info', icon: 'copy' });
   if (!reachable) badges.push({ label: text.unreachable, tone: 'warning', icon: 'warning' });
   if (fadeExcessMs(track, fadeOutSec) > 0)
     badges.push({ label: text.tooShort, tone: 'warning', icon: 'warning' });
