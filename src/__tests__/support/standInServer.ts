@@ -1,4 +1,3 @@
-import { gunzipSync } from 'node:zlib';
 import { revisionOf, rowAfterPut, updateSince } from '../../../server/services/revisions';
 import { API_ERROR_STATUS } from '../../domain/api/api';
 import { FORMAT_VERSION } from '../../domain/formats/storedFormat';
@@ -34,7 +33,7 @@ const freshState = () => ({
   /** Awaited after a request has had its effect and before its reply leaves. */
   beforeReply: async (_request) => undefined,
   catalogue: [...CATALOGUE],
-  /** `{ call: 'PUT /weddings/…', token, params, body }` for each request, in order. */
+  /** `{ call: 'PUT /weddings/…', token, params, encoding, body }` for each request, in order. */
   requests: [],
   /** By id, the rows that the real server would hold. */
   stored: new Map(),
@@ -148,11 +147,13 @@ function answer({ call, token, params, body }) {
 }
 
 async function adapter(config) {
-  const json = config.headers['Content-Encoding'] ? gunzipSync(Buffer.from(config.data)) : config.data;
+  // React Native does the gzip (NetworkingModule.kt, RCTNetworking.mm), so the server reads what the app handed over.
+  const json = config.data && String(Buffer.from(config.data));
   const request = {
     call: `${config.method.toUpperCase()} ${config.url}`,
     token: config.headers.Authorization?.replace('Bearer ', ''),
     params: config.params,
+    encoding: config.headers['Content-Encoding'],
     body: json && JSON.parse(json),
   };
   standIn.requests.push(request);

@@ -6,3 +6,8 @@ export const serverAddress = (): string | undefined =>
 
 /** The first screen makes no call, so it does not wait for axios. */
 export const loadAxios = async (): Promise<AxiosStatic> => (await import('axios')).default;
+
+export async function gzipBody(json: string): Promise<string | Uint8Array> {
+  const { gzipSync, strToU8 } = await import('fflate');
+  return gzipSync(strToU8(json));
+}

@@ -16,22 +16,18 @@ import type {
   WeddingUpdate,
 } from '../../../domain/api/api';
 import type { WeddingRecord } from '../../../domain/wedding/schemas';
+import { gzipBody } from './connection';
 import { forgetInstall, openInstall, sendAsInstall as call } from './install';
 
 export { failureCodeOf, type ApiFailureCode } from './failure';
 
-const COMPRESS_OVER = 32 * 1024;
-
 /** Uncompressed, a large wedding's first upload would outlast the timeout on a slow line. */
-async function bodyOf(wedding: WeddingRecord): Promise<AxiosRequestConfig> {
-  const json = JSON.stringify(wedding);
-  if (json.length <= COMPRESS_OVER) return { data: wedding };
-  const { gzipSync, strToU8 } = await import('fflate');
-  return {
-    data: gzipSync(strToU8(json)),
-    headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
-  };
-}
+const bodyOf = async (wedding: WeddingRecord): Promise<AxiosRequestConfig> => ({
+  data: await gzipBody(JSON.stringify(wedding)),
+  headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
+  // By default axios parses a JSON string again, to check it.
+  transformRequest: [],
+});
 
 /** The backend's calls. Each resolves to a validated reply within 15 s a request, or rejects. */
 export const api = {
