@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withCrashReports } from './firebase.config';
+import { firebaseLinking, withCrashReports } from './firebase.config';
 
 const APP_ID = 'app.weddingmusicplaylist';
 const PAGE_COLOR = '#0d1117';
@@ -50,7 +50,10 @@ const config: ExpoConfig = {
     // Before Firebase's plugins, which need a line of the app delegate that scene support removes.
     [
       'expo-build-properties',
-      { ios: { enableSceneSupport: true }, android: { usesCleartextTraffic: clearTextHost !== undefined } },
+      {
+        ios: { enableSceneSupport: true, ...firebaseLinking },
+        android: { usesCleartextTraffic: clearTextHost !== undefined },
+      },
     ],
     './plugins/withStorageRoom',
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: PAGE_COLOR }],

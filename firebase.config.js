@@ -19,12 +19,13 @@ function withCrashReports(config) {
       ...(config.plugins ?? []),
       ['@react-native-firebase/app', { ios: { disableSPM: true } }],
       '@react-native-firebase/crashlytics',
-      [
-        'expo-build-properties',
-        { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
-      ],
     ],
   };
 }
 
-module.exports = { hasCrashReports, withCrashReports };
+/** For the one `expo-build-properties` entry, since a second entry would erase the first one's settings. */
+const firebaseLinking = hasCrashReports
+  ? { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] }
+  : {};
+
+module.exports = { firebaseLinking, hasCrashReports, withCrashReports };

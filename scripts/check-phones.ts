@@ -76,7 +76,8 @@ function checkNativeProjects(): boolean {
         ),
       'iOS starts Firebase, linked statically':
         full.appDelegate.includes('FirebaseApp.configure()') &&
-        full.podSettings.includes('"ios.useFrameworks": "static"'),
+        full.podSettings.includes('"ios.useFrameworks": "static"') &&
+        /forceStaticLinking.*RNFBApp.*RNFBCrashlytics/.test(full.podSettings),
       'Android starts Crashlytics': full.gradle.includes('com.google.firebase.crashlytics'),
     }),
   ].every(Boolean);
