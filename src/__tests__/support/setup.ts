@@ -30,6 +30,13 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
   Reflect.set(globalThis, 'Buffer', nodeBuffer);
   return library;
 });
+// As FileSystemLegacyModule.kt, which copies a `content:` address by stream.
+jest.mock('expo-file-system/legacy', () => ({
+  copyAsync: jest.fn(async ({ from, to }) => {
+    const { File } = require('expo-file-system');
+    new File(to).write(await new File(from).bytes());
+  }),
+}));
 jest.mock('react-native-audio-api', () => jest.requireActual('./nativeDecoder'));
 jest.mock('../../shared/services/files/fileStore', () => ({
   files: require('../../shared/services/files/localFileStore').localFiles,

@@ -1,6 +1,7 @@
 // The phone's own file store, over the in-memory native module that expo-file-system ships for tests.
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import { files } from '../../../shared/services/files';
@@ -50,7 +51,7 @@ test('Android’s picker copies nothing on the main thread, and what it provides
 test('a provided file that does not fit is refused for the storage, and can be tried again', async () => {
   const file = { name: 'Air.wav', uri: PROVIDED };
   new File(PROVIDED).write(wav());
-  jest.spyOn(File.prototype, 'copy').mockRejectedValueOnce(new Error('write failed: ENOSPC'));
+  copyAsync.mockRejectedValueOnce(new Error('write failed: ENOSPC'));
   await expect(importAudioFile(file)).rejects.toMatchObject({ reason: 'storageFull' });
   expect((await importAudioFile(file)).durationMs).toBe(2000);
   await files.discardOutside(file);

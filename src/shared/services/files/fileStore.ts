@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 
 import { missingFileError } from './errors';
 import { checkedPath } from './paths';
@@ -39,7 +40,8 @@ async function fetchOutside(outside: OutsideFile): Promise<File> {
   async function copy(): Promise<File> {
     const draft = newDraft();
     try {
-      await file.copy(draft);
+      // `File.copy` trusts the source's size, which is 0 for a pipe. This reads the stream to its end.
+      await copyAsync({ from: file.uri, to: draft.uri });
       return draft;
     } catch (error) {
       fetched.delete(file.uri);
