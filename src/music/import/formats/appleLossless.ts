@@ -1,8 +1,11 @@
 import type { ByteSource } from '../../../shared/services/files';
 import { Refusal } from '../refusal';
+import { decodeWithSystem, SYSTEM_DECODES_LOSSLESS } from '../systemDecoder';
 import { readSpans, viewOf } from './bytes';
 import { addUp, BitReader, predict, readResiduals, signed, type ResidualCoding } from './losslessCoding';
-import type { Samples, Span } from './types';
+import { mp4Slice } from './mp4Slice';
+import type { Mp4Track } from './mp4Track';
+import type { Samples } from './types';
 
 const SETTINGS_BYTES = 24;
 const LONGEST_PACKET = 65536;
@@ -105,15 +108,21 @@ function toWavOrder(channels: Int32Array[]): Int32Array[] {
   return [left!, right!, centre!, ...bass, ...rest];
 }
 
+/** A phone's system decodes each batch of packets. Browsers cannot, so there it is done here. */
 export async function* decodeLosslessPackets(
   source: ByteSource,
-  packets: Span[],
+  { packets, description }: Mp4Track,
   settings: LosslessSettings,
 ): AsyncIterable<Samples> {
   for (let first = 0; first < packets.length; first += PACKETS_A_READ) {
     const batch = packets.slice(first, first + PACKETS_A_READ);
     const bytes = await readSpans(source, batch);
-    let offset = 0;
-    for (const { size } of batch) yield decodePacket(bytes.subarray(offset, (offset += size)), settings);
+    const sizes = batch.map(({ size }) => size);
+    if (SYSTEM_DECODES_LOSSLESS) {
+      yield await decodeWithSystem(mp4Slice(bytes, sizes, { ...settings, description }), settings.sampleRate);
+    } else {
+      let offset = 0;
+      for (const size of sizes) yield decodePacket(bytes.subarray(offset, (offset += size)), settings);
+    }
   }
 }

@@ -1,6 +1,6 @@
 import type { ByteSource } from '../../../shared/services/files';
 import { Refusal } from '../refusal';
-import { decodeWithSystem, SYSTEM_DECODES_LOSSLESS } from '../systemDecoder';
+import { decodeWithSystem } from '../systemDecoder';
 import { aacPlayingRate, decodeAacPackets } from './aac';
 import { decodeLosslessPackets, readLosslessSettings } from './appleLossless';
 import { markerAt, viewOf } from './bytes';
@@ -16,29 +16,16 @@ const CODEC_NAMES: Record<string, string | undefined> = {
   'ac-3': 'Dolby Digital',
   'ec-3': 'Dolby Digital Plus',
 };
-/** About six minutes of stereo. Up to here the system decodes the whole file in one call. */
+/** About six minutes of stereo. Up to here the system decodes a whole AAC file in one call. */
 const MOST_SAMPLES_AT_ONCE = 32_000_000;
 const MOST_BYTES_AT_ONCE = 64 * 1024 ** 2;
 
 type Layout = Pick<AudioStream, 'sampleRate' | 'channelCount' | 'plays'>;
 
-function toStream(
-  source: ByteSource,
-  track: Mp4Track,
-  layout: Layout,
-  codec: { systemDecodes: boolean; decodePackets: () => AsyncIterable<Samples> },
-): AudioStream {
-  const { sampleRate, channelCount } = layout;
-  const length = Math.round(track.durationSec * sampleRate);
-  const isShort = length * channelCount <= MOST_SAMPLES_AT_ONCE && source.size <= MOST_BYTES_AT_ONCE;
-  async function* decodeWhole(): AsyncIterable<Samples> {
-    yield await decodeWithSystem(await source.read(0, source.size), sampleRate);
-  }
-  const decode = (): AsyncIterable<Samples> =>
-    codec.systemDecodes && track.isBrandedMp4 && isShort
-      ? keepRange(decodeWhole(), 0, length)
-      : keepRange(codec.decodePackets(), Math.round(track.skipSec * sampleRate), length);
-  return { ...layout, extension: 'm4a', length, decode };
+function toStream(track: Mp4Track, layout: Layout, decodePackets: () => AsyncIterable<Samples>): AudioStream {
+  const length = Math.round(track.durationSec * layout.sampleRate);
+  const skip = Math.round(track.skipSec * layout.sampleRate);
+  return { ...layout, extension: 'm4a', length, decode: () => keepRange(decodePackets(), skip, length) };
 }
 
 function openLossless(source: ByteSource, track: Mp4Track): AudioStream {
@@ -46,14 +33,8 @@ function openLossless(source: ByteSource, track: Mp4Track): AudioStream {
   const settingsStart = markerAt(track.description, 0, 512).lastIndexOf('alac') + 8;
   const settings = readLosslessSettings(track.description.subarray(settingsStart));
   const { sampleRate, channelCount } = settings;
-  return toStream(
-    source,
-    track,
-    { sampleRate, channelCount, plays: 'never' },
-    {
-      systemDecodes: SYSTEM_DECODES_LOSSLESS,
-      decodePackets: () => decodeLosslessPackets(source, track.packets, settings),
-    },
+  return toStream(track, { sampleRate, channelCount, plays: 'never' }, () =>
+    decodeLosslessPackets(source, track, settings),
   );
 }
 
@@ -72,8 +53,13 @@ export async function openM4a(source: ByteSource): Promise<AudioStream> {
     channelCount: stated.getUint16(24),
     plays: track.isPlain ? 'exactly' : 'roughly',
   };
-  return toStream(source, track, layout, {
-    systemDecodes: true,
-    decodePackets: () => decodeAacPackets(source, track.packets, settings, sampleRate),
-  });
+  const stream = toStream(track, layout, () => decodeAacPackets(source, track.packets, settings, sampleRate));
+  async function* decodeWhole(): AsyncIterable<Samples> {
+    yield await decodeWithSystem(await source.read(0, source.size), sampleRate);
+  }
+  const isShort =
+    stream.length * layout.channelCount <= MOST_SAMPLES_AT_ONCE && source.size <= MOST_BYTES_AT_ONCE;
+  return track.isBrandedMp4 && isShort
+    ? { ...stream, decode: () => keepRange(decodeWhole(), 0, stream.length) }
+    : stream;
 }
