@@ -1,5 +1,6 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { Zip, type ZipInputFile } from 'fflate';
 import { files } from '../files';
+import { crc32 } from './crc32';
 
 const PIECE_BYTES = 1024 ** 2;
 /** Info-ZIP takes the names in a zip from DOS, the default, for a DOS code page, even when they are marked UTF-8. */
@@ -7,6 +8,17 @@ const UNIX_FILE = { os: 3, attrs: 0o100644 << 16 };
 
 /** Text, or a file in app storage. */
 export type ZipMember = { name: string; text: string } | { name: string; path: string };
+
+/** As fflate's `ZipPassThrough`, with a faster checksum. Gives the function that takes the entry's pieces. */
+function addEntry(zip: Zip, filename: string): (piece: Uint8Array, isLast?: boolean) => void {
+  const entry: ZipInputFile = { filename, size: 0, crc: 0, compression: 0, ...UNIX_FILE };
+  zip.add(entry);
+  return (piece, isLast = false) => {
+    entry.size += piece.length;
+    entry.crc = crc32(piece, entry.crc);
+    entry.ondata?.(null, piece as Uint8Array<ArrayBuffer>, isLast);
+  };
+}
 
 /**
  * A zip in pieces, with nothing compressed, since music hardly shrinks. Where a stored file is a Blob, its pieces
@@ -22,20 +34,19 @@ export async function* writeZip(
     written.push(bytes);
   });
   for (const member of members) {
-    const entry = Object.assign(new ZipPassThrough(member.name), UNIX_FILE);
-    zip.add(entry);
+    const push = addEntry(zip, member.name);
     if ('path' in member) {
       const file = await files.lend(member.path);
       const source = await files.openOutsideBytes(file);
       for (let start = 0; start < source.size; start += PIECE_BYTES) {
         const piece = await source.read(start, PIECE_BYTES);
         const slice = file.blob?.slice(start, start + piece.length);
-        entry.push(piece);
+        push(piece);
         yield* written.splice(0).map((bytes) => (bytes === piece && slice ? slice : bytes));
         await onPiece(piece.length);
       }
     }
-    entry.push(new TextEncoder().encode('text' in member ? member.text : ''), true);
+    push(new TextEncoder().encode('text' in member ? member.text : ''), true);
   }
   zip.end();
   yield* written;
