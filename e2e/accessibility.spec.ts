@@ -118,7 +118,7 @@ async function runAsAnOperator(page: Page) {
   await button(page, 'Play Entrance').click();
   await shown(page, '0:01').waitFor();
   await check('playing');
-  for (const name of ['Fade Out', 'Next Moment', 'Previous Moment', 'Restart', 'Exit'])
+  for (const name of ['Fade Out', 'Next Moment', /^Back to/, 'Restart', 'Exit'])
     await checkDialog(page, name, `operator asks ${name}`, live);
   await button(page, 'Pause').click();
   await button(page, 'Resume').click({ trial: true });

@@ -23,7 +23,7 @@ test('Live Mode has no skip control, and Exit and the browser’s Back both ask 
     /Pause/,
     /Fade Out/,
     /Next Moment/,
-    /Previous Moment/,
+    /Back to/,
     /Lower music/,
     /Restart/,
   ]);

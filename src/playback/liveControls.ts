@@ -1,7 +1,7 @@
 export type Phase = 'cued' | 'playing' | 'paused' | 'interrupted' | 'fading' | 'finished' | 'leaving';
 
 export type ConfirmedControl = 'fadeOut' | 'next' | 'previous' | 'restart' | 'choose' | 'exit';
-type RehearsalControl = 'again' | 'nextTrack' | 'hearStart' | 'hearEnding' | 'seek';
+export type RehearsalControl = 'again' | 'nextTrack' | 'hearStart' | 'hearEnding' | 'seek';
 export type Control =
   | ConfirmedControl
   | RehearsalControl
@@ -15,7 +15,7 @@ export type Control =
 const WHILE_SILENT: Control[] = ['previous', 'runningOrder', 'choose', 'exit'];
 const PART_WAY: Control[] = [...WHILE_SILENT, 'playPause', 'next', 'restart', 'lower', 'keepPlaying'];
 
-/** The controls of each phase. One that is left out is dimmed and does nothing. */
+/** The controls of each phase. One that is left out is dimmed. */
 export const CONTROLS: Record<Phase, Control[]> = {
   cued: [...WHILE_SILENT, 'playPause', 'next'],
   playing: [...PART_WAY, 'fadeOut'],
@@ -29,4 +29,12 @@ export const CONTROLS: Record<Phase, Control[]> = {
 /** What a rehearsal adds, in every phase until it leaves. */
 export const REHEARSAL_CONTROLS: Control[] = ['again', 'nextTrack', 'hearStart', 'hearEnding', 'seek'];
 
-export const DOUBLE_TAP_MS = 400;
+const ALWAYS_ASKING: Control[] = ['next', 'previous', 'restart', 'choose', 'exit'];
+
+export interface Mode {
+  isRehearsal: boolean;
+  askBeforeFading: boolean;
+}
+
+export const asksFirst = (control: Control, mode: Mode): control is ConfirmedControl =>
+  !mode.isRehearsal && (ALWAYS_ASKING.includes(control) || (control === 'fadeOut' && mode.askBeforeFading));

@@ -1,12 +1,12 @@
 import type { Moment, Wedding } from '../domain/wedding/schemas';
-import { beforeEnding, placeAt } from './excerpts';
 import type { Latency } from './latency';
-import type { ConfirmedControl, Control, Phase } from './liveControls';
-import { movedOn, NO_HISTORY, withPlace, withPlayed } from './liveHistory';
-import type { Bookmark, History } from './liveHistory';
-import { isListening } from './liveRests';
+import { asksFirst, type Control, type Mode, type Phase, type RehearsalControl } from './liveControls';
+import { afterBack, afterChoice, afterNext, currentIndex, freshStart, nextIndex } from './liveHistory';
+import { playedIndexes, restarted, startingFrom, withoutPlace, type History } from './liveHistory';
+import { placeFor } from './liveRehearsal';
+import { REST_MS } from './liveRests';
 import { LiveSound } from './liveSound';
-import { emptyBefore, FRESH_MOMENT, isAvailable, nextWithMusic, previousWithMusic } from './liveState';
+import { boldControl, emptyBefore, FRESH_MOMENT, isAvailable, practisedTrackId } from './liveState';
 import type { LiveState } from './liveState';
 import { LiveView } from './liveView';
 import type { Ending } from './momentPlayer';
@@ -15,29 +15,25 @@ import { repeating } from './plan';
 import type { Place } from './route';
 
 const RAMP_MS = { jump: 120, pause: 300, stop: 1000 };
-const ASKING: Control[] = ['next', 'previous', 'restart', 'choose', 'exit'];
 
-export interface LiveOptions {
+export interface LiveOptions extends Mode {
   wedding: Wedding;
-  isRehearsal: boolean;
-  askBeforeFading: boolean;
-  from: Bookmark;
+  from: History;
   output: AudioOutput;
   latency: Latency;
-  onChange(state: LiveState, bookmark: Bookmark): void;
+  /** `bookmark` is where to reopen. In it a fade that is under way counts as done. */
+  onChange(state: LiveState, bookmark: History): void;
   onFailure(error: unknown): void;
   onLeft(): void;
 }
 
 export interface Press {
-  /** The state's `step` when the finger came down. */
-  beganAtStep?: number;
+  /** The state on screen when the finger came down. */
+  beganIn?: LiveState;
   /** For a control of the running order. */
   momentIndex?: number;
   /** For the seek bar. */
   momentMs?: number;
-  /** It is aimed at nothing on the screen, so no rest holds it back. */
-  isSystemBack?: boolean;
 }
 
 /** Runs one wedding in Live Mode or a rehearsal: turns presses into sound, and sound into the state on screen. */
@@ -45,18 +41,17 @@ export class LiveSession {
   private readonly moments: Moment[];
   private readonly view: LiveView;
   private readonly sound: LiveSound;
-  /** The present moment's own place is in it from when it is paused, faded or left. */
   private history: History;
-  private leftAt: Bookmark | null = null;
+  /** What the history becomes when the fade under way is over. */
+  private afterFade: History | null = null;
+  private clickedAt = -Infinity;
 
   constructor(private readonly options: LiveOptions) {
-    const { wedding, from, output, latency } = options;
-    const { momentIndex, isLowered, isRepeating, ...history } = from;
-    this.moments = wedding.moments;
-    this.history = history;
-    this.view = new LiveView(options, (state) => options.onChange(state, this.leftAt ?? this.bookmark()));
-    this.sound = new LiveSound(output, latency, {
-      onProgress: () => this.view.showReading(this.sound.read()),
+    this.moments = options.wedding.moments;
+    this.history = options.from;
+    this.view = new LiveView(options, (state) => options.onChange(state, this.afterFade ?? this.history));
+    this.sound = new LiveSound(options.output, options.latency, {
+      onProgress: () => this.view.isNews(this.sound.read()) && this.show({}),
       onInterrupted: () => this.interrupt(),
       onRemotePlay: () => this.state.phase === 'interrupted' && this.play(),
       onEnd: (ending) => this.ended(ending),
@@ -65,25 +60,43 @@ export class LiveSession {
         this.view.show({ failedTitles: [...new Set([...this.state.failedTitles, title])] });
       },
     });
-    this.cue(momentIndex, history.places[momentIndex] ? { isLowered, isRepeating } : {});
+    this.cue(options.from);
   }
 
   get state(): LiveState {
     return this.view.state;
   }
 
-  /** False if the press was ignored. */
+  /** False if the press was ignored. The state then says why. */
   press(control: Control, press: Press = {}): boolean {
-    const { state } = this;
-    const { beganAtStep = state.step, momentIndex = state.momentIndex, momentMs = 0 } = press;
-    const isCovered = state.dialog && !(state.dialog === 'runningOrder' && 'momentIndex' in press);
-    const listens = press.isSystemBack || isListening(control, this.view.rests.read());
-    if (isCovered || beganAtStep !== state.step || !listens) return false;
-    if (!isAvailable(control, state, this.moments, momentIndex)) return false;
-    this.view.rests.settle();
-    if (this.asks(control)) this.view.show({ dialog: control, chosen: momentIndex });
+    const { state, view } = this;
+    const { beganIn, momentIndex = state.practised, momentMs = 0 } = press;
+    if (state.dialog && !(state.dialog === 'runningOrder' && 'momentIndex' in press)) return false;
+    if (!isAvailable(control, state, this.moments, momentIndex)) return view.ignore(control);
+    const beganTooSoon = beganIn && (beganIn.step !== state.step || beganIn.resting.includes(control));
+    if (beganTooSoon || view.rests.read().includes(control)) return view.ignore('tooSoon');
+    if (asksFirst(control, this.options)) this.show({ dialog: control, chosen: momentIndex });
     else this.perform(control, momentIndex, momentMs);
     return true;
+  }
+
+  /** A press on one of the dialog's buttons. */
+  answer(button: 'confirm' | 'cancel'): boolean {
+    if (this.view.rests.read().includes('dialog')) return this.view.ignore('tooSoon');
+    this[button]();
+    return true;
+  }
+
+  /** A clicker's one key stands for every bold button, so it rests after itself and with the first button. */
+  click(): boolean {
+    const { state, view, clickedAt } = this;
+    this.clickedAt = this.options.output.now();
+    if (state.dialog && state.dialog !== 'fadeOut') return view.ignore('clicker');
+    const control = boldControl(state);
+    if (!control) return view.ignore('playPause');
+    const isResting = this.clickedAt - clickedAt < REST_MS || view.rests.read().includes('playPause');
+    if (isResting) return view.ignore('tooSoon');
+    return state.dialog ? this.answer('confirm') : this.press(control);
   }
 
   confirm(): void {
@@ -97,8 +110,8 @@ export class LiveSession {
 
   /** Ramps down and leaves, as a confirmed Exit does. */
   leave(): void {
-    if (this.leftAt) return;
-    this.leftAt = this.bookmark();
+    if (this.state.phase === 'leaving') return;
+    this.record();
     this.sound.stop(RAMP_MS.stop);
     this.view.show({ phase: 'leaving', fadeMs: null, countdown: null, isEndingSoon: false });
     this.sound.whenSilent(() => {
@@ -113,79 +126,72 @@ export class LiveSession {
     this.options.output.close();
   }
 
-  /** A fade that is under way counts as done. */
-  private bookmark(): Bookmark {
-    const { phase, momentIndex, upNext, isLowered, isRepeating } = this.state;
-    if (phase === 'fading') {
-      const history = movedOn(this.history, momentIndex, this.history.places[momentIndex] ?? null);
-      return { ...history, momentIndex: upNext, isLowered: false, isRepeating: false };
-    }
-    return { ...withPlace(this.history, momentIndex, this.place()), momentIndex, isLowered, isRepeating };
-  }
-
-  private asks(control: Control): control is ConfirmedControl {
-    const { isRehearsal, askBeforeFading } = this.options;
-    return !isRehearsal && (ASKING.includes(control) || (control === 'fadeOut' && askBeforeFading));
-  }
-
   private perform(control: Control, index: number, momentMs: number): void {
-    const { phase, momentIndex, upNext, isLowered, stopwatch } = this.state;
-    const { player } = this.sound;
-    const moment = this.moments[index];
+    const { phase, isLowered, momentIndex } = this.state;
+    const { moments, sound } = this;
     switch (control) {
       case 'playPause':
         return phase === 'playing' ? this.pause('paused') : this.play();
       case 'fadeOut':
       case 'next':
-      case 'choose': {
-        const target = control === 'choose' ? index : upNext;
-        return phase === 'playing' ? this.fade(target) : this.goTo(target);
-      }
+        return this.moveOn(afterNext(this.record(), moments), momentIndex);
+      case 'choose':
+        return this.moveOn(afterChoice(this.record(), moments, index), index);
       case 'previous':
-        return this.goTo(previousWithMusic(this.moments, momentIndex));
+        return this.cue(afterBack(this.record(), moments));
       case 'restart':
-        this.history = moment ? withPlace(this.history, index, null) : NO_HISTORY;
-        return this.cue(moment ? index : 0);
+        return this.cue(phase === 'finished' ? freshStart(moments) : restarted(this.history));
       case 'bringBack':
-        player?.bringBack();
-        return this.show({ phase: 'playing', upNext: nextWithMusic(this.moments, momentIndex + 1) });
+        this.afterFade = null;
+        sound.player?.bringBack();
+        return this.show({
+          phase: 'playing',
+          upNext: nextIndex(this.history, moments),
+          practised: momentIndex,
+        });
       case 'silenceNow':
-        player?.silenceNow();
+        sound.player?.silenceNow();
         return this.show({});
       case 'lower':
-        player?.setLowered(!isLowered);
+        sound.player?.setLowered(!isLowered);
         return this.show({ isLowered: !isLowered });
       case 'keepPlaying':
-        player?.keepPlaying();
+        sound.player?.keepPlaying();
         return this.show({ isRepeating: true });
       case 'runningOrder':
-        return this.view.show({ dialog: 'runningOrder' });
+        return this.show({ dialog: 'runningOrder' });
       case 'exit':
         return this.leave();
-      case 'again':
-      case 'hearStart':
-        return this.jump(control === 'again' ? (stopwatch?.momentIndex ?? index) : index, null);
-      case 'hearEnding':
-        return moment && this.jump(index, beforeEnding(moment));
-      case 'nextTrack':
-        return this.seek(player?.placeOfNext() ?? null);
-      case 'seek':
-        return moment && this.seek(placeAt(moment, momentMs));
+      default:
+        return this.rehearse(control, index, momentMs);
     }
   }
 
+  private rehearse(control: RehearsalControl, index: number, momentMs: number): void {
+    const { phase, momentIndex } = this.state;
+    const isSeek = control === 'seek' || control === 'nextTrack';
+    const plays = !isSeek || phase === 'playing' || phase === 'fading';
+    const carriesOn = isSeek && index === momentIndex && phase !== 'fading';
+    const place = placeFor(control, this.moments[index] as Moment, practisedTrackId(this.state), momentMs);
+    if (control === 'again' || control === 'hearStart') this.view.stopwatch.arm();
+    else if (!carriesOn) this.view.stopwatch.hold();
+    this.history = startingFrom(this.history, this.moments, index);
+    const fresh = carriesOn ? { isUnplayable: false } : FRESH_MOMENT;
+    this.load(place, RAMP_MS.jump, { ...fresh, phase: plays ? 'playing' : 'paused' });
+    if (plays) this.play();
+  }
+
   private play(): void {
-    const { momentIndex, isUnplayable } = this.state;
-    if (isUnplayable) this.cue(momentIndex);
-    const nowPlaying = { title: this.moments[momentIndex]?.name ?? '', artist: this.options.wedding.name };
-    this.view.showAfter({ phase: 'playing', countdown: null }, () => this.sound.play(nowPlaying));
+    const { momentIndex: practised, isUnplayable } = this.state;
+    if (isUnplayable) this.cue(this.history);
+    this.view.showAfter({ phase: 'playing', countdown: null, practised }, () => this.sound.play());
   }
 
   private pause(phase: Phase): void {
-    const place = this.place();
+    const place = this.sound.player?.place();
     if (!place) return this.ended('playedOut');
     if (phase === 'interrupted') this.sound.cut();
-    this.load(this.state.momentIndex, place, RAMP_MS.pause, { phase });
+    this.load(place, RAMP_MS.pause, { phase });
   }
 
   private interrupt(): void {
@@ -195,83 +201,61 @@ export class LiveSession {
     else this.sound.endRamp();
   }
 
-  private fade(upNext: number): void {
-    const fadedIndex = this.state.momentIndex;
-    const place = this.place();
-    // With no place left, the music has just played to its end.
-    this.history = withPlace(
-      place ? this.history : withPlayed(this.history, fadedIndex, true),
-      fadedIndex,
-      place,
-    );
-    this.view.showAfter({ phase: 'fading', upNext, fadedIndex }, () => this.sound.fadeOut());
+  /** With the moment's Fade Out, if it is playing. */
+  private moveOn(after: History, practised: number): void {
+    const { phase, momentIndex: fadedIndex } = this.state;
+    if (phase !== 'playing') return this.cue(after);
+    this.afterFade = after;
+    const upNext = currentIndex(after);
+    this.view.showAfter({ phase: 'fading', upNext, fadedIndex, practised }, () => this.sound.fadeOut());
   }
 
   private ended(ending: Ending): void {
-    const { phase, momentIndex, upNext, failedTitles } = this.state;
-    const { history } = this;
+    const { failedTitles, practised } = this.state;
+    if (ending === 'playedOut') this.record();
     this.sound.cut();
-    this.view.rests.afterEnding();
-    if (phase === 'fading') {
-      this.history = movedOn(history, momentIndex, history.places[momentIndex] ?? null);
-      return this.cue(upNext, { countdown: 0 });
-    }
-    const isUnplayable = ending === 'unplayable';
-    this.history = withPlace(withPlayed(history, momentIndex, !isUnplayable), momentIndex, null);
-    if (isUnplayable) this.show({ ...FRESH_MOMENT, phase: 'cued', failedTitles, isUnplayable });
-    else this.cue(upNext, { failedTitles });
+    if (this.afterFade) return this.cue(this.afterFade, { countdown: 0, practised });
+    if (ending !== 'unplayable')
+      return this.cue(afterNext(this.history, this.moments), { failedTitles, practised });
+    this.history = withoutPlace(this.history);
+    this.show({ ...FRESH_MOMENT, phase: 'cued', failedTitles, isUnplayable: true });
   }
 
-  /** Leaves the present moment waiting where it is. */
-  private goTo(index: number): void {
-    const { momentIndex } = this.state;
-    this.history = (index > momentIndex ? movedOn : withPlace)(this.history, momentIndex, this.place());
-    this.cue(index);
-  }
-
-  private seek(place: Place | null): void {
-    const { phase, momentIndex } = this.state;
-    const isSounding = phase === 'playing' || phase === 'fading';
-    this.load(momentIndex, place, RAMP_MS.jump, {
-      phase: isSounding ? 'playing' : 'paused',
-      isUnplayable: false,
-    });
-    if (isSounding) this.play();
-  }
-
-  private jump(index: number, place: Place | null): void {
-    this.history = withPlace(this.history, index, null);
-    this.view.stopwatch.arm();
-    this.load(index, place, RAMP_MS.jump, { ...FRESH_MOMENT, phase: 'playing' });
-    this.play();
-  }
-
-  /** The first moment with music from `from` on, at its start or where it was left. */
-  private cue(from: number, shown: Partial<LiveState> = {}): void {
-    const index = nextWithMusic(this.moments, from);
-    const place = this.history.places[index] ?? null;
+  /** Makes the history's present moment wait: at its start, or as it was left. */
+  private cue(history: History, shown: Partial<LiveState> = {}): void {
+    const index = currentIndex(history);
+    const { place = null, ...settings } = history.waiting[index] ?? {};
     const phase = index === this.moments.length ? 'finished' : place ? 'paused' : 'cued';
-    const passedOver = emptyBefore(this.moments, index);
+    const passedOver = emptyBefore(this.moments, index).flatMap(({ name, noMusic }) => (noMusic ? [] : name));
+    this.history = history;
     this.view.stopwatch.arm();
-    this.load(index, place, RAMP_MS.stop, { ...FRESH_MOMENT, phase, passedOver, ...shown });
+    this.load(place, RAMP_MS.stop, { ...FRESH_MOMENT, ...settings, phase, passedOver, ...shown });
   }
 
-  private load(momentIndex: number, place: Place | null, rampMs: number, shown: Partial<LiveState>): void {
+  private load(place: Place | null, rampMs: number, shown: Partial<LiveState>): void {
     const { isLowered, isRepeating } = { ...this.state, ...shown };
+    const momentIndex = currentIndex(this.history);
     const moment = this.moments[momentIndex];
+    this.afterFade = null;
     this.sound.stop(rampMs);
-    if (moment) this.sound.load(isRepeating ? repeating(moment) : moment, place, isLowered);
+    const nowPlaying = { title: moment?.name ?? '', artist: this.options.wedding.name };
+    if (moment) this.sound.load(isRepeating ? repeating(moment) : moment, place, isLowered, nowPlaying);
     // The day is over, and the phone need not be kept ready for hours.
     else this.sound.whenSilent(() => this.options.output.close());
-    this.show({ momentIndex, upNext: nextWithMusic(this.moments, momentIndex + 1), ...shown });
+    this.show({
+      momentIndex,
+      practised: momentIndex,
+      upNext: nextIndex(this.history, this.moments),
+      ...shown,
+    });
   }
 
-  private place(): Place | null {
-    return this.state.phase === 'cued' ? null : (this.sound.player?.place() ?? null);
+  private record(state = this.state): History {
+    return (this.history = this.sound.record(this.history, state));
   }
 
   private show(fields: Partial<LiveState>): void {
-    const { played, places } = this.history;
-    this.view.show({ ...this.sound.read(), played, waiting: Object.keys(places).map(Number), ...fields });
+    const history = this.record({ ...this.state, ...fields });
+    this.view.show({ ...this.sound.read(), history, played: playedIndexes(history), ...fields });
   }
 }

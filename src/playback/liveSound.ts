@@ -1,9 +1,12 @@
 import type { Latency } from './latency';
+import { playedOut, withPlace } from './liveHistory';
+import type { History } from './liveHistory';
 import { NOTHING_LOADED } from './liveState';
 import type { LiveState } from './liveState';
 import { MomentPlayer } from './momentPlayer';
 import type { MomentListener } from './momentPlayer';
 import type { AudioOutput, NowPlaying } from './output';
+import { planMoment } from './plan';
 import type { PlayableMoment } from './plan';
 import type { Place } from './route';
 
@@ -19,7 +22,8 @@ export class LiveSound {
   private outgoing: MomentPlayer | null = null;
   private afterSilence: (() => void) | null = null;
   private isPlaying = false;
-  private fadeOutMs = 0;
+  private nowPlaying: NowPlaying = { title: '', artist: '' };
+  private moment: PlayableMoment | null = null;
 
   constructor(
     private readonly output: AudioOutput,
@@ -27,15 +31,21 @@ export class LiveSound {
     private readonly listener: Listener,
   ) {}
 
+  private get fadeOutMs(): number {
+    return (this.moment?.fadeOutSec ?? 0) * 1000;
+  }
+
   /** Fresh decks, which the system cannot resume behind our back. */
-  load(moment: PlayableMoment, place: Place | null, isLowered: boolean): void {
-    this.fadeOutMs = moment.fadeOutSec * 1000;
+  load(moment: PlayableMoment, place: Place | null, isLowered: boolean, nowPlaying: NowPlaying): void {
+    this.output.open(nowPlaying);
+    this.nowPlaying = nowPlaying;
+    this.moment = moment;
     this.player = new MomentPlayer(moment, place, this.output, this.latency, this.listener);
     this.player.setLowered(isLowered);
   }
 
-  play(nowPlaying: NowPlaying): void {
-    const { player } = this;
+  play(): void {
+    const { player, nowPlaying } = this;
     this.whenSilent(() => {
       this.isPlaying = true;
       player?.play();
@@ -83,6 +93,16 @@ export class LiveSound {
     this.player?.fadeOut(this.fadeOutMs);
   }
 
+  /** The history, with where the loaded moment has got to. A fade leaves the place where it began. */
+  record(history: History, { phase, isLowered, isRepeating }: LiveState): History {
+    const { player, moment } = this;
+    if (!player || !moment || phase === 'cued' || phase === 'fading') return history;
+    const place = player.place();
+    return place
+      ? withPlace(history, { place, isLowered, isRepeating })
+      : playedOut(history, planMoment(moment).durationMs);
+  }
+
   read(): Partial<LiveState> {
     const { player } = this;
     const progress = player?.progress();
@@ -96,7 +116,6 @@ export class LiveSound {
     const elapsedSec = Math.floor(progress.elapsedMs / 1000);
     return {
       trackId: progress.track.id,
-      hasNextTrack: progress.next !== null,
       elapsedSec,
       // Derived from the elapsed seconds, so that both figures change on the same tick.
       leftSec: Math.max(0, Math.round(progress.lengthMs / 1000) - elapsedSec),

@@ -1,6 +1,9 @@
 import type { Moment } from '../domain/wedding/schemas';
 import { CONTROLS, REHEARSAL_CONTROLS } from './liveControls';
 import type { ConfirmedControl, Control, Phase } from './liveControls';
+import { backIndex, hasMusic, NO_HISTORY, previousWithMusic } from './liveHistory';
+import type { History } from './liveHistory';
+import { trackAfter } from './liveRehearsal';
 
 /** Everything Live Mode shows. Times are whole seconds, so it changes about once a second. */
 export interface LiveState {
@@ -15,13 +18,12 @@ export interface LiveState {
   dialog: ConfirmedControl | 'runningOrder' | null;
   /** The moment that the `choose` dialog asks about. */
   chosen: number;
-  /** Controls that visibly ignore presses for now. */
-  resting: Control[];
-  /** For an instant, every control but the first ignores presses. */
-  isSettling: boolean;
+  /** What visibly ignores presses for now. */
+  resting: (Control | 'dialog')[];
+  /** The press that was just ignored: a dimmed control, one that came too soon, or a clicker's in a dialog. */
+  ignored: Control | 'tooSoon' | 'clicker' | null;
 
   trackId: string | null;
-  hasNextTrack: boolean;
   elapsedSec: number;
   leftSec: number;
   isEndingSoon: boolean;
@@ -38,16 +40,17 @@ export interface LiveState {
   /** The moment that the countdown belongs to. */
   fadedIndex: number;
 
+  history: History;
   played: number[];
-  /** The moments that were left part-way, and wait there. */
-  waiting: number[];
-  /** The empty moments just before this one. */
+  /** The moments just before this one that lack their music. */
   passedOver: string[];
   failedTitles: string[];
   /** This moment has run out of tracks that play. */
   isUnplayable: boolean;
-  /** From the last Play to its Fade Out. */
-  stopwatch: { momentIndex: number; seconds: number } | null;
+  /** The seconds from the last Play to its Fade Out. */
+  stopwatch: number | null;
+  /** The moment that a rehearsal's tools act on: the one just walked, until another is played or chosen. */
+  practised: number;
 }
 
 /** What a moment starts without, each time that it is cued. */
@@ -62,7 +65,6 @@ export const FRESH_MOMENT = {
 
 export const NOTHING_LOADED = {
   trackId: null,
-  hasNextTrack: false,
   elapsedSec: 0,
   leftSec: 0,
   isEndingSoon: false,
@@ -76,65 +78,52 @@ export const firstState = (isRehearsal: boolean): LiveState => ({
   ...NOTHING_LOADED,
   isRehearsal,
   phase: 'cued',
-  momentIndex: 0,
+  momentIndex: -1,
   upNext: 0,
   step: 0,
   chosen: 0,
   resting: [],
-  isSettling: false,
+  ignored: null,
   fadedIndex: 0,
   played: [],
-  waiting: [],
+  history: NO_HISTORY,
+  practised: 0,
   stopwatch: null,
 });
 
-/** The first moment with music at or after `from`, or the number of moments if there is none. */
-export function nextWithMusic(moments: Moment[], from: number): number {
-  const index = moments.findIndex((moment, at) => at >= from && moment.tracks.length > 0);
-  return index < 0 ? moments.length : index;
-}
+/** The moments with no tracks that lie just before `index`. */
+export const emptyBefore = (moments: Moment[], index: number): Moment[] =>
+  moments.slice(previousWithMusic(moments, index) + 1, index);
 
-/** The last moment with music before `before`, or -1. */
-export const previousWithMusic = (moments: Moment[], before: number): number =>
-  moments
-    .slice(0, before)
-    .map((moment) => moment.tracks.length > 0)
-    .lastIndexOf(true);
+export const practisedTrackId = ({ practised, momentIndex, trackId, history }: LiveState): string | null =>
+  practised === momentIndex ? trackId : (history.waiting[practised]?.place.trackId ?? null);
 
-/** The names of the empty moments just before `index`. */
-export const emptyBefore = (moments: Moment[], index: number): string[] =>
-  moments.slice(previousWithMusic(moments, index) + 1, index).map(({ name }) => name);
-
-/** `index` is the moment that a control of the running order stands for. */
+/** `index` is the moment that the control is about, where that is not the usual one. */
 export function isAvailable(
   control: Control,
   state: LiveState,
   moments: Moment[],
-  index = state.momentIndex,
+  index = state.practised,
 ): boolean {
-  const { phase, momentIndex } = state;
+  const { phase, momentIndex, history } = state;
   const isForRehearsal = state.isRehearsal && phase !== 'leaving' && REHEARSAL_CONTROLS.includes(control);
   if (!isForRehearsal && !CONTROLS[phase].includes(control)) return false;
-  const hasMusic = !!moments[index]?.tracks.length;
   switch (control) {
     case 'previous':
-      return previousWithMusic(moments, momentIndex) >= 0;
+      return backIndex(history, moments) >= 0;
     case 'restart':
-      return nextWithMusic(moments, 0) < moments.length;
+      return moments.some(hasMusic);
     case 'choose':
-      return hasMusic && index !== momentIndex;
-    case 'keepPlaying':
-      return state.isEndingSoon;
-    case 'again':
-      return state.stopwatch !== null;
+      return hasMusic(moments[index]) && index !== momentIndex;
+    case 'keepPlaying': {
+      const { tracks = [], loopMode } = moments[momentIndex] ?? {};
+      const loops = state.isRepeating || loopMode !== 'off' || tracks.some((track) => track.loop);
+      return state.isEndingSoon || (tracks.length > 1 && !loops);
+    }
     case 'nextTrack':
-      return state.hasNextTrack;
-    case 'hearStart':
-    case 'hearEnding':
-    case 'seek':
-      return hasMusic;
+      return trackAfter(moments[index], practisedTrackId(state)) !== null;
     default:
-      return true;
+      return !isForRehearsal || hasMusic(moments[index]);
   }
 }
 
@@ -143,16 +132,4 @@ export function boldControl({ phase, isUnplayable }: LiveState): Control | null 
   if (phase === 'playing') return 'fadeOut';
   if (isUnplayable) return 'next';
   return CONTROLS[phase].includes('playPause') ? 'playPause' : null;
-}
-
-export interface FirstButton {
-  does: 'play' | 'pause' | 'resume';
-  momentIndex: number;
-}
-
-/** What the first button says. Under a fade that is already what it will say afterwards. */
-export function firstButton({ phase, momentIndex, upNext, waiting }: LiveState): FirstButton {
-  if (phase === 'fading') return { does: waiting.includes(upNext) ? 'resume' : 'play', momentIndex: upNext };
-  if (phase === 'playing' || phase === 'leaving') return { does: 'pause', momentIndex };
-  return { does: phase === 'paused' || phase === 'interrupted' ? 'resume' : 'play', momentIndex };
 }

@@ -1,27 +1,28 @@
 import type { LiveState } from './liveState';
 
-/** Times a moment from Play to Fade Out, pauses left out. */
+/** Times a walk from Play to Fade Out, pauses left out. */
 export class Stopwatch {
-  private momentIndex: number | null = null;
-  private countedMs = 0;
+  private countedMs: number | null = null;
   private runningSince: number | null = null;
+  private mode: 'armed' | 'timing' | 'held' = 'armed';
 
   /** It starts from zero at the next Play. Until then it keeps its last reading. */
-  private isArmed = true;
-
   arm(): void {
-    this.isArmed = true;
+    this.mode = 'armed';
   }
 
-  follow({ phase, momentIndex }: LiveState, now: number): LiveState['stopwatch'] {
-    this.countedMs += now - (this.runningSince ?? now);
-    this.runningSince = phase === 'playing' ? now : null;
-    if (phase === 'playing' && this.isArmed) {
-      this.isArmed = false;
-      this.momentIndex = momentIndex;
+  /** It keeps its reading through listening that is no walk. */
+  hold(): void {
+    this.mode = 'held';
+  }
+
+  follow({ phase }: LiveState, now: number): number | null {
+    if (this.countedMs !== null) this.countedMs += now - (this.runningSince ?? now);
+    if (phase === 'playing' && this.mode === 'armed') {
+      this.mode = 'timing';
       this.countedMs = 0;
     }
-    if (this.momentIndex === null) return null;
-    return { momentIndex: this.momentIndex, seconds: Math.floor(this.countedMs / 1000) };
+    this.runningSince = phase === 'playing' && this.mode === 'timing' ? now : null;
+    return this.countedMs === null ? null : Math.floor(this.countedMs / 1000);
   }
 }

@@ -1,3 +1,4 @@
+import type { Mode } from './liveControls';
 import { Rests } from './liveRests';
 import { firstState } from './liveState';
 import type { LiveState } from './liveState';
@@ -5,11 +6,10 @@ import { Stopwatch } from './liveStopwatch';
 import type { AudioOutput } from './output';
 
 const ZERO_LINGERS_MS = 1500;
+const ANSWER_MS = 3000;
 
-interface Options {
+interface Options extends Mode {
   output: AudioOutput;
-  isRehearsal: boolean;
-  askBeforeFading: boolean;
 }
 
 const isSame = (one: unknown, other: unknown): boolean =>
@@ -23,14 +23,14 @@ export class LiveView {
   private published: LiveState | null = null;
   private isClosed = false;
   private cancelLinger: (() => void) | null = null;
+  private cancelAnswer: (() => void) | null = null;
 
   constructor(
     private readonly options: Options,
     private readonly onChange: (state: LiveState) => void,
   ) {
     this.state = firstState(options.isRehearsal);
-    this.rests = new Rests(options.output, options.askBeforeFading, () => this.show({}));
-    this.rests.begin();
+    this.rests = new Rests(options.output, options, () => this.show({}));
   }
 
   show(fields: Partial<LiveState>): void {
@@ -41,13 +41,21 @@ export class LiveView {
     this.onChange(this.state);
   }
 
-  /** For the engine's ticks, of which most change nothing. */
-  showReading(reading: Partial<LiveState>): void {
+  /** Most of the engine's ticks change nothing on screen. */
+  isNews(reading: Partial<LiveState>): boolean {
     const { state } = this;
     // A rest is also ended here, since a locked phone's timers may not run.
-    let isNews = state.isRehearsal || state.isSettling || state.resting.length > 0;
+    let isNews = state.isRehearsal || state.resting.length > 0;
     for (const key in reading) isNews ||= reading[key as keyof LiveState] !== state[key as keyof LiveState];
-    if (isNews) this.show(reading);
+    return isNews;
+  }
+
+  /** Says for a while why a press did nothing. */
+  ignore(ignored: LiveState['ignored']): false {
+    this.cancelAnswer?.();
+    this.cancelAnswer = this.options.output.wakeAfter(ANSWER_MS, () => this.show({ ignored: null }));
+    this.show({ ignored });
+    return false;
   }
 
   /** Asks for the sound first, so that drawing never delays it. */
@@ -61,6 +69,7 @@ export class LiveView {
     this.isClosed = true;
     this.rests.stop();
     this.cancelLinger?.();
+    this.cancelAnswer?.();
   }
 
   private change(fields: Partial<LiveState>): void {
@@ -71,9 +80,11 @@ export class LiveView {
       this.cancelLinger?.();
       if (before.phase === 'fading' && next.countdown === 0) this.linger();
     }
+    const hasActed = (['step', 'dialog', 'isLowered'] as const).some((key) => next[key] !== before[key]);
+    if (hasActed) next.ignored = null;
     this.rests.follow(before, next);
     const stopwatch = next.isRehearsal ? this.stopwatch.follow(next, this.options.output.now()) : null;
-    const changes = Object.entries({ ...next, ...this.rests.read(), stopwatch }).filter(
+    const changes = Object.entries({ ...next, resting: this.rests.read(), stopwatch }).filter(
       ([key, value]) => !isSame(value, before[key as keyof LiveState]),
     );
     if (changes.length > 0) this.state = { ...before, ...Object.fromEntries(changes) };

@@ -1,4 +1,14 @@
 import { create } from 'zustand';
+import { tabs } from '../shared/services/tabs';
+
+/** What browser tabs tell each other of Live Mode. */
+export const LIVE_NEWS = {
+  asking: 'live-mode/asking',
+  opened: 'live-mode/opened',
+  runsHere: 'live-mode/runs-here',
+  steppedAside: 'live-mode/stepped-aside',
+  taken: 'live-mode/taken',
+};
 
 export const useIsLive = create<boolean>(() => false);
 
@@ -11,4 +21,15 @@ export function whenNotLive(): Promise<void> {
       resolve();
     });
   });
+}
+
+/** For a rehearsal or a preview: calls back if another browser tab runs Live Mode, until the returned function is called. */
+export function yieldToLiveTab(onLiveElsewhere: () => void): () => void {
+  const stop = tabs.listen((news) => {
+    if (news !== LIVE_NEWS.runsHere && news !== LIVE_NEWS.opened) return;
+    stop();
+    onLiveElsewhere();
+  });
+  tabs.announce(LIVE_NEWS.asking);
+  return stop;
 }

@@ -9,7 +9,7 @@ import { recheckReadiness, watchReadiness } from './music/readiness';
 import { checkReminders, watchReminders } from './reminders/reminderChecks';
 import { watchReminderTaps } from './reminders/reminderTaps';
 import { useIsLive } from './liveGate';
-import { reopenLive } from './live/liveStore';
+import { followSavedLive, reopenLive } from './live/liveStore';
 import { loadSavedLive } from './live/savedLive';
 import { loadSettings } from './persistence/settingsStore';
 import { useStorageHealth } from './persistence/storageHealth';
@@ -32,6 +32,7 @@ const LOADS: (() => Promise<void>)[] = [
 const SERVICES: (() => () => void)[] = [
   retryFailedWrites,
   followOtherTabs,
+  followSavedLive,
   watchSync,
   startAudioCleanUp,
   watchEntitlement,

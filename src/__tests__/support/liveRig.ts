@@ -2,8 +2,7 @@ import { allTracks } from '../../domain/wedding/records';
 import type { Moment } from '../../domain/wedding/schemas';
 import { Latency } from '../../playback/latency';
 import type { Control } from '../../playback/liveControls';
-import { startingAt, type Bookmark } from '../../playback/liveHistory';
-import { isListening } from '../../playback/liveRests';
+import { freshStart, type History } from '../../playback/liveHistory';
 import { LiveSession, type Press } from '../../playback/liveSession';
 import { isAvailable } from '../../playback/liveState';
 import { createAudioOutput } from '../../music/output/createAudioOutput';
@@ -48,7 +47,7 @@ export const moment = (name: string, tracks, fields: Partial<Moment> = {}) =>
 interface RigOptions extends Partial<Omit<DeviceOptions, 'clock'>> {
   askBeforeFading?: boolean;
   isRehearsal?: boolean;
-  from?: Bookmark;
+  from?: History;
   broken?: string[];
 }
 
@@ -58,7 +57,7 @@ export async function liveRig(moments: Moment[], options: RigOptions = {}) {
     os = 'ios',
     askBeforeFading = false,
     isRehearsal = false,
-    from = startingAt(0),
+    from = freshStart(moments),
     broken = [],
   } = options;
   const clock = new VirtualClock();
@@ -71,7 +70,7 @@ export async function liveRig(moments: Moment[], options: RigOptions = {}) {
   const seen = {
     failures: [],
     states: [],
-    bookmark: null as Bookmark,
+    bookmark: null as History,
     hasLeft: false,
     openFiles: 0,
     isLocked: false,
@@ -79,6 +78,7 @@ export async function liveRig(moments: Moment[], options: RigOptions = {}) {
   const output = createAudioOutput({
     os,
     silence: null,
+    isOnScreen: () => !seen.isLocked,
     now: clock.now,
     wakeAfter: (delayMs, wake) =>
       clock.after(Math.max(delayMs, os === 'web' ? 0 : PHONE_TIMER_MS), () => seen.isLocked || wake()),
@@ -121,7 +121,7 @@ export async function liveRig(moments: Moment[], options: RigOptions = {}) {
   async function press(control: Control, details: Press = {}) {
     const isResting = () =>
       isAvailable(control, session.state, wedding.moments, details.momentIndex) &&
-      !isListening(control, session.state);
+      session.state.resting.includes(control);
     // On a locked phone the state still shows a rest that is over.
     for (let waited = 0; isResting() && waited < 1000; waited += 4) await wait(4);
     return session.press(control, details);

@@ -33,11 +33,12 @@ export async function press(name, role = 'button') {
   await act(async () => fireEvent.press(control));
 }
 
-/** Presses a button of the open dialog, once the dialog has begun to listen. Needs fake timers. */
+/** Presses a button of the open dialog, once it has stopped resting. */
 export async function answerDialog(name) {
   const dialog = await screen.findByTestId('dialog');
-  await act(() => jest.advanceTimersByTimeAsync(400));
-  await act(async () => fireEvent.press(within(dialog).getByRole('button', { name })));
+  const button = await within(dialog).findByRole('button', { name });
+  await waitFor(() => expect(button).toBeEnabled());
+  await act(async () => fireEvent.press(button));
 }
 
 export async function typeInto(label, text) {

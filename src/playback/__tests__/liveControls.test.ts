@@ -137,14 +137,35 @@ describe('stray taps', () => {
     expect(rig.status()).toBe('cued Signing');
   });
 
-  test('the first button rests for 1 s, visibly, after its meaning changes', async () => {
-    const rig = await reach('cued');
+  test.each([
+    ['cued', 'Pause', 600],
+    ['playing', 'Resume', 1000],
+  ])('when %s, the first button becomes %s and rests for %i ms, visibly', async (phase, _label, ms) => {
+    const rig = await reach(phase);
     await rig.tap('playPause');
-    expect(await isTakenAfter(rig, 999, 'playPause')).toBe(false);
-    expect(rig.session.state.resting).toEqual(['playPause']);
+    expect(await isTakenAfter(rig, ms - 1, 'playPause')).toBe(false);
+    expect(rig.session.state).toMatchObject({ resting: ['playPause'], ignored: 'tooSoon' });
     await rig.wait(20);
     expect(rig.session.state.resting).toEqual([]);
-    expect(rig.session.press('playPause')).toBe(true);
+    expect([rig.session.press('playPause'), rig.session.state.ignored]).toEqual([true, null]);
+  });
+
+  test('a new dialog rests for 0.6 s', async () => {
+    const rig = await reach('playing');
+    await rig.press('next');
+    await rig.wait(599);
+    expect([rig.session.answer('confirm'), rig.session.answer('cancel')]).toEqual([false, false]);
+    await rig.wait(1);
+    expect([rig.session.answer('confirm'), rig.status()]).toEqual([true, 'fading Entrance']);
+  });
+
+  test('a press on a dimmed button is answered for a while, and is not queued', async () => {
+    const rig = await reach('fading');
+    expect([rig.session.press('playPause'), rig.session.state.ignored]).toEqual([false, 'playPause']);
+    await rig.wait(3020);
+    expect(rig.session.state).toMatchObject({ phase: 'fading', ignored: null });
+    await rig.wait(2000);
+    expect(rig.status()).toBe('cued Signing');
   });
 
   test('a Pause that comes just after the song has ended does not start the next moment', async () => {
@@ -177,19 +198,49 @@ describe('stray taps', () => {
     expect([rig.session.state.countdown, rig.session.press('playPause')]).toEqual([0, true]);
   });
 
-  test('other controls ignore a press for 400 ms', async () => {
+  test('Raise music rests after Lower music', async () => {
     const rig = await reach('playing');
     await rig.tap('lower');
-    expect(await isTakenAfter(rig, 399, 'lower')).toBe(false);
+    expect(await isTakenAfter(rig, 599, 'lower')).toBe(false);
     expect(await isTakenAfter(rig, 1, 'lower')).toBe(true);
   });
 
   test('a press that began during a fade does not play the next moment', async () => {
     const rig = await reach('fading');
-    const { step } = rig.session.state;
+    const beganIn = rig.session.state;
     await rig.wait(4000);
-    rig.session.press('playPause', { beganAtStep: step });
+    rig.session.press('playPause', { beganIn });
     expect(rig.status()).toBe('cued Signing');
+  });
+});
+
+describe('a clicker', () => {
+  /** The status after each click, with these times before them. */
+  async function clicks(rig, ...gapsMs: number[]) {
+    const statuses = [];
+    for (const ms of gapsMs) {
+      await rig.wait(ms);
+      rig.session.click();
+      statuses.push(rig.session.state.dialog ?? rig.session.state.phase);
+    }
+    return statuses;
+  }
+
+  test('confirms Ask before fading, but never within 1 s of its last press', async () => {
+    const rig = await reach('playing', { askBeforeFading: true });
+    expect(await clicks(rig, 0, 900, 900, 1000)).toEqual(['fadeOut', 'fadeOut', 'fadeOut', 'fading']);
+  });
+
+  test('pressed again and again through a fade does not start the next moment', async () => {
+    const rig = await reach('playing');
+    const statuses = await clicks(rig, 0, 3500, 900, 900, 1000, 700);
+    expect(statuses).toEqual(['fading', 'fading', 'cued', 'cued', 'playing', 'playing']);
+  });
+
+  test('answers no other dialog', async () => {
+    const rig = await reach('playing');
+    await rig.press('exit');
+    expect([await clicks(rig, 2000), rig.session.state.ignored]).toEqual([['exit'], 'clicker']);
   });
 });
 

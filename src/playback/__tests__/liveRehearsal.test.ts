@@ -11,7 +11,7 @@ async function rehearsing() {
   return rig;
 }
 
-test.each(['fadeOut', 'next', 'restart', 'exit'] as const)('%s does not ask', async (control) => {
+test.each(['fadeOut', 'next', 'exit'] as const)('%s does not ask', async (control) => {
   const rig = await rehearsing();
   rig.session.press(control);
   expect(rig.session.state.dialog).toBeNull();
@@ -32,12 +32,9 @@ test('the stopwatch runs from Play to Fade Out, without pauses, and keeps its re
   await rig.tap('playPause', 30_000);
   await rig.tap('playPause', 3500);
   await rig.tap('fadeOut', 10_000);
-  expect([rig.status(), rig.session.state.stopwatch]).toEqual([
-    'cued Entrance',
-    { momentIndex: 0, seconds: 15 },
-  ]);
+  expect([rig.status(), rig.session.state.stopwatch]).toEqual(['cued Entrance', 15]);
   await rig.tap('playPause', 2500);
-  expect(rig.session.state.stopwatch).toEqual({ momentIndex: 1, seconds: 2 });
+  expect(rig.session.state.stopwatch).toEqual(2);
 });
 
 test.each([1000, 5000])(
@@ -46,12 +43,28 @@ test.each([1000, 5000])(
     const rig = await rehearsing();
     await rig.tap('fadeOut', ms);
     await rig.tap('again', 1200);
-    expect([rig.status(), rig.levels(), rig.session.state.stopwatch.seconds]).toEqual([
+    expect([rig.status(), rig.levels(), rig.session.state.stopwatch]).toEqual([
       'playing Prelude',
       { A: 1 },
       1,
     ]);
     expect(rig.positionOf('A')).toBeCloseTo(1, 0);
+  },
+);
+
+test.each([
+  ['hearEnding', 'playing Prelude', 'B'],
+  ['nextTrack', 'paused Prelude', 'B'],
+  ['seek', 'paused Prelude', 'A'],
+] as const)(
+  'after a walk, %s means the moment just walked, and keeps its time',
+  async (control, status, song) => {
+    const rig = await rehearsing();
+    await rig.tap('fadeOut', 5000);
+    await rig.tap(control, 2000, { momentMs: 5000 });
+    const { stopwatch, trackId } = rig.session.state;
+    const { title } = rig.wedding.moments[0].tracks.find(({ id }) => id === trackId);
+    expect([rig.status(), title, stopwatch]).toEqual([status, song, 12]);
   },
 );
 

@@ -10,12 +10,15 @@ const LOOKS = {
   main: { ink: colors.onFill, backgroundColor: colors.accentFill, borderColor: colors.accentFill },
   quiet: { ink: colors.text, backgroundColor: colors.input, borderColor: colors.border },
   destructive: { ink: tones.error.text, backgroundColor: tones.error.tint, borderColor: tones.error.border },
+  fade: { ink: colors.page, backgroundColor: tones.warning.text, borderColor: tones.warning.text },
 };
+
+export type ButtonVariant = keyof typeof LOOKS;
 
 interface Props {
   label: string;
   onPress: () => void;
-  variant?: keyof typeof LOOKS;
+  variant?: ButtonVariant;
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;

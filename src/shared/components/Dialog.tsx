@@ -1,10 +1,9 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { commonText } from '../../i18n/common';
-import { DOUBLE_TAP_MS } from '../../playback/liveControls';
-import { colors, radii, spacing } from '../constants';
+import { colors, opacity, radii, spacing } from '../constants';
 import { AppText } from './AppText';
-import { Button } from './Button';
+import { Button, type ButtonVariant } from './Button';
 import { Overlay } from './Overlay';
 
 interface Props {
@@ -15,7 +14,15 @@ interface Props {
   confirmLabel: string;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Escape or the system's Back, where that differs from pressing Cancel. */
+  onDismiss?: () => void;
   destructive?: boolean;
+  /** Of the button that confirms. */
+  variant?: ButtonVariant;
+  /** Dims the buttons. Their presses still arrive, so that they can be answered. */
+  isResting?: boolean;
+  /** Drawn over the scrim, where it moves no button. */
+  banner?: ReactNode;
   busy?: boolean;
   /** Live Mode's size. */
   large?: boolean;
@@ -23,20 +30,12 @@ interface Props {
 }
 
 export function Dialog({ visible = true, ...props }: Props): ReactElement | null {
-  return visible ? <OpenDialog {...props} /> : null;
-}
-
-function OpenDialog(props: Props): ReactElement {
-  const { title, message, confirmLabel, onConfirm, onCancel, destructive, busy, large, children } = props;
-  // The second half of a double tap must not answer a dialog that the first half opened.
-  const [listening, setListening] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setListening(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const { title, message, confirmLabel, onConfirm, onCancel, onDismiss = onCancel, busy, large } = props;
+  const { destructive, variant = destructive ? 'destructive' : 'main', isResting, banner, children } = props;
+  if (!visible) return null;
 
   return (
-    <Overlay label={title} onClose={onCancel}>
+    <Overlay label={title} onClose={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
           role="alertdialog"
@@ -56,24 +55,25 @@ function OpenDialog(props: Props): ReactElement {
             )}
             {children}
           </ScrollView>
-          <View style={[styles.buttons, !listening && styles.deaf]}>
+          <View aria-disabled={isResting} style={[styles.buttons, isResting && styles.resting]}>
             <Button
               variant="quiet"
               label={commonText.cancel}
               large={large}
-              onPress={() => listening && onCancel()}
+              onPress={onCancel}
               style={styles.button}
             />
             <Button
-              variant={destructive ? 'destructive' : 'main'}
+              variant={variant}
               label={confirmLabel}
               large={large}
               busy={busy}
-              onPress={() => listening && onConfirm()}
+              onPress={onConfirm}
               style={styles.button}
             />
           </View>
         </View>
+        {banner}
       </KeyboardAvoidingView>
     </Overlay>
   );
@@ -103,6 +103,6 @@ const styles = StyleSheet.create({
   words: { gap: spacing.sm },
   largeMessage: { fontSize: 18, lineHeight: 26 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  deaf: { pointerEvents: 'none' },
+  resting: { opacity: opacity.disabled },
   button: { flexGrow: 1, minWidth: 110, maxWidth: '100%' },
 });

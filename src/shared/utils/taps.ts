@@ -1,6 +1,6 @@
 import { create } from 'zustand';
-import { DOUBLE_TAP_MS } from '../../playback/liveControls';
 
+const DOUBLE_TAP_MS = 400;
 /** How far from the first half of a double tap its second may land. Less than the way to a neighbouring control. */
 export const DOUBLE_TAP_REACH = 32;
 

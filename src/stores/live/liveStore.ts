@@ -1,21 +1,21 @@
 import { create } from 'zustand';
 import type { Wedding } from '../../domain/wedding/schemas';
 import { audioLatency, audioOutput } from '../../music/output';
-import { startingAt } from '../../playback/liveHistory';
-import type { Bookmark } from '../../playback/liveHistory';
+import { freshStart, type History } from '../../playback/liveHistory';
 import { LiveSession } from '../../playback/liveSession';
 import type { LiveOptions } from '../../playback/liveSession';
 import type { LiveState } from '../../playback/liveState';
 import { reportFailure } from '../../shared/services/crash-reports';
 import { keepAwake } from '../../shared/services/keep-awake';
+import { tabs } from '../../shared/services/tabs';
 import { hideToast } from '../../shared/services/toast';
 import { stopPreview } from '../music/previewStore';
 import { useSettings } from '../persistence/settingsStore';
 import { getWedding } from '../weddings/weddingsStore';
-import { useIsLive } from '../liveGate';
+import { useIsLive, yieldToLiveTab } from '../liveGate';
 import { claimLiveTab } from './liveTabs';
 import type { TabClaim } from './liveTabs';
-import { loadSavedLive, recentLive, resaveLive, savedBookmark, saveLive } from './savedLive';
+import { interruptedWeddingId, loadSavedLive, SAVED_LIVE_KEY, savedHistory, saveLive } from './savedLive';
 
 export interface Live {
   /** As it was on going live. Later edits and syncs do not reach it. */
@@ -28,32 +28,43 @@ interface LiveStore {
   live: Live | null;
   /** Another browser tab runs Live Mode. */
   isElsewhere: boolean;
+  /** The system will not keep the screen on. */
+  mayLock: boolean;
 }
 
-export const useLive = create<LiveStore>(() => ({ live: null, isElsewhere: false }));
+export const useLive = create<LiveStore>(() => ({ live: null, isElsewhere: false, mayLock: false }));
 
-let allowSleep: (() => void) | null = null;
+/** What the open session must undo when it ends. */
+const cleanUps: (() => void)[] = [];
 let claim: TabClaim | null = null;
 
+const isElsewhere = (): boolean => useLive.getState().isElsewhere;
+
 function endSession(): void {
-  allowSleep?.();
+  cleanUps.splice(0).forEach((cleanUp) => cleanUp());
   claim?.release();
-  allowSleep = claim = null;
+  claim = null;
   useLive.getState().live?.session.dispose();
+  useLive.setState({ live: null });
 }
 
 export function closeLive(): void {
   endSession();
-  useLive.setState({ live: null, isElsewhere: false });
+  useLive.setState({ isElsewhere: false });
   useIsLive.setState(false, true);
 }
 
-type Opening = Pick<LiveOptions, 'wedding' | 'from' | 'isRehearsal' | 'onChange' | 'onLeft'>;
+function stepAside(): void {
+  useLive.setState({ isElsewhere: true });
+  useLive.getState().live?.session.leave();
+}
+
+type Opening = Pick<LiveOptions, 'wedding' | 'from' | 'isRehearsal'> & Partial<Pick<LiveOptions, 'onChange'>>;
 
 function openSession({ onChange, ...opening }: Opening): void {
   stopPreview();
   hideToast();
-  allowSleep = keepAwake('live');
+  cleanUps.push(keepAwake('live', (mayLock) => useLive.setState({ mayLock })));
   const session = new LiveSession({
     ...opening,
     askBeforeFading: useSettings.getState().askBeforeFading,
@@ -61,57 +72,41 @@ function openSession({ onChange, ...opening }: Opening): void {
     latency: audioLatency,
     onChange: (state, bookmark) => {
       useLive.setState(({ live }) => ({ live: live && { ...live, state } }));
-      onChange(state, bookmark);
+      onChange?.(state, bookmark);
     },
     onFailure: (error) => reportFailure('audio', error),
+    onLeft: () => (isElsewhere() ? endSession() : closeLive()),
   });
   useLive.setState({ live: { wedding: opening.wedding, session, state: session.state }, isElsewhere: false });
   useIsLive.setState(true, true);
 }
 
-export function startLive(wedding: Wedding, from: Bookmark): void {
+export function startLive(wedding: Wedding, from: History): void {
   if (useLive.getState().live) return;
-  const isElsewhere = (): boolean => useLive.getState().isElsewhere;
-  let savedAs = '';
+  let saved = { bookmark: from, hasExited: false };
+  const save = (): void => saveLive(wedding, saved.bookmark, saved.hasExited);
+  save();
   openSession({
     wedding,
     from,
     isRehearsal: false,
     onChange: ({ phase, dialog }, bookmark) => {
-      if (claim && isElsewhere()) return;
+      if (isElsewhere()) return;
       if (phase === 'playing' || dialog) claim?.take();
-      if (savedAs !== JSON.stringify(bookmark)) saveLive(wedding, bookmark);
-      savedAs = JSON.stringify(bookmark);
-    },
-    onLeft: () => {
-      if (!isElsewhere()) {
-        resaveLive({ hasExited: true });
-        return closeLive();
-      }
-      endSession();
-      useLive.setState({ live: null });
+      if (bookmark === saved.bookmark && phase !== 'leaving') return;
+      saved = { bookmark, hasExited: phase === 'leaving' };
+      save();
     },
   });
-  claim = claimLiveTab({
-    onLost: () => {
-      useLive.setState({ isElsewhere: true });
-      useLive.getState().live?.session.leave();
-    },
-    onKept: resaveLive,
-  });
+  cleanUps.push(tabs.askBeforeClosing());
+  claim = claimLiveTab({ onLost: stepAside, onKept: save });
 }
 
 /** The same screen and engine as Live Mode, with nothing saved. */
 export function startRehearsal(wedding: Wedding, momentIndex: number): void {
   if (useLive.getState().live) return;
-  const from = startingAt(momentIndex);
-  openSession({ wedding, from, isRehearsal: true, onChange: () => undefined, onLeft: closeLive });
-}
-
-function openSaved(): void {
-  const wedding = getWedding(recentLive()?.weddingId ?? '');
-  const bookmark = wedding && savedBookmark(wedding);
-  if (bookmark) startLive(wedding, bookmark);
+  openSession({ wedding, from: freshStart(wedding.moments, momentIndex), isRehearsal: true });
+  cleanUps.push(yieldToLiveTab(stepAside));
 }
 
 /**
@@ -119,16 +114,21 @@ function openSaved(): void {
  * is left alone, since Android can rebuild the screens around music that never stopped.
  */
 export function reopenLive(): void {
-  if (!recentLive()?.hasExited) openSaved();
+  const wedding = getWedding(interruptedWeddingId() ?? '');
+  const history = wedding && savedHistory(wedding);
+  if (history) startLive(wedding, history);
 }
 
 /** Moves Live Mode from another tab to this one, paused where that one has got to. */
 export async function takeOverLive(): Promise<void> {
   await loadSavedLive();
-  if (!useLive.getState().isElsewhere) return;
+  if (!isElsewhere()) return;
   endSession();
-  useLive.setState({ live: null });
-  openSaved();
+  reopenLive();
   if (claim) claim.take();
   else closeLive();
 }
+
+/** Keeps Go Live's offer true in a tab that is not the one running Live Mode. */
+export const followSavedLive = (): (() => void) =>
+  tabs.listen((key) => key === SAVED_LIVE_KEY && !claim && void loadSavedLive());

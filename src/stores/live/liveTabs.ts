@@ -1,9 +1,7 @@
 import { tabs } from '../../shared/services/tabs';
+import { LIVE_NEWS } from '../liveGate';
 
-const OPENED = 'live-mode/opened';
-const RUNS_HERE = 'live-mode/runs-here';
-const STEPPED_ASIDE = 'live-mode/stepped-aside';
-const TAKEN = 'live-mode/taken';
+const { asking, opened, runsHere, steppedAside, taken } = LIVE_NEWS;
 
 interface Listener {
   /** Live Mode belongs to another tab. */
@@ -25,17 +23,17 @@ export interface TabClaim {
 export function claimLiveTab(listener: Listener): TabClaim {
   let isTaken = false;
   const release = tabs.listen((news) => {
-    if (news === OPENED) tabs.announce(RUNS_HERE);
-    if (news === STEPPED_ASIDE) listener.onKept();
-    if (news !== TAKEN && (news !== RUNS_HERE || isTaken)) return;
+    if (news === opened || news === asking) tabs.announce(runsHere);
+    if (news === steppedAside) listener.onKept();
+    if (news !== taken && (news !== runsHere || isTaken)) return;
     release();
     listener.onLost();
-    tabs.announce(STEPPED_ASIDE);
+    tabs.announce(steppedAside);
   });
-  tabs.announce(OPENED);
+  tabs.announce(opened);
   return {
     take() {
-      if (!isTaken) tabs.announce(TAKEN);
+      if (!isTaken) tabs.announce(taken);
       isTaken = true;
     },
     release,

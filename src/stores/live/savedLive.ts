@@ -1,89 +1,60 @@
-import { z } from 'zod';
 import { create } from 'zustand';
-import { idSchema } from '../../domain/wedding/schemas';
 import type { Wedding } from '../../domain/wedding/schemas';
-import type { Bookmark } from '../../playback/liveHistory';
-import { nextWithMusic } from '../../playback/liveState';
+import { afterBack, currentIndex, nextIndex, playedIndexes, visit } from '../../playback/liveHistory';
+import type { History } from '../../playback/liveHistory';
 import { persistStore } from '../persistence/storage';
+import { savedRunsSchema, toHistory, toSavedRun } from './savedRun';
+import type { SavedRun, SavedRuns } from './savedRun';
 
-const KEPT_FOR_MS = 12 * 60 * 60 * 1000;
+export const SAVED_LIVE_KEY = 'live';
+const HOUR_MS = 60 * 60 * 1000;
+const KEPT_FOR_MS = 12 * HOUR_MS;
+/** An older run is more likely last night's run-through than the day itself. */
+const UNDER_WAY_MS = 3 * HOUR_MS;
 
-const placeSchema = z.object({
-  trackId: idSchema,
-  startMs: z.number(),
-  joinInMs: z.number(),
-  isRepeat: z.boolean(),
-  offsetMs: z.number(),
-});
+export const useSavedRuns = create<SavedRuns>(() => ({}));
 
-/** Moments go by their ids, since the wedding may be edited before Live Mode carries on. */
-const recordSchema = z.object({
-  weddingId: idSchema,
-  /** Null after the last moment. */
-  momentId: idSchema.nullable(),
-  place: placeSchema.nullable(),
-  at: z.number(),
-  hasExited: z.boolean().default(false),
-  isLowered: z.boolean().default(false),
-  isRepeating: z.boolean().default(false),
-  played: z.array(idSchema).default([]),
-  otherPlaces: z.record(idSchema, placeSchema).default({}),
-});
-const savedSchema = z.object({ saved: recordSchema.nullable() });
-type Saved = z.infer<typeof recordSchema>;
+export const loadSavedLive = persistStore(SAVED_LIVE_KEY, useSavedRuns, savedRunsSchema);
 
-const useSavedLive = create<z.infer<typeof savedSchema>>(() => ({ saved: null }));
+const keptRuns = (): SavedRuns =>
+  Object.fromEntries(
+    Object.entries(useSavedRuns.getState()).filter(([, { at }]) => Date.now() - at < KEPT_FOR_MS),
+  );
 
-export const loadSavedLive = persistStore('live', useSavedLive, savedSchema);
+export const saveLive = ({ id, moments }: Wedding, history: History, hasExited = false): void =>
+  useSavedRuns.setState(
+    { ...keptRuns(), [id]: { ...toSavedRun(history, moments, Date.now()), hasExited } },
+    true,
+  );
 
-export function saveLive({ id, moments }: Wedding, bookmark: Bookmark): void {
-  const { momentIndex, played, places, isLowered, isRepeating } = bookmark;
-  const { [momentIndex]: place = null, ...others } = places;
-  const idOf = (index: number | string): string => moments[Number(index)]?.id ?? '';
-  const saved: Saved = {
-    weddingId: id,
-    momentId: moments[momentIndex]?.id ?? null,
-    place,
-    at: Date.now(),
-    hasExited: false,
-    isLowered,
-    isRepeating,
-    played: played.map(idOf),
-    otherPlaces: Object.fromEntries(Object.entries(others).map(([index, other]) => [idOf(index), other])),
-  };
-  useSavedLive.setState({ saved });
+/** The wedding whose Live Mode the app was last killed in. */
+export function interruptedWeddingId(): string | null {
+  const [latest] = Object.entries(keptRuns()).sort(([, one], [, other]) => other.at - one.at);
+  return latest && !latest[1].hasExited ? latest[0] : null;
 }
 
-/** Writes this tab's record again, with any changes. */
-export const resaveLive = (changes: Partial<Saved> = {}): void =>
-  useSavedLive.setState(({ saved }) => ({ saved: saved && { ...saved, ...changes, at: Date.now() } }));
-
-export function recentLive(): Saved | null {
-  const { saved } = useSavedLive.getState();
-  return saved && Date.now() - saved.at < KEPT_FOR_MS ? saved : null;
+export function savedHistory({ id, moments }: Wedding): History | null {
+  const run = keptRuns()[id];
+  return run ? toHistory(run, moments) : null;
 }
 
-/** Where this wedding's last Live Mode stood, less whatever has been edited away since. */
-export function savedBookmark({ id, moments }: Wedding): Bookmark | null {
-  const saved = recentLive();
-  if (saved?.weddingId !== id) return null;
-  const { momentId, isLowered, isRepeating } = saved;
-  const played = moments.flatMap((moment, index) => (saved.played.includes(moment.id) ? [index] : []));
-  const places = moments.flatMap((moment, index) => {
-    const place = moment.id === momentId ? saved.place : saved.otherPlaces[moment.id];
-    return place && moment.tracks.some((track) => track.id === place.trackId)
-      ? [[index, place] as const]
-      : [];
-  });
-  const index = momentId === null ? moments.length : moments.findIndex((moment) => moment.id === momentId);
-  const momentIndex = nextWithMusic(moments, index < 0 ? (played.at(-1) ?? -1) + 1 : index);
-  return { momentIndex, played, places: Object.fromEntries(places), isLowered, isRepeating };
+export interface CarryOn {
+  from: History;
+  /** The run is recent and unfinished, so starting afresh would probably be a mistake. */
+  isUnderWay: boolean;
 }
 
 /** Null where carrying on would be the same as starting, or there is nothing left to play. */
-export function carryOnBookmark(wedding: Wedding): Bookmark | null {
-  const bookmark = savedBookmark(wedding);
-  if (!bookmark || bookmark.momentIndex === wedding.moments.length) return null;
-  const { momentIndex, places } = bookmark;
-  return momentIndex > nextWithMusic(wedding.moments, 0) || places[momentIndex] ? bookmark : null;
+export function carryOn(wedding: Wedding): CarryOn | null {
+  const { id, moments } = wedding;
+  const run = keptRuns()[id];
+  if (!run) return null;
+  const history = toHistory(run, moments);
+  const isUnderWay = Date.now() - run.at < UNDER_WAY_MS;
+  const firstUnplayed = nextIndex(history, moments, -1);
+  const from = currentIndex(history) < moments.length ? history : visit(history, moments, firstUnplayed);
+  if (playedIndexes(from).length === 0 && currentIndex(from) === firstUnplayed) return null;
+  if (currentIndex(from) < moments.length) return { from, isUnderWay };
+  const last = afterBack(history, moments);
+  return currentIndex(last) in last.waiting ? { from: last, isUnderWay: false } : null;
 }

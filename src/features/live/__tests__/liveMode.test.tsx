@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync, notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
@@ -50,11 +50,19 @@ const entrance = () =>
 const signing = () => moment('Signing', [tone('Jesu', 90)], { note: 'Once they are seated' });
 const dinner = () => moment('Dinner', [tone('Waltz', 90)]);
 const control = (name) => screen.getByRole('button', { name });
+const shows = (words) => expect(screen.getByText(words)).toBeOnTheScreen();
 
-async function goLive({ moments = [entrance(), signing()], settings = {} } = {}) {
+async function pressDimmed(name) {
+  let place = control(name);
+  while (!place.props['aria-disabled']) place = place.parent;
+  await act(async () => fireEvent(place, 'responderRelease'));
+}
+
+async function goLive({ moments = [entrance(), signing()], asks = false } = {}) {
   const wedding = aWedding({ moments });
-  await renderApp(storedApp([wedding], { settings }));
+  await renderApp(storedApp([wedding]));
   await act(async () => navigationRef.navigate('GoLive'));
+  if (asks) await press('Ask before fading', 'switch');
   await press('Start Live Mode');
   await wait(1000);
   return wedding;
@@ -124,7 +132,7 @@ test('Fade Out counts 8 to 0, ends silent, and leaves the next moment cued but n
 });
 
 test('with Ask before fading on, Fade Out asks, and Cancel leaves the volume unchanged', async () => {
-  await playing({ settings: { askBeforeFading: true } });
+  await playing({ asks: true });
   await press('Fade Out');
   expect(screen.getByText(/fade over 8 seconds.*“Signing”/)).toBeOnTheScreen();
   await answerDialog('Cancel');
@@ -144,7 +152,7 @@ test('there is no skip control, and Exit asks before leaving', async () => {
     'Pause',
     'Fade Out',
     'Next Moment',
-    'Previous Moment',
+    'Back to…',
     'Lower music',
     'Restart',
   ]);
@@ -200,7 +208,9 @@ test('under a fade the first button names what will be cued, and Bring it back u
   await playing();
   await press('Fade Out');
   await wait(3000);
-  for (const name of ['Play Signing', 'Fade Out', 'Previous Moment']) expect(control(name)).toBeDisabled();
+  for (const name of ['Signing is next', 'Fade Out', 'Lower music']) expect(control(name)).toBeDisabled();
+  await pressDimmed('Signing is next');
+  expect(screen.getByText('Still fading. Wait for 0, or press Silence now.')).toBeOnTheScreen();
   expect(control('Silence now')).toBeEnabled();
   await press('Bring it back');
   await wait(1600);
@@ -210,7 +220,7 @@ test('under a fade the first button names what will be cued, and Bring it back u
 test('the first button is dimmed while it rests', async () => {
   await goLive();
   await press('Play Entrance');
-  await wait(900);
+  await wait(500);
   expect(control('Pause')).toBeDisabled();
   await wait(150);
   expect(control('Pause')).toBeEnabled();
@@ -233,25 +243,65 @@ test('Keep playing is offered for the last 30 s, and leaves the wedding as it wa
   await wait(59_000);
   expect(buttonNames('Keep playing')).toEqual([]);
   await wait(2000);
-  expect(screen.getByText('The music is about to end.')).toBeOnTheScreen();
+  shows('Music ends in 30 s');
   await press('Keep playing');
   await wait(40_000);
   expect([levels(), buttonNames('Keep playing')]).toEqual([{ Jesu: 1 }, []]);
-  expect(screen.getByText('Repeats')).toBeOnTheScreen();
+  shows('Repeats until you fade it');
   expect(getWedding(id)).toBe(before);
+});
+
+test('a moment of several songs says how long it lasts and what a speech needs, and can be kept playing', async () => {
+  await goLive({ moments: [moment('Dinner', [tone('Waltz', 320), tone('Tango', 820)]), signing()] });
+  shows('Music lasts 19 min');
+  await press('Play Dinner');
+  await wait(2000);
+  for (const words of ['Music ends in 19 min', /speech.*Lower music, not Fade Out/, '5 s, then Signing'])
+    shows(words);
+  await press('Keep playing');
+  shows('Repeats until you fade it');
+});
+
+test('going back after a false start says what will be next', async () => {
+  await playing();
+  await press('Fade Out');
+  await wait(8100);
+  await press('Play Signing');
+  await wait(3000);
+  await press('Back to Entrance');
+  shows(/“Signing” will count as not played. Then “Signing” is next, from its start./);
+  await answerDialog('Back to Entrance');
+  shows('Next: Signing');
+});
+
+test('moments with no music stand above the cued one or at the end, and are not counted', async () => {
+  const silent = (name, note) => moment(name, [], { noMusic: true, note });
+  const timed = { ...signing(), startsAt: '14:30' };
+  await playing({
+    moments: [entrance(), silent('Vows', 'Ends with the kiss'), timed, silent('Photos', 'On the lawn')],
+  });
+  shows(/2:30\sPM/);
+  await press('Fade Out');
+  await wait(10_000);
+  for (const words of ['After Vows', 'Ends with the kiss', '2 of 2']) shows(words);
+  await press('Play Signing');
+  await wait(91_000);
+  for (const words of ['All moments played', 'Still to come: Photos', 'On the lawn']) shows(words);
 });
 
 test('any moment is three taps away, and the list ticks what has played', async () => {
   await playing({ moments: [entrance(), signing(), dinner()] });
   await press('Running order');
-  await wait(400);
   await press('Dinner');
   expect(screen.getByText(/fade over 8 seconds.*“Dinner” will be cued/)).toBeOnTheScreen();
   await answerDialog('Go to moment');
   await wait(10_000);
   expect(control('Play Dinner')).toBeEnabled();
+  shows('Not played yet: “Signing”.');
   await press('Running order');
   expect(buttonNames(/^(Entrance|Signing|Dinner)/)).toEqual(['Entrance, Played', 'Signing', 'Dinner, Now']);
+  await press('Entrance, Played');
+  shows(/^“Entrance” has already played./);
 });
 
 test('a right-to-left name is isolated in buttons and dialogs', async () => {
@@ -280,7 +330,9 @@ describe('Go Live', () => {
     await wait(12_000);
     await exitAndReturn();
     expect(screen.getAllByRole('heading', { name: 'Our Day' }).at(-1)).toBeOnTheScreen();
-    expect(control('Start Live Mode')).toBeEnabled();
+    await press('Start Live Mode');
+    shows(/had reached “Signing”/);
+    await answerDialog('Cancel');
     await press('Carry on from Signing');
     await wait(1000);
     expect(screen.getByTestId('elapsed')).toHaveTextContent('0:12');

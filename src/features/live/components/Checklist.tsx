@@ -4,7 +4,7 @@ import { allTracks } from '../../../domain/wedding/records';
 import type { Wedding } from '../../../domain/wedding/schemas';
 import { goLiveText } from '../../../i18n/live';
 import { withFadeOut } from '../../../playback/excerpts';
-import { AppText, Button, Card, Icon, Section, type IconName } from '../../../shared/components';
+import { AppText, Card, Icon, Row, Section, type IconName } from '../../../shared/components';
 import { FADE_OUT_SEC } from '../../../domain/wedding/limits';
 import { spacing, tones } from '../../../shared/constants';
 import { usePreview } from '../../../stores/music/previewStore';
@@ -14,16 +14,12 @@ const ITEMS: [IconName, string][] = [
   ['apps', goLiveText.checklist.otherApps],
   ['volume-high', goLiveText.checklist.volume],
   ['radio', goLiveText.checklist.speaker],
+  ['power', goLiveText.checklist.autoOff],
   ['battery-charging', goLiveText.checklist.battery],
 ];
 
 /** What the app cannot see for itself. */
-export function Checklist({ wedding }: { wedding: Wedding }): ReactElement {
-  const preview = usePreview();
-  const track = allTracks(wedding).find(({ offlineState }) => offlineState === 'ready');
-  const sample =
-    track && withFadeOut({ tracks: [track], fadeOutSec: FADE_OUT_SEC.min, crossfadeSec: 0, loopMode: 'off' });
-
+export function Checklist(): ReactElement {
   return (
     <Section title={goLiveText.checklistTitle}>
       <Card>
@@ -34,20 +30,24 @@ export function Checklist({ wedding }: { wedding: Wedding }): ReactElement {
           </View>
         ))}
       </Card>
-      {sample && (
-        <>
-          <Button
-            variant="quiet"
-            icon={preview.playing ? 'stop' : 'musical-notes'}
-            label={preview.playing ? goLiveText.stopSoundCheck : goLiveText.soundCheck}
-            onPress={() => preview.toggle('soundCheck', sample)}
-          />
-          <AppText variant="detail" tone="neutral" centered>
-            {goLiveText.soundCheckPlays(track.title)}
-          </AppText>
-        </>
-      )}
     </Section>
+  );
+}
+
+export function SoundCheck({ wedding }: { wedding: Wedding }): ReactElement | null {
+  const preview = usePreview();
+  const track = allTracks(wedding).find(({ offlineState }) => offlineState === 'ready');
+  const sample =
+    track && withFadeOut({ tracks: [track], fadeOutSec: FADE_OUT_SEC.min, crossfadeSec: 0, loopMode: 'off' });
+  if (!sample) return null;
+  return (
+    <Row
+      icon={preview.playing ? 'stop' : 'play'}
+      label={preview.playing ? goLiveText.stopSoundCheck : goLiveText.soundCheck}
+      detail={goLiveText.soundCheckPlays(track.title)}
+      chevron={false}
+      onPress={() => preview.toggle('soundCheck', sample)}
+    />
   );
 }
 

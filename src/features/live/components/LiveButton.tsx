@@ -1,15 +1,12 @@
 import { useContext, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Control } from '../../../playback/liveControls';
-import { isListening } from '../../../playback/liveRests';
-import { boldControl, isAvailable } from '../../../playback/liveState';
+import { boldControl, isAvailable, type LiveState } from '../../../playback/liveState';
 import { Icon, Touchable, type IconName } from '../../../shared/components';
 import { colors, opacity, radii, spacing, tones } from '../../../shared/constants';
 import type { Live } from '../../../stores/live/liveStore';
 import { confirmPress } from '../utils/haptics';
 import { LiveText, Zoom } from './LiveText';
-
-const NO_STEP = -1;
 
 interface Props {
   live: Live;
@@ -23,41 +20,35 @@ interface Props {
   /** The most that the label may take. */
   lines?: number;
   isMinor?: boolean;
-  /** An outline in this colour draws the eye, without rivalling the bold button. */
-  accent?: string | false;
+  /** A blue outline draws the eye, without rivalling the bold button. */
+  isRescue?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function LiveButton(props: Props): ReactElement {
-  const {
-    live,
-    control,
-    label,
-    name = label,
-    hint,
-    icon,
-    textSize,
-    lines = 2,
-    isMinor,
-    accent,
-    style,
-  } = props;
+export function LiveButton({ live, control, label, name = label, lines = 2, ...props }: Props): ReactElement {
+  const { hint, icon, textSize, isMinor, isRescue, style } = props;
   const { state, session, wedding } = live;
   const zoom = useContext(Zoom);
-  const beganAtStep = useRef<number>(undefined);
+  const beganIn = useRef<LiveState>(undefined);
   const isEnabled = isAvailable(control, state, wedding.moments);
   const isResting = isEnabled && state.resting.includes(control);
-  const listens = isEnabled && isListening(control, state);
   const fill = boldControl(state) === control && tones[control === 'fadeOut' ? 'warning' : 'success'].text;
-  const ink = fill ? colors.page : accent || colors.text;
-  const begin = (): void => void (beganAtStep.current = listens ? state.step : NO_STEP);
+  const ink = fill ? colors.page : colors.onFill;
+  const begin = (): void => void (beganIn.current = state);
+  const press = (): void => {
+    if (session.press(control, { beganIn: beganIn.current })) confirmPress();
+    beganIn.current = undefined;
+  };
 
   return (
     // A rest is marked here and not on the button, which a browser would rob of the keyboard's focus.
+    // This view also takes a dimmed button's presses, so that they can be answered.
     <View
       collapsable={false}
-      aria-disabled={!listens}
-      onPointerDown={begin}
+      aria-disabled={!isEnabled || isResting}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={begin}
+      onResponderRelease={press}
       style={[style, isResting && styles.resting]}
     >
       <Touchable
@@ -67,29 +58,28 @@ export function LiveButton(props: Props): ReactElement {
         // A browser would otherwise wait 50 ms before it reports the press.
         {...{ delayPressIn: 0 }}
         onPressIn={begin}
-        onPress={() => {
-          if (session.press(control, { beganAtStep: beganAtStep.current })) confirmPress();
-          beganAtStep.current = undefined;
-        }}
+        onPress={press}
         style={[
           styles.button,
           isMinor && styles.minor,
-          !!accent && { borderColor: accent },
+          isMinor && !icon && styles.tight,
+          isRescue && styles.rescue,
           !!fill && { backgroundColor: fill, borderColor: fill },
         ]}
       >
         {icon && <Icon name={icon} size={Math.round(textSize * 1.1 * zoom)} color={ink} />}
         <View style={styles.words}>
-          <LiveText size={textSize} weight="700" color={ink} numberOfLines={lines} style={styles.centered}>
+          <LiveText size={textSize} weight="700" color={ink} numberOfLines={lines} style={styles.line}>
             {label}
           </LiveText>
           {!!hint && (
-            <LiveText size={13} color={fill ? ink : colors.textSoft}>
+            <LiveText size={isMinor ? textSize : 13} weight="700" color={ink} style={styles.line}>
               {hint}
             </LiveText>
           )}
         </View>
       </Touchable>
+      {!isEnabled && <View style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
@@ -104,7 +94,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.xl,
     borderWidth: 1,
-    borderColor: colors.faint,
+    borderColor: colors.textSecondary,
     backgroundColor: colors.input,
     overflow: 'hidden',
     userSelect: 'none',
@@ -113,10 +103,11 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.lg,
-    backgroundColor: colors.page,
-    borderColor: colors.border,
+    borderColor: colors.faint,
   },
+  tight: { paddingHorizontal: spacing.xs },
+  rescue: { borderWidth: 3, borderColor: tones.info.text, backgroundColor: tones.info.tint },
   resting: { opacity: opacity.disabled },
   words: { flexShrink: 1, alignItems: 'center' },
-  centered: { textAlign: 'center' },
+  line: { maxWidth: '100%', textAlign: 'center' },
 });

@@ -1,42 +1,64 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { liveText } from '../../../i18n/live';
-import { firstButton } from '../../../playback/liveState';
-import { sizes, spacing, tones } from '../../../shared/constants';
+import { liveText, rehearsalText } from '../../../i18n/live';
+import type { Control } from '../../../playback/liveControls';
+import type { IconName } from '../../../shared/components';
+import { sizes, spacing } from '../../../shared/constants';
 import type { Live } from '../../../stores/live/liveStore';
+import { backIndex } from '../../../playback/liveHistory';
 import { useLiveLayout } from '../hooks/useLiveLayout';
 import { LiveButton } from './LiveButton';
 
 const LONG_LABEL = 18;
-const SIDE_WIDTH = 270;
+const SIDE_WIDTH = 290;
+
+function firstButton({ state, wedding }: Live): { label: string; icon?: IconName } {
+  const next = wedding.moments[state.upNext];
+  switch (state.phase) {
+    case 'fading':
+      return { label: next ? liveText.isNext(next.name) : liveText.nothingNext };
+    case 'playing':
+    case 'leaving':
+      return { label: liveText.pause, icon: 'pause' };
+    case 'paused':
+    case 'interrupted':
+      return { label: liveText.resume, icon: 'play' };
+    default:
+      return { label: liveText.play(wedding.moments[state.momentIndex]?.name ?? ''), icon: 'play' };
+  }
+}
+
+function lastButton({ state, wedding }: Live): { control: Control; label: string; name?: string } {
+  if (state.phase === 'fading') return { control: 'silenceNow', label: liveText.silenceNow };
+  if (!state.isRehearsal) return { control: 'restart', label: liveText.restart };
+  const practised = wedding.moments[state.practised];
+  return {
+    control: 'again',
+    label: rehearsalText.again,
+    name: practised && rehearsalText.againName(practised.name),
+  };
+}
 
 export function LiveControls({ live }: { live: Live }): ReactElement {
-  const { scale, sharesRow, isSideBySide } = useLiveLayout();
+  const { scale, sharesRow, isSideBySide, minorHeight } = useLiveLayout();
   const { state, wedding } = live;
   const isFading = state.phase === 'fading';
-  const { does, momentIndex } = firstButton(state);
-  const name = wedding.moments[momentIndex]?.name ?? '';
-  const firstLabel = does === 'play' ? liveText.play(name) : liveText[does];
-  const fadeHint = state.fadeSec > 0 ? liveText.fadeLength(state.fadeSec) : undefined;
+  const first = firstButton(live);
+  const backTo = wedding.moments[backIndex(state.history, wedding.moments)]?.name;
+  const fadeHint =
+    state.fadeSec > 0 ? liveText.fadeHint(state.fadeSec, wedding.moments[state.upNext]?.name) : undefined;
 
   const target = { height: Math.round(sizes.liveTarget * Math.max(1, scale)) };
-  const main = isSideBySide ? styles.fills : { height: target.height * (sharesRow ? 1 : 1.1) };
-  const minor = {
-    live,
-    textSize: 12,
-    isMinor: true,
-    style: [styles.third, { height: Math.round(sizes.target * Math.max(1, scale)) }],
-  };
+  const main = isSideBySide ? styles.fills : target;
+  const minor = { live, textSize: 14, isMinor: true, style: styles.narrow };
 
   return (
     <View style={[styles.column, isSideBySide && { width: SIDE_WIDTH * scale }]}>
       <LiveButton
         live={live}
         control="playPause"
-        label={firstLabel}
-        hint={isFading && does === 'resume' ? name : undefined}
-        icon={does === 'pause' ? 'pause' : 'play'}
-        textSize={firstLabel.length > LONG_LABEL ? 16 : 22}
+        {...first}
+        textSize={first.label.length > LONG_LABEL ? 16 : 22}
         lines={sharesRow ? 2 : 3}
         style={main}
       />
@@ -52,32 +74,35 @@ export function LiveControls({ live }: { live: Live }): ReactElement {
           control="fadeOut"
           label={liveText.fadeOut}
           hint={isFading ? liveText.fadingHint : fadeHint}
-          icon={sharesRow && isSideBySide ? undefined : 'volume-low'}
-          textSize={sharesRow && isSideBySide ? 20 : 22}
-          style={sharesRow ? [styles.wide, !isSideBySide && target] : main}
+          icon={sharesRow ? undefined : 'volume-low'}
+          textSize={22}
+          style={sharesRow ? [styles.widest, !isSideBySide && target] : main}
         />
         <LiveButton
           live={live}
           control={isFading ? 'bringBack' : 'next'}
           label={isFading ? liveText.bringBack : liveText.nextMoment}
           textSize={sharesRow ? 16 : 18}
-          accent={isFading && tones.success.text}
+          isRescue={isFading}
           style={sharesRow ? styles.narrow : target}
         />
       </View>
-      <View style={styles.row}>
-        <LiveButton {...minor} control="previous" label={liveText.previousMoment} />
+      <View style={[styles.row, { height: minorHeight }]}>
+        <LiveButton
+          {...minor}
+          control="previous"
+          label={backTo ? liveText.backTo : liveText.backToName()}
+          hint={backTo}
+          name={liveText.backToName(backTo)}
+          style={styles.wide}
+        />
         <LiveButton
           {...minor}
           control="lower"
           label={state.isLowered ? liveText.raise : liveText.lower}
-          accent={state.isLowered && tones.warning.text}
+          isRescue={state.isLowered}
         />
-        <LiveButton
-          {...minor}
-          control={isFading ? 'silenceNow' : 'restart'}
-          label={isFading ? liveText.silenceNow : liveText.restart}
-        />
+        <LiveButton {...minor} {...lastButton(live)} />
       </View>
     </View>
   );
@@ -87,7 +112,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   column: { gap: spacing.sm },
   fills: { flexGrow: 1, flexBasis: 0, minHeight: sizes.liveTarget },
-  wide: { flex: 5 },
+  widest: { flex: 5 },
+  wide: { flex: 4.2 },
   narrow: { flex: 3 },
-  third: { flex: 1 },
 });

@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { liveText } from '../../../i18n/live';
 import { Dialog, Sheet } from '../../../shared/components';
+import { spacing } from '../../../shared/constants';
 import type { Live } from '../../../stores/live/liveStore';
 import { confirmPress } from '../utils/haptics';
-import { dialogWords } from '../utils/liveWords';
+import { dialogWords } from '../utils/dialogWords';
+import { IgnoredPress } from './IgnoredPress';
 import { RunningOrder } from './RunningOrder';
 
 export function LiveDialog({ live }: { live: Live }): ReactElement | null {
   const { wedding, session, state } = live;
+  const { top } = useSafeAreaInsets();
   if (!state.dialog) return null;
   if (state.dialog === 'runningOrder') {
     return (
@@ -20,11 +24,12 @@ export function LiveDialog({ live }: { live: Live }): ReactElement | null {
     <Dialog
       large
       {...dialogWords(state.dialog, wedding.moments, state)}
-      onCancel={() => session.cancel()}
-      onConfirm={() => {
-        session.confirm();
-        confirmPress();
-      }}
+      variant={state.dialog === 'fadeOut' ? 'fade' : 'main'}
+      isResting={state.resting.includes('dialog')}
+      banner={<IgnoredPress state={state} style={{ top, margin: spacing.lg }} />}
+      onDismiss={() => session.cancel()}
+      onCancel={() => session.answer('cancel')}
+      onConfirm={() => session.answer('confirm') && confirmPress()}
     />
   );
 }

@@ -1,22 +1,25 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { liveText, rehearsalText } from '../../../i18n/live';
-import { colors, spacing } from '../../../shared/constants';
-import type { Live } from '../../../stores/live/liveStore';
+import { colors, spacing, tones } from '../../../shared/constants';
+import { useLive, type Live } from '../../../stores/live/liveStore';
 import { useLiveLayout } from '../hooks/useLiveLayout';
+import { numberOf } from '../utils/liveWords';
 import { LiveButton } from './LiveButton';
-import { LiveText } from './LiveText';
+import { LiveText, useTypeSize } from './LiveText';
 
 export function LiveHeader({ live }: { live: Live }): ReactElement {
-  const { showsRunningOrder, labelZoom } = useLiveLayout();
+  const { showsRunningOrder } = useLiveLayout();
   const { moments, name } = live.wedding;
   const { momentIndex, isRehearsal } = live.state;
+  const mayLock = useLive((store) => store.mayLock);
+  const count = numberOf(moments, moments.length);
   const position =
     momentIndex < moments.length
-      ? liveText.position(momentIndex + 1, moments.length)
+      ? liveText.position(numberOf(moments, momentIndex), count)
       : liveText.runningOrder.end;
   // As wide as the longest position, so that the button keeps its size.
-  const width = (34 + 8 * liveText.position(moments.length, moments.length).length) * labelZoom;
+  const width = (2.5 + 0.56 * liveText.position(count, count).length) * useTypeSize(14);
 
   return (
     <View style={styles.header}>
@@ -25,6 +28,16 @@ export function LiveHeader({ live }: { live: Live }): ReactElement {
         {isRehearsal ? (
           <LiveText size={15} weight="800" color={colors.onFill} style={styles.mark}>
             {rehearsalText.mark}
+          </LiveText>
+        ) : mayLock ? (
+          <LiveText
+            role="alert"
+            size={12}
+            color={tones.warning.text}
+            numberOfLines={2}
+            style={styles.warning}
+          >
+            {liveText.mayLock}
           </LiveText>
         ) : (
           <LiveText size={13} color={colors.textSoft} style={styles.name}>
@@ -56,6 +69,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', gap: spacing.sm },
   middle: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   mark: { textTransform: 'uppercase', letterSpacing: 0.6 },
+  warning: { textAlign: 'center' },
   name: { maxWidth: '100%' },
   position: { alignSelf: 'center', flexShrink: 0, paddingHorizontal: spacing.sm },
 });

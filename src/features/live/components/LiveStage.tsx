@@ -1,15 +1,20 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { isNoMusic } from '../../../domain/wedding/readiness';
+import type { Moment } from '../../../domain/wedding/schemas';
 import { liveText } from '../../../i18n/live';
-import type { LiveState } from '../../../playback/liveState';
+import { emptyBefore, type LiveState } from '../../../playback/liveState';
 import { colors, radii, spacing, tones } from '../../../shared/constants';
 import type { Live } from '../../../stores/live/liveStore';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useFit } from '../hooks/useFit';
-import { useLiveFeedback } from '../hooks/useLiveFeedback';
 import { useLiveLayout } from '../hooks/useLiveLayout';
-import { closingWords, statusOf, troubleOf } from '../utils/liveWords';
+import { confirmSilence } from '../utils/haptics';
+import { closingWords, oneLine, statusOf, troubleOf } from '../utils/liveWords';
 import { FadeCountdown } from './FadeCountdown';
+import { IgnoredPress } from './IgnoredPress';
 import { LiveText, Zoom } from './LiveText';
+import { NoMusicMoments } from './NoMusicMoments';
 import { NowPlaying } from './NowPlaying';
 import { Stopwatch } from './RehearsalTools';
 import { StageNotice } from './StageNotice';
@@ -19,12 +24,19 @@ const SMALLEST_RING = 96;
 
 const headlineSize = ({ length }: string): number => (length <= 12 ? 34 : length <= 24 ? 28 : 24);
 
-const noteSize = ({ length }: string): number => (length === 0 ? 13 : length <= 60 ? 18 : 15.5);
+const noteSize = ({ length }: string): number => (length <= 60 ? 18 : 15.5);
 
 function lampColor({ phase, isLowered, countdown }: LiveState): string {
   if (phase === 'playing') return tones[isLowered ? 'warning' : 'success'].text;
   const isWaiting = phase === 'paused' || phase === 'interrupted';
   return phase === 'fading' || (isWaiting && countdown === null) ? tones.warning.text : colors.textSoft;
+}
+
+/** Background music is where a speech begins, and where Fade Out would lose the moment. */
+function adviceOn(moment: Moment | undefined, { phase, isLowered }: LiveState): string {
+  if (phase !== 'playing') return '';
+  if (isLowered) return liveText.afterSpeech;
+  return moment && moment.tracks.length > 1 ? liveText.forSpeech : '';
 }
 
 /** What is happening, in the order that a stranger needs it: the state, the moment, its note, its song, what is next. */
@@ -39,19 +51,21 @@ export function LiveStage({ live }: { live: Live }): ReactElement {
   const moment = moments[index];
   const { name, note } = moment ?? closingWords(moments, state);
   const status = statusOf(state);
-  const trouble = isCounting ? '' : troubleOf(state);
-  const offersMore = state.isEndingSoon && phase !== 'cued';
-  const hasNotice = !!trouble || offersMore;
-  useLiveFeedback(
-    [status, name, trouble, offersMore && liveText.endingSoon].filter(Boolean).join('. '),
-    countdown === 0,
-  );
+  const trouble = isCounting ? '' : troubleOf(moments, state);
+  const isEnding = state.isEndingSoon && phase !== 'cued';
+  const noMusic = isCounting ? [] : emptyBefore(moments, index).filter(isNoMusic);
+  const advice = adviceOn(moment, state);
+  const practised = moments[state.isRehearsal ? state.practised : index];
+  useAnnouncement([status, name, trouble, isEnding && liveText.endingSoon].filter(Boolean).join('. '));
+  useEffect(() => {
+    if (countdown === 0) confirmSilence();
+  }, [countdown]);
 
   const { stageZoom, scale } = useLiveLayout();
   // Larger type would crowd out the countdown and the next note, just when they are needed.
   const wantedZoom = isCounting ? scale : stageZoom;
   const [room, setRoom] = useState('');
-  const subject = [room, wantedZoom, index, isCounting, trouble, offersMore].join();
+  const subject = [room, wantedZoom, index, isCounting, trouble, advice, isEnding, phase === 'cued'].join();
   const { zoom, nextLines, frame, content } = useFit(wantedZoom, subject);
   const padding = 12 * Math.min(1.5, zoom);
   const color = lampColor(state);
@@ -63,72 +77,81 @@ export function LiveStage({ live }: { live: Live }): ReactElement {
       onLayout={({ nativeEvent: { layout } }) => setRoom(`${layout.width}x${layout.height}`)}
       style={styles.frame}
     >
-      <View ref={content} style={[styles.content, { gap: 6 * zoom, padding }]}>
-        <Zoom value={zoom}>
-          <View>
-            <View style={styles.status}>
-              <View style={[styles.lamp, { backgroundColor: color, width: 9 * zoom }]} />
-              <LiveText aria-live="polite" size={14} weight="700" color={color} style={styles.fill}>
-                {status}
+      <ScrollView bounces={false} contentContainerStyle={styles.grows}>
+        <View ref={content} style={[styles.grows, { gap: 6 * zoom, padding }]}>
+          <Zoom value={zoom}>
+            <View>
+              <View style={styles.status}>
+                <View style={[styles.lamp, { backgroundColor: color, width: 9 * zoom }]} />
+                <LiveText aria-live="polite" size={14} weight="700" color={color} style={styles.fill}>
+                  {status}
+                </LiveText>
+                {state.stopwatch !== null && <Stopwatch seconds={state.stopwatch} />}
+              </View>
+              {phase === 'cued' && (
+                <NoMusicMoments moments={noMusic} titleOf={(other) => liveText.after([other])} />
+              )}
+              <LiveText
+                role="heading"
+                aria-live="polite"
+                size={headlineSize(name)}
+                weight="800"
+                color={colors.onFill}
+                numberOfLines={0}
+              >
+                {name}
               </LiveText>
-              {state.stopwatch && <Stopwatch seconds={state.stopwatch.seconds} />}
             </View>
-            <LiveText
-              role="heading"
-              aria-live="polite"
-              size={headlineSize(name)}
-              weight="800"
-              color={colors.onFill}
-              numberOfLines={0}
-            >
-              {name}
-            </LiveText>
-          </View>
-          {isCounting ? (
-            <View style={[styles.grows, { minHeight: SMALLEST_RING * zoom }]}>
-              <FadeCountdown seconds={countdown} fadeMs={fadeMs} />
-            </View>
-          ) : (
-            <>
-              <View style={styles.grows}>
-                {(!!note || !hasNotice) && (
-                  <LiveText
-                    size={noteSize(note)}
-                    weight="500"
-                    color={note ? colors.text : colors.textSoft}
-                    numberOfLines={0}
-                  >
-                    {note.replace(/\s+/g, ' ') || liveText.guidance[phase]}
+            {isCounting ? (
+              <View style={[styles.grows, { minHeight: SMALLEST_RING * zoom }]}>
+                <FadeCountdown seconds={countdown} fadeMs={fadeMs} />
+              </View>
+            ) : (
+              <>
+                <View style={styles.grows}>
+                  {!!note && (
+                    <LiveText size={noteSize(note)} weight="500" numberOfLines={0}>
+                      {oneLine(note)}
+                    </LiveText>
+                  )}
+                  {!note && !trouble && nextLines === Infinity && (
+                    <LiveText size={14} weight="500" color={colors.textSoft} numberOfLines={0}>
+                      {liveText.guidance[phase]}
+                    </LiveText>
+                  )}
+                  {phase === 'finished' && (
+                    <NoMusicMoments moments={noMusic} titleOf={liveText.stillToCome} />
+                  )}
+                </View>
+                <StageNotice words={trouble} />
+                {practised && <NowPlaying live={live} moment={practised} />}
+                {!!advice && (
+                  <LiveText size={13.5} weight="500" numberOfLines={0}>
+                    {advice}
                   </LiveText>
                 )}
-              </View>
-              <StageNotice live={live} trouble={trouble} offersMore={offersMore} />
-              {moment && <NowPlaying live={live} moment={moment} />}
-            </>
-          )}
-          {moment && nextLines > 0 && (
-            <UpNext
-              moment={moments[nextIndex]}
-              isLast={index === moments.length - 1}
-              lines={nextLines}
-              padding={padding}
-            />
-          )}
-        </Zoom>
-      </View>
+              </>
+            )}
+            {moment && nextLines > 0 && (
+              <UpNext
+                moments={moments}
+                index={index}
+                nextIndex={nextIndex}
+                lines={nextLines}
+                padding={padding}
+              />
+            )}
+          </Zoom>
+        </View>
+      </ScrollView>
+      {!state.dialog && <IgnoredPress state={state} style={styles.answer} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, overflow: 'hidden' },
-  // Out of the flow, so that it takes the height that its words need, and that can be measured.
-  content: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    minHeight: '100%',
+  frame: {
+    flex: 1,
     overflow: 'hidden',
     borderRadius: radii.xl,
     borderWidth: 1,
@@ -137,6 +160,7 @@ const styles = StyleSheet.create({
   },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   lamp: { aspectRatio: 1, borderRadius: radii.round },
+  answer: { bottom: 0 },
   fill: { flex: 1 },
   grows: { flexGrow: 1 },
 });

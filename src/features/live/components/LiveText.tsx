@@ -5,7 +5,11 @@ import { colors } from '../../../shared/constants';
 /** Multiplies every size of type below it. The system's text size is already counted in it. */
 export const Zoom = createContext(1);
 
-const SMALLEST_TYPE = 11;
+/** No type below it is set smaller, however crowded the stage. */
+export const SmallestType = createContext(16);
+
+export const useTypeSize = (size: number): number =>
+  Math.max(useContext(SmallestType), Math.round(size * useContext(Zoom)));
 
 interface Props extends TextProps {
   /** On the smallest phone. It grows with the screen. */
@@ -15,7 +19,7 @@ interface Props extends TextProps {
 }
 
 export function LiveText({ size, weight = '600', color = colors.text, style, ...rest }: Props): ReactElement {
-  const fontSize = Math.max(SMALLEST_TYPE, Math.round(size * useContext(Zoom)));
+  const fontSize = useTypeSize(size);
   return (
     <Text
       numberOfLines={1}

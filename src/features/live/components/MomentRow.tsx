@@ -1,17 +1,19 @@
 import { memo, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isNoMusic } from '../../../domain/wedding/readiness';
 import type { Moment } from '../../../domain/wedding/schemas';
 import { liveText, rehearsalText } from '../../../i18n/live';
 import { Icon, Touchable } from '../../../shared/components';
-import { colors, radii, sizes, spacing, tones } from '../../../shared/constants';
+import { colors, radii, spacing, tones } from '../../../shared/constants';
+import { numberOf } from '../utils/liveWords';
 import { LiveText, Zoom } from './LiveText';
 
 const text = liveText.runningOrder;
 
-export const rowHeight = (zoom: number): number => Math.round(sizes.target * Math.max(1, zoom));
+export const rowHeight = (zoom: number): number => Math.round(48 * Math.max(1, zoom));
 
 interface Props {
-  moment: Moment;
+  moments: Moment[];
   index: number;
   isCurrent?: boolean;
   hasPlayed?: boolean;
@@ -21,8 +23,9 @@ interface Props {
 }
 
 export const MomentRow = memo(function MomentRow(props: Props): ReactElement {
-  const { moment, index, isCurrent, hasPlayed, onChoose, onHear } = props;
+  const { moments, index, isCurrent, hasPlayed, onChoose, onHear } = props;
   const zoom = useContext(Zoom);
+  const moment = moments[index] as Moment;
   const isEmpty = moment.tracks.length === 0;
   const color = isEmpty || (hasPlayed && !isCurrent) ? colors.textSoft : colors.text;
   const name = [moment.name, isCurrent && text.now, hasPlayed && text.played, isEmpty && text.noMusic];
@@ -39,12 +42,12 @@ export const MomentRow = memo(function MomentRow(props: Props): ReactElement {
         onPress={() => onChoose(index)}
         style={[styles.moment, isCurrent && styles.current]}
       >
-        <View style={{ width: 20 * zoom }}>
+        <View style={{ width: 26 * zoom }}>
           {hasPlayed ? (
             <Icon name="checkmark" size={16 * zoom} color={tones.success.text} />
           ) : (
             <LiveText size={12} color={colors.textSoft}>
-              {index + 1}
+              {!isNoMusic(moment) && numberOf(moments, index)}
             </LiveText>
           )}
         </View>
@@ -57,7 +60,7 @@ export const MomentRow = memo(function MomentRow(props: Props): ReactElement {
           >
             {moment.name}
           </LiveText>
-          {isEmpty && <LiveText size={11}>{text.noMusic}</LiveText>}
+          {isEmpty && <LiveText size={12}>{text.noMusic}</LiveText>}
         </View>
       </Touchable>
       {onHear &&
@@ -70,7 +73,7 @@ export const MomentRow = memo(function MomentRow(props: Props): ReactElement {
             style={styles.hear}
           >
             <Icon name="play" size={13 * zoom} color={tones.accent.text} />
-            <LiveText size={10}>{label}</LiveText>
+            <LiveText size={12}>{label}</LiveText>
           </Touchable>
         ))}
     </View>
@@ -92,5 +95,5 @@ const styles = StyleSheet.create({
   },
   current: { borderColor: colors.accent, backgroundColor: tones.accent.tint },
   words: { flex: 1, alignItems: 'flex-start' },
-  hear: { ...outline, alignItems: 'center', justifyContent: 'center', aspectRatio: 1.15 },
+  hear: { ...outline, alignItems: 'center', justifyContent: 'center', aspectRatio: 1.35 },
 });

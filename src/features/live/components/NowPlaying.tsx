@@ -2,75 +2,115 @@ import { useContext, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatClock } from '../../../domain/text/clockTime';
 import type { Moment } from '../../../domain/wedding/schemas';
-import { liveText } from '../../../i18n/live';
+import { liveText, rehearsalText } from '../../../i18n/live';
+import { momentMsOf } from '../../../playback/liveHistory';
+import { isAvailable } from '../../../playback/liveState';
 import { planMoment } from '../../../playback/plan';
 import { colors, radii, spacing, tones } from '../../../shared/constants';
 import type { Live } from '../../../stores/live/liveStore';
-import { LiveText, Zoom } from './LiveText';
+import { LiveButton } from './LiveButton';
+import { LiveText, useTypeSize, Zoom } from './LiveText';
 import { SeekBar } from './SeekBar';
 
-/** The song and its times. A rehearsal's seek bar spans the whole moment, and there the times do too. */
-export function NowPlaying({ live, moment }: { live: Live; moment: Moment }): ReactElement | null {
-  const { state, session } = live;
-  const zoom = useContext(Zoom);
-  const plan = useMemo(() => planMoment(moment), [moment]);
-  const index = moment.tracks.findIndex(({ id }) => id === state.trackId);
-  const track = moment.tracks[index];
-  if (!track) return null;
+interface Props {
+  live: Live;
+  /** In a rehearsal, this may be the one just walked. */
+  moment: Moment;
+}
 
-  const beforeSec = state.isRehearsal ? Math.round((plan.passes[index]?.startMs ?? 0) / 1000) : 0;
-  const elapsedSec = beforeSec + state.elapsedSec;
-  const lengthSec = state.isRehearsal ? Math.round(plan.durationMs / 1000) : elapsedSec + state.leftSec;
+/** The song, its times and how long the music lasts. A rehearsal's seek bar and times span the whole moment. */
+export function NowPlaying({ live, moment }: Props): ReactElement | null {
+  const { state, session, wedding } = live;
+  const zoom = useContext(Zoom);
+  const keepPlayingWidth = 5.2 * useTypeSize(14);
+  const plan = useMemo(() => planMoment(moment), [moment]);
+  const isWalked = state.isRehearsal && state.practised !== state.momentIndex;
+  const pass = plan.passes.find(({ track }) => track.id === state.trackId);
+  if (!pass && !isWalked) return null;
+
+  const totalSec = Math.round(plan.durationMs / 1000);
+  const leftAtMs = momentMsOf(state.history.waiting[state.practised]?.place) || plan.durationMs;
+  const momentSec = pass ? Math.round(pass.startMs / 1000) + state.elapsedSec : Math.floor(leftAtMs / 1000);
+  const musicLeftSec = Math.max(0, totalSec - momentSec);
+  const [elapsedSec, leftSec] = state.isRehearsal
+    ? [momentSec, musicLeftSec]
+    : [state.elapsedSec, state.leftSec];
   const elapsed = formatClock(elapsedSec * 1000);
-  const left = formatClock(Math.max(0, lengthSec - elapsedSec) * 1000);
-  const details = [
-    moment.tracks.length > 1 && liveText.trackPosition(index + 1, moment.tracks.length),
-    (plan.loops || state.isRepeating) && liveText.repeats,
-  ].filter(Boolean);
+  const left = formatClock(leftSec * 1000);
+  const isCued = state.phase === 'cued';
+  const isEnding = state.isEndingSoon && !isCued;
+  const lasts = (isCued ? liveText.musicLasts : liveText.musicEndsIn)(musicLeftSec);
 
   return (
-    <View style={{ gap: 2 * zoom }}>
-      <LiveText size={16} style={styles.title}>
-        {track.title}
-      </LiveText>
-      {state.isRehearsal ? (
-        <SeekBar
-          seconds={elapsedSec}
-          lengthSec={lengthSec}
-          onSeek={(seconds) => session.press('seek', { momentMs: seconds * 1000 })}
-        />
-      ) : (
-        <View aria-hidden style={[styles.bar, { height: 6 * zoom }]}>
-          <View style={[styles.played, { flex: elapsedSec }]} />
-          <View style={{ flex: state.leftSec }} />
+    <View style={styles.row}>
+      <View style={[styles.song, { gap: 2 * zoom }]}>
+        <LiveText size={16} style={styles.title}>
+          {pass ? pass.track.title : rehearsalText.justWalked(moment.name)}
+        </LiveText>
+        {state.isRehearsal ? (
+          <SeekBar
+            seconds={elapsedSec}
+            lengthSec={totalSec}
+            onSeek={(seconds) => session.press('seek', { momentMs: seconds * 1000 })}
+          />
+        ) : (
+          <View aria-hidden style={[styles.bar, { height: 6 * zoom }]}>
+            <View style={[styles.played, { flex: elapsedSec }]} />
+            <View style={{ flex: leftSec }} />
+          </View>
+        )}
+        <View style={styles.row}>
+          <LiveText
+            size={16}
+            accessibilityHint={liveText.elapsed(elapsed)}
+            testID="elapsed"
+            style={styles.time}
+          >
+            {elapsed}
+          </LiveText>
+          {pass && moment.tracks.length > 1 && (
+            <LiveText size={13} weight="500" color={colors.textSoft}>
+              {liveText.trackPosition(pass.trackIndex + 1, moment.tracks.length)}
+            </LiveText>
+          )}
+          <LiveText
+            size={16}
+            accessibilityHint={liveText.remaining(left)}
+            testID="remaining"
+            style={styles.time}
+          >
+            {liveText.left(left)}
+          </LiveText>
         </View>
-      )}
-      <View style={styles.times}>
-        <LiveText
-          size={17}
-          accessibilityHint={liveText.elapsed(elapsed)}
-          testID="elapsed"
-          style={styles.time}
-        >
-          {elapsed}
-        </LiveText>
-        <LiveText size={12} color={colors.textSoft}>
-          {details.join(' · ')}
-        </LiveText>
-        <LiveText
-          size={17}
-          accessibilityHint={liveText.remaining(left)}
-          testID="remaining"
-          style={styles.time}
-        >
-          {liveText.left(left)}
-        </LiveText>
+        {pass && (
+          <LiveText
+            size={16}
+            weight="800"
+            color={isEnding ? tones.warning.text : colors.onFill}
+            numberOfLines={0}
+          >
+            {plan.loops || state.isRepeating ? liveText.repeats : lasts}
+          </LiveText>
+        )}
       </View>
+      {pass && isAvailable('keepPlaying', state, wedding.moments) && (
+        <LiveButton
+          live={live}
+          control="keepPlaying"
+          label={liveText.keepPlaying}
+          textSize={14}
+          isMinor
+          isRescue={isEnding}
+          style={{ width: keepPlayingWidth, height: 0.8 * keepPlayingWidth }}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
+  song: { flex: 1 },
   title: { alignSelf: 'flex-start', maxWidth: '100%' },
   bar: {
     flexDirection: 'row',
@@ -80,6 +120,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.border,
   },
   played: { backgroundColor: tones.accent.text },
-  times: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
   time: { flexShrink: 0 },
 });

@@ -11,18 +11,9 @@ import { LiveText, Zoom } from './LiveText';
 
 export function RehearsalTools({ live }: { live: Live }): ReactElement {
   const { scale } = useLiveLayout();
-  const { stopwatch, momentIndex } = live.state;
-  const practised = live.wedding.moments[stopwatch?.momentIndex ?? momentIndex]?.name ?? '';
-  const tool = { live, textSize: 12, isMinor: true, style: styles.tool };
+  const tool = { live, textSize: 14, isMinor: true, style: styles.tool };
   return (
     <View style={[styles.tools, { height: Math.round(sizes.target * Math.max(1, scale)) }]}>
-      <LiveButton
-        {...tool}
-        control="again"
-        icon="repeat"
-        label={text.again}
-        name={text.againName(practised)}
-      />
       <LiveButton {...tool} control="nextTrack" label={text.nextTrack} />
       <LiveButton {...tool} control="hearEnding" label={text.hearEnding} />
     </View>

@@ -22,14 +22,14 @@ export function RunningOrder({ live, hasExcerpts }: { live: Live; hasExcerpts?: 
     [session, press],
   );
   return (
-    <View aria-disabled={state.isSettling || !CONTROLS[state.phase].includes('choose')} style={styles.list}>
+    <View aria-disabled={!CONTROLS[state.phase].includes('choose')} style={styles.list}>
       {wedding.moments.map((moment, index) => (
         <MomentRow
           key={moment.id}
-          moment={moment}
+          moments={wedding.moments}
           index={index}
           isCurrent={index === state.momentIndex}
-          hasPlayed={state.played.includes(index)}
+          hasPlayed={state.played.includes(index) && (index !== state.momentIndex || state.phase === 'cued')}
           onChoose={choose}
           onHear={hasExcerpts ? press : undefined}
         />

@@ -1,25 +1,39 @@
-import { useContext, type ReactElement } from 'react';
+import { useContext, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isNoMusic } from '../../../domain/wedding/readiness';
 import type { Moment } from '../../../domain/wedding/schemas';
 import { liveText } from '../../../i18n/live';
+import { hasMusic } from '../../../playback/liveHistory';
+import { emptyBefore } from '../../../playback/liveState';
+import { startTimes } from '../../../playback/schedule';
 import { Icon } from '../../../shared/components';
 import { colors, spacing } from '../../../shared/constants';
+import { describeStart } from '../../../shared/utils/describeTime';
+import { oneLine } from '../utils/liveWords';
 import { LiveText, Zoom } from './LiveText';
 
 interface Props {
-  /** Undefined when no more music follows. */
-  moment: Moment | undefined;
-  isLast: boolean;
+  moments: Moment[];
+  /** Of the moment on the stage. */
+  index: number;
+  nextIndex: number;
   /** Its name takes one, its first song one, and its note the rest. */
   lines: number;
   /** The stage's, which this band reaches across. */
   padding: number;
 }
 
-export function UpNext({ moment, isLast, lines, padding }: Props): ReactElement {
+function whyNothingFollows(later: Moment[]): string {
+  if (later.length === 0) return liveText.lastMoment;
+  return later.some(hasMusic) ? liveText.nothingLeft : liveText.noMusicAfter;
+}
+
+export function UpNext({ moments, index, nextIndex, lines, padding }: Props): ReactElement {
   const zoom = useContext(Zoom);
-  const nothingNext = isLast ? liveText.lastMoment : liveText.noMusicAfter;
+  const start = useMemo(() => startTimes(moments), [moments])[nextIndex];
+  const moment = moments[nextIndex];
   const song = moment?.tracks[0]?.title;
+  const before = emptyBefore(moments, nextIndex).filter(isNoMusic);
   const isWhole = lines === Infinity;
   return (
     <View
@@ -29,20 +43,30 @@ export function UpNext({ moment, isLast, lines, padding }: Props): ReactElement 
         { margin: -padding, marginTop: 2 * zoom, padding, paddingVertical: 0.7 * padding, gap: 2 * zoom },
       ]}
     >
-      <LiveText size={15} weight="700" color={colors.textSoft} numberOfLines={isWhole ? 0 : 1}>
-        {moment ? liveText.upNext(moment.name) : nothingNext}
-      </LiveText>
+      <View style={styles.heading}>
+        <LiveText size={17} weight="800" color={colors.onFill} numberOfLines={isWhole ? 0 : 1}>
+          {moment ? liveText.upNext(moment.name) : whyNothingFollows(moments.slice(index + 1))}
+        </LiveText>
+        {start && (
+          <LiveText size={14} weight="700" style={styles.time}>
+            {describeStart(start)}
+          </LiveText>
+        )}
+      </View>
+      {moment && before.length > 0 && lines > 1 && (
+        <LiveText size={14} weight="700" numberOfLines={isWhole ? 0 : 1}>
+          {liveText.after(before.map(({ name }) => name))}
+        </LiveText>
+      )}
       {!!song && lines > 1 && (
         <View style={styles.song}>
-          <Icon name="musical-note" size={13 * zoom} color={colors.textSoft} />
-          <LiveText size={13} color={colors.textSoft}>
-            {song}
-          </LiveText>
+          <Icon name="musical-note" size={14 * zoom} color={colors.text} />
+          <LiveText size={14}>{song}</LiveText>
         </View>
       )}
       {!!moment?.note && lines > 2 && (
-        <LiveText size={13} weight="400" color={colors.textSoft} numberOfLines={isWhole ? 0 : lines - 2}>
-          {moment.note.replace(/\s+/g, ' ')}
+        <LiveText size={14} weight="500" numberOfLines={isWhole ? 0 : lines - 2}>
+          {oneLine(moment.note)}
         </LiveText>
       )}
     </View>
@@ -51,5 +75,7 @@ export function UpNext({ moment, isLast, lines, padding }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   next: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.page },
+  heading: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: spacing.sm },
+  time: { flexShrink: 0 },
   song: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

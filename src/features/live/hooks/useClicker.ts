@@ -1,2 +1,4 @@
+import type { LiveSession } from '../../../playback/liveSession';
+
 /** Clickers work in a browser. React Native hands an app no keys. */
-export const useClicker: (onClick: (() => void) | null) => void = () => undefined;
+export const useClicker: (session: LiveSession) => void = () => undefined;

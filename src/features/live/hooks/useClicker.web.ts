@@ -1,27 +1,35 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
+import type { LiveSession } from '../../../playback/liveSession';
 
-const FORWARD_KEYS = [' ', 'PageDown', 'ArrowRight'];
+const FORWARD_KEYS = [' ', 'PageDown', 'ArrowRight', 'ArrowDown'];
+/** Escape closes every dialog already. */
+const BACK_KEYS = ['PageUp', 'ArrowLeft', 'ArrowUp'];
+/** A clicker's Start and Blank buttons. */
+const OTHER_KEYS = ['F5', '.', 'b'];
+const KEYS = [...FORWARD_KEYS, ...BACK_KEYS, ...OTHER_KEYS];
 
-/** A presenter's clicker sends one of the forward keys. Null leaves the keys alone, as a dialog needs. */
-export function useClicker(onClick: (() => void) | null): void {
-  // Someone who has tabbed to a control means that one. A tap leaves the focus behind by chance.
-  const hasTabbed = useRef(false);
+/** Takes the keys of a presenter's clicker from the browser. */
+export function useClicker(session: LiveSession): void {
   useEffect(() => {
+    // Someone who has tabbed to a control means that one. A tap leaves the focus behind by chance.
+    let hasTabbed = false;
     function onKey(event: KeyboardEvent): void {
       const { key, type, repeat, altKey, ctrlKey, metaKey } = event;
-      if (key === 'Tab') hasTabbed.current = true;
-      if (!onClick || !FORWARD_KEYS.includes(key) || altKey || ctrlKey || metaKey) return;
-      const focused = document.activeElement?.getAttribute('role');
-      if (hasTabbed.current && focused === (key === ' ' ? 'button' : 'slider')) return;
+      if (key === 'Tab') hasTabbed = true;
+      if (!KEYS.includes(key) || altKey || ctrlKey || metaKey) return;
+      const focused = hasTabbed && document.activeElement?.getAttribute('role');
+      if (focused === (key === ' ' ? 'button' : 'slider') && !OTHER_KEYS.includes(key)) return;
       event.preventDefault();
       event.stopPropagation();
-      if (type === 'keydown' && !repeat) onClick();
+      if (type !== 'keydown' || repeat) return;
+      if (FORWARD_KEYS.includes(key)) session.click();
+      if (BACK_KEYS.includes(key)) session.cancel();
     }
     const listening = new AbortController();
     const options = { capture: true, signal: listening.signal };
     window.addEventListener('keydown', onKey, options);
     window.addEventListener('keyup', onKey, options);
-    window.addEventListener('pointerdown', () => (hasTabbed.current = false), options);
+    window.addEventListener('pointerdown', () => (hasTabbed = false), options);
     return () => listening.abort();
-  }, [onClick]);
+  }, [session]);
 }

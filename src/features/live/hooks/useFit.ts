@@ -57,7 +57,7 @@ export function useFit(zoom: number, subject: string): Fitting {
 
   // eslint-disable-next-line react-hooks/exhaustive-deps -- any render can add a line
   useLayoutEffect(() => {
-    const overflows = heightOf(frame) > 0 && heightOf(content) > heightOf(frame) + 1;
+    const overflows = heightOf(frame) > 0 && heightOf(content) > heightOf(frame) - 1;
     if (overflows && step < fits.length - 1) setTried({ subject, step: step + 1 });
   });
   return { ...fit, frame, content };

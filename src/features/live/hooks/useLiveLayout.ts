@@ -19,6 +19,9 @@ export interface LiveLayout {
   labelZoom: number;
   /** Multiplies the type of the stage, where its words leave room. */
   stageZoom: number;
+  smallestType: number;
+  /** Of the small buttons, whose labels take two lines. */
+  minorHeight: number;
 }
 
 /** Depends on the window alone, never on the state, so that no button ever moves. */
@@ -27,6 +30,7 @@ export function useLiveLayout(): LiveLayout {
   const insets = useSafeAreaInsets();
   const width = window.width - insets.left - insets.right;
   const height = window.height - insets.top - insets.bottom;
+  const shortSide = Math.min(window.width, window.height);
   return useMemo(() => {
     const isSideBySide = width > height;
     const room = isSideBySide ? Math.min(width / 780, height / 400) : Math.min(width / 320, height / 700);
@@ -38,6 +42,8 @@ export function useLiveLayout(): LiveLayout {
       scale,
       labelZoom: scale * Math.min(LARGEST_LABEL, Math.max(1, fontScale)),
       stageZoom: scale * Math.min(LARGEST_TEXT, Math.max(1, fontScale)),
+      smallestType: shortSide >= 390 ? 16 : shortSide >= 360 ? 14 : 12,
+      minorHeight: Math.round(shortSide < 360 ? sizes.target : 52 * Math.max(1, scale)),
     };
-  }, [width, height, fontScale]);
+  }, [width, height, shortSide, fontScale]);
 }

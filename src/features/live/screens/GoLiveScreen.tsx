@@ -1,19 +1,22 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { goLiveText } from '../../../i18n/live';
+import { settingsText } from '../../../i18n/settings';
 import type { TabParams } from '../../../navigation/routes';
-import { AppText, Notice, Sheet } from '../../../shared/components';
+import { AppText, Notice, Row, Sheet } from '../../../shared/components';
 import { startLive } from '../../../stores/live/liveStore';
 import { recheckReadiness } from '../../../stores/music/readiness';
+import { updateSettings, useSettings } from '../../../stores/persistence/settingsStore';
 import { syncClosely } from '../../../stores/sync/watchSync';
 import { useActiveWedding } from '../../../stores/weddings/weddingsStore';
-import { Checklist } from '../components/Checklist';
+import { Checklist, SoundCheck } from '../components/Checklist';
 import { ReadinessSummary } from '../components/ReadinessSummary';
 import { StartButtons } from '../components/StartButtons';
 
 export function GoLiveScreen(): ReactElement {
   const navigation = useNavigation();
   const wedding = useActiveWedding();
+  const asks = useSettings((settings) => settings.askBeforeFading);
   useEffect(() => void recheckReadiness(wedding?.id), [wedding?.id]);
   // Other devices' edits arrive while the checklist is read. Starting never waits for them.
   useEffect(() => syncClosely(), []);
@@ -36,8 +39,14 @@ export function GoLiveScreen(): ReactElement {
           <AppText variant="title" role="heading">
             {wedding.name}
           </AppText>
+          <SoundCheck wedding={wedding} />
           <ReadinessSummary wedding={wedding} onOpen={() => openTab('Readiness')} />
-          <Checklist wedding={wedding} />
+          <Row
+            label={settingsText.askBeforeFading}
+            detail={asks ? settingsText.askBeforeFadingOn : settingsText.askBeforeFadingOff}
+            toggle={{ value: asks, onChange: (askBeforeFading) => updateSettings({ askBeforeFading }) }}
+          />
+          <Checklist />
         </>
       ) : (
         <Notice

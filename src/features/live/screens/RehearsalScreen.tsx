@@ -1,28 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useLayoutEffect, type ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../navigation/routes';
-import { startRehearsal, useLive } from '../../../stores/live/liveStore';
+import { startRehearsal } from '../../../stores/live/liveStore';
 import { getWedding } from '../../../stores/weddings/weddingsStore';
-import { LiveDesk } from '../components/LiveDesk';
+import { LiveOrElsewhere } from '../components/LiveOrElsewhere';
 
-export function RehearsalScreen({ route }: ScreenProps<'Rehearsal'>): ReactElement | null {
+export function RehearsalScreen({ route }: ScreenProps<'Rehearsal'>): ReactElement {
   const { weddingId, momentId } = route.params;
   const navigation = useNavigation();
-  const live = useLive((store) => store.live);
   useLayoutEffect(() => {
     const wedding = getWedding(weddingId);
-    if (wedding)
-      startRehearsal(
-        wedding,
-        Math.max(
-          0,
-          wedding.moments.findIndex(({ id }) => id === momentId),
-        ),
-      );
+    const index = wedding?.moments.findIndex(({ id }) => id === momentId) ?? 0;
+    if (wedding) startRehearsal(wedding, Math.max(0, index));
   }, [weddingId, momentId]);
-  useEffect(() => {
-    // The first render comes before the rehearsal has started, so the store is asked afresh.
-    if (!useLive.getState().live) navigation.goBack();
-  }, [live?.session, navigation]);
-  return live && <LiveDesk live={live} />;
+  return <LiveOrElsewhere onEnded={navigation.goBack} />;
 }

@@ -1,18 +1,35 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { onForeground } from '../../utils/onForeground';
+import { onTap } from './onTap';
 
-/** A browser may have no wake lock, or refuse one. The music plays either way. */
-const ignoreRefusal = (): void => {};
+/** A browser throws on releasing a lock that it never gave. */
+const ignore = (): void => {};
 
-/** Keeps the screen on until the returned function is called. */
-export function keepAwake(tag: string): () => void {
-  const activate = (): Promise<void> => activateKeepAwakeAsync(tag).catch(ignoreRefusal);
+/**
+ * Keeps the screen on until the returned function is called. Safari refuses unless it is asked during a tap, so a
+ * refusal is reported only once that has failed too.
+ */
+export function keepAwake(tag: string, report: (isRefused: boolean) => void = ignore): () => void {
+  let isRefused = false;
+  function activate(isInTap = false): Promise<void> {
+    isRefused = false;
+    return activateKeepAwakeAsync(tag).then(
+      () => report(false),
+      () => {
+        isRefused = true;
+        if (isInTap) report(true);
+      },
+    );
+  }
   let activation = activate();
-  const release = (): Promise<void> => activation.then(() => deactivateKeepAwake(tag)).catch(ignoreRefusal);
-  // A hidden tab loses the lock, as does an activity that Android rebuilds. Android ignores a tag that it holds.
-  const stopRenewing = onForeground(() => (activation = release().then(activate)));
+  const release = (): Promise<void> => activation.then(() => deactivateKeepAwake(tag)).catch(ignore);
+  const stops = [
+    // A hidden tab loses the lock, as does an activity that Android rebuilds. Android ignores a tag that it holds.
+    onForeground(() => (activation = release().then(() => activate()))),
+    onTap(() => isRefused && (activation = activate(true))),
+  ];
   return () => {
-    stopRenewing();
+    stops.forEach((stop) => stop());
     void release();
   };
 }

@@ -1,10 +1,13 @@
 import { AppState } from 'react-native';
 import { keepAwake } from '..';
+import { useLastTap } from '../../../utils/taps';
 
 // As on Android: the flag belongs to the activity's window, and is set only for the first tag.
 const mockPhone = { tags: new Set(), staysOn: false };
+let mockRefusals = 0;
 jest.mock('expo-keep-awake', () => ({
   async activateKeepAwakeAsync(tag) {
+    if (mockRefusals-- > 0) throw new Error('NotAllowedError');
     if (mockPhone.tags.size === 0) mockPhone.staysOn = true;
     mockPhone.tags.add(tag);
   },
@@ -27,4 +30,18 @@ test('the screen stays on in a rebuilt activity, until it is released', async ()
   allowSleep();
   await settle();
   expect(mockPhone).toEqual({ tags: new Set(), staysOn: false });
+});
+
+test('a refusal is asked again at each tap, and reported once a tap has failed too', async () => {
+  const reports = [];
+  mockRefusals = 2;
+  const allowSleep = keepAwake('live', (isRefused) => reports.push(isRefused));
+  for (const x of [1, 2, 3]) {
+    await settle();
+    expect(reports).toEqual([true, false].slice(0, x - 1));
+    useLastTap.setState({ x, y: 0, offsetX: 0 }, true);
+  }
+  await settle();
+  expect([reports, mockPhone.staysOn]).toEqual([[true, false], true]);
+  allowSleep();
 });
