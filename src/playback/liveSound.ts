@@ -119,7 +119,7 @@ export class LiveSound {
       elapsedSec,
       // Derived from the elapsed seconds, so that both figures change on the same tick.
       leftSec: Math.max(0, Math.round(progress.lengthMs / 1000) - elapsedSec),
-      isEndingSoon: player.endsWithin(ENDING_SOON_MS),
+      isEndingSoon: player.musicLeftMs() <= ENDING_SOON_MS,
       fadeSec: Math.ceil(player.fadeLengthMs(this.fadeOutMs) / 1000),
       fadeMs: null,
       countdown: null,

@@ -4,7 +4,7 @@ import { afterBack, currentIndex, nextIndex, playedIndexes, visit } from '../../
 import type { History } from '../../playback/liveHistory';
 import { persistStore } from '../persistence/storage';
 import { savedRunsSchema, toHistory, toSavedRun } from './savedRun';
-import type { SavedRun, SavedRuns } from './savedRun';
+import type { SavedRuns } from './savedRun';
 
 export const SAVED_LIVE_KEY = 'live';
 const HOUR_MS = 60 * 60 * 1000;

@@ -38,10 +38,19 @@ export function closingWords(moments: Moment[], { played }: LiveState): { name: 
 /** What has gone wrong or been left out, or ''. */
 export function troubleOf(moments: Moment[], state: LiveState): string {
   const { phase, isUnplayable, failedTitles, passedOver, history, isRehearsal } = state;
-  if (isUnplayable) return liveText.unplayable;
+  const cure =
+    failedTitles.length > 0 &&
+    moments.some(({ tracks }) =>
+      tracks.some(
+        ({ title, offlineState }) => offlineState === 'needsDownload' && failedTitles.includes(title),
+      ),
+    ) &&
+    rulesText.downloadToPlay;
+  if (isUnplayable) return sentences(liveText.unplayable, cure);
   const jumpedOver = recentlyJumpedOver(history).flatMap((index) => moments[index]?.name ?? []);
   return sentences(
     failedTitles.length > 0 && rulesText.cannotPlay(failedTitles),
+    cure,
     passedOver.length > 0 && phase !== 'playing' && liveText.passedOver(passedOver),
     jumpedOver.length > 0 && phase !== 'finished' && !isRehearsal && liveText.jumpedOver(jumpedOver),
   );

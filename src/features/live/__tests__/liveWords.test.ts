@@ -1,0 +1,50 @@
+import { liveRig, moment, tone } from '../../../__tests__/support/liveRig';
+import { rulesText } from '../../../i18n/rules';
+import { isAvailable } from '../../../playback/liveState';
+import { answerTo, closingWords, troubleOf } from '../utils/liveWords';
+
+test.each([
+  ['needsDownload', true],
+  ['missing', false],
+])('a song that fails as %s is said to need a download: %s', async (offlineState, isSaid) => {
+  const rig = await liveRig([moment('Entrance', [tone('A', 20, { offlineState }), tone('B', 20)])], {
+    broken: ['A'],
+  });
+  expect(troubleOf(rig.wedding.moments, rig.session.state).includes(rulesText.downloadToPlay)).toBe(isSaid);
+});
+
+test('a false start, Restart and Next Moment do not end in "All moments played"', async () => {
+  const rig = await liveRig([moment('Entrance', [tone('A', 20)])]);
+  for (const control of ['playPause', 'restart', 'next'] as const) await rig.tap(control, 3000);
+  expect(closingWords(rig.wedding.moments, rig.session.state).note).toMatch(/^Not played: “Entrance”/);
+});
+
+test('in every state, a press on each dimmed button is answered', async () => {
+  const rig = await liveRig([moment('Entrance', [tone('A', 60)])]);
+  const answers = new Set<string>();
+  for (const step of ['playPause', 'playPause', 'playPause', 'fadeOut', 'silenceNow', 'exit'] as const) {
+    for (const control of [
+      'playPause',
+      'fadeOut',
+      'next',
+      'previous',
+      'lower',
+      'restart',
+      'runningOrder',
+    ] as const) {
+      if (isAvailable(control, rig.session.state, rig.wedding.moments)) continue;
+      rig.session.press(control);
+      answers.add(`${rig.session.state.phase}: ${answerTo(rig.session.state)}`);
+    }
+    await rig.tap(step, 1100);
+  }
+  expect([...answers]).toEqual([
+    'cued: Nothing is playing yet. Press Play first.',
+    'cued: This is the first moment.',
+    'playing: This is the first moment.',
+    'paused: The music is paused. Press Resume, or Next Moment.',
+    'paused: This is the first moment.',
+    'fading: Still fading. Wait for 0, or press Silence now.',
+    'finished: Nothing is left to play. Go back, or press Exit.',
+  ]);
+});
