@@ -4,7 +4,6 @@ import { planMoment } from './plan';
 import type { PlayableMoment } from './plan';
 import { placeIn } from './route';
 import type { Place } from './route';
-import { sectionOf } from './section';
 
 const LEAD_IN_MS = 3000;
 /** How much of a moment's ending is heard, before any closing fade. */
@@ -51,8 +50,9 @@ export function placeAt(moment: PlayableMoment, momentMs: number): Place | null 
 export function beforeEnding(moment: PlayableMoment): Place | null {
   const last = planMoment(moment).passes.at(-1);
   if (!last) return null;
-  const music = sectionOf(last.track, 'file', 'music');
-  const musicMs = Math.min(last.lengthMs, music.fromMs + music.lengthMs - last.fromMs);
+  const musicEndMs = (last.endTrim === 'none' && last.track.sound?.musicEndMs) || Infinity;
+  const musicMs =
+    musicEndMs > last.fromMs ? Math.min(last.lengthMs, musicEndMs - last.fromMs) : last.lengthMs;
   return placeAt(moment, last.startMs + musicMs - (last.joinOutMs ?? last.closingFadeMs) - ENDING_MS);
 }
 

@@ -84,9 +84,10 @@ function wantedJoinMs(moment: PlayableMoment, index: number): number {
 
 function sectionAt(moment: PlayableMoment, track: TrackRef, index: number, start: SectionStart): Section {
   const following = followingIndex(moment, index);
-  if (following === null) return sectionOf(track, start, 'lastSound');
+  const crossfadeMs = moment.crossfadeSec * 1000 || KEPT_WRAP_MS;
+  if (following === null) return sectionOf(track, start, 'lastSound', crossfadeMs);
   const endsOnMusic = wantedJoinMs(moment, index) > 0 && closesGap(moment, following);
-  return sectionOf(track, start, endsOnMusic ? 'music' : 'file');
+  return sectionOf(track, start, endsOnMusic ? 'music' : 'file', crossfadeMs);
 }
 
 function startOf(moment: PlayableMoment, index: number, entry: PassEntry): SectionStart {

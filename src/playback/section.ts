@@ -1,5 +1,6 @@
 import { LIMITS } from '../domain/wedding/limits';
 import type { TrackRef } from '../domain/wedding/schemas';
+import { joinEndMs, joinStartMs } from './rests';
 
 /** The part of a file that one pass plays. */
 export interface Section {
@@ -13,14 +14,18 @@ export type SectionEnd = 'file' | 'lastSound' | 'music';
 /** A wholly silent track is a pause that someone put there. */
 export const isSpacer = (track: TrackRef): boolean => track.sound?.loudnessLufs === null;
 
-/** A trim overrules the measurements at its end of the track. */
-export function sectionOf(track: TrackRef, start: SectionStart, end: SectionEnd): Section {
+/** A trim overrules the measurements at its end of the track. `crossfadeMs` is what joins it at a 'music' end. */
+export function sectionOf(track: TrackRef, start: SectionStart, end: SectionEnd, crossfadeMs = 0): Section {
   const { trimStartMs, trimEndMs, durationMs, sound } = track;
   const trimmed = { fromMs: trimStartMs, lengthMs: trimEndMs - trimStartMs };
   if (!sound || isSpacer(track)) return trimmed;
-  const starts = { file: 0, firstSound: sound.firstSoundMs, music: sound.musicStartMs };
+  const starts = { file: 0, firstSound: sound.firstSoundMs, music: joinStartMs(sound, crossfadeMs) };
   const fromMs = trimStartMs > 0 ? trimStartMs : starts[start];
-  const ends = { file: durationMs, lastSound: sound.lastSoundMs ?? durationMs, music: sound.musicEndMs };
+  const ends = {
+    file: durationMs,
+    lastSound: sound.lastSoundMs ?? durationMs,
+    music: joinEndMs(sound, crossfadeMs, durationMs),
+  };
   const lengthMs = (trimEndMs < durationMs ? trimEndMs : Math.min(ends[end], trimEndMs)) - fromMs;
   // A trim at one end can lie in what the other end would pass over.
   return lengthMs < LIMITS.shortestSectionMs ? trimmed : { fromMs, lengthMs };

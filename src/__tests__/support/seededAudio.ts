@@ -15,7 +15,7 @@ export function seededAudio(stored): [string, string][] {
     )
     .flatMap(({ sourceId, durationMs, peakDbfs, gainDb, sound = null }) => {
       const record = {
-        version: 2,
+        version: 3,
         durationMs,
         peakDbfs,
         gainDb,

@@ -1,24 +1,36 @@
-import type { Sound } from '../../domain/audio/sound';
+import { JOIN_MS, type Rest, type Sound } from '../../domain/audio/sound';
+import { CROSSFADE_SEC } from '../../domain/wedding/limits';
 
 /** A recording's course, in even hops. */
 export interface Levels {
   hopMs: number;
   /** Each hop's K-weighted power, summed over the channels. */
   powers: number[];
-  /** Where its silence ends and where it returns for good. */
-  firstSoundMs: number;
-  lastSoundMs: number;
+  /** Each hop's largest sample. */
+  peaks: number[];
+  /** Outside these there is only silence. */
+  signalFromMs: number;
+  signalUntilMs: number;
 }
 
 /** BS.1770 judges loudness over this long, and leaves out what lies under either gate. */
 const BLOCK_MS = 400;
 const GATES = { absoluteLufs: -70, relativeLu: -10 };
 const POWER_AT_0_LUFS = 10 ** 0.0691;
+/** Sound comes this near the song's loudness for this many hops of a block. A tick can straddle two. */
+const SOUND = { lu: -40, hops: 3 };
+/** Several short sounds that peak this high are a count-in, not ticks. */
+const COUNT_IN_LU = -10;
+/** A little shallower and shorter than what is heard as a hole, since a crossfade's ramp deepens it. */
+const REST = { lu: -23, shortestMs: 400 };
+/** Until a song comes this near its loudness, it is still opening. */
+const UNDER_WAY_LU = -8;
 /** How far under its own loudness a song has yet to begin, and has died away. */
 const OPENING_LU = -25;
 const ENDING_LU = -12;
 /** More than this of a faint opening or ending is part of the music. */
 const MOST_PASSED_OVER_MS = 15_000;
+const JOIN_REACH_MS = CROSSFADE_SEC.max * 1000 + JOIN_MS.nearRest + JOIN_MS.furthestMove;
 
 const ratioOf = (decibels: number): number => 10 ** (decibels / 10);
 const meanOf = (values: number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length;
@@ -49,20 +61,77 @@ function hopsUnder(powers: number[], hopsInBlock: number, threshold: number): nu
   return block + powers.slice(block, block + hopsInBlock).findIndex((power) => power >= threshold);
 }
 
-export function findSound({ hopMs, powers, firstSoundMs, lastSoundMs }: Levels): Sound {
+/** How many hops go by before the first sound. `power` is the song's own. */
+function hopsBeforeSound(powers: number[], peaks: number[], hopsInBlock: number, power: number): number {
+  const floor = power * ratioOf(SOUND.lu);
+  const lasts = (block: number[]): boolean =>
+    meanOf(block) >= floor && block.filter((one) => one >= floor).length >= SOUND.hops;
+  const first = powers.findIndex((one, hop) => one >= floor && lasts(powers.slice(hop, hop + hopsInBlock)));
+  if (first <= 0) return 0;
+  const isLoud = (peak: number): boolean => peak ** 2 >= power * ratioOf(COUNT_IN_LU);
+  if (peaks.slice(0, first - 1).filter(isLoud).length >= SOUND.hops) return peaks.findIndex(isLoud);
+  // A hop's power is read from a part of it, so only its peak shows an attack that comes late in it.
+  const before = peaks[first - 1]!;
+  return before ** 2 >= floor && before > 2 * (peaks[first - 2] ?? 0) ? first - 1 : first;
+}
+
+/** The stretches in which the level stays under `threshold`, timed by the middles of their blocks. */
+function restsIn(blocks: number[], hopMs: number, threshold: number): Rest[] {
+  const rests: Rest[] = [];
+  const msOf = (block: number): number => Math.round(block * hopMs + BLOCK_MS / 2);
+  let from = 0;
+  blocks.forEach((power, block) => {
+    if (power < threshold) return;
+    if ((block - from) * hopMs >= REST.shortestMs) rests.push({ fromMs: msOf(from), untilMs: msOf(block) });
+    from = block + 1;
+  });
+  return rests;
+}
+
+const within = (ms: number, least: number, most: number): number =>
+  Math.round(Math.min(most, Math.max(least, ms)));
+
+export function findSound({ hopMs, powers, peaks, signalFromMs, signalUntilMs }: Levels): Sound {
   const hopsInBlock = Math.round(BLOCK_MS / hopMs);
-  const power = integratedPower(blocksOf(powers, hopsInBlock));
+  const blocks = blocksOf(powers, hopsInBlock);
+  const power = integratedPower(blocks);
   if (Number.isNaN(power))
-    return { loudnessLufs: null, firstSoundMs, musicStartMs: firstSoundMs, musicEndMs: lastSoundMs };
-  const risesMs = hopsUnder(powers, hopsInBlock, power * ratioOf(OPENING_LU)) * hopMs;
-  const diesMs =
-    (powers.length - hopsUnder([...powers].reverse(), hopsInBlock, power * ratioOf(ENDING_LU))) * hopMs;
-  const within = (ms: number, least: number, most: number): number =>
-    Math.round(Math.min(most, Math.max(least, ms)));
+    return {
+      loudnessLufs: null,
+      firstSoundMs: signalFromMs,
+      musicStartMs: signalFromMs,
+      musicEndMs: signalUntilMs,
+    };
+
+  const backwards = [...powers].reverse();
+  const hopsAfterSound = hopsBeforeSound(backwards, [...peaks].reverse(), hopsInBlock, power);
+  const inSignal = (hop: number): number => within(hop * hopMs, signalFromMs, signalUntilMs);
+  const firstSoundMs = inSignal(hopsBeforeSound(powers, peaks, hopsInBlock, power));
+  const lastSoundMs = inSignal(powers.length - hopsAfterSound);
+
+  const rests = restsIn(blocks, hopMs, power * ratioOf(REST.lu));
+  const reachesMs = (lu: number): number =>
+    within(
+      hopsUnder(powers, hopsInBlock, power * ratioOf(lu)) * hopMs,
+      firstSoundMs,
+      firstSoundMs + MOST_PASSED_OVER_MS,
+    );
+  // A faint opening that keeps falling quiet lasts until the end of its last rest.
+  const underWayMs = reachesMs(UNDER_WAY_LU);
+  const restEnds = rests
+    .filter(({ fromMs }) => fromMs < underWayMs)
+    .map(({ untilMs }) => Math.min(untilMs, underWayMs));
+  const musicStartMs = Math.max(reachesMs(OPENING_LU), ...restEnds);
+  const diesMs = (powers.length - hopsUnder(backwards, hopsInBlock, power * ratioOf(ENDING_LU))) * hopMs;
+  const musicEndMs = within(diesMs, lastSoundMs - MOST_PASSED_OVER_MS, lastSoundMs);
   return {
     loudnessLufs: Math.round(1000 * Math.log10(power / POWER_AT_0_LUFS)) / 100,
     firstSoundMs,
-    musicStartMs: within(risesMs, firstSoundMs, firstSoundMs + MOST_PASSED_OVER_MS),
-    musicEndMs: within(diesMs, lastSoundMs - MOST_PASSED_OVER_MS, lastSoundMs),
+    lastSoundMs,
+    musicStartMs,
+    musicEndMs,
+    rests: rests
+      .filter(({ fromMs, untilMs }) => untilMs > musicStartMs && fromMs < musicEndMs)
+      .filter(({ fromMs, untilMs }) => Math.min(fromMs - musicStartMs, musicEndMs - untilMs) < JOIN_REACH_MS),
   };
 }

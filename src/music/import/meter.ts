@@ -59,8 +59,9 @@ export class Meter {
     return findSound({
       hopMs: msOf(this.hopLength),
       powers: this.powers,
-      firstSoundMs: Math.floor(msOf(this.sounding?.first ?? 0)),
-      lastSoundMs: Math.floor(msOf(this.sounding?.end ?? this.length)),
+      peaks: this.peaks,
+      signalFromMs: Math.floor(msOf(this.sounding?.first ?? 0)),
+      signalUntilMs: Math.floor(msOf(this.sounding?.end ?? this.length)),
     });
   }
 }

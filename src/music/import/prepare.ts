@@ -5,7 +5,13 @@ import type { AudioStream } from './formats/types';
 import { checkedDurationMs, measure, type Measurement } from './measure';
 import type { Checkpoint } from './pacing';
 import { blameFile, DecoderUnavailable, Refusal } from './refusal';
-import { companionsOf, readRecordIfComplete, type AudioRecord, type Companions } from './storedAudio';
+import {
+  companionsOf,
+  readRecordIfComplete,
+  RECORD_VERSION,
+  type AudioRecord,
+  type Companions,
+} from './storedAudio';
 
 const COPY_FORMATS = ['wav', 'mp3'] as const;
 
@@ -39,7 +45,7 @@ export async function prepareForPlayback(
   const previous = await readRecordIfComplete(path);
   const peakDbfs = measured && peakDbfsOf(measured.peak);
   const bare: AudioRecord = {
-    version: 2,
+    version: RECORD_VERSION,
     durationMs: checkedDurationMs((measured ?? stream).length, stream.sampleRate),
     peakDbfs,
     gainDb: normalisationGainDb(peakDbfs),

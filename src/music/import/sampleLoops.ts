@@ -66,6 +66,8 @@ function weightedPower(samples: Float32Array, start: number, end: number, weight
   let rumble = 0;
   let rest = 0;
   let index = Math.max(start % runUpStride, start - runUpStride * RUN_UP_STEPS);
+  // It starts from the run-up's mean, or a DC offset would pass for a faint sound.
+  for (let at = index; at < start; at += runUpStride) rumble += samples[at]! / RUN_UP_STEPS;
   for (; index < start; index += runUpStride) {
     const sample = samples[index]! - rumble;
     rumble += runUpPull * sample;

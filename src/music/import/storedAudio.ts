@@ -3,6 +3,7 @@ import { soundSchema } from '../../domain/audio/sound';
 import { files } from '../../shared/services/files';
 
 export const AUDIO_FOLDER = 'audio';
+export const RECORD_VERSION = 3;
 const ORIGINAL_PATH = /^audio\/([0-9a-f]{32})\.(mp3|m4a|aac|wav|aif)$/;
 
 /** How to cut an MP3 at any frame, with the index that lies beside the record. */
@@ -30,7 +31,8 @@ const measured = {
 /** What import learned about a file. It is written after the files that it describes. */
 const recordSchema = z.object({
   ...measured,
-  version: z.literal(2),
+  /** Version 2 took ticks and hiss for sound, and knew no rests. */
+  version: z.literal([2, RECORD_VERSION]),
   /** Null where this build could not decode the file. */
   sound: soundSchema.nullable(),
   /** The playback copy and the gain in it, or null if the original is what plays. */
@@ -96,4 +98,5 @@ export async function readRecordIfComplete(path: string): Promise<AudioRecord | 
 }
 
 /** Whether measuring the file again could give it no more than it has. */
-export const isFinal = (record: AudioRecord): boolean => record.version === 2 && !record.sound?.lacks;
+export const isFinal = (record: AudioRecord): boolean =>
+  record.version === RECORD_VERSION && !record.sound?.lacks;

@@ -6,6 +6,7 @@ import {
   isFinal,
   readAudioRecord,
   readRecordIfComplete,
+  RECORD_VERSION,
   type AudioRecord,
 } from './storedAudio';
 import { inTurn } from './workQueue';
@@ -37,11 +38,12 @@ export async function checkStoredAudio(path: string): Promise<boolean> {
 export const completeStoredAudio = (path: string, options: ImportOptions): Promise<void> =>
   remeasureUnless(path, isFinal, options);
 
-/** The originals that an earlier version stored, which have no loudness yet and may have a needless copy. */
+/** The originals that an earlier version stored, which lack some of today's measurements. */
 export async function listUnmeasuredAudio(): Promise<string[]> {
   const unmeasured: string[] = [];
   for (const path of await files.list(AUDIO_FOLDER)) {
-    if ((await readAudioRecord(path))?.version === 1) unmeasured.push(path);
+    const record = await readAudioRecord(path);
+    if (record && record.version < RECORD_VERSION) unmeasured.push(path);
   }
   return unmeasured;
 }

@@ -64,6 +64,17 @@ describe('the plan of measured songs', () => {
     expect(passes.map(({ joinOutMs }) => joinOutMs)).toEqual([3000, 3000, null]);
   });
 
+  test.each([
+    ['later, to cover a rest', 5, 8, '6-50'],
+    ['earlier, where that is the smaller move', 8.5, 11, '2.5-50'],
+    ['nowhere for a rest that the other song covers', 3.5, 5, '3-50'],
+    ['nowhere if 5 s would not do', 5, 12, '3-50'],
+    ['back from a rest before the last chord', 45, 48, '3-47'],
+  ])('moves a join %s', (_how, from, until, span) => {
+    const resting = song('B', sound(3, 50, { rests: [{ fromMs: from * 1000, untilMs: until * 1000 }] }));
+    expect(spans([song('A'), resting, song('C')])[1]).toBe(span);
+  });
+
   test('is what the decks play', async () => {
     const rig = await playerRig(of([song('A'), song('B')]));
     await rig.play(47_080);

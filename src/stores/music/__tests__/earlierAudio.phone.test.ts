@@ -78,6 +78,30 @@ test('it plays as before, is then measured once without an edit, and loses its n
   expect(decodeAudioData).toHaveBeenCalledTimes(1);
 });
 
+test('what version 2 measured is measured again, and keeps its boosted copy', async () => {
+  const samples = Float32Array.from({ length: 96_000 }, (_, index) =>
+    index < 64_000 ? 0.3 * Math.sin(index / 9) : 0,
+  );
+  const imported = await importTrack(await encodeMp3([samples, samples], 32_000, { vbrQuality: 2 }));
+  const { lastSoundMs: _end, rests: _rests, ...sound } = imported.sound;
+  const recordPath = imported.sourceId.replace('.mp3', '.info.json');
+  const record = { ...JSON.parse(await localFiles.readText(recordPath)), version: 2, sound };
+  const stored = [...localFiles.stored];
+  const wedding = aWedding({ moments: [aMoment({ tracks: [{ ...imported, sound }] })] });
+  await openWith(wedding);
+  for (const [path, bytes] of stored) await localFiles.write(path, bytes);
+  await localFiles.write(recordPath, JSON.stringify(record));
+  const track = () => allTracks(getWedding(wedding.id))[0];
+  const played = async () => Buffer.from((await given(track(), 500)).bytes);
+  const before = await played();
+
+  localFiles.failWrites(/\.play\./);
+  stopWatching = watchReadiness();
+  while (!track().sound.lastSoundMs) await pause();
+  expect(track().sound).toEqual(imported.sound);
+  expect(before.equals(await played())).toBe(true);
+});
+
 test('Live Mode stops the measuring, which changes nothing until Exit', async () => {
   const { track, untilMeasured } = await deviceWith({ peak: 0.9 });
   const before = new Map(localFiles.stored);
