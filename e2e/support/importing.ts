@@ -16,7 +16,9 @@ export async function chooseFiles(page: Page, files: Parameters<FileChooser['set
 export function savedTracks(page: Page): Promise<TrackRef[]> {
   return page.evaluate(() => {
     const key = Object.keys(localStorage).find((name) => name.startsWith('wedding:'));
-    return JSON.parse(localStorage[key]).data.moments.flatMap((moment) => moment.tracks);
+    const { moments, audio } = JSON.parse(localStorage[key]).data;
+    const tracks = moments.flatMap((moment) => moment.tracks);
+    return tracks.map((track) => ({ ...track, ...audio?.[`${track.source} ${track.sourceId}`] }));
   });
 }
 

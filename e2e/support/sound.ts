@@ -1,6 +1,6 @@
 export const SAMPLE_RATE = 48_000;
 /** A whole number of cycles of any tone at a multiple of 200 Hz, so that such tones can be told apart. */
-const FRAME_MS = 5;
+export const FRAME_MS = 5;
 const FRAME = (SAMPLE_RATE / 1000) * FRAME_MS;
 const AUDIBLE = 0.001;
 
@@ -33,8 +33,8 @@ export function fullLevel(levels: number[]): number {
 
 const msOf = (sampleIndex: number) => (sampleIndex / SAMPLE_RATE) * 1000;
 
-export const firstSoundMs = ({ samples }: Recording) =>
-  msOf(samples.findIndex((value) => Math.abs(value) > AUDIBLE));
+export const firstSoundMs = ({ samples }: Recording, floor = AUDIBLE) =>
+  msOf(samples.findIndex((value) => Math.abs(value) > floor));
 
 export const lastSoundMs = ({ samples }: Recording, floor = AUDIBLE) =>
   msOf(samples.findLastIndex((value) => Math.abs(value) > floor));

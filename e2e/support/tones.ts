@@ -41,9 +41,8 @@ function sine(
 }
 
 /** 16-bit, and mono unless told otherwise. */
-export function wavTone(tone: Tone): ToneFile {
+export function wavFile(tone: Pick<Tone, 'title' | 'rate' | 'channels'>, samples: Float32Array): ToneFile {
   const { rate = RATE, channels = 1 } = tone;
-  const samples = sine(tone);
   const frames = new Int16Array(samples.length * channels);
   const pcm = Buffer.from(
     frames.map((_, at) => Math.round(samples[Math.floor(at / channels)] * 32767)).buffer,
@@ -63,6 +62,8 @@ export function wavTone(tone: Tone): ToneFile {
   header.writeUInt32LE(pcm.length, 40);
   return { name: `${tone.title}.wav`, mimeType: 'audio/wav', buffer: Buffer.concat([header, pcm]) };
 }
+
+export const wavTone = (tone: Tone): ToneFile => wavFile(tone, sine(tone));
 
 /** From the file, because the package's own loader uses `fetch`, which jest-expo replaces. */
 export const newMp3Encoder = () =>
