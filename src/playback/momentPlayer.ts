@@ -119,27 +119,21 @@ export class MomentPlayer {
   place(): Place | null {
     const now = this.output.now();
     const voice = this.voices.find((candidate) => hasMoreToPlay(candidate, now));
-    return voice ? voice.placeAt(now) : this.placeAfter(this.voices.at(-1));
-  }
-
-  /** The start of the track that follows the one now playing. */
-  placeOfNext(): Place | null {
-    return this.placeAfter(this.lead());
+    if (voice) return voice.placeAt(now);
+    const last = this.voices.at(-1);
+    const next = last && this.route.after(last.pass);
+    return next ? placeIn(next, 0) : null;
   }
 
   progress(): Progress | null {
     const lead = this.lead();
-    return lead ? progressOf(lead, this.route, this.output.now()) : null;
+    return lead ? progressOf(lead, this.output.now()) : null;
   }
 
   /** Infinity if the moment repeats. */
   musicLeftMs(): number {
     const lead = this.lead();
     return lead ? lead.leftAt(this.output.now()) + this.route.msAfter(lead.pass) : 0;
-  }
-
-  endsWithin(ms: number): boolean {
-    return this.voices.length > 0 && this.musicLeftMs() <= ms;
   }
 
   dispose(): void {
@@ -155,11 +149,6 @@ export class MomentPlayer {
 
   private lead(): Voice | undefined {
     return this.sounding().at(-1) ?? this.voices[0];
-  }
-
-  private placeAfter(voice: Voice | undefined): Place | null {
-    const next = voice && this.route.after(voice.pass);
-    return next ? placeIn(next, 0) : null;
   }
 
   /** One step of playback. Everything follows from the clock, so a missed step does no lasting harm. */

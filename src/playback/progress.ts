@@ -1,10 +1,8 @@
 import type { TrackRef } from '../domain/wedding/schemas';
-import type { Route } from './route';
 import type { Voice } from './voice';
 
 export interface Progress {
   track: TrackRef;
-  next: TrackRef | null;
   elapsedMs: number;
   lengthMs: number;
   /** From the start of the moment. */
@@ -13,9 +11,8 @@ export interface Progress {
   fileMs: number;
 }
 
-export function progressOf(voice: Voice, route: Route, now: number): Progress {
+export function progressOf(voice: Voice, now: number): Progress {
   const { track, lengthMs, startMs, fromMs } = voice.pass;
   const elapsedMs = Math.min(lengthMs, Math.max(voice.fromMs, voice.offsetAt(now)));
-  const next = route.after(voice.pass)?.track ?? null;
-  return { track, next, elapsedMs, lengthMs, momentMs: startMs + elapsedMs, fileMs: fromMs + elapsedMs };
+  return { track, elapsedMs, lengthMs, momentMs: startMs + elapsedMs, fileMs: fromMs + elapsedMs };
 }
