@@ -1,4 +1,5 @@
 import { INSTRUMENTS } from './instruments';
+import { MOODS } from './moods';
 
 /** The standards, best known at weddings first, with the other names that people know them by. */
 export const STANDARDS: Record<string, string> = {
@@ -40,11 +41,17 @@ const rankOf = (id: string): number => (id in STANDARDS ? RANKED_IDS.indexOf(id)
 export const byFame = (one: { id: string }, other: { id: string }): number =>
   rankOf(one.id) - rankOf(other.id);
 
-/** A piece's other names, and the instruments that play it. */
+/** A piece's other names, its moods, and the instruments that play it. */
 export function keywordsOf(id: string, abc: string): string {
   const programs = [...abc.matchAll(/MIDI[ =]program (\d+)/g)].map(([, program]) => Number(program));
   const instruments = new Set(programs.map((program) => INSTRUMENTS[program]?.name));
-  return [STANDARDS[id], FIRST_DANCES.includes(id) && 'slow first dance', ...instruments]
+  const moods = Object.keys(MOODS).filter((mood) => MOODS[mood]?.includes(id));
+  return [
+    id in STANDARDS && `${STANDARDS[id]}, traditional`,
+    ...moods,
+    FIRST_DANCES.includes(id) && 'slow first dance',
+    ...instruments,
+  ]
     .filter(Boolean)
     .join(', ');
 }

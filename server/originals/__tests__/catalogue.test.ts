@@ -3,6 +3,7 @@ import { checkScore } from '../checks/checkScore';
 import { findSharedMelodies } from '../checks/findSharedMelodies';
 import durations from '../durations.json';
 import { FIRST_DANCES, STANDARDS } from '../findability';
+import { MOODS } from '../moods';
 import { readVoices } from '../readVoices';
 import { ENSEMBLES, OCCASIONS } from '../scoreHeader';
 import { durationMsOf } from '../timing';
@@ -21,6 +22,10 @@ test('every piece that is given keywords exists', () => {
   expect(pieces.map(({ id }) => id)).toEqual(
     expect.arrayContaining([...Object.keys(STANDARDS), ...FIRST_DANCES]),
   );
+});
+
+test('every piece has a mood, and no other is given one', () => {
+  expect(new Set(Object.values(MOODS).flat())).toEqual(new Set(pieces.map(({ id }) => id)));
 });
 
 test.each(pieces)('$id passes the score checks', ({ id, abc }) => {

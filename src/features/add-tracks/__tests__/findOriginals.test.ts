@@ -1,7 +1,8 @@
 import { listScores } from '../../../../server/originals/catalogue';
-import { findOriginals, occasionOf } from '../utils/findOriginals';
+import { indexOriginals, occasionOf } from '../utils/findOriginals';
 
 const records = listScores().map((score) => ({ ...score, fileUrl: '', addedAt: '2026-01-01T00:00:00Z' }));
+const findOriginals = indexOriginals(records);
 
 test.each([
   ['entrance', 'Canon in D', 'Wedding March'],
@@ -11,17 +12,25 @@ test.each([
   ['violin', 'Air on the G String', 'Gymnopédie No. 1'],
   ['Pachelbel’s Canon', 'Canon in D', 'Bridal Chorus'],
   ['exit music', 'Wedding March', 'Canon in D'],
+  ['romantic', 'White Peonies', 'Corks Away Polka'],
+  ['upbeat', 'Corks Away Polka', 'White Peonies'],
+  ['cake cutting', 'Raise Your Glasses', 'Bridal Chorus'],
+  ['pianos', 'Still Water', 'Canon in D'],
+  ['harp', 'Morning Mood', records.find(({ id }) => id === 'te-deum-prelude').title],
+  ['mendelson', 'Wedding March', 'Bridal Chorus'],
+  ['greensl', 'Greensleeves', 'Canon in D'],
   ['danny boy', 'Londonderry Air', 'Greensleeves'],
   ['gymnopedie no. 1', 'Gymnopédie No. 1', 'Greensleeves'],
 ])('%s finds %s and not %s', (query, wanted, unwanted) => {
-  const titles = findOriginals(records, query, 'all').map(({ title }) => title);
+  const titles = findOriginals(query, 'all').map(({ title }) => title);
   expect(titles).toContain(wanted);
   expect(titles).not.toContain(unwanted);
 });
 
 test('a match by title comes first, and otherwise the best known', () => {
-  expect(findOriginals(records, 'wedding march', 'all')[0].title).toBe('Wedding March');
-  expect(findOriginals(records, '', 'processional')[0].title).toBe('Canon in D');
+  expect(findOriginals('wedding march', 'all')[0].title).toBe('Wedding March');
+  expect(findOriginals('canon in d major', 'all')[0].title).toBe('Canon in D');
+  expect(findOriginals('', 'processional')[0].title).toBe('Canon in D');
 });
 
 test.each([

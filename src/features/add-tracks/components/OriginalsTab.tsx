@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import type { CatalogueRecord } from '../../../domain/api/api';
 import { indexById } from '../../../domain/wedding/records';
 import { occasionsText } from '../../../i18n/occasions';
@@ -9,7 +9,7 @@ import { useCatalogue } from '../../../stores/music/originalsCatalogue';
 import { useMoment } from '../../../stores/weddings/weddingsStore';
 import type { SourceTrack } from '../hooks/useAudition';
 import type { TabProps } from '../types';
-import { findOriginals, occasionOf, OCCASIONS, type OccasionFilter } from '../utils/findOriginals';
+import { indexOriginals, occasionOf, OCCASIONS, type OccasionFilter } from '../utils/findOriginals';
 import { SourceTrackList } from './SourceTrackList';
 
 const text = sourcesText.originals;
@@ -24,7 +24,7 @@ const toTrack = (record: CatalogueRecord, download?: DownloadedAudio): SourceTra
   sourceId: record.id,
   title: record.title,
   artist: record.composer ?? '',
-  tags: [record.occasion, record.ensemble].filter(Boolean).join(', '),
+  tags: record.ensemble,
   durationMs: (download ?? record).durationMs,
   peakDbfs: download?.peakDbfs ?? null,
   gainDb: download?.gainDb,
@@ -42,9 +42,8 @@ export function OriginalsTab(moment: TabProps): ReactElement {
   const filter = chosenFilter ?? (query.trim() ? 'all' : occasionOf(momentName));
   const advice = records.length > 0 ? text.showingCached : text.nothingCached;
   const downloadsById = indexById(downloads);
-  const tracks = findOriginals(records, query, filter).map((record) =>
-    toTrack(record, downloadsById.get(record.id)),
-  );
+  const findOriginals = useMemo(() => indexOriginals(records), [records]);
+  const tracks = findOriginals(query, filter).map((record) => toTrack(record, downloadsById.get(record.id)));
 
   function whenEmpty(): ReactElement | null {
     if (records.length > 0) {

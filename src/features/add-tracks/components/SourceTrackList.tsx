@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { screenContent } from '../../../shared/components';
+import { spacing } from '../../../shared/constants';
 import { clearDownloadFailures } from '../../../stores/music/downloads';
 import { useAudition, type SourceTrack } from '../hooks/useAudition';
 import { useTrackChoice } from '../hooks/useTrackChoice';
@@ -27,7 +28,7 @@ export function SourceTrackList({ tracks, header, empty, ...moment }: Props): Re
         renderItem={({ item }) => <SourceTrackCard track={item} choice={choice} audition={audition} />}
         ListHeaderComponent={<View style={styles.header}>{header}</View>}
         ListEmptyComponent={empty}
-        contentContainerStyle={screenContent}
+        contentContainerStyle={[screenContent, styles.list]}
         keyboardShouldPersistTaps="handled"
       />
       <AuditionBar {...audition} />
@@ -35,4 +36,4 @@ export function SourceTrackList({ tracks, header, empty, ...moment }: Props): Re
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: screenContent.gap } });
+const styles = StyleSheet.create({ list: { gap: spacing.sm }, header: { gap: screenContent.gap } });

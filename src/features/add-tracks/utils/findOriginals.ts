@@ -1,11 +1,17 @@
+import MiniSearch from 'minisearch';
+import { stemmer } from 'stemmer';
 import type { CatalogueRecord } from '../../../domain/api/api';
-import { matchesSearch, plain } from '../../../domain/text/text';
+import { plain } from '../../../domain/text/text';
 import { ensembleCues, FILLER_WORDS, occasionsText } from '../../../i18n/occasions';
 
 export type Occasion = keyof typeof occasionsText;
 export type OccasionFilter = Occasion | 'all';
 
 export const OCCASIONS = Object.keys(occasionsText) as Occasion[];
+
+const SHORTEST_MISSPELT = 4;
+/** How many of a word's letters may be wrong. */
+const MISSPELT_SHARE = 0.25;
 
 const isOccasion = (name = ''): name is Occasion => OCCASIONS.includes(name as Occasion);
 const wordsOf = (text: string): string[] => plain(text).split(/[\s,.:;!?&/()"“”–—-]+/);
@@ -19,22 +25,47 @@ export function occasionOf(momentName: string): OccasionFilter {
   return named.sort((a, b) => occasionsText[a].rank - occasionsText[b].rank)[0] ?? 'all';
 }
 
-function describe({ title, composer, keywords, occasion, ensemble = '' }: CatalogueRecord): string {
-  const occasionCues = isOccasion(occasion) ? occasionsText[occasion].cues : occasion;
-  return [title, composer, keywords, occasionCues, ensemble, ensembleCues[ensemble]].join(' ');
-}
+const describe = (
+  { title, composer, keywords, occasion, ensemble = '' }: CatalogueRecord,
+  id: number,
+): object => ({
+  id,
+  title,
+  composer,
+  keywords,
+  occasion: isOccasion(occasion) ? occasionsText[occasion].cues : occasion,
+  ensemble: [ensemble, ensembleCues[ensemble]].join(' '),
+});
 
-/** Matches by title come first, then the newest. A track of no known occasion suits them all. */
-export function findOriginals(
-  records: CatalogueRecord[],
-  typed: string,
-  filter: OccasionFilter,
-): CatalogueRecord[] {
-  const telling = wordsOf(typed).filter((word) => word && !FILLER_WORDS.includes(word));
-  const query = telling.length > 0 ? telling.join(' ') : typed;
-  const byTitle = ({ title }: CatalogueRecord): number => Number(matchesSearch(query, title));
-  return records
-    .filter(({ occasion }) => filter === 'all' || filter === occasion || !isOccasion(occasion))
-    .filter((record) => matchesSearch(query, describe(record)))
-    .sort((a, b) => byTitle(b) - byTitle(a) || Date.parse(b.addedAt) - Date.parse(a.addedAt));
+type FindOriginals = (typed: string, filter: OccasionFilter) => CatalogueRecord[];
+
+/** The best matches come first, then the newest. A track of no known occasion suits them all. */
+export function indexOriginals(catalogue: CatalogueRecord[]): FindOriginals {
+  const records = [...catalogue].sort((a, b) => Date.parse(b.addedAt) - Date.parse(a.addedAt));
+  const index = new MiniSearch({
+    fields: ['title', 'composer', 'keywords', 'occasion', 'ensemble'],
+    tokenize: wordsOf,
+    processTerm: stemmer,
+  });
+  index.addAll(records.map(describe));
+  // Only a word that no track has is taken as half typed or misspelt.
+  const isUnknown = (stem: string): boolean =>
+    index.search(stem, { processTerm: (same) => same }).length === 0;
+  const options = {
+    boost: { title: 2, ensemble: 2 },
+    prefix: isUnknown,
+    fuzzy: (stem: string) => stem.length >= SHORTEST_MISSPELT && isUnknown(stem) && MISSPELT_SHARE,
+  };
+
+  function search(typed: string): CatalogueRecord[] {
+    const words = wordsOf(typed).filter(Boolean);
+    if (words.length === 0) return records;
+    const query = words.filter((word) => !FILLER_WORDS.includes(word)).join(' ') || typed;
+    const withEveryWord = index.search(query, { ...options, combineWith: 'AND' });
+    return (withEveryWord.length > 0 ? withEveryWord : index.search(query, options))
+      .sort((a, b) => b.score - a.score || a.id - b.id)
+      .flatMap(({ id }) => records[id] ?? []);
+  }
+  return (typed, filter) =>
+    search(typed).filter(({ occasion }) => filter === 'all' || filter === occasion || !isOccasion(occasion));
 }
