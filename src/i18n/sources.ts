@@ -1,7 +1,7 @@
 import { counted } from './common';
 import { quoted } from './names';
 
-const SIGN_IN = 'This wifi seems to want you to sign in. Do that in a browser, or use mobile data.';
+export const SIGN_IN = 'This wifi seems to want you to sign in. Do that in a browser, or use mobile data.';
 
 export const sourcesText = {
   add: 'Add',
@@ -38,7 +38,7 @@ export const sourcesText = {
   noMatch: { title: 'No tracks match', hint: 'Try fewer or different words.' },
   originals: {
     search: 'Search Originals',
-    placeholder: 'Title, moment or instrument',
+    placeholder: 'Title, mood, moment or instrument',
     occasion: 'Occasion',
     allOccasions: 'All',
     showAll: 'Look in all occasions',

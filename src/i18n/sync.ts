@@ -1,5 +1,6 @@
 import { counted } from './common';
 import { quoted } from './names';
+import { SIGN_IN } from './sources';
 
 const SAFE = 'Your changes are safe on this device.';
 
@@ -42,6 +43,7 @@ export const syncText = {
     unknownInstall:
       'Your weddings were removed from the server, or it has been reset. They are safe on this device. To sync them, start again and pair your devices.',
     oldServer: `The server needs an update before this app can sync with it. ${SAFE}`,
+    signInPage: `${SIGN_IN} ${SAFE}`,
     badReply: `The server’s answer can’t be read. The app may need an update. ${SAFE}`,
     busy: 'Too many tries. Wait a few minutes, then try again.',
     device: 'This device can’t store what arrived. Free some space.',

@@ -15,6 +15,7 @@ export function describeProblem({ code, weddingName, limit }: SyncProblem, noAns
     no_address: text.noAddress,
     unknown_install: text.unknownInstall,
     not_found: text.oldServer,
+    sign_in_page: text.signInPage,
     bad_reply: text.badReply,
     too_many_requests: text.busy,
     device: text.device,

@@ -31,7 +31,7 @@ interface Catalogue {
   downloads: DownloadedAudio[];
   isLoading: boolean;
   isUnreachable: boolean;
-  /** Something answered, but not with the catalogue. */
+  /** A web page came in place of the catalogue. */
   isIntercepted: boolean;
   retry: () => void;
 }
@@ -45,7 +45,7 @@ export function useCatalogue(): Catalogue {
     downloads: downloads.data ?? [],
     isLoading: fresh.isFetching || cached.isPending || downloads.isPending,
     isUnreachable: fresh.isError,
-    isIntercepted: failureCodeOf(fresh.error) === 'bad_reply',
+    isIntercepted: failureCodeOf(fresh.error) === 'sign_in_page',
     retry: () => void fresh.refetch(),
   };
 }

@@ -5,8 +5,9 @@ import { findPassedLimit } from '../../domain/wedding/weddingLimits';
 import { syncText } from '../../i18n/sync';
 import { showToast } from '../../shared/services/toast';
 import { backUpWedding } from '../persistence/backupFiles';
-import { updateSettings, useSettings } from '../persistence/settingsStore';
-import { dropWedding, getWedding, putWedding } from '../weddings/weddingsStore';
+import { useSettings } from '../persistence/settingsStore';
+import { carryOnWith } from '../weddings/editableWedding';
+import { dropWedding, getWedding, getWeddings, putWedding } from '../weddings/weddingsStore';
 import { isDeletedInGroup, isSynced, stopTracking, type SyncProblem } from './syncState';
 import type { Turn } from './turn';
 
@@ -17,6 +18,9 @@ interface Arrival {
   /** The server could not show that its copy grew from `sent`, so even a sent edit may have lost, as in a pairing. */
   isWhole: boolean;
 }
+
+/** Such as a device that made an empty wedding only to reach the Sync screen. */
+const isUnplanned = (): boolean => getWeddings().every(({ moments }) => moments.length === 0);
 
 /** Merges the server's copy into the wedding as it is now, once a backup holds whatever that takes away. */
 export async function takeWedding(
@@ -37,9 +41,11 @@ export async function takeWedding(
         continue;
       }
     }
+    const shouldOpen =
+      !useSettings.getState().activeWeddingId || (!ours && merged.moments.length > 0 && isUnplanned());
     if (!ours || changedIds(ours, merged).length > 0) putWedding(merged);
     if (backedUp && losesEdit(backedUp, merged, sent)) showToast(syncText.editLost(merged.name), 'warning');
-    if (!useSettings.getState().activeWeddingId) updateSettings({ activeWeddingId: theirs.id });
+    if (shouldOpen) carryOnWith(theirs.id);
     return 'taken';
   }
 }

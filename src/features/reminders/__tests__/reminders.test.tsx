@@ -34,6 +34,14 @@ test('an empty moment is reminded of only after the upgrade', async () => {
   expect(screen.getByText(/1 moment has no music\.\sThu 7 Jan 2027, 09:00 · Music check/)).toBeVisible();
 });
 
+test('without Pro, two weddings on one day both have reminders', async () => {
+  const other = aWedding({ name: 'The afternoon wedding', date: wedding.date });
+  await startWithPlan(FULL, [wedding, other]);
+  await afterCheck();
+  const reminded = new Set((await reminders.pending()).map(({ weddingId }) => weddingId));
+  expect(reminded).toEqual(new Set([wedding.id, other.id]));
+});
+
 test('a second check schedules nothing, and an edit leaves other weddings’ reminders alone', async () => {
   await startWithPlan(PRO, [aWedding({ name: 'Other', date: '2027-01-10' }), wedding]);
   await afterCheck();

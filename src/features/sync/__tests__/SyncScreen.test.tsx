@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { aWedding } from '../../../__tests__/support/fixtures';
+import { aMoment, aWedding } from '../../../__tests__/support/fixtures';
 import { answerDialog, press } from '../../../__tests__/support/renderApp';
 import { standIn } from '../../../__tests__/support/standInServer';
 import { openSetting, pass, PRO, startWithPlan } from '../../../__tests__/support/tiers';
 import { useEntitlement } from '../../../stores/billing/entitlementStore';
+import { useSettings } from '../../../stores/persistence/settingsStore';
 import { setSyncOn } from '../../../stores/sync/syncActions';
 import { getWedding } from '../../../stores/weddings/weddingsStore';
 
@@ -43,6 +44,24 @@ test('Settings shows "Sync paused" until the server answers again', async () => 
   standIn.failure = null;
   await pass(5000);
   expect(screen.getByText('Up to date')).toBeOnTheScreen();
+});
+
+test("a wifi sign-in page in place of the server's reply is named", async () => {
+  standIn.isBehindSignIn = true;
+  await turnOnSync();
+  await press('Paired devices');
+  expect(await screen.findByText(/wifi seems to want you to sign in/)).toBeOnTheScreen();
+});
+
+test('pairing leaves an empty wedding for the one that arrives, and a later arrival changes nothing', async () => {
+  await openDevices();
+  const { id } = standIn.put(aWedding({ moments: [aMoment()] }));
+  await enterCode('ABCD2345');
+  await screen.findByText('Paired with 1 other device');
+  const later = standIn.put(aWedding({ moments: [aMoment()] }));
+  await pass(31_000);
+  expect(getWedding(later.id)).toBeDefined();
+  expect(useSettings.getState()).toMatchObject({ activeWeddingId: id, editableWeddingId: id });
 });
 
 test.each(['abcd2345', ' ABCD-2345\n', 'Abcd – 23 45.'])(

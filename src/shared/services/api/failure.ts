@@ -1,10 +1,11 @@
 import type { ApiErrorCode } from '../../../domain/api/api';
 
 /**
- * The server's own refusals, and four of the client's: no answer, an answer that fails its schema, a build with
- * no server address, and a server that has no record of this install.
+ * The server's own refusals, and five of the client's: no answer, a wifi network's page in place of one, an answer
+ * that fails its schema, a build with no server address, and a server that has no record of this install.
  */
-export type ApiFailureCode = ApiErrorCode | 'unreachable' | 'bad_reply' | 'no_address' | 'unknown_install';
+export type ApiFailureCode =
+  ApiErrorCode | 'unreachable' | 'sign_in_page' | 'bad_reply' | 'no_address' | 'unknown_install';
 
 export class ApiFailure extends Error {
   override name = 'ApiError';

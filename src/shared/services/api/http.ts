@@ -5,6 +5,7 @@ import { loadAxios, serverAddress } from './connection';
 import { ApiFailure } from './failure';
 
 const TIMEOUT_MS = 15_000;
+const SIGN_IN_FIRST = 511;
 
 let instance: AxiosInstance | undefined;
 
@@ -17,10 +18,12 @@ async function openInstance(baseURL: string): Promise<AxiosInstance> {
 export async function send<Reply>(request: AxiosRequestConfig, schema: z.ZodType<Reply>): Promise<Reply> {
   const address = serverAddress()?.trim().replace(/\/+$/, '');
   if (!address) throw new ApiFailure('no_address');
-  const { status, data } = await openInstance(`${address}/api`)
+  const { status, data, headers } = await openInstance(`${address}/api`)
     .then((http) => http.request<unknown>(request))
     .catch(() => Promise.reject(new ApiFailure('unreachable')));
 
+  const isWebPage = String(headers['content-type']).startsWith('text/html');
+  if (status === SIGN_IN_FIRST || (status < 300 && isWebPage)) throw new ApiFailure('sign_in_page');
   if (status >= 300) {
     const refusal = apiErrorSchema.safeParse(data).data;
     if (refusal) throw new ApiFailure(refusal.code, refusal.message);
