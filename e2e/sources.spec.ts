@@ -136,6 +136,7 @@ test('each kind of readiness problem has a fix that clears it', async ({ page })
     await chooser.setFiles(file);
   }
   await pickWith('Find file for Lost', wavTone({ title: 'Lost', seconds: 12 }));
+  await answerDialog(page, 'It is the same song');
   await button(page, 'Add tracks to Signing').click();
   await pickWith('Choose files', wavTone({ title: 'Ours', seconds: 6 }));
   await expect(shown(page, 'No issues')).toBeVisible({ timeout: 180_000 });

@@ -1,7 +1,20 @@
 import type { Page } from '@playwright/test';
+import { zipSync } from 'fflate';
 
-import { addMoment, button, createWedding, goBack, openBackups, row } from './support/steps';
+import { storedAudioPaths } from './support/importing';
+import {
+  addMoment,
+  answerDialog,
+  button,
+  createWedding,
+  goBack,
+  importFiles,
+  openBackups,
+  openTab,
+  row,
+} from './support/steps';
 import { expect, test } from './support/test';
+import { wavTone } from './support/tones';
 
 async function addMomentAndReturn(page: Page, name: string) {
   await addMoment(page, name);
@@ -78,4 +91,33 @@ test('a wedding that cannot be read offers its latest backup', async ({ page }) 
   await expect(page.getByText("“Our Day” can't be read")).toBeVisible();
   await button(page, 'Restore latest backup').click();
   await expect(row(page, 'Entrance')).toBeVisible();
+});
+
+test("a song that another tab's Redo needs outlives this tab's launch and Storage", async ({
+  page,
+  context,
+}) => {
+  await createWedding(page);
+  await addMoment(page, 'Entrance');
+  const { name, buffer } = wavTone({ title: 'Canon', seconds: 6 });
+  await importFiles(page, [
+    { name: 'Album.zip', mimeType: 'application/zip', buffer: Buffer.from(zipSync({ [name]: buffer })) },
+  ]);
+  await button(page, 'Undo').click();
+
+  const second = await context.newPage();
+  await second.goto('/');
+  await openTab(second, 'Settings');
+  await button(second, 'Storage').click();
+  async function removeUnused() {
+    await button(second, 'Remove unused music').click();
+    await answerDialog(second, 'Remove unused music');
+  }
+  await removeUnused();
+  await expect(second.getByText(/open in another tab/)).toBeVisible();
+  expect(await storedAudioPaths(second)).not.toEqual([]);
+
+  await page.close();
+  await removeUnused();
+  await expect.poll(() => storedAudioPaths(second)).toEqual([]);
 });

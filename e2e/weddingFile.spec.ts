@@ -98,7 +98,7 @@ test('streaming tracks are named beforehand, and a second opening offers to repl
   await addMoment(page, 'Added later');
   await openTab(page, 'Weddings');
   await openWeddingFile(page, await download.path());
-  await expect(page.getByText(/changed more recently/)).toBeVisible();
+  await expect(page.getByText(/has changes that the file lacks/)).toBeVisible();
   await answerDialog(page, 'Replace wedding');
   await expect(shown(page, '1 problem to fix')).toBeVisible();
 });

@@ -12,6 +12,7 @@ export const addTracksText = {
     where: (title: string): string => `Where should ${quoted(title)} be replaced?`,
     places: (count: number): string => `This song plays in ${count} places.`,
     place: (position: number, title: string): string => `Track ${position}: ${isolated(title)}`,
+    hint: 'One MP3, M4A, WAV or AIFF file. It plays under its own title, untrimmed.',
     chooseSong: 'Choose a song',
     use: 'Use',
     useTrack: (title: string): string => `Use ${title}`,
@@ -19,7 +20,7 @@ export const addTracksText = {
   },
   files: {
     title: 'Your own music',
-    hint: 'MP3, M4A, WAV or AIFF. Each file is copied into the app, so it plays with no connection.',
+    hint: 'MP3, M4A, WAV or AIFF, or a zip of them. Each song is copied into the app, so it plays with no connection.',
     choose: 'Choose files',
     onDevice: 'Already on this device',
     search: 'Search this device',
@@ -35,6 +36,9 @@ export const addTracksText = {
     stopped: (count: number): string => `Import stopped. ${added(count)}.`,
     refused: (count: number): string => `${counted(count, 'file')} did not come in`,
     notAdded: (fileName: string, reason: string): string => `${quoted(fileName)} was not added. ${reason}`,
+    unfinished: 'Your last import did not finish.',
+    notReached: (fileName: string, moment: string): string =>
+      `${quoted(fileName)} was not added to ${quoted(moment)}. Choose it again.`,
     momentGone: 'Its moment has been deleted.',
     pickerFailed:
       'The files could not be opened. Check that they are on this device and that it has free space.',

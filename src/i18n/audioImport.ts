@@ -1,6 +1,7 @@
 import { quoted } from './names';
 
 const CONVERT = 'Convert it to MP3, M4A, WAV or AIFF and try again.';
+const UNZIP = 'Unzip it, and choose from its songs.';
 
 export const importText = {
   untitled: 'Untitled',
@@ -15,6 +16,10 @@ export const importText = {
     webPage: (): string => 'is a web page, not audio. Download the music itself and try again.',
     notAudio: (): string => 'is not audio. Choose an MP3, M4A, WAV or AIFF file.',
     otherFormat: (format: string): string => `is in a format that is not supported (${format}). ${CONVERT}`,
+    zip: (): string => `is a zip, not one song. ${UNZIP}`,
+    lockedZip: (): string => `needs a password, or is packed in a way that the app can’t read. ${UNZIP}`,
+    noSongs: (): string => 'holds no MP3, M4A, WAV or AIFF files.',
+    tooManySongs: (limit: string): string => `holds too many songs. The limit is ${limit} a zip.`,
     damaged: (): string => 'is damaged, or its audio can’t be decoded on this device. Try another copy.',
     unreadable: (): string => 'could not be read. Check that it is on this device and try again.',
     storageFull: (): string =>

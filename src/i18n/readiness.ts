@@ -20,6 +20,7 @@ export const readinessText = {
   findFileFor: (title: string): string => `Find file for ${title}`,
   warnings: {
     only: (count: number): string => `Ready to play, with ${counted(count, 'warning')}`,
+    toCheck: (count: number): string => `${counted(count, 'warning')} to check`,
     neverPlay: (count: number, moment: string): string =>
       `${counted(count, 'track')} in ${quoted(moment)} never ${count === 1 ? 'plays' : 'play'}.`,
     repeats: 'An earlier track repeats until it is faded.',
@@ -45,11 +46,23 @@ export const readinessText = {
     chosen: (song: string): string => `Chosen: ${song}`,
     same: 'It is the same song',
   },
+  lookAlikes: {
+    title: (count: number): string => (count === 1 ? 'Is this the same song?' : 'Are these the same songs?'),
+    message:
+      'A file with a similar name and length may be another version, such as an instrumental. Turn on each that you are sure of. It plays on this device only, until the true file arrives.',
+    inPlaceOf: (song: string): string => `In place of ${song}`,
+    use: (count: number): string => (count === 0 ? 'Use none' : `Use ${counted(count, 'file')}`),
+  },
+  filesDoNotSync: {
+    title: 'Were these songs added on another device?',
+    message:
+      'Sync does not copy music files. On that device, tap Share on the Timeline, then Send with music, and open the file here.',
+  },
   importing: 'Checking what you chose',
   full: 'The storage is full. Free some space in Settings, under Storage, and try again.',
   found: (title: string): string => `${quoted(title)} is back, with its trims.`,
   replaced: (title: string, newTitle: string): string => `${quoted(newTitle)} has replaced ${quoted(title)}.`,
-  foundAll: (count: number): string => `Found ${counted(count, 'song')}. No file is missing now.`,
+  foundAll: (count: number): string => `Found ${counted(count, 'song')}.`,
   foundSome: (count: number, wanted: number): string => `Found ${count} of ${counted(wanted, 'song')}`,
   leftOver: ([file, ...otherFiles]: string[], [failure, ...otherFailures]: string[]): string =>
     [

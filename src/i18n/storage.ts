@@ -11,12 +11,17 @@ export const storageText = {
   tryAgain: 'Try again',
   total: (bytes: number): string => `${formatBytes(bytes)} of music and backups`,
   about:
-    'A song is stored once, however many weddings play it. A deleted wedding keeps its music until you remove it here.',
+    'A song is stored once, however many weddings play it. A deleted wedding keeps its music until you remove it here. A song that Undo could bring back stays until the app is next started.',
   songs: (count: number, bytes: number): string => `${counted(count, 'song')}, ${formatBytes(bytes)}`,
   backups: (count: number, bytes: number): string => `${counted(count, 'backup')}, ${formatBytes(bytes)}`,
   actionOn: (action: string, name: string): string => `${action} of ${name}`,
   removed: (bytes: number): string => (bytes > 0 ? `${formatBytes(bytes)} was freed.` : 'Removed.'),
   removeFailed: 'Not everything could be removed. Try again.',
+  obstacles: {
+    otherTab: 'The app is open in another tab, which may need this music. Close that tab and try again.',
+    busy: 'Songs are still coming in. Try again when they have finished.',
+    unreadable: 'A wedding cannot be read, and it may need this music. Restore it or update the app first.',
+  },
   downloads: 'Downloaded Originals',
   unused: 'Music that no wedding plays',
   removals: {

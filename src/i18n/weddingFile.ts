@@ -8,6 +8,8 @@ export const weddingFileText = {
   fileEnding: ' - wedding.zip',
   send: {
     title: 'Send with music',
+    waiting: 'Waiting for your songs to come in',
+    withoutRefused: 'The wedding file holds only the songs that did.',
     checking: 'Gathering the music',
     contents: (songs: number, bytes: number): string =>
       `The running order and ${counted(songs, 'song')}${songs > 0 ? `, ${formatBytes(bytes)}` : ''}`,

@@ -24,8 +24,11 @@ export function withAudioStates(wedding: WeddingRecord, states: AudioStates, joi
     const key = audioKey(track);
     let state = states.get(key);
     if (!state) states.set(key, (state = { offlineState, sound }));
-    const isJoined = track.offlineState === state.offlineState && track.sound === state.sound;
-    return isJoined ? (track as TrackRef) : { ...track, ...state };
+    const isJoined =
+      track.offlineState === state.offlineState &&
+      track.sound === state.sound &&
+      track.copyName === state.copyName;
+    return isJoined ? (track as TrackRef) : { ...strip(track), ...state };
   }
   const done = new Set<TrackRecord[]>(joined?.moments.map(({ tracks }) => tracks));
   const moments = mapKeeping(wedding.moments, (moment) => {
@@ -41,7 +44,7 @@ const stripped = new WeakMap<TrackRecord, TrackRecord>();
 function strip(track: MaybeJoined): TrackRecord {
   const known = stripped.get(track);
   if (known) return known;
-  const { offlineState: _state, sound: _sound, ...record } = track;
+  const { offlineState: _state, sound: _sound, copyName: _copyName, ...record } = track;
   stripped.set(track, record);
   return record;
 }

@@ -11,16 +11,18 @@ export const naturalOrder = (): Intl.Collator['compare'] =>
   new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' }).compare;
 
 /**
- * Files that were picked together: by track number if each has its own, and otherwise by name. Numbers that lead
- * the names come first, since a numbered playlist's songs keep the tags of the albums that they came from.
+ * Files that were picked together: by track number if each has its own, and otherwise by folder and name. Numbers
+ * that lead the names come first, since a numbered playlist's songs keep the tags of their albums.
  */
-export async function inPlayingOrder<File extends { name: string }>(
+export async function inPlayingOrder<File extends { name: string; folder?: string }>(
   files: File[],
   readPlace: (file: File) => Promise<AlbumPlace>,
 ): Promise<File[]> {
   const compare = naturalOrder();
   const stemOf = ({ name }: File): string => name.replace(/\.\w+$/, '');
-  const byName = [...files].sort((a, b) => compare(stemOf(a), stemOf(b)));
+  const byName = [...files].sort(
+    (a, b) => compare(a.folder ?? '', b.folder ?? '') || compare(stemOf(a), stemOf(b)),
+  );
   if (files.length < 2 || areAllDifferent(files.map(({ name }) => /^\d+/.exec(name)?.[0]))) return byName;
 
   const placed: { file: File; disc: number; track: number }[] = [];

@@ -1,10 +1,10 @@
-import type { TrackRef } from '../wedding/schemas';
+import type { TrackRecord } from '../wedding/schemas';
 import { plain } from '../text/text';
 
 /** Encoders pad a recording a little. Any more, and its trims would fall in the wrong places. */
 const SAME_LENGTH_MS = 1000;
 
-type SongDetails = Pick<TrackRef, 'title' | 'artist' | 'fileName' | 'durationMs'>;
+export type SongDetails = Pick<TrackRecord, 'title' | 'artist' | 'fileName' | 'durationMs'>;
 
 export const isSameLength = (first: { durationMs: number }, second: { durationMs: number }): boolean =>
   Math.abs(first.durationMs - second.durationMs) <= SAME_LENGTH_MS;
@@ -23,6 +23,17 @@ export function sharesName(first: Pick<SongDetails, 'title' | 'fileName'>, secon
   return namesOf(first).some((name) => namesOf(second).includes(name));
 }
 
-/** Whether two files are copies of one recording: they last as long, and go by one name. */
-export const isSameSong = (first: SongDetails, second: SongDetails): boolean =>
+/** Whether two files are worth asking about. An instrumental has its song's name and length too. */
+export const looksAlike = (first: SongDetails, second: SongDetails): boolean =>
   isSameLength(first, second) && sharesName(first, second);
+
+/** A file that is not a track's own, and plays for it only if the user says so. */
+export interface LookAlike {
+  track: TrackRecord;
+  song: SongDetails;
+  /** Whether the question starts with it chosen. */
+  isSuggested: boolean;
+}
+
+/** Asks once about them all. Resolves to those that the user confirms, at most one for each track. */
+export type ConfirmCopies = (lookAlikes: LookAlike[]) => Promise<LookAlike[] | null>;

@@ -46,6 +46,10 @@ export function encodeStoredWedding(wedding: Wedding, localVersion: string): str
   const audio: Record<string, AudioState> = {};
   for (const { tracks } of wedding.moments)
     for (const track of tracks)
-      audio[audioKey(track)] = { offlineState: track.offlineState, sound: track.sound };
+      audio[audioKey(track)] = {
+        offlineState: track.offlineState,
+        sound: track.sound,
+        copyName: track.copyName,
+      };
   return encodeEnvelope({ ...withoutAudioStates(wedding), localVersion, audio });
 }

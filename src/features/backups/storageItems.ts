@@ -1,5 +1,6 @@
 import { backupsText } from '../../i18n/backups';
 import { storageText as text } from '../../i18n/storage';
+import type { Obstacle } from '../../stores/backups/audioCleanUp';
 import { removeBackups } from '../../stores/persistence/backupFiles';
 import { removeMusic, type Music, type StorageUse, type WeddingUse } from '../../stores/backups/storageUse';
 
@@ -9,7 +10,8 @@ export interface Removal {
   fullLabel: string;
   title: string;
   message: string;
-  run: () => Promise<void>;
+  /** Resolves to what stood in its way, if anything did. */
+  run: () => Promise<Obstacle | null | void>;
 }
 
 export interface StorageItem {
@@ -36,7 +38,7 @@ const describeMusic = ({ hashes, bytes }: Music): string => text.songs(hashes.le
 function weddingItem(wedding: WeddingUse): StorageItem {
   const { id, isDeleted, music, backups } = wedding;
   const name = wedding.name ?? backupsText.unnamedWedding;
-  const removeAll = (): Promise<void> => removeMusic(music).then(() => removeBackups(id, 0));
+  const removeAll: Removal['run'] = async () => (await removeMusic(music)) ?? removeBackups(id, 0);
   const removals = [
     isDeleted && music.bytes > 0 && removal('music', music.bytes, () => removeMusic(music), name),
     isDeleted && removal('backups', backups.bytes, removeAll, name),
@@ -68,7 +70,7 @@ export function storageItems({ weddings, downloads, unused }: StorageUse): Stora
     details: [describeMusic(all)],
     removals: [
       spare.bytes > 0 && removal('unusedDownloads', spare.bytes, () => removeMusic(spare)),
-      all.bytes > spare.bytes && removal('downloads', all.bytes, () => removeMusic(all, true)),
+      all.bytes > spare.bytes && removal('downloads', all.bytes, () => removeMusic(all)),
     ].filter((one) => one !== false),
   };
   const removable = [unusedItem, downloadsItem].filter(({ removals }) => removals.length > 0);

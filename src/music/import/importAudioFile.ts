@@ -1,9 +1,10 @@
 import { importText } from '../../i18n/audioImport';
 import { isStorageFull } from '../../shared/services/files';
-import { holdingStoredAudio } from './cleanUp';
+import { holdingStoredAudio } from './holds';
 import type { ImportOptions } from './pacing';
 import { Refusal, type RefusalReason } from './refusal';
-import type { ImportedAudio, IncomingFile } from './types';
+import type { IdentifiedAudio, ImportedAudio, IncomingFile, SongFile } from './types';
+import { withUnzipped } from './unzip';
 import { inTurn } from './workQueue';
 
 /** Its message is for the user: it names the file and the cause. */
@@ -18,27 +19,39 @@ export class ImportError extends Error {
   }
 }
 
-/**
- * Brings a file into app storage, measured and ready to play, or rejects with an `ImportError` and leaves nothing
- * behind. If the result is not put in a wedding at once, wrap both steps in `holdingStoredAudio`.
- */
-export function importAudioFile(file: IncomingFile, options: ImportOptions = {}): Promise<ImportedAudio> {
+function withPipeline<Result>(
+  file: SongFile,
+  signal: AbortSignal | undefined,
+  run: (pipeline: typeof import('./pipeline'), file: IncomingFile) => Promise<Result>,
+): Promise<Result> {
   return holdingStoredAudio(async () => {
     try {
-      const { runImport } = await import('./pipeline').catch(() => Promise.reject(new Refusal('notLoaded')));
-      return await inTurn(() => runImport(file, options));
+      const pipeline = await import('./pipeline').catch(() => Promise.reject(new Refusal('notLoaded')));
+      return await withUnzipped(file, (plain) => run(pipeline, plain), signal);
     } catch (error) {
       throw new ImportError(file.name, error);
     }
   });
 }
 
+/**
+ * Brings a file into app storage, measured and ready to play, or rejects with an `ImportError` and leaves nothing
+ * behind. If the result is not put in a wedding at once, wrap both steps in `holdingStoredAudio`.
+ */
+export const importAudioFile = (file: SongFile, options: ImportOptions = {}): Promise<ImportedAudio> =>
+  withPipeline(file, options.signal, ({ runImport }, plain) => inTurn(() => runImport(plain, options)));
+
+/** Tells which song a file is, without decoding or storing it. It rejects as an import does. */
+export const identifyAudioFile = (file: SongFile, signal: AbortSignal): Promise<IdentifiedAudio> =>
+  withPipeline(file, signal, ({ identify }, plain) => identify(plain, { signal }));
+
 /** A file's place on its album, from its tags alone. Null for what they do not say. */
 export async function readTrackPlace(
-  file: IncomingFile,
+  file: SongFile,
+  signal?: AbortSignal,
 ): Promise<{ disc: number | null; track: number | null }> {
-  const tags = await import('./pipeline')
-    .then(({ readIncomingTags }) => readIncomingTags(file))
-    .catch(() => null);
+  const tags = await withPipeline(file, signal, ({ readIncomingTags }, plain) =>
+    readIncomingTags(plain),
+  ).catch(() => null);
   return { disc: tags?.disc ?? null, track: tags?.track ?? null };
 }

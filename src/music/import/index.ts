@@ -1,6 +1,7 @@
-export { holdingStoredAudio, removeStoredAudioExcept } from './cleanUp';
-export { importAudioFile, ImportError, readTrackPlace } from './importAudioFile';
+export { holdingStoredAudio, watchHolds } from './holds';
+export { identifyAudioFile, importAudioFile, ImportError, readTrackPlace } from './importAudioFile';
 export { pickAudioFiles } from './picker';
 export { openStoredAudio, readStoredSound, readStoredWaveform, type PlayableAudio } from './playStored';
-export type { IncomingFile } from './types';
+export { listSongs } from './listSongs';
+export type { IdentifiedAudio, ImportedAudio, IncomingFile, SongFile } from './types';
 export { checkStoredAudio, completeStoredAudio, listUnmeasuredAudio } from './upkeep';

@@ -2,7 +2,7 @@ import { importText } from '../../i18n/audioImport';
 import type { Tags } from './tags';
 
 const UNDECODABLE = '\ufffd';
-const AUDIO_EXTENSION = /(\.(mp3|m4[abr]|mp4|mov|aac|wave?|bwf|aif[fc]?))+$/i;
+export const AUDIO_EXTENSION = /(\.(mp3|m4[abr]|mp4|mov|aac|wave?|bwf|aif[fc]?))+$/i;
 
 /** Tags come padded with zeros, broken over lines and led by byte-order marks. */
 const tidy = (text: string): string =>

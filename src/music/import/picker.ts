@@ -2,9 +2,10 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
 import type { IncomingFile } from './types';
 
+const MEDIA_TYPES = ['audio/*', 'application/zip', 'application/x-zip-compressed'];
 /** A browser filters by extension too, and knows no type for some of these. */
-const TYPES =
-  Platform.OS === 'web' ? ['audio/*', '.mp3', '.m4a', '.wav', '.aif', '.aiff', '.aifc'] : ['audio/*'];
+const EXTENSIONS = ['.mp3', '.m4a', '.wav', '.aif', '.aiff', '.aifc', '.zip'];
+const TYPES = Platform.OS === 'web' ? [...MEDIA_TYPES, ...EXTENSIONS] : MEDIA_TYPES;
 
 /** Opens the system's picker. Empty if the user backs out. Pass each file to `files.discardOutside` when done. */
 export async function pickAudioFiles({ multiple }: { multiple: boolean }): Promise<IncomingFile[]> {

@@ -3,13 +3,14 @@ import { files, isStorageFull, type ByteSource } from '../../shared/services/fil
 import { contentHash } from './contentHash';
 import { guessExtension, openAudio } from './formats/openAudio';
 import type { AudioStream } from './formats/types';
+import { checkedDurationMs } from './measure';
 import { trackNames } from './names';
 import { createCheckpoint, stageOf, type Checkpoint, type ImportOptions } from './pacing';
 import { measureIfPossible, prepareForPlayback } from './prepare';
 import { blameFile, Refusal } from './refusal';
 import { companionsOf, isFinal, originalPathOf, readRecordIfComplete, type AudioRecord } from './storedAudio';
 import { readTags, type Tags } from './tags';
-import type { ImportedAudio, IncomingFile } from './types';
+import type { IdentifiedAudio, ImportedAudio, IncomingFile } from './types';
 
 const HASHING_SHARE = 0.1;
 const MEASURING_SHARE = 0.7;
@@ -77,6 +78,17 @@ export async function runImport(file: IncomingFile, options: ImportOptions): Pro
     peakDbfs,
     gainDb,
     sound,
+  };
+}
+
+export async function identify(file: IncomingFile, options: ImportOptions): Promise<IdentifiedAudio> {
+  const source = await openIncoming(file);
+  const { extension, length, sampleRate } = await openAudio(source).catch(blameFile);
+  return {
+    sourceId: originalPathOf(await contentHash(source, createCheckpoint(options)), extension),
+    ...trackNames(await readTags(source, extension), file.name),
+    fileName: file.name,
+    durationMs: checkedDurationMs(length, sampleRate),
   };
 }
 

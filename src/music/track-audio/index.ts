@@ -1,9 +1,10 @@
 import type { AudioAddress } from '../../domain/audio/audioKey';
 import type { OfflineState, TrackRecord, TrackRef } from '../../domain/wedding/schemas';
 import type { Sound } from '../../domain/audio/sound';
+import { files } from '../../shared/services/files';
 import { bundledSound, bundledWaveform } from '../bundled';
-import { readStoredSound, readStoredWaveform, removeStoredAudioExcept, type PlayableAudio } from '../import';
-import { withOwnCopy } from '../own-copies';
+import { readStoredSound, readStoredWaveform, type PlayableAudio } from '../import';
+import { readOwnCopy, type OwnCopy } from '../own-copies';
 import { fileSource } from './fileSource';
 import { originalSource } from './originalSource';
 import { streamingSource } from './streamingSource';
@@ -14,6 +15,23 @@ const SOURCES: Record<TrackRef['source'], TrackSource> = {
   original: originalSource,
   streaming: streamingSource,
 };
+
+/** The copy that plays for a track on this device. It gives way as soon as the track's true audio is here. */
+export async function findCopyInUse(track: AudioAddress): Promise<OwnCopy | null> {
+  const copy = await readOwnCopy(track);
+  if (!copy) return null;
+  const source = SOURCES[track.source];
+  const path = await source.storedPath(track.sourceId);
+  const hasTrueAudio = path
+    ? await files.exists(path).catch(() => false)
+    : (await source.check(track)) === 'ready';
+  return hasTrueAudio ? null : copy;
+}
+
+async function withOwnCopy<Track extends AudioAddress>(track: Track): Promise<Track> {
+  const copy = await findCopyInUse(track);
+  return copy ? { ...track, source: 'file', sourceId: copy.path, gainDb: copy.gainDb } : track;
+}
 
 /** Where import put the audio that the track plays on this device. Null if that is not in app storage. */
 export async function storedPathOf(track: AudioAddress): Promise<string | null> {
@@ -43,16 +61,4 @@ export async function readTrackSound(track: AudioAddress): Promise<Sound | null>
 export async function readTrackWaveform(track: AudioAddress): Promise<number[]> {
   const path = await storedPathOf(track);
   return path ? readStoredWaveform(path) : bundledWaveform(track.sourceId);
-}
-
-/**
- * Removes the stored audio, with its copies and waveforms, that none of the tracks in use refers to. It asks for
- * them itself, so that it can tell when an import has made the answer stale; then it removes nothing more.
- */
-export function removeAudioExcept(findTracksInUse: () => Promise<AudioAddress[]>): Promise<void> {
-  return removeStoredAudioExcept(async () => {
-    const used = await Promise.all((await findTracksInUse()).map(storedPathOf));
-    const kept = await Promise.all(Object.values(SOURCES).map((source) => source.keptPaths?.() ?? []));
-    return [...used, ...kept.flat()].filter((path) => path !== null);
-  });
 }

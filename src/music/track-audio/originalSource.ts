@@ -1,7 +1,7 @@
 import { playerVolume } from '../../domain/audio/gain';
 import { checkStoredAudio, openStoredAudio } from '../import';
 import { demoAudio } from '../bundled';
-import { auditionUrlOf, listDownloads, readDownload } from '../originals';
+import { auditionUrlOf, readDownload } from '../originals';
 import type { TrackSource } from './types';
 
 const storedPath = async (sourceId: string): Promise<string | null> =>
@@ -27,5 +27,4 @@ export const originalSource: TrackSource = {
     return (await isHere) ? 'ready' : 'needsDownload';
   },
   storedPath,
-  keptPaths: async () => (await listDownloads()).map(({ path }) => path),
 };

@@ -6,7 +6,7 @@ import { encodeEnvelope } from '../../domain/formats/storedFormat';
 import { localFiles } from '../../shared/services/files/localFileStore';
 import { deleteWedding } from '../weddings/deletions';
 import { updateSettings, useSettings } from '../persistence/settingsStore';
-import { listSetAside, setAside } from '../persistence/storage';
+import { setAside } from '../persistence/storage';
 import { useStorageHealth } from '../persistence/storageHealth';
 import { editWedding } from '../weddings/weddingEdits';
 import { getWedding, getWeddings, putWedding } from '../weddings/weddingsStore';
@@ -121,7 +121,9 @@ test('damaged settings are kept when set aside, and the changes made meanwhile a
   await setAside('settings');
   await reopen();
   expect(useSettings.getState().askBeforeFading).toBe(true);
-  expect(await Promise.all((await listSetAside()).map(localFiles.readText))).toEqual(['{"vers']);
+  expect(await Promise.all((await localFiles.list('set-aside')).map(localFiles.readText))).toEqual([
+    '{"vers',
+  ]);
 });
 
 test("an edit keeps another tab's edit of the same wedding", async () => {

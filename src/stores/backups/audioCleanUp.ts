@@ -1,54 +1,68 @@
-import { audioOf } from '../../domain/backups/backupIndex';
-import { allTracks } from '../../domain/wedding/records';
+import { watchHolds } from '../../music/import';
+import { AUDIO_FOLDER } from '../../music/import/storedAudio';
+import { UNPACKING_FOLDER } from '../../music/import/unzip';
+import { inTurn } from '../../music/import/workQueue';
+import { forgetLostCopies } from '../../music/own-copies';
+import { hashOf } from '../../music/stored-files';
 import { files } from '../../shared/services/files';
 import { tabs } from '../../shared/services/tabs';
-import { removeAudioExcept } from '../../music/track-audio';
 import { useIsLive, whenNotLive } from '../liveGate';
-import { listSetAside } from '../persistence/storage';
 import { useStorageHealth } from '../persistence/storageHealth';
-import { getWeddings } from '../weddings/weddingsStore';
-import { saveNow } from '../persistence/writeQueue';
-import { listBackedUpWeddings, readIndex } from '../persistence/backupFiles';
+import { useHistories } from '../weddings/editHistory';
+import { getWedding, weddingIdOf } from '../weddings/weddingsStore';
+import { findAudioUses, isRemovable, type AudioUse } from './audioUses';
 
-/** Where a wedding file's songs wait for import, one at a time. */
-export const UNPACKING_FOLDER = 'unpacking';
+/** Why it cannot be known which songs are needed. */
+export type Obstacle = 'otherTab' | 'busy' | 'unreadable';
 
-type AudioInUse = ReturnType<typeof audioOf>;
+export const unreadableWeddingIds = (): string[] =>
+  Object.keys(useStorageHealth.getState().unreadable).flatMap((key) => weddingIdOf(key) ?? []);
 
-/** Whether every wedding that could need audio is one that this tab can see. */
-async function seesEveryWedding(): Promise<boolean> {
-  const hasSetAsideWedding = (await listSetAside()).some((path) => path.includes('/wedding-'));
-  const isKnown = !hasSetAsideWedding && (await tabs.isAlone()) && (await saveNow());
-  return isKnown && !useIsLive.getState() && Object.keys(useStorageHealth.getState().unreadable).length === 0;
-}
+/** A wedding file can bring a deleted wedding back, and its old steps would then find their songs gone. */
+const forgetStepsOfDeletedWeddings = (): void =>
+  useHistories.setState(
+    (all) => Object.fromEntries(Object.entries(all).filter(([id]) => getWedding(id))),
+    true,
+  );
 
-/** Rejects unless the answer is certain to be complete. */
-async function findAudioInUse(): Promise<AudioInUse> {
-  const weddingsAtStart = getWeddings();
-  const ids = new Set([...weddingsAtStart, ...(await listBackedUpWeddings())].map(({ id }) => id));
-  const backedUp: AudioInUse[] = [];
-  for (const id of ids) {
-    await whenNotLive();
-    const index = await readIndex(id);
-    if (index.entries.some(({ contents }) => contents === null)) throw new Error('A backup cannot be read');
-    backedUp.push(audioOf(index));
+/**
+ * The one place where songs are deleted: each that has no use but those that the user has waived. It needs no free
+ * space. In any doubt it stops, and gives the reason.
+ */
+export async function removeUnusedAudio(waived: AudioUse[] = []): Promise<Obstacle | null> {
+  const isRequested = waived.length > 0;
+  const hasBeenHeld = watchHolds();
+  async function findObstacle(): Promise<Obstacle | null> {
+    // Another tab's imports and undo steps cannot be seen from here.
+    if (!((await tabs.isAlone()) ?? isRequested)) return 'otherTab';
+    if (hasBeenHeld() || useIsLive.getState()) return 'busy';
+    return unreadableWeddingIds().length > 0 ? 'unreadable' : null;
   }
-  if (!(await seesEveryWedding())) throw new Error('Some audio may be in use elsewhere');
-  return [...backedUp, ...[...new Set([...weddingsAtStart, ...getWeddings()])].map(allTracks)].flat();
+  async function remove(): Promise<Obstacle | null> {
+    const { uses, isComplete } = await findAudioUses();
+    if (!isComplete && !isRequested) return 'unreadable';
+    forgetStepsOfDeletedWeddings();
+    const unused = (await files.list(AUDIO_FOLDER)).filter((path) => isRemovable(uses, hashOf(path), waived));
+    // Records go first: a song that is left without one is measured again, and so gets back all its parts.
+    unused.sort((a, b) => Number(b.endsWith('.json')) - Number(a.endsWith('.json')));
+    for (const path of [...unused, ...(await files.list(UNPACKING_FOLDER))]) {
+      const obstacle = await findObstacle();
+      if (obstacle) return obstacle;
+      await files.remove(path);
+    }
+    await forgetLostCopies();
+    return null;
+  }
+  // Imports share this queue, so none can finish between the search and the deletes.
+  return inTurn(async () => (await findObstacle()) ?? remove());
 }
 
-/** Removes the audio that no wedding or backup plays. In any doubt it removes nothing, and a later launch tries. */
+/** What cannot go now is left for a later launch, or for Storage. It never rejects. */
 export async function cleanUpAudio(): Promise<void> {
-  await whenNotLive();
-  await removeAudioExcept(findAudioInUse).catch(() => undefined);
-}
-
-/** What an app that was killed while opening a wedding file left behind. */
-async function cleanUpUnpacking(): Promise<void> {
-  for (const path of await files.list(UNPACKING_FOLDER)) if (await tabs.isAlone()) await files.remove(path);
+  await removeUnusedAudio().catch(() => undefined);
 }
 
 export function startAudioCleanUp(): () => void {
-  const timer = setTimeout(() => void Promise.allSettled([cleanUpUnpacking(), cleanUpAudio()]));
+  const timer = setTimeout(() => void whenNotLive().then(cleanUpAudio));
   return () => clearTimeout(timer);
 }

@@ -1,19 +1,18 @@
-import { audioOf } from '../../domain/backups/backupIndex';
 import { allTracks } from '../../domain/wedding/records';
-import { audioKey, type AudioAddress } from '../../domain/audio/audioKey';
-import { listDownloads } from '../../music/originals';
-import { hashOf, measureStoredAudio, removeStoredAudio } from '../../music/stored-files';
-import { storedPathOf } from '../../music/track-audio';
+import { measureStoredAudio } from '../../music/stored-files';
 import { recheckReadiness } from '../music/readiness';
 import { refreshDeviceQueries } from '../music/useDeviceQuery';
-import { useStorageHealth } from '../persistence/storageHealth';
-import { saveNow } from '../persistence/writeQueue';
-import { getWedding, getWeddings, weddingIdOf } from '../weddings/weddingsStore';
 import { listBackedUpWeddings, measureBackups, readIndex } from '../persistence/backupFiles';
+import { saveNow } from '../persistence/writeQueue';
+import { getWedding, getWeddings } from '../weddings/weddingsStore';
+import { removeUnusedAudio, unreadableWeddingIds, type Obstacle } from './audioCleanUp';
+import { findAudioUses, hashesOf, isRemovable, type AudioUse } from './audioUses';
 
 export interface Music {
   hashes: string[];
   bytes: number;
+  /** The uses that the user gives up by removing it. */
+  waived: AudioUse[];
 }
 
 export interface WeddingUse {
@@ -33,64 +32,49 @@ export interface StorageUse {
   unused: Music;
 }
 
-async function hashesOf(tracks: AudioAddress[]): Promise<string[]> {
-  const distinct = new Map(tracks.map((track) => [audioKey(track), track]));
-  const paths = await Promise.all([...distinct.values()].map(storedPathOf));
-  return paths.filter((path) => path !== null).map(hashOf);
-}
-
 export async function measureStorage(): Promise<StorageUse> {
-  const [sizes, backedUp, downloads] = await Promise.all([
+  const [sizes, backedUp, { uses }] = await Promise.all([
     measureStoredAudio(),
     listBackedUpWeddings(),
-    listDownloads(),
+    findAudioUses(),
   ]);
-  const music = (hashes: Iterable<string>, ...spared: Set<string>[]): Music => {
-    const stored = [...new Set(hashes)].filter(
-      (hash) => sizes.has(hash) && !spared.some((set) => set.has(hash)),
+  function music(hashes: Iterable<string>, waived: AudioUse[] = []): Music {
+    const stored = [...new Set(hashes)].filter((hash) => sizes.has(hash));
+    return {
+      hashes: stored,
+      bytes: stored.reduce((total, hash) => total + (sizes.get(hash) ?? 0), 0),
+      waived,
+    };
+  }
+  const removable = (waived: AudioUse[], among = uses.keys()): Music =>
+    music(
+      [...among].filter((hash) => isRemovable(uses, hash, waived)),
+      waived,
     );
-    return { hashes: stored, bytes: stored.reduce((total, hash) => total + (sizes.get(hash) ?? 0), 0) };
-  };
-  const played = new Set(await hashesOf(getWeddings().flatMap(allTracks)));
-  const downloaded = new Set(downloads.map(({ path }) => hashOf(path)));
-  // A wedding that cannot be read has not been deleted, and what it plays is unknown.
-  const unreadable = Object.keys(useStorageHealth.getState().unreadable).flatMap(
-    (key) => weddingIdOf(key) ?? [],
-  );
 
   const weddings: WeddingUse[] = [];
   for (const [id, name] of new Map([...backedUp, ...getWeddings()].map((one) => [one.id, one.name]))) {
     const [wedding, index] = [getWedding(id), await readIndex(id)];
-    const hashes = await hashesOf(wedding ? allTracks(wedding) : audioOf(index));
-    const isDeleted = !wedding && !unreadable.includes(id);
-    const backups = { count: index.entries.length, bytes: await measureBackups(id, index) };
     weddings.push({
       id,
       name,
-      isDeleted,
-      backups,
-      music: isDeleted ? music(hashes, played, downloaded) : music(hashes),
+      isDeleted: !wedding && !unreadableWeddingIds().includes(id),
+      backups: { count: index.entries.length, bytes: await measureBackups(id, index) },
+      music: wedding ? music(await hashesOf(allTracks(wedding))) : removable([`deleted ${id}`]),
     });
   }
-  const listed = new Set(weddings.flatMap((wedding) => wedding.music.hashes));
   const bytesOf = (wedding: WeddingUse): number => wedding.music.bytes + wedding.backups.bytes;
   return {
     bytes: weddings.reduce((total, { backups }) => total + backups.bytes, music(sizes.keys()).bytes),
     weddings: weddings.sort((a, b) => Number(b.isDeleted) - Number(a.isDeleted) || bytesOf(b) - bytesOf(a)),
-    downloads: { all: music(downloaded), unused: music(downloaded, played) },
-    unused: music(unreadable.length > 0 ? [] : sizes.keys(), listed, downloaded),
+    downloads: { all: removable(['download', 'playedDownload']), unused: removable(['download']) },
+    unused: removable(['olderBackup'], sizes.keys()),
   };
 }
 
-/** Never removes what a wedding plays, unless `includesDownloads` and it can be downloaded again. */
-export async function removeMusic({ hashes }: Music, includesDownloads = false): Promise<void> {
-  await removeStoredAudio(async () => {
-    const tracks = getWeddings().flatMap(allTracks);
-    const spared = new Set(
-      await hashesOf(tracks.filter(({ source }) => !includesDownloads || source !== 'original')),
-    );
-    return hashes.filter((hash) => !spared.has(hash));
-  });
+export async function removeMusic({ waived }: Music): Promise<Obstacle | null> {
+  const obstacle = await removeUnusedAudio(waived);
   refreshDeviceQueries();
   await Promise.all([saveNow(), recheckReadiness()]);
+  return obstacle;
 }

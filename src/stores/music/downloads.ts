@@ -3,11 +3,14 @@ import { create } from 'zustand';
 import { allTracks } from '../../domain/wedding/records';
 import { audioKey } from '../../domain/audio/audioKey';
 import { replaceAudio } from '../../domain/audio/replaceAudio';
+import { changedRecords } from '../../domain/merge/compare';
+import { isTrack } from '../../domain/merge/values';
 import type { TrackRef } from '../../domain/wedding/schemas';
 import { sourcesText as text } from '../../i18n/sources';
 import { ImportError } from '../../music/import';
 import { demoAudio } from '../../music/bundled';
 import { failureCodeOf } from '../../shared/services/api';
+import { reportFailure } from '../../shared/services/crash-reports';
 import { isStorageFull } from '../../shared/services/files';
 import { downloadOriginal, NotServed, readDownload } from '../../music/originals';
 import { streamingLibrary } from '../../music/streaming-library';
@@ -16,7 +19,7 @@ import { findRecord } from './originalsCatalogue';
 import { recheckReadiness } from './readiness';
 import { refreshDeviceQueries } from './useDeviceQuery';
 import { editWedding } from '../weddings/weddingEdits';
-import { getWeddings } from '../weddings/weddingsStore';
+import { getWeddings, useWeddings } from '../weddings/weddingsStore';
 
 export type Downloadable = Pick<TrackRef, 'source' | 'sourceId' | 'title'>;
 
@@ -55,6 +58,20 @@ async function fitTracksToDownload(sourceId: string): Promise<void> {
   }
 }
 
+/** Redo, a restore or sync can bring a track that was added before its download, and was away when that ended. */
+export const watchUnmeasuredOriginals = (): (() => void) =>
+  useWeddings.subscribe(({ byId }, before) => {
+    const unmeasured = Object.values(byId)
+      .filter((wedding) => wedding !== before.byId[wedding.id])
+      .flatMap((wedding) => changedRecords(wedding, before.byId[wedding.id] ?? { ...wedding, moments: [] }))
+      .filter(isTrack)
+      .filter(({ source, peakDbfs }) => source === 'original' && peakDbfs === null);
+    for (const sourceId of new Set(unmeasured.map((track) => track.sourceId)))
+      whenNotLive()
+        .then(() => fitTracksToDownload(sourceId))
+        .catch((error: unknown) => reportFailure('audio', error));
+  });
+
 async function fetchAudio(track: Downloadable, signal: AbortSignal): Promise<void> {
   const { source, sourceId } = track;
   await whenNotLive();
@@ -74,7 +91,7 @@ async function fetchAudio(track: Downloadable, signal: AbortSignal): Promise<voi
 /** Undefined where the connection simply failed. */
 export function describeKnownFailure({ title }: Downloadable, error: unknown): string | undefined {
   if (error instanceof NotServed) return text[error.reason](title);
-  if (failureCodeOf(error) === 'bad_reply') return text.signInPage(title);
+  if (failureCodeOf(error) === 'sign_in_page') return text.signInPage(title);
   if (error instanceof ImportError)
     return error.reason === 'webPage' ? text.signInPage(title) : error.message;
   return isStorageFull(error) ? text.storageFull(title) : undefined;

@@ -1,24 +1,25 @@
 import { create } from 'zustand';
-import { addTracks } from '../../domain/wedding/changes';
 import { inPlayingOrder } from '../../domain/audio/fileOrder';
 import { replaceSong } from '../../domain/audio/replaceAudio';
+import { addTracks } from '../../domain/wedding/changes';
 import { newTrack } from '../../domain/wedding/records';
 import { addTracksText } from '../../i18n/addTracks';
-import { importAudioFile, readTrackPlace, type IncomingFile } from '../../music/import';
+import { holdingStoredAudio, importAudioFile, listSongs, readTrackPlace } from '../../music/import';
+import type { IncomingFile, SongFile } from '../../music/import';
 import { files } from '../../shared/services/files';
-import { keepAwake } from '../../shared/services/keep-awake';
 import { showToast } from '../../shared/services/toast';
 import { newId } from '../../shared/utils/newId';
 import { whenNotLive } from '../liveGate';
+import { saveNow } from '../persistence/writeQueue';
 import { editWedding } from '../weddings/weddingEdits';
-import { getWedding } from '../weddings/weddingsStore';
+import { getWedding, getWeddings } from '../weddings/weddingsStore';
 import { outsideLive } from './outsideLive';
 import { recheckReadiness } from './readiness';
+import { readUnfinishedImports, storeAwaitedFiles } from './unfinishedImports';
 
 const text = addTracksText.files;
 
-/** Files that were picked together for one moment. Undo takes them back as one. */
-interface Batch {
+interface Request {
   weddingId: string;
   momentId: string;
   picked: IncomingFile[];
@@ -26,54 +27,69 @@ interface Batch {
   replacedIds?: string[];
 }
 
-export interface ImportProgress {
+/** Files that were picked together for one moment. Undo takes them back as one. */
+interface Batch extends Request {
+  /** With a zip's songs in its place, once it has been opened. */
+  songs: SongFile[];
+}
+
+interface ImportProgress {
   fileName: string;
   /** Counted over every batch, including those picked since the first began. */
   index: number;
   count: number;
   fraction: number;
-  momentIds: string[];
+  targets: Pick<Request, 'weddingId' | 'momentId'>[];
 }
 
-export interface ImportAccount {
-  addedCount: number;
-  momentNames: string[];
-  /** For each file that was refused, its name and the cause. */
+interface ImportAccount {
+  importIds: string[];
+  title: string;
+  /** For each file that did not come in, its name and the cause. */
   failures: string[];
-  isStopped: boolean;
 }
 
 interface Run {
+  id: string;
   batches: Batch[];
   stopping: AbortController;
-  account: ImportAccount;
+  /** The id of the track that each file became. */
+  added: Map<SongFile, string>;
+  failures: string[];
   doneCount: number;
 }
 
-/** `account` is kept only when something was refused, and until it has been read. */
+/** `account` is kept only when a file did not come in, and until it has been read. */
 export const useFileImport = create<{ progress: ImportProgress | null; account: ImportAccount | null }>(
-  () => ({
-    progress: null,
-    account: null,
-  }),
+  () => ({ progress: null, account: null }),
 );
 
 let current: { run: Run; finished: Promise<boolean> } | null = null;
 
+const momentNameOf = ({ weddingId, momentId }: Batch): string | undefined =>
+  getWedding(weddingId)?.moments.find(({ id }) => id === momentId)?.name;
+
 function report({ batches, doneCount }: Run, fileName: string, fraction: number): void {
-  const count = batches.reduce((sum, { picked }) => sum + picked.length, 0);
-  const momentIds = batches.map(({ momentId }) => momentId);
-  useFileImport.setState({ progress: { fileName, index: doneCount, count, fraction, momentIds } });
+  const count = batches.reduce((sum, { songs }) => sum + songs.length, 0);
+  useFileImport.setState({
+    progress: { fileName, index: doneCount, count, fraction, targets: [...batches] },
+  });
 }
 
-async function addFile(run: Run, batch: Batch, file: IncomingFile): Promise<void> {
+function noteAwaited({ id, batches, added }: Run): Promise<void> {
+  const awaited = batches.flatMap((batch) => {
+    const moment = momentNameOf(batch) ?? '';
+    return batch.songs.flatMap((song) => (added.has(song) ? [] : { name: song.name, moment }));
+  });
+  return storeAwaitedFiles(id, awaited);
+}
+
+async function addFile(run: Run, batch: Batch, file: SongFile): Promise<void> {
   const { weddingId, momentId, replacedIds } = batch;
-  const requireMomentName = (): string => {
-    const moment = getWedding(weddingId)?.moments.find(({ id }) => id === momentId);
-    if (!moment) throw new Error(text.notAdded(file.name, text.momentGone));
-    return moment.name;
-  };
-  requireMomentName();
+  function requireMoment(): void {
+    if (!momentNameOf(batch)) throw new Error(text.notAdded(file.name, text.momentGone));
+  }
+  requireMoment();
   report(run, file.name, 0);
   const onProgress = (fraction: number): void => report(run, file.name, fraction);
   const audio = await outsideLive(
@@ -81,65 +97,109 @@ async function addFile(run: Run, batch: Batch, file: IncomingFile): Promise<void
     run.stopping.signal,
   );
   const track = newTrack(newId(), { ...audio, source: 'file' });
-  const momentName = requireMomentName();
+  requireMoment();
   const change = replacedIds ? replaceSong(replacedIds, track) : addTracks(momentId, [track]);
   const result = editWedding(weddingId, change, { group: batch });
   if (!result.ok) throw new Error(text.notAdded(file.name, result.message));
-  run.account.addedCount += 1;
-  if (!run.account.momentNames.includes(momentName)) run.account.momentNames.push(momentName);
+  if (replacedIds) showToast(addTracksText.replace.done(track.title), 'success');
+  await saveNow();
+  run.added.set(file, track.id);
+  await noteAwaited(run);
 }
 
 async function addBatch(run: Run, batch: Batch): Promise<void> {
   const { signal } = run.stopping;
-  for (const file of signal.aborted ? batch.picked : await inPlayingOrder(batch.picked, readTrackPlace)) {
+  if (!batch.replacedIds && !signal.aborted) {
+    const { songs, failures } = await listSongs(batch.picked);
+    run.failures.push(...failures);
+    batch.songs = await inPlayingOrder(songs, (song) =>
+      whenNotLive().then(() => readTrackPlace(song, signal)),
+    );
+  }
+  for (const file of batch.songs) {
     try {
       if (!signal.aborted) await addFile(run, batch, file);
     } catch (error) {
-      if (!signal.aborted) run.account.failures.push((error as Error).message);
+      if (!signal.aborted) run.failures.push((error as Error).message);
     }
     run.doneCount += 1;
-    await files.discardOutside(file).catch(() => undefined);
+    if (!('zipped' in file)) await files.discardOutside(file).catch(() => undefined);
   }
+  await Promise.allSettled(
+    batch.picked.filter((file) => !batch.songs.includes(file)).map(files.discardOutside),
+  );
   await whenNotLive();
   // One of these may be the file that another track was missing.
   void recheckReadiness(batch.weddingId);
 }
 
 async function work(run: Run): Promise<boolean> {
-  // Held between files too, when a screen that is past its time would go off at once.
-  const allowSleep = keepAwake('file-import');
   // The list grows if more files are picked meanwhile.
   for (const batch of run.batches) await addBatch(run, batch);
-  allowSleep();
   current = null;
 
-  const account = { ...run.account, isStopped: run.stopping.signal.aborted };
-  const hasFailures = account.failures.length > 0;
-  useFileImport.setState({ progress: null, account: hasFailures ? account : null });
-  if (hasFailures) return false;
-  if (account.isStopped) showToast(text.stopped(account.addedCount));
-  else showToast(text.addedTo(account.addedCount, account.momentNames), 'success');
-  return !account.isStopped;
+  // Undo or a delete may have taken some out again, so the weddings are counted as they are now.
+  const addedIds = new Set(run.added.values());
+  const places = getWeddings()
+    .flatMap(({ moments }) => moments)
+    .flatMap(({ name, tracks }) => tracks.flatMap(({ id }) => (addedIds.has(id) ? name : [])));
+  const { failures } = run;
+  const isStopped = run.stopping.signal.aborted;
+  const title = (isStopped ? text.stopped : text.added)(places.length);
+  const account = failures.length > 0 ? { importIds: [run.id], title, failures } : null;
+  useFileImport.setState({ progress: null, account });
+  if (account) return false;
+  void storeAwaitedFiles(run.id, []);
+  if (places.length > 0 && !isStopped)
+    showToast(text.addedTo(places.length, [...new Set(places)]), 'success');
+  else if (run.batches.some(({ replacedIds }) => !replacedIds)) showToast(title);
+  return !isStopped;
 }
 
 /** Adds files to a moment one by one, whichever screen is open. Resolves true if every one went in. */
-export function importFiles(batch: Batch): Promise<boolean> {
-  if (current?.run.stopping.signal.aborted) return current.finished.then(() => importFiles(batch));
-  if (current) {
-    current.run.batches.push(batch);
-    const { progress } = useFileImport.getState();
-    report(current.run, progress?.fileName ?? '', progress?.fraction ?? 0);
-    return current.finished;
-  }
-  const account = { addedCount: 0, momentNames: [], failures: [], isStopped: false };
-  const run = { batches: [batch], stopping: new AbortController(), account, doneCount: 0 };
+export function importFiles(request: Request): Promise<boolean> {
+  if (current?.run.stopping.signal.aborted) return current.finished.then(() => importFiles(request));
+  const run: Run = current?.run ?? {
+    id: newId(),
+    batches: [],
+    stopping: new AbortController(),
+    added: new Map(),
+    failures: [],
+    doneCount: 0,
+  };
+  const { progress } = useFileImport.getState();
+  run.batches.push({ ...request, songs: request.picked });
   dismissImportAccount();
-  report(run, '', 0);
-  current = { run, finished: work(run) };
+  report(run, progress?.fileName ?? '', progress?.fraction ?? 0);
+  void noteAwaited(run);
+  current ??= { run, finished: holdingStoredAudio(() => work(run)) };
   return current.finished;
 }
 
 /** What is in stays in. */
 export const stopImport = (): void => current?.run.stopping.abort();
 
-export const dismissImportAccount = (): void => useFileImport.setState({ account: null });
+/** Null unless files are on their way into this wedding. */
+export function importProgressOf(weddingId: string): ImportProgress | null {
+  const { progress } = useFileImport.getState();
+  return progress?.targets.some((target) => target.weddingId === weddingId) ? progress : null;
+}
+
+export async function whenImported(weddingId: string): Promise<void> {
+  while (current && importProgressOf(weddingId)) await current.finished;
+}
+
+export function dismissImportAccount(): void {
+  for (const id of useFileImport.getState().account?.importIds ?? []) void storeAwaitedFiles(id, []);
+  useFileImport.setState({ account: null });
+}
+
+/** Names the files that had not come in when the app was last closed. */
+export async function loadImportAccount(): Promise<void> {
+  const imports = await readUnfinishedImports();
+  const failures = imports.flatMap(({ awaited }) =>
+    awaited.map(({ name, moment }) => text.notReached(name, moment)),
+  );
+  const account = { importIds: imports.map(({ id }) => id), title: text.unfinished, failures };
+  useFileImport.setState({ account: failures.length > 0 ? account : null });
+}

@@ -6,7 +6,7 @@ import { audioKey } from '../../domain/audio/audioKey';
 import type { AudioState, TrackRecord, TrackRef, Wedding } from '../../domain/wedding/schemas';
 import { reportFailure } from '../../shared/services/crash-reports';
 import { completeStoredAudio, listUnmeasuredAudio } from '../../music/import';
-import { checkTrackAudio, readTrackSound, storedPathOf } from '../../music/track-audio';
+import { checkTrackAudio, findCopyInUse, readTrackSound, storedPathOf } from '../../music/track-audio';
 import { onForeground } from '../../shared/utils/onForeground';
 import { whenNotLive } from '../liveGate';
 import { useSettings } from '../persistence/settingsStore';
@@ -35,7 +35,13 @@ async function takeTurn(): Promise<void> {
 async function checkTrack(pass: number, track: TrackRecord): Promise<void> {
   let state: AudioState = { offlineState: 'missing', sound: null };
   try {
-    state = { offlineState: await checkTrackAudio(track), sound: await readTrackSound(track) };
+    // An Original that came in a wedding file is kept as a copy, but is the very same audio.
+    const copy = track.source === 'original' ? null : await findCopyInUse(track);
+    state = {
+      offlineState: await checkTrackAudio(track),
+      sound: await readTrackSound(track),
+      copyName: copy?.fileName,
+    };
   } catch (error) {
     reportFailure('audio', error);
   }

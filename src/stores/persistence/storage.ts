@@ -32,8 +32,6 @@ export async function setAside(key: string): Promise<void> {
   await saveNow();
 }
 
-export const listSetAside = (): Promise<string[]> => files.list(SET_ASIDE);
-
 /** `theirs`, with the fields in which `ours` differs from `base`. */
 function withOurChanges<State>(theirs: State, base: State, ours: State): State {
   if (!theirs || !base || !ours || typeof ours !== 'object' || Array.isArray(ours)) return ours;

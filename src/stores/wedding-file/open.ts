@@ -5,10 +5,10 @@ import { stampChanges } from '../../domain/merge/stamps';
 import type { TrackRecord, Wedding, WeddingRecord } from '../../domain/wedding/schemas';
 import { findPassedLimit } from '../../domain/wedding/weddingLimits';
 import { weddingFileText as text } from '../../i18n/weddingFile';
-import type { ImportOptions } from '../../music/import/pacing';
+import { holdingStoredAudio } from '../../music/import';
 import { keepOwnCopy } from '../../music/own-copies';
-import { withTrialImports } from '../../music/stored-files/withTrialImports';
 import { describeLimit } from '../../shared/utils/describeLimit';
+import { cleanUpAudio } from '../backups/audioCleanUp';
 import { recheckReadiness } from '../music/readiness';
 import { serverNow } from '../persistence/serverClock';
 import { updateSettings } from '../persistence/settingsStore';
@@ -18,7 +18,7 @@ import { afterBackup } from '../weddings/deletions';
 import { recordEdit } from '../weddings/editHistory';
 import { getWedding, putWedding, weddingIdOf } from '../weddings/weddingsStore';
 import { WeddingFileError, type WeddingFile } from './read';
-import { unpackSongs } from './unpack';
+import { unpackSongs, type OpenOptions } from './unpack';
 
 /** A wedding keeps its id, unless here that belongs to the demo or to data that cannot be read. */
 function withFreeId(sent: WeddingRecord): WeddingRecord {
@@ -69,22 +69,21 @@ async function takeIn(sent: WeddingRecord, replaces: boolean): Promise<void> {
 
 /**
  * Brings in the music and then the wedding, on any tier, and makes that the active one. An earlier copy keeps its
- * own edits too, unless `replaces`. A failure or a cancel leaves nothing behind.
+ * own edits too, unless `replaces`. After a failure or a cancel, the clean-up takes the songs out again.
  */
 export async function openWeddingFile(
   file: WeddingFile,
   replaces: boolean,
-  options: Required<ImportOptions>,
+  options: OpenOptions,
 ): Promise<{ id: string; damaged: TrackRecord[] }> {
-  const opened = await withTrialImports(async (trial) => {
-    const { arrived, damaged } = await unpackSongs(file, trial, options);
+  const opened = await holdingStoredAudio(async () => {
+    const { arrived, damaged } = await unpackSongs(file, options);
     if (options.signal.aborted) throw new Error('Cancelled');
     for (const [track, audio] of arrived) await keepOwnCopy(track, audio);
     const sent = withFreeId(file.wedding);
     await takeIn(sent, replaces);
-    arrived.forEach(trial.keep);
     return { id: sent.id, damaged };
-  });
+  }).finally(cleanUpAudio);
   updateSettings({ activeWeddingId: opened.id });
   await recheckReadiness(opened.id);
   return opened;

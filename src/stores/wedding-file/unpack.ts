@@ -1,90 +1,70 @@
-import { allTracks } from '../../domain/wedding/records';
 import { audioKey } from '../../domain/audio/audioKey';
-import { isSameLength } from '../../domain/audio/sameSong';
+import { isSameLength, type ConfirmCopies, type LookAlike } from '../../domain/audio/sameSong';
+import { allTracks } from '../../domain/wedding/records';
 import type { TrackRecord } from '../../domain/wedding/schemas';
-import { checkStoredAudio, ImportError } from '../../music/import';
-import { createCheckpoint, stageOf, type Checkpoint, type ImportOptions } from '../../music/import/pacing';
+import { checkStoredAudio, importAudioFile, ImportError, type ImportedAudio } from '../../music/import';
+import type { ImportOptions } from '../../music/import/pacing';
 import { hashOf } from '../../music/stored-files';
-import type { Trial, TrialAudio } from '../../music/stored-files/withTrialImports';
 import { storedPathOf } from '../../music/track-audio';
-import { files } from '../../shared/services/files';
-import type { ZippedFile } from '../../shared/services/zip/readZip';
-import { newId } from '../../shared/utils/newId';
-import { UNPACKING_FOLDER } from '../backups/audioCleanUp';
 import type { WeddingFile } from './read';
 
-const UNZIPPING_SHARE = 0.1;
+type Song = WeddingFile['songs'][number];
+
+export type OpenOptions = Required<ImportOptions> & { confirmCopies: ConfirmCopies };
+
 /** These are no fault of the song's, and would stop the next one too. */
 const STOPS_ALL: ImportError['reason'][] = ['storageFull', 'storageFailed', 'stopped', 'notLoaded'];
 
-class DamagedSong extends Error {}
-
-async function* unzip(zipped: ZippedFile, checkpoint: Checkpoint): AsyncIterable<Uint8Array> {
-  const pieces = zipped.pieces()[Symbol.asyncIterator]();
-  const read = (): Promise<IteratorResult<Uint8Array>> =>
-    pieces.next().catch(() => Promise.reject(new DamagedSong()));
-  let done = 0;
-  try {
-    for (let next = await read(); !next.done; next = await read()) {
-      await checkpoint((done += next.value.length) / zipped.size);
-      yield next.value;
-    }
-  } finally {
-    await pieces.return?.();
-  }
+/** Null if the song is damaged or taken out, or this device cannot play it. */
+async function importSong({ zipped }: Song, options: ImportOptions): Promise<ImportedAudio | null> {
+  if (!zipped) return null;
+  return importAudioFile({ name: zipped.name.replace(/.*[\\/]/, ''), zipped }, options).catch(
+    (error: unknown) =>
+      error instanceof ImportError && !STOPS_ALL.includes(error.reason) ? null : Promise.reject(error),
+  );
 }
 
-/** Null if the song is damaged, or this device cannot play it. */
-async function importZipped(
-  zipped: ZippedFile,
-  trial: Trial,
-  options: Required<ImportOptions>,
-): Promise<TrialAudio | null> {
-  const path = `${UNPACKING_FOLDER}/${newId()}`;
-  const onProgress = (done: number): void =>
-    options.onProgress(UNZIPPING_SHARE + done * (1 - UNZIPPING_SHARE));
-  try {
-    await files.write(path, unzip(zipped, stageOf(createCheckpoint(options), 0, UNZIPPING_SHARE)));
-    return await trial.importFile(
-      { ...(await files.lend(path)), name: zipped.name },
-      { ...options, onProgress },
-    );
-  } catch (error) {
-    if (error instanceof DamagedSong || (error instanceof ImportError && !STOPS_ALL.includes(error.reason)))
-      return null;
-    throw error;
-  } finally {
-    await files.remove(path).catch(() => undefined);
-  }
+/** A file's track names its content. For an Original, only the sender's list does. */
+function isTrueAudio(song: Song, hash: string): boolean {
+  if (song.source === 'file') return hash === hashOf(song.sourceId);
+  return song.source === 'original' && (song.hash ? hash === song.hash : song.zipped?.size === song.bytes);
 }
 
-/** A file of another size has had its tags edited. One of the same size and another hash is damaged. */
-function isWhole(song: WeddingFile['songs'][number], track: TrackRecord, audio: TrialAudio): boolean {
-  const isUntouched = song.hash !== null && song.zipped?.size === song.bytes;
-  return isUntouched ? hashOf(audio.sourceId) === song.hash : isSameLength(track, audio);
+/** A confirmed copy will do, unless the wedding file brings the true one. */
+async function isAlreadyHere(song: Song): Promise<boolean> {
+  const path = (await storedPathOf(song)) ?? '';
+  const bringsTrueFile = path !== song.sourceId && song.hash === hashOf(song.sourceId);
+  return !bringsTrueFile && checkStoredAudio(path);
 }
 
 /** Imports the songs that this device lacks, and gives each under a track that plays it. */
 export async function unpackSongs(
   { wedding, songs }: WeddingFile,
-  trial: Trial,
-  { signal, onProgress }: Required<ImportOptions>,
-): Promise<{ arrived: Map<TrackRecord, TrialAudio>; damaged: TrackRecord[] }> {
+  { signal, onProgress, confirmCopies }: OpenOptions,
+): Promise<{ arrived: Map<TrackRecord, ImportedAudio>; damaged: TrackRecord[] }> {
   const tracks = new Map(allTracks(wedding).map((track) => [audioKey(track), track]));
   const total = songs.reduce((sum, { bytes }) => sum + bytes, 0);
-  const arrived = new Map<TrackRecord, TrialAudio>();
+  const arrived = new Map<TrackRecord, ImportedAudio>();
+  const lookAlikes: (LookAlike & { song: ImportedAudio })[] = [];
   const damaged: TrackRecord[] = [];
   let before = 0;
   for (const song of songs) {
     const track = tracks.get(audioKey(song));
     const report = (done: number): void => onProgress((before + done * song.bytes) / total);
-    if (track && !(await checkStoredAudio((await storedPathOf(track)) ?? ''))) {
-      const audio = song.zipped && (await importZipped(song.zipped, trial, { signal, onProgress: report }));
-      if (audio && isWhole(song, track, audio)) arrived.set(track, audio);
+    if (track && !(await isAlreadyHere(song))) {
+      const audio = await importSong(song, { signal, onProgress: report });
+      const hash = hashOf(audio?.sourceId ?? '');
+      if (audio && isTrueAudio(song, hash)) arrived.set(track, audio);
+      // Either the sender plays a copy, or the song was changed in the unzipped folder.
+      else if (audio && isSameLength(track, audio))
+        lookAlikes.push({ track, song: audio, isSuggested: hash === song.hash });
       else damaged.push(track);
     }
     report(1);
     before += song.bytes;
   }
+  const confirmed = lookAlikes.length > 0 ? await confirmCopies(lookAlikes) : null;
+  for (const lookAlike of lookAlikes)
+    if (confirmed?.includes(lookAlike)) arrived.set(lookAlike.track, lookAlike.song);
   return { arrived, damaged };
 }

@@ -1,5 +1,5 @@
 import { notifyManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { mp3Tone, wavTone } from '../../../../e2e/support/tones';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
@@ -8,10 +8,13 @@ import { storedApp } from '../../../__tests__/support/stored';
 import { removeMoment } from '../../../domain/wedding/changes';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { useIsLive } from '../../../stores/liveGate';
+import { importFiles, stopImport, useFileImport } from '../../../stores/music/fileImport';
+import { startDemo } from '../../../stores/weddings/demo';
 import { editWedding } from '../../../stores/weddings/weddingEdits';
 import { getWeddings } from '../../../stores/weddings/weddingsStore';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 // The editor beneath reads each new track's waveform, on a real timer that may fire between a test's steps.
 notifyManager.setNotifyFunction((notify) => void act(notify));
 
@@ -87,6 +90,39 @@ describe('with the second of three files under way', () => {
     expect(titles()).toEqual(['Air', 'Bell', 'Canon']);
     await press('Undo');
     expect(titles()).toEqual([]);
+  });
+
+  test('after Undo, the account counts only the tracks that are there', async () => {
+    await press('Back');
+    await press('Undo');
+    finishReading();
+    await screen.findByText('Added 2 tracks to “Entrance”.', {}, SLOW);
+    expect(titles()).toEqual(['Bell', 'Canon']);
+  });
+
+  test('Send with music waits for the rest', async () => {
+    await press('Back');
+    await press('Back');
+    await press('Share');
+    await press('Send with music');
+    expect(screen.getByRole('progressbar', { name: 'Waiting for your songs to come in' })).toBeVisible();
+    finishReading();
+    await screen.findByText(/^The running order and 3 songs.*Pass it/, {}, SLOW);
+  });
+
+  test('Exit demo asks while a file is still on its way there', async () => {
+    await press('Back');
+    await press('Back');
+    await act(async () => {
+      startDemo();
+      const { id, moments } = getWeddings().find(({ isDemo }) => isDemo);
+      void importFiles({ weddingId: id, momentId: moments[0].id, picked: [{ name: 'Ours.wav', uri: '' }] });
+    });
+    await press('Exit demo');
+    expect(screen.getByText('Keep your work?')).toBeVisible();
+    stopImport();
+    finishReading();
+    await waitFor(() => expect(useFileImport.getState().progress).toBeNull(), SLOW);
   });
 
   test('the rest waits for Live Mode to end', async () => {

@@ -8,13 +8,14 @@ import {
   tracksNow,
   willPick,
 } from '../../../__tests__/support/sourceSteps';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { audioDevice } from '../../../__tests__/support/audioDevice';
 import { buttonNames, press, relaunchApp, typeInto } from '../../../__tests__/support/renderApp';
 import { CATALOGUE, standIn } from '../../../__tests__/support/standInServer';
 import { pass } from '../../../__tests__/support/tiers';
 import { localFiles } from '../../../shared/services/files/localFileStore';
-import { openTrackAudio, removeAudioExcept } from '../../../music/track-audio';
+import { openTrackAudio } from '../../../music/track-audio';
+import { removeUnusedAudio } from '../../../stores/backups/audioCleanUp';
 
 jest.useFakeTimers();
 
@@ -97,6 +98,37 @@ test('Add alone puts a track in the moment at once, then downloads and measures 
   ]);
   await press('Undo');
   expect(tracksNow()).toEqual([]);
+});
+
+test('a track that was undone while it downloaded has its gain after Redo', async () => {
+  await openSource('Originals');
+  await press('Add Signing Air');
+  await press('Back');
+  await press('Undo');
+  await pass(2000);
+  await press('Redo');
+  await pass(100);
+  expect(tracksNow()).toMatchObject([{ offlineState: 'ready', gainDb: expect.closeTo(6, 1) }]);
+});
+
+test('a download that the library has withdrawn can still be added', async () => {
+  await openSource('Originals');
+  await download('Signing Air');
+  standIn.catalogue.length = 1;
+  await reopenTab();
+  await seeText(/^2 tracks/);
+  await press('Add Signing Air');
+  expect(tracksNow()).toMatchObject([{ offlineState: 'ready' }]);
+});
+
+test('a change of tab stops a preview', async () => {
+  await openSource('Originals');
+  await press('Preview Signing Air');
+  await pass(1000);
+  expect(audioDevice.sounding()).toHaveLength(1);
+  await press('Files', 'tab');
+  await pass(1000);
+  expect(audioDevice.sounding()).toEqual([]);
 });
 
 test('a preview waits out a render, plays from the server, and can be stopped with its track out of sight', async () => {
@@ -197,7 +229,7 @@ test('a cancelled download stops without complaint', async () => {
 test('a download outlives the clean-up of unused audio, and shows as not downloaded if its audio goes', async () => {
   await openSource('Originals');
   await download('Signing Air');
-  await removeAudioExcept(async () => []);
+  await act(async () => expect(await removeUnusedAudio()).toBeNull());
   await reopenTab();
   await seeText('Signing Air');
   expect(buttonNames(/^Download Signing/)).toEqual([]);

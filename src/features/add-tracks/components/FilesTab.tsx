@@ -16,7 +16,9 @@ const text = addTracksText.files;
 
 export function FilesTab(moment: TabProps): ReactElement {
   const navigation = useNavigation();
-  const isImporting = useFileImport(({ progress }) => progress?.momentIds.includes(moment.momentId) ?? false);
+  const isImporting = useFileImport(
+    ({ progress }) => progress?.targets.some(({ momentId }) => momentId === moment.momentId) ?? false,
+  );
   const onDevice = useDeviceMusic(moment.weddingId);
   const [query, setQuery] = useState('');
   const found = onDevice.filter(({ title, artist, tags }) =>
@@ -41,17 +43,18 @@ export function FilesTab(moment: TabProps): ReactElement {
     navigation.goBack();
   };
 
+  const { hint } = moment.replacedIds ? addTracksText.replace : text;
   const chooseButton = <Button icon="add" label={text.choose} onPress={() => void choose()} />;
   const chooser =
     onDevice.length === 0 ? (
-      <EmptyState icon="folder-open-outline" title={text.title} hint={text.hint}>
+      <EmptyState icon="folder-open-outline" title={text.title} hint={hint}>
         {chooseButton}
       </EmptyState>
     ) : (
       <>
         {chooseButton}
         <AppText variant="detail" tone="neutral" centered>
-          {text.hint}
+          {hint}
         </AppText>
       </>
     );

@@ -25,12 +25,12 @@ export function ImportReport({ onDone }: { onDone: () => void }): ReactElement |
     );
   }
   if (!account) return null;
-  const { addedCount, failures, isStopped } = account;
+  const { title, failures } = account;
   return (
     <>
       <Notice
         tone="warning"
-        title={isStopped ? text.stopped(addedCount) : text.added(addedCount)}
+        title={title}
         message={text.refused(failures.length)}
         action={{ label: text.done, onPress: onDone }}
       />

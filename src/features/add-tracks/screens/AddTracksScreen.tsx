@@ -4,6 +4,7 @@ import { addTracksText } from '../../../i18n/addTracks';
 import type { ScreenProps } from '../../../navigation/routes';
 import { Screen, Segmented } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
+import { stopPreview } from '../../../stores/music/previewStore';
 import { useMoment } from '../../../stores/weddings/weddingsStore';
 import { FilesTab } from '../components/FilesTab';
 import { OriginalsTab } from '../components/OriginalsTab';
@@ -25,6 +26,10 @@ export function AddTracksScreen({ route }: ScreenProps<'AddTracks'>): ReactEleme
   const [replacedIds, setReplacedIds] = useState(replacedTrackId ? [replacedTrackId] : undefined);
   const replaced = moment?.tracks.find(({ id }) => id === replacedTrackId);
   const target = { weddingId, momentId, replacedIds };
+  function openTab(chosen: Tab): void {
+    if (chosen !== tab) stopPreview();
+    setTab(chosen);
+  }
 
   return (
     <Screen
@@ -34,7 +39,7 @@ export function AddTracksScreen({ route }: ScreenProps<'AddTracks'>): ReactEleme
       scroll={false}
     >
       <View style={styles.tabs}>
-        <Segmented role="tab" label={addTracksText.sources} options={TABS} value={tab} onChange={setTab} />
+        <Segmented role="tab" label={addTracksText.sources} options={TABS} value={tab} onChange={openTab} />
       </View>
       {tab === 'streaming' && <StreamingTab {...target} />}
       {tab === 'files' && <FilesTab {...target} />}

@@ -12,7 +12,6 @@ import { copyDisk, failWrites, mendStorage, openWith } from '../../../stores/__t
 import { backUpWedding } from '../../../stores/persistence/backupFiles';
 import { useIsLive } from '../../../stores/liveGate';
 import { updateSettings } from '../../../stores/persistence/settingsStore';
-import { listSetAside } from '../../../stores/persistence/storage';
 import { editWedding } from '../../../stores/weddings/weddingEdits';
 import { getWeddings, putWedding } from '../../../stores/weddings/weddingsStore';
 import { saveNow } from '../../../stores/persistence/writeQueue';
@@ -188,7 +187,9 @@ test('a damaged wedding offers its latest backup, and its data is kept', async (
   await press('Restore latest backup');
   expect(await screen.findByRole('button', { name: /^Signing/ })).toBeVisible();
   expect(screen.queryByText(/can't be read/)).toBeNull();
-  expect(await Promise.all((await listSetAside()).map(localFiles.readText))).toEqual(['damaged']);
+  expect(await Promise.all((await localFiles.list('set-aside')).map(localFiles.readText))).toEqual([
+    'damaged',
+  ]);
 });
 
 test('a damaged wedding that comes back, as by sync, says that it is unsaved until the damage is set aside', async () => {

@@ -10,6 +10,7 @@ import { backUpWedding, listBackedUpWeddings, readIndex } from '../../../stores/
 import { findLatestBackup } from '../../../stores/backups/restore';
 import { measureStorage, removeMusic } from '../../../stores/backups/storageUse';
 import { deleteMoment, deleteWedding } from '../../../stores/weddings/deletions';
+import { useHistories } from '../../../stores/weddings/editHistory';
 import { editWedding } from '../../../stores/weddings/weddingEdits';
 import { getWedding } from '../../../stores/weddings/weddingsStore';
 
@@ -27,6 +28,12 @@ const fillUp = (kinds: RegExp) =>
     if (kinds.test(kind)) throw DISK_FULL;
   });
 const isStored = (...paths: string[]) => paths.map((path) => localFiles.stored.has(path));
+
+/** As after the next launch, when Undo no longer has the track. */
+function removeOwnForGood() {
+  editWedding(ours.id, removeTrack(ours.moments[0].id, own.id));
+  useHistories.setState({}, true);
+}
 
 async function remove(label: string, name = '') {
   await press(name ? `${label} of ${name}` : label);
@@ -102,7 +109,7 @@ test('unused downloads go alone, and the rest with a warning', async () => {
 
 test('music that only backups play, and older backups, can go', async () => {
   await act(async () => {
-    editWedding(ours.id, removeTrack(ours.moments[0].id, own.id));
+    removeOwnForGood();
     await backUpWedding(getWedding(ours.id), 'manual');
   });
   await openStorage();
@@ -119,7 +126,7 @@ test('music that only backups play, and older backups, can go', async () => {
 });
 
 test('music that a wedding has taken up since it was listed as unused stays', async () => {
-  await act(async () => void editWedding(ours.id, removeTrack(ours.moments[0].id, own.id)));
+  await act(async () => removeOwnForGood());
   const { unused } = await measureStorage();
   expect(unused.hashes).toHaveLength(1);
   await act(async () => {

@@ -18,12 +18,12 @@ export function StorageScreen(): ReactElement {
 
   async function remove({ run }: Removal, bytesBefore: number): Promise<void> {
     setIsRemoving(true);
-    const isDone = await run().then(
-      () => true,
-      () => false,
+    const failure = await run().then(
+      (obstacle) => obstacle && text.obstacles[obstacle],
+      () => text.removeFailed,
     );
     const after = (await refetch()).data?.bytes ?? bytesBefore;
-    showToast(isDone ? text.removed(bytesBefore - after) : text.removeFailed, isDone ? 'success' : 'error');
+    showToast(failure || text.removed(bytesBefore - after), failure ? 'error' : 'success');
     setIsRemoving(false);
     setRemoval(undefined);
   }

@@ -1,7 +1,7 @@
 import { seeText, tracksNow, willPick } from '../../../__tests__/support/sourceSteps';
 import { act } from '@testing-library/react-native';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
-import { buttonNames, press, renderApp } from '../../../__tests__/support/renderApp';
+import { answerDialog, buttonNames, press, renderApp } from '../../../__tests__/support/renderApp';
 import { standIn } from '../../../__tests__/support/standInServer';
 import { storedApp } from '../../../__tests__/support/stored';
 import { pass } from '../../../__tests__/support/tiers';
@@ -9,6 +9,7 @@ import { latestStamp } from '../../../domain/merge/stamps';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { useIsLive } from '../../../stores/liveGate';
 import { recheckReadiness } from '../../../stores/music/readiness';
+import { setSyncOn } from '../../../stores/sync/syncActions';
 import { getWedding, useWeddings } from '../../../stores/weddings/weddingsStore';
 
 jest.useFakeTimers();
@@ -45,6 +46,36 @@ test('tracks that a loop cuts off are a warning, which opens their moment', asyn
   await seeText('Ready to play, with 1 warning');
   await press('Open moment Entrance');
   expect(buttonNames('Add Tracks')).toHaveLength(1);
+});
+
+test('a moment that is short of music is a warning with its fix, and one with no music here is none', async () => {
+  const moments = [aMoment({ name: 'Vows', noMusic: true }), aMoment({ lastsMin: 120, tracks: [aTrack()] })];
+  await launchWith([aWedding({ moments })]);
+  await press('Readiness', 'tab');
+  await seeText('1 warning to check');
+  await press('Repeat the music');
+  await seeText('No issues');
+});
+
+test('a paired device is told how to get the files that sync does not bring', async () => {
+  await openReadiness(lost());
+  expect(buttonNames('Open a wedding file')).toEqual([]);
+  await act(async () => setSyncOn(true));
+  await seeText(/Sync does not copy music files.*Send with music/);
+  expect(buttonNames('Open a wedding file')).toHaveLength(1);
+});
+
+test("every wedding's card drops its count when the song arrives", async () => {
+  await launchWith([weddingOf(lost()), weddingOf(lost())]);
+  await press('Weddings', 'tab');
+  expect(buttonNames(/1 moment.*1 to fix/)).toHaveLength(2);
+  await press('Readiness', 'tab');
+  willPick({ title: 'Canon', seconds: 20, rate: 8000 });
+  await press('Find file for Canon');
+  await answerDialog('It is the same song');
+  await seeText('No issues');
+  await press('Weddings', 'tab');
+  expect(buttonNames(/to fix/)).toEqual([]);
 });
 
 test('Download all fetches each Original, fits its track to the audio and names one that was withdrawn', async () => {

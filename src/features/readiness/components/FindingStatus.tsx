@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { isSameLength } from '../../../domain/audio/sameSong';
 import { readinessText as text } from '../../../i18n/readiness';
 import { AppText, Button, Dialog, Notice, ProgressCard, screenContent } from '../../../shared/components';
+import { LookAlikesDialog } from '../../../shared/components/LookAlikesDialog';
 import type { FileFinding, ReplaceQuestion } from '../hooks/useFileFinding';
-import { describeSong } from '../utils/describeSong';
+import { describeSong } from '../../../shared/utils/describeSong';
 
 function ReplaceDialog({ subject: { track, song }, answer }: ReplaceQuestion): ReactElement {
   return (
@@ -29,10 +30,12 @@ export function FindingStatus({
   fraction,
   failure,
   question,
+  lookAlikes,
   matching,
   cancel,
 }: FileFinding): ReactElement | null {
   if (question) return <ReplaceDialog {...question} />;
+  if (lookAlikes) return <LookAlikesDialog {...lookAlikes} />;
   if (fraction === null && failure === null && !matching) return null;
   return (
     <View style={styles.status}>

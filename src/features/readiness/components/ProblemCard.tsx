@@ -12,7 +12,7 @@ import { setLibraryAccess } from '../../../stores/music/libraryAccess';
 import { editOrTell } from '../../../stores/weddings/editOrTell';
 import { useCanEdit } from '../../../stores/weddings/weddingEdits';
 import type { FileFinding } from '../hooks/useFileFinding';
-import { describeSong } from '../utils/describeSong';
+import { describeSong } from '../../../shared/utils/describeSong';
 import { ProblemFrame } from './ProblemFrame';
 
 type TrackProblem = Extract<ReadinessProblem, { track: unknown }>;

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type { Shortfall } from '../../../domain/wedding/readiness';
 import { readinessText } from '../../../i18n/readiness';
-import { Button } from '../../../shared/components';
+import { Button, ShortageNotice } from '../../../shared/components';
 import { showToast } from '../../../shared/services/toast';
 import { retryCopy } from '../../../stores/music/readiness';
+import { repeatMusic } from '../../../stores/weddings/repeatMusic';
+import { useCanEdit } from '../../../stores/weddings/weddingEdits';
 import type { Warning } from '../utils/weddingWarnings';
 import { ProblemFrame } from './ProblemFrame';
 
@@ -36,6 +38,9 @@ function ShortfallCard({ kind, moment, track }: Shortfall): ReactElement {
 
 export function WarningCard({ warning }: { warning: Warning }): ReactElement {
   const { navigate } = useNavigation();
+  const canEdit = useCanEdit(warning.moment.weddingId);
+  if (warning.kind === 'shortage')
+    return <ShortageNotice shortage={warning} onRepeat={canEdit ? repeatMusic : undefined} />;
   if (warning.kind !== 'neverPlay') return <ShortfallCard {...warning} />;
   const { weddingId, id: momentId, name } = warning.moment;
   return (

@@ -7,9 +7,11 @@ import { audioKey } from '../../../domain/audio/audioKey';
 import type { OfflineState, TrackRef, Wedding } from '../../../domain/wedding/schemas';
 import { readinessText as text } from '../../../i18n/readiness';
 import { rulesText } from '../../../i18n/rules';
+import { weddingFileText } from '../../../i18n/weddingFile';
 import { Button, EmptyState, Notice, screenContent, Section } from '../../../shared/components';
 import { clearDownloadFailures, startDownload } from '../../../stores/music/downloads';
 import { recheckReadiness } from '../../../stores/music/readiness';
+import { useLedger } from '../../../stores/sync/syncState';
 import { useCanEdit } from '../../../stores/weddings/weddingEdits';
 import { useFileFinding } from '../hooks/useFileFinding';
 import { weddingWarnings } from '../utils/weddingWarnings';
@@ -38,8 +40,10 @@ export function WeddingReadiness({ wedding }: { wedding: Wedding }): ReactElemen
   const { navigate } = useNavigation();
   const isChecked = useIsChecked(wedding.id);
   const canEdit = useCanEdit(wedding.id);
+  const isSyncOn = useLedger(({ isOn }) => isOn);
   const problems = weddingProblems(wedding);
   const warnings = useMemo(() => weddingWarnings(wedding), [wedding]);
+  const isShort = warnings.some(({ kind }) => kind === 'shortage');
   const items = [
     ...problems.map((problem) => ({
       problem,
@@ -47,7 +51,7 @@ export function WeddingReadiness({ wedding }: { wedding: Wedding }): ReactElemen
     })),
     ...(isChecked ? warnings : []).map((warning) => ({
       warning,
-      key: ('track' in warning ? warning.track : warning.moment).id,
+      key: warning.kind + ('track' in warning ? warning.track : warning.moment).id,
     })),
   ];
   const finding = useFileFinding(wedding.id);
@@ -63,14 +67,24 @@ export function WeddingReadiness({ wedding }: { wedding: Wedding }): ReactElemen
         <Notice tone="warning" message={rulesText.readOnly} />
       )}
       <Section
-        title={problems.length > 0 ? text.toFix(problems.length) : text.warnings.only(warnings.length)}
+        title={
+          problems.length > 0
+            ? text.toFix(problems.length)
+            : (isShort ? text.warnings.toCheck : text.warnings.only)(warnings.length)
+        }
       />
+      {isSyncOn && toFind.some(({ source }) => source === 'file') && (
+        <Notice
+          {...text.filesDoNotSync}
+          action={{ label: weddingFileText.open.title, onPress: () => navigate('OpenWeddingFile') }}
+        />
+      )}
       {toFind.length > 0 && (
         <Button
           icon="folder-open"
           label={text.findAll}
           disabled={finding.fraction !== null}
-          onPress={() => finding.findAll(toFind)}
+          onPress={() => finding.find(toFind)}
         />
       )}
       {toDownload.length > 1 && (

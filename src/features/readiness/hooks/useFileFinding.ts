@@ -1,25 +1,33 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { isSameSong } from '../../../domain/audio/sameSong';
+import type { LookAlike } from '../../../domain/audio/sameSong';
 import type { TrackRef } from '../../../domain/wedding/schemas';
 import { addTracksText } from '../../../i18n/addTracks';
 import { readinessText as text } from '../../../i18n/readiness';
-import { pickAudioFiles, type IncomingFile } from '../../../music/import';
+import {
+  listSongs,
+  pickAudioFiles,
+  type IdentifiedAudio,
+  type IncomingFile,
+  type SongFile,
+} from '../../../music/import';
+import type { LookAlikesQuestion } from '../../../shared/components/LookAlikesDialog';
 import { useLongWork, type LongWork, type WorkOptions } from '../../../shared/hooks/useLongWork';
 import { useQuestion, type Question } from '../../../shared/hooks/useQuestion';
 import { files, isStorageFull } from '../../../shared/services/files';
 import { showToast } from '../../../shared/services/toast';
 import { useIsLive } from '../../../stores/liveGate';
 import { recheckReadiness } from '../../../stores/music/readiness';
-import { matchFiles, tryFile, type Matching, type PickedSong, type Verdict } from '../utils/findFiles';
+import { matchFiles, tryFile, type Matching, type Verdict } from '../../../stores/music/findFiles';
 
-export type ReplaceQuestion = Question<{ track: TrackRef; song: PickedSong }, Verdict>;
+export type ReplaceQuestion = Question<{ track: TrackRef; song: IdentifiedAudio }, Verdict>;
 
 export interface FileFinding extends Omit<LongWork, 'run'> {
   question: ReplaceQuestion | null;
+  lookAlikes: LookAlikesQuestion | null;
   /** How "Find all files" went, if it left something over. */
   matching: (Matching & { wantedCount: number }) | null;
-  find: (track: TrackRef) => void;
-  findAll: (tracks: TrackRef[]) => void;
+  /** Opens the picker: for one file, or with a list of tracks for several. */
+  find: (wanted: TrackRef | TrackRef[]) => void;
 }
 
 const describeFailure = (error: unknown): string =>
@@ -29,51 +37,52 @@ const describeFailure = (error: unknown): string =>
 export function useFileFinding(weddingId: string): FileFinding {
   const { run, ...work } = useLongWork(describeFailure);
   const [question, ask] = useQuestion<ReplaceQuestion['subject'], Verdict>();
+  const [lookAlikes, askAboutCopies] = useQuestion<LookAlike[], LookAlike[]>();
   const [matching, setMatching] = useState<FileFinding['matching']>(null);
   const stop = useEffectEvent(work.cancel);
   useEffect(() => useIsLive.subscribe(() => stop()), []);
 
-  function withPicked(
-    multiple: boolean,
-    act: (picked: [IncomingFile, ...IncomingFile[]], options: WorkOptions) => Promise<void>,
-  ): void {
-    function start([first, ...others]: IncomingFile[]): void {
-      if (!first) return;
+  async function tryOne(track: TrackRef, file: SongFile, options: WorkOptions): Promise<void> {
+    const { song, verdict } = await tryFile(
+      { weddingId, track, file },
+      (chosen) => ask({ track, song: chosen }, options.signal),
+      options,
+    );
+    if (verdict)
+      showToast(
+        verdict === 'same' ? text.found(track.title) : text.replaced(track.title, song.title),
+        'success',
+      );
+  }
+
+  async function search(
+    wanted: TrackRef | TrackRef[],
+    picked: IncomingFile[],
+    options: WorkOptions,
+  ): Promise<void> {
+    const { songs, failures } = await listSongs(picked);
+    if (!Array.isArray(wanted) && songs[0] && songs.length === 1) return tryOne(wanted, songs[0], options);
+    const tracks = [wanted].flat();
+    const result = await matchFiles(tracks, songs, (found) => askAboutCopies(found, options.signal), options);
+    if (result.foundCount === tracks.length) showToast(text.foundAll(tracks.length), 'success');
+    else setMatching({ ...result, failures: [...failures, ...result.failures], wantedCount: tracks.length });
+  }
+
+  function find(wanted: TrackRef | TrackRef[]): void {
+    function start(picked: IncomingFile[]): void {
+      if (picked.length === 0) return;
       setMatching(null);
       run((options) =>
-        act([first, ...others], options).finally(async () => {
-          await Promise.allSettled([first, ...others].map(files.discardOutside));
+        search(wanted, picked, options).finally(async () => {
+          await Promise.allSettled(picked.map(files.discardOutside));
           await recheckReadiness(weddingId);
         }),
       );
     }
-    pickAudioFiles({ multiple }).then(start, () => showToast(addTracksText.files.pickerFailed, 'error'));
+    pickAudioFiles({ multiple: Array.isArray(wanted) }).then(start, () =>
+      showToast(addTracksText.files.pickerFailed, 'error'),
+    );
   }
 
-  const find = (track: TrackRef): void =>
-    withPicked(false, async ([file], options) => {
-      const judge = async (song: PickedSong): Promise<Verdict | null> =>
-        isSameSong(track, song) ? 'same' : ask({ track, song }, options.signal);
-      const { song, verdict } = await tryFile({ weddingId, track, file }, judge, options);
-      if (verdict)
-        showToast(
-          verdict === 'same' ? text.found(track.title) : text.replaced(track.title, song.title),
-          'success',
-        );
-    });
-
-  const findAll = (tracks: TrackRef[]): void =>
-    withPicked(true, async (picked, options) => {
-      const result = await matchFiles(tracks, picked, options);
-      if (result.foundCount === tracks.length) showToast(text.foundAll(tracks.length), 'success');
-      else setMatching({ ...result, wantedCount: tracks.length });
-    });
-
-  return {
-    ...work,
-    question,
-    matching,
-    findAll,
-    find,
-  };
+  return { ...work, question, lookAlikes, matching, find };
 }

@@ -1,14 +1,20 @@
 import { weddingShortfalls, type Shortfall } from '../../../domain/wedding/readiness';
 import type { Moment, Wedding } from '../../../domain/wedding/schemas';
 import { planMoment } from '../../../playback/plan';
+import { shortagesIn, type Shortage } from '../../../playback/schedule';
 
 /** The wedding plays, but perhaps not as its owner expects. */
-export type Warning = Shortfall | { kind: 'neverPlay'; moment: Moment; count: number };
+export type Warning =
+  Shortfall | (Shortage & { kind: 'shortage' }) | { kind: 'neverPlay'; moment: Moment; count: number };
 
 export function weddingWarnings(wedding: Wedding): Warning[] {
   const cutShort = wedding.moments.flatMap((moment): Warning[] => {
     const count = planMoment(moment).unreachable.length;
     return count > 0 ? [{ kind: 'neverPlay', moment, count }] : [];
   });
-  return [...cutShort, ...weddingShortfalls(wedding)];
+  const shortages = shortagesIn(wedding.moments).map((shortage): Warning => ({
+    ...shortage,
+    kind: 'shortage',
+  }));
+  return [...shortages, ...cutShort, ...weddingShortfalls(wedding)];
 }

@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import type { ConfirmCopies, LookAlike } from '../../../domain/audio/sameSong';
 import type { TrackRecord } from '../../../domain/wedding/schemas';
 import { weddingFileText } from '../../../i18n/weddingFile';
 import { ImportError } from '../../../music/import';
+import type { LookAlikesQuestion } from '../../../shared/components/LookAlikesDialog';
 import { useLongWork, type LongWork, type WorkOptions } from '../../../shared/hooks/useLongWork';
 import { useQuestion, type Question } from '../../../shared/hooks/useQuestion';
 import { pickDocument } from '../../../shared/services/documents';
@@ -17,6 +19,7 @@ interface Opening extends Omit<LongWork, 'run'> {
   /** The wedding's name, once the file has been read. */
   name: string | undefined;
   question: EarlierCopyQuestion | null;
+  lookAlikes: LookAlikesQuestion | null;
   choose: () => void;
 }
 
@@ -30,6 +33,7 @@ function describeFailure(error: unknown): string {
 export function useOpening(onOpened: (id: string, damaged: TrackRecord[]) => void): Opening {
   const { run, ...work } = useLongWork(describeFailure);
   const [question, ask] = useQuestion<EarlierCopyQuestion['subject'], 'replace' | 'keep'>();
+  const [lookAlikes, askAboutCopies] = useQuestion<LookAlike[], LookAlike[]>();
   const [name, setName] = useState<string>();
 
   async function open(picked: OutsideFile, options: WorkOptions): Promise<void> {
@@ -39,7 +43,8 @@ export function useOpening(onOpened: (id: string, damaged: TrackRecord[]) => voi
     const ours = findEditedCopy(file);
     const answer = ours ? await ask({ name: ours.name }, options.signal) : 'keep';
     if (answer === null) return;
-    const { id, damaged } = await openWeddingFile(file, answer === 'replace', options);
+    const confirmCopies: ConfirmCopies = (found) => askAboutCopies(found, options.signal);
+    const { id, damaged } = await openWeddingFile(file, answer === 'replace', { ...options, confirmCopies });
     if (!options.signal.aborted) onOpened(id, damaged);
   }
 
@@ -56,5 +61,5 @@ export function useOpening(onOpened: (id: string, damaged: TrackRecord[]) => voi
 
   const start = useEffectEvent(choose);
   useEffect(() => start(), []);
-  return { ...work, name, question, choose };
+  return { ...work, name, question, lookAlikes, choose };
 }

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { weddingFileText } from '../../../i18n/weddingFile';
 import { useLongWork } from '../../../shared/hooks/useLongWork';
 import { isStorageFull } from '../../../shared/services/files';
+import { whenImported } from '../../../stores/music/fileImport';
 import { packParcel, planParcel, type Parcel } from '../../../stores/wedding-file/send';
 import { getWedding } from '../../../stores/weddings/weddingsStore';
 
@@ -15,7 +16,7 @@ interface Sending {
   send: () => void;
 }
 
-/** Sends at once if every track can travel, and otherwise waits for `send`. */
+/** Waits for songs that are still coming in. Then it sends if every track can travel, and otherwise waits for `send`. */
 export function useSending(weddingId: string): Sending {
   const { fraction, failure, run } = useLongWork((error) => (isStorageFull(error) ? text.full : text.failed));
   const [parcel, setParcel] = useState<Parcel | null>(null);
@@ -24,6 +25,7 @@ export function useSending(weddingId: string): Sending {
   const send = (): void =>
     run(async (options) => {
       if (share) return share();
+      await whenImported(weddingId);
       const wedding = getWedding(weddingId);
       if (!wedding) throw new Error('The wedding has gone');
       const planned = parcel ?? (await planParcel(wedding));

@@ -4,6 +4,7 @@ import { allTracks } from '../../../domain/wedding/records';
 import type { TrackRecord } from '../../../domain/wedding/schemas';
 import { weddingFileText } from '../../../i18n/weddingFile';
 import { Button, Dialog, EmptyState, Notice, ProgressCard, Screen } from '../../../shared/components';
+import { LookAlikesDialog } from '../../../shared/components/LookAlikesDialog';
 import { showToast } from '../../../shared/services/toast';
 import { getWedding } from '../../../stores/weddings/weddingsStore';
 import { useOpening, type EarlierCopyQuestion } from '../hooks/useOpening';
@@ -41,7 +42,7 @@ export function OpenWeddingFileScreen(): ReactElement {
     show(isWhole ? 'Timeline' : 'Readiness');
   }
 
-  const { name, fraction, failure, question, choose, cancel } = useOpening(finish);
+  const { name, fraction, failure, question, lookAlikes, choose, cancel } = useOpening(finish);
 
   return (
     <Screen title={text.title} back={!partly}>
@@ -65,6 +66,7 @@ export function OpenWeddingFileScreen(): ReactElement {
         />
       )}
       {question && <EarlierCopyDialog {...question} />}
+      {lookAlikes && <LookAlikesDialog {...lookAlikes} />}
     </Screen>
   );
 }

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { addTracksText } from '../../../i18n/addTracks';
 import { weddingFileText } from '../../../i18n/weddingFile';
 import type { ScreenProps } from '../../../navigation/routes';
 import { Button, EmptyState, Notice, ProgressCard, Screen } from '../../../shared/components';
+import { importProgressOf, useFileImport } from '../../../stores/music/fileImport';
 import { useWedding } from '../../../stores/weddings/weddingsStore';
 import { LeftBehind } from '../components/LeftBehind';
 import { useSending } from '../hooks/useSending';
@@ -15,7 +17,22 @@ export function SendWeddingScreen({ route }: ScreenProps<'SendWedding'>): ReactE
   const { parcel, fraction, failure, isSent, send } = useSending(weddingId);
   const contents = parcel ? text.contents(parcel.songs.length, parcel.bytes) : undefined;
   const frame = { title: text.title, subtitle: useWedding(weddingId)?.name, back: true };
+  const importing = useFileImport(() => importProgressOf(weddingId));
+  const refusedCount = useFileImport(({ account }) => account?.failures.length ?? 0);
 
+  if (importing) {
+    const { index, count } = importing;
+    return (
+      <Screen {...frame}>
+        <ProgressCard
+          title={text.waiting}
+          detail={addTracksText.files.importing(index + 1, count)}
+          fraction={(index + importing.fraction) / count}
+          onCancel={navigation.goBack}
+        />
+      </Screen>
+    );
+  }
   if (fraction !== null || (!parcel && failure === null)) {
     return (
       <Screen {...frame}>
@@ -48,6 +65,13 @@ export function SendWeddingScreen({ route }: ScreenProps<'SendWedding'>): ReactE
   }
   return (
     <Screen {...frame}>
+      {refusedCount > 0 && (
+        <Notice
+          tone="warning"
+          title={addTracksText.files.refused(refusedCount)}
+          message={text.withoutRefused}
+        />
+      )}
       <EmptyState icon="checkmark-circle-outline" title={text.ready} hint={`${contents}. ${text.howToOpen}`}>
         <Button label={text.done} onPress={navigation.goBack} />
         <Button variant="quiet" icon="share-outline" label={text.again} onPress={send} />

@@ -23,7 +23,6 @@ const OTHER_FORMATS: [RegExp, string][] = [
   [/^MThd/, 'MIDI'],
   [/^#!AMR/, 'AMR'],
   [/^RIFF[^]{4}AVI /, 'AVI'],
-  [/^PK\x03\x04/, 'ZIP'],
 ];
 const WEB_PAGE = /<(!doctype html|html|head|body|script|meta)\b/i;
 const MOST_TAGS = 8;
@@ -53,6 +52,7 @@ async function identify(file: ByteSource): Promise<AudioStream> {
     const stream = await openContainer(source);
     return source.size === file.size ? stream : { ...stream, plays: 'never' };
   }
+  if (opening.startsWith('PK\x03\x04')) throw new Refusal('zip');
   const otherFormat = OTHER_FORMATS.find(([signature]) => signature.test(opening))?.[1];
   if (otherFormat) throw new Refusal('otherFormat', otherFormat);
 

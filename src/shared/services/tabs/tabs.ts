@@ -6,5 +6,6 @@ export const tabs: Tabs = {
   announce: doNothing,
   listen: () => doNothing,
   isAlone: async () => true,
+  withLock: (_name, work) => work(),
   askBeforeClosing: () => doNothing,
 };

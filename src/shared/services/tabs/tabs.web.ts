@@ -20,8 +20,10 @@ export const tabs: Tabs = {
 
   async isAlone() {
     const locks = await navigator.locks?.query();
-    return locks?.held?.filter(({ name }) => name === NAME).length === 1;
+    return locks?.held ? locks.held.filter(({ name }) => name === NAME).length === 1 : null;
   },
+
+  withLock: async (name, work) => (navigator.locks ? navigator.locks.request(name, work) : work()),
 
   askBeforeClosing() {
     const asking = new AbortController();

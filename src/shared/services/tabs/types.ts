@@ -4,8 +4,10 @@ export interface Tabs {
   announce: (key: string) => void;
   /** Hears of the keys that other tabs change. Returns the function that stops listening. */
   listen: (listener: (key: string) => void) => () => void;
-  /** True only when it is certain that no other tab is open. */
-  isAlone: () => Promise<boolean>;
+  /** Whether no other tab is open. Null where the browser cannot tell. */
+  isAlone: () => Promise<boolean | null>;
+  /** Runs `work` once no other tab holds the lock of that name. */
+  withLock: <Result>(name: string, work: () => Promise<Result>) => Promise<Result>;
   /** Has the browser ask before this tab is closed. Returns the function that ends that. */
   askBeforeClosing: () => () => void;
 }

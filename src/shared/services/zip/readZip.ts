@@ -1,5 +1,6 @@
 import { unzipRaw, type ZipEntry } from 'unzipit';
 import type { ByteSource } from '../files';
+import { crc32 } from './crc32';
 import './inflateStream';
 
 const PIECE_BYTES = 1024 ** 2;
@@ -12,14 +13,21 @@ export interface ZippedFile {
   size: number;
   /** False if it needs a password, or a method of compression other than the usual one. */
   isReadable: boolean;
-  /** Rejects if the file is not exactly `size` long. */
+  /** Rejects if the file is not exactly `size` long, or fails its checksum. */
   pieces: () => AsyncIterable<Uint8Array>;
 }
 
 async function* piecesOf(entry: ZipEntry): AsyncIterable<Uint8Array> {
   const reader = (await entry.stream({ chunkSize: PIECE_BYTES })).getReader();
+  // The library reads the checksum, but neither checks it nor makes it public.
+  const listed: { crc32: number } = entry['_rawEntry'];
+  let checksum = 0;
   try {
-    for (let next = await reader.read(); !next.done; next = await reader.read()) yield next.value;
+    for (let next = await reader.read(); !next.done; next = await reader.read()) {
+      checksum = crc32(next.value, checksum);
+      yield next.value;
+    }
+    if (checksum !== listed.crc32) throw new Error('The checksum is wrong');
   } finally {
     await reader.cancel().catch(() => undefined);
   }

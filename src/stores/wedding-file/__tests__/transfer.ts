@@ -34,6 +34,11 @@ export const read = (zip: Uint8Array) =>
   readWeddingFile({ uri: localFiles.placeOutside('wedding.zip', zip) });
 
 export async function open(zip: Uint8Array, { replaces = false, ...options } = {}) {
-  const work = { signal: new AbortController().signal, onProgress: () => undefined, ...options };
+  const work = {
+    signal: new AbortController().signal,
+    onProgress: () => undefined,
+    confirmCopies: () => Promise.reject(new Error('It asked about copies')),
+    ...options,
+  };
   return openWeddingFile(await read(zip), replaces, work);
 }

@@ -93,6 +93,8 @@ function withListed(name: string, offset: number, value: number, bytes: number) 
   return Uint8Array.from(changed);
 }
 
+const withChangedByte = (at: number) => zip.map((byte, index) => (index === at ? byte ^ 1 : byte));
+
 test('the file is a plain zip with each song once, named in playing order', () => {
   expect(Object.keys(unzipSync(zip))).toEqual(['wedding.json', ...NAMES]);
 });
@@ -179,6 +181,11 @@ test.each([
     /Joy.wav” is too large.*1 GB/,
   ],
   ['holding a running order of over 10 MB', () => withListed('wedding.json', 24, 11 * 1024 ** 2, 4), /10 MB/],
+  [
+    'changed under its checksum',
+    () => withChangedByte(Buffer.from(zip).indexOf('Signing')),
+    /wedding in this file is damaged/,
+  ],
   ['locked', () => withListed(NAMES[2], 8, 1, 2), /needs a password/],
 ])('a file that is %s is refused by cause, and leaves nothing', async (_, make, message) => {
   const before = copyDisk();
@@ -187,7 +194,7 @@ test.each([
 });
 
 test.each([
-  ['damaged', () => withMembers((members) => (members[NAMES[2]][5000] ^= 1))],
+  ['damaged', () => withChangedByte(zip.length - 5000)],
   ['taken out', () => withMembers((members) => delete members[NAMES[2]])],
   ['longer than its entry says', () => withListed(NAMES[2], 24, 100, 4)],
 ])('a song that is %s is named and never played, and the rest opens', async (_, make) => {
@@ -196,10 +203,21 @@ test.each([
   expect((await localFiles.list('audio')).filter((path) => /^audio\/\w+\.wav$/.test(path))).toHaveLength(2);
 });
 
-test('a song whose tags were edited in the folder still plays', async () => {
+test('a song that was changed in the folder plays only if confirmed, and gives way to the true one', async () => {
   const tag = strToU8('LIST\x04\0\0\0INFO');
-  await open(withMembers((members) => (members[NAMES[1]] = joinBytes([members[NAMES[1]], tag]))));
+  const changed = withMembers((members) => (members[NAMES[1]] = joinBytes([members[NAMES[1]], tag])));
+  await open(changed, { confirmCopies: async () => null });
+  expect(states()).toEqual(['ready', 'missing', 'ready', 'missing']);
+  await open(changed, { confirmCopies: async (all) => all });
   expect(states()).toEqual(ALL_READY);
+  const onward = await sent(getWedding(wedding.id));
+
+  await open(zip);
+  const air = wedding.moments[0].tracks[1];
+  expect(await storedPathOf(air)).toBe(air.sourceId);
+
+  await openWith();
+  await expect(open(onward)).rejects.toThrow('It asked about copies');
 });
 
 test('a cancel or a full disk after the first song leaves nothing', async () => {

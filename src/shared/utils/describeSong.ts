@@ -1,6 +1,6 @@
-import { formatClock } from '../../../domain/text/clockTime';
-import type { TrackRef } from '../../../domain/wedding/schemas';
-import { isolated } from '../../../i18n/names';
+import { formatClock } from '../../domain/text/clockTime';
+import type { TrackRef } from '../../domain/wedding/schemas';
+import { isolated } from '../../i18n/names';
 
 /** What to look for: the file's name, the artist and the length, where each is known. */
 export const describeSong = ({

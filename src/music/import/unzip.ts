@@ -1,0 +1,38 @@
+import { LIMITS } from '../../domain/wedding/limits';
+import { files } from '../../shared/services/files';
+import type { ZippedFile } from '../../shared/services/zip/readZip';
+import { newId } from '../../shared/utils/newId';
+import { createCheckpoint } from './pacing';
+import { blameFile, Refusal } from './refusal';
+import type { IncomingFile, SongFile } from './types';
+
+export const UNPACKING_FOLDER = 'unpacking';
+
+async function* unzip(zipped: ZippedFile, signal?: AbortSignal): AsyncIterable<Uint8Array> {
+  const checkpoint = createCheckpoint({ signal });
+  try {
+    for await (const piece of zipped.pieces()) {
+      await checkpoint(0);
+      yield piece;
+    }
+  } catch (error) {
+    blameFile(error);
+  }
+}
+
+/** Gives `read` a plain file. A zipped song is unpacked for as long as that takes. */
+export async function withUnzipped<Result>(
+  file: SongFile,
+  read: (file: IncomingFile) => Promise<Result>,
+  signal?: AbortSignal,
+): Promise<Result> {
+  if (!('zipped' in file)) return read(file);
+  if (file.zipped.size > LIMITS.audioFileBytes) throw new Refusal('tooLarge');
+  const path = `${UNPACKING_FOLDER}/${newId()}`;
+  try {
+    await files.write(path, unzip(file.zipped, signal));
+    return await read({ ...(await files.lend(path)), name: file.name });
+  } finally {
+    await files.remove(path).catch(() => undefined);
+  }
+}

@@ -1,0 +1,101 @@
+import { audioKey } from '../../domain/audio/audioKey';
+import { replaceSong } from '../../domain/audio/replaceAudio';
+import { looksAlike, sharesName, type ConfirmCopies } from '../../domain/audio/sameSong';
+import { plain } from '../../domain/text/text';
+import type { TrackRef } from '../../domain/wedding/schemas';
+import { holdingStoredAudio, identifyAudioFile, importAudioFile, ImportError } from '../../music/import';
+import type { IdentifiedAudio, SongFile } from '../../music/import';
+import { keepOwnCopy } from '../../music/own-copies';
+import type { WorkOptions } from '../../shared/hooks/useLongWork';
+import { editWedding } from '../weddings/weddingEdits';
+
+/** `same`: another copy of the song, for this device alone. `replace`: another song, which is an edit. */
+export type Verdict = 'same' | 'replace';
+
+const isSameFile = (track: TrackRef, { sourceId }: IdentifiedAudio): boolean =>
+  audioKey(track) === audioKey({ source: 'file', sourceId });
+
+const stemOf = ({ fileName }: { fileName: string }): string => plain(fileName.replace(/\.\w+$/, ''));
+
+/** Tries one file for one track. The very same file needs no verdict, and with none the file is not imported. */
+export async function tryFile(
+  { weddingId, track, file }: { weddingId: string; track: TrackRef; file: SongFile },
+  judge: (song: IdentifiedAudio) => Promise<Verdict | null>,
+  options: WorkOptions,
+): Promise<{ song: IdentifiedAudio; verdict: Verdict | null }> {
+  const song = await identifyAudioFile(file, options.signal);
+  const verdict = isSameFile(track, song) ? 'same' : await judge(song);
+  if (!verdict) return { song, verdict };
+  await holdingStoredAudio(async () => {
+    const audio = await importAudioFile(file, options);
+    if (verdict === 'same') return keepOwnCopy(track, audio);
+    const result = editWedding(weddingId, replaceSong([track.id], { ...audio, source: 'file' }));
+    if (!result.ok) throw new Error(result.message);
+  });
+  return { song, verdict };
+}
+
+export interface Matching {
+  foundCount: number;
+  /** The names of the files that were tried and are none of the songs. */
+  unmatched: string[];
+  /** Why some files could not be tried. */
+  failures: string[];
+}
+
+/**
+ * Imports the files that are the missing tracks' very own, and then asks about look-alikes for the rest. No wedding
+ * is edited. What it found before a cancel or a full disk stays.
+ */
+export function matchFiles(
+  tracks: TrackRef[],
+  picked: SongFile[],
+  confirm: ConfirmCopies,
+  { signal, onProgress }: WorkOptions,
+): Promise<Matching> {
+  const missing = new Set(tracks);
+  const others: { file: SongFile; song: IdentifiedAudio }[] = [];
+  const failures: string[] = [];
+
+  async function attempt(step: () => Promise<void>): Promise<void> {
+    await step().catch((error: unknown) => {
+      if (signal.aborted || !(error instanceof ImportError) || error.reason === 'storageFull') throw error;
+      failures.push(error.message);
+    });
+  }
+  async function take(track: TrackRef, file: SongFile): Promise<void> {
+    await keepOwnCopy(track, await importAudioFile(file, { signal }));
+    missing.delete(track);
+  }
+  async function check(file: SongFile): Promise<void> {
+    const song = await identifyAudioFile(file, signal);
+    const owner = tracks.find((track) => isSameFile(track, song));
+    if (owner) await take(owner, file);
+    else others.push({ file, song });
+  }
+
+  return holdingStoredAudio(async () => {
+    // Files with a likely name go first, since the search ends when nothing is missing.
+    const likely = picked.filter(({ name }) =>
+      tracks.some((track) => sharesName(track, { title: '', fileName: name })),
+    );
+    for (const [index, file] of [...new Set([...likely, ...picked])].entries()) {
+      onProgress(index / picked.length);
+      if (missing.size > 0) await attempt(() => check(file));
+    }
+
+    const lookAlikes = [...missing].flatMap((track) =>
+      others
+        .filter(({ song }) => looksAlike(track, song))
+        .map((other) => ({ ...other, track, isSuggested: stemOf(track) === stemOf(other.song) })),
+    );
+    const confirmed = lookAlikes.length > 0 ? await confirm(lookAlikes) : null;
+    for (const [index, lookAlike] of lookAlikes.entries()) {
+      onProgress(index / lookAlikes.length);
+      if (confirmed?.includes(lookAlike)) await attempt(() => take(lookAlike.track, lookAlike.file));
+    }
+    const offered = new Set(lookAlikes.map(({ file }) => file));
+    const unmatched = others.flatMap(({ file }) => (offered.has(file) ? [] : file.name));
+    return { foundCount: tracks.length - missing.size, unmatched, failures };
+  });
+}
