@@ -18,6 +18,7 @@ export const dayText = {
   afterMidnight: 'After midnight',
   outOfOrder: 'Time out of order',
   noMusic: 'No music here',
+  noMusicUse: 'For a reading, the vows or the speeches.',
   minutes,
   /** In words, because "12:15" reads as a time of day. */
   length: (ms: number): string =>

@@ -3,6 +3,7 @@ export const demoText = {
   moments: {
     prelude: { name: 'Prelude', note: 'Fade when the guests are seated.' },
     entrance: { name: 'Entrance', note: 'Start when the doors open.' },
+    vows: { name: 'Vows', note: 'Wait for the rings.' },
     signing: { name: 'Signing', note: 'Repeats until the register is signed.' },
     recessional: { name: 'Recessional', note: 'Start straight after the kiss.' },
   },
@@ -23,7 +24,7 @@ export const demoText = {
   close: 'Close walkthrough',
   next: 'Next tip',
   tips: {
-    timeline: 'Your day is a timeline of moments. Each has its own music, and waits for a tap to start.',
+    timeline: 'Your day is a timeline of moments. The times are a guide: music always waits for a tap.',
     crossfade:
       'Open Prelude to see its tracks crossfade and loop. A crossfade can last from 1 to 10 seconds.',
     goLive: 'Now run the ceremony: tap Go Live, then Start Live Mode.',

@@ -21,6 +21,7 @@ export const momentEditorText = {
     states: { needsDownload: 'Not downloaded', missing: 'File missing', unauthorised: 'No library access' },
     playing: (elapsed: string, length: string): string => `Playing · ${elapsed} of ${length}`,
     playFrom: 'Play from here',
+    replace: 'Replace',
     move: 'Move to another moment',
     copy: 'Copy to a moment',
     remove: 'Remove track',
@@ -39,10 +40,22 @@ export const momentEditorText = {
     all: 'Select all',
     none: 'Select none',
     done: 'Done',
+    shorten: 'Shorten',
     move: 'Move',
     copy: 'Copy',
     remove: 'Remove',
     removed: (titles: string[]): string => `Removed ${namedOrCounted(titles, 'track')}.`,
+  },
+  shorten: {
+    title: (titles: string[]): string => `Shorten ${namedOrCounted(titles, 'track')}`,
+    label: 'Length',
+    action: 'Shorten',
+    unreadable: 'Enter minutes and seconds, such as 2:30.',
+    effect: (longer: number, all: number, length: string): string =>
+      longer === 0
+        ? `Nothing here is longer than ${length}.`
+        : `${counted(longer, 'track')} will fade and end after ${length}.${longer < all ? ' The rest are short enough.' : ''}`,
+    done: (titles: string[], length: string): string => `Shortened ${namedOrCounted(titles, 'track')} to ${length}.`,
   },
   send: {
     move: {
@@ -86,7 +99,6 @@ export const momentEditorText = {
     decreaseLabel: 'Shorter crossfade',
     increaseLabel: 'Longer crossfade',
     hear: 'Hear the crossfade',
-    noJoin: 'A crossfade blends one track into the next. Add two tracks, or loop one, to hear it.',
     join: (place: number, count: number): string => `Join ${place} of ${count}`,
     previousJoin: 'Previous join',
     nextJoin: 'Next join',
@@ -119,14 +131,30 @@ export const momentEditorText = {
       track: 'The first track repeats until someone fades it out.',
       moment: 'After the last track the moment starts again, until someone fades it out.',
     },
+    playCount: (count: number, length: string): string =>
+      `In ${length} it plays through ${count === 1 ? 'about once' : `about ${count.toLocaleString('en')} times`}.`,
     trackRepeats: (title: string): string => `${quoted(title)} repeats until someone fades it out.`,
     unreachable: (title: string, count: number): string =>
       `${quoted(title)} repeats, so the ${count === 1 ? 'track after it never plays' : `${count} tracks after it never play`}.`,
   },
+  startsAt: {
+    label: 'Starts at',
+    placeholder: (time: string): string => `e.g. ${time}`,
+    unreadable: 'That start was not saved. Enter a time of day, such as 1.30pm or 13:30.',
+    outOfOrder: 'This time is out of order: a moment before this one starts later.',
+  },
+  lastsMin: {
+    label: 'Lasts about',
+    placeholder: 'e.g. 45 min',
+    unreadable: 'That length was not saved. Enter 1 minute to 24 hours, such as 45 or 1h30.',
+  },
+  ambiguous: (typed: string, meanings: string[], saved: string | null): string =>
+    `${quoted(typed)} could be ${meanings.join(' or ')}. ${saved ? `It is saved as ${saved}.` : 'Choose one to save it.'}`,
+  shortage: (amount: string): string => `There is music for ${amount}.`,
   note: {
     label: 'Note for Live Mode',
-    placeholder: 'e.g. Start when the doors open',
-    hint: (used: number, limit: number): string => `${used} of ${limit} characters`,
+    placeholder: 'e.g. Start as the doors open',
+    used: (used: number, limit: number): string => `${used} of ${limit}`,
   },
   play: { label: 'Play', name: 'Play moment' },
   rehearse: 'Rehearse',

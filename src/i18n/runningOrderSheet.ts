@@ -1,3 +1,5 @@
+import { dayText } from './day';
+
 export const runningOrderSheetText = {
   title: 'Running order sheet',
   print: 'Print or save PDF',
@@ -7,17 +9,24 @@ export const runningOrderSheetText = {
   copyFailed: 'The text could not be copied here. Print the sheet, or save it as a PDF.',
   empty: { title: 'No moments yet', hint: 'Add moments on the Timeline, and they appear here.' },
   heading: 'Running order',
-  columns: { start: 'From', length: 'Length' },
   continued: (moment: string): string => `${moment}, continued`,
-  noMusic: 'No music',
+  noMusicYet: 'No music chosen yet',
+  music: (length: string): string => `${length} of music`,
+  shortage: (amount: string): string => `Music for only ${amount}`,
   fadeOut: (seconds: number): string => `Fade Out ${seconds} s`,
   crossfade: (seconds: number): string => `Crossfade ${seconds} s`,
+  volume: (db: number): string => `Volume ${db} dB`,
   loops: 'Repeats until faded',
   song: {
+    from: (start: string): string => `from ${start}`,
     fadeIn: (seconds: number): string => `fades in over ${seconds} s`,
     repeats: 'repeats',
     neverPlays: 'never plays',
-    times: (start: string, length: string): string => `from ${start}, plays ${length}`,
+    length: (ms: number): string => {
+      const total = Math.round(ms / 1000);
+      const [minutes, seconds] = [Math.floor(total / 60), total % 60];
+      return [minutes > 0 && dayText.minutes(minutes), (seconds > 0 || minutes === 0) && `${seconds} s`].filter(Boolean).join(' ');
+    },
   },
   liveMode: {
     heading: 'Working Live Mode',

@@ -8,6 +8,8 @@ export const namedOrCounted = (names: string[], noun: string): string =>
 const MOMENT_FIELDS: Record<string, string> = {
   name: 'name',
   note: 'note',
+  startsAt: 'time',
+  lastsMin: 'length',
   fadeOutSec: 'fade-out',
   crossfadeSec: 'crossfade',
   loopMode: 'loop',

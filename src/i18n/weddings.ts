@@ -25,6 +25,7 @@ export const weddingsText = {
   renameDetail: 'Change the name or the date',
   duplicate: 'Duplicate',
   duplicateDetail: 'Start a new wedding from this one',
+  duplicateWithoutMusic: { label: 'Duplicate without music', detail: 'The same moments and times, for another couple’s songs' },
   sync: {
     label: 'Sync this wedding',
     on: 'While Sync is on, changes reach your other devices.',
@@ -41,7 +42,11 @@ export const weddingsText = {
     name: 'Wedding name',
     namePlaceholder: 'e.g. Our wedding',
     copySuffix: ' (copy)',
-    copyHint: (name: string): string => `The copy gets every moment, track and timing of ${quoted(name)}.`,
+    copyHint: {
+      whole: (name: string): string => `The copy gets every moment, track and timing of ${quoted(name)}.`,
+      withoutMusic: (name: string): string =>
+        `The copy gets the moments, times, notes and settings of ${quoted(name)}, and none of its songs.`,
+    },
     date: 'Wedding date',
     dateHint: 'Optional. It sets your countdown and reminders.',
     // A browser does not tell 31 February from a date that is half typed.

@@ -24,8 +24,12 @@ export const updateWedding =
   (fields: Partial<Pick<Wedding, 'name' | 'date' | 'syncEnabled'>>): WeddingChange =>
   (wedding) => ({ ...wedding, ...fields });
 
-export const addMoments = (added: Moment[]): WeddingChange =>
-  withMoments((moments) => [...moments, ...added]);
+/** Adds moments after the one that is named or, if there is none, at the end. */
+export const addMoments = (added: Moment[], afterId?: string): WeddingChange =>
+  withMoments((moments) => {
+    const at = moments.findIndex(({ id }) => id === afterId) + 1 || moments.length;
+    return [...moments.slice(0, at), ...added, ...moments.slice(at)];
+  });
 
 export const updateMoment = (
   momentId: string,
@@ -75,6 +79,15 @@ export const removeTracks = ({ momentId, trackIds }: TrackSelection): WeddingCha
 
 export const removeTrack = (momentId: string, trackId: string): WeddingChange =>
   removeTracks({ momentId, trackIds: new Set([trackId]) });
+
+/** Sets end trims so that no track plays for longer than `lengthMs` from its start trim. */
+export const shortenTracks = ({ momentId, trackIds }: TrackSelection, lengthMs: number): WeddingChange =>
+  withTracks(momentId, (tracks) =>
+    tracks.map((track) => {
+      const trimEndMs = track.trimStartMs + lengthMs;
+      return trackIds.has(track.id) && trimEndMs < track.trimEndMs ? editedTrack(track, { trimEndMs }) : track;
+    }),
+  );
 
 const selected = ({ moments }: Wedding, { momentId, trackIds }: TrackSelection): TrackRef[] =>
   moments.find(({ id }) => id === momentId)?.tracks.filter(({ id }) => trackIds.has(id)) ?? [];

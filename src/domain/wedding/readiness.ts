@@ -8,6 +8,12 @@ export type ReadinessProblem =
 export const isNoMusic = (moment: Pick<Moment, 'noMusic' | 'tracks'>): boolean =>
   moment.noMusic && moment.tracks.length === 0;
 
+/** Each moment's number as Live Mode counts them, or null for one with no music. */
+export function momentNumbers(moments: Moment[]): (number | null)[] {
+  let count = 0;
+  return moments.map((moment) => (isNoMusic(moment) ? null : ++count));
+}
+
 export function momentProblems(moment: Moment): ReadinessProblem[] {
   if (isNoMusic(moment)) return [];
   if (moment.tracks.length === 0) return [{ kind: 'emptyMoment', moment }];

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { colors } from '../constants';
-import { FieldFrame, inputLook, invalidLook, type FieldWords } from './FieldFrame';
+import { FieldFrame, inputColors, inputLook, invalidLook, type FieldWords } from './FieldFrame';
 
 export function Field({ label, hint, error, style, ...input }: FieldWords & TextInputProps): ReactElement {
   return (
@@ -9,9 +8,7 @@ export function Field({ label, hint, error, style, ...input }: FieldWords & Text
       <TextInput
         aria-label={label}
         aria-invalid={!!error}
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={colors.accent}
-        keyboardAppearance="dark"
+        {...inputColors}
         {...input}
         style={[inputLook, !!error && invalidLook, style]}
       />

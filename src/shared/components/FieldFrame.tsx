@@ -48,6 +48,8 @@ export const inputLook = {
   fontSize: 16,
 };
 
+export const inputColors = { placeholderTextColor: colors.textSecondary, selectionColor: colors.accent, keyboardAppearance: 'dark' } as const;
+
 export const invalidLook = { borderColor: tones.error.text };
 
 const styles = StyleSheet.create({

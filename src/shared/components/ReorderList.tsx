@@ -4,15 +4,21 @@ import DraggableFlatList from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
 import { spacing } from '../constants';
 import { useReorderDrag } from '../hooks/useReorderDrag';
+import { useScrollToItem } from '../hooks/useScrollToItem';
 import { useBrowserDrag } from './ReorderBrowser';
-import { ReorderCard, type CardActions } from './ReorderCard';
 
-interface Props<Item> extends CardActions<Item> {
+/** What a card needs for its `DragHandle`. */
+export interface DragState {
+  isLifted: boolean;
+  onDrag: () => void;
+}
+
+interface Props<Item> {
   items: Item[];
-  nameOf: (item: Item) => string;
+  renderItem: (item: Item, index: number, drag: DragState) => ReactElement;
   onMove: (item: Item, toIndex: number) => void;
-  /** The ids of the cards that stand out: those selected, or the one that is open. */
-  marked?: ReadonlySet<string>;
+  /** The list scrolls to this card, once. */
+  scrollToId?: string;
   /** A card's usual height, by which the first frame draws no more cards than fill it. */
   cardHeight: number;
   header?: ReactNode;
@@ -21,7 +27,10 @@ interface Props<Item> extends CardActions<Item> {
 
 /** A virtualised list that is reordered by dragging. */
 export function ReorderList<Item extends { id: string }>(props: Props<Item>): ReactElement {
-  const { items, nameOf, onMove, marked, cardHeight, header, footer, ...actions } = props;
+  const { onMove, scrollToId, cardHeight } = props;
+  // The library cancels a drag when its items change, so a song that arrives meanwhile waits for the drop.
+  const [atDragStart, setAtDragStart] = useState<Props<Item>>();
+  const { items, renderItem, header, footer } = atDragStart ?? props;
   const list = useRef<FlatList<Item>>(null);
   const { height } = useWindowDimensions();
   const [margins, setMargins] = useState({ header: 0, footer: 0 });
@@ -29,29 +38,30 @@ export function ReorderList<Item extends { id: string }>(props: Props<Item>): Re
     (part: keyof typeof margins) =>
     ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
       setMargins((old) => (old[part] === layout.height ? old : { ...old, [part]: layout.height }));
-  const onDrop = (from: number, to: number): void => {
-    const item = items[from];
-    if (item) onMove(item, to);
-  };
+  const dragProps = useReorderDrag({
+    list,
+    count: items.length,
+    margins,
+    dragging: atDragStart !== undefined,
+    setDragging: (dragging) => setAtDragStart(dragging ? props : undefined),
+    onDrop(from, to) {
+      const item = items[from];
+      const toIndex = props.items.findIndex(({ id }) => id === items[to]?.id);
+      if (item) onMove(item, toIndex < 0 ? to : toIndex);
+    },
+  });
 
   return (
     <DraggableFlatList
-      {...useReorderDrag({ list, count: items.length, margins, onDrop })}
+      {...dragProps}
       {...useBrowserDrag(list, items)}
+      onScrollToIndexFailed={useScrollToItem(list, items, scrollToId)}
       ref={list}
       data={items}
       keyExtractor={({ id }) => id}
-      renderItem={({ item, getIndex, drag, isActive }) => (
-        <ReorderCard
-          {...actions}
-          item={item}
-          name={nameOf(item)}
-          index={getIndex() ?? 0}
-          lifted={isActive}
-          marked={marked?.has(item.id) ?? false}
-          onDrag={drag}
-        />
-      )}
+      renderItem={({ item, getIndex, drag, isActive }) =>
+        renderItem(item, getIndex() ?? 0, { isLifted: isActive, onDrag: drag })
+      }
       initialNumToRender={Math.ceil(height / cardHeight)}
       windowSize={4}
       maxToRenderPerBatch={4}

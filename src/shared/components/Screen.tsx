@@ -5,12 +5,13 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '../../i18n/common';
 import { colors, sizes, spacing } from '../constants';
+import { useIsShort } from '../hooks/useIsShort';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 interface Props {
-  /** Left out, the screen has no header. */
-  title?: string;
+  /** Left out, the screen has no header. An element stands in place of the title and the subtitle. */
+  title?: string | ReactElement;
   subtitle?: string;
   /** Shows "Back" in the header. */
   back?: boolean;
@@ -20,6 +21,8 @@ interface Props {
   scroll?: boolean;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
+  /** A line of buttons styled `barButton`: the footer, or on a phone held sideways a part of the header. */
+  buttons?: ReactNode;
   /** Lets the content use a tablet's width rather than one reading column. */
   wide?: boolean;
   children?: ReactNode;
@@ -32,12 +35,16 @@ export function Screen({
   actions,
   scroll = true,
   footer,
+  buttons,
   wide,
   children,
 }: Props): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const isShort = useIsShort();
+  const bar = !!buttons && <View style={styles.bar}>{buttons}</View>;
+  const pinned = footer || (!isShort && bar);
   const column = [styles.column, { maxWidth: wide ? sizes.wideColumn : sizes.column }];
   const safeArea = {
     paddingTop: insets.top,
@@ -61,20 +68,21 @@ export function Screen({
                 />
               )}
               <View style={styles.fill}>
-                <AppText
+                {typeof title !== 'string' ? title : <AppText
                   variant={back ? 'heading' : 'title'}
                   role="heading"
                   aria-level={1}
                   numberOfLines={back ? 1 : 2}
                 >
                   {title}
-                </AppText>
+                </AppText>}
                 {!!subtitle && (
                   <AppText variant="detail" tone="neutral" numberOfLines={1}>
                     {subtitle}
                   </AppText>
                 )}
               </View>
+              {isShort && bar}
               {actions}
             </View>
           </View>
@@ -89,9 +97,9 @@ export function Screen({
         ) : (
           <View style={[column, styles.fill]}>{children}</View>
         )}
-        {!!footer && (
+        {!!pinned && (
           <View style={styles.footerRule}>
-            <View style={[column, styles.footer]}>{footer}</View>
+            <View style={[column, styles.footer]}>{pinned}</View>
           </View>
         )}
       </View>
@@ -100,6 +108,9 @@ export function Screen({
 }
 
 export const screenContent = { padding: spacing.lg, gap: spacing.md };
+
+// The least width keeps a button's neighbours still when its label changes.
+export const barButton = { flexGrow: 1, minWidth: 80, minHeight: sizes.target, paddingHorizontal: spacing.sm };
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
@@ -117,6 +128,7 @@ const styles = StyleSheet.create({
   },
   headerWithBack: { paddingTop: 6, paddingBottom: 6, paddingLeft: spacing.xs },
   ruled: { borderBottomWidth: 1, borderColor: colors.border },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   footerRule: { borderTopWidth: 1, borderColor: colors.border },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../constants';
 import { hideToast, useToast } from '../services/toast';
 import { Notice } from './Notice';
+import { Touchable } from './Touchable';
 
 const SHOWN_MS = { info: 4000, success: 3000, warning: 8000, error: 10_000 };
 
@@ -13,7 +14,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Shows the toast over the screens, below their header, so that Back stays in sight. */
+/** Shows the toast over the screens, below their header, so that Back stays in sight. A tap dismisses it. */
 export function ToastHost({ isCovered, children }: Props): ReactElement {
   const toast = useToast((state) => (isCovered ? null : state.toast));
   const { top } = useSafeAreaInsets();
@@ -30,9 +31,9 @@ export function ToastHost({ isCovered, children }: Props): ReactElement {
       {children}
       {toast && (
         <View style={[styles.host, { top: top + sizes.header + spacing.sm }]}>
-          <View style={styles.toast}>
+          <Touchable role="group" accessible={false} tabIndex={-1} onPress={hideToast} style={styles.toast}>
             <Notice {...toast} />
-          </View>
+          </Touchable>
         </View>
       )}
     </View>
@@ -46,7 +47,7 @@ const styles = StyleSheet.create({
     left: spacing.lg,
     right: spacing.lg,
     alignItems: 'center',
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
   toast: {
     width: '100%',

@@ -7,6 +7,8 @@ export const sizes = {
   target: 44,
   liveTarget: 72,
   header: 56,
+  /** A window narrower than this is a small phone's. */
+  phone: 375,
   /** From this window width up, screens lay out in two columns. */
   tablet: 768,
   column: 680,

@@ -20,6 +20,8 @@ interface Options<Item> {
   count: number;
   /** The heights of what stands above the first card and below the last. */
   margins: { header: number; footer: number };
+  dragging: boolean;
+  setDragging: (dragging: boolean) => void;
   onDrop: (from: number, to: number) => void;
 }
 
@@ -39,9 +41,9 @@ function edgeScrollOffset(values: DragValues): number | null {
 }
 
 /** The props that make the drag library put a card where it is dropped. */
-export function useReorderDrag<Item>({ list, count, margins, onDrop }: Options<Item>): DragProps<Item> {
+export function useReorderDrag<Item>(options: Options<Item>): DragProps<Item> {
+  const { list, count, margins, dragging, setDragging, onDrop } = options;
   const [values, setValues] = useState<DragValues>();
-  const [dragging, setDragging] = useState(false);
   const { hoverOffset, activeCellSize, scrollViewSize, spacerIndexAnim, isDraggingCell } = values ?? {};
 
   // The library lets go of a dropped card late or never, and until then takes the next scroll for a second drop.

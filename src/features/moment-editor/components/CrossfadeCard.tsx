@@ -33,8 +33,8 @@ export function CrossfadeCard({ moment, editable, preview, chosenJoin, onChooseJ
   const { slider, refusal } = useSliderSetting(moment, 'crossfadeSec');
   const crossfadeSec = slider.value;
   const passes = useMemo(() => passesToDraw({ ...moment, crossfadeSec }), [moment, crossfadeSec]);
-  const joinCount = Math.max(0, passes.length - 1);
-  const join = Math.max(0, Math.min(chosenJoin, joinCount - 1));
+  const joinCount = passes.length - 1;
+  const join = Math.min(chosenJoin, joinCount - 1);
   const [outgoing, incoming] = passes.slice(join, join + 2);
   const excerpt = aroundJoin({ ...moment, crossfadeSec }, join);
   const turnTo = (next: number): void => {
@@ -84,7 +84,7 @@ export function CrossfadeCard({ moment, editable, preview, chosenJoin, onChooseJ
             />
           </View>
         )}
-        {joinCount > 0 && <PreviewButton name={text.hear} preview={preview} excerpt={() => excerpt} />}
+        <PreviewButton name={text.hear} preview={preview} excerpt={() => excerpt} />
         {example && (
           <Notice
             message={text.shortened(
@@ -94,11 +94,6 @@ export function CrossfadeCard({ moment, editable, preview, chosenJoin, onChooseJ
               shortened.length - 1,
             )}
           />
-        )}
-        {joinCount === 0 && (
-          <AppText variant="detail" tone="neutral">
-            {text.noJoin}
-          </AppText>
         )}
       </Card>
       <Row

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { updateMoment } from '../../../domain/wedding/changes';
+import { dayText } from '../../../i18n/day';
 import { momentEditorText } from '../../../i18n/momentEditor';
+import { timingOf } from '../../../playback/schedule';
 import { AppText, Card, Notice, Segmented } from '../../../shared/components';
 import { editOrTell } from '../../../stores/weddings/editOrTell';
 import type { EditorProps } from '../types';
@@ -15,6 +17,7 @@ const OPTIONS = [
 
 export function LoopCard({ moment, editable, plan }: EditorProps): ReactElement {
   const last = plan.passes.at(-1)?.track;
+  const { playCount } = timingOf(moment);
   return (
     <Card>
       <AppText variant="subheading">{text.label}</AppText>
@@ -27,6 +30,7 @@ export function LoopCard({ moment, editable, plan }: EditorProps): ReactElement 
       />
       <AppText variant="detail" tone="neutral">
         {last?.loop ? text.trackRepeats(last.title) : text.meanings[moment.loopMode]}
+{playCount !== null && ` ${text.playCount(playCount, dayText.minutes(moment.lastsMin ?? 0))}`}
       </AppText>
       {last && plan.unreachable.length > 0 && (
         <Notice tone="warning" message={text.unreachable(last.title, plan.unreachable.length)} />

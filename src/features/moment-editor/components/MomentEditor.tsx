@@ -1,24 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { moveTrack, shuffleTracks } from '../../../domain/wedding/changes';
-import { formatClock } from '../../../domain/text/clockTime';
 import type { Moment, TrackRef, Wedding } from '../../../domain/wedding/schemas';
-import { momentEditorText as text } from '../../../i18n/momentEditor';
-import { rulesText } from '../../../i18n/rules';
 import { planMoment } from '../../../playback/plan';
-import { EmptyState, Notice, ReorderList, Screen, TwoColumns, UndoButtons } from '../../../shared/components';
-import { spacing } from '../../../shared/constants';
+import { ReorderList, Screen, TwoColumns, UndoButtons } from '../../../shared/components';
 import { usePreview, useStopPreviewOnChange } from '../../../stores/music/previewStore';
 import { editOrTell } from '../../../stores/weddings/editOrTell';
 import { useUndo } from '../../../stores/weddings/undo';
 import { useCanEdit } from '../../../stores/weddings/weddingEdits';
 import { useTrackSelection } from '../hooks/useTrackSelection';
 import type { TrackSheet } from '../types';
-import { EditorFooter } from './EditorFooter';
+import { EditorButtons } from './EditorButtons';
+import { EditorIntro } from './EditorIntro';
+import { EditorTitle } from './EditorTitle';
 import { EditorToolbar, type EditorView } from './EditorToolbar';
 import { MomentSettings } from './MomentSettings';
-import { TrackRow } from './TrackRow';
+import { TrackCard } from './TrackCard';
 import { TrackSheets } from './TrackSheets';
 
 /** From this window width up, the settings have a column of their own beside the running order and the tracks. */
@@ -38,31 +36,17 @@ export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Mo
   const plan = useMemo(() => planMoment(moment), [moment]);
   const selection = useTrackSelection(tracks);
   const [sheet, showSheet] = useState<TrackSheet | null>(null);
-  const [chosenView, setView] = useState<EditorView>('tracks');
+  const [view, setView] = useState<EditorView>('tracks');
   const [chosenJoin, setChosenJoin] = useState(0);
   const [shuffles, setShuffles] = useState(0);
   const hasPanel = useWindowDimensions().width >= THREE_COLUMNS;
-  const view = hasPanel || selection.ids ? 'tracks' : chosenView;
+  if (hasPanel && view !== 'tracks') setView('tracks');
 
   useStopPreviewOnChange(tracks, crossfadeSec, fadeOutSec, loopMode, closeGaps, matchLoudness, volumeDb);
 
-  const reached = plan.passes.length;
-  const onToggle = selection.ids ? selection.toggle : undefined;
   const openTrack = useCallback(
     (trackId: string) => navigate('TrackEditor', { weddingId, momentId, trackId }),
     [navigate, weddingId, momentId],
-  );
-  const renderTrack = useCallback(
-    (track: TrackRef, index: number, selected: boolean) => (
-      <TrackRow
-        track={track}
-        fadeOutSec={fadeOutSec}
-        reachable={index < reached}
-        selected={onToggle && selected}
-        onPress={onToggle ?? openTrack}
-      />
-    ),
-    [fadeOutSec, reached, onToggle, openTrack],
   );
   const showOptions = useCallback((trackId: string) => showSheet({ kind: 'options', trackId }), []);
   const shuffle = (): void => {
@@ -78,21 +62,22 @@ export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Mo
       onChooseJoin={setChosenJoin}
     />
   );
+  // A song that arrives must not take the settings from under a finger.
+  const [openedShort] = useState(tracks.length <= MOST_TRACKS_ABOVE_SETTINGS);
+  const isShortList = openedShort || tracks.length <= MOST_TRACKS_ABOVE_SETTINGS;
   // Under the tracks they are drawn a frame later, so that the music shows at once.
-  const hasRoomBelow = useDeferredValue(!selection.ids && tracks.length <= MOST_TRACKS_ABOVE_SETTINGS, false);
+  const hasRoomBelow = useDeferredValue(!selection.ids && isShortList, false);
   const settingsFollow = !hasPanel && (view === 'settings' || hasRoomBelow);
-  const isEmpty = tracks.length === 0 && view === 'tracks';
 
   return (
     <Screen
       back
-      wide={hasPanel}
-      title={moment.name}
-      subtitle={text.tracks(tracks.length, formatClock(plan.durationMs))}
+      wide
+      title={<EditorTitle {...editor} />}
       scroll={false}
       actions={editable && <UndoButtons {...history} />}
-      footer={
-        <EditorFooter
+      buttons={
+        <EditorButtons
           {...editor}
           selection={selection}
           showSheet={showSheet}
@@ -112,22 +97,22 @@ export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Mo
           // Each view and each shuffle starts at the top, with only the rows that show.
           key={`${view} ${shuffles}`}
           items={view === 'tracks' ? tracks : NO_TRACKS}
-          editable={editable}
-          marked={selection.ids ?? undefined}
           cardHeight={HEIGHT_PER_TRACK}
-          nameOf={({ title }) => title}
-          renderItem={renderTrack}
-          onOptions={showOptions}
-          onToggle={onToggle}
+          renderItem={(track, index, drag) => (
+            <TrackCard
+              {...drag}
+              track={track}
+              index={index}
+              editable={editable}
+              fadeOutSec={fadeOutSec}
+              reachable={index < plan.passes.length}
+              selected={selection.ids?.has(track.id)}
+              onPress={selection.ids ? selection.toggle : openTrack}
+              onOptions={showOptions}
+            />
+          )}
           onMove={({ id }, toIndex) => editOrTell(weddingId, moveTrack(momentId, id, toIndex))}
-          header={
-            (isEmpty || !editable) && (
-              <View style={styles.notices}>
-                {!editable && <Notice tone="warning" message={rulesText.readOnly} />}
-                {isEmpty && <EmptyState {...text.noTracks} />}
-              </View>
-            )
-          }
+          header={view === 'tracks' && <EditorIntro {...editor} moments={wedding.moments} />}
           footer={settingsFollow && settings}
         />
       </TwoColumns>
@@ -137,11 +122,9 @@ export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Mo
           moments={wedding.moments}
           sheet={sheet}
           showSheet={showSheet}
-          onSent={() => selection.select(null)}
+          onDone={() => { showSheet(null); selection.select(null); }}
         />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ notices: { gap: spacing.md, marginTop: spacing.sm } });

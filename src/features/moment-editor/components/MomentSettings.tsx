@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Card, DeleteMomentButton } from '../../../shared/components';
+import { isNoMusic } from '../../../domain/wedding/readiness';
+import { DeleteMomentButton } from '../../../shared/components';
 import { deleteMoment } from '../../../stores/weddings/deletions';
 import type { EditorProps } from '../types';
 import { CrossfadeCard } from './CrossfadeCard';
 import { FadeOutCard } from './FadeOutCard';
 import { LoopCard } from './LoopCard';
-import { NameField, NoteField } from './MomentFields';
 import { VolumeCard } from './VolumeCard';
 
 interface Props extends EditorProps {
@@ -16,16 +16,15 @@ interface Props extends EditorProps {
 
 export function MomentSettings({ isDemo, chosenJoin, onChooseJoin, ...editor }: Props): ReactElement {
   const { id, weddingId, name } = editor.moment;
+  const hasJoin = editor.plan.passes.length > 1 || editor.plan.loops;
   return (
     <>
-      <CrossfadeCard {...editor} chosenJoin={chosenJoin} onChooseJoin={onChooseJoin} />
+      {hasJoin && <CrossfadeCard {...editor} chosenJoin={chosenJoin} onChooseJoin={onChooseJoin} />}
+      {!isNoMusic(editor.moment) && (<>
       <FadeOutCard {...editor} />
       <LoopCard {...editor} />
       <VolumeCard {...editor} />
-      <Card>
-        <NameField {...editor} />
-        <NoteField {...editor} />
-      </Card>
+      </>)}
       {editor.editable && (
         <DeleteMomentButton name={name} isDemo={isDemo} remove={() => deleteMoment(weddingId, id)} />
       )}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, type ReactElement } from 'react';
 import { moveTrack } from '../../../domain/wedding/changes';
 import type { Moment } from '../../../domain/wedding/schemas';
@@ -7,6 +8,7 @@ import { Button, MoveActions, Row, Sheet } from '../../../shared/components';
 import { editOrTell } from '../../../stores/weddings/editOrTell';
 import type { EditorProps, SendKind, TrackSheet } from '../types';
 import { removeAndTell, sendAndTell, titlesOf } from '../utils/trackEdits';
+import { ShortenForm } from './ShortenForm';
 
 const FIRST_FRAME_ROWS = 12;
 
@@ -14,7 +16,8 @@ interface Props extends EditorProps {
   moments: Moment[];
   sheet: TrackSheet;
   showSheet: (sheet: TrackSheet | null) => void;
-  onSent: () => void;
+  /** After the tracks have been moved, copied or shortened. */
+  onDone: () => void;
 }
 
 /** One sheet whose content changes, since iOS cannot show a second while the first is closing. */
@@ -22,9 +25,15 @@ export function TrackSheets(props: Props): ReactElement | null {
   const { moment, sheet, showSheet } = props;
   const close = (): void => showSheet(null);
   if (sheet.kind !== 'options') {
-    return (
-      <Sheet title={text.send[sheet.kind].title(titlesOf(moment, sheet.trackIds))} onClose={close}>
-        <Destinations {...props} {...sheet} />
+    const { kind, trackIds } = sheet;
+    const titles = titlesOf(moment, trackIds);
+    return kind === 'shorten' ? (
+      <Sheet title={text.shorten.title(titles)} onClose={close}>
+        <ShortenForm moment={moment} trackIds={trackIds} onDone={props.onDone} />
+      </Sheet>
+    ) : (
+      <Sheet title={text.send[kind].title(titles)} onClose={close}>
+        <Destinations {...props} kind={kind} trackIds={trackIds} />
       </Sheet>
     );
   }
@@ -39,12 +48,17 @@ export function TrackSheets(props: Props): ReactElement | null {
 
 function TrackOptions(props: Props & { trackId: string; index: number }): ReactElement {
   const { moment, moments, plan, preview, trackId, index, showSheet } = props;
+  const { navigate } = useNavigation();
   const trackIds = new Set([trackId]);
   const pass = plan.passes[index];
   const playFromHere = (): void => {
     showSheet(null);
     preview.stop();
     if (pass) preview.toggle(text.play.name, { moment, from: placeIn(pass, 0), fade: null });
+  };
+  const replace = (): void => {
+    showSheet(null);
+    navigate('AddTracks', { weddingId: moment.weddingId, momentId: moment.id, replacedTrackId: trackId });
   };
   const remove = (): void => {
     showSheet(null);
@@ -53,6 +67,7 @@ function TrackOptions(props: Props & { trackId: string; index: number }): ReactE
   return (
     <>
       {pass && <Row icon="play" label={text.track.playFrom} chevron={false} onPress={playFromHere} />}
+      <Row icon="swap-horizontal" label={text.track.replace} onPress={replace} />
       {moments.length > 1 && (
         <Row
           icon="arrow-forward"
@@ -76,12 +91,10 @@ function TrackOptions(props: Props & { trackId: string; index: number }): ReactE
 }
 
 function Destinations(props: Props & { kind: SendKind; trackIds: ReadonlySet<string> }): ReactElement[] {
-  const { moment, moments, kind, trackIds, showSheet, onSent } = props;
+  const { moment, moments, kind, trackIds, onDone } = props;
   const rows = useDeferredValue(moments.length, FIRST_FRAME_ROWS);
   const send = (to: Moment): void => {
-    if (!sendAndTell(kind, moment, trackIds, to)) return;
-    showSheet(null);
-    onSent();
+    if (sendAndTell(kind, moment, trackIds, to)) onDone();
   };
   return moments
     .slice(0, rows)

@@ -11,6 +11,6 @@ export interface EditorProps {
 
 export type SendKind = 'move' | 'copy';
 
-/** A track's options, or the list of moments that tracks can go to. */
+/** A track's options, the list of moments that tracks can go to, or the length to shorten them to. */
 export type TrackSheet =
-  { kind: 'options'; trackId: string } | { kind: SendKind; trackIds: ReadonlySet<string> };
+  { kind: 'options'; trackId: string } | { kind: SendKind | 'shorten'; trackIds: ReadonlySet<string> };

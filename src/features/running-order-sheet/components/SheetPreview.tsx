@@ -2,37 +2,36 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { runningOrderSheetText as text } from '../../../i18n/runningOrderSheet';
 import { AppText } from '../../../shared/components';
-import { radii, spacing } from '../../../shared/constants';
-import type { Sheet, SheetLine } from '../utils/sheet';
+import { colors, radii, spacing } from '../../../shared/constants';
+import { joined, type Sheet, type SheetLine } from '../utils/sheet';
 
 const PAPER = '#ffffff';
 const INK = '#000000';
 
 function Line({ line }: { line: SheetLine }): ReactElement {
-  const [start, length] = line.kind === 'song' ? [line.start, line.length] : Object.values(text.columns);
-  const times = [start, length].map((time, index) => (
-    <AppText key={index} variant="caption" tabular style={[styles.ink, styles.time]}>
-      {time}
+  const length = (
+    <AppText variant="caption" tabular style={styles.ink}>
+      {line.length}
     </AppText>
-  ));
+  );
   if (line.kind === 'song') {
     return (
       <View style={styles.line}>
         <AppText variant="detail" style={[styles.ink, styles.fill]}>
-          {line.title}
-          {line.remarks && ` · ${line.remarks}`}
+          {joined(line.title, line.artist, line.remarks)}
         </AppText>
-        {times}
+        {length}
       </View>
     );
   }
   return (
     <View style={styles.block}>
+      {!!line.time && <AppText variant="label" tabular style={styles.time}>{line.time}</AppText>}
       <View style={[styles.line, styles.ruled]}>
         <AppText variant="subheading" role="heading" aria-level={2} style={[styles.ink, styles.fill]}>
           {line.heading}
         </AppText>
-        {times}
+        {length}
       </View>
       <AppText variant="detail" style={styles.ink}>
         {line.facts}
@@ -85,9 +84,9 @@ const styles = StyleSheet.create({
   ink: { color: INK },
   fill: { flex: 1 },
   block: { gap: 2, marginTop: spacing.lg, marginBottom: 2 },
-  line: { flexDirection: 'row', alignItems: 'baseline', paddingVertical: 1 },
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm, paddingVertical: 1 },
   ruled: { borderBottomWidth: 1, borderColor: INK },
   boxed: { gap: spacing.xs, padding: spacing.md, borderWidth: 1, borderColor: INK },
   note: { fontStyle: 'italic' },
-  time: { minWidth: 46, textAlign: 'right' },
+  time: { color: colors.accentDarkest },
 });

@@ -1,17 +1,36 @@
-import type { MomentLine, SheetLine } from './sheet';
+import { runningOrderSheetText as text } from '../../../i18n/runningOrderSheet';
+import { joined, type MomentLine, type Sheet, type SheetLine } from './sheet';
+import { lineCount, widthEm } from './textWidth';
 
-/** What US Letter, the shorter paper, holds: lines to a column, and letters to a line beside a song's times. */
-const ONE_COLUMN = { fontPt: 11, lines: 34, letters: 80 };
-const TWO_COLUMNS = [
-  { fontPt: 9, lines: 49, letters: 44 },
-  { fontPt: 8, lines: 55, letters: 51 },
-  { fontPt: 7.5, lines: 58, letters: 55 },
+/** In points, inside the margins: the width of A4 and the height of US Letter. */
+const PAGE = { width: 525, height: 720 };
+export const COLUMN_GAP_PT = 16;
+export const LINE_HEIGHT = 1.3;
+export const HEADING_EM = 1.15;
+export const MOMENT_GAP_EM = 0.7;
+/** A single column has its times in a margin this wide. */
+export const TIME_MARGIN_EM = 9.5;
+const BOLD_WIDTH = 1.15;
+/** A heading's line, with the space above it and the rule below. */
+const HEADING_HEIGHT_EM = MOMENT_GAP_EM + HEADING_EM * LINE_HEIGHT + 0.3;
+/** A column never begins among a moment's first songs. */
+const SONGS_KEPT_WITH_HEADING = 3;
+
+interface Style {
+  fontPt: number;
+  columnCount: number;
+  /** A song takes one line, and a name too long for it is cut short. */
+  clipsNames?: boolean;
+}
+
+/** From the easiest to read to the one that holds the most. */
+const STYLES: Style[] = [
+  ...[11, 10, 9].map((fontPt) => ({ fontPt, columnCount: 1 })),
+  ...[9, 8.5, 8, 7.5].map((fontPt) => ({ fontPt, columnCount: 2 })),
+  ...[8, 7.5, 7].map((fontPt) => ({ fontPt, columnCount: 2, clipsNames: true })),
+  { fontPt: 7, columnCount: 3, clipsNames: true },
 ];
-const MANY_PAGES_FONT_PT = 9;
-/** A heading, its facts, and the space above them. */
-const MOMENT_LINES = 3;
-/** Columns may differ by this many lines to keep a moment whole. */
-const WHOLE_MOMENT_LINES = 5;
+const MANY_PAGES: Style = { fontPt: 9, columnCount: 1 };
 
 export interface Column {
   /** The moment whose songs run on from the column before. */
@@ -19,44 +38,78 @@ export interface Column {
   lines: SheetLine[];
 }
 
-function heightOf(lines: SheetLine[], letters: number): number {
-  const wrapped = (words: string): number => Math.ceil(words.length / letters);
-  return lines.reduce(
-    (sum, line) =>
-      sum +
-      (line.kind === 'moment' ? MOMENT_LINES + wrapped(line.note) : wrapped(`${line.title} ${line.remarks}`)),
-    0,
-  );
+/** Lines that stay in one column, with their height in ems. */
+interface Block extends Column {
+  height: number;
 }
 
-function inTwo(lines: SheetLine[], size: typeof ONE_COLUMN): Column[] | undefined {
-  let best: { cost: number; columns: Column[] } | undefined;
-  for (let at = 1; at < lines.length; at++) {
-    const [left, right] = [lines.slice(0, at), lines.slice(at)];
-    const isInsideMoment = right[0]?.kind === 'song';
-    const height = Math.max(
-      heightOf(left, size.letters),
-      heightOf(right, size.letters) + (isInsideMoment ? 2 : 0),
-    );
-    const cost = height + (isInsideMoment ? WHOLE_MOMENT_LINES : 0);
-    const strandsHeading = isInsideMoment && left.at(-1)?.kind === 'moment';
-    if (height > size.lines || strandsHeading || (best && best.cost <= cost)) continue;
-    const continues = isInsideMoment ? left.filter((line) => line.kind === 'moment').at(-1) : undefined;
-    best = { cost, columns: [{ lines: left }, { continues, lines: right }] };
+function heightEm(line: SheetLine, lineEm: number, { clipsNames, columnCount }: Style): number {
+  const besideLength = lineEm - widthEm(line.length) - 1;
+  if (line.kind === 'song') {
+    const { title, artist, remarks } = line;
+    const lines = clipsNames
+      ? 1 + lineCount(remarks, lineEm - 1)
+      : lineCount(joined(title, artist, remarks), besideLength);
+    return Math.max(1, lines) * LINE_HEIGHT + (columnCount === 1 ? 0.1 : 0);
   }
-  return best?.columns;
+  const besideTime = besideLength - (columnCount > 1 ? BOLD_WIDTH * widthEm(`${line.time}  `) : 0);
+  const headingLines = lineCount(line.heading, besideTime / HEADING_EM / BOLD_WIDTH);
+  const moreLines = (headingLines - 1) * HEADING_EM + lineCount(line.facts, lineEm) + lineCount(line.note, lineEm);
+  return HEADING_HEIGHT_EM + moreLines * LINE_HEIGHT;
+}
+
+function blocksOf({ lines, hasTimes }: Sheet, style: Style): Block[] {
+  const { columnCount, fontPt } = style;
+  const columnPt = (PAGE.width - COLUMN_GAP_PT * (columnCount - 1)) / columnCount;
+  const lineEm = columnPt / fontPt - (hasTimes && columnCount === 1 ? TIME_MARGIN_EM : 0);
+  const blocks: Block[] = [];
+  let moment: MomentLine | undefined;
+  let songs = 0;
+  for (const line of lines) {
+    [moment, songs] = line.kind === 'moment' ? [line, 0] : [moment, songs + 1];
+    const [height, last] = [heightEm(line, lineEm, style), blocks.at(-1)];
+    if (last && songs > 0 && songs <= SONGS_KEPT_WITH_HEADING) {
+      last.lines.push(line);
+      last.height += height;
+    } else blocks.push({ lines: [line], height, continues: songs > 0 ? moment : undefined });
+  }
+  return blocks;
+}
+
+function fillColumns(blocks: Block[], mostEm: number): Block[] {
+  const columns: Block[] = [];
+  for (const { lines, height, continues } of blocks) {
+    const last = columns.at(-1);
+    if (last && last.height + height <= mostEm) {
+      last.lines.push(...lines);
+      last.height += height;
+    } else columns.push({ lines: [...lines], continues, height: height + (continues ? HEADING_HEIGHT_EM : 0) });
+  }
+  return columns;
+}
+
+/** The height that the title and the operator's instructions leave. */
+function roomPt({ title }: Sheet): number {
+  const header = 22 + 22 * lineCount(title, PAGE.width / 18 / BOLD_WIDTH);
+  const instructions = text.liveMode.lines.reduce((sum, line) => sum + lineCount(line, (PAGE.width - 32) / 8), 0);
+  return PAGE.height - header - (36 + instructions * 8 * LINE_HEIGHT);
 }
 
 /**
- * The largest type that keeps the day on one page. The columns are cut here, as WebKit prints CSS columns as one.
- * A day that no page holds runs on in one column.
+ * The largest type that keeps the day on one page, in columns as even as they can be. The columns are cut here,
+ * as WebKit prints CSS columns as one. A day that no page holds runs on in one column.
  */
-export function layOutPage(lines: SheetLine[]): { fontPt: number; columns: Column[] } {
-  if (heightOf(lines, ONE_COLUMN.letters) <= ONE_COLUMN.lines)
-    return { fontPt: ONE_COLUMN.fontPt, columns: [{ lines }] };
-  for (const size of TWO_COLUMNS) {
-    const columns = lines.length <= 2 * size.lines && inTwo(lines, size);
-    if (columns) return { fontPt: size.fontPt, columns };
+export function layOutPage(sheet: Sheet): Style & { columns: Column[] } {
+  const room = roomPt(sheet);
+  for (const style of STYLES) {
+    const roomEm = room / style.fontPt;
+    if (sheet.lines.length * LINE_HEIGHT > roomEm * style.columnCount) continue;
+    const blocks = blocksOf(sheet, style);
+    for (let spareEm = Math.floor(roomEm); spareEm >= 0; spareEm--) {
+      const columns = fillColumns(blocks, roomEm - spareEm);
+      if (columns.length <= style.columnCount && columns.every(({ height }) => height <= roomEm))
+        return { ...style, columns };
+    }
   }
-  return { fontPt: MANY_PAGES_FONT_PT, columns: [{ lines }] };
+  return { ...MANY_PAGES, columns: [{ lines: sheet.lines }] };
 }

@@ -1,16 +1,22 @@
 import { formatClock } from '../../../domain/text/clockTime';
+import { isNoMusic, momentNumbers } from '../../../domain/wedding/readiness';
 import type { Moment, TrackRef, Wedding } from '../../../domain/wedding/schemas';
 import { trimmedMs } from '../../../domain/wedding/trims';
+import { dayText } from '../../../i18n/day';
 import { isolated } from '../../../i18n/names';
 import { runningOrderSheetText as text } from '../../../i18n/runningOrderSheet';
 import { planMoment, type Pass } from '../../../playback/plan';
+import { startTimes, timingOf } from '../../../playback/schedule';
+import { describeStart } from '../../../shared/utils/describeTime';
 import { formatDay } from '../../../shared/utils/formatDay';
 
 export interface MomentLine {
   kind: 'moment';
-  /** Its number and name. */
+  time: string;
+  /** Its name, and in a day with no times its number. */
   heading: string;
-  /** Its length, fades and loop. */
+  length: string;
+  /** Its fades, loop and volume. */
   facts: string;
   note: string;
 }
@@ -18,9 +24,9 @@ export interface MomentLine {
 interface SongLine {
   kind: 'song';
   title: string;
-  /** The artist, and anything unusual about how it plays. */
+  artist: string;
+  /** Anything unusual about how it plays. */
   remarks: string;
-  start: string;
   length: string;
 }
 
@@ -30,47 +36,64 @@ export type SheetLine = MomentLine | SongLine;
 export interface Sheet {
   title: string;
   subtitle: string;
+  hasTimes: boolean;
   lines: SheetLine[];
 }
 
-const joined = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join(' · ');
+export const joined = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join(' · ');
 
 function songLine(track: TrackRef, pass: Pass | undefined): SongLine {
   return {
     kind: 'song',
     title: isolated(track.title),
+    artist: isolated(track.artist),
     remarks: joined(
-      isolated(track.artist),
+      track.trimStartMs > 0 && text.song.from(formatClock(Math.max(1000, track.trimStartMs))),
       track.fadeInSec > 0 && text.song.fadeIn(track.fadeInSec),
       pass ? track.loop && text.song.repeats : text.song.neverPlays,
     ),
-    start: formatClock(track.trimStartMs),
-    length: formatClock(pass?.lengthMs ?? trimmedMs(track)),
+    length: text.song.length(pass?.lengthMs ?? trimmedMs(track)),
   };
 }
 
-function momentLines(moment: Moment, index: number): SheetLine[] {
-  const { name, note, tracks, fadeOutSec, crossfadeSec } = moment;
-  const { passes, durationMs, loops } = planMoment(moment);
-  const facts = joined(
-    formatClock(durationMs),
-    text.fadeOut(fadeOutSec),
-    passes.some(({ joinOutMs }) => joinOutMs) && text.crossfade(crossfadeSec),
+function factsOf(moment: Moment, passes: Pass[]): string {
+  if (moment.tracks.length === 0) return isNoMusic(moment) ? dayText.noMusic : text.noMusicYet;
+  const { musicMs, loops, shortage } = timingOf(moment);
+  return joined(
+    shortage
+      ? text.shortage(dayText.shortage.amount(shortage))
+      : (moment.lastsMin !== null || loops) && text.music(dayText.length(musicMs)),
     loops && text.loops,
+    text.fadeOut(moment.fadeOutSec),
+    passes.some(({ joinOutMs }) => joinOutMs) && text.crossfade(moment.crossfadeSec),
+    moment.volumeDb < 0 && text.volume(moment.volumeDb),
   );
+}
+
+function momentLines(moment: Moment, time: string, number?: number | null): SheetLine[] {
+  const { passes } = planMoment(moment);
+  const { lengthMs } = timingOf(moment);
   return [
     {
       kind: 'moment',
-      heading: `${index + 1}. ${isolated(name)}`,
-      facts: tracks.length > 0 ? facts : text.noMusic,
-      note: isolated(note),
+      time,
+      heading: (number ? `${number}. ` : '') + isolated(moment.name),
+      length: lengthMs ? dayText.length(lengthMs) : '',
+      facts: factsOf(moment, passes),
+      note: isolated(moment.note),
     },
-    ...tracks.map((track, trackIndex) => songLine(track, passes[trackIndex])),
+    ...moment.tracks.map((track, index) => songLine(track, passes[index])),
   ];
 }
 
-export const sheetOf = ({ name, date, moments }: Wedding): Sheet => ({
-  title: isolated(name),
-  subtitle: joined(text.heading, date && formatDay(date)),
-  lines: moments.flatMap(momentLines),
-});
+export function sheetOf({ name, date, moments }: Wedding): Sheet {
+  const times = startTimes(moments).map((start) => start && describeStart(start));
+  const hasTimes = times.some(Boolean);
+  const numbers = hasTimes ? [] : momentNumbers(moments);
+  return {
+    title: isolated(name),
+    subtitle: joined(text.heading, date && formatDay(date)),
+    hasTimes,
+    lines: moments.flatMap((moment, index) => momentLines(moment, times[index] ?? '', numbers[index])),
+  };
+}

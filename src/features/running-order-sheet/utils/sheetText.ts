@@ -1,10 +1,10 @@
 import { runningOrderSheetText as text } from '../../../i18n/runningOrderSheet';
-import type { Sheet, SheetLine } from './sheet';
+import { joined, type Sheet, type SheetLine } from './sheet';
 
 function textOf(line: SheetLine): string[] {
-  if (line.kind === 'moment') return ['', ...[line.heading, line.facts, line.note].filter(Boolean)];
-  const names = [line.title, line.remarks].filter(Boolean).join(' · ');
-  return [`- ${names} (${text.song.times(line.start, line.length)})`];
+  const length = line.length && ` (${line.length})`;
+  if (line.kind === 'song') return [`- ${joined(line.title, line.artist, line.remarks)}${length}`];
+  return ['', ...[joined(line.time, line.heading) + length, line.facts, line.note].filter(Boolean)];
 }
 
 export const sheetText = ({ title, subtitle, lines }: Sheet): string =>

@@ -1,96 +1,132 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatClock } from '../../../domain/text/clockTime';
-import { momentProblems } from '../../../domain/wedding/readiness';
+import { isNoMusic } from '../../../domain/wedding/readiness';
 import type { Moment } from '../../../domain/wedding/schemas';
+import { commonText } from '../../../i18n/common';
+import { dayText } from '../../../i18n/day';
 import { timelineText } from '../../../i18n/timeline';
-import { planMoment } from '../../../playback/plan';
-import { AppText, Badge, Icon, Touchable, type IconName } from '../../../shared/components';
-import { spacing, type Tone } from '../../../shared/constants';
-
-const text = timelineText.card;
-
-const SONGS_NAMED = 3;
-
-type BadgeLook = { label: string; tone: Tone; icon: IconName };
-
-function badgesFor(moment: Moment, cutOff: number): BadgeLook[] {
-  if (moment.tracks.length === 0) return [{ label: text.noMusic, tone: 'warning', icon: 'warning' }];
-  const problems = momentProblems(moment).length;
-  const badges: BadgeLook[] = [];
-  if (problems > 0) badges.push({ label: text.notReady(problems), tone: 'error', icon: 'alert-circle' });
-  if (cutOff > 0) badges.push({ label: text.neverPlay(cutOff), tone: 'warning', icon: 'warning' });
-  return badges.length > 0 ? badges : [{ label: text.ready, tone: 'success', icon: 'checkmark-circle' }];
-}
+import { isAfterMidnight, timingOf, type StartTime } from '../../../playback/schedule';
+import { AppText, Badge, Card, Icon, IconButton, Touchable } from '../../../shared/components';
+import { colors, spacing, tones } from '../../../shared/constants';
+import { describeStart } from '../../../shared/utils/describeTime';
+import { repeatMusic } from '../../../stores/weddings/repeatMusic';
+import { useTimelineActions } from '../hooks/useTimelineActions';
+import { describeMoment, warningBadge } from '../utils/describeMoment';
 
 interface Props {
   moment: Moment;
+  start: StartTime | null;
+  editable: boolean;
   /** Its editor is showing beside the list. */
   isOpen: boolean;
-  onOpen: (momentId: string) => void;
+  isLifted: boolean;
 }
 
-export const MomentCard = memo(function MomentCard({ moment, isOpen, onOpen }: Props): ReactElement {
-  const { durationMs, loops, unreachable } = planMoment(moment);
-  const size = [text.tracks(moment.tracks.length), formatClock(durationMs)];
-  const badges = badgesFor(moment, unreachable.length);
-  const titles = moment.tracks.slice(0, SONGS_NAMED).map(({ title }) => title);
-  const songs = text.songs(titles, moment.tracks.length - titles.length);
-  const settings: { icon: IconName; label: string }[] = [
-    { icon: 'volume-low', label: text.fade(moment.fadeOutSec) },
-    { icon: 'swap-horizontal', label: text.crossfade(moment.crossfadeSec) },
+const joined = (parts: (string | false | null)[], separator = ' · '): string =>
+  parts.filter(Boolean).join(separator);
+
+/** A moment with its songs or, for one with no music, a slim line. */
+export function MomentCard({ moment, start, editable, isOpen, isLifted }: Props): ReactElement {
+  const { id: momentId, name, lastsMin } = moment;
+  const { openMoment, showSheet } = useTimelineActions();
+  const { size, badges, songs, loop, settings } = describeMoment(moment);
+  const isSlim = isNoMusic(moment);
+  const spoken = [
+    name,
+    ...(isSlim ? [dayText.noMusic] : [...size, ...badges.map(({ label }) => label), songs, ...settings, loop]),
+    start && describeStart(start),
+    start && isAfterMidnight(start) && dayText.afterMidnight,
+    start && start.isOutOfOrder && dayText.outOfOrder,
+    lastsMin !== null && timelineText.card.lasts(dayText.minutes(lastsMin)),
   ];
-  if (loops || moment.loopMode !== 'off') settings.push({ icon: 'repeat', label: text.loops });
-  if (moment.volumeDb < 0) settings.push({ icon: 'volume-medium', label: text.volume(moment.volumeDb) });
-  const labels = (parts: { label: string }[]): string[] => parts.map(({ label }) => label);
 
   return (
-    <Touchable
-      aria-label={[moment.name, ...size, ...labels(badges), songs, ...labels(settings)]
-        .filter(Boolean)
-        .join(', ')}
-      {...(isOpen && { 'aria-current': true })}
-      accessibilityHint={moment.note}
-      onPress={() => onOpen(moment.id)}
-      style={styles.content}
+    <Card
+      selected={isOpen || isLifted}
+      style={[
+        styles.card,
+        isSlim && !isOpen && !isLifted && styles.slim,
+        isOpen && styles.open,
+        isLifted && styles.lifted,
+      ]}
     >
-      <View style={[styles.line, styles.spread]}>
-        <AppText variant="heading" numberOfLines={2} style={styles.name}>
-          {moment.name}
-        </AppText>
-        {badges.map((badge) => (
-          <View key={badge.label}>
-            <Badge {...badge} />
-          </View>
-        ))}
-      </View>
-      {songs !== '' && <AppText numberOfLines={2}>{songs}</AppText>}
-      <AppText variant="detail" tone="neutral" tabular>
-        {size.join(' · ')}
-      </AppText>
-      <View style={styles.line}>
-        {settings.map(({ icon, label }) => (
-          <View key={icon} style={styles.setting}>
-            <Icon name={icon} size={14} />
+      <Touchable
+        aria-label={joined(spoken, ', ')}
+        {...(isOpen && { 'aria-current': true })}
+        accessibilityHint={moment.note}
+        onPress={() => openMoment(momentId)}
+        style={styles.content}
+      >
+        <View style={[styles.head, editable && styles.besideOptions]}>
+          <AppText variant={isSlim ? 'body' : 'subheading'} numberOfLines={2} style={styles.name}>
+            {name}
+          </AppText>
+          {isSlim ? (
             <AppText variant="caption" tone="neutral">
-              {label}
+              {dayText.noMusic}
             </AppText>
-          </View>
-        ))}
-      </View>
-      {moment.note !== '' && (
-        <AppText variant="detail" tone="accent" numberOfLines={2}>
-          {moment.note}
-        </AppText>
+          ) : (
+            badges.map((badge) => <Badge key={badge.label} {...badge} />)
+          )}
+          {start?.isOutOfOrder && <Badge {...warningBadge(dayText.outOfOrder)} />}
+        </View>
+        {songs !== '' && (
+          <AppText variant="detail" numberOfLines={1}>
+            {songs}
+          </AppText>
+        )}
+        {!isSlim && (
+          <AppText variant="caption" tone="neutral" tabular>
+            {joined([joined([...size, loop]), joined(settings)], loop || settings.length > 1 ? '\n' : ' · ')}
+          </AppText>
+        )}
+      </Touchable>
+      {editable && (
+        <View style={styles.options}>
+          <IconButton
+            icon="ellipsis-vertical"
+            size={18}
+            tone="neutral"
+            label={commonText.optionsFor(name)}
+            onPress={() => showSheet({ kind: 'options', momentId })}
+          />
+        </View>
       )}
-    </Touchable>
+      {editable && timingOf(moment).shortage && (
+        <Touchable aria-label={dayText.shortage.repeat} onPress={() => repeatMusic(moment)} style={styles.fix}>
+          <Icon name="repeat" size={18} color={tones.accent.text} />
+          <AppText variant="label" tone="accent" style={styles.name}>
+            {dayText.shortage.repeat}
+          </AppText>
+        </Touchable>
+      )}
+    </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xs, paddingVertical: spacing.md },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md, rowGap: 2 },
-  spread: { justifyContent: 'space-between' },
+  card: { flex: 1, gap: 0, padding: 0, marginVertical: 3 },
+  slim: { marginVertical: 0, backgroundColor: 'transparent', borderColor: 'transparent' },
+  open: { backgroundColor: tones.accent.tint },
+  lifted: { backgroundColor: colors.input },
+  content: { flexGrow: 1, justifyContent: 'center', gap: 1, paddingVertical: spacing.sm, paddingHorizontal: spacing.md },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+  besideOptions: { marginRight: spacing.xxl },
   name: { flexShrink: 1, maxWidth: '100%' },
-  setting: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  options: { position: 'absolute', top: 0, right: -spacing.xs },
+  fix: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
 });

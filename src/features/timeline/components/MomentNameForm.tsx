@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { LIMITS } from '../../../domain/wedding/limits';
 import { momentNameSchema } from '../../../domain/wedding/schemas';
 import { commonText } from '../../../i18n/common';
@@ -12,9 +12,11 @@ interface Props {
   onSave: (name: string) => EditResult;
   /** After a save, and on Cancel. */
   onFinish: () => void;
+  /** More of the form, under the name. */
+  children?: ReactNode;
 }
 
-export function MomentNameForm({ typed, onType, onSave, onFinish }: Props): ReactElement {
+export function MomentNameForm({ typed, onType, onSave, onFinish, children }: Props): ReactElement {
   const [refused, setRefused] = useState<{ typed: string; message: string }>();
   const save = (): void => {
     const name = momentNameSchema.safeParse(typed).data;
@@ -38,6 +40,7 @@ export function MomentNameForm({ typed, onType, onSave, onFinish }: Props): Reac
         returnKeyType="done"
         onSubmitEditing={save}
       />
+      {children}
       <ButtonRow>
         <Button variant="quiet" label={commonText.cancel} onPress={onFinish} />
         <Button label={commonText.save} onPress={save} />

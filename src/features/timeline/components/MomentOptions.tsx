@@ -18,7 +18,7 @@ const nameOfCopy = (name: string): string =>
 export function MomentOptions({ wedding, moment }: { wedding: Wedding; moment: Moment }): ReactElement {
   const { id: momentId, weddingId, name } = moment;
   const { navigate } = useNavigation();
-  const { showSheet } = useTimelineActions();
+  const { showSheet, startAdding } = useTimelineActions();
   const duplicate = (): void => {
     if (editOrTell(weddingId, duplicateMoment(momentId, nameOfCopy(name), newId))) showSheet(null);
   };
@@ -28,6 +28,7 @@ export function MomentOptions({ wedding, moment }: { wedding: Wedding; moment: M
   };
   return (
     <>
+      <Row icon="add" label={text.options.addAfter} onPress={() => startAdding(momentId)} />
       <Row
         icon="create-outline"
         label={text.options.rename}

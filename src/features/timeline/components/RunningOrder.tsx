@@ -1,11 +1,16 @@
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { moveMoment } from '../../../domain/wedding/changes';
+import { momentNumbers } from '../../../domain/wedding/readiness';
 import type { Moment, Wedding } from '../../../domain/wedding/schemas';
-import { ReorderList } from '../../../shared/components';
+import { dayText } from '../../../i18n/day';
+import { timelineText as text } from '../../../i18n/timeline';
+import { startTimes, timingOf } from '../../../playback/schedule';
+import { AppText, ReorderList } from '../../../shared/components';
 import { editOrTell } from '../../../stores/weddings/editOrTell';
 import { useCanEdit } from '../../../stores/weddings/weddingEdits';
-import { useTimelineActions } from '../hooks/useTimelineActions';
-import { MomentCard } from './MomentCard';
+import { AddedMomentContext } from '../hooks/useTimelineActions';
+import { TimelineRow } from './TimelineRow';
 
 interface Props {
   wedding: Wedding;
@@ -13,27 +18,50 @@ interface Props {
   header?: ReactNode;
 }
 
-/** With a header above them, fewer cards fill the first frame. */
-const HEIGHT_PER_CARD = { underHeader: 170, alone: 110 };
+const HEIGHT_PER_CARD = 100;
 
-export function RunningOrder({ wedding, openMomentId = '', header }: Props): ReactElement {
-  const { openMoment, showSheet } = useTimelineActions();
+function describeTotals(moments: Moment[]): string {
+  const sum = (of: (moment: Moment) => number): number => moments.reduce((total, moment) => total + of(moment), 0);
+  const musicMs = sum((moment) => timingOf(moment).musicMs);
+  return text.totals(moments.length, sum(({ tracks }) => tracks.length), dayText.length(musicMs));
+}
+
+export function RunningOrder({ wedding, openMomentId, header }: Props): ReactElement {
+  const { moments } = wedding;
+  const editable = useCanEdit(wedding.id);
+  const addedId = useContext(AddedMomentContext);
+  // A browser cannot scroll a list that another screen covers.
+  const isFocused = useIsFocused();
+  const [starts, numbers] = [startTimes(moments), momentNumbers(moments)];
+  const hasTimes = starts.some(Boolean);
   return (
     <ReorderList
-      items={wedding.moments}
-      editable={useCanEdit(wedding.id)}
-      marked={new Set([openMomentId])}
-      cardHeight={HEIGHT_PER_CARD[header ? 'underHeader' : 'alone']}
-      nameOf={({ name }) => name}
-      renderItem={useCallback(
-        (moment: Moment, _index: number, isOpen: boolean) => (
-          <MomentCard moment={moment} isOpen={isOpen} onOpen={openMoment} />
-        ),
-        [openMoment],
+      items={moments}
+      cardHeight={HEIGHT_PER_CARD}
+      scrollToId={isFocused ? addedId : undefined}
+      renderItem={(moment, index, drag) => (
+        <TimelineRow
+          {...drag}
+          moment={moment}
+          start={starts[index] ?? null}
+          number={numbers[index] ?? null}
+          hasTimes={hasTimes}
+          editable={editable}
+          isOpen={moment.id === openMomentId}
+          isFirst={index === 0}
+          isLast={index === moments.length - 1}
+        />
       )}
-      onOptions={useCallback((momentId: string) => showSheet({ kind: 'options', momentId }), [showSheet])}
       onMove={({ id }, toIndex) => editOrTell(wedding.id, moveMoment(id, toIndex))}
       header={header}
+      footer={
+        moments.length > 0 && (
+          <AppText variant="detail" tone="neutral" centered>
+            {describeTotals(moments)}
+            {editable && moments.length > 1 && `\n${text.dragHint[hasTimes ? 'timed' : 'numbered']}`}
+          </AppText>
+        )
+      }
     />
   );
 }

@@ -2,18 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { addMoments } from '../../../domain/wedding/changes';
+import { newMoment } from '../../../domain/wedding/records';
 import { timelineText as text } from '../../../i18n/timeline';
+import { barButton, Button, Section } from '../../../shared/components';
 import { colors, sizes, spacing } from '../../../shared/constants';
-import { useIsWide } from '../../../shared/hooks/useIsWide';
-import { useCanEdit } from '../../../stores/weddings/weddingEdits';
+import { showToast } from '../../../shared/services/toast';
+import { newId } from '../../../shared/utils/newId';
+import { checkEdit, useCanEdit } from '../../../stores/weddings/weddingEdits';
 import { useActiveWedding } from '../../../stores/weddings/weddingsStore';
-import { TimelineActionsContext, type TimelineSheet } from '../hooks/useTimelineActions';
-import { AddMomentButton } from './AddMomentButton';
+import { useHasSidebar } from '../hooks/useHasSidebar';
+import { AddedMomentContext, TimelineActionsContext, type TimelineSheet } from '../hooks/useTimelineActions';
 import { RunningOrder } from './RunningOrder';
-import { RunningOrderHeading } from './RunningOrderHeading';
 import { TimelineSheets } from './TimelineSheets';
 
-const SIDEBAR_WIDTH = 372;
+const SIDEBAR_WIDTH = 390;
 
 interface Props {
   openMomentId: string | undefined;
@@ -28,12 +31,19 @@ export function TimelineFrame({ openMomentId, children }: Props): ReactElement {
   const weddingId = wedding?.id ?? '';
   const editable = useCanEdit(weddingId);
   const insets = useSafeAreaInsets();
-  const hasSidebar = useIsWide() && wedding !== undefined;
+  const hasSidebar = useHasSidebar() && wedding !== undefined;
   const screenInsets = useMemo(() => (hasSidebar ? { ...insets, left: 0 } : insets), [hasSidebar, insets]);
   const [sheet, showSheet] = useState<TimelineSheet | null>(null);
+  const [addedId, showAdded] = useState<string>();
   const actions = useMemo(
     () => ({
       showSheet,
+      showAdded,
+      startAdding(afterId?: string) {
+        const room = checkEdit(weddingId, addMoments([newMoment(newId(), text.newMoment)]));
+        if (room.ok) showSheet({ kind: 'add', afterId });
+        else showToast(room.message, 'warning');
+      },
       openMoment: (momentId: string) =>
         navigate('Timeline', { screen: 'MomentEditor', params: { weddingId, momentId } }),
     }),
@@ -42,6 +52,7 @@ export function TimelineFrame({ openMomentId, children }: Props): ReactElement {
 
   return (
     <TimelineActionsContext value={actions}>
+<AddedMomentContext value={addedId}>
       <View style={styles.frame}>
         {hasSidebar && (
           <View
@@ -50,12 +61,12 @@ export function TimelineFrame({ openMomentId, children }: Props): ReactElement {
             style={[styles.sidebar, { marginTop: insets.top, marginLeft: insets.left }]}
           >
             <View style={styles.header}>
-              <RunningOrderHeading canReorder={editable && wedding.moments.length > 1} />
+              <Section title={text.runningOrder} />
             </View>
             <RunningOrder key={weddingId} wedding={wedding} openMomentId={openMomentId} />
             {editable && (
               <View style={styles.footer}>
-                <AddMomentButton weddingId={weddingId} />
+                <Button variant="quiet" icon="add" label={text.addMoment} onPress={() => actions.startAdding()} style={barButton} />
               </View>
             )}
           </View>
@@ -64,6 +75,7 @@ export function TimelineFrame({ openMomentId, children }: Props): ReactElement {
           <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
         </View>
       </View>
+</AddedMomentContext>
       {wedding && <TimelineSheets key={weddingId} wedding={wedding} sheet={sheet} />}
     </TimelineActionsContext>
   );

@@ -1,46 +1,38 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { addMoments } from '../../../domain/wedding/changes';
-import { newMoment } from '../../../domain/wedding/records';
-import type { Moment, Wedding } from '../../../domain/wedding/schemas';
+import type { Wedding } from '../../../domain/wedding/schemas';
 import { commonText } from '../../../i18n/common';
 import { rulesText } from '../../../i18n/rules';
 import { timelineText as text } from '../../../i18n/timeline';
-import { Button, EmptyState, IconButton, Notice, Screen, UndoButtons } from '../../../shared/components';
+import { barButton, Button, EmptyState, IconButton, Notice, Screen, UndoButtons } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
-import { newId } from '../../../shared/utils/newId';
 import { updateSettings } from '../../../stores/persistence/settingsStore';
-import { editOrTell } from '../../../stores/weddings/editOrTell';
 import { useUndo } from '../../../stores/weddings/undo';
 import { useCanEdit } from '../../../stores/weddings/weddingEdits';
+import { useHasSidebar } from '../hooks/useHasSidebar';
 import { useTimelineActions } from '../hooks/useTimelineActions';
-import { AddMomentButton } from './AddMomentButton';
+import { DayActions } from './DayActions';
+import { DayChart } from './DayChart';
 import { DaySummary } from './DaySummary';
 import { RunningOrder } from './RunningOrder';
-import { RunningOrderHeading } from './RunningOrderHeading';
 
-/** The prelude loops, because nobody knows how long the guests will wait. */
-const typicalMoments = (): Moment[] => [
-  { ...newMoment(newId(), text.prelude), loopMode: 'moment' },
-  ...text.afterPrelude.map((name) => newMoment(newId(), name)),
-];
-
-/** The day's summary, and under it the running order, unless a tablet shows that alongside. */
+/** The countdown, and under it the running order or, where a tablet has that alongside, the day to scale. */
 export const WeddingOverview = memo(function WeddingOverview({
   wedding,
 }: {
   wedding: Wedding;
 }): ReactElement {
   const { id: weddingId } = wedding;
-  const { showSheet } = useTimelineActions();
+  const { showSheet, startAdding } = useTimelineActions();
   const editable = useCanEdit(weddingId);
   const history = useUndo(weddingId);
-  const wide = useIsWide();
+  const hasSidebar = useHasSidebar();
+  const canAdd = editable && !hasSidebar;
   const isEmpty = wedding.moments.length === 0;
 
   const summary = (
-    <View style={[styles.summary, !wide && styles.inList]}>
+    <View style={[styles.summary, !hasSidebar && styles.inList]}>
       <DaySummary wedding={wedding} editable={editable} />
       {!editable && (
         <Notice
@@ -57,25 +49,21 @@ export const WeddingOverview = memo(function WeddingOverview({
           {editable && (
             <Button
               icon="sparkles"
-              label={text.useTypical}
-              onPress={() => editOrTell(weddingId, addMoments(typicalMoments()))}
+              label={text.typical.use}
+              onPress={() => showSheet({ kind: 'typical' })}
             />
           )}
         </EmptyState>
       )}
-      {!isEmpty &&
-        (wide ? (
-          <EmptyState {...text.choose} />
-        ) : (
-          <RunningOrderHeading canReorder={editable && wedding.moments.length > 1} />
-        ))}
+      {hasSidebar && !isEmpty && <DayChart moments={wedding.moments} />}
     </View>
   );
 
   return (
     <Screen
       title={wedding.name}
-      scroll={wide}
+      wide={useIsWide()}
+ scroll={hasSidebar}
       actions={
         <>
           {editable && <UndoButtons {...history} />}
@@ -88,11 +76,14 @@ export const WeddingOverview = memo(function WeddingOverview({
           />
         </>
       }
-      footer={editable && !wide && <AddMomentButton weddingId={weddingId} />}
+      buttons={(canAdd || !isEmpty) && <>
+{canAdd && <Button variant="quiet" icon="add" label={text.addMoment} onPress={() => startAdding()} style={barButton} />}
+{!isEmpty && <DayActions wedding={wedding} />}
+</>}
     >
-      {wide ? summary : <RunningOrder wedding={wedding} header={summary} />}
+      {hasSidebar ? summary : <RunningOrder wedding={wedding} header={summary} />}
     </Screen>
   );
 });
 
-const styles = StyleSheet.create({ summary: { gap: spacing.md }, inList: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({ summary: { gap: spacing.md }, inList: { marginBottom: spacing.sm } });

@@ -29,7 +29,7 @@ export function WeddingCard({ wedding, today, onOpen, onOptions }: Props): React
     Boolean,
   );
   const problems = days !== null && days < 0 ? 0 : problemKinds(wedding).length;
-  const toFix = problems > 0 && timelineText.readiness(problems);
+  const toFix = problems > 0 && timelineText.toFix(problems);
   const states = [
     toFix,
     active && text.active,

@@ -24,9 +24,9 @@ export function WeddingOptions({
   const [step, setStep] = useState<'options' | 'confirming' | 'deleting'>('options');
   const [error, setError] = useState<string>();
 
-  const edit = (mode: 'rename' | 'duplicate'): void => {
+  const edit = (mode: 'rename' | 'duplicate', withoutMusic?: boolean): void => {
     onClose();
-    openForm({ mode, weddingId: wedding.id });
+    openForm({ mode, weddingId: wedding.id, withoutMusic });
   };
   const makeEditable = (): void => {
     updateSettings({ editableWeddingId: wedding.id });
@@ -54,6 +54,12 @@ export function WeddingOptions({
         label={text.duplicate}
         detail={text.duplicateDetail}
         onPress={() => edit('duplicate')}
+      />
+      <Row
+        icon="copy-outline"
+        tone="info"
+        {...text.duplicateWithoutMusic}
+        onPress={() => edit('duplicate', true)}
       />
       {editable && canSync && (
         <Row

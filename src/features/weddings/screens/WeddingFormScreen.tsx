@@ -5,8 +5,9 @@ import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { updateWedding } from '../../../domain/wedding/changes';
 import { LIMITS } from '../../../domain/wedding/limits';
+import { isNoMusic } from '../../../domain/wedding/readiness';
 import { copyMoments } from '../../../domain/wedding/records';
-import { weddingDateSchema, weddingNameSchema, type Wedding } from '../../../domain/wedding/schemas';
+import { weddingDateSchema, weddingNameSchema, type Moment, type Wedding } from '../../../domain/wedding/schemas';
 import { shorten } from '../../../domain/text/text';
 import { commonText } from '../../../i18n/common';
 import { weddingsText } from '../../../i18n/weddings';
@@ -38,8 +39,11 @@ function startingDetails(mode: RootStackParams['WeddingForm']['mode'], source?: 
   };
 }
 
+/** A moment that had songs must ask for new ones, even if its "No music here" was left on. */
+const emptied = (moment: Moment): Moment => ({ ...moment, noMusic: isNoMusic(moment), tracks: [] });
+
 export function WeddingFormScreen({ route }: ScreenProps<'WeddingForm'>): ReactElement {
-  const { mode, weddingId = '' } = route.params;
+  const { mode, weddingId = '', withoutMusic } = route.params;
   const navigation = useNavigation();
   const source = useWedding(weddingId);
   const [saved, setSaved] = useState(false);
@@ -64,10 +68,11 @@ export function WeddingFormScreen({ route }: ScreenProps<'WeddingForm'>): ReactE
       ...(dirtyFields.name && { name: details.name }),
       ...(dirtyFields.date && { date: details.date }),
     };
+    const moments = (source?.moments ?? []).map((moment) => (withoutMusic ? emptied(moment) : moment));
     const result =
       mode === 'rename'
         ? editWedding(weddingId, updateWedding(changed))
-        : createWedding({ ...details, moments: copyMoments(source?.moments ?? [], newId) });
+        : createWedding({ ...details, moments: copyMoments(moments, newId) });
     if (!result.ok) return setError('root', { message: result.message });
     updateSettings({ demoSeen: true });
     setSaved(true);
@@ -89,7 +94,7 @@ export function WeddingFormScreen({ route }: ScreenProps<'WeddingForm'>): ReactE
       }
     >
       {formState.errors.root?.message && <Notice tone="error" message={formState.errors.root.message} />}
-      {mode === 'duplicate' && source && <Notice message={text.copyHint(source.name)} />}
+      {mode === 'duplicate' && source && <Notice message={text.copyHint[withoutMusic ? 'withoutMusic' : 'whole'](source.name)} />}
       <Controller
         control={control}
         name="name"

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { momentEditorText as text } from '../../../i18n/momentEditor';
 import { wholeMoment } from '../../../playback/excerpts';
-import { Button } from '../../../shared/components';
-import { spacing } from '../../../shared/constants';
+import { barButton, Button } from '../../../shared/components';
+import { sizes, spacing } from '../../../shared/constants';
 import type { Selection } from '../hooks/useTrackSelection';
 import type { EditorProps, TrackSheet } from '../types';
 import { removeAndTell } from '../utils/trackEdits';
@@ -17,7 +17,7 @@ interface Props extends EditorProps {
   onAdd: () => void;
 }
 
-export function EditorFooter({
+export function EditorButtons({
   moment,
   editable,
   preview,
@@ -28,34 +28,25 @@ export function EditorFooter({
   const { navigate } = useNavigation();
   const address = { weddingId: moment.weddingId, momentId: moment.id };
   const trackIds = selection.ids;
-  const look = { disabled: (trackIds?.size ?? moment.tracks.length) === 0, style: styles.button };
+  const look = { disabled: (trackIds?.size ?? moment.tracks.length) === 0, style: barButton };
 
   if (trackIds) {
+    const narrow = { ...look, style: [barButton, styles.narrow] };
     const remove = (): void => {
       removeAndTell(moment, trackIds);
       selection.select(null);
     };
     return (
-      <View style={styles.row}>
-        <Button {...look} variant="destructive" icon="trash" label={text.selection.remove} onPress={remove} />
-        <Button
-          {...look}
-          variant="quiet"
-          icon="copy-outline"
-          label={text.selection.copy}
-          onPress={() => showSheet({ kind: 'copy', trackIds })}
-        />
-        <Button
-          {...look}
-          icon="arrow-forward"
-          label={text.selection.move}
-          onPress={() => showSheet({ kind: 'move', trackIds })}
-        />
-      </View>
+      <>
+        <Button {...narrow} variant="destructive" label={text.selection.remove} onPress={remove} />
+        {(['shorten', 'copy', 'move'] as const).map((kind) => (
+          <Button key={kind} {...narrow} variant="quiet" label={text.selection[kind]} onPress={() => showSheet({ kind, trackIds })} />
+        ))}
+      </>
     );
   }
   return (
-    <View style={styles.row}>
+    <>
       <PreviewButton {...look} {...text.play} preview={preview} excerpt={() => wholeMoment(moment)} />
       <Button
         {...look}
@@ -72,12 +63,8 @@ export function EditorFooter({
         }}
         style={styles.button}
       />
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  // The least width keeps its neighbours still when Play becomes Stop.
-  button: { flexGrow: 1, minWidth: 80, paddingHorizontal: spacing.sm },
-});
+const styles = StyleSheet.create({ narrow: { minWidth: sizes.target, paddingHorizontal: spacing.xs } });

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { updateMoment } from '../../../domain/wedding/changes';
+import type { Moment } from '../../../domain/wedding/schemas';
+import { editOrTell } from '../../../stores/weddings/editOrTell';
+
+interface TypedValue<Value> {
+  /** Undefined while the field shows the stored value. */
+  typed: string | undefined;
+  /** Stores what the text means. Undefined, for text that means nothing, puts back the value from before the typing. */
+  type: (text: string, value: Value | undefined) => void;
+  /** Shows the stored value again, and ends the step of Undo. */
+  finish: () => void;
+}
+
+/** A moment's value that is stored at each keystroke. */
+export function useTypedValue<Name extends 'name' | 'note' | 'startsAt' | 'lastsMin'>(
+  moment: Moment,
+  name: Name,
+): TypedValue<Moment[Name]> {
+  const [draft, setDraft] = useState<{ typed: string; before: Moment[Name]; saved: Moment[Name]; group: object }>();
+  // An Undo, or another device, has changed the value under the field.
+  if (draft && draft.saved !== moment[name]) setDraft(undefined);
+  return {
+    typed: draft?.typed,
+    type(typed, value) {
+      const { before, group } = draft ?? { before: moment[name], group: {} };
+      const saved = value === undefined ? before : value;
+      editOrTell(moment.weddingId, updateMoment(moment.id, { [name]: saved }), { group });
+      setDraft({ typed, before, saved, group });
+    },
+    finish: () => setDraft(undefined),
+  };
+}

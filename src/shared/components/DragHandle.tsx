@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { isMouse } from './ReorderBrowser';
+
+/** A finger that moves sooner means to scroll. */
+const HOLD_MS = 250;
+
+interface Props {
+  name: string;
+  isLifted: boolean;
+  /** Left out where the card cannot be moved. */
+  onDrag?: () => void;
+  onPress?: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The part of a card that lifts it. Keyboards and screen readers use `MoveActions` instead. */
+export function DragHandle({ name, isLifted, onDrag, onPress, style, children }: Props): ReactElement {
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      testID={`drag-${name}`}
+      disabled={!onDrag && !onPress}
+      delayLongPress={HOLD_MS}
+      onPressIn={(event) => isMouse(event) && onDrag?.()}
+      onLongPress={onDrag && (() => !isLifted && onDrag())}
+      onPress={onPress}
+      style={[style, onDrag && browserGrip]}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+const browserGrip: object | null = Platform.OS === 'web' ? { cursor: 'grab', userSelect: 'none' } : null;
