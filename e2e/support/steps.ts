@@ -81,3 +81,10 @@ export async function goLive(page: Page): Promise<void> {
   await button(page, 'Start Live Mode').click();
   await expect(button(page, 'Exit')).toBeVisible();
 }
+
+/** From an empty Timeline. */
+export async function chooseTypicalOrder(page: Page, order = 'Ceremony'): Promise<void> {
+  await button(page, 'Use a typical running order').click();
+  await button(page, order).click();
+  await expect(row(page, 'Prelude')).toBeVisible();
+}

@@ -55,7 +55,8 @@ export const momentEditorText = {
       longer === 0
         ? `Nothing here is longer than ${length}.`
         : `${counted(longer, 'track')} will fade and end after ${length}.${longer < all ? ' The rest are short enough.' : ''}`,
-    done: (titles: string[], length: string): string => `Shortened ${namedOrCounted(titles, 'track')} to ${length}.`,
+    done: (titles: string[], length: string): string =>
+      `Shortened ${namedOrCounted(titles, 'track')} to ${length}.`,
   },
   send: {
     move: {

@@ -25,7 +25,9 @@ export const runningOrderSheetText = {
     length: (ms: number): string => {
       const total = Math.round(ms / 1000);
       const [minutes, seconds] = [Math.floor(total / 60), total % 60];
-      return [minutes > 0 && dayText.minutes(minutes), (seconds > 0 || minutes === 0) && `${seconds} s`].filter(Boolean).join(' ');
+      return [minutes > 0 && dayText.minutes(minutes), (seconds > 0 || minutes === 0) && `${seconds} s`]
+        .filter(Boolean)
+        .join(' ');
     },
   },
   liveMode: {

@@ -22,7 +22,13 @@ export const timelineText = {
       detail: 'A page to print for the venue, or for whoever holds the phone',
     },
   },
-  options: { addAfter: 'Add after this', rename: 'Rename', renameTitle: 'Rename moment', duplicate: 'Duplicate', copySuffix: ' (copy)' },
+  options: {
+    addAfter: 'Add after this',
+    rename: 'Rename',
+    renameTitle: 'Rename moment',
+    duplicate: 'Duplicate',
+    copySuffix: ' (copy)',
+  },
   chart: {
     title: 'The day to scale',
     picture: (bars: [name: string, length: string][]): string =>
@@ -32,7 +38,10 @@ export const timelineText = {
     noTimes: 'Choose a moment to open its music, or to give it a time.',
   },
   runningOrder: 'Running order',
-  dragHint: { numbered: 'Hold a number to drag its moment', timed: 'Hold a time or a dot to drag its moment' },
+  dragHint: {
+    numbered: 'Hold a number to drag its moment',
+    timed: 'Hold a time or a dot to drag its moment',
+  },
   addMoment: 'Add moment',
   newMoment: 'New moment',
   newMomentAfter: (name: string): string => `New moment after ${quoted(name)}`,

@@ -25,7 +25,10 @@ export const weddingsText = {
   renameDetail: 'Change the name or the date',
   duplicate: 'Duplicate',
   duplicateDetail: 'Start a new wedding from this one',
-  duplicateWithoutMusic: { label: 'Duplicate without music', detail: 'The same moments and times, for another couple’s songs' },
+  duplicateWithoutMusic: {
+    label: 'Duplicate without music',
+    detail: 'The same moments and times, for another couple’s songs',
+  },
   sync: {
     label: 'Sync this wedding',
     on: 'While Sync is on, changes reach your other devices.',

@@ -85,7 +85,9 @@ export const shortenTracks = ({ momentId, trackIds }: TrackSelection, lengthMs: 
   withTracks(momentId, (tracks) =>
     tracks.map((track) => {
       const trimEndMs = track.trimStartMs + lengthMs;
-      return trackIds.has(track.id) && trimEndMs < track.trimEndMs ? editedTrack(track, { trimEndMs }) : track;
+      return trackIds.has(track.id) && trimEndMs < track.trimEndMs
+        ? editedTrack(track, { trimEndMs })
+        : track;
     }),
   );
 

@@ -48,7 +48,11 @@ export const inputLook = {
   fontSize: 16,
 };
 
-export const inputColors = { placeholderTextColor: colors.textSecondary, selectionColor: colors.accent, keyboardAppearance: 'dark' } as const;
+export const inputColors = {
+  placeholderTextColor: colors.textSecondary,
+  selectionColor: colors.accent,
+  keyboardAppearance: 'dark',
+} as const;
 
 export const invalidLook = { borderColor: tones.error.text };
 

@@ -9,5 +9,7 @@ interface Props {
 }
 
 export function NoMusicSwitch({ disabled, ...toggle }: Props): ReactElement {
-  return <Row icon="mic" label={dayText.noMusic} detail={dayText.noMusicUse} disabled={disabled} toggle={toggle} />;
+  return (
+    <Row icon="mic" label={dayText.noMusic} detail={dayText.noMusicUse} disabled={disabled} toggle={toggle} />
+  );
 }

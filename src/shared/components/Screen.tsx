@@ -68,14 +68,18 @@ export function Screen({
                 />
               )}
               <View style={styles.fill}>
-                {typeof title !== 'string' ? title : <AppText
-                  variant={back ? 'heading' : 'title'}
-                  role="heading"
-                  aria-level={1}
-                  numberOfLines={back ? 1 : 2}
-                >
-                  {title}
-                </AppText>}
+                {typeof title !== 'string' ? (
+                  title
+                ) : (
+                  <AppText
+                    variant={back ? 'heading' : 'title'}
+                    role="heading"
+                    aria-level={1}
+                    numberOfLines={back ? 1 : 2}
+                  >
+                    {title}
+                  </AppText>
+                )}
                 {!!subtitle && (
                   <AppText variant="detail" tone="neutral" numberOfLines={1}>
                     {subtitle}
@@ -110,7 +114,12 @@ export function Screen({
 export const screenContent = { padding: spacing.lg, gap: spacing.md };
 
 // The least width keeps a button's neighbours still when its label changes.
-export const barButton = { flexGrow: 1, minWidth: 80, minHeight: sizes.target, paddingHorizontal: spacing.sm };
+export const barButton = {
+  flexGrow: 1,
+  minWidth: 80,
+  minHeight: sizes.target,
+  paddingHorizontal: spacing.sm,
+};
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },

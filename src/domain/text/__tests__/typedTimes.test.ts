@@ -4,7 +4,10 @@ const expectAll = (read, texts: string, expected) =>
   texts.split('|').forEach((text) => expect([text, read(text)]).toEqual([text, expected]));
 
 test.each([
-  ['1.30pm|1330|13:30|13.30|13h30|1:30 PM|1:30\u202fp.m.|130p| 1 30 pm |13,30|13:30pm|１３：３０|13:30:00|about 1330 hrs', { value: '13:30' }],
+  [
+    '1.30pm|1330|13:30|13.30|13h30|1:30 PM|1:30\u202fp.m.|130p| 1 30 pm |13,30|13:30pm|１３：３０|13:30:00|about 1330 hrs',
+    { value: '13:30' },
+  ],
   ['00:30|0:30|0030|12.30am|24:30', { value: '00:30' }],
   ['2pm|14|14h|02:00 PM', { value: '14:00' }],
   ['09:05|0905|9.05am', { value: '09:05' }],
@@ -17,7 +20,10 @@ test.each([
 ])('the times %s', (texts, expected) => expectAll(readTimeOfDay, texts, expected));
 
 test.each([
-  ['90|1h30|1 h 30 min|90m|90 mins|1.5h|1,5 hours|1.5|1 hour and 30 minutes|an hour and a half|~90|1:30 h|９０', { value: 90 }],
+  [
+    '90|1h30|1 h 30 min|90m|90 mins|1.5h|1,5 hours|1.5|1 hour and 30 minutes|an hour and a half|~90|1:30 h|９０',
+    { value: 90 },
+  ],
   ['2h|2 hrs|120 min|2.00', { value: 120 }],
   ['half an hour|0:30', { value: 30 }],
   ['3:30', { value: 210, choices: [210, 4] }],

@@ -40,7 +40,13 @@ export function EditorButtons({
       <>
         <Button {...narrow} variant="destructive" label={text.selection.remove} onPress={remove} />
         {(['shorten', 'copy', 'move'] as const).map((kind) => (
-          <Button key={kind} {...narrow} variant="quiet" label={text.selection[kind]} onPress={() => showSheet({ kind, trackIds })} />
+          <Button
+            key={kind}
+            {...narrow}
+            variant="quiet"
+            label={text.selection[kind]}
+            onPress={() => showSheet({ kind, trackIds })}
+          />
         ))}
       </>
     );
@@ -61,7 +67,7 @@ export function EditorButtons({
           onAdd();
           navigate('AddTracks', address);
         }}
-        style={styles.button}
+        style={barButton}
       />
     </>
   );

@@ -24,8 +24,20 @@ export function EditorIntro({ moment, moments, editable }: Props): ReactElement 
   return (
     <View style={styles.stack}>
       {!editable && <Notice tone="warning" message={rulesText.readOnly} />}
-      <MomentDetails moment={moment} editable={editable} start={startTimes(moments)[moments.indexOf(moment)] ?? null} />
-      {shortage && <Notice tone="warning" message={text.shortage(dayText.shortage.amount(shortage))} action={editable ? { label: dayText.shortage.repeat, onPress: () => repeatMusic(moment) } : undefined} />}
+      <MomentDetails
+        moment={moment}
+        editable={editable}
+        start={startTimes(moments)[moments.indexOf(moment)] ?? null}
+      />
+      {shortage && (
+        <Notice
+          tone="warning"
+          message={text.shortage(dayText.shortage.amount(shortage))}
+          action={
+            editable ? { label: dayText.shortage.repeat, onPress: () => repeatMusic(moment) } : undefined
+          }
+        />
+      )}
       {isEmpty && (
         <NoMusicSwitch
           value={moment.noMusic}

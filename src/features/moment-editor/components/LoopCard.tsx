@@ -30,7 +30,7 @@ export function LoopCard({ moment, editable, plan }: EditorProps): ReactElement 
       />
       <AppText variant="detail" tone="neutral">
         {last?.loop ? text.trackRepeats(last.title) : text.meanings[moment.loopMode]}
-{playCount !== null && ` ${text.playCount(playCount, dayText.minutes(moment.lastsMin ?? 0))}`}
+        {playCount !== null && ` ${text.playCount(playCount, dayText.minutes(moment.lastsMin ?? 0))}`}
       </AppText>
       {last && plan.unreachable.length > 0 && (
         <Notice tone="warning" message={text.unreachable(last.title, plan.unreachable.length)} />

@@ -56,7 +56,11 @@ function QuestionNotice({ message, answers }: Question): ReactElement {
 }
 
 /** What a moment is: its time, its length and its note. */
-export function MomentDetails({ moment, editable, start }: Props & { start: StartTime | null }): ReactElement {
+export function MomentDetails({
+  moment,
+  editable,
+  start,
+}: Props & { start: StartTime | null }): ReactElement {
   const [time, length] = [useTimeField(moment, 'startsAt'), useTimeField(moment, 'lastsMin')];
   const isOneLine = useIsShort();
   const propsOf = ({ input, question }: TimeField): TimeField['input'] & { isInvalid: boolean } => ({
@@ -78,11 +82,18 @@ export function MomentDetails({ moment, editable, start }: Props & { start: Star
               {...propsOf(time)}
               icon="time-outline"
               label={text.startsAt.label}
-              placeholder={start ? describeStart(start) : text.startsAt.placeholder(formatTimeOfDay(EXAMPLE_TIME))}
+              placeholder={
+                start ? describeStart(start) : text.startsAt.placeholder(formatTimeOfDay(EXAMPLE_TIME))
+              }
             />
           </View>
           <View style={styles.length}>
-            <CompactField {...propsOf(length)} icon="hourglass-outline" label={text.lastsMin.label} placeholder={text.lastsMin.placeholder} />
+            <CompactField
+              {...propsOf(length)}
+              icon="hourglass-outline"
+              label={text.lastsMin.label}
+              placeholder={text.lastsMin.placeholder}
+            />
           </View>
         </View>
         <View style={isOneLine && styles.fill}>
@@ -91,7 +102,9 @@ export function MomentDetails({ moment, editable, start }: Props & { start: Star
       </View>
       {time.question && <QuestionNotice {...time.question} />}
       {length.question && <QuestionNotice {...length.question} />}
-      {start?.isOutOfOrder && !time.isTyping && !time.question && <Notice tone="warning" message={text.startsAt.outOfOrder} />}
+      {start?.isOutOfOrder && !time.isTyping && !time.question && (
+        <Notice tone="warning" message={text.startsAt.outOfOrder} />
+      )}
     </>
   );
 }

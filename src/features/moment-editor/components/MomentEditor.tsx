@@ -122,7 +122,10 @@ export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Mo
           moments={wedding.moments}
           sheet={sheet}
           showSheet={showSheet}
-          onDone={() => { showSheet(null); selection.select(null); }}
+          onDone={() => {
+            showSheet(null);
+            selection.select(null);
+          }}
         />
       )}
     </Screen>

@@ -20,11 +20,13 @@ export function MomentSettings({ isDemo, chosenJoin, onChooseJoin, ...editor }: 
   return (
     <>
       {hasJoin && <CrossfadeCard {...editor} chosenJoin={chosenJoin} onChooseJoin={onChooseJoin} />}
-      {!isNoMusic(editor.moment) && (<>
-      <FadeOutCard {...editor} />
-      <LoopCard {...editor} />
-      <VolumeCard {...editor} />
-      </>)}
+      {!isNoMusic(editor.moment) && (
+        <>
+          <FadeOutCard {...editor} />
+          <LoopCard {...editor} />
+          <VolumeCard {...editor} />
+        </>
+      )}
       {editor.editable && (
         <DeleteMomentButton name={name} isDemo={isDemo} remove={() => deleteMoment(weddingId, id)} />
       )}

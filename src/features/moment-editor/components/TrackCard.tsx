@@ -18,7 +18,10 @@ export const TrackCard = memo(function TrackCard(props: Props): ReactElement {
   const isSelecting = selected !== undefined;
   const movable = editable && !isSelecting;
   return (
-    <Card selected={isLifted || selected} style={[styles.card, selected && styles.selected, isLifted && styles.lifted]}>
+    <Card
+      selected={isLifted || selected}
+      style={[styles.card, selected && styles.selected, isLifted && styles.lifted]}
+    >
       <DragHandle
         name={track.title}
         isLifted={isLifted}
@@ -27,7 +30,11 @@ export const TrackCard = memo(function TrackCard(props: Props): ReactElement {
         style={styles.handle}
       >
         {isSelecting ? (
-          <Icon name={selected ? 'checkmark-circle' : 'ellipse-outline'} size={26} color={tones[selected ? 'accent' : 'neutral'].text} />
+          <Icon
+            name={selected ? 'checkmark-circle' : 'ellipse-outline'}
+            size={26}
+            color={tones[selected ? 'accent' : 'neutral'].text}
+          />
         ) : (
           <NumberBadge number={index + 1} />
         )}

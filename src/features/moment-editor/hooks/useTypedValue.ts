@@ -17,7 +17,12 @@ export function useTypedValue<Name extends 'name' | 'note' | 'startsAt' | 'lasts
   moment: Moment,
   name: Name,
 ): TypedValue<Moment[Name]> {
-  const [draft, setDraft] = useState<{ typed: string; before: Moment[Name]; saved: Moment[Name]; group: object }>();
+  const [draft, setDraft] = useState<{
+    typed: string;
+    before: Moment[Name];
+    saved: Moment[Name];
+    group: object;
+  }>();
   // An Undo, or another device, has changed the value under the field.
   if (draft && draft.saved !== moment[name]) setDraft(undefined);
   return {

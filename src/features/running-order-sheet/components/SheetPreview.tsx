@@ -26,7 +26,11 @@ function Line({ line }: { line: SheetLine }): ReactElement {
   }
   return (
     <View style={styles.block}>
-      {!!line.time && <AppText variant="label" tabular style={styles.time}>{line.time}</AppText>}
+      {!!line.time && (
+        <AppText variant="label" tabular style={styles.time}>
+          {line.time}
+        </AppText>
+      )}
       <View style={[styles.line, styles.ruled]}>
         <AppText variant="subheading" role="heading" aria-level={2} style={[styles.ink, styles.fill]}>
           {line.heading}

@@ -54,7 +54,8 @@ function heightEm(line: SheetLine, lineEm: number, { clipsNames, columnCount }: 
   }
   const besideTime = besideLength - (columnCount > 1 ? BOLD_WIDTH * widthEm(`${line.time}  `) : 0);
   const headingLines = lineCount(line.heading, besideTime / HEADING_EM / BOLD_WIDTH);
-  const moreLines = (headingLines - 1) * HEADING_EM + lineCount(line.facts, lineEm) + lineCount(line.note, lineEm);
+  const moreLines =
+    (headingLines - 1) * HEADING_EM + lineCount(line.facts, lineEm) + lineCount(line.note, lineEm);
   return HEADING_HEIGHT_EM + moreLines * LINE_HEIGHT;
 }
 
@@ -83,7 +84,8 @@ function fillColumns(blocks: Block[], mostEm: number): Block[] {
     if (last && last.height + height <= mostEm) {
       last.lines.push(...lines);
       last.height += height;
-    } else columns.push({ lines: [...lines], continues, height: height + (continues ? HEADING_HEIGHT_EM : 0) });
+    } else
+      columns.push({ lines: [...lines], continues, height: height + (continues ? HEADING_HEIGHT_EM : 0) });
   }
   return columns;
 }
@@ -91,7 +93,10 @@ function fillColumns(blocks: Block[], mostEm: number): Block[] {
 /** The height that the title and the operator's instructions leave. */
 function roomPt({ title }: Sheet): number {
   const header = 22 + 22 * lineCount(title, PAGE.width / 18 / BOLD_WIDTH);
-  const instructions = text.liveMode.lines.reduce((sum, line) => sum + lineCount(line, (PAGE.width - 32) / 8), 0);
+  const instructions = text.liveMode.lines.reduce(
+    (sum, line) => sum + lineCount(line, (PAGE.width - 32) / 8),
+    0,
+  );
   return PAGE.height - header - (36 + instructions * 8 * LINE_HEIGHT);
 }
 

@@ -1,6 +1,14 @@
 import escape from 'escape-html';
 import { runningOrderSheetText as text } from '../../../i18n/runningOrderSheet';
-import { COLUMN_GAP_PT, HEADING_EM, layOutPage, LINE_HEIGHT, MOMENT_GAP_EM, TIME_MARGIN_EM, type Column } from './pageLayout';
+import {
+  COLUMN_GAP_PT,
+  HEADING_EM,
+  layOutPage,
+  LINE_HEIGHT,
+  MOMENT_GAP_EM,
+  TIME_MARGIN_EM,
+  type Column,
+} from './pageLayout';
 import type { MomentLine, Sheet, SheetLine } from './sheet';
 
 /** In a browser this joins the app's own page, so every rule stays inside `.sheet`. */

@@ -14,7 +14,10 @@ const WIDTHS: [RegExp, number][] = [
 const OTHER_WIDTH = 0.74;
 
 export const widthEm = (text: string): number =>
-  [...text].reduce((sum, letter) => sum + (WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? OTHER_WIDTH), 0);
+  [...text].reduce(
+    (sum, letter) => sum + (WIDTHS.find(([kind]) => kind.test(letter))?.[1] ?? OTHER_WIDTH),
+    0,
+  );
 
 /** How many lines the text wraps to. */
 export function lineCount(text: string, lineEm: number): number {

@@ -61,15 +61,33 @@ export function DayChart({ moments }: { moments: Moment[] }): ReactElement {
         </View>
         {bars.map((bar) => (
           <View key={bar.moment.id} style={styles.row}>
-            <AppText variant="detail" tone={isNoMusic(bar.moment) ? 'neutral' : undefined} numberOfLines={1} style={styles.name}>
+            <AppText
+              variant="detail"
+              tone={isNoMusic(bar.moment) ? 'neutral' : undefined}
+              numberOfLines={1}
+              style={styles.name}
+            >
               {bar.moment.name}
             </AppText>
             <View style={styles.plot}>
-              <View style={[styles.bar, fills[restOf(bar.moment)], { left: share(bar.start - from), width: share(bar.length) }]}>
-                {bar.music > 0 && <View style={[fills.music, { width: `${(100 * bar.music) / bar.length}%` }]} />}
+              <View
+                style={[
+                  styles.bar,
+                  fills[restOf(bar.moment)],
+                  { left: share(bar.start - from), width: share(bar.length) },
+                ]}
+              >
+                {bar.music > 0 && (
+                  <View style={[fills.music, { width: `${(100 * bar.music) / bar.length}%` }]} />
+                )}
               </View>
             </View>
-            <AppText variant="caption" tone={timingOf(bar.moment).shortage ? 'warning' : 'neutral'} tabular style={styles.length}>
+            <AppText
+              variant="caption"
+              tone={timingOf(bar.moment).shortage ? 'warning' : 'neutral'}
+              tabular
+              style={styles.length}
+            >
               {describeLength(bar)}
             </AppText>
           </View>
@@ -105,7 +123,15 @@ const styles = StyleSheet.create({
   card: { padding: spacing.lg },
   underAxis: { paddingTop: spacing.xl },
   grid: { position: 'absolute', top: 0, bottom: 0, left: NAME_WIDTH, right: LENGTH_WIDTH },
-  tick: { position: 'absolute', top: 0, bottom: 0, width: TICK_WIDTH, marginLeft: -TICK_WIDTH / 2, alignItems: 'center', gap: spacing.xs },
+  tick: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: TICK_WIDTH,
+    marginLeft: -TICK_WIDTH / 2,
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   gridLine: { flex: 1, width: 1, backgroundColor: colors.border },
   row: { flexDirection: 'row', alignItems: 'center', minHeight: 28 },
   name: { width: NAME_WIDTH, paddingRight: spacing.sm },

@@ -84,5 +84,10 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1 },
   countdown: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
-  readiness: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.sm, borderRadius: radii.md },
+  readiness: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.md,
+  },
 });

@@ -33,7 +33,9 @@ export function MomentCard({ moment, start, editable, isOpen, isLifted }: Props)
   const isSlim = isNoMusic(moment);
   const spoken = [
     name,
-    ...(isSlim ? [dayText.noMusic] : [...size, ...badges.map(({ label }) => label), songs, ...settings, loop]),
+    ...(isSlim
+      ? [dayText.noMusic]
+      : [...size, ...badges.map(({ label }) => label), songs, ...settings, loop]),
     start && describeStart(start),
     start && isAfterMidnight(start) && dayText.afterMidnight,
     start && start.isOutOfOrder && dayText.outOfOrder,
@@ -93,7 +95,11 @@ export function MomentCard({ moment, start, editable, isOpen, isLifted }: Props)
         </View>
       )}
       {editable && timingOf(moment).shortage && (
-        <Touchable aria-label={dayText.shortage.repeat} onPress={() => repeatMusic(moment)} style={styles.fix}>
+        <Touchable
+          aria-label={dayText.shortage.repeat}
+          onPress={() => repeatMusic(moment)}
+          style={styles.fix}
+        >
           <Icon name="repeat" size={18} color={tones.accent.text} />
           <AppText variant="label" tone="accent" style={styles.name}>
             {dayText.shortage.repeat}
@@ -109,7 +115,13 @@ const styles = StyleSheet.create({
   slim: { marginVertical: 0, backgroundColor: 'transparent', borderColor: 'transparent' },
   open: { backgroundColor: tones.accent.tint },
   lifted: { backgroundColor: colors.input },
-  content: { flexGrow: 1, justifyContent: 'center', gap: 1, paddingVertical: spacing.sm, paddingHorizontal: spacing.md },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 1,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.md,
+  },
   head: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -21,9 +21,14 @@ interface Props {
 const HEIGHT_PER_CARD = 100;
 
 function describeTotals(moments: Moment[]): string {
-  const sum = (of: (moment: Moment) => number): number => moments.reduce((total, moment) => total + of(moment), 0);
+  const sum = (of: (moment: Moment) => number): number =>
+    moments.reduce((total, moment) => total + of(moment), 0);
   const musicMs = sum((moment) => timingOf(moment).musicMs);
-  return text.totals(moments.length, sum(({ tracks }) => tracks.length), dayText.length(musicMs));
+  return text.totals(
+    moments.length,
+    sum(({ tracks }) => tracks.length),
+    dayText.length(musicMs),
+  );
 }
 
 export function RunningOrder({ wedding, openMomentId, header }: Props): ReactElement {

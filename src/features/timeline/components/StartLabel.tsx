@@ -17,7 +17,13 @@ function Caption({ children }: { children: string }): ReactElement {
 }
 
 /** A moment's time and length, at the Timeline's left edge. */
-export function StartLabel({ start, lastsMin }: { start: StartTime | null; lastsMin: number | null }): ReactElement {
+export function StartLabel({
+  start,
+  lastsMin,
+}: {
+  start: StartTime | null;
+  lastsMin: number | null;
+}): ReactElement {
   const width = WIDTH * Math.min(MOST_FONT_SCALE, Math.max(1, useWindowDimensions().fontScale));
   const [clock, period] = start ? formatTimeOfDay(start.minutes).split(/( \D+)$/) : [];
   return (

@@ -52,30 +52,36 @@ export function TimelineFrame({ openMomentId, children }: Props): ReactElement {
 
   return (
     <TimelineActionsContext value={actions}>
-<AddedMomentContext value={addedId}>
-      <View style={styles.frame}>
-        {hasSidebar && (
-          <View
-            role="navigation"
-            aria-label={text.runningOrder}
-            style={[styles.sidebar, { marginTop: insets.top, marginLeft: insets.left }]}
-          >
-            <View style={styles.header}>
-              <Section title={text.runningOrder} />
-            </View>
-            <RunningOrder key={weddingId} wedding={wedding} openMomentId={openMomentId} />
-            {editable && (
-              <View style={styles.footer}>
-                <Button variant="quiet" icon="add" label={text.addMoment} onPress={() => actions.startAdding()} style={barButton} />
+      <AddedMomentContext value={addedId}>
+        <View style={styles.frame}>
+          {hasSidebar && (
+            <View
+              role="navigation"
+              aria-label={text.runningOrder}
+              style={[styles.sidebar, { marginTop: insets.top, marginLeft: insets.left }]}
+            >
+              <View style={styles.header}>
+                <Section title={text.runningOrder} />
               </View>
-            )}
+              <RunningOrder key={weddingId} wedding={wedding} openMomentId={openMomentId} />
+              {editable && (
+                <View style={styles.footer}>
+                  <Button
+                    variant="quiet"
+                    icon="add"
+                    label={text.addMoment}
+                    onPress={() => actions.startAdding()}
+                    style={barButton}
+                  />
+                </View>
+              )}
+            </View>
+          )}
+          <View style={styles.screen}>
+            <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
           </View>
-        )}
-        <View style={styles.screen}>
-          <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
         </View>
-      </View>
-</AddedMomentContext>
+      </AddedMomentContext>
       {wedding && <TimelineSheets key={weddingId} wedding={wedding} sheet={sheet} />}
     </TimelineActionsContext>
   );

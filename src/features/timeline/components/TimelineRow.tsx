@@ -27,7 +27,12 @@ function Row(props: Props): ReactElement {
   const { moment, start, editable, hasTimes, isFirst, isLast, isLifted, onDrag } = props;
   return (
     <View style={styles.row}>
-      <DragHandle name={moment.name} isLifted={isLifted} onDrag={editable ? onDrag : undefined} style={styles.handle}>
+      <DragHandle
+        name={moment.name}
+        isLifted={isLifted}
+        onDrag={editable ? onDrag : undefined}
+        style={styles.handle}
+      >
         {hasTimes && <StartLabel start={start} lastsMin={moment.lastsMin} />}
         <View style={[styles.rail, !hasTimes && styles.numberedRail]}>
           <View style={[styles.lineAbove, !isFirst && !isLifted && styles.line]} />

@@ -28,7 +28,13 @@ function RenameForm({ moment, onFinish }: { moment: Moment; onFinish: () => void
 }
 
 /** One sheet whose content changes, since iOS cannot show a second while the first is closing. */
-export function TimelineSheets({ wedding, sheet }: { wedding: Wedding; sheet: TimelineSheet | null }): ReactElement | null {
+export function TimelineSheets({
+  wedding,
+  sheet,
+}: {
+  wedding: Wedding;
+  sheet: TimelineSheet | null;
+}): ReactElement | null {
   const { openMoment, showSheet, showAdded } = useTimelineActions();
   const hasSidebar = useHasSidebar();
   // A stray tap beside the sheet must not lose a new moment's name.

@@ -4,7 +4,15 @@ import type { Wedding } from '../../../domain/wedding/schemas';
 import { commonText } from '../../../i18n/common';
 import { rulesText } from '../../../i18n/rules';
 import { timelineText as text } from '../../../i18n/timeline';
-import { barButton, Button, EmptyState, IconButton, Notice, Screen, UndoButtons } from '../../../shared/components';
+import {
+  barButton,
+  Button,
+  EmptyState,
+  IconButton,
+  Notice,
+  Screen,
+  UndoButtons,
+} from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
 import { updateSettings } from '../../../stores/persistence/settingsStore';
@@ -47,11 +55,7 @@ export const WeddingOverview = memo(function WeddingOverview({
       {isEmpty && (
         <EmptyState {...text.empty}>
           {editable && (
-            <Button
-              icon="sparkles"
-              label={text.typical.use}
-              onPress={() => showSheet({ kind: 'typical' })}
-            />
+            <Button icon="sparkles" label={text.typical.use} onPress={() => showSheet({ kind: 'typical' })} />
           )}
         </EmptyState>
       )}
@@ -63,7 +67,7 @@ export const WeddingOverview = memo(function WeddingOverview({
     <Screen
       title={wedding.name}
       wide={useIsWide()}
- scroll={hasSidebar}
+      scroll={hasSidebar}
       actions={
         <>
           {editable && <UndoButtons {...history} />}
@@ -76,10 +80,22 @@ export const WeddingOverview = memo(function WeddingOverview({
           />
         </>
       }
-      buttons={(canAdd || !isEmpty) && <>
-{canAdd && <Button variant="quiet" icon="add" label={text.addMoment} onPress={() => startAdding()} style={barButton} />}
-{!isEmpty && <DayActions wedding={wedding} />}
-</>}
+      buttons={
+        (canAdd || !isEmpty) && (
+          <>
+            {canAdd && (
+              <Button
+                variant="quiet"
+                icon="add"
+                label={text.addMoment}
+                onPress={() => startAdding()}
+                style={barButton}
+              />
+            )}
+            {!isEmpty && <DayActions wedding={wedding} />}
+          </>
+        )
+      }
     >
       {hasSidebar ? summary : <RunningOrder wedding={wedding} header={summary} />}
     </Screen>

@@ -7,7 +7,12 @@ import { updateWedding } from '../../../domain/wedding/changes';
 import { LIMITS } from '../../../domain/wedding/limits';
 import { isNoMusic } from '../../../domain/wedding/readiness';
 import { copyMoments } from '../../../domain/wedding/records';
-import { weddingDateSchema, weddingNameSchema, type Moment, type Wedding } from '../../../domain/wedding/schemas';
+import {
+  weddingDateSchema,
+  weddingNameSchema,
+  type Moment,
+  type Wedding,
+} from '../../../domain/wedding/schemas';
 import { shorten } from '../../../domain/text/text';
 import { commonText } from '../../../i18n/common';
 import { weddingsText } from '../../../i18n/weddings';
@@ -94,7 +99,9 @@ export function WeddingFormScreen({ route }: ScreenProps<'WeddingForm'>): ReactE
       }
     >
       {formState.errors.root?.message && <Notice tone="error" message={formState.errors.root.message} />}
-      {mode === 'duplicate' && source && <Notice message={text.copyHint[withoutMusic ? 'withoutMusic' : 'whole'](source.name)} />}
+      {mode === 'duplicate' && source && (
+        <Notice message={text.copyHint[withoutMusic ? 'withoutMusic' : 'whole'](source.name)} />
+      )}
       <Controller
         control={control}
         name="name"
