@@ -2,6 +2,8 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { aMoment, aTrack, aWedding } from '../src/__tests__/support/fixtures';
+import { sheetOf } from '../src/features/running-order-sheet/utils/sheet';
+import { sheetHtml } from '../src/features/running-order-sheet/utils/sheetHtml';
 import { openWith } from './support/seed';
 import { button, goBack } from './support/steps';
 import { expect, test } from './support/test';
@@ -56,6 +58,34 @@ for (const [name, songCounts, pages] of [
   });
 }
 
+for (const [script, phrase] of [
+  ['long', 'The Wedding Procession Of Mr And Mrs Montgomery-Whitworth '],
+  ['Chinese', '月亮代表我的心新娘新郎入场'],
+]) {
+  test(`a day with times and ${script} names fits one page, whatever its size`, async ({ page }) => {
+    const words = (length: number) => phrase.repeat(20).slice(0, length);
+    for (const songCounts of [
+      [2, 1],
+      [6, 1, 2, 1],
+      [6, 1, 1, 3, 1, 8, 4],
+      [8, 1, 1, 3, 1, 10, 14, 1, 21],
+    ]) {
+      const moments = dayOf(songCounts).moments.map((moment, index) => ({
+        ...moment,
+        name: words(40),
+        note: words(70),
+        startsAt: index === 0 ? '11:30' : null,
+        lastsMin: 75,
+        tracks: moment.tracks.map((track) => ({ ...track, title: words(60), artist: words(25) })),
+      }));
+      await page.setContent(sheetHtml(sheetOf(aWedding({ name: words(60), moments }))));
+      expect([await printedPages(page, 'A4'), await printedPages(page, 'Letter')], `${songCounts}`).toEqual([
+        1, 1,
+      ]);
+    }
+  });
+}
+
 test('the sheet is printed in place of the app, with markup as text, until it is left', async ({ page }) => {
   await openSheet(page, [6]);
   await button(page, 'Print or save PDF').click();
@@ -77,5 +107,5 @@ test('the sheet has no accessibility faults, and is copied as text', async ({ pa
   await button(page, 'Copy as text').click();
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
-    .toContain('- At Last · Etta James (from 0:00, plays 3:00)');
+    .toContain('- At Last · Etta James (3 min)');
 });

@@ -5,7 +5,16 @@ import { PHONE, TABLET } from './support/browser';
 import { centre, DRAG_STEPS, dragByMouse, handle } from './support/dragging';
 import { swipe, TOUCH_PHONE } from './support/finger';
 import { openWith } from './support/seed';
-import { addMoment, button, createWedding, field, goBack, openTab, row } from './support/steps';
+import {
+  addMoment,
+  button,
+  chooseTypicalOrder,
+  createWedding,
+  field,
+  goBack,
+  openTab,
+  row,
+} from './support/steps';
 import { expect, test } from './support/test';
 
 const numbered = (noun: string, count: number) =>
@@ -96,16 +105,16 @@ test.describe('with a finger', () => {
 
   test('a card lands where it is dropped, after an earlier drag and a scroll', async ({ page }) => {
     await createWedding(page);
-    await button(page, 'Use a typical running order').tap();
+    await chooseTypicalOrder(page, 'Ceremony and reception');
     await drag(page, 'Prelude', 'Processional');
     await expect.poll(async () => (await order(page)).slice(0, 2)).toEqual(['Processional', 'Prelude']);
-    await scrollToEnd(page, 'First dance');
+    await scrollToEnd(page, 'Last song');
     expect((await order(page)).slice(0, 2)).toEqual(['Processional', 'Prelude']);
-    await drag(page, 'First dance', 'Recessional');
-    const end = async () => (await order(page)).slice(4);
-    await expect.poll(end).toEqual(['First dance', 'Recessional', 'Drinks reception']);
+    await drag(page, 'Party', 'Speeches');
+    const end = async () => (await order(page)).slice(8, 11);
+    await expect.poll(end).toEqual(['Party', 'Speeches', 'First dance']);
     await button(page, 'Undo').tap();
-    await expect.poll(end).toEqual(['Recessional', 'Drinks reception', 'First dance']);
+    await expect.poll(end).toEqual(['Speeches', 'First dance', 'Party']);
   });
 
   test('a track lands where it is dropped far down a long list, after the rows above it have changed height', async ({

@@ -23,8 +23,10 @@ export const dayText = {
   /** In words, because "12:15" reads as a time of day. */
   length: (ms: number): string =>
     ms > 0 && ms < 59_500 ? `${Math.round(ms / 1000)} s` : minutes(Math.round(ms / 60_000)),
-  loops: (playCount: number | null): string =>
-    playCount && playCount > 1 ? `Loops about ${playCount.toLocaleString('en')} times` : 'Loops',
+  loops: (playCount: number | null): string => {
+    if (playCount === null || playCount < 2) return 'Loops';
+    return `Loops about ${playCount === 2 ? 'twice' : `${playCount.toLocaleString('en')} times`}`;
+  },
   shortage: {
     amount,
     title: (moment: string, shortage: Shortage): string =>

@@ -79,6 +79,7 @@ export const timelineText = {
     volume: (db: number): string => `${db} dB`,
     neverPlay: (count: number): string =>
       `${count.toLocaleString('en')} never ${count === 1 ? 'plays' : 'play'}`,
+    spokenFor: (length: string): string => `${length}, no music`,
     keepsGaps: 'Gaps kept',
     matched: 'Matched',
     lasts: (length: string): string => `Lasts about ${length}`,

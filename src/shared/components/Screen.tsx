@@ -113,13 +113,7 @@ export function Screen({
 
 export const screenContent = { padding: spacing.lg, gap: spacing.md };
 
-// The least width keeps a button's neighbours still when its label changes.
-export const barButton = {
-  flexGrow: 1,
-  minWidth: 80,
-  minHeight: sizes.target,
-  paddingHorizontal: spacing.sm,
-};
+export const barButton = { flexGrow: 1, minHeight: sizes.target, paddingHorizontal: spacing.sm };
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },

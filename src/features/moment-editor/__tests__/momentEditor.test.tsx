@@ -20,7 +20,7 @@ test.each([
   ['fade-out', 'fadeOutSec', 2, 15],
   ['crossfade', 'crossfadeSec', 0, 10],
 ])('the %s steps by 1 s and stops at its limits', async (name, field, min, max) => {
-  await openEditor({ [field]: min });
+  await openEditor({ [field]: min, tracks: tracks('Air', 'Canon') });
   expect(screen.getByRole('button', { name: `Shorter ${name}` })).toBeDisabled();
   for (let seconds = min + 1; seconds <= max; seconds++) {
     await press(`Longer ${name}`);
@@ -93,7 +93,7 @@ test('the name and note apply at once, and an emptied name falls back to the old
   await typeInto('Note for Live Mode', 'Wait for\nthe doors');
   await press('Back');
   expect(screen.getByRole('button', { name: /^First, 0 tracks/ })).toBeVisible();
-  expect(screen.getByText('Wait for the doors')).toBeVisible();
+  expect(saved().note).toBe('Wait for the doors');
 });
 
 test('tracks show their trimmed length and gain, and can be moved and removed', async () => {

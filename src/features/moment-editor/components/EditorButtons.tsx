@@ -4,11 +4,15 @@ import { StyleSheet } from 'react-native';
 import { momentEditorText as text } from '../../../i18n/momentEditor';
 import { wholeMoment } from '../../../playback/excerpts';
 import { barButton, Button } from '../../../shared/components';
-import { sizes, spacing } from '../../../shared/constants';
+import { spacing } from '../../../shared/constants';
+import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
 import type { Selection } from '../hooks/useTrackSelection';
 import type { EditorProps, TrackSheet } from '../types';
 import { removeAndTell } from '../utils/trackEdits';
 import { PreviewButton } from './PreviewButton';
+
+/** Room for Play or Stop, so that the buttons beside it keep still. */
+const PLAY_WIDTH = { narrow: 60, usual: 84 };
 
 interface Props extends EditorProps {
   selection: Selection;
@@ -26,6 +30,7 @@ export function EditorButtons({
   onAdd,
 }: Props): ReactElement {
   const { navigate } = useNavigation();
+  const isNarrow = useIsNarrow();
   const address = { weddingId: moment.weddingId, momentId: moment.id };
   const trackIds = selection.ids;
   const look = { disabled: (trackIds?.size ?? moment.tracks.length) === 0, style: barButton };
@@ -53,7 +58,14 @@ export function EditorButtons({
   }
   return (
     <>
-      <PreviewButton {...look} {...text.play} preview={preview} excerpt={() => wholeMoment(moment)} />
+      <PreviewButton
+        {...look}
+        {...text.play}
+        hidesIcon={isNarrow}
+        style={[barButton, { minWidth: PLAY_WIDTH[isNarrow ? 'narrow' : 'usual'] }]}
+        preview={preview}
+        excerpt={() => wholeMoment(moment)}
+      />
       <Button
         {...look}
         variant="quiet"
@@ -73,4 +85,4 @@ export function EditorButtons({
   );
 }
 
-const styles = StyleSheet.create({ narrow: { minWidth: sizes.target, paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({ narrow: { paddingHorizontal: spacing.xs } });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { momentEditorText as text } from '../../../i18n/momentEditor';
 import { AppText, Icon, Touchable, type IconName } from '../../../shared/components';
 import { colors, spacing, tones } from '../../../shared/constants';
+import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
 import type { Selection } from '../hooks/useTrackSelection';
 import type { EditorProps } from '../types';
 
@@ -60,6 +61,7 @@ function ViewTabs({ view, onView }: Required<Pick<Props, 'view' | 'onView'>>): R
 export function EditorToolbar({ moment, editable, selection, view, onView, onShuffle }: Props): ReactElement {
   const { ids, select } = selection;
   const { tracks } = moment;
+  const isNarrow = useIsNarrow();
   if (ids) {
     const hasAll = ids.size === tracks.length;
     return (
@@ -88,7 +90,9 @@ export function EditorToolbar({ moment, editable, selection, view, onView, onShu
       )}
       {editable && view === 'tracks' && (
         <View style={styles.group}>
-          {tracks.length > 1 && <Action icon="shuffle" label={text.shuffle} onPress={onShuffle} />}
+          {tracks.length > 1 && (
+            <Action icon={isNarrow ? undefined : 'shuffle'} label={text.shuffle} onPress={onShuffle} />
+          )}
           {tracks.length > 0 && <Action label={text.selection.start} onPress={() => select([])} />}
         </View>
       )}

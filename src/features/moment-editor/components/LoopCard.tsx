@@ -17,7 +17,7 @@ const OPTIONS = [
 
 export function LoopCard({ moment, editable, plan }: EditorProps): ReactElement {
   const last = plan.passes.at(-1)?.track;
-  const { playCount } = timingOf(moment);
+  const { playCount, shortage } = timingOf(moment);
   return (
     <Card>
       <AppText variant="subheading">{text.label}</AppText>
@@ -32,6 +32,11 @@ export function LoopCard({ moment, editable, plan }: EditorProps): ReactElement 
         {last?.loop ? text.trackRepeats(last.title) : text.meanings[moment.loopMode]}
         {playCount !== null && ` ${text.playCount(playCount, dayText.minutes(moment.lastsMin ?? 0))}`}
       </AppText>
+      {shortage && (
+        <AppText variant="detail" tone="warning">
+          {dayText.shortage.message(shortage)}
+        </AppText>
+      )}
       {last && plan.unreachable.length > 0 && (
         <Notice tone="warning" message={text.unreachable(last.title, plan.unreachable.length)} />
       )}

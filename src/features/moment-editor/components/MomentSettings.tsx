@@ -15,15 +15,17 @@ interface Props extends EditorProps {
 }
 
 export function MomentSettings({ isDemo, chosenJoin, onChooseJoin, ...editor }: Props): ReactElement {
-  const { id, weddingId, name } = editor.moment;
-  const hasJoin = editor.plan.passes.length > 1 || editor.plan.loops;
+  const { id, weddingId, name, tracks } = editor.moment;
+  const crossfade = <CrossfadeCard {...editor} chosenJoin={chosenJoin} onChooseJoin={onChooseJoin} />;
   return (
     <>
-      {hasJoin && <CrossfadeCard {...editor} chosenJoin={chosenJoin} onChooseJoin={onChooseJoin} />}
+      {tracks.length > 1 && crossfade}
       {!isNoMusic(editor.moment) && (
         <>
           <FadeOutCard {...editor} />
           <LoopCard {...editor} />
+          {/* A lone track's join comes and goes with Loop, which must stay under the finger. */}
+          {tracks.length === 1 && editor.plan.loops && crossfade}
           <VolumeCard {...editor} />
         </>
       )}

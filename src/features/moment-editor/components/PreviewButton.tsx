@@ -8,17 +8,26 @@ interface Props extends Partial<Pick<ComponentProps<typeof Button>, 'label' | 'd
   /** The preview's and the button's. It is also the label, unless a shorter one is given. */
   name: string;
   preview: EditorProps['preview'];
+  hidesIcon?: boolean;
   excerpt: () => Excerpt | null;
 }
 
 /** Plays a part of the moment, and reads "Stop" while it does. */
-export function PreviewButton({ name, label = name, preview, excerpt, ...button }: Props): ReactElement {
+export function PreviewButton({
+  name,
+  label = name,
+  preview,
+  excerpt,
+  hidesIcon,
+  ...button
+}: Props): ReactElement {
   const isPlaying = preview.playing === name;
+  const icon = isPlaying ? 'stop' : 'play';
   return (
     <Button
       {...button}
       variant="quiet"
-      icon={isPlaying ? 'stop' : 'play'}
+      icon={hidesIcon ? undefined : icon}
       label={isPlaying ? momentEditorText.stop : label}
       accessibilityLabel={isPlaying ? momentEditorText.stop : name}
       onPress={() => preview.toggle(name, excerpt())}

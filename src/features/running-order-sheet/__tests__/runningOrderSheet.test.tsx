@@ -27,18 +27,34 @@ test('the copied text holds each note, song, start point, length and fade', asyn
     'Running order · Saturday 1 June 2030',
     '',
     '1. Entrance',
-    '5:11 · Fade Out 8 s · Crossfade 4 s · Repeats until faded',
+    '5 min of music · Repeats until faded · Fade Out 8 s · Crossfade 4 s',
     'When the doors open',
-    '- Canon · Pachelbel · fades in over 2 s (from 0:45, plays 2:15)',
-    '- \u2068דודי לי\u2069 · repeats (from 0:00, plays 3:00)',
-    '- Air · never plays (from 0:00, plays 3:00)',
+    '- Canon · Pachelbel · from 0:45 · fades in over 2 s (2 min 15 s)',
+    '- \u2068דודי לי\u2069 · repeats (3 min)',
+    '- Air · never plays (3 min)',
     '',
     '2. Signing',
-    'No music',
+    'No music chosen yet',
     '',
     'Working Live Mode',
   ]);
   expect(screen.getByText(/^Copied/)).toBeVisible();
+});
+
+test('a day with times leads with them, and gives Volume and a shortage', async () => {
+  await openSheet([
+    aMoment({ name: 'Speeches', startsAt: '17:30', lastsMin: 30, noMusic: true }),
+    aMoment({ name: 'Dinner', lastsMin: 120, volumeDb: -6, tracks: [aTrack({ durationMs: 735_000 })] }),
+  ]);
+  await press('Copy as text');
+  expect(setStringAsync.mock.lastCall[0].split('\n').slice(3, 9)).toEqual([
+    expect.stringMatching(/^(5:30 PM|17:30) · Speeches \(30 min\)$/),
+    'No music here',
+    '',
+    expect.stringMatching(/^about (6:00 PM|18:00) · Dinner \(2 h\)$/),
+    'Music for only 12 of 120 min · Fade Out 5 s · Volume -6 dB',
+    '- Canon (12 min 15 s)',
+  ]);
 });
 
 test("users' text is printed as text", async () => {

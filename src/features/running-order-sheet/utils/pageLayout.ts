@@ -4,6 +4,9 @@ import { lineCount, widthEm } from './textWidth';
 
 /** In points, inside the margins: the width of A4 and the height of US Letter. */
 const PAGE = { width: 525, height: 720 };
+/** What the subtitle, the rules and the padding around the instructions take. */
+const FRAME_PT = { width: 36, height: 42 };
+export const TITLE_PT = 18;
 export const COLUMN_GAP_PT = 16;
 export const LINE_HEIGHT = 1.3;
 export const HEADING_EM = 1.15;
@@ -91,13 +94,14 @@ function fillColumns(blocks: Block[], mostEm: number): Block[] {
 }
 
 /** The height that the title and the operator's instructions leave. */
-function roomPt({ title }: Sheet): number {
-  const header = 22 + 22 * lineCount(title, PAGE.width / 18 / BOLD_WIDTH);
-  const instructions = text.liveMode.lines.reduce(
-    (sum, line) => sum + lineCount(line, (PAGE.width - 32) / 8),
-    0,
+function roomPt({ title }: Sheet, { fontPt }: Style): number {
+  const titleLines = lineCount(title, PAGE.width / TITLE_PT / BOLD_WIDTH);
+  const instructionEm = (PAGE.width - FRAME_PT.width) / fontPt;
+  const instructionLines = text.liveMode.lines.reduce(
+    (sum, line) => sum + lineCount(line, instructionEm),
+    HEADING_EM,
   );
-  return PAGE.height - header - (36 + instructions * 8 * LINE_HEIGHT);
+  return PAGE.height - FRAME_PT.height - (titleLines * TITLE_PT + instructionLines * fontPt) * LINE_HEIGHT;
 }
 
 /**
@@ -105,9 +109,8 @@ function roomPt({ title }: Sheet): number {
  * as WebKit prints CSS columns as one. A day that no page holds runs on in one column.
  */
 export function layOutPage(sheet: Sheet): Style & { columns: Column[] } {
-  const room = roomPt(sheet);
   for (const style of STYLES) {
-    const roomEm = room / style.fontPt;
+    const roomEm = roomPt(sheet, style) / style.fontPt;
     if (sheet.lines.length * LINE_HEIGHT > roomEm * style.columnCount) continue;
     const blocks = blocksOf(sheet, style);
     for (let spareEm = Math.floor(roomEm); spareEm >= 0; spareEm--) {

@@ -7,6 +7,7 @@ import {
   LINE_HEIGHT,
   MOMENT_GAP_EM,
   TIME_MARGIN_EM,
+  TITLE_PT,
   type Column,
 } from './pageLayout';
 import type { MomentLine, Sheet, SheetLine } from './sheet';
@@ -17,7 +18,7 @@ const STYLE = `
   .sheet { padding: 0 1pt; color: #000; background: #fff; font-family: -apple-system, 'Helvetica Neue', Roboto, Arial, sans-serif; line-height: ${LINE_HEIGHT}; overflow-wrap: anywhere; -webkit-text-size-adjust: none }
   .sheet * { margin: 0; padding: 0 }
   .sheet header { padding-bottom: 5pt; border-bottom: 1.5pt solid; font-size: 10pt }
-  .sheet h1 { font-size: 18pt; line-height: 1.2 }
+  .sheet h1 { font-size: ${TITLE_PT}pt }
   .sheet h2 { font-size: ${HEADING_EM}em }
   .sheet small { font-size: 0.9em; line-height: 1 }
   .sheet .columns { display: flex; gap: ${COLUMN_GAP_PT}pt }
@@ -35,7 +36,7 @@ const STYLE = `
   .sheet .timed .time { width: ${TIME_MARGIN_EM}em; margin-left: -${TIME_MARGIN_EM}em; text-align: right }
   .sheet .clipped .name { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
   .sheet .remarks { padding-left: 1em }
-  .sheet footer { margin-top: 10pt; padding: 5pt 8pt; border: 1pt solid; font-size: 8pt; break-inside: avoid }
+  .sheet footer { margin-top: 10pt; padding: 5pt 8pt; border: 1pt solid; break-inside: avoid }
   .sheet ol { padding-left: 1.6em }
 `;
 

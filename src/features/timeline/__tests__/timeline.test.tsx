@@ -13,7 +13,7 @@ import { storedApp } from '../../../__tests__/support/stored';
 jest.useFakeTimers();
 
 const openTimeline = (fields) => renderApp(storedApp([aWedding(fields)]));
-const order = () => buttonNames(/, Fade \d+ s/).map((name) => name.split(',')[0]);
+const order = () => buttonNames(/, \d+ tracks?, /).map((name) => name.split(',')[0]);
 
 test('moments that are added and reordered keep their order after a restart', async () => {
   await renderApp();
@@ -43,20 +43,36 @@ test('cards and the total count trims and overlaps', async () => {
       aMoment({ name: 'Signing' }),
     ],
   });
-  expect(buttonNames(/, Fade/)).toEqual([
+  expect(buttonNames(/ tracks?, /)).toEqual([
     expect.stringMatching(/^Prelude, 2 tracks, 4:50, .*, Fade 8 s, Crossfade 10 s, Loops$/),
-    expect.stringMatching(/^Dancing, 1 track, 1:00:00, .*, Fade 5 s, No crossfade$/),
-    'Signing, 0 tracks, 0:00, No music, Fade 5 s, No crossfade',
+    'Dancing, 1 track, 1:00:00, Ready, Canon',
+    'Signing, 0 tracks, 0:00, No music',
   ]);
-  expect(screen.getByText('1 h 5 min')).toBeVisible();
+  expect(screen.getByText('3 moments · 3 tracks · 1 h 5 min of music')).toBeVisible();
 });
 
-test('the typical running order comes in one tap, with a looping prelude', async () => {
+test('a typical day comes with its crossfades, loops, lengths and spoken moments', async () => {
   await openTimeline({});
   await press('Use a typical running order');
-  expect(order()).toHaveLength(7);
-  expect(buttonNames(/Loops$/)).toEqual([expect.stringMatching(/^Prelude/)]);
-  expect(screen.getByRole('button', { name: 'Open Readiness: 7 to fix' })).toBeVisible();
+  await press('Ceremony and reception');
+  expect(buttonNames(/^(Entrance|Vows|Dinner)/)).toEqual([
+    'Entrance, 0 tracks, 0:00, No music, Fade 3 s',
+    'Vows, No music here, Lasts about 15 min',
+    'Dinner, 0 tracks, 0:00, No music, Crossfade 4 s, Matched, Loops, Lasts about 2 h',
+  ]);
+  for (const name of [
+    'Undo',
+    'Use a typical running order',
+    'Ceremony',
+    'Options for Entrance',
+    'Add after this',
+  ])
+    await press(name);
+  await typeInto('Moment name', 'Reading');
+  await press('No music here', 'switch');
+  await press('Save');
+  expect(order().join()).toBe('Prelude,Processional,Entrance,Reading,Vows,Signing,Recessional');
+  expect(screen.getByRole('button', { name: 'Open Readiness: 5 to fix' })).toBeVisible();
 });
 
 test('a moment needs a name, and closing the sheet keeps what was typed', async () => {
@@ -112,6 +128,9 @@ test('a moment is renamed, duplicated and deleted from its options, and each is 
   await openTimeline({ moments: [aMoment({ tracks: [aTrack()] }), aMoment({ name: 'Signing' })] });
   await press('Options for Entrance');
   await press('Rename');
+  await typeInto('Moment name', 'Abandoned');
+  for (const name of ['Close', 'Options for Entrance', 'Rename']) await press(name);
+  expect(screen.getByLabelText('Moment name')).toHaveDisplayValue('Entrance');
   await typeInto('Moment name', 'Vows');
   await press('Save');
   await press('Options for Vows');

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import type { Wedding } from '../../../domain/wedding/schemas';
 import { timelineText as text } from '../../../i18n/timeline';
 import { barButton, Button } from '../../../shared/components';
-import { sizes } from '../../../shared/constants';
+import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
 
 export function DayActions({ wedding }: { wedding: Wedding }): ReactElement {
   const { navigate } = useNavigation();
-  // The tab bar's Go Live is just below.
-  const hasRoom = useWindowDimensions().width >= sizes.phone;
+  // A small phone makes do with the tab bar's Go Live, just below.
+  const hasRoom = !useIsNarrow();
   return (
     <>
       <Button

@@ -14,6 +14,8 @@ const text = timelineText.chart;
 const NAME_WIDTH = 128;
 const LENGTH_WIDTH = 104;
 const TICK_WIDTH = 68;
+/** In a narrower card, each bar has the whole width, under its name. */
+const LEAST_WIDTH_FOR_COLUMNS = 560;
 const FILLS = ['music', 'repeats', 'silence', 'spoken'] as const;
 
 /** What fills the part of a moment that is left once its music has played through. */
@@ -30,13 +32,18 @@ function describeLength({ moment, length }: DayBar): string {
 
 /** The day to scale: when each moment comes, how long it lasts, and how much of it has music. */
 export function DayChart({ moments }: { moments: Moment[] }): ReactElement {
-  const [plotWidth, setPlotWidth] = useState(0);
+  const [width, setWidth] = useState(LEAST_WIDTH_FOR_COLUMNS);
+  const isStacked = width < LEAST_WIDTH_FOR_COLUMNS;
+  const margins = isStacked
+    ? { left: spacing.lg, right: spacing.lg }
+    : { left: NAME_WIDTH, right: LENGTH_WIDTH };
+  const plotWidth = Math.max(TICK_WIDTH, width - margins.left - margins.right);
   const bars = dayBars(moments);
   const from = Math.min(...bars.map(({ start }) => start));
   const to = Math.max(from + 1, ...bars.map(({ start, length }) => start + length));
   const share = (minutes: number): `${number}%` => `${(100 * minutes) / (to - from)}%`;
   const hasTimes = moments.some(({ startsAt }) => startsAt);
-  const ticks = hasTimes && plotWidth > 0 ? axisTicks(from, to, plotWidth / TICK_WIDTH) : [];
+  const ticks = hasTimes ? axisTicks(from, to, plotWidth / TICK_WIDTH) : [];
 
   return (
     <Card style={styles.card}>
@@ -47,9 +54,10 @@ export function DayChart({ moments }: { moments: Moment[] }): ReactElement {
         accessible
         role="img"
         aria-label={text.picture(bars.map((bar) => [bar.moment.name, describeLength(bar)]))}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
         style={hasTimes && styles.underAxis}
       >
-        <View style={styles.grid} onLayout={({ nativeEvent }) => setPlotWidth(nativeEvent.layout.width)}>
+        <View style={[styles.grid, margins]}>
           {ticks.map((tick) => (
             <View key={tick} style={[styles.tick, { left: share(tick - from) }]}>
               <AppText variant="caption" tone="neutral" tabular numberOfLines={1} maxFontSizeMultiplier={1}>
@@ -60,16 +68,16 @@ export function DayChart({ moments }: { moments: Moment[] }): ReactElement {
           ))}
         </View>
         {bars.map((bar) => (
-          <View key={bar.moment.id} style={styles.row}>
+          <View key={bar.moment.id} style={[styles.row, isStacked && styles.stacked]}>
             <AppText
               variant="detail"
               tone={isNoMusic(bar.moment) ? 'neutral' : undefined}
               numberOfLines={1}
-              style={styles.name}
+              style={[styles.name, isStacked && styles.wideName]}
             >
               {bar.moment.name}
             </AppText>
-            <View style={styles.plot}>
+            <View style={[styles.plot, margins]}>
               <View
                 style={[
                   styles.bar,
@@ -122,7 +130,7 @@ const fills = StyleSheet.create({
 const styles = StyleSheet.create({
   card: { padding: spacing.lg },
   underAxis: { paddingTop: spacing.xl },
-  grid: { position: 'absolute', top: 0, bottom: 0, left: NAME_WIDTH, right: LENGTH_WIDTH },
+  grid: { position: 'absolute', top: 0, bottom: 0 },
   tick: {
     position: 'absolute',
     top: 0,
@@ -133,9 +141,11 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   gridLine: { flex: 1, width: 1, backgroundColor: colors.border },
-  row: { flexDirection: 'row', alignItems: 'center', minHeight: 28 },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', minHeight: 28 },
+  stacked: { paddingBottom: 26, marginTop: spacing.xs },
+  wideName: { flexGrow: 1 },
   name: { width: NAME_WIDTH, paddingRight: spacing.sm },
-  plot: { flex: 1 },
+  plot: { position: 'absolute', bottom: 6 },
   bar: { flexDirection: 'row', height: 16, minWidth: 4, borderRadius: 3, overflow: 'hidden' },
   length: { width: LENGTH_WIDTH, textAlign: 'right' },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },

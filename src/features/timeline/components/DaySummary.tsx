@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { daysUntil } from '../../../domain/wedding/countdown';
 import { weddingProblems } from '../../../domain/wedding/readiness';
 import type { Wedding } from '../../../domain/wedding/schemas';
@@ -9,7 +9,8 @@ import { rulesText } from '../../../i18n/rules';
 import { timelineText as text } from '../../../i18n/timeline';
 import { shortagesIn, timingOf } from '../../../playback/schedule';
 import { AppText, Icon, IconButton, Touchable } from '../../../shared/components';
-import { colors, radii, sizes, spacing, tones } from '../../../shared/constants';
+import { colors, radii, spacing, tones } from '../../../shared/constants';
+import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
 import { useToday } from '../../../shared/hooks/useToday';
 import { formatDay } from '../../../shared/utils/formatDay';
 
@@ -45,7 +46,8 @@ function ReadinessButton({ wedding }: { wedding: Wedding }): ReactElement {
 export function DaySummary({ wedding, editable }: { wedding: Wedding; editable: boolean }): ReactElement {
   const { navigate } = useNavigation();
   const days = daysUntil(wedding.date, useToday());
-  const isNarrow = useWindowDimensions().width < sizes.phone;
+  const isNarrow = useIsNarrow();
+  const date = wedding.date && <AppText variant="caption">{formatDay(wedding.date)}</AppText>;
   return (
     <LinearGradient
       colors={[tones.accent.border, colors.card]}
@@ -53,36 +55,38 @@ export function DaySummary({ wedding, editable }: { wedding: Wedding; editable: 
       end={{ x: 0.8, y: 1 }}
       style={styles.card}
     >
-      <View style={styles.fill}>
-        <AppText variant="heading" maxFontSizeMultiplier={1.4} style={!isNarrow && styles.countdown}>
-          {rulesText.countdown(days)}
-        </AppText>
-        {wedding.date && <AppText variant="caption">{formatDay(wedding.date)}</AppText>}
+      <View style={styles.line}>
+        <View style={styles.fill}>
+          <AppText variant="subheading" maxFontSizeMultiplier={1.4} style={!isNarrow && styles.countdown}>
+            {rulesText.countdown(days)}
+          </AppText>
+          {!isNarrow && date}
+        </View>
+        {editable && (
+          <IconButton
+            icon="create-outline"
+            size={20}
+            label={text.editDetails}
+            onPress={() => navigate('WeddingForm', { mode: 'rename', weddingId: wedding.id })}
+          />
+        )}
+        {wedding.moments.length > 0 && <ReadinessButton wedding={wedding} />}
       </View>
-      {editable && (
-        <IconButton
-          icon="create-outline"
-          size={20}
-          label={text.editDetails}
-          onPress={() => navigate('WeddingForm', { mode: 'rename', weddingId: wedding.id })}
-        />
-      )}
-      {wedding.moments.length > 0 && <ReadinessButton wedding={wedding} />}
+      {isNarrow && date}
     </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
     padding: spacing.sm,
     paddingLeft: spacing.md,
     borderRadius: radii.lg,
     borderWidth: 1,
     borderColor: tones.accent.border,
   },
-  fill: { flex: 1 },
+  fill: { flex: 1, marginRight: -spacing.sm },
   countdown: { fontSize: 22, lineHeight: 28, fontWeight: '700' },
   readiness: {
     alignItems: 'center',

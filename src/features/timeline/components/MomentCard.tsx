@@ -22,8 +22,15 @@ interface Props {
   isLifted: boolean;
 }
 
-const joined = (parts: (string | false | null)[], separator = ' · '): string =>
+const joined = (parts: (string | false | null)[], separator: string): string =>
   parts.filter(Boolean).join(separator);
+
+/** A line may break between two facts, but not inside one. */
+const listed = (facts: string[]): string =>
+  joined(
+    facts.map((fact) => fact.replaceAll(' ', '\u00a0')),
+    ' · ',
+  );
 
 /** A moment with its songs or, for one with no music, a slim line. */
 export function MomentCard({ moment, start, editable, isOpen, isLifted }: Props): ReactElement {
@@ -65,7 +72,7 @@ export function MomentCard({ moment, start, editable, isOpen, isLifted }: Props)
           </AppText>
           {isSlim ? (
             <AppText variant="caption" tone="neutral">
-              {dayText.noMusic}
+              {lastsMin === null ? dayText.noMusic : timelineText.card.spokenFor(dayText.minutes(lastsMin))}
             </AppText>
           ) : (
             badges.map((badge) => <Badge key={badge.label} {...badge} />)
@@ -79,7 +86,7 @@ export function MomentCard({ moment, start, editable, isOpen, isLifted }: Props)
         )}
         {!isSlim && (
           <AppText variant="caption" tone="neutral" tabular>
-            {joined([joined([...size, loop]), joined(settings)], loop || settings.length > 1 ? '\n' : ' · ')}
+            {joined([listed([...size, loop]), listed(settings)], loop || settings.length > 1 ? '\n' : ' · ')}
           </AppText>
         )}
       </Touchable>

@@ -33,7 +33,7 @@ function Row(props: Props): ReactElement {
         onDrag={editable ? onDrag : undefined}
         style={styles.handle}
       >
-        {hasTimes && <StartLabel start={start} lastsMin={moment.lastsMin} />}
+        {hasTimes && <StartLabel start={start} lastsMin={props.number === null ? null : moment.lastsMin} />}
         <View style={[styles.rail, !hasTimes && styles.numberedRail]}>
           <View style={[styles.lineAbove, !isFirst && !isLifted && styles.line]} />
           <View style={[styles.lineBelow, !isLast && !isLifted && styles.line]} />

@@ -14,7 +14,6 @@ import {
   UndoButtons,
 } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
-import { useIsWide } from '../../../shared/hooks/useIsWide';
 import { updateSettings } from '../../../stores/persistence/settingsStore';
 import { useUndo } from '../../../stores/weddings/undo';
 import { useCanEdit } from '../../../stores/weddings/weddingEdits';
@@ -66,7 +65,7 @@ export const WeddingOverview = memo(function WeddingOverview({
   return (
     <Screen
       title={wedding.name}
-      wide={useIsWide()}
+      wide
       scroll={hasSidebar}
       actions={
         <>
@@ -102,4 +101,4 @@ export const WeddingOverview = memo(function WeddingOverview({
   );
 });
 
-const styles = StyleSheet.create({ summary: { gap: spacing.md }, inList: { marginBottom: spacing.sm } });
+const styles = StyleSheet.create({ summary: { gap: spacing.md }, inList: { marginVertical: spacing.xs } });
