@@ -31,6 +31,7 @@ async function secondTab(page: Page) {
   await row(other, 'Party').tap();
   await button(other, 'Options for Song 2').tap();
   await button(other, 'Copy to a moment').tap();
+  await page.bringToFront();
   return () => button(other, 'Party, This moment').dispatchEvent('click');
 }
 

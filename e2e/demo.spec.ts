@@ -88,6 +88,6 @@ test('an edited demo is kept as a wedding, and Settings opens a new one', async 
   await button(page, 'Practise with the demo').click();
   await expect(shown(page, 'Demo wedding')).toBeVisible();
   await button(page, 'Exit demo').click();
-  await expect(button(page, /^Ana & Bo.*5 moments.*Active/)).toBeVisible();
+  await expect(button(page, /^Ana & Bo.*6 moments.*Active/)).toBeVisible();
   await demoFiles(page).toBe(5);
 });

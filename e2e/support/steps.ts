@@ -2,9 +2,6 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { ToneFile } from './tones';
 
-/** A dialog ignores presses for 400 ms after it opens. */
-const DOUBLE_TAP_GUARD_MS = 450;
-
 /** Screens beneath the top one stay in the page, so only a visible control counts. */
 export function button(within: Page | Locator, name: string | RegExp): Locator {
   return within.getByRole('button', { name, exact: true }).filter({ visible: true });
@@ -40,7 +37,6 @@ export async function openBackups(page: Page): Promise<void> {
 export async function answerDialog(page: Page, name: string): Promise<void> {
   const dialog = page.getByRole('alertdialog');
   await expect(dialog).toBeVisible();
-  await page.waitForTimeout(DOUBLE_TAP_GUARD_MS);
   await button(dialog, name).click();
 }
 

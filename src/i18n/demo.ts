@@ -32,12 +32,12 @@ export const demoText = {
     crossfadeThenFade: 'Hear the tracks crossfade, then tap Fade Out. One tap does it.',
     fade: 'Listen a little, then tap Fade Out. One tap does it.',
     countdown: 'The countdown shows the seconds left. Too soon? Bring it back.',
-    cued: 'The next moment waits for you. Try it, or tap Exit for a last tip.',
+    cued: 'The next moment waits for you. Too soon? “Back to” kept the place. Or tap Exit.',
     resume: 'The music keeps its place. Tap Resume to carry on.',
     end: 'That is the end of the day. Tap Exit for a last tip.',
     leaving: 'The music never stops dead.',
     rehearsal: 'A rehearsal never asks first, and leaves no trace in Live Mode.',
     finish:
-      'To confirm each fade first, turn on “Ask before fading” in Settings. Exit the demo to plan your day.',
+      'To confirm each fade first, turn on “Ask before fading” on Go Live. Exit the demo to plan your day.',
   },
 };

@@ -34,10 +34,10 @@ export const runningOrderSheetText = {
     heading: 'Working Live Mode',
     lines: [
       'Tap Go Live, then Start Live Mode. Nothing plays until you press the green Play button.',
-      'When a moment is over, press Fade Out once. It counts down to silence, and the next moment waits for Play.',
-      'Faded too soon? Press Bring it back while it counts down, or Previous Moment afterwards.',
-      'For a speech, press Lower music. If the music is about to run out, press Keep playing.',
-      'After a call or a lost speaker, press Resume. To go to any other moment, tap Running order.',
+      'When a moment is over, press the amber Fade Out once. It counts down to silence, and the next moment waits for Play.',
+      'Faded too soon? Press Bring it back. Already silent, or the next one started by mistake? Press “Back to”, then the green button.',
+      'For a speech, press Lower music, not Fade Out. If the music will end too soon, press Keep playing.',
+      'After a call or a lost speaker, press Resume. If the order changes, tap the list button at the top and choose the moment.',
     ],
   },
 };

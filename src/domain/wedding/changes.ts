@@ -54,7 +54,7 @@ export const addTracks = (momentId: string, added: TrackRef[]): WeddingChange =>
   withTracks(momentId, (tracks) => [...tracks, ...added]);
 
 /** Setting an end trim turns on its fade, unless the same edit says otherwise. */
-function editedTrack(track: TrackRef, fields: Partial<TrackRef>): TrackRef {
+export function editedTrack(track: TrackRef, fields: Partial<TrackRef>): TrackRef {
   const edited = { ...track, ...fields };
   const setsEndTrim = edited.trimEndMs !== track.trimEndMs && edited.trimEndMs < edited.durationMs;
   return setsEndTrim ? { ...edited, fadeAtEnd: fields.fadeAtEnd ?? true } : edited;

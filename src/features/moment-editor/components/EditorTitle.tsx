@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { formatClock } from '../../../domain/text/clockTime';
 import { LIMITS } from '../../../domain/wedding/limits';
 import { isNoMusic } from '../../../domain/wedding/readiness';
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.input,
     color: colors.text,
     // iOS gives no touches to a view that is fainter than 0.01.
-    opacity: 0.011,
+    opacity: Platform.select({ ios: 0.011, default: 0 }),
   },
   editing: { opacity: 1 },
 });

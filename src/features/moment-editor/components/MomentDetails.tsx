@@ -16,7 +16,8 @@ type Props = Pick<EditorProps, 'moment' | 'editable'>;
 
 const EXAMPLE_TIME = 14 * 60 + 30;
 const LONGEST_TIME_TEXT = 30;
-/** A phone's field grows with its text. A browser's is given a number of lines. */
+/** A phone's field grows with its text. A browser's must be asked to, and an older one told how many lines. */
+const GROWS: object = Platform.select({ web: { fieldSizing: 'content' }, default: {} });
 const NOTE_LETTERS_PER_LINE = 30;
 
 function NoteField({ moment, editable }: Props): ReactElement {
@@ -38,6 +39,7 @@ function NoteField({ moment, editable }: Props): ReactElement {
       // Live Mode has room for a sentence, not for a column of short lines.
       onChangeText={(typed) => type(typed, typed.replace(/[\r\n]+/g, ' '))}
       onBlur={finish}
+      style={GROWS}
     />
   );
 }

@@ -55,8 +55,8 @@ function heightEm(line: SheetLine, lineEm: number, { clipsNames, columnCount }: 
       : lineCount(joined(title, artist, remarks), besideLength);
     return Math.max(1, lines) * LINE_HEIGHT + (columnCount === 1 ? 0.1 : 0);
   }
-  const besideTime = besideLength - (columnCount > 1 ? BOLD_WIDTH * widthEm(`${line.time}  `) : 0);
-  const headingLines = lineCount(line.heading, besideTime / HEADING_EM / BOLD_WIDTH);
+  const heading = columnCount > 1 ? `${line.time} ${line.heading}` : line.heading;
+  const headingLines = lineCount(heading, besideLength / HEADING_EM / BOLD_WIDTH);
   const moreLines =
     (headingLines - 1) * HEADING_EM + lineCount(line.facts, lineEm) + lineCount(line.note, lineEm);
   return HEADING_HEIGHT_EM + moreLines * LINE_HEIGHT;

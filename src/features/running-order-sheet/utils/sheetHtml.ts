@@ -26,7 +26,7 @@ const STYLE = `
   .sheet .moment { padding-top: ${MOMENT_GAP_EM}em; break-inside: avoid; break-after: avoid }
   .sheet .line { display: flex; align-items: baseline; break-inside: avoid }
   .sheet .head { border-bottom: 0.5pt solid; margin-bottom: 0.15em }
-  .sheet .time { padding-right: 0.6em; box-sizing: border-box; white-space: nowrap }
+  .sheet .time { display: inline-block; font-size: ${1 / HEADING_EM}em; padding-right: 0.6em; box-sizing: border-box; white-space: nowrap }
   .sheet .length { padding-left: 0.6em; white-space: nowrap; font-variant-numeric: tabular-nums }
   .sheet .facts { color: #444 }
   .sheet .note { font-style: italic }
@@ -45,7 +45,7 @@ const tag = (name: string, className: string, words: string): string =>
   words && `<${name} class="${className}">${escape(words)}</${name}>`;
 
 const momentHtml = ({ time, heading, length, facts, note }: MomentLine): string =>
-  `<div class="moment"><div class="line head">${tag('b', 'time', time)}${tag('h2', 'name', heading)}` +
+  `<div class="moment"><div class="line head"><h2 class="name">${tag('span', 'time', time)}${escape(heading)}</h2>` +
   `${tag('span', 'length', length)}</div>${tag('p', 'facts', facts)}${tag('p', 'note', note)}</div>`;
 
 function lineHtml(line: SheetLine, clipsNames: boolean): string {

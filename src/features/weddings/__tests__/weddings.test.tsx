@@ -84,7 +84,21 @@ test('a duplicate has the same music, and editing it leaves the original alone',
   await press('Longer fade-out');
   await press('Weddings', 'tab');
   await press(/^Our Day, /);
-  expect(screen.getByRole('button', { name: /^Entrance.*Fade 5 s/ })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Entrance, 1 track, 3:00, Ready, Canon' })).toBeVisible();
+});
+
+test('a duplicate without music keeps the day, and asks for songs where there were some', async () => {
+  const moments = [
+    aMoment({ tracks: [aTrack()], noMusic: true, fadeOutSec: 8, lastsMin: 3 }),
+    aMoment({ name: 'Vows', noMusic: true }),
+  ];
+  await openWeddings([aWedding({ moments })], { tier: 'pro' });
+  for (const name of ['Options for Our Day', 'Duplicate without music', 'Save']) await press(name);
+  for (const name of [
+    'Entrance, 0 tracks, 0:00, No music, Fade 8 s, Lasts about 3 min',
+    'Vows, No music here',
+  ])
+    expect(await screen.findByRole('button', { name })).toBeVisible();
 });
 
 test('deleting asks first, and the second half of a double tap does not answer', async () => {
