@@ -4,15 +4,19 @@ import { answerDialog, button, field, goBack, goLive, row } from './support/step
 import { expect, test } from './support/test';
 import { wavTone } from './support/tones';
 
-const SIZES = [
-  [320, 568],
-  [568, 320],
-  [390, 844],
-  [844, 390],
-  [820, 1180],
-  [1180, 820],
+const NOTCH = { top: 44, bottom: 34, left: 0, right: 0 };
+const NOTCH_ASIDE = { top: 0, bottom: 21, left: 47, right: 47 };
+const CASES = [
+  { width: 320, height: 568, insets: NOTCH },
+  { width: 320, height: 568, isLarge: true },
+  { width: 568, height: 320 },
+  { width: 390, height: 844, insets: NOTCH },
+  { width: 390, height: 844, isLarge: true },
+  { width: 844, height: 390, insets: NOTCH_ASIDE },
+  { width: 820, height: 1180 },
+  { width: 1180, height: 820, isLarge: true },
 ];
-const MAIN_CONTROLS = [/^(Play|Pause|Resume)/, 'Fade Out', /^(Next Moment|Bring it back)/];
+const MAIN_CONTROLS = [/^(Play|Pause|Resume)|is next$/, 'Fade Out', /^(Next Moment|Bring it back)/];
 const LONG_NAME = 'Entrance of the bride and her attendants';
 const LONG_NOTE =
   'Wait until the registrar nods and the doors at the back are fully open, then start. Fade once everybody has reached the front and is still.';
@@ -47,7 +51,7 @@ const clippedTexts = (page: Page) =>
         const { bottom, right } = text.getBoundingClientRect();
         let limit = innerHeight;
         for (let box = text.parentElement; box; box = box.parentElement) {
-          if (getComputedStyle(box).overflowY === 'hidden')
+          if (getComputedStyle(box).overflowY !== 'visible')
             limit = Math.min(limit, box.getBoundingClientRect().bottom);
         }
         const hasLostLines =
@@ -58,20 +62,29 @@ const clippedTexts = (page: Page) =>
       .map((text) => text.textContent),
   );
 
-const CASES = [...SIZES.map((size) => [...size, 'usual']), [320, 568, 'large'], [390, 844, 'large']];
+const smallestType = (page: Page) =>
+  page
+    .getByRole('main')
+    .evaluate((main) =>
+      Math.min(
+        ...[...main.querySelectorAll('[dir=auto]')]
+          .filter(({ textContent }) => /\w/.test(textContent))
+          .map((text) => parseFloat(getComputedStyle(text).fontSize)),
+      ),
+    );
 
 test.use({ serviceWorkers: 'block' });
 
-for (const [width, height, text] of CASES as [number, number, string][]) {
-  test(`at ${width}x${height}, with ${text} text and the longest words, every state fits and no button moves`, async ({
+for (const { width, height, insets, isLarge } of CASES) {
+  test(`at ${width}x${height}, ${insets ? 'with a notch, ' : ''}${isLarge ? 'in large text, ' : ''}with the longest words, every state fits and no button moves`, async ({
     page,
   }, info) => {
     await page.addInitScript(KEEP_LAST_DECK);
-    if (text === 'large') await useLargeText(page);
+    if (isLarge) await useLargeText(page);
     await buildWedding(page, [
       {
         name: LONG_NAME,
-        files: music('Arrival of the Queen of Sheba, for string quartet', 29),
+        files: [...music('Arrival of the Queen of Sheba, for string quartet'), ...music('Canon')],
         fadeOutSec: 4,
       },
       { name: 'Signing', files: music('Air') },
@@ -82,6 +95,12 @@ for (const [width, height, text] of CASES as [number, number, string][]) {
       await goBack(page);
     }
     await page.setViewportSize({ width, height });
+    if (insets)
+      await (
+        await page.context().newCDPSession(page)
+      ).send('Emulation.setSafeAreaInsetsOverride', { insets });
+    // The app starts at this size, so nothing is measured while a resize is still arriving.
+    await page.reload();
     await goLive(page);
 
     const boxes = () =>
@@ -89,19 +108,19 @@ for (const [width, height, text] of CASES as [number, number, string][]) {
     await expect(button(page, /^Play/)).toBeEnabled();
     const atFirst = await boxes();
     expect(Math.min(...atFirst.flatMap((box) => [box.width, box.height]))).toBeGreaterThanOrEqual(72);
-    if (text === 'large')
-      await expect(page.getByText('Restart')).not.toHaveCSS('font-size', width < 390 ? '12px' : '14px');
+    if (width === 320)
+      await expect(page.getByText('Restart')).toHaveCSS('font-size', isLarge ? '16px' : '14px');
     async function check(state: string) {
-      await page.waitForTimeout(300);
       await page.screenshot({ path: info.outputPath(`${state}.png`) });
       expect.soft(await clippedTexts(page), state).toEqual([]);
-      expect(await boxes(), state).toEqual(atFirst);
+      await expect.poll(boxes, state).toEqual(atFirst);
+      if (Math.min(width, height) >= 390) expect(await smallestType(page), state).toBeGreaterThanOrEqual(16);
     }
 
     await check('1-cued');
     await button(page, /^Play/).click();
     await expect(button(page, 'Keep playing')).toBeVisible();
-    await check('2-ending');
+    await check('2-playing');
     await button(page, 'Pause').click();
     await check('3-paused');
     await button(page, 'Resume').click();

@@ -176,5 +176,4 @@ export const goLiveText = {
   },
   soundCheck: 'Sound check',
   stopSoundCheck: 'Stop sound check',
-  soundCheckPlays: (title: string): string => `Plays a few seconds of ${quoted(title)}.`,
 };

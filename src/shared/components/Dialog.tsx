@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '../../i18n/common';
 import { colors, opacity, radii, spacing } from '../constants';
 import { AppText } from './AppText';
@@ -32,6 +33,7 @@ interface Props {
 export function Dialog({ visible = true, ...props }: Props): ReactElement | null {
   const { title, message, confirmLabel, onConfirm, onCancel, onDismiss = onCancel, busy, large } = props;
   const { destructive, variant = destructive ? 'destructive' : 'main', isResting, banner, children } = props;
+  const { top, bottom } = useSafeAreaInsets();
   if (!visible) return null;
 
   return (
@@ -42,7 +44,11 @@ export function Dialog({ visible = true, ...props }: Props): ReactElement | null
           aria-label={title}
           aria-modal
           testID="dialog"
-          style={[styles.panel, large && styles.large]}
+          style={[
+            styles.panel,
+            large && styles.large,
+            { marginVertical: Math.max(spacing.xxl, top, bottom) },
+          ]}
         >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.words}>
             <AppText variant={large ? 'title' : 'heading'} role="heading">
@@ -91,7 +97,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 420,
     flexShrink: 1,
-    marginVertical: spacing.xxl,
     gap: spacing.xl,
     padding: spacing.xl,
     borderRadius: radii.xl,

@@ -270,7 +270,7 @@ test('going back after a false start says what will be next', async () => {
   await press('Play Signing');
   await wait(3000);
   await press('Back to Entrance');
-  shows(/“Signing” will count as not played. Then “Signing” is next, from its start./);
+  shows(/Then “Signing” is next, from its start./);
   await answerDialog('Back to Entrance');
   shows('Next: Signing');
 });

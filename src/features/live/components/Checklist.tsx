@@ -4,7 +4,7 @@ import { allTracks } from '../../../domain/wedding/records';
 import type { Wedding } from '../../../domain/wedding/schemas';
 import { goLiveText } from '../../../i18n/live';
 import { withFadeOut } from '../../../playback/excerpts';
-import { AppText, Card, Icon, Row, Section, type IconName } from '../../../shared/components';
+import { AppText, Button, Card, Icon, Section, type IconName } from '../../../shared/components';
 import { FADE_OUT_SEC } from '../../../domain/wedding/limits';
 import { spacing, tones } from '../../../shared/constants';
 import { usePreview } from '../../../stores/music/previewStore';
@@ -41,11 +41,10 @@ export function SoundCheck({ wedding }: { wedding: Wedding }): ReactElement | nu
     track && withFadeOut({ tracks: [track], fadeOutSec: FADE_OUT_SEC.min, crossfadeSec: 0, loopMode: 'off' });
   if (!sample) return null;
   return (
-    <Row
-      icon={preview.playing ? 'stop' : 'play'}
+    <Button
+      variant="quiet"
+      icon={preview.playing ? 'stop' : 'musical-notes'}
       label={preview.playing ? goLiveText.stopSoundCheck : goLiveText.soundCheck}
-      detail={goLiveText.soundCheckPlays(track.title)}
-      chevron={false}
       onPress={() => preview.toggle('soundCheck', sample)}
     />
   );

@@ -60,7 +60,7 @@ export function FadeCountdown({ seconds, fadeMs }: Props): ReactElement {
             </Text>
           </View>
           {fadeMs === null && (
-            <Text allowFontScaling={false} style={[styles.over, { fontSize: Math.max(12, side * 0.11) }]}>
+            <Text allowFontScaling={false} style={[styles.over, { fontSize: Math.max(16, side * 0.11) }]}>
               {liveText.fadeOver}
             </Text>
           )}

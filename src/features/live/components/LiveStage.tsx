@@ -33,8 +33,8 @@ function lampColor({ phase, isLowered, countdown }: LiveState): string {
 }
 
 /** Background music is where a speech begins, and where Fade Out would lose the moment. */
-function adviceOn(moment: Moment | undefined, { phase, isLowered }: LiveState): string {
-  if (phase !== 'playing') return '';
+function adviceOn(moment: Moment | undefined, { phase, isLowered, isRehearsal }: LiveState): string {
+  if (phase !== 'playing' || isRehearsal) return '';
   if (isLowered) return liveText.afterSpeech;
   return moment && moment.tracks.length > 1 ? liveText.forSpeech : '';
 }

@@ -22,7 +22,7 @@ interface Props {
 export function NowPlaying({ live, moment }: Props): ReactElement | null {
   const { state, session, wedding } = live;
   const zoom = useContext(Zoom);
-  const keepPlayingWidth = 5.2 * useTypeSize(14);
+  const keepPlayingWidth = 5.6 * useTypeSize(14);
   const plan = useMemo(() => planMoment(moment), [moment]);
   const isWalked = state.isRehearsal && state.practised !== state.momentIndex;
   const pass = plan.passes.find(({ track }) => track.id === state.trackId);
@@ -101,7 +101,7 @@ export function NowPlaying({ live, moment }: Props): ReactElement | null {
           textSize={14}
           isMinor
           isRescue={isEnding}
-          style={{ width: keepPlayingWidth, height: 0.8 * keepPlayingWidth }}
+          style={{ width: keepPlayingWidth, height: 0.72 * keepPlayingWidth }}
         />
       )}
     </View>

@@ -3,17 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { formatClock } from '../../../domain/text/clockTime';
 import { rehearsalText as text } from '../../../i18n/live';
 import { Icon } from '../../../shared/components';
-import { colors, sizes, spacing } from '../../../shared/constants';
+import { colors, spacing } from '../../../shared/constants';
 import type { Live } from '../../../stores/live/liveStore';
 import { useLiveLayout } from '../hooks/useLiveLayout';
 import { LiveButton } from './LiveButton';
 import { LiveText, Zoom } from './LiveText';
 
 export function RehearsalTools({ live }: { live: Live }): ReactElement {
-  const { scale } = useLiveLayout();
+  const { minorHeight } = useLiveLayout();
   const tool = { live, textSize: 14, isMinor: true, style: styles.tool };
   return (
-    <View style={[styles.tools, { height: Math.round(sizes.target * Math.max(1, scale)) }]}>
+    <View style={[styles.tools, { height: minorHeight }]}>
       <LiveButton {...tool} control="nextTrack" label={text.nextTrack} />
       <LiveButton {...tool} control="hearEnding" label={text.hearEnding} />
     </View>

@@ -1,9 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { goLiveText } from '../../../i18n/live';
 import { settingsText } from '../../../i18n/settings';
 import type { TabParams } from '../../../navigation/routes';
 import { AppText, Notice, Row, Sheet } from '../../../shared/components';
+import { spacing } from '../../../shared/constants';
 import { startLive } from '../../../stores/live/liveStore';
 import { recheckReadiness } from '../../../stores/music/readiness';
 import { updateSettings, useSettings } from '../../../stores/persistence/settingsStore';
@@ -36,10 +38,12 @@ export function GoLiveScreen(): ReactElement {
     <Sheet inline title={goLiveText.title} onClose={() => navigation.goBack()} footer={start}>
       {wedding ? (
         <>
-          <AppText variant="title" role="heading">
-            {wedding.name}
-          </AppText>
-          <SoundCheck wedding={wedding} />
+          <View style={styles.top}>
+            <AppText variant="title" role="heading" style={styles.name}>
+              {wedding.name}
+            </AppText>
+            <SoundCheck wedding={wedding} />
+          </View>
           <ReadinessSummary wedding={wedding} onOpen={() => openTab('Readiness')} />
           <Row
             label={settingsText.askBeforeFading}
@@ -57,3 +61,14 @@ export function GoLiveScreen(): ReactElement {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  name: { maxWidth: '100%' },
+});

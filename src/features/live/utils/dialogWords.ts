@@ -44,12 +44,12 @@ export function dialogWords(control: ConfirmedControl, moments: Moment[], state:
     return !isFinished && !state.isUnplayable && !played.includes(momentIndex) && dialogs.hasNotPlayed(name);
   }
   function afterwards(after: History): string {
-    const undone = played.filter((index) => !hasPlayed(after, index)).map(nameOf);
-    const next = moments[nextIndex(after, moments)];
+    const next = nextIndex(after, moments);
+    const undone = played.filter((index) => !hasPlayed(after, index) && index !== next).map(nameOf);
     return sentences(
       arriving(currentIndex(after)),
+      next < moments.length && dialogs.thenNext(nameOf(next)),
       undone.length > 0 && dialogs.falseStart(undone),
-      !!next && dialogs.thenNext(next.name),
     );
   }
 
