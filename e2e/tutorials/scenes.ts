@@ -107,19 +107,23 @@ export const SCENES: Record<TutorialId, Scene> = {
     shots: [
       (page) => tap(tab(page, 'Go Live'), 3000).then(() => tap(button(page, 'Start Live Mode'), 0)),
       (page) => page.waitForTimeout(1000).then(() => tap(button(page, 'Play Prelude'), 4000)),
+      (page) => tap(button(page, 'Lower music'), 2500).then(() => tap(button(page, 'Raise music'), 1000)),
       (page) => page.waitForTimeout(2800).then(() => tap(button(page, 'Fade Out'), 0)),
       (page) => page.waitForTimeout(1200).then(() => tap(button(page, 'Bring it back'), 2000)),
       (page) => tap(button(page, 'Fade Out'), 0).then(() => untilCued(page)),
-      (page) => page.waitForTimeout(2500).then(() => tap(button(page, 'Play Entrance'), 4000)),
+      (page) => page.waitForTimeout(2500).then(() => tap(button(page, 'Play Entrance'), 3000)),
+      async (page) => {
+        await tap(button(page, 'Back to Prelude'), 3000);
+        await tap(button(page.getByRole('alertdialog'), 'Back to Prelude'), 2000);
+      },
     ],
   },
   ask: {
     prepare: planCeremony,
     shots: [
       async (page) => {
-        await tap(tab(page, 'Settings'), 1200);
+        await tap(tab(page, 'Go Live'), 1200);
         await tap(page.getByRole('switch', { name: 'Ask before fading' }), 2000);
-        await tap(tab(page, 'Go Live'));
         await tap(button(page, 'Start Live Mode'), 0);
       },
       (page) => tap(button(page, 'Play Prelude'), 2000).then(() => tap(button(page, 'Fade Out'))),

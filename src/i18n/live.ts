@@ -112,6 +112,7 @@ export const liveText = {
     willStop: 'The music will stop.',
     hasNotPlayed: (moment: string): string => `${quoted(moment)} has not played yet.`,
     hasPlayed: (moment: string): string => `${quoted(moment)} has already played.`,
+    staysPlayed: (moment: string): string => `${quoted(moment)} counts as played.`,
     falseStart: (moments: string[]): string => `${andOthers(moments)} will count as not played.`,
     thenNext: (moment: string): string => `Then ${quoted(moment)} is next, from its start.`,
     clearsTicks: 'Every tick and place is cleared.',

@@ -36,17 +36,19 @@ export const tutorialsText = {
       captions: [
         'On the day, tap Go Live, go through the checklist and start.',
         'Nothing plays until you press the green button.',
+        'For a speech, tap Lower music. Raise music brings it up again.',
         'When the moment is over, tap Fade Out once.',
         'Too soon? Tap Bring it back, and the song carries on.',
         'The countdown shows the seconds left until silence.',
         'The next moment is cued, and waits for you to press Play.',
+        'Started too soon? Go back, and it will play from its start later.',
       ],
     },
     ask: {
       title: 'Ask before fading',
       about: 'Guard against a stray tap',
       captions: [
-        'Worried about a stray tap? Turn on Ask before fading in Settings.',
+        'Worried about a stray tap? Turn on Ask before fading on Go Live.',
         'In Live Mode, Fade Out now asks first.',
         'The music plays on. Cancel changes nothing.',
         'Confirm, and the fade and its countdown begin.',

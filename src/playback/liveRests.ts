@@ -7,6 +7,7 @@ import type { AudioOutput } from './output';
 export const REST_MS = 1000;
 /** Enough where a stray press does little harm, and for each of the two presses that a dialog needs. */
 const SHORT_REST_MS = 600;
+const HARMLESS: Control[] = ['lower', 'bringBack'];
 
 /** They may lie beneath a dialog's buttons. */
 const UNDER_DIALOG: Control[] = ['playPause', 'fadeOut', 'bringBack', 'silenceNow', 'lower', 'keepPlaying'];
@@ -16,7 +17,7 @@ type Resting = LiveState['resting'];
 /** The controls that would now do something else than their place on the screen did before. */
 function changedControls(before: LiveState, after: LiveState): Control[] {
   const wasFading = before.phase === 'fading';
-  if (after.phase === 'fading') return wasFading ? [] : ['playPause', 'silenceNow'];
+  if (after.phase === 'fading') return wasFading ? [] : ['playPause', 'bringBack', 'silenceNow'];
   const moved: Control[] = ['next', 'previous', 'restart', 'again'];
   // The countdown has announced Play, so that answers at once.
   if (wasFading) return after.phase === 'playing' ? ['playPause', ...moved] : moved;
@@ -47,7 +48,7 @@ export class Rests {
     const uncovered = before.dialog && !after.dialog ? UNDER_DIALOG.filter((control) => !asks(control)) : [];
     for (const control of [...changedControls(before, after), ...uncovered]) {
       const isPause = control === 'playPause' && after.phase === 'playing';
-      this.rest(control, isPause || control === 'lower' || asks(control) ? SHORT_REST_MS : REST_MS);
+      this.rest(control, isPause || HARMLESS.includes(control) || asks(control) ? SHORT_REST_MS : REST_MS);
     }
     if (after.dialog && after.dialog !== before.dialog) this.rest('dialog', SHORT_REST_MS);
   }

@@ -15,7 +15,7 @@ import {
   renderApp,
 } from '../../../__tests__/support/renderApp';
 import { storedApp } from '../../../__tests__/support/stored';
-import { updateMoment } from '../../../domain/wedding/changes';
+import { removeTrack, updateMoment } from '../../../domain/wedding/changes';
 import { navigationRef } from '../../../navigation/navigationRef';
 import { editWedding } from '../../../stores/weddings/weddingEdits';
 import { getWedding } from '../../../stores/weddings/weddingsStore';
@@ -94,7 +94,7 @@ test('a cued moment is the headline, with its place, note, track and what comes 
     'Jesu',
     'Once they are seated',
   ]) {
-    expect(screen.getByText(words)).toBeOnTheScreen();
+    shows(words);
   }
   expect(screen.getByRole('button', { name: 'Fade Out' })).toBeDisabled();
   expect(levels()).toEqual({});
@@ -122,7 +122,7 @@ test('Fade Out counts 8 to 0, ends silent, and leaves the next moment cued but n
   }
   expect(countdown()).toHaveTextContent('0');
   expect(screen.getByRole('heading', { name: 'Entrance' })).toBeOnTheScreen();
-  expect(screen.getByText('Faded out')).toBeOnTheScreen();
+  shows('Faded out');
   expect(control('Play Signing')).toBeEnabled();
   await wait(10_000);
   expect(levels()).toEqual({});
@@ -134,7 +134,7 @@ test('Fade Out counts 8 to 0, ends silent, and leaves the next moment cued but n
 test('with Ask before fading on, Fade Out asks, and Cancel leaves the volume unchanged', async () => {
   await playing({ asks: true });
   await press('Fade Out');
-  expect(screen.getByText(/fade over 8 seconds.*“Signing”/)).toBeOnTheScreen();
+  shows(/fade over 8 seconds.*“Signing”/);
   await answerDialog('Cancel');
   await wait(3000);
   expect(levels()).toEqual({ Canon: 1 });
@@ -179,30 +179,30 @@ test('the system’s Back opens the same dialog as Exit', async () => {
   const listen = jest.spyOn(BackHandler, 'addEventListener');
   await goLive();
   await act(async () => expect(listen.mock.calls.at(-1)[1](null)).toBe(true));
-  expect(screen.getByText('Leave Live Mode?')).toBeOnTheScreen();
+  shows('Leave Live Mode?');
 });
 
 test('Next Moment says so when the moment has not played, and the last one ends the day', async () => {
   await goLive({ moments: [moment('Seating', []), signing()] });
-  expect(screen.getByText('Passed over “Seating”: it has no music.')).toBeOnTheScreen();
+  shows('Passed over “Seating”: it has no music.');
   await press('Next Moment');
-  expect(screen.getByText(/“Signing” has not played yet/)).toBeOnTheScreen();
+  shows(/“Signing” has not played yet/);
   await answerDialog('Next Moment');
-  expect(screen.getByText('End of the running order')).toBeOnTheScreen();
-  expect(screen.getByText(/^Not played: “Seating” and 1 more./)).toBeOnTheScreen();
+  shows('End of the running order');
+  shows(/^Not played: “Seating” and 1 more./);
 });
 
 test('"All moments played" is said once they were', async () => {
-  await goLive({ moments: [signing()] });
-  expect(screen.getByText('This is the last moment')).toBeOnTheScreen();
+  await goLive({ moments: [moment('Signing', [tone('Jesu', 3)])] });
+  shows('This is the last moment');
   await press('Play Signing');
-  await wait(91_000);
-  expect(screen.getByText('All moments played')).toBeOnTheScreen();
+  await wait(4000);
+  shows('All moments played');
 });
 
 test('a moment with only empty ones after it is not called the last', async () => {
   await goLive({ moments: [signing(), moment('Photos', [])] });
-  expect(screen.getByText('Nothing after this has music')).toBeOnTheScreen();
+  shows('Nothing after this has music');
 });
 
 test('under a fade the first button names what will be cued, and Bring it back undoes the tap', async () => {
@@ -211,7 +211,7 @@ test('under a fade the first button names what will be cued, and Bring it back u
   await wait(3000);
   for (const name of ['Signing is next', 'Fade Out', 'Lower music']) expect(control(name)).toBeDisabled();
   await pressDimmed('Signing is next');
-  expect(screen.getByText('Still fading. Wait for 0, or press Silence now.')).toBeOnTheScreen();
+  shows('Still fading. Wait for 0, or press Silence now.');
   expect(control('Silence now')).toBeEnabled();
   await press('Bring it back');
   await wait(1600);
@@ -231,17 +231,17 @@ test('Lower music says so, and becomes Raise music', async () => {
   await playing();
   await press('Lower music');
   await wait(1100);
-  expect(screen.getByText('Playing, music lowered')).toBeOnTheScreen();
+  shows('Playing, music lowered');
   await press('Raise music');
   await wait(1100);
   expect(levels()).toEqual({ Canon: 1 });
 });
 
 test('Keep playing is offered for the last 30 s, and leaves the wedding as it was', async () => {
-  const { id } = await goLive({ moments: [signing(), dinner()] });
+  const { id } = await goLive({ moments: [moment('Signing', [tone('Jesu', 35)]), dinner()] });
   const before = getWedding(id);
   await press('Play Signing');
-  await wait(59_000);
+  await wait(4000);
   expect(buttonNames('Keep playing')).toEqual([]);
   await wait(2000);
   shows('Music ends in 30 s');
@@ -277,7 +277,7 @@ test('going back after a false start says what will be next', async () => {
 
 test('moments with no music stand above the cued one or at the end, and are not counted', async () => {
   const silent = (name, note) => moment(name, [], { noMusic: true, note });
-  const timed = { ...signing(), startsAt: '14:30' };
+  const timed = moment('Signing', [tone('Jesu', 3)], { startsAt: '14:30' });
   await playing({
     moments: [entrance(), silent('Vows', 'Ends with the kiss'), timed, silent('Photos', 'On the lawn')],
   });
@@ -286,7 +286,7 @@ test('moments with no music stand above the cued one or at the end, and are not 
   await wait(10_000);
   for (const words of ['After Vows', 'Ends with the kiss', '2 of 2']) shows(words);
   await press('Play Signing');
-  await wait(91_000);
+  await wait(4000);
   for (const words of ['All moments played', 'Still to come: Photos', 'On the lawn']) shows(words);
 });
 
@@ -294,7 +294,7 @@ test('any moment is three taps away, and the list ticks what has played', async 
   await playing({ moments: [entrance(), signing(), dinner()] });
   await press('Running order');
   await press('Dinner');
-  expect(screen.getByText(/fade over 8 seconds.*“Dinner” will be cued/)).toBeOnTheScreen();
+  shows(/fade over 8 seconds.*“Dinner” will be cued/);
   await answerDialog('Go to moment');
   await wait(10_000);
   expect(control('Play Dinner')).toBeEnabled();
@@ -338,8 +338,22 @@ describe('Go Live', () => {
     await wait(1000);
     expect(screen.getByTestId('elapsed')).toHaveTextContent('0:12');
     await press('Resume');
-    await wait(80_000);
-    expect(screen.getByText('All moments played')).toBeOnTheScreen();
+    await press('Fade Out');
+    await wait(7000);
+    shows('All moments played');
+  });
+
+  test('after a dud song is removed, carries on with the one after it', async () => {
+    const tracks = [tone('Canon', 3), tone('Dud', 60), tone('Air', 60)];
+    const { id, moments } = await playing({ moments: [moment('Entrance', tracks)] });
+    await wait(2000);
+    await exitAndReturn();
+    await act(async () => void editWedding(id, removeTrack(moments[0].id, tracks[1].id)));
+    await press('Carry on from Entrance');
+    await wait(1000);
+    await press('Resume');
+    await wait(1000);
+    expect(levels()).toEqual({ Air: 1 });
   });
 
   test('offers no carrying on where nothing had happened, and starts from any moment', async () => {
@@ -369,7 +383,7 @@ test('a rehearsal is marked, starts at the chosen moment, and leaves no trace', 
   const params = { weddingId: wedding.id, momentId: wedding.moments[1].id };
   await act(async () => navigationRef.navigate('Rehearsal', params));
   await wait(1000);
-  expect(screen.getByText('Rehearsal')).toBeOnTheScreen();
+  shows('Rehearsal');
   await press('Play Signing');
   await wait(7500);
   await press('Fade Out');

@@ -25,12 +25,14 @@ export function NowPlaying({ live, moment }: Props): ReactElement | null {
   const keepPlayingWidth = 5.6 * useTypeSize(14);
   const plan = useMemo(() => planMoment(moment), [moment]);
   const isWalked = state.isRehearsal && state.practised !== state.momentIndex;
-  const pass = plan.passes.find(({ track }) => track.id === state.trackId);
-  if (!pass && !isWalked) return null;
+  const index = moment.tracks.findIndex(({ id }) => id === state.trackId);
+  const track = moment.tracks[index];
+  if (!track && !isWalked) return null;
 
   const totalSec = Math.round(plan.durationMs / 1000);
   const leftAtMs = momentMsOf(state.history.waiting[state.practised]?.place) || plan.durationMs;
-  const momentSec = pass ? Math.round(pass.startMs / 1000) + state.elapsedSec : Math.floor(leftAtMs / 1000);
+  const beforeSec = Math.round((plan.passes[index]?.startMs ?? 0) / 1000);
+  const momentSec = track ? beforeSec + state.elapsedSec : Math.floor(leftAtMs / 1000);
   const musicLeftSec = Math.max(0, totalSec - momentSec);
   const [elapsedSec, leftSec] = state.isRehearsal
     ? [momentSec, musicLeftSec]
@@ -45,7 +47,7 @@ export function NowPlaying({ live, moment }: Props): ReactElement | null {
     <View style={styles.row}>
       <View style={[styles.song, { gap: 2 * zoom }]}>
         <LiveText size={16} style={styles.title}>
-          {pass ? pass.track.title : rehearsalText.justWalked(moment.name)}
+          {track ? track.title : rehearsalText.justWalked(moment.name)}
         </LiveText>
         {state.isRehearsal ? (
           <SeekBar
@@ -68,9 +70,9 @@ export function NowPlaying({ live, moment }: Props): ReactElement | null {
           >
             {elapsed}
           </LiveText>
-          {pass && moment.tracks.length > 1 && (
+          {track && moment.tracks.length > 1 && (
             <LiveText size={13} weight="500" color={colors.textSoft}>
-              {liveText.trackPosition(pass.trackIndex + 1, moment.tracks.length)}
+              {liveText.trackPosition(index + 1, moment.tracks.length)}
             </LiveText>
           )}
           <LiveText
@@ -82,7 +84,7 @@ export function NowPlaying({ live, moment }: Props): ReactElement | null {
             {liveText.left(left)}
           </LiveText>
         </View>
-        {pass && (
+        {track && (
           <LiveText
             size={16}
             weight="800"
@@ -93,7 +95,7 @@ export function NowPlaying({ live, moment }: Props): ReactElement | null {
           </LiveText>
         )}
       </View>
-      {pass && isAvailable('keepPlaying', state, wedding.moments) && (
+      {track && isAvailable('keepPlaying', state, wedding.moments) && (
         <LiveButton
           live={live}
           control="keepPlaying"

@@ -72,7 +72,8 @@ export function dialogWords(control: ConfirmedControl, moments: Moment[], state:
     case 'previous': {
       const after = afterBack(history, moments);
       const target = nameOf(currentIndex(after));
-      return words(dialogs.backTitle(target), liveText.backToName(target), stops, afterwards(after));
+      const stays = hasPlayed(after, momentIndex) && dialogs.staysPlayed(name);
+      return words(dialogs.backTitle(target), liveText.backToName(target), stops, stays, afterwards(after));
     }
     case 'restart': {
       if (!isFinished)

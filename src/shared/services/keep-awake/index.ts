@@ -1,15 +1,25 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { liveText } from '../../../i18n/live';
 import { onForeground } from '../../utils/onForeground';
+import { showToast } from '../toast';
 import { onTap } from './onTap';
 
 /** A browser throws on releasing a lock that it never gave. */
 const ignore = (): void => {};
 
+let hasWarned = false;
+
+/** A page served over plain HTTP is refused every time. */
+function warnOnce(isRefused: boolean): void {
+  if (isRefused && !hasWarned) showToast(liveText.mayLock, 'warning');
+  hasWarned ||= isRefused;
+}
+
 /**
  * Keeps the screen on until the returned function is called. Safari refuses unless it is asked during a tap, so a
  * refusal is reported only once that has failed too.
  */
-export function keepAwake(tag: string, report: (isRefused: boolean) => void = ignore): () => void {
+export function keepAwake(tag: string, report: (isRefused: boolean) => void = warnOnce): () => void {
   let isRefused = false;
   function activate(isInTap = false): Promise<void> {
     isRefused = false;

@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import { keepAwake } from '..';
 import { useLastTap } from '../../../utils/taps';
+import { hideToast, useToast } from '../../toast';
 
 // As on Android: the flag belongs to the activity's window, and is set only for the first tag.
 const mockPhone = { tags: new Set(), staysOn: false };
@@ -44,4 +45,19 @@ test('a refusal is asked again at each tap, and reported once a tap has failed t
   await settle();
   expect([reports, mockPhone.staysOn]).toEqual([[true, false], true]);
   allowSleep();
+});
+
+test('outside Live Mode, a toast says so once', async () => {
+  const toasts = [];
+  mockRefusals = 4;
+  for (const x of [1, 2]) {
+    const allowSleep = keepAwake('preview');
+    await settle();
+    useLastTap.setState({ x, y: 0, offsetX: 0 }, true);
+    await settle();
+    toasts.push(useToast.getState().toast?.message);
+    hideToast();
+    allowSleep();
+  }
+  expect(toasts).toEqual([expect.stringMatching(/^Screen may lock/), undefined]);
 });
