@@ -43,6 +43,8 @@ async function planAsACouple(page: Page) {
   await check('new moment');
   await button(page, 'Cancel').click();
   await button(page, 'Use a typical running order').click();
+  await check('typical running orders');
+  await button(page, 'Ceremony').click();
   await row(page, 'Options for Entrance').click();
   await check('move a moment');
   await button(page, 'Close').click();

@@ -30,6 +30,7 @@ test('the keyboard alone leads from the first launch to a Fade Out', async ({ pa
   await page.keyboard.type('Our Day');
   await press('Save');
   await press('Use a typical running order');
+  await press('Ceremony');
   await activate(page, row(page, 'Prelude'));
   await press('Shorter fade-out');
   await press('Add Tracks');

@@ -23,9 +23,9 @@ export async function buildWedding(page: Page, moments: MomentSetup[]): Promise<
   for (const { name, files, fadeOutSec = FADE_OUT_SEC.initial, crossfadeSec = 0, loops } of moments) {
     await addMoment(page, name);
     await step(page, 'fade-out', fadeOutSec - FADE_OUT_SEC.initial);
-    await step(page, 'crossfade', crossfadeSec);
     if (loops) await page.getByRole('radio', { name: /moment/i }).click();
     await importFiles(page, files);
+    await step(page, 'crossfade', crossfadeSec);
     await goBack(page);
   }
 }

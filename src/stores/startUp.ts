@@ -5,6 +5,8 @@ import { reminders } from '../shared/services/reminders';
 import { startAudioCleanUp } from './backups/audioCleanUp';
 import { useAutomaticBackups } from './backups/useAutomaticBackups';
 import { loadEntitlement, watchEntitlement } from './billing/entitlementStore';
+import { watchUnmeasuredOriginals } from './music/downloads';
+import { loadImportAccount } from './music/fileImport';
 import { recheckReadiness, watchReadiness } from './music/readiness';
 import { checkReminders, watchReminders } from './reminders/reminderChecks';
 import { watchReminderTaps } from './reminders/reminderTaps';
@@ -26,6 +28,7 @@ const LOADS: (() => Promise<void>)[] = [
   loadEntitlement,
   loadLedger,
   loadWeddings,
+  loadImportAccount,
 ];
 
 /** Background work, started after the loads. Each returns the function that stops it. */
@@ -38,6 +41,7 @@ const SERVICES: (() => () => void)[] = [
   watchEntitlement,
   watchEditableWedding,
   watchReadiness,
+  watchUnmeasuredOriginals,
   watchReminders,
   watchReminderTaps,
 ];
