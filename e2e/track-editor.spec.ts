@@ -20,7 +20,7 @@ async function drag(page: Page, name: string, share: number) {
   await handle.hover();
   const [{ x, y, width, height }, wave] = [
     await handle.boundingBox(),
-    await page.getByTestId('waveform').boundingBox(),
+    await page.getByTestId('scrubber').boundingBox(),
   ];
   await page.mouse.down();
   await page.mouse.move(x + width / 2 + wave.width * share, y + height / 2, { steps: 5 });
@@ -66,8 +66,8 @@ test('the editor has no accessibility faults', async ({ page }) => {
 });
 
 test('a click on the waveform plays from there, also where a handle covers it', async ({ page }) => {
-  const wave = await page.getByTestId('waveform').boundingBox();
-  await page.mouse.click(wave.x + wave.width / 2, wave.y + 40);
+  const wave = await page.getByTestId('scrubber').boundingBox();
+  await page.getByTestId('scrubber').click();
   expect(Math.abs((await whatPlays(page)).positionMs - 91_000)).toBeLessThan(2500);
   await expect(page.getByTestId('playhead')).toHaveText(/^1:3\d\.\d$/);
   await button(page, 'Stop preview').click();
@@ -76,4 +76,31 @@ test('a click on the waveform plays from there, also where a handle covers it', 
 
   await page.mouse.click(wave.x + wave.width - 10, wave.y + 40);
   await expect(page.getByTestId('playhead')).toHaveText(/^2:5\d/);
+});
+
+test('the waveform, its ending, the play button and the times are all in sight, at every size', async ({
+  page,
+}) => {
+  await field(page, 'End trim').fill('1:30');
+  for (const [width, height] of [
+    [320, 568],
+    [390, 763],
+    [844, 390],
+    [1180, 820],
+  ]) {
+    await page.setViewportSize({ width, height });
+    const parts = [
+      page.getByTestId('scrubber'),
+      page.getByText('Fades out over 5 s'),
+      button(page, 'Preview'),
+    ];
+    for (const part of [...parts, field(page, 'End trim')]) await expect(part).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test('Save with a blank title says why, wherever the page is scrolled to', async ({ page }) => {
+  await field(page, 'Title').fill('');
+  await page.getByTestId('scrubber').scrollIntoViewIfNeeded();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert').filter({ hasText: 'Give the track a title' })).toBeInViewport();
 });

@@ -2,7 +2,6 @@ import { isolated } from './names';
 
 export const trackEditorText = {
   trim: {
-    heading: 'Trim',
     trimStartMs: {
       field: 'Start trim',
       handle: 'Start handle',
@@ -17,19 +16,55 @@ export const trackEditorText = {
       earlier: 'End 0.1 s earlier',
       later: 'End 0.1 s later',
     },
-    earlier: '−0.1 s',
-    later: '+0.1 s',
     tapHint: 'Tap the waveform to play from there.',
     timeForm: 'Type minutes and seconds with a colon, like 0:45, or whole seconds, like 45.',
-    plays: (section: string, whole: string): string => `Plays ${section} of ${whole}`,
-    passedOver: (seconds: string): string =>
-      `The shaded ${seconds} s of silence or faint sound is passed over. A trim at that end overrules this.`,
+    plays: (section: string): string => `Plays ${section}`,
+    outOf: (whole: string): string => ` of ${whole}`,
     reset: 'Use whole track',
+  },
+  start: {
+    plain: 'Starts at once',
+    fade: (seconds: number): string => `Fades in over ${seconds} s`,
+    crossfade: (seconds: number): string => `Blends in over ${seconds} s`,
+  },
+  ending: {
+    playsOut: 'Plays to its end',
+    cut: 'Stops with no fade',
+    repeat: 'Starts over',
+    fade: (seconds: number): string => `Fades out over ${seconds} s`,
+    crossfade: (seconds: number): string => `Blends out over ${seconds} s`,
+  },
+  passedOver: {
+    silentOpening: (seconds: number): string =>
+      `We leave out the ${seconds} s of silence at its start, so Play is heard at once.`,
+    quietOpening: (seconds: number): string =>
+      `We leave out its first ${seconds} s, so there is no lull after the song before.`,
+    silentEnding: (seconds: number): string =>
+      `Its last ${seconds} s are silent, and nobody has to wait for them.`,
+    quietEnding: (seconds: number): string =>
+      `Its last ${seconds} s give way to the next song, to keep the music going.`,
+    toKeep: 'Move a handle to choose for yourself.',
+  },
+  arrive: {
+    here: 'Arrive here',
+    title: (time: string): string => `Arrive at ${time}`,
+    explanation: 'The song will start just early enough to reach this point as you arrive.',
+    field: 'Seconds to walk',
+    hint: 'Not sure? Rehearse has a stopwatch.',
+    startsAt: (time: string): string => `The song will start at ${time}.`,
+    unreadable: 'Type how many seconds the walk takes, like 30.',
+    tooLong: (seconds: number): string =>
+      `This point is only ${seconds} s into the song. Give a shorter walk, or arrive later in the song.`,
+    afterEnd: (time: string): string =>
+      `The song is trimmed to end at ${time}, before you arrive. Move its end later too.`,
+    confirm: 'Set the start',
+    mark: (seconds: number): string => `Arrive after ${seconds} s`,
   },
   preview: { start: 'Preview', stop: 'Stop preview', ending: 'Hear the ending' },
   names: {
     title: 'Title',
     artist: 'Artist',
+    titlePrompt: 'A title is needed',
     titleNeeded: 'Give the track a title: Live Mode shows it.',
     file: (name: string): string => `File: ${isolated(name)}`,
     useFile: 'Use the file’s name',
@@ -41,6 +76,15 @@ export const trackEditorText = {
     shorter: 'Shorter fade-in',
     longer: 'Longer fade-in',
     seconds: (value: number): string => `${value} s`,
+  },
+  fadeAtEnd: {
+    label: 'Fade at the end',
+    none: 'For a trimmed end. This song plays its own ending.',
+    fade: 'Ends softly, over this moment’s fade-out.',
+    cut: 'Off, the song stops suddenly at its end trim.',
+    crossfade: 'Not needed while the crossfade covers the end.',
+    repeat: 'Not used while the track repeats.',
+    gapless: 'Not used between two streaming tracks, which join with no gap.',
   },
   loop: {
     label: 'Loop this track',

@@ -5,6 +5,8 @@ import { colors, tones } from '../constants';
 const BAR_PITCH = 4;
 const BAR_WIDTH = 2.5;
 const TALLEST_BAR = 0.84;
+/** So that near silence is not enlarged into music. */
+const FAINTEST_ENLARGED = 20;
 
 /** Every time is from the start of the recording. */
 interface Props {
@@ -16,6 +18,11 @@ interface Props {
   endMs?: number;
   /** What lies before `untilMs` and after `fromMs` is shaded. */
   passedOver?: { untilMs: number; fromMs: number };
+  shade?: string;
+  /** From 0 to 1: how much of each played bar is heard. */
+  levelAt?: (ms: number) => number;
+  /** Enlarges a quiet stretch. */
+  fillsHeight?: boolean;
   color?: string;
   width: number;
   height: number;
@@ -31,25 +38,41 @@ export const Waveform = memo(function Waveform(props: Props): ReactElement {
   const count = Math.floor(width / BAR_PITCH);
   const barAt = (stroke: number): number =>
     Math.max(0, ((startMs + (stroke / count) * (endMs - startMs)) / durationMs) * bars.length);
+  const heights = Array.from({ length: count }, (_, stroke) =>
+    Math.max(0, ...bars.slice(Math.floor(barAt(stroke)), Math.ceil(barAt(stroke + 1)))),
+  );
+  const fullHeight = props.fillsHeight ? Math.max(FAINTEST_ENLARGED, ...heights) : 100;
   const strokes = { played: '', passed: '' };
-  for (let stroke = 0; stroke < count; stroke++) {
-    const tallest = Math.max(0, ...bars.slice(Math.floor(barAt(stroke)), Math.ceil(barAt(stroke + 1))));
-    const length = Math.max(2, (tallest / 100) * height * TALLEST_BAR);
+  for (const [stroke, tallest] of heights.entries()) {
     const x = ((stroke + 0.5) * width) / count;
-    strokes[x < playedFrom || x > playedTo ? 'passed' : 'played'] +=
-      `M${x} ${(height - length) / 2}v${length}`;
+    const isPlayed = x >= playedFrom && x <= playedTo;
+    const level = isPlayed ? (props.levelAt?.(startMs + (x / width) * (endMs - startMs)) ?? 1) : 1;
+    const length = Math.max(2, (tallest / fullHeight) * height * TALLEST_BAR * level);
+    strokes[isPlayed ? 'played' : 'passed'] += `M${x} ${(height - length) / 2}v${length}`;
   }
 
   const shade = (x: number, toX: number): ReactElement | null =>
     toX > x ? (
-      <Rect x={x} width={toX - x} height={height} fill={tones.neutral.tint} testID="passed-over" />
+      <Rect
+        x={x}
+        width={toX - x}
+        height={height}
+        fill={props.shade ?? tones.neutral.tint}
+        testID="passed-over"
+      />
     ) : null;
   return (
     <Svg width={width} height={height} aria-hidden testID="waveform">
       {shade(0, playedFrom)}
       {shade(playedTo, width)}
       <Path d={strokes.played} stroke={color} strokeWidth={BAR_WIDTH} strokeLinecap="round" />
-      <Path d={strokes.passed} stroke={colors.faint} strokeWidth={BAR_WIDTH} strokeLinecap="round" />
+      <Path
+        d={strokes.passed}
+        stroke={colors.faint}
+        strokeOpacity={0.5}
+        strokeWidth={BAR_WIDTH}
+        strokeLinecap="round"
+      />
     </Svg>
   );
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { LIMITS } from '../../../domain/wedding/limits';
 import { trackEditorText } from '../../../i18n/trackEditor';
 import { AppText, Button, Card, Field } from '../../../shared/components';
+import { invalidLook } from '../../../shared/components/FieldFrame';
 import type { TrackDraft } from '../hooks/useTrackDraft';
 import { namesFromFile } from '../utils/namesFromFile';
 
@@ -16,8 +17,11 @@ export function NamesCard({ draft, disabled }: { draft: TrackDraft; disabled: bo
         {...field}
         label={text.title}
         value={title}
-        error={draft.lacksTitle ? text.titleNeeded : undefined}
-        onChangeText={(typed) => draft.set({ title: typed })}
+        aria-invalid={draft.lacksTitle}
+        placeholder={text.titlePrompt}
+        onChangeText={draft.typeTitle}
+        onBlur={draft.stopTyping}
+        style={draft.lacksTitle && invalidLook}
       />
       <Field
         {...field}

@@ -1,28 +1,27 @@
 import type { ReactElement } from 'react';
-import { gainKind } from '../../../domain/audio/gain';
 import { FADE_IN_SEC } from '../../../domain/wedding/limits';
-import type { Moment } from '../../../domain/wedding/schemas';
 import { trackEditorText } from '../../../i18n/trackEditor';
 import { Card, Notice, Row, StepperSlider } from '../../../shared/components';
-import { describeGain } from '../../../shared/utils/describeRules';
 import type { TrackDraft } from '../hooks/useTrackDraft';
+import { FADE_TONES } from './PassPicture';
 
-const { fadeIn, loop, gain } = trackEditorText;
+const { fadeIn, fadeAtEnd, loop } = trackEditorText;
 const FIRST_FADE_IN_SEC = 2;
 
 interface Props {
   draft: TrackDraft;
-  moment: Moment;
   disabled: boolean;
 }
 
-export function PlaybackSettings({ draft, moment, disabled }: Props): ReactElement {
-  const { track } = draft;
+export function PlaybackSettings({ draft, disabled }: Props): ReactElement {
+  const { track, moment, pass } = draft;
+  const hasEndTrim = track.trimEndMs < track.durationMs;
   const hasLaterTracks = moment.tracks[moment.tracks.length - 1]?.id !== track.id;
   return (
     <>
       <Row
         icon="trending-up"
+        tone={FADE_TONES.in}
         label={fadeIn.label}
         detail={fadeIn.detail}
         disabled={disabled}
@@ -47,6 +46,17 @@ export function PlaybackSettings({ draft, moment, disabled }: Props): ReactEleme
         </Card>
       )}
       <Row
+        icon="trending-down"
+        tone={FADE_TONES.out}
+        label={fadeAtEnd.label}
+        detail={fadeAtEnd[pass?.endTrim ?? 'fade']}
+        disabled={disabled || !hasEndTrim}
+        toggle={{
+          value: hasEndTrim && (track.fadeAtEnd ?? pass?.endTrim === 'fade'),
+          onChange: (isOn) => draft.set({ fadeAtEnd: isOn }),
+        }}
+      />
+      <Row
         icon="repeat"
         label={loop.label}
         detail={moment.loopMode === 'track' ? loop.byMoment : loop.detail}
@@ -54,12 +64,6 @@ export function PlaybackSettings({ draft, moment, disabled }: Props): ReactEleme
         toggle={{ value: track.loop, onChange: (isOn) => draft.set({ loop: isOn }) }}
       />
       {track.loop && hasLaterTracks && <Notice tone="warning" message={loop.hidesLater} />}
-      <Row
-        icon="volume-medium"
-        label={gain.label}
-        detail={gain[gainKind(track)](track.peakDbfs?.toFixed(1) ?? '')}
-        value={describeGain(track)}
-      />
     </>
   );
 }

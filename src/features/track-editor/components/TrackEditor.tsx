@@ -1,19 +1,24 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { updateTrack } from '../../../domain/wedding/changes';
 import type { Moment, TrackRef } from '../../../domain/wedding/schemas';
 import { commonText } from '../../../i18n/common';
 import { trackEditorText } from '../../../i18n/trackEditor';
 import { Button, ButtonRow, Dialog, Notice, Screen } from '../../../shared/components';
+import { spacing } from '../../../shared/constants';
+import { useIsWide } from '../../../shared/hooks/useIsWide';
 import { checkEdit, editWedding, useCanEdit } from '../../../stores/weddings/weddingEdits';
 import { useTrackDraft } from '../hooks/useTrackDraft';
+import { GainNote } from './GainNote';
 import { NamesCard } from './NamesCard';
 import { PlaybackSettings } from './PlaybackSettings';
-import { TrimCard } from './TrimCard';
+import { TrimPanel } from './TrimPanel';
 
 export function TrackEditor({ moment, track }: { moment: Moment; track: TrackRef }): ReactElement {
   const navigation = useNavigation();
-  const draft = useTrackDraft(track);
+  const isWide = useIsWide();
+  const draft = useTrackDraft(track, moment);
   const canEdit = useCanEdit(moment.weddingId);
   const [heldExit, setHeldExit] = useState<NavigationAction>();
   const [isSaved, setIsSaved] = useState(false);
@@ -24,10 +29,23 @@ export function TrackEditor({ moment, track }: { moment: Moment; track: TrackRef
 
   const change = updateTrack(moment.id, track.id, draft.edits);
   const verdict = checkEdit(moment.weddingId, change);
+  const refusal = draft.mistake ?? (verdict.ok ? null : verdict.message);
   const save = (): void => {
     draft.stopTyping();
-    if (draft.isReadable && !draft.lacksTitle) setIsSaved(editWedding(moment.weddingId, change).ok);
+    if (!draft.mistake) setIsSaved(editWedding(moment.weddingId, change).ok);
   };
+
+  // Pinned, since the field at fault may be scrolled out of sight.
+  const notice = !!refusal && !draft.isTyping && (
+    <Notice tone={canEdit ? 'error' : 'info'} message={refusal} />
+  );
+  const buttons = (
+    <ButtonRow>
+      <Button variant="quiet" label={commonText.cancel} onPress={() => navigation.goBack()} />
+      <Button label={commonText.save} disabled={!canEdit || isSaved} onPress={save} />
+    </ButtonRow>
+  );
+  const column = [styles.stack, isWide && styles.column];
 
   return (
     <Screen
@@ -35,21 +53,28 @@ export function TrackEditor({ moment, track }: { moment: Moment; track: TrackRef
       wide
       title={track.title}
       subtitle={track.artist || moment.name}
+      actions={isWide && buttons}
       footer={
-        <>
-          {!verdict.ok && draft.isReadable && !draft.isTyping && (
-            <Notice tone={canEdit ? 'error' : 'info'} message={verdict.message} />
-          )}
-          <ButtonRow>
-            <Button variant="quiet" label={commonText.cancel} onPress={() => navigation.goBack()} />
-            <Button label={commonText.save} disabled={!canEdit || isSaved} onPress={save} />
-          </ButtonRow>
-        </>
+        isWide ? (
+          notice
+        ) : (
+          <>
+            {notice}
+            {buttons}
+          </>
+        )
       }
     >
-      <TrimCard draft={draft} moment={moment} disabled={!canEdit} />
-      <PlaybackSettings draft={draft} moment={moment} disabled={!canEdit} />
-      <NamesCard draft={draft} disabled={!canEdit} />
+      <TrimPanel draft={draft} disabled={!canEdit} />
+      <View style={[styles.stack, isWide && styles.columns]}>
+        <View style={column}>
+          <PlaybackSettings draft={draft} disabled={!canEdit} />
+        </View>
+        <View style={column}>
+          <NamesCard draft={draft} disabled={!canEdit} />
+          <GainNote track={track} />
+        </View>
+      </View>
       {heldExit && (
         <Dialog
           destructive
@@ -61,3 +86,9 @@ export function TrackEditor({ moment, track }: { moment: Moment; track: TrackRef
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.md },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

@@ -9,7 +9,8 @@ import { formatTrim } from '../utils/trimText';
 
 /** How far a handle's touch area reaches away from the section, so that two close handles can each be caught. */
 export const HANDLE_REACH = 28;
-const GRIP_WIDTH = 14;
+const GRIP_WIDTH = 16;
+const LINE_WIDTH = 2;
 const KEY_STEP_MS = 1000;
 
 interface Props {
@@ -31,7 +32,7 @@ export function TrimHandle({ draft, edge, x, pointsPerMs, disabled, onTap }: Pro
   const moveTo = (ms: number): void => draft.set({ [edge]: withinReach(track, edge, ms) });
   const dragBy = (distance: number): void => {
     const ms = grabbedAtMs.current + distance / pointsPerMs;
-    moveTo(ms >= maxMs ? maxMs : Math.round(ms / TRIM_STEP_MS) * TRIM_STEP_MS);
+    moveTo(ms >= track.durationMs ? track.durationMs : Math.round(ms / TRIM_STEP_MS) * TRIM_STEP_MS);
   };
   const left = x + (edge === 'trimStartMs' ? 0 : 2 * HANDLE_REACH - sizes.target);
 
@@ -51,8 +52,11 @@ export function TrimHandle({ draft, edge, x, pointsPerMs, disabled, onTap }: Pro
       onStep={(direction) => moveTo(valueMs + direction * KEY_STEP_MS)}
       style={[styles.area, { left }]}
     >
-      <View style={[styles.grip, styles[edge]]}>
-        <View style={styles.notch} />
+      <View style={[styles.handle, edge === 'trimEndMs' && styles.mirrored]}>
+        <View style={styles.grip}>
+          <View style={styles.notch} />
+        </View>
+        <View style={styles.line} />
       </View>
     </Slidable>
   );
@@ -60,22 +64,23 @@ export function TrimHandle({ draft, edge, x, pointsPerMs, disabled, onTap }: Pro
 
 const styles = StyleSheet.create({
   area: { position: 'absolute', top: 0, bottom: 0, width: sizes.target },
-  grip: {
+  handle: {
     flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: HANDLE_REACH - GRIP_WIDTH - LINE_WIDTH,
+  },
+  mirrored: { transform: [{ scaleX: -1 }] },
+  grip: {
     width: GRIP_WIDTH,
+    height: 56,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: tones.accent.text,
-  },
-  trimStartMs: {
-    marginLeft: HANDLE_REACH - GRIP_WIDTH,
+    paddingLeft: LINE_WIDTH,
     borderTopLeftRadius: radii.md,
     borderBottomLeftRadius: radii.md,
+    backgroundColor: tones.accent.text,
   },
-  trimEndMs: {
-    marginLeft: sizes.target - HANDLE_REACH,
-    borderTopRightRadius: radii.md,
-    borderBottomRightRadius: radii.md,
-  },
+  line: { width: LINE_WIDTH, alignSelf: 'stretch', backgroundColor: tones.accent.text },
   notch: { width: 2, height: 24, borderRadius: 1, backgroundColor: colors.page },
 });

@@ -1,26 +1,28 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Touchable, Waveform } from '../../../shared/components';
-import { colors, spacing, tones } from '../../../shared/constants';
-import { useWaveform } from '../../../stores/music/useWaveform';
+import { Touchable } from '../../../shared/components';
+import { spacing, tones } from '../../../shared/constants';
 import type { TrackDraft } from '../hooks/useTrackDraft';
 import type { TrackPreview } from '../hooks/useTrackPreview';
+import { useWaveHeights } from '../hooks/useWaveHeights';
 import { TRIM_STEP_MS } from '../utils/trimMoves';
+import { ArrivalMark } from './ArrivalMark';
+import { PassPicture } from './PassPicture';
 import { FLAG_HEIGHT, Playhead } from './Playhead';
 import { HANDLE_REACH, TrimHandle } from './TrimHandle';
 
-const HEIGHT = 96;
-
-interface Props extends Pick<ComponentProps<typeof Waveform>, 'passedOver'> {
+interface Props {
   draft: TrackDraft;
   preview: TrackPreview;
+  arrivalMs: number | null;
   disabled: boolean;
 }
 
-export function TrimScrubber({ draft, preview, passedOver, disabled }: Props): ReactElement {
-  const { id, durationMs, trimStartMs, trimEndMs } = draft.track;
-  const bars = useWaveform(draft.track);
+export function TrimScrubber({ draft, preview, arrivalMs, disabled }: Props): ReactElement {
+  const { track, pass } = draft;
+  const { id, durationMs, trimStartMs, trimEndMs } = track;
   const [width, setWidth] = useState(1);
+  const height = useWaveHeights().wave;
   const pointsPerMs = width / durationMs;
   // A typed time can lie past the end. The handle waits there while the error says so.
   const xOf = (ms: number): number => Math.min(ms, durationMs) * pointsPerMs;
@@ -28,10 +30,11 @@ export function TrimScrubber({ draft, preview, passedOver, disabled }: Props): R
   const playAt = (x: number): void =>
     preview.playFrom(Math.round(x / pointsPerMs / TRIM_STEP_MS) * TRIM_STEP_MS);
   const handle = { draft, pointsPerMs, disabled, onTap: playAt };
+  const { fromMs = 0, lengthMs = 0 } = pass ?? {};
 
   return (
     <View style={styles.frame}>
-      <View style={styles.scale}>
+      <View style={{ height }}>
         {/* Keys and screen readers have the fields and Preview. */}
         <Touchable
           aria-hidden
@@ -42,17 +45,14 @@ export function TrimScrubber({ draft, preview, passedOver, disabled }: Props): R
           style={styles.wave}
         >
           <View style={styles.picture}>
-            <Waveform
-              bars={bars}
-              durationMs={durationMs}
-              passedOver={passedOver}
+            <View style={[styles.section, { left: xOf(fromMs), width: xOf(lengthMs) }]} />
+            <PassPicture
+              track={track}
+              pass={pass}
+              startMs={0}
+              endMs={durationMs}
               width={width}
-              height={HEIGHT}
-            />
-            <View style={[styles.band, styles.cut, { left: 0, width: startX }]} />
-            <View style={[styles.band, styles.cut, { left: endX, right: 0 }]} />
-            <View
-              style={[styles.band, styles.section, { left: startX, width: Math.max(0, endX - startX) }]}
+              height={height}
             />
           </View>
         </Touchable>
@@ -61,18 +61,18 @@ export function TrimScrubber({ draft, preview, passedOver, disabled }: Props): R
       </View>
       <View style={[styles.picture, styles.overWave]}>
         <Playhead trackId={id} pointsPerMs={pointsPerMs} />
+        {pass && arrivalMs !== null && arrivalMs > fromMs && (
+          <ArrivalMark x={xOf(arrivalMs)} width={width} walkMs={arrivalMs - fromMs} />
+        )}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { paddingTop: FLAG_HEIGHT, marginHorizontal: -spacing.md, marginTop: -spacing.xs },
-  scale: { height: HEIGHT },
-  wave: { flex: 1, marginHorizontal: HANDLE_REACH, backgroundColor: colors.page },
+  frame: { paddingTop: FLAG_HEIGHT, marginHorizontal: -spacing.lg },
+  wave: { flex: 1, marginHorizontal: HANDLE_REACH },
   picture: { position: 'absolute', top: 0, bottom: 0, left: 0, right: 0, pointerEvents: 'none' },
   overWave: { left: HANDLE_REACH, right: HANDLE_REACH },
-  band: { position: 'absolute', top: 0, bottom: 0 },
-  cut: { backgroundColor: colors.page, opacity: 0.5 },
-  section: { borderTopWidth: 2, borderBottomWidth: 2, borderColor: tones.accent.text },
+  section: { position: 'absolute', top: 0, bottom: 0, backgroundColor: tones.accent.tint },
 });

@@ -1,10 +1,18 @@
 import { useEffect, useRef } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
-import type { Moment } from '../../../domain/wedding/schemas';
-import { singleTrack, trackEnding, trackFrom, type Excerpt } from '../../../playback/excerpts';
+import {
+  aroundJoin,
+  placeAt,
+  singleTrack,
+  trackEnding,
+  trackFrom,
+  type Excerpt,
+} from '../../../playback/excerpts';
 import { volumeOf } from '../../../playback/loudness';
+import { firstPassOf } from '../../../playback/plan';
 import { previewFileMs, usePreview, useWasPreviewed } from '../../../stores/music/previewStore';
-import { trimsMovedTo, type TrimEdge } from '../utils/trimMoves';
+import { repeatsItself } from '../utils/describePass';
+import type { TrimEdge } from '../utils/trimMoves';
 import type { TrackDraft } from './useTrackDraft';
 
 /** A run of nudges, or a drag, is heard once it has rested this long. */
@@ -14,18 +22,21 @@ export interface TrackPreview {
   isPlaying: boolean;
   /** Whether there is a playhead, moving or stopped. */
   hasPlayhead: boolean;
+  playheadMs: () => number | null;
   playSection: () => void;
   playEnding: () => void;
   playFrom: (fileMs: number) => void;
   stop: () => void;
-  /** Moves a trim to the playhead, and lets the music run on. */
+  /** Moves a trim to the playhead. The music runs on from a new start, and stops at a new end. */
   trimAtPlayhead: (edge: TrimEdge) => void;
 }
 
 /** Plays the unsaved track. An edit made while it plays is heard: from the new start, or into the new end. */
-export function useTrackPreview(draft: TrackDraft, moment: Moment): TrackPreview {
-  const { track } = draft;
-  const { id, trimStartMs, trimEndMs, fadeInSec, loop, durationMs } = track;
+export function useTrackPreview(draft: TrackDraft): TrackPreview {
+  const { moment, pass } = draft;
+  // Played alone, the track must still end as it does in its moment.
+  const track = { ...draft.track, fadeAtEnd: pass?.endTrim === 'fade' || pass?.endTrim === 'crossfade' };
+  const { id, trimStartMs, trimEndMs, fadeInSec, fadeAtEnd, loop } = track;
   const preview = usePreview();
   const isPlaying = preview.playing === id;
 
@@ -34,33 +45,46 @@ export function useTrackPreview(draft: TrackDraft, moment: Moment): TrackPreview
     preview.play(id, { ...excerpt, moment: { ...excerpt.moment, volumeDb } });
   };
   const playSection = (): void => play(singleTrack(track, moment.fadeOutSec));
-  const playEnding = (): void => play(trackEnding(track, moment.fadeOutSec));
+  const playEnding = (): void => {
+    const isJoined = pass && (pass.joinOutMs || repeatsItself(moment, pass));
+    const join = isJoined && aroundJoin(moment, pass.trackIndex);
+    if (join) preview.play(id, join);
+    else play(trackEnding(track, moment.fadeOutSec));
+  };
+  const playFrom = (fileMs: number): void => {
+    const section = singleTrack(track, moment.fadeOutSec);
+    const alone = pass && firstPassOf(section.moment, 0);
+    const isInside = alone && fileMs >= alone.fromMs && fileMs < alone.fromMs + alone.lengthMs;
+    if (isInside) play({ ...section, from: placeAt(section.moment, fileMs - alone.fromMs) });
+    else play(trackFrom(track, moment.fadeOutSec, fileMs));
+  };
 
   const hearEdit = useDebouncedCallback((isAtEnd: boolean) => {
-    if (isPlaying && draft.isPlayable) (isAtEnd ? playEnding : playSection)();
+    if (isPlaying && pass) (isAtEnd ? playEnding : playSection)();
   }, SETTLE_MS);
-  const heard = useRef({ trimStartMs, trimEndMs, fadeInSec, loop });
+  const heard = useRef({ trimStartMs, trimEndMs, fadeInSec, fadeAtEnd, loop });
   useEffect(() => {
     const before = heard.current;
-    heard.current = { trimStartMs, trimEndMs, fadeInSec, loop };
+    heard.current = { trimStartMs, trimEndMs, fadeInSec, fadeAtEnd, loop };
     if (!isPlaying) return hearEdit.cancel();
     if (trimStartMs !== before.trimStartMs || fadeInSec !== before.fadeInSec || loop !== before.loop)
       hearEdit(false);
-    else if (trimEndMs !== before.trimEndMs) hearEdit(true);
-  }, [isPlaying, hearEdit, trimStartMs, trimEndMs, fadeInSec, loop]);
+    else if (trimEndMs !== before.trimEndMs || fadeAtEnd !== before.fadeAtEnd) hearEdit(true);
+  }, [isPlaying, hearEdit, trimStartMs, trimEndMs, fadeInSec, fadeAtEnd, loop]);
 
   return {
     isPlaying,
     hasPlayhead: useWasPreviewed(id),
     playSection,
     playEnding,
-    // It runs on past the end trim, so that a later end can be found.
-    playFrom: (fileMs) => play(trackFrom({ ...track, trimEndMs: durationMs }, moment.fadeOutSec, fileMs)),
+    playFrom,
+    playheadMs: () => previewFileMs(id),
     stop: preview.stop,
     trimAtPlayhead(edge) {
-      const trims = trimsMovedTo(track, edge, previewFileMs(id) ?? track[edge]);
-      heard.current = { ...heard.current, ...trims };
-      draft.set(trims);
+      const trim = { [edge]: previewFileMs(id) ?? track[edge] };
+      if (edge === 'trimStartMs') heard.current = { ...heard.current, ...trim };
+      else preview.stop();
+      draft.set(trim);
     },
   };
 }

@@ -2,8 +2,7 @@ import { LIMITS } from '../../../domain/wedding/limits';
 import type { TrackRef } from '../../../domain/wedding/schemas';
 
 export type TrimEdge = 'trimStartMs' | 'trimEndMs';
-type Trims = Pick<TrackRef, TrimEdge>;
-type Trimmed = Trims & Pick<TrackRef, 'durationMs'>;
+type Trimmed = Pick<TrackRef, TrimEdge | 'durationMs'>;
 
 /** The finest step of a trim, by drag or by nudge. */
 export const TRIM_STEP_MS = 100;
@@ -16,18 +15,12 @@ export function reachOf(track: Trimmed, edge: TrimEdge): { minMs: number; maxMs:
     : { minMs: Math.min(durationMs, trimStartMs + LIMITS.shortestSectionMs), maxMs: durationMs };
 }
 
+/** Stops a move at the edge of its reach. A trim that is already outside can come back, and does not jump. */
 export function withinReach(track: Trimmed, edge: TrimEdge, ms: number): number {
   const { minMs, maxMs } = reachOf(track, edge);
-  return Math.min(maxMs, Math.max(minMs, ms));
+  return Math.min(Math.max(maxMs, track[edge]), Math.max(Math.min(minMs, track[edge]), ms));
 }
 
 /** One step from the time as it is shown, which for an untrimmed end is cut to tenths. */
 export const nudged = (track: Trimmed, edge: TrimEdge, direction: 1 | -1): number =>
   withinReach(track, edge, (Math.floor(track[edge] / TRIM_STEP_MS) + direction) * TRIM_STEP_MS);
-
-/** A trim put at a time. The other gives way, to its end of the track, if it would leave nothing between them. */
-export function trimsMovedTo(track: Trimmed, edge: TrimEdge, ms: number): Trims {
-  const whole = { trimStartMs: 0, trimEndMs: track.durationMs };
-  const { trimStartMs, trimEndMs } = withinReach(track, edge, ms) === ms ? track : whole;
-  return { trimStartMs, trimEndMs, [edge]: withinReach({ ...track, ...whole }, edge, ms) };
-}

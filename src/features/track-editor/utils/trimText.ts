@@ -16,3 +16,14 @@ export function parseTrimEnd(text: string, durationMs: number): number | null {
     (ms > durationMs && ms === parseClock(formatClock(durationMs)));
   return isLengthAsShown ? durationMs : ms;
 }
+
+/** To the nearest tenth. */
+export const toSeconds = (ms: number): number => Math.round(ms / 100) / 10;
+
+const SECONDS = /^(\d+(?:[.,]\d*)?)\s*(?:s|secs?|seconds?)?$/i;
+
+/** Reads "30", "22.5", "30 s" or "1:10" as milliseconds. */
+export function parseSeconds(text: string): number | null {
+  const seconds = SECONDS.exec(text.normalize('NFKC').trim())?.[1];
+  return seconds ? Math.round(Number(seconds.replace(',', '.')) * 1000) : parseClock(text);
+}
