@@ -9,6 +9,7 @@ export const commonText = {
   close: 'Close',
   chooseDate: 'Choose a date',
   clearDate: 'Clear date',
+  previewStopped: 'The preview stopped: the sound was interrupted, or would not start. Try it again.',
   optionsFor: (name: string): string => `Options for ${name}`,
   nameRule: (limit: number): string => `Enter a name of 1 to ${limit} characters.`,
   momentName: 'Moment name',

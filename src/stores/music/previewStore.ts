@@ -1,6 +1,8 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { create } from 'zustand';
+import { commonText } from '../../i18n/common';
+import { liveText } from '../../i18n/live';
 import { rulesText } from '../../i18n/rules';
 import type { Excerpt } from '../../playback/excerpts';
 import { MomentPlayer } from '../../playback/momentPlayer';
@@ -8,7 +10,7 @@ import { audioLatency, audioOutput } from '../../music/output';
 import { reportFailure } from '../../shared/services/crash-reports';
 import { keepAwake } from '../../shared/services/keep-awake';
 import { showToast } from '../../shared/services/toast';
-import { useIsLive } from '../liveGate';
+import { useIsLive, yieldToLiveTab } from '../liveGate';
 
 /** Fine enough for a playhead, and far coarser than the engine's ticks. */
 const PLAYHEAD_STEP_MS = 250;
@@ -66,25 +68,31 @@ function startPreview(name: string, { moment, from, fade }: Excerpt): void {
       if (fade && !player.fade && (player.progress()?.momentMs ?? 0) >= fadeAtMs)
         player.fadeOut(fade.lengthMs);
     },
-    onTrackFailed({ title }, error) {
+    onTrackFailed({ title, offlineState }, error) {
       reportFailure('audio', error);
-      showToast(rulesText.cannotPlay([title]), 'error');
+      const advice = offlineState === 'needsDownload' ? ` ${rulesText.downloadToPlay}` : '';
+      showToast(rulesText.cannotPlay([title]) + advice, 'error');
     },
-    onInterrupted() {
-      player.dispose();
-      stopPreview();
-    },
+    onInterrupted: () => cutOff(commonText.previewStopped),
     onEnd: stopPreview,
   });
+  function cutOff(reason: string): void {
+    player.dispose();
+    stopPreview();
+    showToast(reason, 'warning');
+  }
+  const stopYielding = yieldToLiveTab(() => cutOff(liveText.elsewhere.title));
   const allowSleep = keepAwake(`preview-${++previewCount}`);
   playersOpen += 1;
-  endPreview = () =>
+  endPreview = () => {
+    stopYielding();
     player.stop(STOP_RAMP_MS, () => {
       playersOpen -= 1;
       allowSleep();
       // By now the output may be another preview's, or Live Mode's.
       if (playersOpen === 0 && !useIsLive.getState()) audioOutput.close();
     });
+  };
   usePreviewState.setState({ playing: name });
   showProgress(player);
   player.play();
