@@ -84,6 +84,11 @@ test('a cut ends soon after the end trim', async () => {
   expect(await heard(track, 500)).toHaveLength(3 * 44100);
 });
 
+test('a cut opens with an ID3 tag, for WebKitGTK', async () => {
+  const { bytes } = await given(await importTrack(await song()), 500);
+  expect(Buffer.from(bytes).toString('latin1', 0, 3)).toBe('ID3');
+});
+
 test('with no room for a cut, the whole file plays', async () => {
   const bytes = await song();
   const track = await importTrack(bytes);

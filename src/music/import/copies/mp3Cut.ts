@@ -1,4 +1,5 @@
 import { files, joinBytes, type OpenedUri } from '../../../shared/services/files';
+import { marker } from '../formats/bytes';
 import { readMp3Header, sideInfoBytes, sideInfoStart } from '../formats/mp3Header';
 import type { Frame } from '../formats/types';
 import type { StoredFrames } from '../storedAudio';
@@ -9,6 +10,8 @@ const ENTRY_BYTES = Uint32Array.BYTES_PER_ELEMENT;
 const RUN_UP = 1152;
 /** A frame's data may begin in those before it: this many back, where they are as small as frames can be. */
 const MOST_FRAMES_LENDING = 85;
+/** An ID3v2.3 header and ten bytes of padding. WebKitGTK often refuses an MP3 that opens with no tag. */
+const EMPTY_ID3_TAG = joinBytes([marker('ID3'), Uint8Array.of(3, 0, 0, 0, 0, 0, 10), new Uint8Array(10)]);
 
 /** One silent frame that ends on the same data as the frames between `offsets`, and so can stand in for them all. */
 async function standInFor(
@@ -60,7 +63,7 @@ export async function openMp3Cut(
   const standIn = await standInFor(paths.audio, frames, format, lenders);
   const skip = from - (first - 1) * format.length;
   const note = mp3Note(frames.header, [start - standIn.length, ...offsets], skip, to - from);
-  return files.openExcerpt(paths.audio, joinBytes([note, standIn]), {
+  return files.openExcerpt(paths.audio, joinBytes([EMPTY_ID3_TAG, note, standIn]), {
     start: frames.start + start,
     size: offsets.at(-1)! - start,
   });

@@ -1,5 +1,6 @@
 import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
 
+import { playableUri } from '../offline-app/blobRelay';
 import { isStorageFull, missingFileError } from './errors';
 import { checkedPath, isDirectlyInside } from './paths';
 import type { ByteSource, FileStore, OpenedUri, OutsideFile } from './types';
@@ -65,7 +66,7 @@ const bytesOf = (blob: Blob): ByteSource => ({
 
 function openBlob(path: string, blob: Blob): OpenedUri {
   const uri = URL.createObjectURL(blob.slice(0, blob.size, MEDIA_TYPES[path.split('.').pop() ?? '']));
-  return { uri, close: () => URL.revokeObjectURL(uri) };
+  return { uri: playableUri(uri), close: () => URL.revokeObjectURL(uri) };
 }
 
 export const files: FileStore = {

@@ -9,6 +9,7 @@ import {
 } from 'workbox-precaching';
 import { RangeRequestsPlugin } from 'workbox-range-requests';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
+import { BLOB_RELAY_PATH } from './blobRelay';
 
 declare const APP_FILES: PrecacheEntry[];
 
@@ -18,4 +19,9 @@ addPlugins([new RangeRequestsPlugin()]);
 precacheAndRoute(APP_FILES);
 registerRoute(
   new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [/^\/api\b/, /\.\w+$/] }),
+);
+registerRoute(
+  ({ sameOrigin, url }) => sameOrigin && url.pathname.startsWith(BLOB_RELAY_PATH),
+  ({ url, request }) =>
+    fetch(`blob:${url.origin}/${url.pathname.slice(BLOB_RELAY_PATH.length)}`, { headers: request.headers }),
 );
