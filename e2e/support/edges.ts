@@ -136,8 +136,9 @@ export async function hearFadeBeforeJoin(page: Page, studio: Studio, join: 'dyin
     await button(page, 'Fade Out').click();
     countedFrom = Number((await countdown())[0].shown);
   });
-  // Another tone's edge shows at every pitch for a frame or two.
-  const [, , , , nextLevel] = levelsOf(recording, 2000).sort((a, b) => b - a);
+  // Held for 50 ms, since another tone's edge shows at every pitch for a frame or two.
+  const held = levelsOf(recording, 2000).map((_, frame, all) => Math.min(...all.slice(frame, frame + 10)));
+  const nextLevel = Math.max(...held);
   return { countedFrom, nextShare: nextLevel / fullLevel(levelsOf(recording, 1000)) };
 }
 

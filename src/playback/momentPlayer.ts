@@ -168,7 +168,7 @@ export class MomentPlayer {
 
     const isSilent = this.voices.length === 0 && (this.fade || this.tails.isEmpty);
     if (this.isPlaying && isSilent) this.end(this.fade ? 'faded' : 'playedOut');
-    if (this.isPlaying) this.listener.onProgress();
+    if (this.isPlaying && this.voices.length > 0) this.listener.onProgress();
     const isBusy = this.sounding().some((voice) => needsFineTicks(voice, now, this.latency));
     return isBusy || this.fader.isMoving(now) ? FINE_TICK_MS : IDLE_TICK_MS;
   }

@@ -176,17 +176,6 @@ export function planMoment(moment: PlayableMoment): MomentPlan {
 export const firstPassOf = (moment: PlayableMoment, trackIndex: number): Pass | null =>
   planMoment(moment).passes[trackIndex] ?? planPass(moment, trackIndex, OPENING);
 
-/** The file's times before and after which the track is not played, on its first pass. */
-export function passedOverIn(
-  moment: PlayableMoment,
-  trackIndex: number,
-): { untilMs: number; fromMs: number } {
-  const track = moment.tracks[trackIndex];
-  const section = planMoment(moment).passes[trackIndex] ?? (track && sectionOf(track, 'file', 'file'));
-  const { fromMs = 0, lengthMs = 0 } = section ?? {};
-  return { untilMs: fromMs, fromMs: fromMs + lengthMs };
-}
-
 /** A pass that is under way, with the ending of its new plan fitted in after `offsetMs`. */
 export function withEndingOf(pass: Pass, replanned: Pass, offsetMs: number): Pass {
   const { trackIndex, joinOutMs, endTrim, closingFadeMs } = replanned;
