@@ -6,6 +6,7 @@ import { addOriginal, openSource, publish } from './support/originals';
 import { openWith } from './support/seed';
 import {
   addMoment,
+  answerDialog,
   button,
   createWedding,
   goBack,

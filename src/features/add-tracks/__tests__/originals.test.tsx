@@ -121,6 +121,32 @@ test('a download that the library has withdrawn can still be added', async () =>
   expect(tracksNow()).toMatchObject([{ offlineState: 'ready' }]);
 });
 
+test("Replace, among a track's options, takes an Original and returns to the moment", async () => {
+  await openSource('Originals');
+  await press('Add Signing Air');
+  await pass(2000);
+  await press('Back');
+  const [{ id }] = tracksNow();
+  await press('Options for Signing Air');
+  await press('Replace');
+  await press('Originals', 'tab');
+  await press('Use Processional in D');
+  await pass(2000);
+  expect(tracksNow()).toMatchObject([{ id, sourceId: 'orig_012', offlineState: 'ready' }]);
+  await press('Undo');
+  expect(tracksNow()).toMatchObject([{ id, title: 'Signing Air' }]);
+});
+
+test('a moment that cannot be heard for want of a download says so', async () => {
+  await openSource('Originals');
+  await press('Add Signing Air');
+  await press('Cancel download of Signing Air');
+  await press('Back');
+  await press(buttonNames(/^Play/).at(-1));
+  await pass(2000);
+  await seeText(/could not be played. It is not downloaded/);
+});
+
 test('a change of tab stops a preview', async () => {
   await openSource('Originals');
   await press('Preview Signing Air');

@@ -33,6 +33,7 @@ import {
 
 jest.mock('../../../music/track-audio', () => ({
   checkTrackAudio: jest.fn(async ({ source }) => (source === 'original' ? 'needsDownload' : 'missing')),
+  findCopyInUse: async () => null,
   readTrackSound: async () => null,
 }));
 
