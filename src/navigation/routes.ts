@@ -45,7 +45,8 @@ export type RootStackParams = {
   Purchase: undefined;
   GoLive: undefined;
   Live: undefined;
-  OpenWeddingFile: undefined;
+  /** With `uri`, it opens that file rather than the picker. */
+  OpenWeddingFile: { uri: string } | undefined;
   SendWedding: { weddingId: string };
   RunningOrderSheet: { weddingId: string };
   Rehearsal: { weddingId: string; momentId?: string };

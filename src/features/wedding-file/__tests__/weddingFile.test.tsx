@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -7,7 +7,9 @@ import { press, renderApp } from '../../../__tests__/support/renderApp';
 import { storedApp } from '../../../__tests__/support/stored';
 import { pass } from '../../../__tests__/support/tiers';
 import { allTracks } from '../../../domain/wedding/records';
+import { navigationRef } from '../../../navigation/navigationRef';
 import { localFiles } from '../../../shared/services/files/localFileStore';
+import { sent } from '../../../stores/wedding-file/__tests__/transfer';
 import { getWeddings } from '../../../stores/weddings/weddingsStore';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -43,4 +45,20 @@ test('a wedding goes through the share sheet, and opens from Welcome after a bad
   await pass(1000);
   expect(await screen.findByText('1 problem to fix')).toBeVisible();
   expect(getWeddings().flatMap(allTracks)).toMatchObject([{ title: 'March' }]);
+});
+
+test('each file that another app hands over is opened, with no picker', async () => {
+  const zip = await sent(aWedding({ name: 'Handed over' }));
+  await renderApp();
+  jest.mocked(getDocumentAsync).mockClear();
+  async function hand(bytes) {
+    const uri = localFiles.placeOutside('wedding.zip', bytes);
+    await act(async () => navigationRef.navigate('OpenWeddingFile', { uri }));
+    await pass(1000);
+  }
+  await hand(zip.slice(0, -10));
+  expect(screen.getByText(/its end was cut off/)).toBeVisible();
+  await hand(zip);
+  expect(getWeddings()).toMatchObject([{ name: 'Handed over' }]);
+  expect(getDocumentAsync).not.toHaveBeenCalled();
 });

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ConfirmCopies, LookAlike } from '../../../domain/audio/sameSong';
 import type { TrackRecord } from '../../../domain/wedding/schemas';
 import { weddingFileText } from '../../../i18n/weddingFile';
@@ -29,8 +29,11 @@ function describeFailure(error: unknown): string {
   return isStorageFull(error) ? text.full : text.unreadable;
 }
 
-/** Opens the picker at once, and then the file that is chosen. */
-export function useOpening(onOpened: (id: string, damaged: TrackRecord[]) => void): Opening {
+/** Opens each file that another app hands over or, with none, the one chosen in the picker. */
+export function useOpening(
+  handed: { uri: string } | undefined,
+  onOpened: (id: string, damaged: TrackRecord[]) => void,
+): Opening {
   const { run, ...work } = useLongWork(describeFailure);
   const [question, ask] = useQuestion<EarlierCopyQuestion['subject'], 'replace' | 'keep'>();
   const [lookAlikes, askAboutCopies] = useQuestion<LookAlike[], LookAlike[]>();
@@ -48,18 +51,26 @@ export function useOpening(onOpened: (id: string, damaged: TrackRecord[]) => voi
     if (!options.signal.aborted) onOpened(id, damaged);
   }
 
+  const start = (file: OutsideFile): void =>
+    run((options) => open(file, options).finally(() => files.discardOutside(file).catch(() => undefined)));
+
   function choose(): void {
     pickDocument().then(
-      (picked) =>
-        picked &&
-        run((options) =>
-          open(picked, options).finally(() => files.discardOutside(picked).catch(() => undefined)),
-        ),
+      (picked) => picked && start(picked),
       (error: unknown) => run(() => Promise.reject(error)),
     );
   }
 
-  const start = useEffectEvent(choose);
-  useEffect(() => start(), []);
+  // A file that arrives while another is being opened cancels that one, and starts once it has stopped.
+  const isBusy = work.fraction !== null;
+  const started = useRef<typeof handed>(null);
+  const follow = useEffectEvent(() => {
+    if (started.current === handed) return;
+    if (isBusy) return work.cancel();
+    started.current = handed;
+    if (handed) start(handed);
+    else choose();
+  });
+  useEffect(() => follow(), [handed, isBusy]);
   return { ...work, name, question, lookAlikes, choose };
 }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { allTracks } from '../../../domain/wedding/records';
 import type { TrackRecord } from '../../../domain/wedding/schemas';
 import { weddingFileText } from '../../../i18n/weddingFile';
+import type { ScreenProps } from '../../../navigation/routes';
 import { Button, Dialog, EmptyState, Notice, ProgressCard, Screen } from '../../../shared/components';
 import { LookAlikesDialog } from '../../../shared/components/LookAlikesDialog';
 import { showToast } from '../../../shared/services/toast';
@@ -25,7 +26,7 @@ function EarlierCopyDialog({ subject, answer }: EarlierCopyQuestion): ReactEleme
   );
 }
 
-export function OpenWeddingFileScreen(): ReactElement {
+export function OpenWeddingFileScreen({ route }: ScreenProps<'OpenWeddingFile'>): ReactElement {
   const navigation = useNavigation();
   const [partly, setPartly] = useState<{ title: string; message: string }>();
   const show = (screen: 'Timeline' | 'Readiness'): void =>
@@ -42,12 +43,12 @@ export function OpenWeddingFileScreen(): ReactElement {
     show(isWhole ? 'Timeline' : 'Readiness');
   }
 
-  const { name, fraction, failure, question, lookAlikes, choose, cancel } = useOpening(finish);
+  const { name, fraction, failure, question, lookAlikes, choose, cancel } = useOpening(route.params, finish);
 
   return (
     <Screen title={text.title} back={!partly}>
       {failure !== null && <Notice tone="error" message={failure} />}
-      {partly ? (
+      {partly && fraction === null ? (
         <Notice
           tone="warning"
           {...partly}
