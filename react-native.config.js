@@ -4,8 +4,6 @@ const UNLINKED = { platforms: { android: null, ios: null } };
 
 module.exports = {
   dependencies: {
-    // Only Android needs telling that a speaker has gone.
-    'react-native-device-info': { platforms: { ios: null } },
     // Firebase's native code needs its config plugins, so it is linked only when they run.
     ...(!hasCrashReports && {
       '@react-native-firebase/app': UNLINKED,

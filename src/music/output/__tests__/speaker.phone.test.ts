@@ -1,7 +1,9 @@
+import { AudioManager } from 'react-native-audio-api';
 import { audioLatency, audioOutput } from '..';
 import { audioDevice } from '../../../__tests__/support/audioDevice';
 import { aMoment, aTrack } from '../../../__tests__/support/fixtures';
 import { MomentPlayer } from '../../../playback/momentPlayer';
+import { hasExternalSpeaker } from '../speaker.android';
 
 jest.mock('../../track-audio', () => ({
   openTrackAudio: async () => ({ uri: 'song', volume: 1, close: () => undefined }),
@@ -30,4 +32,15 @@ test('music stops when its speaker goes, and can be resumed on the phone’s own
   await jest.advanceTimersByTimeAsync(2000);
   expect([onPhone.onInterrupted.mock.calls.length, audioDevice.sounding().length]).toEqual([0, 1]);
   onPhone.stop();
+});
+
+test.each([
+  ['HDMI', 'Other (9)', true],
+  ['a USB interface', 'Other (11)', true],
+  ['LE Audio', 'Other (27)', true],
+  ['a watch that takes calls', 'Bluetooth SCO', false],
+  ['the phone’s own speaker at its safe level', 'Other (24)', false],
+])('on Android, is %s an external speaker', async (_name, category, isExternal) => {
+  jest.mocked(AudioManager.getDevicesInfo).mockResolvedValueOnce({ availableOutputs: [{ category }] });
+  expect(await hasExternalSpeaker()).toBe(isExternal);
 });
