@@ -2,19 +2,32 @@ import { heardGainDb, playerVolume } from '../../domain/audio/gain';
 import type { TrackRef } from '../../domain/wedding/schemas';
 import type { Sound } from '../../domain/audio/sound';
 import { files, type OpenedUri } from '../../shared/services/files';
-import { openMp3Cut } from './copies/mp3Cut';
-import { companionsOf, readAudioRecord } from './storedAudio';
+import { openMp3Cut, statesItsLength } from './copies/mp3Cut';
+import { companionsOf, readAudioRecord, type StoredFrames } from './storedAudio';
 
 /** A cut runs on past the end trim, since a deck is stopped just after the next one is heard. */
 const CUT_MARGIN_MS = 2000;
-/** A phone has to write each cut down. For more than this of a constant-rate mix, a near seek is the better deal. */
-const LONGEST_STEADY_CUT_MS = 15 * 60_000;
+/** A phone has to write each cut down. Past this length, a near seek is the better deal. */
+const LONG_CUT_MS = 15 * 60_000;
+/** A seek in a variable-rate file misses by a share of its distance, which this near the start is little. */
+const OPENING_MS = 5000;
 
 export interface PlayableAudio extends OpenedUri {
   /** From 0 to 1: the part of the track's gain that is not in the audio already. */
   volume: number;
   /** The place in the track at which the audio begins, where that is not its start. */
   startsAtMs?: number;
+}
+
+async function isLeftWhole(
+  audio: string,
+  frames: StoredFrames,
+  track: TrackRef,
+  fromMs: number,
+): Promise<boolean> {
+  const isLong = track.trimEndMs - fromMs > LONG_CUT_MS;
+  if (frames.isSteady) return fromMs === 0 || isLong;
+  return isLong && track.trimStartMs === 0 && fromMs <= OPENING_MS && statesItsLength(audio, frames);
 }
 
 /** Opens imported audio to sound at the track's gain from `fromMs`. It decodes nothing and waits on no timer. */
@@ -33,11 +46,10 @@ export async function openStoredAudio(path: string, track: TrackRef, fromMs: num
 
   const audio = copy ? companions[copy.format] : path;
   const volume = playerVolume(heardGainDb({ ...track, sound }) - (copy?.gainDb ?? 0));
-  const isLeftWhole = frames?.isSteady && (fromMs === 0 || track.trimEndMs - fromMs > LONGEST_STEADY_CUT_MS);
   // If there is no room for a cut, a rough seek is better than silence too.
   const cut =
     frames &&
-    !isLeftWhole &&
+    !(await isLeftWhole(audio, frames, track, fromMs)) &&
     (await openMp3Cut(
       { audio, index: companions.frames },
       frames,

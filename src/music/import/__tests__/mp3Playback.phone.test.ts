@@ -79,6 +79,16 @@ test('a loud constant-rate MP3 needs no copy, even in mono, and is cut unless th
   expect(storedPaths().filter((path) => path.includes('.play.'))).toEqual([]);
 });
 
+test.each([
+  ['is not copied to play from its opening, if it states its length', 0.25, undefined],
+  ['is cut if a player would have to guess its length', 0.85, 40],
+])('a long variable-rate mix %s', async (_what, peak, startsAtMs) => {
+  // Only the boosted copy has a note. The end trim stands in for an hour of frames.
+  const mix = { ...(await importTrack(await song({ peak }))), trimEndMs: 3_600_000 };
+  expect((await given(mix, 40)).startsAtMs).toBe(startsAtMs);
+  expect((await given({ ...mix, trimStartMs: 500 }, 500)).startsAtMs).toBe(500);
+});
+
 test('a cut ends soon after the end trim', async () => {
   const track = { ...(await importTrack(await song())), trimEndMs: 1500 };
   expect(await heard(track, 500)).toHaveLength(3 * 44100);

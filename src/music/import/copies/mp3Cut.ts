@@ -3,13 +3,14 @@ import { marker } from '../formats/bytes';
 import { readMp3Header, sideInfoBytes, sideInfoStart } from '../formats/mp3Header';
 import type { Frame } from '../formats/types';
 import type { StoredFrames } from '../storedAudio';
-import { mp3Note, silentFrame } from './mp3Note';
+import { mp3Note, notedFrameCount, silentFrame } from './mp3Note';
 
 const ENTRY_BYTES = Uint32Array.BYTES_PER_ELEMENT;
 /** A decoder needs this many samples before its output is true. */
 const RUN_UP = 1152;
 /** A frame's data may begin in those before it: this many back, where they are as small as frames can be. */
 const MOST_FRAMES_LENDING = 85;
+const LARGEST_FRAME_BYTES = 1441;
 /** An ID3v2.3 header and ten bytes of padding. WebKitGTK often refuses an MP3 that opens with no tag. */
 const EMPTY_ID3_TAG = joinBytes([marker('ID3'), Uint8Array.of(3, 0, 0, 0, 0, 0, 10), new Uint8Array(10)]);
 
@@ -33,6 +34,13 @@ async function standInFor(
   const lent = data.subarray(sideInfoStart(standIn, 0) + sideInfoBytes(format) - standIn.length);
   standIn.set(lent, standIn.length - lent.length);
   return standIn;
+}
+
+/** Whether a note before the frames gives their true number. A player that has to guess may stop early. */
+export async function statesItsLength(path: string, { start, count }: StoredFrames): Promise<boolean> {
+  const size = Math.min(start, LARGEST_FRAME_BYTES);
+  const noted = notedFrameCount(await (await files.openBytes(path)).read(start - size, size));
+  return noted !== null && Math.abs(noted - count) <= 1;
 }
 
 /**

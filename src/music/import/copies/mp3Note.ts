@@ -19,6 +19,12 @@ function checksumOf(bytes: Uint8Array): number {
   return sum;
 }
 
+/** The number of frames that a Xing note among these bytes gives. */
+export function notedFrameCount(bytes: Uint8Array): number | null {
+  const at = String.fromCharCode(...bytes).lastIndexOf('Xing', bytes.length - AT.size);
+  return at < 0 ? null : viewOf(bytes).getUint32(at + AT.count);
+}
+
 /** An empty frame in the format of the one that `header` opens. */
 export function silentFrame([sync = 0, kind = 0, speed = 0, mode = 0]: number[]): Uint8Array {
   const header = Uint8Array.of(sync, kind | 1, (RATE_INDEX << 4) | (speed & 0x0c), mode);
