@@ -29,7 +29,7 @@ const measured = {
 };
 
 /** What import learned about a file. It is written after the files that it describes. */
-const recordSchema = z.object({
+export const recordSchema = z.object({
   ...measured,
   /** Version 2 took ticks and hiss for sound, and knew no rests. */
   version: z.literal([2, RECORD_VERSION]),
