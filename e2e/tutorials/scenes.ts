@@ -35,15 +35,19 @@ const startWedding = (page: Page) =>
 
 async function planCeremony(page: Page) {
   await startWedding(page);
-  for (const [name, note, files] of [
-    ['Prelude', 'Fade when the guests are seated.', music('air-on-the-g-string', 'canon-in-d')],
-    ['Entrance', 'Start when the doors open.', music('bridal-chorus')],
-    ['Signing', '', music('jesu-joy')],
-    ['Recessional', '', music('wedding-march')],
+  for (const [name, startsAt, note, files] of [
+    ['Prelude', '1.30pm', 'Fade when the guests are seated.', music('air-on-the-g-string', 'canon-in-d')],
+    ['Entrance', '2pm', 'Start when the doors open.', music('bridal-chorus')],
+    ['Vows', '', 'They end with the kiss.', []],
+    ['Signing', '2.20pm', '', music('jesu-joy')],
+    ['Recessional', '2.30pm', '', music('wedding-march')],
   ] as const) {
     await addMoment(page, name);
     await field(page, 'Note for Live Mode').fill(note);
-    await importFiles(page, files);
+    await field(page, 'Starts at').fill(startsAt);
+    await field(page, 'Starts at').blur();
+    if (files.length > 0) await importFiles(page, [...files]);
+    else await page.getByRole('switch', { name: 'No music here' }).click();
     await goBack(page);
   }
   await shown(page, /^Added \d/).waitFor({ state: 'hidden' });
@@ -64,13 +68,21 @@ export const SCENES: Record<TutorialId, Scene> = {
   timeline: {
     prepare: startWedding,
     shots: [
-      (page) => page.waitForTimeout(1200).then(() => tap(button(page, 'Use a typical running order'), 1800)),
+      async (page) => {
+        await tap(button(page, 'Use a typical running order'), 1500);
+        await tap(button(page, 'Ceremony'), 1500);
+      },
       (page) =>
         dragByMouse(page, 'Processional', 'Prelude')
           .then(() => page.waitForTimeout(1000))
           .then(() => dragByMouse(page, 'Processional', 'Prelude'))
           .then(() => page.waitForTimeout(1000)),
-      (page) => tap(row(page, 'Prelude'), 1400).then(() => tap(button(page, 'Add Tracks'), 0)),
+      async (page) => {
+        await tap(row(page, 'Prelude'));
+        await field(page, 'Starts at').pressSequentially('1.30pm', { delay: 120 });
+        await field(page, 'Starts at').blur();
+      },
+      (page) => page.waitForTimeout(1000).then(() => tap(button(page, 'Add Tracks'), 0)),
       async (page) => {
         await tap(tab(page, 'Originals'), 1600);
         await tap(tab(page, 'Files'));

@@ -13,7 +13,8 @@ export const tutorialsText = {
       captions: [
         'Your day is a timeline of moments. Start from a typical running order.',
         'Hold a moment’s number, and drag to move it.',
-        'Open a moment and tap Add Tracks.',
+        'Open a moment, and give it a time if you like. Nothing plays by the clock.',
+        'Tap Add Tracks to give it music.',
         'Use your own files, your music library or the free Originals.',
         'A green badge means that the moment is ready to play offline.',
         'Tap Add moment for anything else in your day.',

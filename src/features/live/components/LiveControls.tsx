@@ -10,7 +10,7 @@ import { useLiveLayout } from '../hooks/useLiveLayout';
 import { LiveButton } from './LiveButton';
 
 const LONG_LABEL = 18;
-const SIDE_WIDTH = 290;
+const SIDE_WIDTH = { phone: 290, tablet: 270 };
 
 function firstButton({ state, wedding }: Live): { label: string; icon?: IconName } {
   const next = wedding.moments[state.upNext];
@@ -40,7 +40,7 @@ function lastButton({ state, wedding }: Live): { control: Control; label: string
 }
 
 export function LiveControls({ live }: { live: Live }): ReactElement {
-  const { scale, sharesRow, isSideBySide, minorHeight } = useLiveLayout();
+  const { scale, sharesRow, isSideBySide, minorHeight, showsRunningOrder } = useLiveLayout();
   const { state, wedding } = live;
   const isFading = state.phase === 'fading';
   const first = firstButton(live);
@@ -49,11 +49,12 @@ export function LiveControls({ live }: { live: Live }): ReactElement {
     state.fadeSec > 0 ? liveText.fadeHint(state.fadeSec, wedding.moments[state.upNext]?.name) : undefined;
 
   const target = { height: Math.round(sizes.liveTarget * Math.max(1, scale)) };
+  const width = SIDE_WIDTH[showsRunningOrder ? 'tablet' : 'phone'] * scale;
   const main = isSideBySide ? styles.fills : target;
   const minor = { live, textSize: 14, isMinor: true, style: styles.narrow };
 
   return (
-    <View style={[styles.column, isSideBySide && { width: SIDE_WIDTH * scale }]}>
+    <View style={[styles.column, isSideBySide && { width }]}>
       <LiveButton
         live={live}
         control="playPause"

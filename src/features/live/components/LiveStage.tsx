@@ -21,6 +21,8 @@ import { StageNotice } from './StageNotice';
 import { UpNext } from './UpNext';
 
 const SMALLEST_RING = 96;
+/** At a zoom of 1. Any narrower, and a word of the headline would break. */
+const NARROWEST_STAGE = 290;
 
 const headlineSize = ({ length }: string): number => (length <= 12 ? 34 : length <= 24 ? 28 : 24);
 
@@ -62,10 +64,20 @@ export function LiveStage({ live }: { live: Live }): ReactElement {
   }, [countdown]);
 
   const { stageZoom, scale } = useLiveLayout();
+  const [room, setRoom] = useState({ width: Infinity, height: 0 });
   // Larger type would crowd out the countdown and the next note, just when they are needed.
-  const wantedZoom = isCounting ? scale : stageZoom;
-  const [room, setRoom] = useState('');
-  const subject = [room, wantedZoom, index, isCounting, trouble, advice, isEnding, phase === 'cued'].join();
+  const wantedZoom = Math.min(isCounting ? scale : stageZoom, room.width / NARROWEST_STAGE);
+  const subject = [
+    room.width,
+    room.height,
+    wantedZoom,
+    index,
+    isCounting,
+    trouble,
+    advice,
+    isEnding,
+    phase === 'cued',
+  ].join();
   const { zoom, nextLines, frame, content } = useFit(wantedZoom, subject);
   const padding = 12 * Math.min(1.5, zoom);
   const color = lampColor(state);
@@ -74,7 +86,7 @@ export function LiveStage({ live }: { live: Live }): ReactElement {
     <View
       ref={frame}
       testID="stage"
-      onLayout={({ nativeEvent: { layout } }) => setRoom(`${layout.width}x${layout.height}`)}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout)}
       style={styles.frame}
     >
       <ScrollView bounces={false} contentContainerStyle={styles.grows}>

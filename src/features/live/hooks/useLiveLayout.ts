@@ -10,6 +10,7 @@ const LARGEST_LABEL = 1.15;
 export interface LiveLayout {
   /** The controls stand beside the stage, not below it. */
   isSideBySide: boolean;
+  /** As a column of its own, where that leaves the stage room for the system's text size. */
   showsRunningOrder: boolean;
   /** Too short for Fade Out and Next Moment to have a row each. */
   sharesRow: boolean;
@@ -37,7 +38,7 @@ export function useLiveLayout(): LiveLayout {
     const scale = Math.min(1.5, Math.max(height < 340 ? 0.9 : 1, room));
     return {
       isSideBySide,
-      showsRunningOrder: width >= sizes.tablet && height >= sizes.column,
+      showsRunningOrder: width >= sizes.tablet * fontScale && height >= sizes.column,
       sharesRow: height < (isSideBySide ? 365 : 700),
       scale,
       labelZoom: scale * Math.min(LARGEST_LABEL, Math.max(1, fontScale)),
