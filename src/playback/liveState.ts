@@ -4,6 +4,7 @@ import type { ConfirmedControl, Control, Phase } from './liveControls';
 import { backIndex, hasMusic, NO_HISTORY, previousWithMusic } from './liveHistory';
 import type { History } from './liveHistory';
 import { trackAfter } from './liveRehearsal';
+import { timingOf } from './schedule';
 
 /** Everything Live Mode shows. Times are whole seconds, so it changes about once a second. */
 export interface LiveState {
@@ -116,9 +117,9 @@ export function isAvailable(
     case 'choose':
       return hasMusic(moments[index]) && index !== momentIndex;
     case 'keepPlaying': {
-      const { tracks = [], loopMode } = moments[momentIndex] ?? {};
-      const loops = state.isRepeating || loopMode !== 'off' || tracks.some((track) => track.loop);
-      return state.isEndingSoon || (tracks.length > 1 && !loops);
+      const moment = moments[momentIndex];
+      const runsOut = !!moment && !state.isRepeating && !timingOf(moment).loops;
+      return state.isEndingSoon || (runsOut && moment.tracks.length > 1);
     }
     case 'nextTrack':
       return trackAfter(moments[index], practisedTrackId(state)) !== null;

@@ -131,7 +131,9 @@ test(`what is always true holds through ${RUNS} sequences of taps and mishaps`, 
 
       // At a gapless seam two decks hand over, each at the whole level.
       const [one = 0, other = 0] = rig.device.decks().flatMap(({ volume }) => volume || []);
-      const level = one === other && !built[state.momentIndex]?.crossfadeSec ? one : one + other;
+      const isSeam =
+        one === other && !built[state.momentIndex]?.crossfadeSec && one + other > last.level + 1e-9;
+      const level = isSeam ? one : one + other;
       const isFading = state.phase === 'fading' && phase === 'fading';
       // Decks that are reopened after a breakdown come back one at a time.
       isMending &&= state.phase === 'fading' || state.phase === 'playing';

@@ -356,6 +356,15 @@ describe('Go Live', () => {
     expect(levels()).toEqual({ Air: 1 });
   });
 
+  test('warns of a moment that is short of music, and repeats it in one tap', async () => {
+    await renderApp(storedApp([aWedding({ moments: [{ ...dinner(), lastsMin: 120 }] })]));
+    await act(async () => navigationRef.navigate('GoLive'));
+    shows('“Dinner” has music for 2 of 120 min');
+    await press(/^Repeat the music/);
+    await press('Start Live Mode');
+    shows('Repeats until you fade it');
+  });
+
   test('offers no carrying on where nothing had happened, and starts from any moment', async () => {
     await goLive({ moments: [entrance(), signing(), dinner()] });
     await exitAndReturn();
