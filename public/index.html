@@ -20,6 +20,10 @@
       #root {
         display: flex;
       }
+      ::selection {
+        background: #7e22ce;
+        color: #fff;
+      }
     </style>
   </head>
   <body>

@@ -39,11 +39,13 @@ export const updateMoment = (
 export const moveMoment = (momentId: string, toIndex: number): WeddingChange =>
   withMoments((moments) => moved(moments, momentId, toIndex));
 
-/** Puts a copy, with its music, straight after the moment. */
+/** Puts a copy, with its music but not its time, straight after the moment. */
 export const duplicateMoment = (momentId: string, name: string, newId: () => string): WeddingChange =>
   withMoments((moments) =>
     moments.flatMap((moment) =>
-      moment.id === momentId ? [moment, ...copyMoments([{ ...moment, name }], newId)] : [moment],
+      moment.id === momentId
+        ? [moment, ...copyMoments([{ ...moment, name, startsAt: null }], newId)]
+        : [moment],
     ),
   );
 

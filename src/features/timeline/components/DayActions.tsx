@@ -4,11 +4,14 @@ import type { Wedding } from '../../../domain/wedding/schemas';
 import { timelineText as text } from '../../../i18n/timeline';
 import { barButton, Button } from '../../../shared/components';
 import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
+import { useIsShort } from '../../../shared/hooks/useIsShort';
+import { useIsWide } from '../../../shared/hooks/useIsWide';
 
 export function DayActions({ wedding }: { wedding: Wedding }): ReactElement {
   const { navigate } = useNavigation();
+  const [isNarrow, isShort, isWide] = [useIsNarrow(), useIsShort(), useIsWide()];
   // A small phone makes do with the tab bar's Go Live, just below.
-  const hasRoom = !useIsNarrow();
+  const hasRoom = isShort ? isWide : !isNarrow;
   return (
     <>
       <Button

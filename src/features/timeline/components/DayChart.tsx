@@ -34,16 +34,16 @@ function describeLength({ moment, length }: DayBar): string {
 export function DayChart({ moments }: { moments: Moment[] }): ReactElement {
   const [width, setWidth] = useState(LEAST_WIDTH_FOR_COLUMNS);
   const isStacked = width < LEAST_WIDTH_FOR_COLUMNS;
-  const margins = isStacked
-    ? { left: spacing.lg, right: spacing.lg }
-    : { left: NAME_WIDTH, right: LENGTH_WIDTH };
+  const margins = isStacked ? { left: 0, right: 0 } : { left: NAME_WIDTH, right: LENGTH_WIDTH };
   const plotWidth = Math.max(TICK_WIDTH, width - margins.left - margins.right);
   const bars = dayBars(moments);
   const from = Math.min(...bars.map(({ start }) => start));
   const to = Math.max(from + 1, ...bars.map(({ start, length }) => start + length));
   const share = (minutes: number): `${number}%` => `${(100 * minutes) / (to - from)}%`;
   const hasTimes = moments.some(({ startsAt }) => startsAt);
-  const ticks = hasTimes ? axisTicks(from, to, plotWidth / TICK_WIDTH) : [];
+  // A label is centred on its line, and must stay inside the card.
+  const inset = isStacked ? ((to - from) * spacing.xl) / plotWidth : 0;
+  const ticks = hasTimes ? axisTicks(from + inset, to - inset, plotWidth / TICK_WIDTH) : [];
 
   return (
     <Card style={styles.card}>
@@ -77,7 +77,7 @@ export function DayChart({ moments }: { moments: Moment[] }): ReactElement {
             >
               {bar.moment.name}
             </AppText>
-            <View style={[styles.plot, margins]}>
+            <View style={[styles.plot, margins, isStacked && styles.lane]}>
               <View
                 style={[
                   styles.bar,
@@ -145,6 +145,7 @@ const styles = StyleSheet.create({
   stacked: { paddingBottom: 26, marginTop: spacing.xs },
   wideName: { flexGrow: 1 },
   name: { width: NAME_WIDTH, paddingRight: spacing.sm },
+  lane: { borderRadius: 3, backgroundColor: tones.neutral.tint },
   plot: { position: 'absolute', bottom: 6 },
   bar: { flexDirection: 'row', height: 16, minWidth: 4, borderRadius: 3, overflow: 'hidden' },
   length: { width: LENGTH_WIDTH, textAlign: 'right' },
