@@ -140,3 +140,18 @@ test('two whole songs show on a small phone, and on a phone held sideways', asyn
       await expect(part).toBeInViewport({ ratio: 1 });
   }
 });
+
+test('the Timeline keeps its cards and its place under each editor, to the end of the day', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openWith(page, [aWedding({ moments: parts(16) })]);
+  for (let number = 8; number <= 16; number += 2) {
+    const card = await row(page, `Part ${number},`).elementHandle();
+    await card.tap();
+    await field(page, 'Lasts about').fill('90');
+    await goBack(page);
+    await expect(row(page, `Part ${number},`)).toBeInViewport();
+    expect(await card.isVisible(), `card ${number} was not drawn afresh`).toBe(true);
+  }
+});

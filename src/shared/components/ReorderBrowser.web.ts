@@ -36,9 +36,12 @@ export function useBrowserDrag<Item>(
       if (newHeight !== height.current) measureCards(list.current);
       height.current = newHeight;
     },
-    // Measured against the container, a card's place would lack what has scrolled by.
     onContainerLayout({ containerRef }) {
-      Object.assign(containerRef, { current: list.current?.getScrollableNode().firstChild });
+      const scroller: HTMLElement | undefined = list.current?.getScrollableNode();
+      // Measured against the container, a card's place would lack what has scrolled by.
+      Object.assign(containerRef, { current: scroller?.firstChild });
+      // A scroll that ends under another screen is reported as 0, and the list would come back with the wrong rows.
+      scroller?.dispatchEvent(new Event('scroll'));
     },
   };
 }
