@@ -10,14 +10,17 @@ import { wavFile, wavTone, type ToneFile } from './tones';
 export interface TrimmedMoment extends MomentSetup {
   /** The start and end trim of every track, as typed. */
   trims?: [string, string];
+  /** Turns off their Fade at the end. */
+  cutsDead?: boolean;
 }
 
-async function trimTracks(page: Page, { name, files, trims }: TrimmedMoment): Promise<void> {
+async function trimTracks(page: Page, { name, files, trims, cutsDead }: TrimmedMoment): Promise<void> {
   await row(page, name).click();
   for (const file of files) {
     await row(page, file.name.replace(/\.\w+$/, '')).click();
     await field(page, 'Start trim').fill(trims[0]);
     await field(page, 'End trim').fill(trims[1]);
+    if (cutsDead) await page.getByRole('switch', { name: 'Fade at the end', checked: true }).click();
     await button(page, 'Save').click();
   }
   await expect(button(page, 'Save')).toBeHidden();

@@ -2,6 +2,8 @@ import type { TrackRef } from '../domain/wedding/schemas';
 
 /** One track, loaded at a position and played once from there. It is silent until given a level. */
 export interface Deck {
+  /** Its audio is still being prepared, which for a long MP3 can mean a copy. */
+  readonly isOpening: boolean;
   /** The player says that it is waiting for data, and will carry on by itself. */
   readonly isBuffering: boolean;
   /** Has `outgoing` ramp out just as this deck's first sound ramps in. False where the player cannot do that. */

@@ -7,6 +7,8 @@ import { placeIn, type Place } from './route';
 
 /** For loading, and for the first movement: a wireless speaker can take seconds to wake. */
 const START_LIMIT_MS = 5000;
+/** For preparing the audio, before the player is given it. */
+const OPENING_LIMIT_MS = 20_000;
 /** Longer than any wait between two reports of a deck that is moving. */
 const STANDSTILL_MS = 600;
 const STALL_LIMIT_MS = 2000;
@@ -33,7 +35,8 @@ export class Voice {
   level = 0;
   private clock: DeckClock | null = null;
   private fileMs = 0;
-  private awaitedSince: number | null = null;
+  private openingSince: number | null = null;
+  private loadingSince: number | null = null;
   private deck: Deck;
   private hasRetried = false;
   /** It stays muted until this voice has been cut. */
@@ -134,8 +137,9 @@ export class Voice {
   pollIsStuck(): boolean {
     this.deck.poll();
     const now = this.output.now();
-    this.awaitedSince ??= now;
-    if (!this.isReady) return now - this.awaitedSince > START_LIMIT_MS;
+    if (this.deck.isOpening) return now - (this.openingSince ??= now) > OPENING_LIMIT_MS;
+    this.loadingSince ??= now;
+    if (!this.isReady) return now - this.loadingSince > START_LIMIT_MS;
     const usualLimitMs = this.isSettled ? STALL_LIMIT_MS : START_LIMIT_MS;
     const limitMs = this.deck.isBuffering ? BUFFERING_LIMIT_MS : usualLimitMs;
     return this.clock !== null && !this.hasEnded && now - this.clock.advancedAt > limitMs;
@@ -173,7 +177,7 @@ export class Voice {
     this.dispose();
     this.hasRetried = true;
     this.isReady = false;
-    this.clock = this.awaitedSince = null;
+    this.clock = this.openingSince = this.loadingSince = null;
     this.deck = this.openDeck();
   }
 }

@@ -43,6 +43,10 @@ export class ExpoDeck implements Deck {
     opening.then((audio) => this.load(audio)).catch((error: unknown) => this.fail(error));
   }
 
+  get isOpening(): boolean {
+    return this.phase === 'opening';
+  }
+
   get isSounding(): boolean {
     return this.phase === 'playing' && this.player !== null && !isPausedNow(this.player);
   }

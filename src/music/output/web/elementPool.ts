@@ -19,7 +19,8 @@ interface Slot {
 
 /**
  * WebKit refuses `play()` long after a tap, except on an element that was loaded or played during one. So a few
- * elements are unlocked at the first tap, and every track takes its turn on them.
+ * elements are unlocked at the first tap, and every track takes its turn on them. The mixer's context
+ * must be started once during a tap too.
  */
 export class ElementPool {
   private readonly slots: Slot[] = [];
@@ -30,7 +31,8 @@ export class ElementPool {
   /** To be called while a tap or a key press is being handled. */
   unlock(): void {
     while (this.slots.length < POOL_SIZE) this.addSlot();
-    for (const slot of this.slots.filter(({ isUnlocked }) => !isUnlocked)) {
+    const locked = this.slots.filter(({ isUnlocked }) => !isUnlocked);
+    for (const slot of locked) {
       slot.isUnlocked = true;
       if (!slot.isLent) slot.element.load();
       else if (slot.element.paused) {
@@ -39,16 +41,17 @@ export class ElementPool {
         slot.element.pause();
       }
     }
-    if (this.isInUse()) this.mixer?.wake();
+    if (locked.length === 0 && !this.isInUse()) return;
+    const mixer = this.wakeMixer();
+    if (!this.isInUse()) mixer.sleep();
   }
 
   lend(): Lease {
-    const mixer = (this.mixer ??= this.createMixer());
+    const mixer = this.wakeMixer();
     const slot = this.slots.find(({ isLent }) => !isLent) ?? this.addSlot();
     const { element } = slot;
     slot.isLent = true;
     const channel = mixer.connect(element);
-    mixer.wake();
     return {
       element,
       channel,
@@ -63,6 +66,12 @@ export class ElementPool {
         if (!this.isInUse()) mixer.sleep();
       },
     };
+  }
+
+  private wakeMixer(): Mixer {
+    this.mixer ??= this.createMixer();
+    this.mixer.wake();
+    return this.mixer;
   }
 
   private isInUse(): boolean {
