@@ -20,6 +20,15 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     infoPlist: {
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'Wedding file',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: ['public.zip-archive'],
+        },
+      ],
+      // The app is then given a copy, which it may read and delete freely.
+      LSSupportsOpeningDocumentsInPlace: false,
       NSLocalNetworkUsageDescription:
         'To download music from your server and sync with it, if it is on this network.',
       NSAppTransportSecurity: {
@@ -32,11 +41,19 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: 'DEFAULT',
+        data: ['application/zip', 'application/x-zip-compressed'].map((mimeType) => ({
+          scheme: 'content',
+          mimeType,
+        })),
+      },
+    ],
     blockedPermissions: [
       // Expo's template adds this for its debugging overlay.
       'android.permission.SYSTEM_ALERT_WINDOW',
-      // react-native-device-info links Google's install referrer, and carries on when it is refused.
-      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
       // expo-media-library adds these, and the app only ever reads audio.
       'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
       'android.permission.WRITE_EXTERNAL_STORAGE',

@@ -63,10 +63,7 @@ export function linkedLibraries(): string[] {
 }
 
 /** What Android's build would merge from the app's manifest and the libraries' own, by last word. */
-export function mergePermissions(
-  manifest: string,
-  libraries: string[],
-): { asked: string[]; blocked: string[] } {
+export function mergePermissions(manifest: string, libraries: string[]): string[] {
   const others = libraries
     .map((name) => join(ROOT, 'node_modules', name, 'android/src/main/AndroidManifest.xml'))
     .filter(existsSync)
@@ -74,5 +71,5 @@ export function mergePermissions(
   const tags = [manifest, ...others].flatMap((text) => text.match(/<uses-permission[^>]*>/g) ?? []);
   const nameOf = (tag: string) => /android:name="[^"]*\.(\w+)"/.exec(tag)?.[1] ?? tag;
   const blocked = tags.filter((tag) => tag.includes('tools:node="remove"')).map(nameOf);
-  return { blocked, asked: [...new Set(tags.map(nameOf))].filter((name) => !blocked.includes(name)) };
+  return [...new Set(tags.map(nameOf))].filter((name) => !blocked.includes(name));
 }

@@ -22,6 +22,7 @@ import type { RootStackParams } from './routes';
 import { STACK_OPTIONS } from './stackOptions';
 import { TabNavigator } from './TabNavigator';
 import { useBrowserBack } from './useBrowserBack';
+import { useIncomingFiles } from './useIncomingFiles';
 import { useReminderLinks } from './useReminderLinks';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
@@ -49,6 +50,7 @@ function Frame({ children }: { children: ReactNode }): ReactElement {
 export function RootNavigator(): ReactElement {
   const [firstRoute] = useState(chooseFirstRoute);
   useReminderLinks();
+  useIncomingFiles();
   useBrowserBack();
   useLaterScreens();
   return (

@@ -45,6 +45,3 @@ jest.mock('../../shared/services/reminders/deviceReminders', () =>
   require('../../shared/services/reminders/deviceReminders.web'),
 );
 jest.mock('expo-audio', () => require('./audioDevice').audioDevice);
-jest.mock('react-native-device-info', () => ({
-  isHeadphonesConnected: async () => require('./audioDevice').audioDevice.isSpeakerConnected,
-}));

@@ -30,6 +30,12 @@ function locateOutside({ uri }: OutsideFile): File {
   return new File(uri);
 }
 
+/** The picker's copy, or the one that iOS makes of a file from another app, whose address may start with /private. */
+const isOwnCopy = ({ uri }: File): boolean =>
+  [Paths.cache, new Directory(Paths.document, 'Inbox')].some((folder) =>
+    uri.includes(folder.uri.replace('file://', '')),
+  );
+
 /** By the address that Android's picker gave. */
 const fetched = new Map<string, Promise<File>>();
 
@@ -131,7 +137,7 @@ export const files: FileStore = {
     const copying = fetched.get(file.uri);
     fetched.delete(file.uri);
     if (copying) discard(await copying);
-    else if (file.uri.startsWith(Paths.cache.uri)) discard(file);
+    else if (isOwnCopy(file)) discard(file);
   },
   lend: async (path) => ({ uri: locateExisting(path).uri }),
   openUri: async (path) => ({ uri: locateExisting(path).uri, close: () => undefined }),

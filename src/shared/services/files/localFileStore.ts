@@ -67,7 +67,7 @@ export const localFiles: LocalFileStore = {
   list: async (folder) => [...stored.keys()].filter((path) => isDirectlyInside(folder, path)),
   remove: async (path) => void stored.delete(checkedPath(path)),
   placeOutside(name, bytes) {
-    const uri = `memory:///outside/${(placedCount += 1)}/${encodeURIComponent(name)}`;
+    const uri = `file:///outside/${(placedCount += 1)}/${encodeURIComponent(name)}`;
     outside.set(uri, bytes);
     return uri;
   },

@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 
 const { files } = jest.requireActual('../fileStore');
 
@@ -13,4 +13,11 @@ test('a file that another Android app provides through a pipe is copied whole', 
   });
   await files.copyIn('provided/a.mp3', { uri: provided.uri });
   expect(await files.readText('provided/a.mp3')).toBe('music');
+});
+
+test('the copy that iOS leaves in the inbox is discarded after use', async () => {
+  const arrived = new File(Paths.document, 'Inbox/wedding.zip');
+  arrived.create({ intermediates: true });
+  await files.discardOutside({ uri: arrived.uri });
+  expect(arrived.exists).toBe(false);
 });
