@@ -35,7 +35,7 @@ test('an empty moment is reminded of only after the upgrade', async ({ page }) =
   await goBack(page);
   await upgrade(page);
   await runReminderCheck(page);
-  await expect(shown(page, /09:00 · Music check/)).toHaveCount(1);
+  await expect(shown(page, /09:00 · Music check/)).toHaveCount(7);
   await expect(shown(page, /18:00 · Day-before summary/)).toHaveCount(1);
 
   await row(page, 'Our Day').click();
@@ -66,8 +66,9 @@ test.describe('in New York, as the clocks go forward', () => {
     await runReminderCheck(page);
     await expect(shown(page, / · /)).toHaveText([
       /Tue 9 Mar 2027, 09:00 · Countdown/,
-      /Tue 9 Mar 2027, 09:00 · Music check/,
+      ...[9, 10, 11, 12, 13, 14].map((day) => new RegExp(` ${day} Mar 2027, 09:00 · Music check`)),
       /Mon 15 Mar 2027, 09:00 · Countdown/,
+      /Mon 15 Mar 2027, 09:00 · Music check/,
       /Mon 15 Mar 2027, 18:00 · Day-before summary/,
     ]);
   });

@@ -13,8 +13,9 @@ const EVENING = '18';
 const COUNTDOWN_DAYS = [30, 7, 1];
 /** Issues are raised every morning in these last days, and on Mondays before them. */
 const DAILY_ISSUE_DAYS = 30;
-/** Summaries keep coming for this many weeks if no check runs. */
+/** iOS may never run the daily check, so this many of each repeating reminder are scheduled ahead. */
 const SUMMARY_WEEKS = 4;
+const ISSUE_MORNINGS = 7;
 /** iOS keeps 64 pending notifications and drops the others. */
 const MOST_PENDING = 60;
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -51,14 +52,25 @@ const dayBefore = (wedding: Outlook): Draft => ({
   slot: at(shiftDay(wedding.date, -1), EVENING),
 });
 
-function issueReminders(nextMorning: string, outlooks: Outlook[]): Draft[] {
-  return outlooks
-    .filter((wedding) => wedding.date >= nextMorning)
-    .flatMap((wedding) => {
-      const isNear = shiftDay(wedding.date, -DAILY_ISSUE_DAYS) <= nextMorning;
-      const slot = at(isNear ? nextMorning : mondayFrom(nextMorning), MORNING);
-      return openIssues(wedding).map((kind) => ({ kind, wedding, slot }));
-    });
+function issueMorningFrom(day: string, wedding: Outlook): string {
+  const firstDaily = shiftDay(wedding.date, -DAILY_ISSUE_DAYS);
+  if (firstDaily <= day) return day;
+  return mondayFrom(day) < firstDaily ? mondayFrom(day) : firstDaily;
+}
+
+/** The first list has every wedding's next morning, the second the morning after that, and so on. */
+function issueReminders(nextMorning: string, outlooks: Outlook[]): Draft[][] {
+  const rounds = Array.from({ length: ISSUE_MORNINGS }, (): Draft[] => []);
+  const soonest = outlooks.filter((wedding) => openIssues(wedding).length > 0).slice(0, MOST_PENDING);
+  for (const wedding of soonest) {
+    let day = issueMorningFrom(nextMorning, wedding);
+    for (const round of rounds) {
+      if (day > wedding.date) break;
+      for (const kind of openIssues(wedding)) round.push({ kind, wedding, slot: at(day, MORNING) });
+      day = issueMorningFrom(shiftDay(day, 1), wedding);
+    }
+  }
+  return rounds.map((round) => round.sort(bySlot));
 }
 
 function weeklySummaries(nextMorning: string, outlooks: Outlook[]): Draft[] {
@@ -73,10 +85,14 @@ function weeklySummaries(nextMorning: string, outlooks: Outlook[]): Draft[] {
 
 const bySlot = (a: Draft, b: Draft): number => Number(a.slot > b.slot) - Number(a.slot < b.slot);
 
-/** Where not all fit, each list is sure of half the places, so that one Monday's issues push out no countdown. */
-function soonestThatFit(issues: Draft[], dated: Draft[]): Draft[] {
-  const keptIssues = issues.sort(bySlot).slice(0, Math.max(MOST_PENDING / 2, MOST_PENDING - dated.length));
-  return [...dated.sort(bySlot).slice(0, MOST_PENDING - keptIssues.length), ...keptIssues].sort(bySlot);
+/**
+ * Where not all fit, the next issues and the dated reminders are each sure of half the places, so that one Monday's
+ * issues push out no countdown. Later mornings' issues take what is left.
+ */
+function soonestThatFit([issues = [], ...laterIssues]: Draft[][], dated: Draft[]): Draft[] {
+  const keptIssues = issues.slice(0, Math.max(MOST_PENDING / 2, MOST_PENDING - dated.length));
+  const keptDated = dated.sort(bySlot).slice(0, MOST_PENDING - keptIssues.length);
+  return [...keptDated, ...keptIssues, ...laterIssues.flat()].slice(0, MOST_PENDING).sort(bySlot);
 }
 
 /** Every reminder that should be pending now, soonest first, at wall-clock times in `timeZone`. */

@@ -30,22 +30,25 @@ test('Full Access adds one reminder for each kind of issue, and the evening befo
   const tracks = (['needsDownload', 'missing', 'unauthorised'] as const).map((offlineState) =>
     aTrack({ offlineState }),
   );
-  expect(plan([aWedding({ date: '2027-01-10', moments: [aMoment(), aMoment({ tracks })] })], 'full')).toEqual(
+  expect(plan([aWedding({ date: '2027-01-07', moments: [aMoment(), aMoment({ tracks })] })], 'full')).toEqual(
     [
+      'dayBefore 2027-01-06T18:00',
       'offline 2027-01-07T09:00',
       'emptyMoment 2027-01-07T09:00',
       'authLost 2027-01-07T09:00',
-      'countdown 2027-01-09T09:00',
-      'dayBefore 2027-01-09T18:00',
     ],
   );
 });
 
 test.each([
-  ['2027-02-06', 'emptyMoment 2027-01-07T09:00'],
-  ['2027-02-07', 'emptyMoment 2027-01-11T09:00'],
-])('issues come each morning in the last 30 days and on Mondays before (%s)', (date, expected) => {
-  expect(only('emptyMoment', plan([withEmptyMoment(date)], 'full'))).toEqual([expected]);
+  ['2027-01-09', '01-07 01-08 01-09'],
+  ['2027-02-06', '01-07 01-08 01-09 01-10 01-11 01-12 01-13'],
+  ['2027-02-20', '01-11 01-18 01-21 01-22 01-23 01-24 01-25'],
+  ['2027-06-01', '01-11 01-18 01-25 02-01 02-08 02-15 02-22'],
+])('with no further check, issues come on Mondays, then daily in the last 30 days (%s)', (date, days) => {
+  expect(only('emptyMoment', plan([withEmptyMoment(date)], 'full'))).toEqual(
+    days.split(' ').map((day) => `emptyMoment 2027-${day}T09:00`),
+  );
 });
 
 test('on the day itself an issue is raised until 09:00 and never after the wedding', () => {
@@ -115,7 +118,7 @@ test('in any zone at any time, every reminder lies ahead, in order, at its local
 });
 
 test('a wedding with no moments has an issue', () => {
-  expect(only('emptyMoment', plan([aWedding({ date: '2027-01-10' })], 'full'))).toEqual([
+  expect(only('emptyMoment', plan([aWedding({ date: '2027-01-07' })], 'full'))).toEqual([
     'emptyMoment 2027-01-07T09:00',
   ]);
 });

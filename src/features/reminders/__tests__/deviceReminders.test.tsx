@@ -149,7 +149,9 @@ test('the background task loads what it needs, and leaves a late reminder to arr
   const [name, task] = defineTask.mock.calls[0];
   expect(registerTaskAsync).toHaveBeenCalledWith(name, { minimumInterval: 720 });
   await task();
-  expect(pending('emptyMoment').map(({ trigger }) => trigger.date.getDate())).toEqual([7, 8]);
+  expect(pending('emptyMoment').map(({ trigger }) => trigger.date.getDate())).toEqual([
+    7, 8, 9, 10, 11, 12, 13, 14,
+  ]);
 });
 
 test('the background task notices a file that has gone since the app was last open', async () => {
@@ -159,6 +161,8 @@ test('the background task notices a file that has gone since the app was last op
   expect(pending('offline')).toEqual([]);
   check.mockResolvedValue('missing');
   await defineTask.mock.calls[0][1]();
-  expect(pending('offline')).toMatchObject([{ content: { body: '1 track is not ready offline.' } }]);
+  expect(pending('offline')).toMatchObject(
+    Array(7).fill({ content: { body: '1 track is not ready offline.' } }),
+  );
   check.mockRestore();
 });

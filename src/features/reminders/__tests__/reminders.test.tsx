@@ -13,6 +13,7 @@ afterEach(() => jest.restoreAllMocks());
 
 const FULL = { tier: 'full', ownsFullAccess: true };
 const wedding = aWedding({ date: '2027-01-16', moments: [aMoment()] });
+const ALL_KINDS = ['countdown', 'countdown', 'dayBefore', ...Array(7).fill('emptyMoment')];
 const kinds = async () => (await reminders.pending()).map(({ kind }) => kind).sort();
 
 async function afterCheck(change = () => undefined) {
@@ -30,7 +31,7 @@ test('an empty moment is reminded of only after the upgrade', async () => {
   await press('Unlock Full Access');
   await press('Back');
   await press('Check now');
-  expect(await kinds()).toEqual(['countdown', 'countdown', 'dayBefore', 'emptyMoment']);
+  expect(await kinds()).toEqual(ALL_KINDS);
   expect(screen.getByText(/1 moment has no music\.\sThu 7 Jan 2027, 09:00 · Music check/)).toBeVisible();
 });
 
@@ -78,7 +79,7 @@ test('a check waits for Live Mode to end', async () => {
     editWedding(wedding.id, updateWedding({ date: null }));
     useIsLive.setState(true);
   });
-  expect(await kinds()).toHaveLength(4);
+  expect(await kinds()).toEqual(ALL_KINDS);
   await afterCheck(() => useIsLive.setState(false));
   expect(await kinds()).toEqual([]);
 });
@@ -91,7 +92,7 @@ test('a check that fails says so, and the next one makes up for it', async () =>
   schedule.mockRestore();
   await press('Check now');
   expect(screen.queryByText(/could not be scheduled/)).toBeNull();
-  expect(await kinds()).toEqual(['countdown', 'countdown', 'dayBefore', 'emptyMoment']);
+  expect(await kinds()).toEqual(ALL_KINDS);
 });
 
 test('a wedding with no moments has a reminder and a badge, and no row shows a kind’s code name', async () => {
