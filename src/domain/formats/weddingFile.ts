@@ -46,6 +46,12 @@ export function findManifest<Item extends Entry>(entries: Item[]): Item | undefi
     .sort((a, b) => a.name.length - b.name.length)[0];
 }
 
+/** Where the zip holds what the sender measured in a song. */
+export const measurementNames = (hash: string): { record: string; waveform: string } => ({
+  record: `measurements/${hash}.json`,
+  waveform: `measurements/${hash}.bars`,
+});
+
 const numberOf = (name: string): number => Number(/^(\d+) /.exec(name)?.[1]);
 
 /** Finds a song by its number, the one part of a name that every system's zip program leaves as it was. */

@@ -8,9 +8,10 @@ import { trackNames } from './names';
 import { createCheckpoint, stageOf, type Checkpoint, type ImportOptions } from './pacing';
 import { measureIfPossible, prepareForPlayback } from './prepare';
 import { blameFile, Refusal } from './refusal';
+import { readSentMeasurement } from './sentMeasurement';
 import { companionsOf, isFinal, originalPathOf, readRecordIfComplete, type AudioRecord } from './storedAudio';
 import { readTags, type Tags } from './tags';
-import type { IdentifiedAudio, ImportedAudio, IncomingFile } from './types';
+import type { IdentifiedAudio, ImportedAudio, IncomingFile, SentAudio } from './types';
 
 const HASHING_SHARE = 0.1;
 const MEASURING_SHARE = 0.7;
@@ -41,8 +42,11 @@ async function measureAndStore(
   stream: AudioStream,
   checkpoint: Checkpoint,
   storeOriginal?: () => Promise<void>,
+  sent?: SentAudio,
 ): Promise<AudioRecord> {
-  const measured = await measureIfPossible(stream, stageOf(checkpoint, 0, MEASURING_SHARE));
+  const measured =
+    (sent && (await readSentMeasurement(sent, stream))) ??
+    (await measureIfPossible(stream, stageOf(checkpoint, 0, MEASURING_SHARE)));
   await storeOriginal?.();
   return prepareForPlayback(path, stream, measured, stageOf(checkpoint, MEASURING_SHARE, 1));
 }
@@ -52,11 +56,13 @@ export async function runImport(file: IncomingFile, options: ImportOptions): Pro
   await checkpoint(0);
   const source = await openIncoming(file);
   const stream = await openAudio(source).catch(blameFile);
-  const tags = readTags(source, stream.extension);
+  // A sent song's track has its names already.
+  const tags = file.sent ? {} : readTags(source, stream.extension);
   const path = originalPathOf(
     await contentHash(source, stageOf(checkpoint, 0, HASHING_SHARE)),
     stream.extension,
   );
+  if (file.sent && path !== originalPathOf(file.sent.hash, stream.extension)) throw new Refusal('damaged');
   const storeOriginal = async (): Promise<void> => {
     if (!(await files.exists(path))) await files.copyIn(path, file);
   };
@@ -65,7 +71,7 @@ export async function runImport(file: IncomingFile, options: ImportOptions): Pro
     async () => {
       const known = await readRecordIfComplete(path);
       if (!known || !isFinal(known))
-        return measureAndStore(path, stream, stageOf(checkpoint, HASHING_SHARE, 1), storeOriginal);
+        return measureAndStore(path, stream, stageOf(checkpoint, HASHING_SHARE, 1), storeOriginal, file.sent);
       await storeOriginal();
       return known;
     },

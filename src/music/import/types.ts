@@ -3,10 +3,17 @@ import type { OutsideFile } from '../../shared/services/files';
 import type { ZippedFile } from '../../shared/services/zip/readZip';
 
 /** A picked, downloaded or bundled file, under the name that its user knows it by. */
-export type IncomingFile = OutsideFile & { name: string };
+export type IncomingFile = OutsideFile & { name: string; sent?: SentAudio };
+
+/** What the sender of a wedding file says of a song: its content hash, and the record and waveform that go with that. */
+export interface SentAudio {
+  hash: string;
+  record?: ZippedFile;
+  waveform?: ZippedFile;
+}
 
 /** A file, or a song inside a zip. `folder` is the zip's name and the folders within it. */
-export type SongFile = IncomingFile | { name: string; folder?: string; zipped: ZippedFile };
+export type SongFile = IncomingFile | { name: string; folder?: string; zipped: ZippedFile; sent?: SentAudio };
 
 /** What a track needs to know about its audio. `sourceId` is the path of the original in app storage. */
 export type ImportedAudio = Pick<

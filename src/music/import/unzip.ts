@@ -1,6 +1,5 @@
 import { LIMITS } from '../../domain/wedding/limits';
 import { files } from '../../shared/services/files';
-import type { ZippedFile } from '../../shared/services/zip/readZip';
 import { newId } from '../../shared/utils/newId';
 import { createCheckpoint } from './pacing';
 import { blameFile, Refusal } from './refusal';
@@ -8,10 +7,10 @@ import type { IncomingFile, SongFile } from './types';
 
 export const UNPACKING_FOLDER = 'unpacking';
 
-async function* unzip(zipped: ZippedFile, signal?: AbortSignal): AsyncIterable<Uint8Array> {
+async function* paced(pieces: AsyncIterable<Uint8Array>, signal?: AbortSignal): AsyncIterable<Uint8Array> {
   const checkpoint = createCheckpoint({ signal });
   try {
-    for await (const piece of zipped.pieces()) {
+    for await (const piece of pieces) {
       await checkpoint(0);
       yield piece;
     }
@@ -30,8 +29,9 @@ export async function withUnzipped<Result>(
   if (file.zipped.size > LIMITS.audioFileBytes) throw new Refusal('tooLarge');
   const path = `${UNPACKING_FOLDER}/${newId()}`;
   try {
-    await files.write(path, unzip(file.zipped, signal));
-    return await read({ ...(await files.lend(path)), name: file.name });
+    // Import checks a sent song against its hash.
+    await files.write(path, paced(file.zipped.pieces({ skipsChecksum: !!file.sent }), signal));
+    return await read({ ...(await files.lend(path)), name: file.name, sent: file.sent });
   } finally {
     await files.remove(path).catch(() => undefined);
   }

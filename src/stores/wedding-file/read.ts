@@ -6,12 +6,14 @@ import {
   decodeManifest,
   findManifest,
   leadsOutside,
+  measurementNames,
   songFinder,
   type Song,
 } from '../../domain/formats/weddingFile';
 import { weddingFileText } from '../../i18n/weddingFile';
+import type { SentAudio } from '../../music/import/types';
 import { decodeText } from '../../shared/services/documents';
-import { files, joinBytes, type OutsideFile } from '../../shared/services/files';
+import { files, type OutsideFile } from '../../shared/services/files';
 import type { ZippedFile } from '../../shared/services/zip/readZip';
 import { describeLimit } from '../../shared/utils/describeLimit';
 
@@ -23,8 +25,10 @@ export class WeddingFileError extends Error {}
 export interface WeddingFile {
   wedding: WeddingRecord;
   /** A song has no `zipped` if it was taken out of the folder. */
-  songs: (Song & { zipped: ZippedFile | undefined })[];
+  songs: (Song & { zipped: ZippedFile | undefined; sent?: SentAudio })[];
 }
+
+export const fileNameOf = (path: string): string => path.replace(/.*[\\/]/, '');
 
 function refuse(message: string): never {
   throw new WeddingFileError(message);
@@ -37,12 +41,6 @@ async function listZipped(file: OutsideFile): Promise<ZippedFile[]> {
   return readZip(source).catch(() => refuse(text.cutOff));
 }
 
-async function readText(zipped: ZippedFile): Promise<string> {
-  const pieces: Uint8Array[] = [];
-  for await (const piece of zipped.pieces()) pieces.push(piece);
-  return decodeText(joinBytes(pieces));
-}
-
 /** Checks all that can be checked without unpacking the music. It writes nothing. */
 export async function readWeddingFile(file: OutsideFile): Promise<WeddingFile> {
   const entries = await listZipped(file);
@@ -51,7 +49,12 @@ export async function readWeddingFile(file: OutsideFile): Promise<WeddingFile> {
   if (!manifest.isReadable) refuse(text.locked);
   if (manifest.size > LIMITS.backupFileBytes) refuse(text.planTooLarge(LIMITS.backupFileBytes));
 
-  const decoded = decodeManifest(await readText(manifest).catch(() => ''));
+  const decoded = decodeManifest(
+    await manifest
+      .bytes()
+      .then(decodeText)
+      .catch(() => ''),
+  );
   if (!decoded.ok) {
     const { reason } = decoded;
     refuse(reason === 'damaged' || reason === 'newer' ? text[reason] : text.overLimit(describeLimit(reason)));
@@ -59,9 +62,18 @@ export async function readWeddingFile(file: OutsideFile): Promise<WeddingFile> {
   const wedding = { ...decoded.value.payload, isDemo: false };
   const unpacked = new Set(allTracks(wedding).map(audioKey));
   const findSong = songFinder(entries, manifest);
+  const byFileName = new Map(entries.map((entry) => [fileNameOf(entry.name), entry]));
+  function findSent(hash: string): SentAudio {
+    const { record, waveform } = measurementNames(hash);
+    return {
+      hash,
+      record: byFileName.get(fileNameOf(record)),
+      waveform: byFileName.get(fileNameOf(waveform)),
+    };
+  }
   const songs = decoded.value.songs
     .filter((song) => unpacked.delete(audioKey(song)))
-    .map((song) => ({ ...song, zipped: findSong(song) }));
+    .map((song) => ({ ...song, zipped: findSong(song), sent: song.hash ? findSent(song.hash) : undefined }));
   for (const { name, zipped } of songs) {
     if (zipped && !zipped.isReadable) refuse(text.locked);
     if (zipped && zipped.size > LIMITS.audioFileBytes) refuse(text.songTooLarge(name, LIMITS.audioFileBytes));

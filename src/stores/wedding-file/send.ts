@@ -2,11 +2,12 @@ import { withoutAudioStates } from '../../domain/audio/audioStates';
 import { allTracks } from '../../domain/wedding/records';
 import { audioKey } from '../../domain/audio/audioKey';
 import type { TrackRef, Wedding } from '../../domain/wedding/schemas';
-import { encodeManifest, MANIFEST_NAME, type Song } from '../../domain/formats/weddingFile';
+import { encodeManifest, MANIFEST_NAME, measurementNames, type Song } from '../../domain/formats/weddingFile';
 import { weddingFileText as text } from '../../i18n/weddingFile';
 import { demoAudio } from '../../music/bundled';
 import { checkStoredAudio } from '../../music/import';
 import { createCheckpoint, type ImportOptions } from '../../music/import/pacing';
+import { companionsOf } from '../../music/import/storedAudio';
 import { hashOf } from '../../music/stored-files';
 import { storedPathOf } from '../../music/track-audio';
 import { fileNameFrom, prepareDocument } from '../../shared/services/documents';
@@ -61,6 +62,19 @@ export async function planParcel(wedding: Wedding): Promise<Parcel> {
   return parcel;
 }
 
+/** These spare the other device from measuring the songs again. */
+async function listMeasurements({ songs }: Parcel): Promise<{ name: string; path: string }[]> {
+  const members = [];
+  for (const original of new Set(songs.map(({ path }) => path))) {
+    for (const kind of ['record', 'waveform'] as const) {
+      const path = companionsOf(original)?.[kind];
+      if (path && (await files.exists(path)))
+        members.push({ name: measurementNames(hashOf(original))[kind], path });
+    }
+  }
+  return members;
+}
+
 /** Writes the wedding file, and gives the function that hands it to the user. */
 export async function packParcel(parcel: Parcel, options: ImportOptions): Promise<() => Promise<void>> {
   const { writeZip } = await import('../../shared/services/zip/writeZip');
@@ -72,6 +86,7 @@ export async function packParcel(parcel: Parcel, options: ImportOptions): Promis
   const members = [
     { name: MANIFEST_NAME, text: manifest },
     ...songs.map(({ song, path }) => ({ name: song.name, path })),
+    ...(await listMeasurements(parcel)),
   ];
   const checkpoint = createCheckpoint(options);
   let packed = 0;
@@ -79,6 +94,6 @@ export async function packParcel(parcel: Parcel, options: ImportOptions): Promis
     name: fileNameFrom(wedding.name, text.fileEnding),
     mimeType: 'application/zip',
     UTI: 'public.zip-archive',
-    pieces: writeZip(members, (bytes) => checkpoint((packed += bytes) / parcel.bytes)),
+    pieces: writeZip(members, (bytes) => checkpoint(Math.min(1, (packed += bytes) / parcel.bytes))),
   });
 }

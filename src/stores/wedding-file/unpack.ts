@@ -6,7 +6,7 @@ import { checkStoredAudio, importAudioFile, ImportError, type ImportedAudio } fr
 import type { ImportOptions } from '../../music/import/pacing';
 import { hashOf } from '../../music/stored-files';
 import { storedPathOf } from '../../music/track-audio';
-import type { WeddingFile } from './read';
+import { fileNameOf, type WeddingFile } from './read';
 
 type Song = WeddingFile['songs'][number];
 
@@ -16,12 +16,14 @@ export type OpenOptions = Required<ImportOptions> & { confirmCopies: ConfirmCopi
 const STOPS_ALL: ImportError['reason'][] = ['storageFull', 'storageFailed', 'stopped', 'notLoaded'];
 
 /** Null if the song is damaged or taken out, or this device cannot play it. */
-async function importSong({ zipped }: Song, options: ImportOptions): Promise<ImportedAudio | null> {
+async function importSong(song: Song, options: ImportOptions): Promise<ImportedAudio | null> {
+  const { zipped, sent } = song;
   if (!zipped) return null;
-  return importAudioFile({ name: zipped.name.replace(/.*[\\/]/, ''), zipped }, options).catch(
-    (error: unknown) =>
-      error instanceof ImportError && !STOPS_ALL.includes(error.reason) ? null : Promise.reject(error),
-  );
+  return importAudioFile({ name: fileNameOf(zipped.name), zipped, sent }, options).catch((error: unknown) => {
+    if (!(error instanceof ImportError) || STOPS_ALL.includes(error.reason)) throw error;
+    // A song that is not the one that was sent may still be whole, which its checksum will tell.
+    return sent ? importSong({ ...song, sent: undefined }, options) : null;
+  });
 }
 
 /** A file's track names its content. For an Original, only the sender's list does. */

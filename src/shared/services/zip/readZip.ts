@@ -1,5 +1,5 @@
 import { unzipRaw, type ZipEntry } from 'unzipit';
-import type { ByteSource } from '../files';
+import { joinBytes, type ByteSource } from '../files';
 import { crc32 } from './crc32';
 import './inflateStream';
 
@@ -13,21 +13,23 @@ export interface ZippedFile {
   size: number;
   /** False if it needs a password, or a method of compression other than the usual one. */
   isReadable: boolean;
-  /** Rejects if the file is not exactly `size` long, or fails its checksum. */
-  pieces: () => AsyncIterable<Uint8Array>;
+  /** Rejects if the file is not exactly `size` long, or fails its checksum. A caller with a stronger check can skip that. */
+  pieces: (options?: { skipsChecksum: boolean }) => AsyncIterable<Uint8Array>;
+  /** All of a small file. */
+  bytes: () => Promise<Uint8Array>;
 }
 
-async function* piecesOf(entry: ZipEntry): AsyncIterable<Uint8Array> {
+async function* piecesOf(entry: ZipEntry, skipsChecksum = false): AsyncIterable<Uint8Array> {
   const reader = (await entry.stream({ chunkSize: PIECE_BYTES })).getReader();
   // The library reads the checksum, but neither checks it nor makes it public.
   const listed: { crc32: number } = entry['_rawEntry'];
   let checksum = 0;
   try {
     for (let next = await reader.read(); !next.done; next = await reader.read()) {
-      checksum = crc32(next.value, checksum);
+      if (!skipsChecksum) checksum = crc32(next.value, checksum);
       yield next.value;
     }
-    if (checksum !== listed.crc32) throw new Error('The checksum is wrong');
+    if (!skipsChecksum && checksum !== listed.crc32) throw new Error('The checksum is wrong');
   } finally {
     await reader.cancel().catch(() => undefined);
   }
@@ -50,6 +52,11 @@ export async function readZip(source: ByteSource): Promise<ZippedFile[]> {
     name: entry.name,
     size: entry.size,
     isReadable: !entry.encrypted && Object.values(METHODS).includes(entry.compressionMethod),
-    pieces: () => piecesOf(entry),
+    pieces: (options) => piecesOf(entry, options?.skipsChecksum),
+    async bytes() {
+      const pieces: Uint8Array[] = [];
+      for await (const piece of piecesOf(entry)) pieces.push(piece);
+      return joinBytes(pieces);
+    },
   }));
 }

@@ -1,5 +1,5 @@
 import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, zipSync } from 'fflate';
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { withoutAudioStates } from '../../../domain/audio/audioStates';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { addTracks, removeMoment, removeTrack, updateMoment } from '../../../domain/wedding/changes';
@@ -8,6 +8,7 @@ import { allTracks } from '../../../domain/wedding/records';
 import type { Wedding } from '../../../domain/wedding/schemas';
 import { latestStamp, stampChanges } from '../../../domain/merge/stamps';
 import { isSamePlan } from '../../../domain/merge/compare';
+import { Meter } from '../../../music/import/meter';
 import { storedPathOf } from '../../../music/track-audio';
 import { joinBytes } from '../../../shared/services/files';
 import { localFiles } from '../../../shared/services/files/localFileStore';
@@ -36,6 +37,13 @@ const ALL_READY = ['ready', 'ready', 'ready', 'ready'];
 
 let wedding: Wedding;
 let zip: Uint8Array;
+let sendersAudio;
+const storedAudio = () =>
+  [...localFiles.stored]
+    .flatMap(([path, bytes]) =>
+      path.startsWith('audio/') ? `${path} ${createHash('md5').update(bytes).digest('hex')}` : [],
+    )
+    .sort();
 
 beforeAll(async () => {
   await openWith();
@@ -54,6 +62,7 @@ beforeAll(async () => {
     ],
   });
   zip = await sent(wedding);
+  sendersAudio = storedAudio();
 });
 
 beforeEach(() => openWith());
@@ -96,8 +105,34 @@ function withListed(name: string, offset: number, value: number, bytes: number) 
 const withChangedByte = (at: number) => zip.map((byte, index) => (index === at ? byte ^ 1 : byte));
 
 test('the file is a plain zip with each song once, named in playing order', () => {
-  expect(Object.keys(unzipSync(zip))).toEqual(['wedding.json', ...NAMES]);
+  const names = Object.keys(unzipSync(zip)).filter((name) => !name.startsWith('measurements/'));
+  expect(names).toEqual(['wedding.json', ...NAMES]);
 });
+
+const withRecords = (change) =>
+  withMembers((members) => {
+    for (const name of Object.keys(members).filter((other) => /^measurements.*json$/.test(other))) {
+      if (change)
+        members[name] = strToU8(JSON.stringify({ ...JSON.parse(strFromU8(members[name])), ...change }));
+      else delete members[name];
+    }
+  });
+
+test.each([
+  ['as they were sent', 0, () => zip],
+  ['missing, as in format 2', 3, () => withRecords(null)],
+  ['of another version', 3, () => withRecords({ version: 2 })],
+  ['of another length', 3, () => withRecords({ durationMs: 5000 })],
+  ['invalid', 3, () => withRecords({ sound: {} })],
+])(
+  "with measurements %s, %d songs are measured, and the stored audio is the sender's",
+  async (_, count, make) => {
+    const measure = jest.spyOn(Meter.prototype, 'sound').mockClear();
+    await open(make());
+    expect(measure).toHaveBeenCalledTimes(count);
+    expect(storedAudio()).toEqual(sendersAudio);
+  },
+);
 
 test.each([
   ['as it was sent', () => zip],
@@ -194,7 +229,7 @@ test.each([
 });
 
 test.each([
-  ['damaged', () => withChangedByte(zip.length - 5000)],
+  ['damaged', () => withChangedByte(Buffer.from(zip).lastIndexOf('RIFF') + 5000)],
   ['taken out', () => withMembers((members) => delete members[NAMES[2]])],
   ['longer than its entry says', () => withListed(NAMES[2], 24, 100, 4)],
 ])('a song that is %s is named and never played, and the rest opens', async (_, make) => {
