@@ -76,7 +76,7 @@ export async function writeVideo(blankPage: Page, footage: Footage, path: string
 export async function writeComposite(blankPage: Page, screens: Buffer[], path: string): Promise<void> {
   const images = screens.map(
     (png) => `<img src="data:image/png;base64,${png.toString('base64')}"
-      style="width:340px;border:6px solid ${colors.input};border-radius:28px">`,
+      style="height:736px;border:6px solid ${colors.input};border-radius:28px">`,
   );
   await blankPage.setViewportSize({ width: 1200, height: 900 });
   await blankPage.setContent(`<main style="display:inline-flex;gap:24px;padding:24px;background:${colors.sheet}">

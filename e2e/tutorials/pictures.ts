@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { PHONE, TABLET } from '../support/browser';
 import { button, goBack, goLive, openTab, row, shown } from '../support/steps';
 import { planJoin } from './scenes';
 
@@ -26,6 +27,9 @@ export async function photographScreens(page: Page): Promise<Record<string, Buff
   await goBack(page);
   await goBack(page);
   const timeline = await photograph();
+  await page.setViewportSize(TABLET);
+  const tablet = await photograph();
+  await page.setViewportSize(PHONE);
 
   await button(page, 'Rehearse').click();
   await button(page, 'Play Prelude').click();
@@ -47,6 +51,7 @@ export async function photographScreens(page: Page): Promise<Record<string, Buff
   const fading = await page.screenshot();
   return {
     screens: [timeline, editor, fading],
+    day: [tablet],
     music: [originals, editor, trim],
     'handing-over': [rehearsal, share, sheet],
     live: [cued, playing, fading],

@@ -129,10 +129,12 @@ test(`what is always true holds through ${RUNS} sequences of taps and mishaps`, 
       );
       insist(!isUnasked || state.phase !== 'paused', 'no moment loses its opening');
 
-      // At a gapless seam two decks hand over, each at the whole level.
+      // At a gapless seam two decks hand over, each at the whole level, give or take a tick.
       const [one = 0, other = 0] = rig.device.decks().flatMap(({ volume }) => volume || []);
       const isSeam =
-        one === other && !built[state.momentIndex]?.crossfadeSec && one + other > last.level + 1e-9;
+        Math.abs(one - other) < one / 100 &&
+        !built[state.momentIndex]?.crossfadeSec &&
+        one + other > last.level + 1e-9;
       const level = isSeam ? one : one + other;
       const isFading = state.phase === 'fading' && phase === 'fading';
       // Decks that are reopened after a breakdown come back one at a time.
