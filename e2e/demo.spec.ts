@@ -33,7 +33,7 @@ for (const [width, height] of [
     await button(page, 'Fade Out').click();
 
     const tip = await page.getByRole('complementary').boundingBox();
-    const names = ['Exit', 'Play Entrance', 'Fade Out', 'Bring it back', 'Previous Moment', 'Silence now'];
+    const names = ['Exit', 'Entrance is next', 'Fade Out', 'Bring it back', 'Back to…', 'Silence now'];
     for (const control of [page.getByRole('timer'), ...names.map((name) => button(page, name))]) {
       await expect(control).toBeInViewport({ ratio: 0.99 });
       expect((await control.boundingBox()).y).toBeGreaterThanOrEqual(tip.y + tip.height);

@@ -19,7 +19,7 @@ interface Props<Item> {
   onMove: (item: Item, toIndex: number) => void;
   /** The list scrolls to this card, once. */
   scrollToId?: string;
-  /** A card's usual height, by which the first frame draws no more cards than fill it. */
+  /** The first frame draws one card for each this much of the window's height. */
   cardHeight: number;
   header?: ReactNode;
   footer?: ReactNode;

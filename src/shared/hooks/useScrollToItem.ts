@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type RefObject } from 'react';
 import type { FlatListProps } from 'react-native';
 import type { FlatList } from 'react-native-gesture-handler';
@@ -14,17 +15,20 @@ export function useScrollToItem<Item extends { id: string }>(
   items: Item[],
   itemId: string | undefined,
 ): FlatListProps<Item>['onScrollToIndexFailed'] {
+  const navigation = useNavigation();
   const reachedId = useRef<string>(undefined);
   const index = itemId ? items.findIndex(({ id }) => id === itemId) : -1;
   useEffect(() => {
     if (index < 0) return undefined;
     const timer = setInterval(() => {
       if (reachedId.current === itemId) return clearInterval(timer);
+      // A browser cannot scroll a list that another screen covers.
+      if (!navigation.isFocused()) return;
       reachedId.current = itemId;
       list.current?.scrollToIndex({ index, viewPosition: 0.5 });
     }, LAYOUT_MS);
     return () => clearInterval(timer);
-  }, [list, index, itemId]);
+  }, [list, index, itemId, navigation]);
 
   return ({ averageItemLength }) => {
     reachedId.current = undefined;

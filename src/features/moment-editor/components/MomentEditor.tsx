@@ -23,7 +23,7 @@ import { TrackSheets } from './TrackSheets';
 const THREE_COLUMNS = 1080;
 /** A short list leaves room for the settings under it. */
 const MOST_TRACKS_ABOVE_SETTINGS = 8;
-const HEIGHT_PER_TRACK = 96;
+const HEIGHT_PER_TRACK = 125;
 const NO_TRACKS: TrackRef[] = [];
 
 export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Moment }): ReactElement {

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { moveMoment } from '../../../domain/wedding/changes';
 import { momentNumbers } from '../../../domain/wedding/readiness';
@@ -18,7 +17,7 @@ interface Props {
   header?: ReactNode;
 }
 
-const HEIGHT_PER_CARD = 100;
+const HEIGHT_PER_CARD = 125;
 
 function describeTotals(moments: Moment[]): string {
   const sum = (of: (moment: Moment) => number): number =>
@@ -35,15 +34,13 @@ export function RunningOrder({ wedding, openMomentId, header }: Props): ReactEle
   const { moments } = wedding;
   const editable = useCanEdit(wedding.id);
   const addedId = useContext(AddedMomentContext);
-  // A browser cannot scroll a list that another screen covers.
-  const isFocused = useIsFocused();
   const [starts, numbers] = [startTimes(moments), momentNumbers(moments)];
   const hasTimes = starts.some(Boolean);
   return (
     <ReorderList
       items={moments}
       cardHeight={HEIGHT_PER_CARD}
-      scrollToId={isFocused ? addedId : undefined}
+      scrollToId={addedId}
       renderItem={(moment, index, drag) => (
         <TimelineRow
           {...drag}
