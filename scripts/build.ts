@@ -9,7 +9,7 @@ import { sourceHash } from './support/sourceHash';
 const WEB_FOLDER = join(ROOT, 'dist/web');
 const STAMP = join(ROOT, 'dist/web.sha256');
 
-/** Every step that makes or changes dist/web belongs here. */
+/** Keep every step that writes to dist/web in this function, so that the stamp covers them all. */
 async function buildWebApp(): Promise<void> {
   if (!run('expo', 'export', '--platform', 'web', '--output-dir', 'dist/web')) process.exit(1);
   await buildServiceWorker(WEB_FOLDER);

@@ -1,4 +1,4 @@
-// Looks in the current repository's files, committed or about to be. It never prints what it finds.
+// Scans the repository's tracked and unignored files for secrets. It prints where each one is, never the secret.
 import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 

@@ -16,7 +16,7 @@ const isGenerated = run('expo', 'prebuild', '--clean', '--no-install', '--platfo
 writeFileSync(MANIFEST, manifest);
 if (!isGenerated) process.exit(1);
 
-// With the caller's own environment, in which Expo may ask which phone and which signing team.
+// Uses the caller's environment, not the headless one, so that Expo can ask which phone and signing team to use.
 const build = [`run:${platform}`, ...release, '--no-bundler', '--device', ...options];
 process.exitCode =
   spawnSync('expo', build, { ...TOOL_OPTIONS, env: process.env, stdio: 'inherit' }).status ?? 1;

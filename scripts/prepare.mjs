@@ -5,7 +5,7 @@ import { existsSync } from 'node:fs';
 if (!existsSync('node_modules/tsx')) {
   console.error('Nothing was built, since the build tools are not installed.');
 } else if (!process.env.SKIP_BUILD) {
-  // Standard output is where `npm pack` names its tarball.
+  // The build's output goes to stderr, because callers read the tarball's name from the stdout of `npm pack`.
   const { status } = spawnSync('npm run --silent build', { shell: true, stdio: ['ignore', 2, 2] });
   process.exitCode = status ?? 1;
 }

@@ -11,7 +11,7 @@ export class ApiError extends Error {
 }
 
 export function messageOf(error: unknown): string {
-  // A host with several addresses fails with one error for each, and no message of its own.
+  // Node reports a failed connection to a host with several addresses as an AggregateError with an empty message.
   if (error instanceof AggregateError) return error.errors.map(messageOf).join('; ');
   return error instanceof Error ? error.message : String(error);
 }

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 
-/** The same from server/ and from the built command in dist/. */
+/** The package's root, whether this code runs from server/ or from the bundle in dist/. */
 const PACKAGE_FOLDER = join(__dirname, '..');
 
 export const SCORES_FOLDER = join(PACKAGE_FOLDER, 'server/originals/scores');

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { dependencies } from '../../package.json';
 import { ROOT } from './run';
 
-/** An install brings `dependencies`. Whatever else the server imports, from src/ or a library, is compiled in. */
+/** Bundles the server. Packages in `dependencies` stay external, since npm installs them; the rest is compiled in. */
 export async function buildServer(): Promise<void> {
   const outdir = join(ROOT, 'dist');
   const { outputFiles } = await build({
@@ -15,12 +15,12 @@ export async function buildServer(): Promise<void> {
     bundle: true,
     platform: 'node',
     target: 'node20',
-    // The phones' decoder does not load in Node, which the import's code allows for.
+    // react-native-audio-api cannot load in Node. The import code catches that and carries on without a decoder.
     external: [...Object.keys(dependencies), 'react-native-audio-api'],
     write: false,
   });
   mkdirSync(outdir, { recursive: true });
-  // Other tests may be starting the command, and must not meet half a file.
+  // Each file is replaced atomically, because a test may be starting the server at the same time.
   for (const { path, contents } of outputFiles) {
     writeFileSync(`${path}.${process.pid}`, contents);
     renameSync(`${path}.${process.pid}`, path);

@@ -3,7 +3,7 @@ import { availableParallelism } from 'node:os';
 
 import { TOOL_OPTIONS } from './run';
 
-/** Jest's own choice on two cores is a single worker. */
+/** At least two workers. On two cores Jest would use only one. */
 export const JEST_WORKERS = `--maxWorkers=${Math.max(2, availableParallelism() - 1)}`;
 
 const failed: string[] = [];

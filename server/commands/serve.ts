@@ -11,7 +11,7 @@ const GRACE_MS = 2_000;
 /** Longer than a proxy keeps an idle connection, so it never reuses one that we are closing. */
 const KEEP_ALIVE_MS = 75_000;
 
-/** Resolves when the server has been told to stop, and has. */
+/** Serves until SIGINT or SIGTERM, and resolves once the server has closed. */
 export async function serve(backend: Backend): Promise<void> {
   const { HOST, PORT, RENDER_AHEAD } = backend.settings;
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(backend)).listen(PORT, HOST);

@@ -2,7 +2,7 @@ import type { ClientRateLimitInfo, Options, Store } from 'express-rate-limit';
 
 import type { Database } from './tables';
 
-/** Counts in the database, so that neither a restart nor a second server gives anybody more tries. */
+/** Keeps rate-limit counts in the database, so that they survive a restart and are shared between servers. */
 export class AttemptStore implements Store {
   private windowMs = 0;
 
@@ -29,7 +29,10 @@ export class AttemptStore implements Store {
     return { totalHits: hits, resetTime: new Date(resets_at) };
   }
 
-  /** Runs after the reply has gone, where nothing could catch a failure; the attempt then just stays counted. */
+  /**
+   * Runs after the reply is sent, when nothing can catch an error. So errors are ignored, and the attempt stays
+   * counted.
+   */
   async decrement(client: string): Promise<void> {
     await this.db
       .updateTable('attempts')

@@ -5,7 +5,7 @@ import type { Database } from './tables';
 const required = (column: ColumnDefinitionBuilder) => column.notNull();
 const key = (column: ColumnDefinitionBuilder) => column.primaryKey().notNull();
 
-/** They run in the order of their names. One that has been released never changes. */
+/** Migrations run in the order of their names. Never change one that has been released. */
 const migrations: Record<string, Migration> = {
   '001-installs-and-sync': {
     async up({ schema }: Kysely<unknown>) {
@@ -77,7 +77,8 @@ const migrations: Record<string, Migration> = {
       await schema.alterTable('weddings').addColumn('history', 'text').execute();
     },
   },
-  // Documents are converted as they are read. Its name alone keeps out an earlier server, which would damage them.
+  // Empty on purpose, since weddings are converted as they are read. An older server would damage format 3 weddings,
+  // and this unknown migration makes it refuse the database.
   '004-wedding-format-3': { up: async () => undefined },
 };
 

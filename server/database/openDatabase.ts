@@ -17,7 +17,7 @@ import type { Settings } from '../settings';
 import { migrate } from './migrations';
 import type { Database, Tables } from './tables';
 
-/** SQLite can roll a schema change back, so a first start that is killed leaves no half-made schema. */
+/** Makes Kysely run migrations in a transaction, so that a killed start leaves no half-made schema. */
 class AtomicSqliteAdapter extends SqliteAdapter {
   override get supportsTransactionalDdl(): boolean {
     return true;
@@ -51,13 +51,13 @@ function postgresDialect(connectionString: string, log: Logger): Dialect {
     // A server that vanishes in mid-write must not keep its group locked.
     idle_in_transaction_session_timeout: 30_000,
   });
-  // Unheard, these events would end the process. Queries fail on their own, and the pool reconnects.
+  // An 'error' event with no listener would end the process. Logging is enough, since the pool reconnects.
   const logLoss = (error: Error) => log.warn(`Lost a database connection: ${error.message}`);
   pool.on('error', logLoss).on('connect', (client) => client.on('error', logLoss));
   return new PostgresDialect({ pool });
 }
 
-/** PostgreSQL if DATABASE_URL is set, SQLite otherwise. One never stands in for the other. */
+/** Opens PostgreSQL if DATABASE_URL is set, and SQLite otherwise. It never falls back from one to the other. */
 export async function openDatabase({ DATABASE_URL, DATA_DIR }: Settings, log: Logger): Promise<Database> {
   mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 });
   let db: Database | undefined;

@@ -40,7 +40,7 @@ export function answerErrors(log: Logger): ErrorRequestHandler {
     if (response.headersSent) return next(error);
     const reply = refusal ?? { code: 'server_error', message: 'The server failed. Its log has the cause.' };
     if (reply.code === 'unauthorised') response.set('WWW-Authenticate', 'Bearer');
-    // A file that failed part-way has already set its own type and caching.
+    // A failed `sendFile` may already have set the content type and caching, so both are set again.
     response.status(API_ERROR_STATUS[reply.code]).type('json').set('Cache-Control', 'no-store').json(reply);
   };
 }

@@ -3,7 +3,10 @@ import express from 'express';
 import { LIMITS } from '../../src/domain/wedding/limits';
 import { ApiError } from '../errors';
 
-/** Several times what the largest wedding has. Parsing the 600,000 that fit in a request would block the server. */
+/**
+ * The most objects and arrays that a body may hold: several times as many as the largest wedding has. About 600,000
+ * fit in a request, and parsing those would block the server.
+ */
 const MOST_CONTAINERS = 50_000;
 const [QUOTE, BACKSLASH, BRACE, BRACKET] = Buffer.from('"\\{[');
 

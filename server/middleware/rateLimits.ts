@@ -23,12 +23,12 @@ export function limitRequests({ settings }: Backend): RequestHandler {
   return limiter('requests', settings.REQUESTS_PER_MINUTE, 1);
 }
 
-/** A new install and a device that leaves each make a group. */
+/** Covers registering an install and leaving a group, since both create a sync group. */
 export function limitNewGroups({ settings, db }: Backend): RequestHandler {
   return limiter('new installs', settings.INSTALLS_PER_HOUR, 60, { store: new AttemptStore(db, 'group:') });
 }
 
-/** By address, since installs cost nothing to make. */
+/** Counts by IP address, not by install, since anyone can register more installs. */
 export function limitPairingGuesses({ db }: Backend): RequestHandler {
   return limiter('wrong pairing codes', 10, 15, {
     store: new AttemptStore(db, 'guess:'),

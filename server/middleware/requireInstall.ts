@@ -6,7 +6,7 @@ import { readToken } from '../services/tokens';
 
 declare module 'express-serve-static-core' {
   interface Locals {
-    /** Set behind `requireInstall`. */
+    /** Set only on routes that use `requireInstall`. */
     installId: string;
   }
 }

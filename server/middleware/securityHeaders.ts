@@ -16,12 +16,12 @@ export const securityHeaders: RequestHandler = helmet({
       frameSrc: [SELF, 'blob:'],
       mediaSrc: ANY_DATA,
       connectSrc: ANY_DATA,
-      // It would break the app over plain HTTP on a local network.
+      // Upgrading to HTTPS would break the app over plain HTTP on a local network.
       upgradeInsecureRequests: null,
     },
   },
   // An app on one of ALLOWED_ORIGINS plays Originals straight from this server.
   crossOriginResourcePolicy: { policy: 'cross-origin' },
-  // The other names under this host's are not ours to bind.
+  // Subdomains may run other services, so HTTPS is not forced on them.
   strictTransportSecurity: { includeSubDomains: false },
 });

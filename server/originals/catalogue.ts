@@ -13,7 +13,7 @@ export interface Score extends ScoreHeader {
   id: string;
   /** The length of the rendered file, tail included. */
   durationMs: number;
-  /** What else people may search for it by. */
+  /** Extra search terms. */
   keywords: string;
   path: string;
   /** Changes whenever the score's text does. */
@@ -27,7 +27,7 @@ export interface ScoreFile {
   hash: string;
 }
 
-/** By hash. It only saves parsing at start-up: a score that is not in it is measured instead. */
+/** Durations by score hash, cached to save parsing at start-up. A score that is not listed is parsed instead. */
 const durations: Record<string, number> = knownDurations;
 
 export function readScoreFile(path: string): ScoreFile {

@@ -13,7 +13,7 @@ const VELOCITIES: Record<string, number> = {
 };
 const HAIRPIN_STEPS: Record<string, number> = { 'crescendo(': 10, 'diminuendo(': -10 };
 const HAIRPIN_ENDS = ['crescendo)', 'diminuendo)'];
-/** A dynamic this many whole notes after a hairpin, or fewer, is where the hairpin leads. */
+/** A dynamic mark within this many whole notes of a hairpin's end sets the level that the hairpin reaches. */
 const HAIRPIN_REACH = 1;
 
 export const DYNAMIC_MARKS = [...Object.keys(VELOCITIES), ...Object.keys(HAIRPIN_STEPS), ...HAIRPIN_ENDS];
@@ -25,7 +25,10 @@ interface Ramp {
   to: number;
 }
 
-/** The MIDI velocity that a voice's marks ask for at each position. abcjs's own leaps and resets each line. */
+/**
+ * Maps a position to the MIDI velocity that a voice's marks ask for. abcjs's own velocities are not used, because
+ * they jump, and reset on each line.
+ */
 export function createDynamics(marks: Mark[]): (position: number) => number {
   const ramps: Ramp[] = [];
   const velocityAt = (position: number): number => {

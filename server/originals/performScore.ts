@@ -13,7 +13,7 @@ export interface PlayedNote {
 }
 
 const STACCATO_SHARE = 0.55;
-/** A held instrument lifts this long before it repeats a pitch, or the two notes would merge. */
+/** A note ends this much early if the same pitch follows, or the two would sound as one. */
 const REPEAT_GAP_SECONDS = 0.045;
 const VELOCITY_CHANGE = { downbeat: 3, offbeat: -4, accent: 10, ornament: -6, innerChordNote: -6 };
 
@@ -62,7 +62,10 @@ function stressOf(note: Note, voice: Voice): number {
   );
 }
 
-/** Stands in for the pedal: a broken chord rings to the bar line, or until the harmony moves by a step. */
+/**
+ * Imitates the sustain pedal: a note rings to the bar line, or until the accompaniment repeats it or plays a step
+ * away.
+ */
 function ringingEnd(note: Note, voice: Voice, accompaniment: Note[]): number {
   const writtenEnd = note.start + note.length;
   const bar = barAt(voice, note.start);

@@ -14,7 +14,7 @@ export interface Note {
 export interface Bar {
   start: number;
   length: number;
-  /** What the metre asks for. */
+  /** The length of a complete bar in this metre. */
   fullLength: number;
   beatLength: number;
   /** The line of the score file on which the bar ends. */
@@ -91,7 +91,10 @@ function readVoice(id: string, abc: string): Voice {
   return { id, abc, warnings, ...readTimeline(tune, abc), notes: readNotes(tune) };
 }
 
-/** abcjs lets voices drift apart at a tempo change, so it gets none and one tempo map is applied later. */
+/**
+ * abcjs lets voices drift apart at a tempo change. So tempo marks are hidden from it by moving each onto the next
+ * note, and `createClock` applies them to all voices.
+ */
 function moveTemposOntoNotes(tune: TuneObject): void {
   let pending: WrittenTempo | undefined = tune.metaText.tempo;
   for (const staff of tune.lines.flatMap((line) => line.staff ?? [])) {

@@ -12,7 +12,7 @@ const DRUM_CHANNEL = 9;
 const CONTROLLER = { volume: 7, pan: 10, reverb: 91 } as const;
 const MELODY_VOLUME = 104;
 const ACCOMPANIMENT_DB = -5;
-/** A guitar or harp melody dies away faster than the low strings under it, so it is given more room. */
+/** A guitar or harp melody dies away faster than the strings under it, so they are turned down further. */
 const UNDER_PLUCKED_MELODY_DB = -10;
 const PLUCKED_PROGRAMS = [24, 25, 26, 46];
 /** By program: evens out the sound font's instruments, whose levels at one velocity span 13 dB. */
@@ -38,7 +38,7 @@ const TRIMS_DB: Record<number, number> = {
   74: -4,
 };
 const REVERB_SEND = 60;
-/** Seats from left (0) to right (127), with the melody near the middle. */
+/** Each voice's stereo position, from left (0) to right (127). The melody is near the middle. */
 const PANS = [60, 76, 50, 70, 56];
 
 const channelOf = (voice: number): number => (voice < DRUM_CHANNEL ? voice : voice + 1);

@@ -25,7 +25,8 @@ export function originalRoutes({ originals }: Backend): Router {
     .get('/:file', async (request, response) => {
       const path = await withinWait(originals.audioPath(request.params.file), request.get('Prefer'));
       if (!path) return void response.status(202).end();
-      // With a root, a DATA_DIR under a hidden folder is still served.
+      // `sendFile` refuses a path through a dot-folder unless that folder is part of `root`, and DATA_DIR may be in
+      // one.
       response.set('Cache-Control', 'no-cache').sendFile(basename(path), { root: dirname(path) });
     });
 }

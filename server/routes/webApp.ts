@@ -2,7 +2,7 @@ import compression from 'compression';
 import express, { Router, type Response } from 'express';
 import { extname } from 'node:path';
 
-/** Expo names scripts and assets by their content. */
+/** Expo puts a content hash in the names of scripts and assets, so those can be cached for ever. */
 const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 
 function setCaching(response: Response, path: string): void {

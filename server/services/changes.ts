@@ -8,7 +8,7 @@ const PAGE = { changes: 50, bytes: 4 * 1024 ** 2 };
 /** The weddings stay as the JSON that was stored, so that a page costs no parsing. */
 type ChangesPage = Omit<Changes, 'weddings'> & { documents: string[] };
 
-/** Reads sizes alone, to find where the page ends without loading what lies past it. */
+/** Finds where the page ends from the rows' sizes, without loading any document. */
 async function findPage(db: Database, installId: string, since: number) {
   const rows = await db
     .selectFrom('installs')
@@ -53,9 +53,12 @@ export async function readChanges(db: Database, installId: string, since: number
   };
 }
 
-/** Everything that the group holds, so that a device can tell what differs whatever has happened to either side. */
+/**
+ * Lists the revision of every wedding in the group. The list is always complete, so a device can find what differs
+ * even after either side has lost data.
+ */
 export async function readRevisions(db: Database, installId: string): Promise<Revisions> {
-  // One query: were the install moved between two, its weddings would seem to be gone.
+  // A single query, because if the install changed group between two, its weddings would seem to be gone.
   const rows = await db
     .selectFrom('installs')
     .leftJoin('weddings', 'weddings.group_id', 'installs.group_id')

@@ -5,7 +5,7 @@ import { mergeIntoDocument } from './documents';
 import type { Group } from './groups';
 import { readRow, writeDocument } from './weddingRows';
 
-/** Adds one group's weddings to another's. Nothing is deleted: a wedding outlives the other side's marker. */
+/** Adds one group's weddings to another's. A wedding that one group has and the other has deleted is kept. */
 export async function copyWeddings(trx: Database, fromId: string, to: Group): Promise<void> {
   const shared = await trx
     .selectFrom('weddings as source')
@@ -15,10 +15,10 @@ export async function copyWeddings(trx: Database, fromId: string, to: Group): Pr
     .where('target.group_id', '=', to.id)
     .execute();
   for (const { id } of shared) {
-    const brought = (await readRow(trx, fromId, id))?.document;
-    if (!brought) continue;
-    const held = (await readRow(trx, to.id, id))?.document ?? brought;
-    await writeDocument(trx, to, id, mergeIntoDocument(id, JSON.parse(brought), held).document);
+    const incoming = (await readRow(trx, fromId, id))?.document;
+    if (!incoming) continue;
+    const existing = (await readRow(trx, to.id, id))?.document ?? incoming;
+    await writeDocument(trx, to, id, mergeIntoDocument(id, JSON.parse(incoming), existing).document);
   }
 
   const copied = ['id', 'changed_at', 'bytes', 'document'] as const;
@@ -35,7 +35,7 @@ export async function copyWeddings(trx: Database, fromId: string, to: Group): Pr
     .execute();
 }
 
-/** Gives each wedding its own tick after `clock`, so that every device's next read returns them all. */
+/** Gives each wedding a distinct change time after `clock`, so that every device's next read returns them all. */
 export async function reportAllAsChanged(trx: Database, { id, clock }: Group): Promise<void> {
   const ticks = trx
     .selectFrom('weddings')

@@ -1,5 +1,5 @@
-// The stored form of a wedding, which is also what the API replies with. One from an earlier release is read as
-// its client wrote it, and takes today's form at its next write.
+// A document is a wedding's JSON, as the database stores it and the API returns it. One that an earlier release stored
+// is converted when it is parsed, and saved in the current format at its next write.
 import { tombstonesOf } from '../../src/domain/merge/assemble';
 import { changedIds, partOf } from '../../src/domain/merge/compare';
 import { mergeWeddings } from '../../src/domain/merge/merge';
@@ -11,10 +11,11 @@ import { ApiError, megabytes } from '../errors';
 
 function readDocument(document: string): WeddingRecord {
   const wedding = weddingSchema.parse(JSON.parse(document));
+  // Merging a wedding with itself normalises it: records are sorted, and delete markers are applied.
   return mergeWeddings(wedding, wedding);
 }
 
-/** Adds what the API promises and the records do not hold: a marker for each delete, and `offlineState`. */
+/** Adds the API's fields that the records lack: a delete marker for each deleted record, and `offlineState`. */
 function toReply(wedding: WeddingRecord): object {
   const deletions = { ...wedding.deletions };
   for (const record of tombstonesOf(wedding))
@@ -34,7 +35,7 @@ function checkCounts(wedding: unknown, stored: WeddingRecord | undefined): void 
   if (passed) throw tooLarge(`${LIMITS[passed]} ${passed}`);
 }
 
-/** Value times and deleted records do not count. */
+/** The size that counts towards the limit, which leaves out value times and deleted records. */
 const bytesOf = (wedding: WeddingRecord | undefined): number =>
   Buffer.byteLength(
     JSON.stringify(wedding?.moments ?? [], (key, value) => (key === 'times' ? undefined : value)),
@@ -50,7 +51,7 @@ export function mergeIntoDocument(
   checkCounts(json, stored);
   const sent = weddingSchema.parse(json);
   if (sent.id !== id) throw new ApiError('invalid_request', 'id: it differs from the id in the path.');
-  // Two copies within the limits can make one that no device could send back, or read.
+  // Two copies that are each within the limits can merge into one that is over them, so the result is checked too.
   const merged = mergeWeddings(stored ?? sent, sent);
   checkCounts(merged, stored);
   const document = JSON.stringify(toReply(merged));

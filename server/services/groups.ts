@@ -1,5 +1,5 @@
-// Every write locks its install's row and then its group's, by updating them, which both databases understand.
-// The locks last until the commit, so a group's changes become visible in the order of its clock.
+// Every write locks its install's row and then its group's. It locks a row by updating it, which works in both SQLite
+// and PostgreSQL. Locks last until the commit, so a group's changes become visible in the order of its clock.
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 
@@ -8,7 +8,7 @@ import { ApiError } from '../errors';
 
 export interface Group {
   id: string;
-  /** Later than every change that the group holds. */
+  /** The time for this write, which is later than every change in the group. */
   clock: number;
 }
 
@@ -41,7 +41,7 @@ export async function findGroupId(db: Database, installId: string): Promise<stri
   return group_id;
 }
 
-/** Like `lockInstall`, for a write to every install of the group. One order keeps two of these from deadlock. */
+/** Locks every install in the group. Locking in id order prevents a deadlock between two such calls. */
 export async function lockMembers(trx: Database, installId: string): Promise<string> {
   const members = await trx
     .selectFrom('installs')
@@ -51,11 +51,11 @@ export async function lockMembers(trx: Database, installId: string): Promise<str
     .execute();
   const groupIds = new Map<string, string>();
   for (const { id } of members) groupIds.set(id, await lockInstall(trx, id));
-  // Each row only once: at a second update PostgreSQL also locks the row's group, out of order.
+  // Avoids updating a row twice: PostgreSQL would then also lock its group, which breaks the lock order.
   return groupIds.get(installId) ?? lockInstall(trx, installId);
 }
 
-/** Moves the group's clock to now, or on by 1 ms if it is already there. */
+/** Locks the group, and moves its clock to now, or on by 1 ms if it has already reached now. */
 export function lockGroup(trx: Database, groupId: string): Promise<Group | undefined> {
   const now = Date.now();
   return trx
@@ -66,7 +66,7 @@ export function lockGroup(trx: Database, groupId: string): Promise<Group | undef
     .executeTakeFirst();
 }
 
-/** Runs one write of an install, in a transaction that has its group to itself. */
+/** Runs `write` in a transaction that holds the locks on the install and its group. */
 export function writeInGroup<Result>(
   db: Database,
   installId: string,

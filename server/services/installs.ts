@@ -20,7 +20,7 @@ export async function createInstall(db: Database, key: KeyObject): Promise<Token
   return { token: signToken(key, id), refreshToken };
 }
 
-/** The refresh token stays the same: were it replaced, one lost reply would cost a device its identity. */
+/** The refresh token is not rotated, because a device that missed the reply would be locked out. */
 export async function refreshInstall(db: Database, key: KeyObject, refreshToken: string): Promise<Tokens> {
   const { id } = await db
     .selectFrom('installs')

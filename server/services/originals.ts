@@ -22,7 +22,7 @@ const fileNameOf = (score: Score) => `${score.id}.mp3`;
 const renderNameOf = (score: Score) => `${score.id}.${score.hash}.${version}.mp3`;
 const RENDER_NAME = /\.[\da-f]{16}\..+\.mp3$/;
 
-/** A score is "added" when this database first meets it, so `since` finds those that an upgrade brings. */
+/** A score's `addedAt` is when this database first saw it, so that `since` finds the scores that an upgrade adds. */
 async function listingsOf(db: Database, scores: Score[]): Promise<Listing[]> {
   const now = Date.now();
   if (scores.length > 0) {
@@ -84,7 +84,10 @@ export class Originals {
     return this.cache.pathOf(renderNameOf(score), () => this.renders.render(score.path));
   }
 
-  /** Clears outdated renders, then makes the rest one at a time, so that a track that is asked for goes next. */
+  /**
+   * Deletes outdated renders, then renders the missing ones. It queues one at a time, so a request never waits
+   * behind them all.
+   */
   async renderAhead(onFailure: (error: unknown) => void): Promise<void> {
     const current = this.scores.map(renderNameOf);
     await this.cache
@@ -96,7 +99,7 @@ export class Originals {
     }
   }
 
-  /** Only a name in the catalogue ever reaches the disk. */
+  /** `fileName` comes from the request, so it is used as a path only after it is found in the catalogue. */
   async audioPath(fileName: string): Promise<string> {
     const score = this.scores.find((candidate) => fileNameOf(candidate) === fileName);
     if (score) return this.renderedPath(score);

@@ -26,7 +26,7 @@ export function createPairingCode(db: Database, installId: string): Promise<Pair
   });
 }
 
-/** Makes one group of two, so that no device that either was paired with is cut off. */
+/** Merges the install's whole group into the code's group, so that every existing pairing survives. */
 export function joinGroup(db: Database, installId: string, code: string): Promise<SyncGroup> {
   return db.transaction().execute(async (trx) => {
     const fromId = await lockMembers(trx, installId);
@@ -66,7 +66,7 @@ export function leaveGroup(db: Database, installId: string): Promise<SyncGroup> 
       const own = await createGroup(trx, group.clock);
       await copyWeddings(trx, group.id, own);
       await trx.updateTable('installs').set({ group_id: own.id }).where('id', '=', installId).execute();
-      // The device that goes may know its old group's code.
+      // Cancels any pairing code, which the leaving device could otherwise use to come back.
       await trx.updateTable('sync_groups').set(NO_CODE).where('id', '=', group.id).execute();
     }
     return { deviceCount: 1 };

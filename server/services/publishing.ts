@@ -15,9 +15,9 @@ export interface NewTrack {
   id: string;
   fileName: string;
   audio: Buffer;
-  /** What the file says of itself. */
+  /** Details read from the file. */
   own: TrackDetails;
-  /** What the operator said. */
+  /** Details given on the command line, which take priority. */
   given: Partial<TrackDetails>;
   /** Whether players can stream the file as it is. The app plays the others once it has imported them. */
   streams: boolean;
@@ -29,7 +29,7 @@ export async function readNewTrack(path: string, given: Partial<TrackDetails>): 
   if (!file?.isFile()) throw refuse('there is no such file.');
   if (file.size > MAX_BYTES) throw refuse(`it is over the limit of ${megabytes(MAX_BYTES)}.`);
   const audio = await readFile(path);
-  // A copy each time, since a Buffer's `slice` shares memory where the app's readers expect their own.
+  // Copies the bytes, because the import code expects `slice` to copy and a Buffer's `slice` does not.
   const read = async (start: number, length: number) => new Uint8Array(audio.subarray(start, start + length));
   const { inspectAudio } = await import('../../src/music/import/inspect');
   const { extension, plays, composer, ...own } = await inspectAudio(
@@ -72,7 +72,8 @@ export function publishTrack(db: Database, track: NewTrack): Promise<TrackDetail
       .values({ id, file_name: fileName, audio, ...listing })
       .onConflict((conflict) => conflict.column('id').doUpdateSet(listing))
       .execute();
-    // Stamped after the slow upload, so that it is not older than a track that became visible meanwhile.
+    // `added_at` is set after the slow upload. An earlier time could make a client that lists with `since` miss the
+    // track.
     await trx.updateTable('published_tracks').set({ added_at: Date.now() }).where('id', '=', id).execute();
     return details;
   });

@@ -1,4 +1,4 @@
-// A process that RenderQueue starts. The audio leaves by a pipe of its own, since libraries may print.
+// The child process of RenderQueue. It sends the audio through a separate pipe, since libraries may print to stdout.
 import { Socket } from 'node:net';
 import { constants, getPriority, setPriority } from 'node:os';
 

@@ -1,4 +1,4 @@
-// What a read or a write does with one wedding's row, whatever holds the rows.
+// The rules for reading and writing one wedding's row. They use no database, so the tests' stand-in server shares them.
 import type { WeddingUpdate } from '../../src/domain/api/api';
 import type { Tables } from '../database/tables';
 import { ApiError } from '../errors';
@@ -13,16 +13,16 @@ interface Write {
   ids: string[];
 }
 
-/** A device that is further behind than this gets the whole wedding. */
-const KEPT = { writes: 50, ids: 1000 };
+/** How much history a row keeps. A device that is further behind gets the whole wedding. */
+const HISTORY_LIMITS = { writes: 50, ids: 1000 };
 
 /** Newest first. */
 const writesOf = ({ history }: WeddingRow): Write[] => JSON.parse(history ?? '[]');
 
 function historyAfter(row: WeddingRow, ids: string[]): string {
   let total = 0;
-  const writes = [{ from: row.changed_at, ids }, ...writesOf(row)].slice(0, KEPT.writes);
-  return JSON.stringify(writes.filter((write) => (total += write.ids.length) <= KEPT.ids));
+  const writes = [{ from: row.changed_at, ids }, ...writesOf(row)].slice(0, HISTORY_LIMITS.writes);
+  return JSON.stringify(writes.filter((write) => (total += write.ids.length) <= HISTORY_LIMITS.ids));
 }
 
 export const revisionOf = (row: WeddingRow | undefined): string =>
@@ -30,7 +30,10 @@ export const revisionOf = (row: WeddingRow | undefined): string =>
 
 const deleted = (): ApiError => new ApiError('wedding_deleted', 'This wedding has been deleted.');
 
-/** The row after a PUT at `time`, which is the same row if nothing changed. With `expected`, it must be at that revision. */
+/**
+ * The row after a PUT at `time`, or the same object if nothing changed. Throws if `expected` is given and is not
+ * the row's revision.
+ */
 export function rowAfterPut(
   row: WeddingRow | undefined,
   { id, json, expected }: { id: string; json: unknown; expected?: string },
@@ -41,7 +44,8 @@ export function rowAfterPut(
   if (expected && expected !== revision)
     throw new ApiError('wedding_changed', `The wedding is at revision ${revision}.`);
   const { document, ids } = mergeIntoDocument(id, json, row?.document);
-  // Were a repeat reported as a change, two devices could echo it to each other for ever.
+  // A PUT that changes nothing keeps the revision. Otherwise two devices could send the same wedding back and forth for
+  // ever.
   if (row && ids.length === 0) return row;
   return { changed_at: time, document, history: row?.document ? historyAfter(row, ids) : null };
 }

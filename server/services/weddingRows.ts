@@ -43,7 +43,10 @@ export async function writeDocument(
     .execute();
 }
 
-/** Called after a write that adds to a group: the refusal rolls that write back. */
+/**
+ * Call this in the transaction, after a write that adds to a group. It throws if the group is full, which rolls the
+ * write back.
+ */
 export async function refuseIfOverfull(trx: Database, groupId: string): Promise<void> {
   const { count, bytes } = await trx
     .selectFrom('weddings')

@@ -49,7 +49,8 @@ function checkFields(id: string, abc: string): string[] {
 
 function checkNotation(abc: string): string[] {
   return abc.split('\n').flatMap((line, index) => {
-    // Marks are reduced to one word, so that the notes between two marks are never taken for a mark.
+    // Strips comments, and every !mark! but those before a bar line, so that the notes between two marks are not
+    // mistaken for a mark.
     const text = line.replace(/(?<!%)%(?!%).*/, '').replace(/![^!]*!(?!\s*:?\|)/g, '');
     return UNPLAYED_NOTATION.filter(([pattern]) => pattern.test(text)).map(
       ([, name]) => `line ${index + 1}: ${name} is not played`,

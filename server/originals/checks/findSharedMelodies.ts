@@ -4,7 +4,7 @@ import type { Voice } from '../readVoices';
 const PHRASE_STEPS = 8;
 const LARGEST_SHARE = 0.25;
 
-/** Every run of the top line as intervals and rhythm ratios, which no key, tempo or instrument changes. */
+/** The melody's phrases as intervals and rhythm ratios, so that they match in any key or tempo. */
 function phrasesOf(melody: Voice): Set<string> {
   const line = melody.notes
     .filter((note) => !note.isOrnament)
