@@ -40,12 +40,12 @@ export const catalogueRecordSchema = z.object({
   durationMs: z.int().positive(),
   fileUrl: z.url({ protocol: /^https?$/ }),
   addedAt: instantSchema,
-  /** The loudness value. */
+  /** The peak level that its publisher gave. The app measures each download itself. */
   peakDbfs: z.number().optional(),
   composer: z.string().optional(),
   occasion: z.string().optional(),
   ensemble: z.string().optional(),
-  /** What else people may search for it by. */
+  /** Extra search terms. */
   keywords: z.string().optional(),
 });
 /** The reply to GET /originals, oldest first. */
@@ -63,17 +63,23 @@ export const changesSchema = z.object({
 
 /** The reply to GET /weddings/revisions. A revision is when a wedding last changed, on the server's clock. */
 export const revisionsSchema = z.object({
-  /** An earlier server would drop what it does not know, so the app waits for it to be updated. */
+  /** An older server would drop fields that it does not know, so the app does not sync with one. */
   format: z.int().min(FORMAT_VERSION),
   now: stampSchema,
   weddings: z.record(idSchema, stampSchema),
   deleted: z.record(idSchema, stampSchema),
 });
-/** Makes a PUT depend on the revision that its sender merged with; `none` if the server lacked the wedding. A delete's own revision brings the wedding back. */
+/**
+ * Makes a PUT conditional: it succeeds only if the wedding is still at `revision`, or for `none` if the server has
+ * no copy. Giving the revision of a delete brings the deleted wedding back.
+ */
 export const putQuerySchema = z.object({ revision: z.union([stampSchema, z.literal('none')]).optional() });
-/** The reply to such a PUT. */
+/** The reply to a conditional PUT. */
 export const revisionSchema = z.object({ revision: stampSchema });
-/** The reply to GET /weddings/:id. Unless it is whole, it holds what changed after `updatedSince`. Its reader checks the wedding's limits before parsing it. */
+/**
+ * The reply to GET /weddings/:id. Unless `isWhole`, `wedding` holds only what changed after `updatedSince`. It is
+ * left unparsed so that the caller can check the size limits first.
+ */
 export const weddingUpdateSchema = revisionSchema.extend({ isWhole: z.boolean(), wedding: z.unknown() });
 
 /** No 0, 1, I, L, O or U, which are misread. */

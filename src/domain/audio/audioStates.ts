@@ -6,8 +6,8 @@ export type AudioStates = Map<string, AudioState>;
 
 type MaybeJoined = TrackRecord & Partial<AudioState>;
 
-/** The same list if no item changes. */
-function mapKeeping<Item, Result>(items: Item[], change: (item: Item) => Result): Result[] {
+/** Like `map`, but returns the original array if no item changes. */
+function mapIfChanged<Item, Result>(items: Item[], change: (item: Item) => Result): Result[] {
   const changed = items.map(change);
   return changed.every((item, index) => Object.is(item, items[index]))
     ? (items as unknown as Result[])
@@ -15,8 +15,9 @@ function mapKeeping<Item, Result>(items: Item[], change: (item: Item) => Result)
 }
 
 /**
- * Joins the records with what this device knows of their audio. Audio that is new to `states` is added to it: as
- * the track describes it, if it has just been made, and otherwise as missing. Moments of `joined` are left alone.
+ * Adds this device's audio state to each track. Audio that is not in `states` yet is added to it, with the track's
+ * own state if it has one (as a newly added track does), and otherwise as missing. Track lists shared with
+ * `joined`, an earlier result, are skipped.
  */
 export function withAudioStates(wedding: WeddingRecord, states: AudioStates, joined?: Wedding): Wedding {
   function join(track: MaybeJoined): TrackRef {
@@ -31,14 +32,14 @@ export function withAudioStates(wedding: WeddingRecord, states: AudioStates, joi
     return isJoined ? (track as TrackRef) : { ...strip(track), ...state };
   }
   const done = new Set<TrackRecord[]>(joined?.moments.map(({ tracks }) => tracks));
-  const moments = mapKeeping(wedding.moments, (moment) => {
-    const tracks = done.has(moment.tracks) ? moment.tracks : mapKeeping(moment.tracks, join);
+  const moments = mapIfChanged(wedding.moments, (moment) => {
+    const tracks = done.has(moment.tracks) ? moment.tracks : mapIfChanged(moment.tracks, join);
     return (tracks === moment.tracks ? moment : { ...moment, tracks }) as Moment;
   });
   return moments === wedding.moments ? (wedding as Wedding) : { ...wedding, moments };
 }
 
-/** An edit shares most of its tracks with the wedding before it, so each is stripped once. */
+/** Caches `strip`, since an edit leaves most track objects unchanged. */
 const stripped = new WeakMap<TrackRecord, TrackRecord>();
 
 function strip(track: MaybeJoined): TrackRecord {

@@ -6,13 +6,14 @@ interface AlbumPlace {
 const areAllDifferent = (values: unknown[]): boolean =>
   !values.includes(undefined) && new Set(values).size === values.length;
 
-/** As people count: "2" before "10", whatever the case or accents. */
+/** Natural sort order: "2" before "10", ignoring case and accents. */
 export const naturalOrder = (): Intl.Collator['compare'] =>
   new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' }).compare;
 
 /**
- * Files that were picked together: by track number if each has its own, and otherwise by folder and name. Numbers
- * that lead the names come first, since a numbered playlist's songs keep the tags of their albums.
+ * Sorts files by their tags' track numbers if those all differ, and otherwise by folder and name. If every name
+ * starts with a different number, the names decide, since a numbered playlist's songs still have their albums'
+ * tags.
  */
 export async function inPlayingOrder<File extends { name: string; folder?: string }>(
   files: File[],

@@ -7,6 +7,7 @@ const SILENT_DBFS = -120;
 
 export const amplitudeOf = (decibels: number): number => 10 ** (decibels / 20);
 
+/** Adding 0 turns -0 into 0. */
 const toHundredths = (value: number): number => Math.round(value * 100) / 100 + 0;
 
 export const peakDbfsOf = (amplitude: number): number =>
@@ -29,7 +30,8 @@ type Levelled = Pick<TrackRef, 'peakDbfs' | 'gainDb'> & Partial<Pick<TrackRef, '
 /** The gain that the track has on this device. */
 export function heardGainDb({ peakDbfs, gainDb, sound }: Levelled): number {
   if (sound?.lacks === 'boost') return Math.min(0, gainDb);
-  // A long file was once stored with 0 dB for want of a copy, which measuring it again has made.
+  // An earlier release stored 0 dB for a file that was too long for a boosted copy. Once measured again, it has that
+  // copy.
   return sound && gainDb === 0 ? Math.max(0, normalisationGainDb(peakDbfs)) : gainDb;
 }
 

@@ -25,7 +25,7 @@ const withEachTrack =
 export const replaceAudio = (old: AudioAddress, audio: TrackAudio): WeddingChange =>
   withEachTrack((track) => (audioKey(track) === audioKey(old) ? withAudio(track, audio) : track));
 
-/** Gives some tracks another recording. It brings its own title, and the old trims do not fit it. */
+/** Replaces these tracks' song. They take the new song's title, and their trims are reset. */
 export const replaceSong = (trackIds: string[], song: TrackDetails): WeddingChange =>
   withEachTrack((track) => {
     if (!trackIds.includes(track.id) || audioKey(track) === audioKey(song)) return track;

@@ -1,7 +1,7 @@
 import type { TrackRecord } from '../wedding/schemas';
 import { plain } from '../text/text';
 
-/** Encoders pad a recording a little. Any more, and its trims would fall in the wrong places. */
+/** Allows for encoder padding. With a larger difference, a track's trims would fall in the wrong places. */
 const SAME_LENGTH_MS = 1000;
 
 export type SongDetails = Pick<TrackRecord, 'title' | 'artist' | 'fileName' | 'durationMs'>;
@@ -23,17 +23,17 @@ export function sharesName(first: Pick<SongDetails, 'title' | 'fileName'>, secon
   return namesOf(first).some((name) => namesOf(second).includes(name));
 }
 
-/** Whether two files are worth asking about. An instrumental has its song's name and length too. */
+/** Whether two files may be the same song. Only the user can be sure: an instrumental has the same name and length. */
 export const looksAlike = (first: SongDetails, second: SongDetails): boolean =>
   isSameLength(first, second) && sharesName(first, second);
 
-/** A file that is not a track's own, and plays for it only if the user says so. */
+/** A file that resembles a track's missing one. It is used only if the user confirms it. */
 export interface LookAlike {
   track: TrackRecord;
   song: SongDetails;
-  /** Whether the question starts with it chosen. */
+  /** Whether it is preselected in the dialog. */
   isSuggested: boolean;
 }
 
-/** Asks once about them all. Resolves to those that the user confirms, at most one for each track. */
+/** Shows all the look-alikes in one dialog. Resolves to those that the user confirms, at most one for each track. */
 export type ConfirmCopies = (lookAlikes: LookAlike[]) => Promise<LookAlike[] | null>;

@@ -20,12 +20,15 @@ const entrySchema = z.object({
   text: z.string().optional(),
 });
 
-/** A summary of one wedding's backup files, from which it can be rebuilt. */
+/** A summary of one wedding's backup files. It can be rebuilt from them. */
 export const backupIndexSchema = z.object({
   weddingName: z.string().nullable(),
   /** Newest first. */
   entries: z.array(entrySchema),
-  /** For each `audioKey`, the serial of the newest backup that plays it. The oldest go first. */
+  /**
+   * For each `audioKey`, the serial of the newest backup that uses it. Backups are removed oldest first, so the
+   * audio is needed until that one goes.
+   */
   audio: z.record(z.string(), z.int()),
 });
 

@@ -33,23 +33,26 @@ const backupSchema = z.object({
 export type Backup = z.infer<typeof backupSchema>;
 export type BackupTrigger = Backup['trigger'];
 
-/** A restore makes new records, so it has no use for deleted ones. */
+/** Leaves out tombstones and delete markers, since a restore gives every record a new id. */
 export function encodeBackup(backup: Backup, indent = 0): string {
   const payload = { ...withoutAudioStates(backup.payload), tombstones: undefined, deletions: {} };
   return encodeDocument({ format: FILE_FORMAT, version: FORMAT_VERSION, ...backup, payload }, indent);
 }
 
-/** One of this device's own, which may hold a wedding that sync has taken past a limit. */
+/** Reads a backup from app storage. The size limits are not checked, since sync may have taken the wedding past one. */
 export const decodeBackup = (text: string): Decoded<Backup> =>
   decodeVersioned(text, (json) => backupSchema.parse(json));
 
 export const decodeSavedBackup = (text: string): DecodedDocument<Backup> =>
   decodeDocument(text, backupSchema);
 
-/** Equal for a wedding and every copy that was restored from it. */
+/** The original wedding's id, which is the same for that wedding and for every copy restored from it. */
 export const firstOfLine = ({ id, restoredFrom }: WeddingRecord): string => restoredFrom ?? id;
 
-/** A new wedding with the same moments and music, and its name shortened to take the suffix once. */
+/**
+ * A new wedding with the same moments and music. Its name ends in one `suffix`, and is shortened if that would not
+ * fit.
+ */
 export function restoredCopy(
   original: WeddingRecord,
   suffix: string,

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
-/** Of everything that the app stores on a device, backups and wedding files included. The schemas read all earlier ones. */
+/**
+ * The format version of all stored data, backups and wedding files included. The schemas also read every earlier
+ * one.
+ */
 export const FORMAT_VERSION = 3;
 
 export type Unreadable = 'damaged' | 'newer';
@@ -8,7 +11,7 @@ export type Decoded<Value> = { ok: true; value: Value } | { ok: false; reason: U
 
 const versionSchema = z.object({ version: z.int().positive() });
 
-/** Reads JSON that carries a `version`, telling a later version of the app's work from damage. */
+/** Reads JSON that has a `version`. A failure says whether the data is damaged or comes from a newer app. */
 export function decodeVersioned<Value>(text: string, read: (json: unknown) => Value): Decoded<Value> {
   try {
     const json: unknown = JSON.parse(text);

@@ -9,9 +9,9 @@ import { encodeEnvelope } from './storedFormat';
 /** A wedding on one device. */
 export interface StoredWedding {
   wedding: WeddingRecord;
-  /** Changes with the records, and is written with them, so sync finds unsent work even after a kill. */
+  /** Changes whenever the records do, and is saved in the same write, so sync finds unsent edits even after a crash. */
   localVersion: string;
-  /** As last checked, so that a launch need not wait for the next check. */
+  /** The results of the last readiness check, so that a launch need not wait for the next. */
   audio: AudioStates;
 }
 

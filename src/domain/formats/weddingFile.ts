@@ -13,7 +13,7 @@ const songSchema = z.object({
   /** Its name in the zip, which starts with a number of its own. */
   name: z.string().regex(/^\d+ /),
   bytes: z.int().positive(),
-  /** What import calls these bytes. Null for the demo's audio, which is never imported. */
+  /** The content hash. Null for the demo's audio, which is never imported. */
   hash: z.string().nullable(),
 });
 
@@ -39,14 +39,14 @@ interface Entry {
 export const leadsOutside = ({ name }: Entry): boolean =>
   /^[\\/]|^[a-z]:[\\/]|(^|[\\/])\.\.([\\/]|$)/i.test(name);
 
-/** Zipping the unzipped folder again puts everything one or more folders down. */
+/** Finds the least deeply nested manifest. A file that was unzipped and zipped again has it inside a folder. */
 export function findManifest<Item extends Entry>(entries: Item[]): Item | undefined {
   return entries
     .filter(({ name }) => name.split(/[\\/]/).at(-1) === MANIFEST_NAME)
     .sort((a, b) => a.name.length - b.name.length)[0];
 }
 
-/** Where the zip holds what the sender measured in a song. */
+/** The paths in the zip of the sender's measurements for a song. */
 export const measurementNames = (hash: string): { record: string; waveform: string } => ({
   record: `measurements/${hash}.json`,
   waveform: `measurements/${hash}.bars`,

@@ -8,14 +8,17 @@ type Markers = WeddingRecord['deletions'];
 export const markerTime = (markers: Markers, id: string): number =>
   id in markers ? Date.parse(markers[id] ?? '') : 0;
 
-/** A marker counts until the record's own deleted value is edited, at its time or later. */
+/** Whether a delete marker applies. An edit of the record's `isDeleted` at the marker's time or later overrides it. */
 const isMarked = (markers: Markers, record: ChildRecord): boolean =>
   record.id in markers && markerTime(markers, record.id) > timeOf(record, 'isDeleted');
 
 export const isDeleted = (markers: Markers, record: ChildRecord): boolean =>
   record.isDeleted === true || isMarked(markers, record);
 
-/** A moment's marker cannot say which tracks it held, so it hides all but those known to have come later. */
+/**
+ * Whether a track was deleted with its moment. A delete marker does not list the moment's tracks, so it hides every
+ * track that was not put there after the delete.
+ */
 const isHiddenWith = (markers: Markers, moment: MomentRecord, track: TrackRecord): boolean =>
   track.deletedWith === moment.id ||
   (isMarked(markers, moment) && markerTime(markers, moment.id) >= timeOf(track, 'deletedWith'));
@@ -30,7 +33,7 @@ function withTracks(moment: MomentRecord, weddingId: string, tracks: TrackRecord
   return { ...moment, weddingId, tracks: isSame ? moment.tracks : tracks };
 }
 
-/** Keeps the latest tombstones, and leaves a marker for each of the others. */
+/** Keeps the latest tombstones, and adds a delete marker to `markers` for each one that it drops. */
 function keepLatest<Item extends ChildRecord>(tombstones: Item[], markers: Markers): Item[] {
   tombstones.sort((a, b) => (a.updatedAt === b.updatedAt ? byId(a, b) : a.updatedAt > b.updatedAt ? -1 : 1));
   for (const old of tombstones.splice(LIMITS.tombstones)) {
@@ -61,8 +64,8 @@ export const childRecords = (wedding: WeddingRecord): ChildRecord[] => [
 ];
 
 /**
- * Gives a wedding these records, each under its parent and in order, or among the tombstones. A deleted moment is
- * shown while it holds a track that was not deleted with it.
+ * Rebuilds a wedding from a flat list of records. Visible ones are sorted under their parents, and deleted ones
+ * become tombstones. A deleted moment stays visible while it holds a track that was not deleted with it.
  */
 export function assemble(wedding: WeddingRecord, records: Iterable<ChildRecord>): WeddingRecord {
   const markers = { ...wedding.deletions };

@@ -4,7 +4,7 @@ import { childRecords, shownRecords } from './assemble';
 import { changedPlan, changedValues, isSameValue, isTrack, timeOf, valuesOf } from './values';
 import type { AnyRecord, ChildRecord } from './values';
 
-/** The shown records that the other wedding does not hold as the very same objects. */
+/** The visible records of `wedding` that `other` does not share, compared by object identity. */
 export function changedRecords(wedding: WeddingRecord, other: WeddingRecord): ChildRecord[] {
   const otherMoments = indexById(other.moments);
   return wedding.moments.flatMap((moment) => {
@@ -46,7 +46,7 @@ export function changedIds(before: WeddingRecord, after: WeddingRecord): string[
   return [...records.map(({ id }) => id), ...markers];
 }
 
-/** Some records and markers, inside their parents. It merges like a whole wedding. */
+/** A partial wedding with only these records and markers, and their parents. It merges like a whole one. */
 export function partOf(wedding: WeddingRecord, ids: string[]): WeddingRecord {
   const wanted = new Set(ids);
   const isWanted = ({ id }: ChildRecord): boolean => wanted.has(id);
@@ -61,7 +61,10 @@ export function partOf(wedding: WeddingRecord, ids: string[]): WeddingRecord {
   };
 }
 
-/** Whether `merged` lacks an edit of ours that is not in `sent`. With no `sent`, all that we hold counts as one. */
+/**
+ * Whether the merge overwrote an unsent edit of ours. `sent` is the server's last copy; without it, every value of
+ * ours counts as unsent.
+ */
 export function losesEdit(
   ours: WeddingRecord,
   merged: WeddingRecord,

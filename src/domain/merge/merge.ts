@@ -7,29 +7,35 @@ import type { AnyRecord, ChildRecord, Value } from './values';
 
 /** Positive if the first record's value wins. Equal times are settled by the values, so every device agrees. */
 function compare(first: AnyRecord, second: AnyRecord, value: Value): number {
-  const lead = timeOf(first, value.name) - timeOf(second, value.name);
-  if (lead !== 0 || isSameValue(first, second, value)) return lead;
+  const comparison = timeOf(first, value.name) - timeOf(second, value.name);
+  if (comparison !== 0 || isSameValue(first, second, value)) return comparison;
   return JSON.stringify(fieldsOf(first, value)) > JSON.stringify(fieldsOf(second, value)) ? 1 : -1;
 }
 
-/** The later of each value, unless `overrule` gives a lead of its own. One side is returned if it has them all. */
+/**
+ * Takes each value from the record that edited it later, unless `overrule` picks one (positive for `first`). If one
+ * record wins every value, that same object is returned.
+ */
 function mergeValues<Item extends AnyRecord>(
   first: Item,
   second: Item,
   overrule: (value: Value) => number = () => 0,
 ): Item {
   const values = valuesOf(first);
-  const leads = values.map((value) => overrule(value) || compare(first, second, value));
-  if (leads.every((lead) => lead >= 0)) return first;
-  if (leads.every((lead) => lead <= 0)) return second;
-  const winnerOf = (value: Value): Item => ((leads[values.indexOf(value)] ?? 0) >= 0 ? first : second);
-  // A track is made anew, or it could keep what this device knows of the recording that lost.
+  const comparisons = values.map((value) => overrule(value) || compare(first, second, value));
+  if (comparisons.every((comparison) => comparison >= 0)) return first;
+  if (comparisons.every((comparison) => comparison <= 0)) return second;
+  const winnerOf = (value: Value): Item => ((comparisons[values.indexOf(value)] ?? 0) >= 0 ? first : second);
+  // A track starts empty, or it could keep the audio state of the recording that lost.
   const merged = isTrack(first) ? { id: first.id } : { ...first };
   for (const value of values) Object.assign(merged, fieldsOf(winnerOf(value), value));
   return withTimes(merged as Item, (value) => timeOf(winnerOf(value), value.name));
 }
 
-/** Positive if the first track has a later recording. The same audio is a later one if it was chosen again. */
+/**
+ * Positive if the first track's recording was chosen later. Where both have the same audio, one is later only if it
+ * was replaced and then chosen again.
+ */
 function compareRecordings(first: TrackRecord, second: TrackRecord): number {
   const [firstTime, secondTime] = [timeOf(first, 'sourceId'), timeOf(second, 'sourceId')];
   if (audioKey(first) !== audioKey(second))
@@ -37,10 +43,11 @@ function compareRecordings(first: TrackRecord, second: TrackRecord): number {
   return Number(timeOf(first, 'isReplaced') > secondTime) - Number(timeOf(second, 'isReplaced') > firstTime);
 }
 
+/** Puts back the trim that `withoutCrossing` set aside, so that the order of merges does not matter. */
 const withBothTrims = (track: TrackRecord): TrackRecord =>
   track.crossedTrim ? { ...track, ...track.crossedTrim, crossedTrim: undefined } : track;
 
-/** Where two devices' trims cross, the later one stands. */
+/** If the merged start and end trims cross, keeps the later edit and sets the other aside in `crossedTrim`. */
 function withoutCrossing(track: TrackRecord): TrackRecord {
   if (!findTrimProblem(track)) return track;
   const { trimStartMs, trimEndMs, durationMs } = track;
@@ -54,15 +61,18 @@ function withoutCrossing(track: TrackRecord): TrackRecord {
 function mergeRecords(first: ChildRecord, second: ChildRecord): ChildRecord {
   if (first === second) return first;
   if (!isTrack(first) || !isTrack(second)) return mergeValues(first, second);
-  const lead = compareRecordings(first, second);
+  const comparison = compareRecordings(first, second);
   return withoutCrossing(
-    mergeValues(withBothTrims(first), withBothTrims(second), ({ name }) => (RECORDING.has(name) ? lead : 0)),
+    mergeValues(withBothTrims(first), withBothTrims(second), ({ name }) =>
+      RECORDING.has(name) ? comparison : 0,
+    ),
   );
 }
 
 /**
- * The one merge, for the server, sync, tabs and wedding files: the later edit of each value wins. Any order of
- * merges, and any repeat, ends the same. Either side may be a part, since leaving a record out deletes nothing.
+ * Merges two copies of a wedding, for the server, sync, tabs and wedding files. The later edit of each value wins,
+ * and the result is the same in any order and however often it is repeated. Either copy may be partial, since
+ * leaving a record out does not delete it.
  */
 export function mergeWeddings(first: WeddingRecord, second: WeddingRecord): WeddingRecord {
   const deletions = { ...first.deletions };

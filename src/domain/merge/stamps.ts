@@ -13,10 +13,13 @@ export const latestStamp = (wedding: WeddingRecord): string =>
     wedding.updatedAt,
   );
 
-/** State that an edit sets, and which is stamped even where it stays the same. */
+/** Fields that get a new time whenever an edit sets them, even to the value that they already had. */
 type State = Partial<Pick<TrackRecord, 'isDeleted' | 'deletedWith' | 'isReplaced'>>;
 
-/** Stamps what differs from `old`: at `time`, but always after the value that it replaces. */
+/**
+ * Stamps each changed value with `time`, or with 1 ms after its old time if that is later, so that the edit always
+ * wins.
+ */
 function stamp<Item extends AnyRecord>(
   old: Item,
   edited: Item,
@@ -51,7 +54,7 @@ function stampTrack(old: TrackRecord, track: TrackRecord, time: number, state: S
       'isReplaced',
     ]);
   }
-  // The user has now seen which of two crossed trims stands.
+  // Editing the track accepts the trims that it shows, so a trim that was set aside in `crossedTrim` is overwritten.
   return stamp(old, edited, time, [...changed, ...Object.keys(old.crossedTrim ?? {})]);
 }
 
@@ -63,8 +66,8 @@ function stampNew(record: ChildRecord, time: number): ChildRecord {
 }
 
 /**
- * Completes a plain edit with parents, positions, times and tombstones. Untouched records keep their identity, and
- * an edit that changes nothing returns `before` itself.
+ * Turns an edited wedding into one that can be merged, by setting parent ids, positions, value times and
+ * tombstones. Unchanged records stay the same objects, and an edit that changes nothing returns `before` itself.
  */
 export function stampChanges(before: WeddingRecord, plain: WeddingRecord, now: Date): WeddingRecord {
   const { moments, tombstones, deletions } = before;
@@ -85,13 +88,15 @@ export function stampChanges(before: WeddingRecord, plain: WeddingRecord, now: D
     if (result !== old) stamped.set(old.id, result);
   }
 
-  // A moment's marker goes when the moment comes back, and what it hid must stay hidden.
+  // Bringing a moment back removes its delete marker. The tracks that are not brought back need `deletedWith` to stay
+  // hidden.
   for (const track of tombstones.tracks)
     if (track.momentId in deletions && edited.has(track.momentId) && !edited.has(track.id))
       write(track, track, { deletedWith: track.momentId });
 
   for (const [id, record] of edited) {
-    // A record that left only a marker comes back with the times that it brings.
+    // If only a delete marker is left, there is no old record to compare with, so the returning one keeps its own
+    // times.
     const old = shown.get(id) ?? deleted.get(id) ?? (id in deletions ? record : undefined);
     if (!old) {
       stamped.set(id, stampNew(record, now.getTime()));

@@ -15,7 +15,7 @@ export const valueTimesSchema = z.custom<ValueTimes>((times) => {
   return entries.length > 0 && entries.length <= MOST_VALUES && entries.every(isValueTime);
 }, 'Expected the times of its values.');
 
-/** These mean nothing without their own times, so a write that has none cannot undelete. */
+/** Dropped from a record that has no usable value times, so that such a write cannot undelete it. */
 const TIMED_ONLY = ['times', 'isDeleted', 'deletedWith', 'isReplaced', 'crossedTrim'];
 
 /**

@@ -5,14 +5,17 @@ import type { ValueTimes } from './valueTimes';
 export type ChildRecord = MomentRecord | TrackRecord;
 export type AnyRecord = WeddingRecord | ChildRecord;
 
-/** What is edited and merged as one: a field, with any that only make sense beside it. */
+/**
+ * The unit of merging: one field, or a few that must change together. `isPlanned` is true for what the user edits,
+ * and false for the app's own state.
+ */
 export interface Value {
   name: string;
   fields: string[];
   isPlanned: boolean;
 }
 
-/** Each of these fields is part of the value that is named beside it. */
+/** Maps a field to the value that it is merged with. */
 const PART_OF: Record<string, string> = {
   momentId: 'position',
   source: 'sourceId',
@@ -20,7 +23,10 @@ const PART_OF: Record<string, string> = {
   peakDbfs: 'gainDb',
 };
 
-/** The values that fit one recording only. */
+/**
+ * The values that belong to a track's recording. When one side has replaced the recording, all of them come from
+ * that side.
+ */
 export const RECORDING = new Set(['sourceId', 'title', 'artist', 'trimStartMs', 'trimEndMs', 'gainDb']);
 
 function listValues({ plan, state }: { plan: object; state: object }): Value[] {
@@ -64,7 +70,7 @@ export const timeOf = (record: AnyRecord, name: string): number =>
   record.times?.[name] ??
   (fieldOf(record, name) === undefined ? 0 : (record.times?.others ?? Date.parse(record.updatedAt)));
 
-/** Gives a record a time for each value. The most usual is stored once, to keep a large wedding small. */
+/** Sets a record's value times. The median is stored once, as `others`, which keeps a large wedding small. */
 export function withTimes<Item extends AnyRecord>(record: Item, timeFor: (value: Value) => number): Item {
   const values = valuesOf(record).map((value) => ({
     name: value.name,

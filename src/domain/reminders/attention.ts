@@ -25,29 +25,29 @@ export interface Outlook {
   issues: Record<IssueKind, number>;
 }
 
-/** The yyyy-MM-dd that a date's local fields spell. */
+/** The date as yyyy-MM-dd, in local time. */
 export const calendarDay = (date: Date): string => lightFormat(date, 'yyyy-MM-dd');
 
 /** Soonest first. The demo, and weddings with no date, are left out. */
 export function outlooksFrom(today: string, weddings: Wedding[]): Outlook[] {
-  const outlooks: Outlook[] = [];
+  const upcoming: Outlook[] = [];
   for (const wedding of weddings) {
     const { id, name, date, isDemo, moments } = wedding;
     if (isDemo || date === null || date < today) continue;
     const issues = { offline: 0, emptyMoment: 0, authLost: 0 };
     for (const kind of problemKinds(wedding)) issues[ISSUE_OF_PROBLEM[kind]] += 1;
-    outlooks.push({ id, name, date, hasMoments: moments.length > 0, issues });
+    upcoming.push({ id, name, date, hasMoments: moments.length > 0, issues });
   }
-  return outlooks.sort((a, b) => (a.date + a.id < b.date + b.id ? -1 : 1));
+  return upcoming.sort((a, b) => (a.date + a.id < b.date + b.id ? -1 : 1));
 }
 
 export const openIssues = ({ issues }: Outlook): IssueKind[] =>
   ISSUE_KINDS.filter((kind) => issues[kind] > 0);
 
 /** The Pro Summary as it stands on `day`: from that day to 24 calendar months later, inclusive. */
-export function needingAttention(day: string, outlooks: Outlook[]): Outlook[] {
+export function needingAttention(day: string, upcoming: Outlook[]): Outlook[] {
   const lastDay = calendarDay(addMonths(parseISO(day), SUMMARY_MONTHS));
-  return outlooks.filter(
-    (outlook) => outlook.date >= day && outlook.date <= lastDay && openIssues(outlook).length > 0,
+  return upcoming.filter(
+    (wedding) => wedding.date >= day && wedding.date <= lastDay && openIssues(wedding).length > 0,
   );
 }

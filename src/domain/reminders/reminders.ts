@@ -25,7 +25,7 @@ type Subject =
   | { kind: IssueKind | 'dayBefore'; wedding: Outlook }
   | { kind: 'proSummary'; weddings: Outlook[] };
 
-/** A local day and hour, as yyyy-MM-ddTHH, which sorts as text. */
+/** `slot` is the local day and hour as yyyy-MM-ddTHH, so that it sorts as text. */
 type Draft = Subject & { slot: string };
 
 export type PlannedReminder = Subject & { fireAt: Date };
@@ -58,10 +58,13 @@ function issueMorningFrom(day: string, wedding: Outlook): string {
   return mondayFrom(day) < firstDaily ? mondayFrom(day) : firstDaily;
 }
 
-/** The first list has every wedding's next morning, the second the morning after that, and so on. */
-function issueReminders(nextMorning: string, outlooks: Outlook[]): Draft[][] {
+/**
+ * Issue reminders, grouped by priority: every wedding's next morning, then every wedding's morning after that, and
+ * so on.
+ */
+function issueReminders(nextMorning: string, upcoming: Outlook[]): Draft[][] {
   const rounds = Array.from({ length: ISSUE_MORNINGS }, (): Draft[] => []);
-  const soonest = outlooks.filter((wedding) => openIssues(wedding).length > 0).slice(0, MOST_PENDING);
+  const soonest = upcoming.filter((wedding) => openIssues(wedding).length > 0).slice(0, MOST_PENDING);
   for (const wedding of soonest) {
     let day = issueMorningFrom(nextMorning, wedding);
     for (const round of rounds) {
@@ -73,12 +76,12 @@ function issueReminders(nextMorning: string, outlooks: Outlook[]): Draft[][] {
   return rounds.map((round) => round.sort(bySlot));
 }
 
-function weeklySummaries(nextMorning: string, outlooks: Outlook[]): Draft[] {
+function weeklySummaries(nextMorning: string, upcoming: Outlook[]): Draft[] {
   return Array.from({ length: SUMMARY_WEEKS }, (_, week) => shiftDay(mondayFrom(nextMorning), week * 7))
-    .filter((monday) => outlooks.some(({ date }) => date >= monday))
+    .filter((monday) => upcoming.some(({ date }) => date >= monday))
     .map((monday) => ({
       kind: 'proSummary',
-      weddings: needingAttention(monday, outlooks),
+      weddings: needingAttention(monday, upcoming),
       slot: at(monday, MORNING),
     }));
 }
@@ -86,8 +89,8 @@ function weeklySummaries(nextMorning: string, outlooks: Outlook[]): Draft[] {
 const bySlot = (a: Draft, b: Draft): number => Number(a.slot > b.slot) - Number(a.slot < b.slot);
 
 /**
- * Where not all fit, the next issues and the dated reminders are each sure of half the places, so that one Monday's
- * issues push out no countdown. Later mornings' issues take what is left.
+ * Picks at most MOST_PENDING. The next issue reminders and the dated reminders each get at least half the places,
+ * so that many issues cannot crowd out a countdown. Later issue reminders take any places left.
  */
 function soonestThatFit([issues = [], ...laterIssues]: Draft[][], dated: Draft[]): Draft[] {
   const keptIssues = issues.slice(0, Math.max(MOST_PENDING / 2, MOST_PENDING - dated.length));
@@ -106,12 +109,12 @@ export function planReminders(
   const today = calendarDay(wallClock);
   const thisHour = at(today, String(wallClock.getHours()).padStart(2, '0'));
   const nextMorning = thisHour < at(today, MORNING) ? today : shiftDay(today, 1);
-  const outlooks = outlooksFrom(today, weddings);
+  const upcoming = outlooksFrom(today, weddings);
 
-  const issues = hasFullAccess(tier) ? issueReminders(nextMorning, outlooks) : [];
-  const dated = outlooks.flatMap(countdowns);
-  if (hasFullAccess(tier)) dated.push(...outlooks.map(dayBefore));
-  if (tier === 'pro') dated.push(...weeklySummaries(nextMorning, outlooks));
+  const issues = hasFullAccess(tier) ? issueReminders(nextMorning, upcoming) : [];
+  const dated = upcoming.flatMap(countdowns);
+  if (hasFullAccess(tier)) dated.push(...upcoming.map(dayBefore));
+  if (tier === 'pro') dated.push(...weeklySummaries(nextMorning, upcoming));
   const ahead = dated.filter(({ slot }) => slot > thisHour);
 
   return soonestThatFit(issues, ahead).map(({ slot, ...subject }) => ({
