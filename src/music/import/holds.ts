@@ -1,24 +1,24 @@
 import { keepAwake } from '../../shared/services/keep-awake';
 
-let openHolds = 0;
-let holdCount = 0;
+let activePauses = 0;
+let pauseCount = 0;
 
-/** Keeps clean-up away, and the screen on, while `work` imports audio that no wedding refers to yet. */
+/** Runs `work` with the audio clean-up paused, so that audio that is not in a wedding yet is not deleted as unused. */
 export async function holdingStoredAudio<Result>(work: () => Promise<Result>): Promise<Result> {
-  openHolds += 1;
-  holdCount += 1;
-  // With its screen off, Android stops the timers that an import waits on.
-  const allowSleep = keepAwake(`import-${holdCount}`);
+  activePauses += 1;
+  pauseCount += 1;
+  // The screen is kept on, because with it off Android stops the timers that an import waits on.
+  const allowSleep = keepAwake(`import-${pauseCount}`);
   try {
     return await work();
   } finally {
-    openHolds -= 1;
+    activePauses -= 1;
     allowSleep();
   }
 }
 
-/** Gives a check for whether any hold has been open since this call. */
+/** Returns a function that says whether the clean-up has been paused at any time since this call. */
 export function watchHolds(): () => boolean {
-  const closedBefore = holdCount - openHolds;
-  return () => holdCount > closedBefore;
+  const endedBefore = pauseCount - activePauses;
+  return () => pauseCount > endedBefore;
 }

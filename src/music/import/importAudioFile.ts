@@ -36,7 +36,7 @@ function withPipeline<Result>(
 
 /**
  * Brings a file into app storage, measured and ready to play, or rejects with an `ImportError` and leaves nothing
- * behind. If the result is not put in a wedding at once, wrap both steps in `holdingStoredAudio`.
+ * behind. If the result is not put in a wedding at once, wrap both steps in `withCleanUpPaused`.
  */
 export const importAudioFile = (file: SongFile, options: ImportOptions = {}): Promise<ImportedAudio> =>
   withPipeline(file, options.signal, ({ runImport }, plain) => inTurn(() => runImport(plain, options)));
@@ -45,7 +45,7 @@ export const importAudioFile = (file: SongFile, options: ImportOptions = {}): Pr
 export const identifyAudioFile = (file: SongFile, signal: AbortSignal): Promise<IdentifiedAudio> =>
   withPipeline(file, signal, ({ identify }, plain) => identify(plain, { signal }));
 
-/** A file's place on its album, from its tags alone. Null for what they do not say. */
+/** A file's disc and track numbers, from its tags. Each is null if it is not there. */
 export async function readTrackPlace(
   file: SongFile,
   signal?: AbortSignal,

@@ -5,13 +5,13 @@ import { AUDIO_EXTENSION } from './names';
 import { Refusal } from './refusal';
 import type { IncomingFile, SongFile } from './types';
 
-/** Import refuses these by name, so that no music in a zip is passed over in silence. */
+/** Unsupported music is listed too, so that the user is told that it was refused. */
 const OTHER_MUSIC = /\.(flac|og[ga]|opus|wma|m4p|caf|zip)$/i;
-/** A Mac puts one beside each file that it zips. */
+/** The "._" metadata files that macOS adds to a zip. */
 const MAC_ATTRIBUTES = /(^|[\\/])\._/;
 
 async function songsIn(file: IncomingFile): Promise<SongFile[]> {
-  // Android has to copy a file to look into it, so what is named as audio waits for its turn.
+  // A file that is named as audio is not checked for being a zip, since Android would have to copy it first.
   if (AUDIO_EXTENSION.test(file.name)) return [file];
   const { readZip, startsAsZip } = await import('../../shared/services/zip/readZip').catch(() =>
     Promise.reject(new Refusal('notLoaded')),
@@ -31,7 +31,7 @@ async function songsIn(file: IncomingFile): Promise<SongFile[]> {
   });
 }
 
-/** The picked files, with each zip's songs in its place, and why any zip could not be opened. Nothing is unpacked. */
+/** Expands each picked zip into its songs, without unpacking them. `failures` says why any zip could not be opened. */
 export async function listSongs(picked: IncomingFile[]): Promise<{ songs: SongFile[]; failures: string[] }> {
   const songs: SongFile[] = [];
   const failures: string[] = [];

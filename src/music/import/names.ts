@@ -4,7 +4,7 @@ import type { Tags } from './tags';
 const UNDECODABLE = '\ufffd';
 export const AUDIO_EXTENSION = /(\.(mp3|m4[abr]|mp4|mov|aac|wave?|bwf|aif[fc]?))+$/i;
 
-/** Tags come padded with zeros, broken over lines and led by byte-order marks. */
+/** Tags may contain NUL padding, line breaks and byte-order marks. */
 const tidy = (text: string): string =>
   text
     .normalize('NFC')

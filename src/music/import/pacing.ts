@@ -7,20 +7,23 @@ export interface ImportOptions {
   signal?: AbortSignal;
 }
 
-/** Reports progress, stops an abandoned import, and lets the screen draw. */
+/**
+ * Awaited between steps of long work. It reports progress, throws if the work was cancelled, and lets the screen
+ * draw.
+ */
 export type Checkpoint = (fraction: number) => Promise<void>;
 
-const LONGEST_TURN_MS = 30;
+const YIELD_EVERY_MS = 30;
 const STEP_LENGTH = 131_072;
 
 export function createCheckpoint({ onProgress, signal }: ImportOptions = {}): Checkpoint {
-  let turnStart = Date.now();
+  let lastYieldAt = Date.now();
   return async (fraction) => {
     if (signal?.aborted) throw new Refusal('stopped');
-    if (Date.now() - turnStart < LONGEST_TURN_MS) return;
+    if (Date.now() - lastYieldAt < YIELD_EVERY_MS) return;
     onProgress?.(fraction);
     await new Promise((resolve) => setTimeout(resolve, 0));
-    turnStart = Date.now();
+    lastYieldAt = Date.now();
   };
 }
 
@@ -30,7 +33,7 @@ export const stageOf =
   (fraction) =>
     checkpoint(from + Math.min(1, fraction) * (to - from));
 
-/** Cuts slices of any size into steps short enough for a phone to take between two frames of drawing. */
+/** Splits decoded audio into steps that a phone can process between two screen frames. */
 export async function* inSteps(
   slices: AsyncIterable<Samples> | Iterable<Samples>,
   expectedLength: number,

@@ -9,7 +9,8 @@ const TYPES = Platform.OS === 'web' ? [...MEDIA_TYPES, ...EXTENSIONS] : MEDIA_TY
 
 /** Opens the system's picker. Empty if the user backs out. Pass each file to `files.discardOutside` when done. */
 export async function pickAudioFiles({ multiple }: { multiple: boolean }): Promise<IncomingFile[]> {
-  // Android's picker would copy every file on the main thread. iOS lends a file only for the length of that copy.
+  // Android's picker would copy every file on the main thread. iOS needs the copy, since access to the original ends
+  // when the picker returns.
   const copyToCacheDirectory = Platform.OS !== 'android';
   const { assets } = await getDocumentAsync({ type: TYPES, multiple, base64: false, copyToCacheDirectory });
   return (assets ?? []).map(({ name, uri, file }) => {

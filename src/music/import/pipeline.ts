@@ -36,7 +36,7 @@ async function openIncoming(file: IncomingFile): Promise<ByteSource> {
   return { size, read: (start, length) => read(start, length).catch(refuse) };
 }
 
-/** The original is stored before any copy, which the track may be able to do without. */
+/** Stores the original before any playback copy, since on a full disk the track may still play without the copy. */
 async function measureAndStore(
   path: string,
   stream: AudioStream,
@@ -56,7 +56,7 @@ export async function runImport(file: IncomingFile, options: ImportOptions): Pro
   await checkpoint(0);
   const source = await openIncoming(file);
   const stream = await openAudio(source).catch(blameFile);
-  // A sent song's track has its names already.
+  // A song from a wedding file already has its title and artist.
   const tags = file.sent ? {} : readTags(source, stream.extension);
   const path = originalPathOf(
     await contentHash(source, stageOf(checkpoint, 0, HASHING_SHARE)),

@@ -15,7 +15,10 @@ export class Refusal extends Error {
 /** This build has no decoder for compressed audio, as in Expo Go. */
 export class DecoderUnavailable extends Error {}
 
-/** For a failure in reading or decoding audio. Any other is the storage's, and says nothing about the file. */
+/**
+ * Rethrows an error from parsing or decoding as a `Refusal`. Do not use it for storage errors, which are not the
+ * file's fault.
+ */
 export function blameFile(error: unknown): never {
   throw error instanceof Refusal ? error : Object.assign(new Refusal('damaged'), { cause: error });
 }

@@ -38,6 +38,9 @@ async function read({ record, waveform }: SentAudio, stream: AudioStream): Promi
     : null;
 }
 
-/** What the sender measured. Null where that is missing, invalid or of another version, and so must be done again. */
+/**
+ * The sender's measurements. Null if they are missing, invalid or of another version; the song is then measured
+ * here.
+ */
 export const readSentMeasurement = (sent: SentAudio, stream: AudioStream): Promise<Measurement | null> =>
   read(sent, stream).catch(() => null);

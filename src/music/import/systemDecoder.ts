@@ -16,7 +16,10 @@ async function loadAudioApi(): Promise<AudioApi> {
   }
 }
 
-/** The decoder's thread keeps only a bare pointer, so a buffer that was collected would be read after its release. */
+/**
+ * Keeps each buffer from being garbage-collected while it is decoded, since the native thread holds only a raw
+ * pointer.
+ */
 const beingDecoded = new Set<ArrayBuffer>();
 
 /** Decodes MP3, AAC or M4A bytes off the JavaScript thread. */

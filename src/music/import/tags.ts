@@ -14,7 +14,7 @@ export interface Tags {
 
 const LONGEST_NAME_BYTES = 1024;
 
-/** The parser is chosen by this name, since its own guess from the content does not survive bundling. */
+/** Dummy file names that select music-metadata's parser. Its detection by content does not work once bundled. */
 const PARSER_PATHS = { mp3: 'a.mp3', aac: 'a.aac', m4a: 'a.m4a', wav: 'a.wav', aif: 'a.aif' };
 
 /** As much of a Blob as the tag reader uses. */
@@ -43,7 +43,10 @@ function valuesOf({ native = {} }: Parsed, tagType: RegExp, id: RegExp): string[
   return [...new Set(tags.filter((tag) => id.test(tag.id)).map(({ value }) => String(value)))];
 }
 
-/** WAV's and AIFF's own names state no encoding. Today's tools write UTF-8, which the tag reader does not expect. */
+/**
+ * Reads the title and artist from WAV's INFO or AIFF's text chunks. They state no encoding, and today's tools write
+ * UTF-8, which music-metadata does not expect.
+ */
 async function readOwnNames(source: ByteSource, extension: 'wav' | 'aif', parsed: Parsed): Promise<Tags> {
   const chunks = extension === 'aif' ? await readChunks(source, false) : null;
   async function read(aiffId: string, wavId: RegExp): Promise<string> {

@@ -5,7 +5,7 @@ import type { ZippedFile } from '../../shared/services/zip/readZip';
 /** A picked, downloaded or bundled file, under the name that its user knows it by. */
 export type IncomingFile = OutsideFile & { name: string; sent?: SentAudio };
 
-/** What the sender of a wedding file says of a song: its content hash, and the record and waveform that go with that. */
+/** What a wedding file holds about a song: its content hash, and the sender's info record and waveform. */
 export interface SentAudio {
   hash: string;
   record?: ZippedFile;

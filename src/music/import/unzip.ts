@@ -19,7 +19,7 @@ async function* paced(pieces: AsyncIterable<Uint8Array>, signal?: AbortSignal): 
   }
 }
 
-/** Gives `read` a plain file. A zipped song is unpacked for as long as that takes. */
+/** Calls `read` with the file. A zipped song is first unpacked to a temporary file, which is removed afterwards. */
 export async function withUnzipped<Result>(
   file: SongFile,
   read: (file: IncomingFile) => Promise<Result>,
@@ -29,7 +29,7 @@ export async function withUnzipped<Result>(
   if (file.zipped.size > LIMITS.audioFileBytes) throw new Refusal('tooLarge');
   const path = `${UNPACKING_FOLDER}/${newId()}`;
   try {
-    // Import checks a sent song against its hash.
+    // A wedding file's song skips the CRC, since import checks its content hash.
     await files.write(path, paced(file.zipped.pieces({ skipsChecksum: !!file.sent }), signal));
     return await read({ ...(await files.lend(path)), name: file.name, sent: file.sent });
   } finally {

@@ -1,6 +1,6 @@
 let audition: { trackId: string; url: string } | null = null;
 
-/** Lets one track of a preview play from the server. A wedding's own tracks never wait on the network. */
+/** Lets the previewed track with this id stream from the server. A wedding's own tracks never do. */
 export function allowAudition(trackId: string, url: string): void {
   audition = { trackId, url };
 }

@@ -3,22 +3,22 @@ import type { OutsideFile } from '../../shared/services/files';
 import { fetchFile } from './fetchFile';
 import type { FetchOptions } from './types';
 
-const LONGEST_SILENCE_MS = 20_000;
-/** A server that is still rendering says so this often, which tells it from one that has gone quiet. */
-const PREFER_AN_ANSWER = { Prefer: 'respond-async, wait=5' };
+const STALL_TIMEOUT_MS = 20_000;
+/** Asks for a 202 after 5 s if the track is still rendering, so that a slow render is not mistaken for a stall. */
+const PREFER_ASYNC = { Prefer: 'respond-async, wait=5' };
 const STATUS = { rendering: 202, notFound: 404, tooManyCalls: 429, serverFault: 500, signInFirst: 511 };
 
-/** Why the server's audio did not come, where more is known than that the connection failed. */
+/** A download failure with a known cause, as opposed to a lost connection. */
 export class NotServed extends Error {
   constructor(readonly reason: 'stalled' | 'withdrawn' | 'signInPage' | 'serverFault') {
     super(reason);
   }
 }
 
-/** Ends when `work` does, is cancelled or stops calling `onMoved`, even if the work ignores its signal. */
-function whileMoving<Result>(
+/** Runs `work`, and rejects if it is cancelled or stops calling `resetTimeout`, even if it ignores its signal. */
+function withStallTimeout<Result>(
   cancel: AbortSignal,
-  work: (signal: AbortSignal, onMoved: () => void) => Promise<Result>,
+  work: (signal: AbortSignal, resetTimeout: () => void) => Promise<Result>,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
     const controller = new AbortController();
@@ -37,21 +37,21 @@ function whileMoving<Result>(
     function onCancel(): void {
       giveUp(new Error('Cancelled'));
     }
-    function onMoved(): void {
+    function resetTimeout(): void {
       clearTimeout(timer);
-      if (!isOver) timer = setTimeout(() => giveUp(new NotServed('stalled')), LONGEST_SILENCE_MS);
+      if (!isOver) timer = setTimeout(() => giveUp(new NotServed('stalled')), STALL_TIMEOUT_MS);
     }
     if (cancel.aborted) return onCancel();
     cancel.addEventListener('abort', onCancel);
-    onMoved();
-    work(controller.signal, onMoved).then(resolve, reject).finally(finish);
+    resetTimeout();
+    work(controller.signal, resetTimeout).then(resolve, reject).finally(finish);
   });
 }
 
 /** Resolves once the server has the audio ready. Neither a player nor Android's downloader would wait for a render. */
 export async function whenServed(url: string, cancel: AbortSignal): Promise<void> {
-  const { status, headers } = await whileMoving(cancel, async (signal) =>
-    (await loadAxios()).head(url, { signal, headers: PREFER_AN_ANSWER, validateStatus: null }),
+  const { status, headers } = await withStallTimeout(cancel, async (signal) =>
+    (await loadAxios()).head(url, { signal, headers: PREFER_ASYNC, validateStatus: null }),
   );
   const isWebPage = String(headers['content-type']).startsWith('text/html');
   if (status === STATUS.signInFirst || (isWebPage && status < STATUS.serverFault))
@@ -61,14 +61,14 @@ export async function whenServed(url: string, cancel: AbortSignal): Promise<void
   if (status === STATUS.rendering) await whenServed(url, cancel);
 }
 
-/** Takes as long as it needs while bytes keep coming. */
+/** Downloads the file. There is no overall time limit, only the one for a stall. */
 export async function fetchServed(url: string, options: FetchOptions): Promise<OutsideFile> {
   await whenServed(url, options.signal);
-  return whileMoving(options.signal, (signal, onMoved) =>
+  return withStallTimeout(options.signal, (signal, resetTimeout) =>
     fetchFile(url, {
       signal,
       onProgress(fraction) {
-        onMoved();
+        resetTimeout();
         if (!signal.aborted) options.onProgress(fraction);
       },
     }),

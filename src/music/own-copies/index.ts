@@ -8,7 +8,7 @@ const FOLDER = 'own-copies';
 /** File systems allow 255 bytes. */
 const LONGEST_NAME = 200;
 
-/** Imported audio that plays on this device alone, in place of audio that a wedding names. */
+/** An own copy is imported audio that this device plays in place of a track's missing audio. */
 const ownCopySchema = z.object({
   key: z.string(),
   path: z.string(),
@@ -33,7 +33,7 @@ export async function readOwnCopy(track: AudioAddress): Promise<OwnCopy | null> 
   return copy?.key === audioKey(track) ? copy : null;
 }
 
-/** Has every track at this address play the imported audio. No wedding is edited, so nothing syncs. */
+/** Makes every track with this `audioKey` play the imported audio. No wedding is edited, so nothing syncs. */
 export async function keepOwnCopy(
   track: AudioAddress,
   { sourceId: path, gainDb, fileName }: ImportedAudio,

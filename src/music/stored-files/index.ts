@@ -1,10 +1,10 @@
 import { files } from '../../shared/services/files';
 import { AUDIO_FOLDER } from '../import/storedAudio';
 
-/** The content hash that an original shares with its copies and records. */
+/** The content hash in the name of an original or of one of its sidecar files. */
 export const hashOf = (path: string): string => path.slice(path.lastIndexOf('/') + 1).replace(/\..*/, '');
 
-/** The bytes that each stored song takes, with its copies and records, by hash. */
+/** The size in bytes of each stored song with its sidecar files, by hash. */
 export async function measureStoredAudio(): Promise<Map<string, number>> {
   const sizes = new Map<string, number>();
   for (const path of await files.list(AUDIO_FOLDER)) {

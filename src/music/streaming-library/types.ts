@@ -3,7 +3,7 @@ import type { OpenedUri } from '../../shared/services/files';
 
 export type AuthorisationStatus = 'undetermined' | 'granted' | 'denied';
 
-/** `peakDbfs` is the library's loudness value, where it has one. */
+/** `peakDbfs` is null if the library gives no level for the track. */
 export type LibraryTrack = Pick<
   TrackRef,
   'sourceId' | 'title' | 'artist' | 'durationMs' | 'peakDbfs' | 'offlineState'

@@ -16,7 +16,7 @@ const SOURCES: Record<TrackRef['source'], TrackSource> = {
   streaming: streamingSource,
 };
 
-/** The copy that plays for a track on this device. It gives way as soon as the track's true audio is here. */
+/** The own copy that plays for a track. Null if there is none, or if the track's real audio is on this device. */
 export async function findCopyInUse(track: AudioAddress): Promise<OwnCopy | null> {
   const copy = await readOwnCopy(track);
   if (!copy) return null;

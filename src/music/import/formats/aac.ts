@@ -20,7 +20,7 @@ export function aacPlayingRate(settings: Uint8Array, statedRate: number): number
   return isHalved && codedRate <= HIGHEST_HALVED_RATE ? codedRate * 2 : codedRate;
 }
 
-/** Decodes an M4A's packets in slices, each packet behind the header that makes it a stream of its own (ADTS). */
+/** Decodes an M4A's packets in slices. Each packet gets an ADTS header, so that it decodes without the container. */
 export function decodeAacPackets(
   source: ByteSource,
   packets: Span[],

@@ -2,7 +2,7 @@ import type { ByteSource } from '../../../shared/services/files';
 import { joinBytes } from '../../../shared/services/files/joinBytes';
 import type { Span } from './types';
 
-/** A file whose header promises more than this much audio that is not there was cut off. */
+/** A file counts as cut off if it holds this much less audio than its header declares. */
 export const CUT_OFF_SEC = 0.5;
 
 export const viewOf = (bytes: Uint8Array): DataView =>

@@ -6,19 +6,19 @@ import type { Frame, Samples } from './types';
 export type HeaderReader = (bytes: Uint8Array, index: number, start: number) => Frame | null;
 
 const WINDOW_BYTES = 2 * 1024 ** 2;
-/** Junk and pictures hold bytes that look like a header, but not this many in step. */
-const FRAMES_IN_STEP = 4;
-const LOOKAHEAD_BYTES = FRAMES_IN_STEP * 8192;
+/** Junk and cover art can look like a frame header by chance, so this many consecutive frames are required. */
+const FRAMES_TO_SYNC = 4;
+const LOOKAHEAD_BYTES = FRAMES_TO_SYNC * 8192;
 const SLICE_FRAMES = 800;
-/** A frame leans on those before it, so each slice is decoded with a run-up that is thrown away. */
-const RUN_UP_FRAMES = 32;
+/** A frame depends on those before it, so each slice is decoded with a pre-roll, which is then dropped. */
+const PRE_ROLL_FRAMES = 32;
 const SLICES_AT_ONCE = 3;
 
 export const isSameFormat = (one: Frame, other: Frame): boolean =>
   one.sampleRate === other.sampleRate && one.channelCount === other.channelCount;
 
 function startsRun(bytes: Uint8Array, index: number, first: Frame, readHeader: HeaderReader): boolean {
-  for (let count = 1, next = index + first.size; count < FRAMES_IN_STEP; count += 1) {
+  for (let count = 1, next = index + first.size; count < FRAMES_TO_SYNC; count += 1) {
     const frame = readHeader(bytes, next, 0);
     if (!frame || frame.sampleRate !== first.sampleRate) return false;
     next += frame.size;
@@ -59,14 +59,14 @@ export async function findFrames(source: ByteSource, readHeader: HeaderReader): 
 export const lengthOf = (frames: Frame[], sampleRate: number): number =>
   Math.round(frames.reduce((total, frame) => total + (frame.length * sampleRate) / frame.sampleRate, 0));
 
-function* planSlices(frames: Frame[]): Iterable<{ runUp: Frame[]; own: Frame[] }> {
+function* planSlices(frames: Frame[]): Iterable<{ preRoll: Frame[]; own: Frame[] }> {
   let formatStart = 0;
   let start = 0;
   for (let end = 1; end <= frames.length; end += 1) {
     const formatEnds = end === frames.length || !isSameFormat(frames[end]!, frames[start]!);
     if (!formatEnds && end - start < SLICE_FRAMES) continue;
     yield {
-      runUp: frames.slice(Math.max(formatStart, start - RUN_UP_FRAMES), start),
+      preRoll: frames.slice(Math.max(formatStart, start - PRE_ROLL_FRAMES), start),
       own: frames.slice(start, end),
     };
     start = end;
@@ -74,7 +74,7 @@ function* planSlices(frames: Frame[]): Iterable<{ runUp: Frame[]; own: Frame[] }
   }
 }
 
-/** Decoders differ in how much of the run-up they give back, so a slice is counted from its end. */
+/** Decoders differ in how much of the pre-roll they return, so a slice's samples are counted from its end. */
 function lastSamples(channel: Float32Array, length: number): Float32Array {
   if (channel.length >= length) return channel.subarray(channel.length - length);
   const padded = new Float32Array(length);
@@ -89,11 +89,11 @@ export async function* decodeFrames(
   readFrames: (frames: Frame[]) => Promise<Uint8Array>,
 ): AsyncIterable<Samples> {
   const underWay: Promise<Samples>[] = [];
-  for (const { runUp, own } of planSlices(frames)) {
-    const slice = readFrames([...runUp, ...own])
+  for (const { preRoll, own } of planSlices(frames)) {
+    const slice = readFrames([...preRoll, ...own])
       .then((bytes) => decodeWithSystem(bytes, sampleRate))
       .then((channels) => channels.map((channel) => lastSamples(channel, lengthOf(own, sampleRate))));
-    // Its failure is met when its turn comes, or not at all if the reader has left.
+    // Avoids an unhandled rejection. The error is still thrown when the slice is awaited.
     slice.catch(() => undefined);
     underWay.push(slice);
     if (underWay.length === SLICES_AT_ONCE) yield await underWay.shift()!;

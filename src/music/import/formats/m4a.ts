@@ -29,7 +29,7 @@ function toStream(track: Mp4Track, layout: Layout, decodePackets: () => AsyncIte
 }
 
 function openLossless(source: ByteSource, track: Mp4Track): AudioStream {
-  // The settings end the description's last "alac" box, 8 bytes after its name.
+  // The settings start 8 bytes after the last "alac" in the description.
   const settingsStart = markerAt(track.description, 0, 512).lastIndexOf('alac') + 8;
   const settings = readLosslessSettings(track.description.subarray(settingsStart));
   const { sampleRate, channelCount } = settings;

@@ -5,17 +5,17 @@ import { decodeFrames, findFrames, isSameFormat, keepRange, lengthOf } from './f
 import { DECODER_DELAY, HEADER_BYTES, readMp2Header, readMp3Header } from './mp3Header';
 import type { AudioStream, Frame } from './types';
 
-/** Room for closing tags. Players take anything longer for audio when they reckon the length. */
+/** Allows for tags after the last frame. Players count trailing bytes as audio, so more would make the length wrong. */
 const LONGEST_TRAILER_BYTES = 1024;
 
-interface EncoderNote {
+interface VbrHeader {
   frameCount: number | null;
   /** The silence that the encoder added before and after, in samples. */
   gap: { before: number; after: number } | null;
 }
 
-/** Most encoders fill the first frame with a note about the rest, in place of audio. */
-function readEncoderNote(frame: Uint8Array): EncoderNote | null {
+/** Reads the Xing, Info or VBRI header that most encoders put in the first frame, in place of audio. */
+function readVbrHeader(frame: Uint8Array): VbrHeader | null {
   const view = viewOf(frame);
   if (markerAt(frame, 36) === 'VBRI') return { frameCount: view.getUint32(50), gap: null };
   const start = [13, 21, 36].find((offset) => ['Xing', 'Info'].includes(markerAt(frame, offset)));
@@ -40,24 +40,24 @@ export async function openMp3(source: ByteSource, tagBytes = 0): Promise<AudioSt
   const found = await findFrames(source, readMp3Header);
   const [first] = found;
   if (!first) return null;
-  const note = readEncoderNote(await source.read(first.start, first.size));
-  const frames = found.slice(note ? 1 : 0).filter((frame) => frame.start + frame.size <= source.size);
+  const vbrHeader = readVbrHeader(await source.read(first.start, first.size));
+  const frames = found.slice(vbrHeader ? 1 : 0).filter((frame) => frame.start + frame.size <= source.size);
   const { sampleRate, channelCount, start } = frames[0] ?? first;
 
-  // An edited file may keep a stale note, but unlike a broken download it ends on a whole frame.
-  const missingFrames = (note?.frameCount ?? frames.length) - frames.length;
+  // An edited file may have a stale frame count too, but only a broken download ends in the middle of a frame.
+  const missingFrames = (vbrHeader?.frameCount ?? frames.length) - frames.length;
   const last = found[found.length - 1] ?? first;
   const endsMidFrame = last.start + last.size > source.size;
   if (endsMidFrame && missingFrames * first.length > sampleRate * CUT_OFF_SEC) throw new Refusal('cutOff');
 
-  const isAsNoted = Math.abs(missingFrames) <= 1;
+  const matchesHeader = Math.abs(missingFrames) <= 1;
   const isBare = first.start === 0 && source.size - (last.start + last.size) <= LONGEST_TRAILER_BYTES;
-  const skip = note?.gap ? note.gap.before + DECODER_DELAY : 0;
-  const tail = note?.gap && isAsNoted ? Math.max(0, note.gap.after - DECODER_DELAY) : 0;
+  const skip = vbrHeader?.gap ? vbrHeader.gap.before + DECODER_DELAY : 0;
+  const tail = vbrHeader?.gap && matchesHeader ? Math.max(0, vbrHeader.gap.after - DECODER_DELAY) : 0;
   const length = lengthOf(frames, sampleRate) - skip - tail;
   const isUnbroken = eachFollows(frames, (previous, frame) => frame.start === previous.start + previous.size);
   // Players work out length and seeks from the first frame, which is right only if all the others are like it.
-  const isSteady = eachFollows(frames, (previous, frame) => Math.abs(frame.size - previous.size) <= 1);
+  const isConstantRate = eachFollows(frames, (previous, frame) => Math.abs(frame.size - previous.size) <= 1);
   const read = (slice: Frame[]): Promise<Uint8Array> => readSpans(source, slice);
   const header = [...(await source.read(start, HEADER_BYTES))];
   return {
@@ -65,7 +65,7 @@ export async function openMp3(source: ByteSource, tagBytes = 0): Promise<AudioSt
     sampleRate,
     channelCount,
     length,
-    plays: isBare && isAsNoted && isUnbroken && isSteady ? 'exactly' : 'roughly',
+    plays: isBare && matchesHeader && isUnbroken && isConstantRate ? 'exactly' : 'roughly',
     decode: () => keepRange(decodeFrames(frames, sampleRate, read), skip, length),
     mp3: eachFollows(frames, isSameFormat)
       ? { frames, read, header, skip, start: isUnbroken ? tagBytes + start : null }
@@ -73,7 +73,7 @@ export async function openMp3(source: ByteSource, tagBytes = 0): Promise<AudioSt
   };
 }
 
-/** MP3's predecessor, which players cannot be relied on for. */
+/** Detects MP2, which is refused by name because not every player supports it. */
 export async function holdsMp2(source: ByteSource): Promise<boolean> {
   return (await findFrames(source, readMp2Header)).length > 0;
 }

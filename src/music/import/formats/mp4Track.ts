@@ -11,12 +11,12 @@ export interface Mp4Track {
   /** MPEG-4's number for the codec, and that codec's settings. */
   mpeg4?: { objectType: number; settings?: Uint8Array };
   packets: Span[];
-  /** The encoder's run-up, which players pass over. */
+  /** The encoder delay (priming), which players skip. */
   skipSec: number;
   durationSec: number;
-  /** Fragments and pictures make players slow to seek, or unsure of the length. */
+  /** False for a fragmented file or one with video, which players seek slowly or whose length they misjudge. */
   isPlain: boolean;
-  /** A phone's decoder takes a QuickTime file, or one with no brand, for another format. */
+  /** False for a QuickTime file or one with no `ftyp` brand, which a phone's decoder mistakes for another format. */
   isBrandedMp4: boolean;
 }
 

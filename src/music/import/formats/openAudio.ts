@@ -62,7 +62,10 @@ async function identify(file: ByteSource): Promise<AudioStream> {
   throw new Refusal(WEB_PAGE.test(opening) ? 'webPage' : 'notAudio');
 }
 
-/** The kind of file, from its opening bytes alone. Frames are too slow to look for, so the rest count as MP3. */
+/**
+ * Guesses the format from the first bytes. A file with no known container counts as MP3, since finding frames is
+ * slow.
+ */
 export async function guessExtension(file: ByteSource): Promise<AudioStream['extension']> {
   const opening = await readOpening(await skipLeadingTags(file));
   return CONTAINERS.find(([signature]) => signature.test(opening))?.[2] ?? 'mp3';

@@ -13,7 +13,7 @@ const ADPCM = [0x02, 0x11];
 const isUnknownSize = (size: number): boolean => size === 0 || size >= 0x7ff00000;
 
 async function declaredDataBytes(source: ByteSource, data: Span, longSizes?: Span): Promise<number | null> {
-  // RF64 keeps its sizes in a chunk of their own. Ours fit the lower half.
+  // RF64 keeps 64-bit sizes in its ds64 chunk. Files are limited to 1 GB, so the low 32 bits are enough.
   const size = longSizes ? viewOf(await source.read(longSizes.start + 8, 4)).getUint32(0, true) : data.size;
   return isUnknownSize(size) ? null : size;
 }
