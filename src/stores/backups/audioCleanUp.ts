@@ -12,13 +12,16 @@ import { useHistories } from '../weddings/editHistory';
 import { getWedding, weddingIdOf } from '../weddings/weddingsStore';
 import { findAudioUses, isRemovable, type AudioUse } from './audioUses';
 
-/** Why it cannot be known which songs are needed. */
+/** Why the clean-up cannot safely tell which songs are unused. */
 export type Obstacle = 'otherTab' | 'busy' | 'unreadable';
 
 export const unreadableWeddingIds = (): string[] =>
   Object.keys(useStorageHealth.getState().unreadable).flatMap((key) => weddingIdOf(key) ?? []);
 
-/** A wedding file can bring a deleted wedding back, and its old steps would then find their songs gone. */
+/**
+ * Drops the undo history of deleted weddings. A wedding file could bring one back, and its history would refer to
+ * deleted songs.
+ */
 const forgetStepsOfDeletedWeddings = (): void =>
   useHistories.setState(
     (all) => Object.fromEntries(Object.entries(all).filter(([id]) => getWedding(id))),
@@ -26,16 +29,16 @@ const forgetStepsOfDeletedWeddings = (): void =>
   );
 
 /**
- * The one place where songs are deleted: each that has no use but those that the user has waived. It needs no free
- * space. In any doubt it stops, and gives the reason.
+ * Deletes each song that is unused, or whose only uses are in `waived`. Nothing else deletes songs. It needs no
+ * free space. If it cannot be sure what is unused, it stops and returns the reason.
  */
 export async function removeUnusedAudio(waived: AudioUse[] = []): Promise<Obstacle | null> {
   const isRequested = waived.length > 0;
-  const hasBeenHeld = watchHolds();
+  const hasBeenPaused = watchHolds();
   async function findObstacle(): Promise<Obstacle | null> {
     // Another tab's imports and undo steps cannot be seen from here.
     if (!((await tabs.isAlone()) ?? isRequested)) return 'otherTab';
-    if (hasBeenHeld() || useIsLive.getState()) return 'busy';
+    if (hasBeenPaused() || useIsLive.getState()) return 'busy';
     return unreadableWeddingIds().length > 0 ? 'unreadable' : null;
   }
   async function remove(): Promise<Obstacle | null> {
@@ -43,7 +46,8 @@ export async function removeUnusedAudio(waived: AudioUse[] = []): Promise<Obstac
     if (!isComplete && !isRequested) return 'unreadable';
     forgetStepsOfDeletedWeddings();
     const unused = (await files.list(AUDIO_FOLDER)).filter((path) => isRemovable(uses, hashOf(path), waived));
-    // Records go first: a song that is left without one is measured again, and so gets back all its parts.
+    // Info records go first. If this is interrupted, a song without one is measured again, which rebuilds its other
+    // sidecar files.
     unused.sort((a, b) => Number(b.endsWith('.json')) - Number(a.endsWith('.json')));
     for (const path of [...unused, ...(await files.list(UNPACKING_FOLDER))]) {
       const obstacle = await findObstacle();
@@ -53,11 +57,14 @@ export async function removeUnusedAudio(waived: AudioUse[] = []): Promise<Obstac
     await forgetLostCopies();
     return null;
   }
-  // Imports share this queue, so none can finish between the search and the deletes.
+  // Imports take the same lock, so none can finish between the search and the deletes.
   return inTurn(async () => (await findObstacle()) ?? remove());
 }
 
-/** What cannot go now is left for a later launch, or for Storage. It never rejects. */
+/**
+ * A background clean-up, which never rejects. Whatever it cannot remove waits for a later launch or the Storage
+ * screen.
+ */
 export async function cleanUpAudio(): Promise<void> {
   await removeUnusedAudio().catch(() => undefined);
 }

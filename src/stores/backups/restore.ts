@@ -11,7 +11,7 @@ import { readBackup, readIndex } from '../persistence/backupFiles';
 export const noteCopyOffered = (id: string): void =>
   updateSettings({ offeredCopyIds: [...(useSettings.getState().offeredCopyIds ?? []), id] });
 
-/** A copy that was restored elsewhere and has come here, where an earlier wedding of its line is. */
+/** A restored copy that has not been offered yet, if this device also has its original or an older copy of that. */
 export function useCopyToOffer(): WeddingRecord | undefined {
   const offeredIds = useSettings((settings) => settings.offeredCopyIds);
   return useWeddings(({ byId }) => {
@@ -32,7 +32,7 @@ export function useCopyToOffer(): WeddingRecord | undefined {
 /** Adds a copy on every tier. Over the cap of one, the user chooses which wedding is editable. */
 export function restoreAsCopy(backup: Backup): WeddingRecord {
   const copy = restoredCopy(backup.payload, backupsText.restoredSuffix, newId, serverNow());
-  // Whoever restores it is asked there and then.
+  // The screen that restores it makes its own offer to switch, so `useCopyToOffer` must not.
   noteCopyOffered(copy.id);
   putWedding(copy);
   if (!getWedding(useSettings.getState().activeWeddingId ?? '')) updateSettings({ activeWeddingId: copy.id });

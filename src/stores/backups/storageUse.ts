@@ -19,7 +19,7 @@ export interface WeddingUse {
   id: string;
   name: string | null;
   isDeleted: boolean;
-  /** All that it plays or, once it is deleted, what it alone kept. */
+  /** All of the wedding's music. For a deleted wedding, only the music that nothing else uses. */
   music: Music;
   backups: { count: number; bytes: number };
 }
@@ -28,7 +28,7 @@ export interface StorageUse {
   bytes: number;
   weddings: WeddingUse[];
   downloads: { all: Music; unused: Music };
-  /** Taken out of every wedding, and kept for older backups. */
+  /** Music that no wedding uses any more, though an older backup may. */
   unused: Music;
 }
 

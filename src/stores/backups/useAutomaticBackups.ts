@@ -12,14 +12,14 @@ import { useStorageHealth } from '../persistence/storageHealth';
 import { getWedding, getWeddings, useWeddings } from '../weddings/weddingsStore';
 import { backUpWedding, readIndex } from '../persistence/backupFiles';
 
-const QUIET_MS = 60_000;
+const DEBOUNCE_MS = 60_000;
 
 let runNow: (() => Promise<boolean>) | undefined;
 
-/** Makes the backups that are waiting for their quiet minute. True if none failed. */
+/** Writes the pending change backups without waiting for the debounce. True if none failed. */
 export const backUpChangesNow = async (): Promise<boolean> => runNow?.() ?? true;
 
-/** Also makes the change backup that a killed app had no time for. */
+/** Writes today's daily backup. If that exists, writes any change backup that was missed because the app was killed. */
 async function backUpForToday(wedding: Wedding): Promise<void> {
   const { entries } = await readIndex(wedding.id);
   if (!entries.some(({ trigger, createdAt }) => trigger === 'daily' && isToday(createdAt))) {
@@ -29,15 +29,15 @@ async function backUpForToday(wedding: Wedding): Promise<void> {
   }
 }
 
-/** `later` runs a task a minute after it was last called. Returns the function that stops the backups. */
-function startBackups(later: (task: () => void) => void): () => void {
+/** Returns the function that stops the backups. */
+function startBackups(debounce: (task: () => void) => void): () => void {
   const oneRunAtATime = pLimit(1);
   const changed = new Set<string>();
   const dueDaily = new Set<string>();
   let dayBegun: Date | null = null;
   let isStopped = false;
 
-  /** Empties `ids`, but for the weddings whose backup failed. True if none did. */
+  /** Backs up each wedding in `ids`, and leaves only those that failed in the set. True if none did. */
   async function backUpEach(ids: Set<string>, backUp: (wedding: Wedding) => Promise<void>): Promise<boolean> {
     let hasFailed = false;
     for (const id of [...ids]) {
@@ -66,7 +66,7 @@ function startBackups(later: (task: () => void) => void): () => void {
       const isDone = (await backUpEach(dueDaily, backUpForToday)) && changesDone;
       if (isStopped) return isDone;
       if (!isDone || includesChanges) useStorageHealth.setState({ hasFailedBackup: !isDone });
-      if (!isDone) later(() => void run(true));
+      if (!isDone) debounce(() => void run(true));
       return isDone;
     });
   }
@@ -76,7 +76,7 @@ function startBackups(later: (task: () => void) => void): () => void {
       const old = before.byId[wedding.id];
       if (wedding === old || wedding.isDemo || (old && !old.isDemo && isSamePlan(old, wedding))) continue;
       changed.add(wedding.id);
-      later(() => void run(true));
+      debounce(() => void run(true));
     }
   });
   const appState = AppState.addEventListener('change', (state) => void run(state === 'background'));
@@ -93,13 +93,13 @@ function startBackups(later: (task: () => void) => void): () => void {
 
 /** Backs up every wedding once a day, and a changed one a minute after the last edit or on leaving the app. */
 export function useAutomaticBackups(isLoaded: boolean): void {
-  const later = useDebouncedCallback((task: () => void) => task(), QUIET_MS);
+  const debounce = useDebouncedCallback((task: () => void) => task(), DEBOUNCE_MS);
   useEffect(() => {
     if (!isLoaded) return undefined;
-    const stop = startBackups(later);
+    const stop = startBackups(debounce);
     return () => {
       stop();
-      later.cancel();
+      debounce.cancel();
     };
-  }, [isLoaded, later]);
+  }, [isLoaded, debounce]);
 }

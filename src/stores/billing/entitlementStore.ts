@@ -10,10 +10,10 @@ import { onForeground } from '../../shared/utils/onForeground';
 import { whenNotLive } from '../liveGate';
 import { persistStore } from '../persistence/storage';
 
-/** A longer timer would overflow 32 bits. */
+/** A long wait is split into days, since `setTimeout` overflows at about 25 days. */
 const LONGEST_WAIT_MS = 24 * 60 * 60 * 1000;
 
-/** What is in force. It follows Billing, but stands still during Live Mode. */
+/** The current entitlement. It follows Billing, but does not change during Live Mode. */
 export const useEntitlement = create<Entitlement>(() => FREE_ENTITLEMENT);
 
 export const currentTier = (): Tier => useEntitlement.getState().tier;

@@ -26,23 +26,29 @@ export type Downloadable = Pick<TrackRef, 'source' | 'sourceId' | 'title'>;
 interface Download {
   /** From 0 to 1 while it waits or runs. */
   fraction?: number;
-  /** It waits for one of those that run to end. */
+  /** True while it waits for a free download slot. */
   isQueued?: boolean;
   failure?: string;
 }
 
-/** Two platforms' decoders measure one file slightly differently, which is no reason to edit a wedding. */
+/**
+ * Decoders on different platforms measure a file slightly differently. Differences this small do not edit the
+ * wedding.
+ */
 const SAME_AUDIO = { withinMs: 200, withinDb: 0.3 };
 const AT_ONCE = 3;
 
 const useDownloads = create<Record<string, Download | undefined>>(() => ({}));
 const running = new Map<string, AbortController>();
-const inTurn = pLimit(AT_ONCE);
+const enqueue = pLimit(AT_ONCE);
 
 export const useDownload = (track: Downloadable): Download =>
   useDownloads((downloads) => downloads[audioKey(track)]) ?? {};
 
-/** A track may have been added before it was measured, or its score revised since. */
+/**
+ * Updates the length and gain of the tracks that use this download. They may have been added before it was
+ * measured, or its score may have changed.
+ */
 async function fitTracksToDownload(sourceId: string): Promise<void> {
   const download = await readDownload(sourceId);
   if (!download) return;
@@ -58,7 +64,7 @@ async function fitTracksToDownload(sourceId: string): Promise<void> {
   }
 }
 
-/** Redo, a restore or sync can bring a track that was added before its download, and was away when that ended. */
+/** Updates unmeasured tracks that Redo, a restore or sync adds after their download has finished. */
 export const watchUnmeasuredOriginals = (): (() => void) =>
   useWeddings.subscribe(({ byId }, before) => {
     const unmeasured = Object.values(byId)
@@ -107,7 +113,7 @@ export async function startDownload(track: Downloadable): Promise<void> {
   useDownloads.setState({ [key]: { fraction: 0, isQueued } });
   let failure: string | undefined;
   try {
-    await inTurn(() => fetchAudio(track, controller.signal));
+    await enqueue(() => fetchAudio(track, controller.signal));
     refreshDeviceQueries();
     const users = getWeddings().filter((wedding) =>
       allTracks(wedding).some((used) => audioKey(used) === key),

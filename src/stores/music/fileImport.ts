@@ -29,7 +29,7 @@ interface Request {
 
 /** Files that were picked together for one moment. Undo takes them back as one. */
 interface Batch extends Request {
-  /** With a zip's songs in its place, once it has been opened. */
+  /** The picked files. Once a zip has been opened, its songs replace it here. */
   songs: SongFile[];
 }
 
@@ -42,7 +42,7 @@ interface ImportProgress {
   targets: Pick<Request, 'weddingId' | 'momentId'>[];
 }
 
-interface ImportAccount {
+interface ImportReport {
   importIds: string[];
   title: string;
   /** For each file that did not come in, its name and the cause. */
@@ -59,8 +59,8 @@ interface Run {
   doneCount: number;
 }
 
-/** `account` is kept only when a file did not come in, and until it has been read. */
-export const useFileImport = create<{ progress: ImportProgress | null; account: ImportAccount | null }>(
+/** `report` is set only if some file was not imported, and stays until the user dismisses it. */
+export const useFileImport = create<{ progress: ImportProgress | null; account: ImportReport | null }>(
   () => ({ progress: null, account: null }),
 );
 
@@ -69,14 +69,14 @@ let current: { run: Run; finished: Promise<boolean> } | null = null;
 const momentNameOf = ({ weddingId, momentId }: Batch): string | undefined =>
   getWedding(weddingId)?.moments.find(({ id }) => id === momentId)?.name;
 
-function report({ batches, doneCount }: Run, fileName: string, fraction: number): void {
+function showProgress({ batches, doneCount }: Run, fileName: string, fraction: number): void {
   const count = batches.reduce((sum, { songs }) => sum + songs.length, 0);
   useFileImport.setState({
     progress: { fileName, index: doneCount, count, fraction, targets: [...batches] },
   });
 }
 
-function noteAwaited({ id, batches, added }: Run): Promise<void> {
+function savePendingFiles({ id, batches, added }: Run): Promise<void> {
   const awaited = batches.flatMap((batch) => {
     const moment = momentNameOf(batch) ?? '';
     return batch.songs.flatMap((song) => (added.has(song) ? [] : { name: song.name, moment }));
@@ -90,8 +90,8 @@ async function addFile(run: Run, batch: Batch, file: SongFile): Promise<void> {
     if (!momentNameOf(batch)) throw new Error(text.notAdded(file.name, text.momentGone));
   }
   requireMoment();
-  report(run, file.name, 0);
-  const onProgress = (fraction: number): void => report(run, file.name, fraction);
+  showProgress(run, file.name, 0);
+  const onProgress = (fraction: number): void => showProgress(run, file.name, fraction);
   const audio = await outsideLive(
     (signal) => importAudioFile(file, { signal, onProgress }),
     run.stopping.signal,
@@ -104,7 +104,7 @@ async function addFile(run: Run, batch: Batch, file: SongFile): Promise<void> {
   if (replacedIds) showToast(addTracksText.replace.done(track.title), 'success');
   await saveNow();
   run.added.set(file, track.id);
-  await noteAwaited(run);
+  await savePendingFiles(run);
 }
 
 async function addBatch(run: Run, batch: Batch): Promise<void> {
@@ -170,13 +170,13 @@ export function importFiles(request: Request): Promise<boolean> {
   const { progress } = useFileImport.getState();
   run.batches.push({ ...request, songs: request.picked });
   dismissImportAccount();
-  report(run, progress?.fileName ?? '', progress?.fraction ?? 0);
-  void noteAwaited(run);
+  showProgress(run, progress?.fileName ?? '', progress?.fraction ?? 0);
+  void savePendingFiles(run);
   current ??= { run, finished: holdingStoredAudio(() => work(run)) };
   return current.finished;
 }
 
-/** What is in stays in. */
+/** Cancels the rest of the import. Files that are already imported stay. */
 export const stopImport = (): void => current?.run.stopping.abort();
 
 /** Null unless files are on their way into this wedding. */

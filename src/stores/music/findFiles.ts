@@ -17,7 +17,10 @@ const isSameFile = (track: TrackRef, { sourceId }: IdentifiedAudio): boolean =>
 
 const stemOf = ({ fileName }: { fileName: string }): string => plain(fileName.replace(/\.\w+$/, ''));
 
-/** Tries one file for one track. The very same file needs no verdict, and with none the file is not imported. */
+/**
+ * Tries one file for one track. An identical file is accepted at once. For any other `judge` decides, and null
+ * imports nothing.
+ */
 export async function tryFile(
   { weddingId, track, file }: { weddingId: string; track: TrackRef; file: SongFile },
   judge: (song: IdentifiedAudio) => Promise<Verdict | null>,
@@ -44,8 +47,8 @@ export interface Matching {
 }
 
 /**
- * Imports the files that are the missing tracks' very own, and then asks about look-alikes for the rest. No wedding
- * is edited. What it found before a cancel or a full disk stays.
+ * Imports the files that are identical to missing ones, then asks about look-alikes for the rest. No wedding is
+ * edited. Files imported before a cancel or a full disk are kept.
  */
 export function matchFiles(
   tracks: TrackRef[],

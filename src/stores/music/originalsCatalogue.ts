@@ -11,7 +11,8 @@ async function refreshCatalogue(): Promise<CatalogueRecord[]> {
   try {
     return await fetchCatalogue();
   } catch (error) {
-    // The server has lost its data. Where there is a pairing to lose, the Sync screen asks first.
+    // The server no longer knows this install, so it registers again. On a tier with sync that would drop the pairing,
+    // so there the Sync screen asks first.
     if (failureCodeOf(error) !== 'unknown_install' || hasFullAccess(currentTier())) throw error;
     await api.install.forget();
     return fetchCatalogue();
@@ -31,7 +32,7 @@ interface Catalogue {
   downloads: DownloadedAudio[];
   isLoading: boolean;
   isUnreachable: boolean;
-  /** A web page came in place of the catalogue. */
+  /** A web page, such as a wifi sign-in, came in place of the catalogue. */
   isIntercepted: boolean;
   retry: () => void;
 }

@@ -1,6 +1,6 @@
 import { useIsLive, whenNotLive } from '../liveGate';
 
-/** Runs heavy work that gives way to Live Mode at once and begins again after Exit. `stop` ends it for good. */
+/** Runs heavy work outside Live Mode: going live aborts it, and it restarts after Exit. `stop` cancels it for good. */
 export async function outsideLive<Result>(
   work: (signal: AbortSignal) => Promise<Result>,
   stop?: AbortSignal,

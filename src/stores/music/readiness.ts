@@ -13,21 +13,24 @@ import { useSettings } from '../persistence/settingsStore';
 import { getWedding, getWeddings, putAudioStates, useWeddings } from '../weddings/weddingsStore';
 import { outsideLive } from './outsideLive';
 
-/** A phone's file calls never yield by themselves. */
-const LONGEST_TURN_MS = 8;
+/** A phone's file calls are synchronous, so the check yields this often to let the screen draw. */
+const YIELD_EVERY_MS = 8;
 
-/** The newest answer for each piece of audio. Passes overlap, and a slow one must not undo a later one. */
-const answers = new Map<string, { pass: number; state: AudioState }>();
+/**
+ * The latest result for each `audioKey`. Passes can overlap, and a slow one must not overwrite a later one's
+ * result.
+ */
+const results = new Map<string, { pass: number; state: AudioState }>();
 let passCount = 0;
-let turnStart = 0;
+let lastYieldAt = 0;
 
-const isAnswered = (pass: number, track: TrackRecord): boolean =>
-  (answers.get(audioKey(track))?.pass ?? 0) >= pass;
+const isChecked = (pass: number, track: TrackRecord): boolean =>
+  (results.get(audioKey(track))?.pass ?? 0) >= pass;
 
-async function takeTurn(): Promise<void> {
-  if (Date.now() - turnStart > LONGEST_TURN_MS) {
+async function yieldIfDue(): Promise<void> {
+  if (Date.now() - lastYieldAt > YIELD_EVERY_MS) {
     await new Promise((resolve) => setTimeout(resolve));
-    turnStart = Date.now();
+    lastYieldAt = Date.now();
   }
   await whenNotLive();
 }
@@ -35,7 +38,8 @@ async function takeTurn(): Promise<void> {
 async function checkTrack(pass: number, track: TrackRecord): Promise<void> {
   let state: AudioState = { offlineState: 'missing', sound: null };
   try {
-    // An Original that came in a wedding file is kept as a copy, but is the very same audio.
+    // An Original from a wedding file is stored as an own copy. It is the same audio, so the track is not labelled as a
+    // copy.
     const copy = track.source === 'original' ? null : await findCopyInUse(track);
     state = {
       offlineState: await checkTrackAudio(track),
@@ -45,27 +49,27 @@ async function checkTrack(pass: number, track: TrackRecord): Promise<void> {
   } catch (error) {
     reportFailure('audio', error);
   }
-  if (!isAnswered(pass, track)) answers.set(audioKey(track), { pass, state });
+  if (!isChecked(pass, track)) results.set(audioKey(track), { pass, state });
 }
 
 async function checkTracks(pass: number, weddingId: string, tracks: TrackRecord[]): Promise<void> {
   for (const track of tracks) {
-    if (isAnswered(pass, track)) continue;
-    await takeTurn();
+    if (isChecked(pass, track)) continue;
+    await yieldIfDue();
     if (!getWedding(weddingId)) return;
     await checkTrack(pass, track);
   }
   await whenNotLive();
   const states: AudioStates = new Map();
   for (const key of tracks.map(audioKey)) {
-    const answer = answers.get(key);
-    if (answer) states.set(key, answer.state);
+    const result = results.get(key);
+    if (result) states.set(key, result.state);
   }
   putAudioStates(states);
 }
 
 function startPass(): number {
-  turnStart = Date.now();
+  lastYieldAt = Date.now();
   return ++passCount;
 }
 
@@ -81,7 +85,7 @@ export async function recheckReadiness(weddingId?: string): Promise<void> {
   for (const id of new Set(ids)) await checkTracks(pass, id, allTracks(getWedding(id) ?? { moments: [] }));
 }
 
-/** However audio comes into a wedding, by an edit, an undo, a restore or a merge, what was known of it may be stale. */
+/** Checks audio that an edit, an undo, a restore or a merge has just added, since its last known state may be stale. */
 function checkNewAudio(wedding: Wedding, before: Wedding = { ...wedding, moments: [] }): void {
   const known = new Set(changedRecords(before, wedding).filter(isTrack).map(audioKey));
   const added = changedRecords(wedding, before)
@@ -102,7 +106,7 @@ export async function retryCopy(track: TrackRef): Promise<void> {
   await recheckReadiness();
 }
 
-/** Brings what an earlier version stored up to date, a file at a time. */
+/** Measures again, a file at a time, the audio that an earlier release imported. */
 async function measureEarlierAudio(isWanted: () => boolean): Promise<void> {
   await whenNotLive();
   const paths = await listUnmeasuredAudio();

@@ -5,7 +5,7 @@ import { tabs } from '../../shared/services/tabs';
 
 const KEY_PREFIX = 'import:';
 
-/** A file that was chosen, and the name of the moment that it has not reached yet. */
+/** Files that were picked but not yet imported, each with the name of its moment. */
 const awaitedSchema = z.array(z.object({ name: z.string(), moment: z.string() }));
 export type AwaitedFiles = z.infer<typeof awaitedSchema>;
 
@@ -17,7 +17,7 @@ export async function storeAwaitedFiles(importId: string, awaited: AwaitedFiles)
   );
 }
 
-/** None while another tab is open, since that may still be running them. */
+/** Empty while another tab is open, since that tab may still be running the imports. */
 export async function readUnfinishedImports(): Promise<{ id: string; awaited: AwaitedFiles }[]> {
   if ((await tabs.isAlone()) === false) return [];
   return [...(await keyValue.getAll(KEY_PREFIX))].map(([key, text]) => {

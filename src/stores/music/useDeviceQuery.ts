@@ -8,7 +8,7 @@ const DEVICE_MUSIC = 'deviceMusic';
 /** Call it after a download or a change of library access. */
 export function refreshDeviceQueries(): void {
   const filter = { queryKey: [DEVICE_MUSIC] };
-  // Invalidating alone would keep a first read that began before the change.
+  // Cancels first, because invalidating does not restart a query's first fetch, which may have begun before the change.
   void queryClient.cancelQueries(filter).then(() => queryClient.invalidateQueries(filter));
 }
 

@@ -30,7 +30,7 @@ const oneAtATime = pLimit(1);
 /** Counts the changes to backups since launch, so that a list on screen can follow. */
 export const useBackupChanges = create<number>(() => 0);
 
-const noteChange = (): void => useBackupChanges.setState((count) => count + 1);
+const notifyChange = (): void => useBackupChanges.setState((count) => count + 1);
 
 const storeIndex = (weddingId: string, index: BackupIndex): Promise<void> =>
   keyValue.set(INDEX_PREFIX + weddingId, encodeEnvelope(index));
@@ -44,7 +44,7 @@ const decodeIndex = (text: string | null): BackupIndex => {
   return decoded.ok ? decoded.value : EMPTY_INDEX;
 };
 
-/** A wedding's backups. The files are the truth: an index that was cut off or damaged is set right. */
+/** A wedding's backup index, corrected against the files on disk in case it is damaged or out of date. */
 export async function readIndex(weddingId: string): Promise<BackupIndex> {
   const [text, paths] = await Promise.all([
     keyValue.get(INDEX_PREFIX + weddingId),
@@ -78,8 +78,11 @@ async function equalsBackup(wedding: Wedding, entry: BackupEntry | undefined): P
   return backup?.ok === true && isSamePlan(backup.value.payload, wedding);
 }
 
-/** A backup that the index holds has no file to remove, so it goes here, one turn after it has left the list. */
-function withoutOldText(index: BackupIndex): BackupIndex {
+/**
+ * Drops old backups that are stored inline in the index. One more than the limit is kept, since the newest backup
+ * may still fail to be written.
+ */
+function withoutOldInlineBackups(index: BackupIndex): BackupIndex {
   const old = new Set(index.entries.slice(BACKUPS_KEPT + 1));
   return keepEntries(index, (entry) => entry.text === undefined || !old.has(entry));
 }
@@ -94,17 +97,18 @@ async function writeBackup(wedding: Wedding, trigger: BackupTrigger): Promise<vo
   const backup = { id: newId(), weddingId: wedding.id, createdAt, trigger, payload: wedding };
   const [grown, text] = [withEntry(index, file, backup), encodeBackup(backup)];
   // The index goes first: it is how a deleted wedding's files are found.
-  await storeIndex(wedding.id, withoutOldText(grown));
+  await storeIndex(wedding.id, withoutOldInlineBackups(grown));
   await files.write(pathOf(wedding.id, file), text).catch((error: unknown) => {
-    // A delete is how a full device is freed, and AsyncStorage may have room where files have none.
+    // A full device must still be able to delete, so the backup before a delete is stored inline in the index.
+    // AsyncStorage may have room when the file store has none.
     if (!isStorageFull(error) || !trigger.startsWith('preDelete')) throw error;
-    return storeIndex(wedding.id, withoutOldText(withEntry(index, { ...file, text }, backup)));
+    return storeIndex(wedding.id, withoutOldInlineBackups(withEntry(index, { ...file, text }, backup)));
   });
   // One that cannot be removed now goes with the next backup.
   await Promise.allSettled(
     grown.entries.slice(BACKUPS_KEPT).map((old) => files.remove(pathOf(wedding.id, old))),
   );
-  noteChange();
+  notifyChange();
 }
 
 /** Resolves once the backup is stored, and rejects if it could not be. The demo is never backed up. */
@@ -126,11 +130,11 @@ export function removeBackups(weddingId: string, keptCount: number): Promise<voi
     const old = index.entries.slice(keptCount).reverse();
     for (const entry of old) await files.remove(pathOf(weddingId, entry));
     if (keptCount === 0) return keyValue.remove(INDEX_PREFIX + weddingId);
-    // The index follows the files by itself, so it is written only to drop the backups that it holds.
+    // `readIndex` drops entries whose files are gone, so the index needs writing only to remove inline backups.
     if (old.some(({ text }) => text !== undefined))
       await storeIndex(
         weddingId,
         keepEntries(index, (entry) => !old.includes(entry)),
       );
-  }).finally(noteChange);
+  }).finally(notifyChange);
 }

@@ -17,7 +17,7 @@ export function decodeStored<Value>(key: string, text: string, schema: z.ZodType
   return null;
 }
 
-/** Drops what this run knows of some keys, before they are loaded afresh. */
+/** Clears these keys' pending writes and unreadable flags, before they are loaded again. */
 export function forgetKeys(matches: (key: string) => boolean): void {
   forgetWrites(matches);
   clearUnreadable(matches);
@@ -32,7 +32,7 @@ export async function setAside(key: string): Promise<void> {
   await saveNow();
 }
 
-/** `theirs`, with the fields in which `ours` differs from `base`. */
+/** A three-way merge: `theirs`, with each field that `ours` has changed since `base`. */
 function withOurChanges<State>(theirs: State, base: State, ours: State): State {
   if (!theirs || !base || !ours || typeof ours !== 'object' || Array.isArray(ours)) return ours;
   const fields = Object.keys({ ...base, ...ours }) as (keyof State)[];
@@ -51,7 +51,10 @@ export function persistStore<State>(
 ): () => Promise<void> {
   let stopSaving: (() => void) | undefined;
   let saved = store.getInitialState();
-  /** The stored text, while it holds exactly `saved`. */
+  /**
+   * The stored text of `saved`, to detect another tab's write. Null after a merge, when storage holds more than
+   * `saved`.
+   */
   let savedText: string | null = null;
 
   async function save(): Promise<void> {

@@ -48,14 +48,17 @@ export function queueWrite(key: string, write: Write): void {
 
 export const isWaiting = (key: string): boolean => waiting.has(key);
 
-/** Tries every unsaved write now. True if nothing is left unsaved but what an unreadable key holds back. */
+/**
+ * Tries every pending write now. True if none failed. Writes to an unreadable key stay pending, and do not count as
+ * failures.
+ */
 export async function saveNow(): Promise<boolean> {
   for (const key of waiting.keys()) start(key);
   await Promise.all(running.values());
   return failed.size === 0;
 }
 
-/** For a load, after which memory holds what is stored. */
+/** Drops pending writes for keys that are about to be loaded from storage. */
 export function forgetWrites(matches: (key: string) => boolean): void {
   for (const key of [...waiting.keys()].filter(matches)) {
     waiting.delete(key);

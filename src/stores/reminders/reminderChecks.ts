@@ -12,8 +12,8 @@ import { whenNotLive } from '../liveGate';
 import { useSettings } from '../persistence/settingsStore';
 import { getWeddings, useWeddings } from '../weddings/weddingsStore';
 
-/** A check waits for this much quiet, so it never competes with a launch or a run of taps. */
-const QUIET_MS = 1500;
+/** Checks are debounced, so that they never compete with a launch or a run of taps. */
+const DEBOUNCE_MS = 1500;
 /** For an app that stays open, such as a venue's tablet. */
 const RECHECK_MS = 60 * 60 * 1000;
 
@@ -104,7 +104,7 @@ export function watchReminders(): () => void {
       checkIn(RECHECK_MS);
     }, delayMs);
   }
-  const checkSoon = (): void => checkIn(QUIET_MS);
+  const checkSoon = (): void => checkIn(DEBOUNCE_MS);
   // Timers stop in the background, so an edit made just before leaving is checked at once.
   const leaving = AppState.addEventListener('change', (state) => {
     if (state === 'background') void checkReminders();

@@ -27,7 +27,7 @@ function showOutcome(problem: SyncProblem | null, cause: unknown): void {
   useSyncProgress.setState({ problem, isBehind: hasUnsentWork() });
 }
 
-/** Runs rounds one at a time: when asked, at a gentle poll while the app is open, and sooner after a failure. */
+/** Runs sync rounds one at a time: on request, by polling while the app is open, and with backoff after a failure. */
 export function createScheduler(): Scheduler {
   let isRunning = true;
   let failures = 0;
@@ -35,14 +35,14 @@ export function createScheduler(): Scheduler {
   let isLatestWaiting = false;
   let pollTimer: ReturnType<typeof setTimeout> | undefined;
   let editTimer: ReturnType<typeof setTimeout> | undefined;
-  const turn = turnWhile(() => isRunning);
+  const checkpoint = turnWhile(() => isRunning);
 
   async function attempt(): Promise<void> {
     isLatestWaiting = false;
     clearTimeout(pollTimer);
     try {
-      const refusal = await runRound(turn);
-      await turn();
+      const refusal = await runRound(checkpoint);
+      await checkpoint();
       failures = 0;
       showOutcome(refusal, new Error('The server refused a wedding.'));
     } catch (error) {
@@ -67,7 +67,7 @@ export function createScheduler(): Scheduler {
 
   function syncIfStillUnsent(): void {
     editTimer = undefined;
-    // A round that stores another device's edit looks like an edit here, until that round ends.
+    // Storing another device's edit also triggers `syncSoon`. Once that round has ended, there is nothing to send.
     if (hasUnsentWork()) void syncNow();
     else useSyncProgress.setState({ isBehind: false });
   }

@@ -12,7 +12,7 @@ export type ServerCopy = z.infer<typeof serverCopySchema>;
 
 const pathOf = (weddingId: string): string => `sync/${weddingId}.json`;
 
-/** One that is missing or damaged costs a download. */
+/** Undefined if the copy is missing or damaged. Sync then downloads the whole wedding again. */
 export async function readServerCopy(weddingId: string): Promise<ServerCopy | undefined> {
   const decoded = decodeEnvelope(await files.readText(pathOf(weddingId)).catch(() => ''), serverCopySchema);
   return decoded.ok ? decoded.value : undefined;

@@ -11,7 +11,7 @@ export async function joinGroup(code: string): Promise<SyncGroup> {
   return group;
 }
 
-/** The other devices get this one's last edits before it goes. */
+/** Tries a last sync first, so that the other devices get this one's edits. */
 export async function leaveGroup(): Promise<SyncGroup> {
   await syncNow();
   return api.syncGroup.leave();
@@ -23,7 +23,7 @@ export async function startAgain(): Promise<void> {
   await syncNow();
 }
 
-/** Erases this group's weddings from the server, once this device has the latest of them, and turns sync off. */
+/** Tries a last sync, erases this group's weddings from the server, and turns sync off. */
 export async function removeFromServer(): Promise<void> {
   await syncNow();
   const { isOn, agreed } = useLedger.getState();
@@ -31,7 +31,7 @@ export async function removeFromServer(): Promise<void> {
   try {
     await api.syncGroup.erase();
   } catch (error) {
-    // Unknown means that another device has erased the group already.
+    // `unknown_install` means that another device has already erased the group.
     if (failureCodeOf(error) !== 'unknown_install') {
       setSyncOn(isOn);
       throw error;

@@ -22,17 +22,17 @@ const tooLarge = new Map<string, { ours?: Wedding; listed?: string; problem: Syn
 export const isUnsent = (wedding: Wedding): boolean =>
   isSynced(wedding) && useLedger.getState().agreed[wedding.id] !== localVersionOf(wedding.id);
 
-async function sendDelete(id: string, turn: Turn): Promise<void> {
-  await turn();
+async function sendDelete(id: string, checkpoint: Turn): Promise<void> {
+  await checkpoint();
   await api.weddings.remove(id).catch((error: unknown) => {
-    // A full group refuses only a marker for a wedding that it never held.
+    // A delete gets `storage_full` only if the server never had the wedding, so there is nothing to delete.
     if (failureCodeOf(error) !== 'storage_full') throw error;
   });
 }
 
-async function sendDeletes(turn: Turn): Promise<void> {
+async function sendDeletes(checkpoint: Turn): Promise<void> {
   for (const id of useLedger.getState().unsentDeletes) {
-    await sendDelete(id, turn);
+    await sendDelete(id, checkpoint);
     await stopTracking(id);
     useLedger.setState(({ unsentDeletes }) => ({
       unsentDeletes: unsentDeletes.filter((other) => other !== id),
@@ -40,28 +40,33 @@ async function sendDeletes(turn: Turn): Promise<void> {
   }
 }
 
-async function takeDeletes(listing: Revisions, turn: Turn): Promise<void> {
+async function applyRemoteDeletes(listing: Revisions, checkpoint: Turn): Promise<void> {
   const before = useLedger.getState().deleted;
   const deleted = { ...listing.deleted };
   for (const [id, deletedAt] of Object.entries(before)) {
-    // Only a server restored from an older copy holds a wedding from before its delete.
+    // A revision older than a known delete means that the server was restored from a backup, so the delete is sent
+    // again.
     if ((listing.weddings[id] ?? deletedAt) >= deletedAt) continue;
-    await sendDelete(id, turn);
+    await sendDelete(id, checkpoint);
     deleted[id] = deletedAt;
   }
   if (JSON.stringify(deleted) !== JSON.stringify(before)) useLedger.setState({ deleted });
   const { agreed } = useLedger.getState();
-  for (const id of Object.keys(deleted)) if (id in agreed || getWedding(id)) await takeDelete(id, turn);
+  for (const id of Object.keys(deleted)) if (id in agreed || getWedding(id)) await takeDelete(id, checkpoint);
 }
 
 function differs(id: string, listed: string | undefined): boolean {
   const { agreed, revisions } = useLedger.getState();
   const ours = getWedding(id);
-  // One that is tracked but not here was lost without being deleted, as after damage to the storage.
+  // A wedding that is tracked but not on this device was lost, as to damaged storage, so it is fetched again.
   return !listed || listed !== revisions[id] || (ours ? isUnsent(ours) : id in agreed);
 }
 
-async function syncIfNeeded(id: string, listed: string | undefined, turn: Turn): Promise<SyncProblem | null> {
+async function syncIfNeeded(
+  id: string,
+  listed: string | undefined,
+  checkpoint: Turn,
+): Promise<SyncProblem | null> {
   const ours = getWedding(id);
   if (ours && !isSynced(ours)) {
     if (listed) setRevision(id, listed);
@@ -70,31 +75,31 @@ async function syncIfNeeded(id: string, listed: string | undefined, turn: Turn):
   if (isDeletedInGroup(id) || !differs(id, listed)) return null;
   const refused = tooLarge.get(id);
   if (refused && refused.ours === ours && refused.listed === listed) return refused.problem;
-  const problem = await syncWedding(id, listed, turn);
+  const problem = await syncWedding(id, listed, checkpoint);
   if (problem?.code.endsWith('too_large')) tooLarge.set(id, { ours, listed, problem });
   else tooLarge.delete(id);
   return problem;
 }
 
-/** One exchange with the server. Every step can be repeated. Resolves to the refusal of a wedding, if any. */
-export async function runRound(turn: Turn): Promise<SyncProblem | null> {
-  await turn();
+/** Syncs every wedding once. Each step is safe to repeat. If a wedding was refused, it resolves to that problem. */
+export async function runRound(checkpoint: Turn): Promise<SyncProblem | null> {
+  await checkpoint();
   const installId = await api.install.identify();
   if (installId !== useLedger.getState().installId) useLedger.setState({ installId });
-  await sendDeletes(turn);
-  await turn();
+  await sendDeletes(checkpoint);
+  await checkpoint();
   const askedAt = Date.now();
   const listing = await api.weddings.revisions();
   noteServerTime(listing.now, askedAt);
-  await takeDeletes(listing, turn);
+  await applyRemoteDeletes(listing, checkpoint);
 
   const ids = [...Object.keys(listing.weddings), ...getWeddings().map(({ id }) => id)];
   // The wedding in use goes first, since Go Live may be waiting for it.
   const inUse = ids.filter((id) => id === useSettings.getState().activeWeddingId);
   let problem: SyncProblem | null = null;
   for (const id of new Set([...inUse, ...ids])) {
-    await turn();
-    problem = (await syncIfNeeded(id, listing.weddings[id], turn)) ?? problem;
+    await checkpoint();
+    problem = (await syncIfNeeded(id, listing.weddings[id], checkpoint)) ?? problem;
   }
   return problem;
 }

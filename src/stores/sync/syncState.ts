@@ -9,22 +9,28 @@ import { removeServerCopy } from './serverCopies';
 
 export const LEDGER_KEY = 'sync';
 
-const ledgerSchema = z.object({
+const metadataSchema = z.object({
   isOn: z.boolean(),
   /** Null until this device has first synced. */
   installId: z.string().nullable(),
-  /** For each wedding that the server may have, its `localVersion` when both copies last agreed, or null. */
+  /**
+   * For each wedding that the server may have, its `localVersion` at the last complete sync. Null while an upload
+   * is unconfirmed.
+   */
   agreed: z.record(idSchema, z.string().nullable()),
-  /** The server's revision of each wedding that this device has dealt with. */
+  /** The last server revision that this device has processed, for each wedding. */
   revisions: z.record(idSchema, stampSchema).default({}),
   /** The server's delete markers, as last listed. */
   deleted: z.record(idSchema, stampSchema).default({}),
   unsentDeletes: z.array(idSchema),
-  /** Opened from a file and not sent since. These overrule a delete. */
+  /**
+   * Weddings opened from a wedding file and not yet uploaded. Sync uploads them even if the server has them as
+   * deleted.
+   */
   reopened: z.array(idSchema).default([]),
 });
 
-export const useLedger = create<z.infer<typeof ledgerSchema>>(() => ({
+export const useLedger = create<z.infer<typeof metadataSchema>>(() => ({
   isOn: false,
   installId: null,
   agreed: {},
@@ -34,7 +40,7 @@ export const useLedger = create<z.infer<typeof ledgerSchema>>(() => ({
   reopened: [],
 }));
 
-export const loadLedger = persistStore(LEDGER_KEY, useLedger, ledgerSchema);
+export const loadLedger = persistStore(LEDGER_KEY, useLedger, metadataSchema);
 
 export function setAgreed(id: string, version: string | null): void {
   const { agreed } = useLedger.getState();
@@ -49,7 +55,7 @@ export const noteReopened = (id: string): void =>
     unsentDeletes: without(unsentDeletes, id),
   }));
 
-/** The server has the wedding, so any delete from now on is a later one. */
+/** Call this once the server has the wedding. A reopened wedding then stops overriding deletes. */
 export function noteSent(id: string): void {
   const { reopened, deleted } = useLedger.getState();
   const { [id]: _overruled, ...others } = deleted;
@@ -79,14 +85,14 @@ export const isSynced = (wedding: WeddingRecord): boolean => wedding.syncEnabled
 export const isSyncActive = (): boolean => useLedger.getState().isOn && hasFullAccess(currentTier());
 
 /** Whether the server may hold weddings from this device. */
-export const useHasSynced = (): boolean => useLedger((ledger) => ledger.installId !== null);
+export const useHasSynced = (): boolean => useLedger((metadata) => metadata.installId !== null);
 
 export interface SyncProblem {
   /** `device` is a failure of this device's storage. */
   code: ApiFailureCode | 'device';
   /** Set when the server refuses one wedding, and the others carry on. */
   weddingName?: string;
-  /** The count that such a wedding has passed. */
+  /** Which limit that wedding is over. */
   limit?: 'moments' | 'tracks';
 }
 
@@ -99,9 +105,9 @@ export type SyncStatus = 'locked' | 'off' | 'paused' | 'syncing' | 'upToDate';
 
 export function useSyncStatus(): SyncStatus {
   const tier = useTier();
-  const isOn = useLedger((ledger) => ledger.isOn);
+  const isOn = useLedger((metadata) => metadata.isOn);
   return useSyncProgress(({ isBehind, problem }) => {
-    // Sync that is on was stopped by a lapse, which must not pass unnoticed.
+    // If sync was on when the plan lapsed, it shows as paused, so that the user notices.
     if (!hasFullAccess(tier)) return isOn ? 'paused' : 'locked';
     if (!isOn) return 'off';
     if (problem) return 'paused';

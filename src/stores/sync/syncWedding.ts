@@ -31,7 +31,7 @@ const REFUSALS: ApiFailureCode[] = [
 /** How often in a row another device may write first before the round gives up. */
 const MOST_TRIES = 4;
 
-/** Past this many records, the deleted ones take a request of their own, so that they use none of the room. */
+/** With more changed records than this, the deleted ones go in a separate request, to stay under the size limit. */
 const MOST_IN_ONE_REQUEST = 1000;
 
 async function fetchCopy(
@@ -61,7 +61,7 @@ function partsToSend(ours: WeddingRecord, theirs: WeddingRecord | undefined): We
 async function send(ours: WeddingRecord, theirs: ServerCopy | undefined): Promise<void> {
   let copy = theirs;
   for (const part of partsToSend(withoutAudioStates(ours), theirs?.wedding)) {
-    // Noted first: the server may keep the wedding even though its reply is lost.
+    // Marked before the request, since the server may store the wedding even if its reply is lost.
     setAgreed(ours.id, null);
     const revision = await api.weddings.put(part, copy?.revision ?? useLedger.getState().deleted[ours.id]);
     copy = { revision, wedding: mergeWeddings(copy?.wedding ?? part, part) };
@@ -70,23 +70,28 @@ async function send(ours: WeddingRecord, theirs: ServerCopy | undefined): Promis
   if (copy) setRevision(ours.id, copy.revision);
 }
 
-async function exchange(id: string, listed: string | undefined, turn: Turn): Promise<SyncProblem | null> {
+async function exchange(
+  id: string,
+  listed: string | undefined,
+  checkpoint: Turn,
+): Promise<SyncProblem | null> {
   const known = await readServerCopy(id);
-  await turn();
+  await checkpoint();
   const fetched = listed && listed !== known?.revision ? await fetchCopy(id, known) : undefined;
   if (fetched && 'code' in fetched) return fetched;
   const theirs = listed ? (fetched ?? known) : undefined;
   if (theirs) {
-    const arrival = { theirs: theirs.wedding, sent: known?.wedding, isWhole: fetched?.isWhole ?? false };
-    const outcome = await takeWedding(arrival, turn);
+    const remote = { theirs: theirs.wedding, sent: known?.wedding, isWhole: fetched?.isWhole ?? false };
+    const outcome = await takeWedding(remote, checkpoint);
     if (outcome === 'unwanted') setRevision(id, theirs.revision);
     if (outcome !== 'taken') return outcome === 'unwanted' ? null : outcome;
-    // The wedding is stored first, then the server's copy, then the ledger, so a kill means taking it again.
+    // Saves the wedding, then the server's copy, then the sync metadata. After a crash in between, the merge is simply
+    // repeated.
     if (!(await saveNow())) throw new Error('A synced change could not be stored.');
     if (fetched) await writeServerCopy(fetched);
   }
 
-  await turn();
+  await checkpoint();
   const [ours, version] = [getWedding(id), localVersionOf(id)];
   if (!ours || !isSynced(ours) || isDeletedInGroup(id)) return null;
   try {
@@ -101,24 +106,27 @@ async function exchange(id: string, listed: string | undefined, turn: Turn): Pro
   return null;
 }
 
-/** Brings one wedding level on both sides. `listed` is its revision, if the server has it. */
+/**
+ * Syncs one wedding both ways, and retries if another device writes first. `listed` is its revision, if the server
+ * has it.
+ */
 export async function syncWedding(
   id: string,
   listed: string | undefined,
-  turn: Turn,
+  checkpoint: Turn,
 ): Promise<SyncProblem | null> {
   for (let tries = 1, revision = listed; ; tries++) {
     try {
-      return await exchange(id, revision, turn);
+      return await exchange(id, revision, checkpoint);
     } catch (error) {
       const code = failureCodeOf(error);
       if ((code !== 'wedding_changed' && code !== 'wedding_deleted') || tries === MOST_TRIES) throw error;
-      await turn();
+      await checkpoint();
       const listing = await api.weddings.revisions();
       const deletedAt = listing.deleted[id];
       if (deletedAt) {
         useLedger.setState(({ deleted }) => ({ deleted: { ...deleted, [id]: deletedAt } }));
-        await takeDelete(id, turn);
+        await takeDelete(id, checkpoint);
       }
       revision = listing.weddings[id];
     }

@@ -11,24 +11,30 @@ import { dropWedding, getWedding, getWeddings, putWedding } from '../weddings/we
 import { isDeletedInGroup, isSynced, stopTracking, type SyncProblem } from './syncState';
 import type { Turn } from './turn';
 
-interface Arrival {
+interface RemoteWedding {
   theirs: WeddingRecord;
   /** The server's copy as this device last saw it. */
   sent: WeddingRecord | undefined;
-  /** The server could not show that its copy grew from `sent`, so even a sent edit may have lost, as in a pairing. */
+  /**
+   * The server sent the whole wedding, as after a pairing. It may not be based on `sent`, so even edits that were
+   * sent can lose.
+   */
   isWhole: boolean;
 }
 
-/** Such as a device that made an empty wedding only to reach the Sync screen. */
-const isUnplanned = (): boolean => getWeddings().every(({ moments }) => moments.length === 0);
+/** True, for example, on a device that made an empty wedding only to reach the Sync screen. */
+const hasOnlyEmptyWeddings = (): boolean => getWeddings().every(({ moments }) => moments.length === 0);
 
-/** Merges the server's copy into the wedding as it is now, once a backup holds whatever that takes away. */
+/**
+ * Merges the server's copy into the local wedding, after a backup if the merge would lose anything. It loops
+ * because the user may edit the wedding while the backup is written.
+ */
 export async function takeWedding(
-  { theirs, sent, isWhole }: Arrival,
-  turn: Turn,
+  { theirs, sent, isWhole }: RemoteWedding,
+  checkpoint: Turn,
 ): Promise<'taken' | 'unwanted' | SyncProblem> {
   for (let backedUp: Wedding | undefined; ;) {
-    await turn();
+    await checkpoint();
     const ours = getWedding(theirs.id);
     if (!isSynced(ours ?? theirs) || isDeletedInGroup(theirs.id)) return 'unwanted';
     const merged = ours ? mergeWeddings(ours, theirs) : theirs;
@@ -42,7 +48,8 @@ export async function takeWedding(
       }
     }
     const shouldOpen =
-      !useSettings.getState().activeWeddingId || (!ours && merged.moments.length > 0 && isUnplanned());
+      !useSettings.getState().activeWeddingId ||
+      (!ours && merged.moments.length > 0 && hasOnlyEmptyWeddings());
     if (!ours || changedIds(ours, merged).length > 0) putWedding(merged);
     if (backedUp && losesEdit(backedUp, merged, sent)) showToast(syncText.editLost(merged.name), 'warning');
     if (shouldOpen) carryOnWith(theirs.id);
@@ -50,11 +57,11 @@ export async function takeWedding(
   }
 }
 
-/** Deletes a wedding that another device deleted, once a backup holds it as it is now. */
-export async function takeDelete(id: string, turn: Turn): Promise<void> {
+/** Deletes a wedding that another device deleted, after a backup. If it is edited meanwhile, it is backed up again. */
+export async function takeDelete(id: string, checkpoint: Turn): Promise<void> {
   let backedUp: Wedding | undefined;
   for (;;) {
-    await turn();
+    await checkpoint();
     const ours = getWedding(id);
     if (ours && !isDeletedInGroup(id)) return;
     if (!ours || !isSynced(ours)) break;

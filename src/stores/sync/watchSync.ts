@@ -18,33 +18,34 @@ import {
   useSyncProgress,
 } from './syncState';
 
-const CLOSE_POLL_MS = 1500;
+const FAST_POLL_MS = 1500;
 
 let scheduler = createScheduler();
 
 export const syncNow = (): Promise<void> => scheduler.syncNow();
 
-/** Fetches now, and every few seconds until stopped, so that Live Mode can start on the latest without waiting. */
+/** Syncs now and then often until stopped, so that Live Mode can start with the latest edits and need not wait. */
 export function syncClosely(): () => void {
   void syncNow();
-  const timer = setInterval(() => void syncNow(), CLOSE_POLL_MS);
+  const timer = setInterval(() => void syncNow(), FAST_POLL_MS);
   return () => clearInterval(timer);
 }
 
-function noteUnsentWork(): void {
+function scheduleUpload(): void {
   if (!isSyncActive()) return;
   useSyncProgress.setState({ isBehind: true });
   scheduler.syncSoon();
 }
 
-/** Also while sync is off, or the wedding would come back when it is turned on again. */
-function noteDelete(wedding: Wedding): void {
-  // Left in the ledger, a wedding whose own sync is off would look lost and be fetched again.
+/** Queues the delete even while sync is off, or the wedding would come back when sync is turned on again. */
+function queueDelete(wedding: Wedding): void {
+  // This wedding does not sync, so its delete is not sent. If it stayed tracked, it would look lost and be fetched
+  // again.
   if (!isSynced(wedding)) return void stopTracking(wedding.id);
   const { agreed, unsentDeletes } = useLedger.getState();
   if (!(wedding.id in agreed || isSyncActive())) return;
   useLedger.setState({ unsentDeletes: [...unsentDeletes, wedding.id] });
-  noteUnsentWork();
+  scheduleUpload();
 }
 
 /** Syncs at launch, soon after an edit, and on returning to the app or the network. */
@@ -67,11 +68,11 @@ export function watchSync(): () => void {
   const stops = [
     useLedger.subscribe(followSwitch),
     useEntitlement.subscribe(followSwitch),
-    onWeddingDeleted(noteDelete),
+    onWeddingDeleted(queueDelete),
     useWeddings.subscribe(({ byId }, before) => {
       if (!isSyncActive()) return;
       const changed = Object.values(byId).filter((wedding) => wedding !== before.byId[wedding.id]);
-      if (changed.some(isUnsent)) noteUnsentWork();
+      if (changed.some(isUnsent)) scheduleUpload();
     }),
     tabs.listen((key) => {
       if (key === LEDGER_KEY && !isWaiting(key)) loadLedger().catch(() => undefined);

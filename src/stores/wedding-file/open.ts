@@ -20,7 +20,10 @@ import { getWedding, putWedding, weddingIdOf } from '../weddings/weddingsStore';
 import { WeddingFileError, type WeddingFile } from './read';
 import { unpackSongs, type OpenOptions } from './unpack';
 
-/** A wedding keeps its id, unless here that belongs to the demo or to data that cannot be read. */
+/**
+ * Keeps the wedding's id, unless the demo or unreadable data has it on this device. A new id is derived from the
+ * old, so opening the file again gives the same one.
+ */
 function withFreeId(sent: WeddingRecord): WeddingRecord {
   const unreadable = Object.keys(useStorageHealth.getState().unreadable).map(weddingIdOf);
   let { id } = sent;
@@ -35,7 +38,10 @@ export function findEditedCopy(file: WeddingFile): Wedding | null {
   return ours && !isSamePlan(mergeWeddings(ours, sent), sent) ? ours : null;
 }
 
-/** To replace is to merge, and then to edit away whatever the file lacks, so that it wins on paired devices too. */
+/**
+ * Merges the file's wedding into ours. With `replaces`, the file's contents are then applied as a new edit, so that
+ * they win on paired devices too.
+ */
 function updated(ours: Wedding, sent: WeddingRecord, replaces: boolean): WeddingRecord {
   const merged = mergeWeddings(ours, sent);
   const { name, date, moments } = replaces ? sent : merged;
@@ -49,7 +55,7 @@ function updated(ours: Wedding, sent: WeddingRecord, replaces: boolean): Wedding
   return wedding;
 }
 
-async function takeIn(sent: WeddingRecord, replaces: boolean): Promise<void> {
+async function storeWedding(sent: WeddingRecord, replaces: boolean): Promise<void> {
   const ours = getWedding(sent.id);
   if (!ours) {
     noteReopened(sent.id);
@@ -68,8 +74,8 @@ async function takeIn(sent: WeddingRecord, replaces: boolean): Promise<void> {
 }
 
 /**
- * Brings in the music and then the wedding, on any tier, and makes that the active one. An earlier copy keeps its
- * own edits too, unless `replaces`. After a failure or a cancel, the clean-up takes the songs out again.
+ * Imports the music and then the wedding, on any tier, and makes it the active one. An existing copy keeps its own
+ * edits unless `replaces` is set. After a failure or a cancel, the clean-up removes the imported songs.
  */
 export async function openWeddingFile(
   file: WeddingFile,
@@ -81,7 +87,7 @@ export async function openWeddingFile(
     if (options.signal.aborted) throw new Error('Cancelled');
     for (const [track, audio] of arrived) await keepOwnCopy(track, audio);
     const sent = withFreeId(file.wedding);
-    await takeIn(sent, replaces);
+    await storeWedding(sent, replaces);
     return { id: sent.id, damaged };
   }).finally(cleanUpAudio);
   updateSettings({ activeWeddingId: opened.id });

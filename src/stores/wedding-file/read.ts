@@ -24,7 +24,7 @@ export class WeddingFileError extends Error {}
 
 export interface WeddingFile {
   wedding: WeddingRecord;
-  /** A song has no `zipped` if it was taken out of the folder. */
+  /** `zipped` is undefined for a song that the manifest lists but the zip lacks. */
   songs: (Song & { zipped: ZippedFile | undefined; sent?: SentAudio })[];
 }
 

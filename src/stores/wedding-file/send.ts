@@ -17,7 +17,7 @@ export interface Parcel {
   wedding: Wedding;
   songs: { song: Song; path: string }[];
   bytes: number;
-  /** The tracks whose audio this device cannot hand on. */
+  /** The tracks whose audio cannot be included, because it is streamed or not on this device. */
   leftBehind: TrackRef[];
 }
 
@@ -29,13 +29,13 @@ async function findAudio(track: TrackRef): Promise<{ path: string; hash: string 
       ? { path: demoAudio.pathOf(demoId), hash: null }
       : null;
   }
-  // A track's address may have come from a backup, so only imported audio is ever sent.
+  // A `sourceId` from a backup could name any file, so only paths that import made are sent.
   return (await checkStoredAudio(imported)) ? { path: imported, hash: hashOf(imported) } : null;
 }
 
 /** What a wedding's file would hold. Songs are numbered in playing order, so the zip is also a plain music folder. */
 export async function planParcel(wedding: Wedding): Promise<Parcel> {
-  const parcel: Parcel = { wedding, songs: [], bytes: 0, leftBehind: [] };
+  const plan: Parcel = { wedding, songs: [], bytes: 0, leftBehind: [] };
   const seen = new Set<string>();
   const digits = Math.max(2, String(allTracks(wedding).length).length);
   for (const moment of wedding.moments) {
@@ -44,22 +44,22 @@ export async function planParcel(wedding: Wedding): Promise<Parcel> {
       seen.add(audioKey(track));
       const audio = await findAudio(track);
       if (!audio) {
-        parcel.leftBehind.push(track);
+        plan.leftBehind.push(track);
         continue;
       }
       const { path, hash } = audio;
-      const number = String(parcel.songs.length + 1).padStart(digits, '0');
+      const number = String(plan.songs.length + 1).padStart(digits, '0');
       const title = [moment.name, track.title, track.artist].filter(Boolean).join(' - ');
       const name = `${number} ${fileNameFrom(title, path.slice(path.lastIndexOf('.')))}`;
       const { size: bytes } = await files.openBytes(path);
-      parcel.songs.push({
+      plan.songs.push({
         path,
         song: { source: track.source, sourceId: track.sourceId, name, bytes, hash },
       });
-      parcel.bytes += bytes;
+      plan.bytes += bytes;
     }
   }
-  return parcel;
+  return plan;
 }
 
 /** These spare the other device from measuring the songs again. */
@@ -76,9 +76,9 @@ async function listMeasurements({ songs }: Parcel): Promise<{ name: string; path
 }
 
 /** Writes the wedding file, and gives the function that hands it to the user. */
-export async function packParcel(parcel: Parcel, options: ImportOptions): Promise<() => Promise<void>> {
+export async function packParcel(plan: Parcel, options: ImportOptions): Promise<() => Promise<void>> {
   const { writeZip } = await import('../../shared/services/zip/writeZip');
-  const { wedding, songs } = parcel;
+  const { wedding, songs } = plan;
   const manifest = encodeManifest({
     payload: withoutAudioStates(wedding),
     songs: songs.map(({ song }) => song),
@@ -86,7 +86,7 @@ export async function packParcel(parcel: Parcel, options: ImportOptions): Promis
   const members = [
     { name: MANIFEST_NAME, text: manifest },
     ...songs.map(({ song, path }) => ({ name: song.name, path })),
-    ...(await listMeasurements(parcel)),
+    ...(await listMeasurements(plan)),
   ];
   const checkpoint = createCheckpoint(options);
   let packed = 0;
@@ -94,6 +94,6 @@ export async function packParcel(parcel: Parcel, options: ImportOptions): Promis
     name: fileNameFrom(wedding.name, text.fileEnding),
     mimeType: 'application/zip',
     UTI: 'public.zip-archive',
-    pieces: writeZip(members, (bytes) => checkpoint(Math.min(1, (packed += bytes) / parcel.bytes))),
+    pieces: writeZip(members, (bytes) => checkpoint(Math.min(1, (packed += bytes) / plan.bytes))),
   });
 }

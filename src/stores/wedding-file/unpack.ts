@@ -12,34 +12,37 @@ type Song = WeddingFile['songs'][number];
 
 export type OpenOptions = Required<ImportOptions> & { confirmCopies: ConfirmCopies };
 
-/** These are no fault of the song's, and would stop the next one too. */
-const STOPS_ALL: ImportError['reason'][] = ['storageFull', 'storageFailed', 'stopped', 'notLoaded'];
+/** Failures that are not about one song, and so stop the whole file from opening. */
+const FATAL_REASONS: ImportError['reason'][] = ['storageFull', 'storageFailed', 'stopped', 'notLoaded'];
 
 /** Null if the song is damaged or taken out, or this device cannot play it. */
 async function importSong(song: Song, options: ImportOptions): Promise<ImportedAudio | null> {
   const { zipped, sent } = song;
   if (!zipped) return null;
   return importAudioFile({ name: fileNameOf(zipped.name), zipped, sent }, options).catch((error: unknown) => {
-    if (!(error instanceof ImportError) || STOPS_ALL.includes(error.reason)) throw error;
-    // A song that is not the one that was sent may still be whole, which its checksum will tell.
+    if (!(error instanceof ImportError) || FATAL_REASONS.includes(error.reason)) throw error;
+    // The song may have been swapped, not damaged. Try again without the sender's hash, checking the zip's CRC instead.
     return sent ? importSong({ ...song, sent: undefined }, options) : null;
   });
 }
 
-/** A file's track names its content. For an Original, only the sender's list does. */
+/**
+ * Whether this is exactly the track's audio. A file's `sourceId` holds its hash; for an Original, only the manifest
+ * does.
+ */
 function isTrueAudio(song: Song, hash: string): boolean {
   if (song.source === 'file') return hash === hashOf(song.sourceId);
   return song.source === 'original' && (song.hash ? hash === song.hash : song.zipped?.size === song.bytes);
 }
 
-/** A confirmed copy will do, unless the wedding file brings the true one. */
+/** Whether the song need not be imported. A confirmed look-alike counts, unless the zip has the track's exact file. */
 async function isAlreadyHere(song: Song): Promise<boolean> {
   const path = (await storedPathOf(song)) ?? '';
   const bringsTrueFile = path !== song.sourceId && song.hash === hashOf(song.sourceId);
   return !bringsTrueFile && checkStoredAudio(path);
 }
 
-/** Imports the songs that this device lacks, and gives each under a track that plays it. */
+/** Imports the songs that this device lacks. `arrived` has each one's audio, keyed by a track that plays it. */
 export async function unpackSongs(
   { wedding, songs }: WeddingFile,
   { signal, onProgress, confirmCopies }: OpenOptions,

@@ -162,7 +162,7 @@ test('a device that last synced in format 1 takes the fields that it could not s
       : value,
   );
   for (const track of allTracks(data)) track.offlineState = 'ready';
-  const ledger = {
+  const metadata = {
     isOn: true,
     installId: 'old',
     cursor: new Date().toISOString(),
@@ -172,7 +172,7 @@ test('a device that last synced in format 1 takes the fields that it could not s
   localFiles.reset();
   await relaunch({
     [`wedding:${id}`]: JSON.stringify({ version: 1, data }),
-    sync: JSON.stringify({ version: 1, data: ledger }),
+    sync: JSON.stringify({ version: 1, data: metadata }),
   });
   for (const wedding of [getWedding(id), standIn.wedding(id)])
     expect(wedding.moments).toMatchObject([{ volumeDb: -6 }, { matchLoudness: true, note: 'Unsent' }, {}]);

@@ -173,8 +173,8 @@ test('the tracks that cannot travel are known beforehand', async () => {
     aTrack({ sourceId: 'backups/private.json' }),
   ];
   await localFiles.write('backups/private.json', 'Not music');
-  const parcel = await planParcel(aWedding({ moments: [aMoment({ tracks })] }));
-  expect(parcel).toMatchObject({ songs: [], leftBehind: tracks.map(({ id }) => ({ id })) });
+  const plan = await planParcel(aWedding({ moments: [aMoment({ tracks })] }));
+  expect(plan).toMatchObject({ songs: [], leftBehind: tracks.map(({ id }) => ({ id })) });
 });
 
 test.each([
