@@ -1,6 +1,6 @@
 import { LATER_SCREENS, type LaterScreens } from './laterScreens';
 
-/** A phone has all of its script from the start. */
+/** Phones load the whole bundle at launch, so nothing is lazy there. */
 export const laterScreen = <Name extends keyof LaterScreens>(name: Name): LaterScreens[Name] =>
   LATER_SCREENS[name];
 

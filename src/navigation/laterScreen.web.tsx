@@ -2,37 +2,37 @@ import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, type ComponentType, type ReactElement } from 'react';
 import type { LaterScreens } from './laterScreens';
 
-/** Long enough for the first screen to be drawn, and shorter than any tap takes to come. */
+/** Late enough for the first screen to be drawn, and early enough to come before the first tap. */
 const FETCH_AFTER_MS = 100;
 
-/** Not `React.lazy`, which holds a screen back for 300 ms even when its script has come. */
-const script = queryOptions({
+/** Loaded as a query, because `React.lazy` delays a screen by 300 ms even when its chunk has arrived. */
+const chunkQuery = queryOptions({
   queryKey: ['laterScreens'],
   queryFn: async () => (await import('./laterScreens')).LATER_SCREENS,
   staleTime: 'static',
   gcTime: Infinity,
 });
 
-const standIns = new Map<keyof LaterScreens, ComponentType<object>>();
+const wrappers = new Map<keyof LaterScreens, ComponentType<object>>();
 
-/** A screen whose script is kept out of the first one. */
+/** A screen that is loaded from a separate chunk. */
 export function laterScreen(name: keyof LaterScreens): ComponentType<object> {
-  function LaterScreen(props: object): ReactElement | null {
-    const { data, error, isFetching } = useQuery(script);
+  function LazyScreen(props: object): ReactElement | null {
+    const { data, error, isFetching } = useQuery(chunkQuery);
     if (error && !isFetching) throw error;
     const Screen = data?.[name] as ComponentType<object> | undefined;
     return Screen ? <Screen {...props} /> : null;
   }
-  const standIn = standIns.get(name) ?? LaterScreen;
-  standIns.set(name, standIn);
-  return standIn;
+  const wrapper = wrappers.get(name) ?? LazyScreen;
+  wrappers.set(name, wrapper);
+  return wrapper;
 }
 
-/** Fetches their script once the first screen is up. */
+/** Prefetches the lazy screens' chunk once the first screen is shown. */
 export function useLaterScreens(): void {
   const client = useQueryClient();
   useEffect(() => {
-    const timer = setTimeout(() => void client.prefetchQuery(script), FETCH_AFTER_MS);
+    const timer = setTimeout(() => void client.prefetchQuery(chunkQuery), FETCH_AFTER_MS);
     return () => clearTimeout(timer);
   }, [client]);
 }

@@ -12,7 +12,7 @@ import { TutorialsScreen } from '../features/tutorials/screens/TutorialsScreen';
 import { OpenWeddingFileScreen } from '../features/wedding-file/screens/OpenWeddingFileScreen';
 import { SendWeddingScreen } from '../features/wedding-file/screens/SendWeddingScreen';
 
-/** The screens that no launch opens on, and that Live Mode never needs. */
+/** Screens that a browser can load lazily, because the app never starts on them and Live Mode does not need them. */
 export const LATER_SCREENS = {
   AddTracks: AddTracksScreen,
   Backups: BackupsScreen,

@@ -25,8 +25,9 @@ function onPopState({ state }: PopStateEvent): void {
 }
 
 /**
- * Makes the browser's Back go back one step, as Android's does. One spare history entry catches the press.
- * Screens have no addresses of their own, so Forward can never reopen an ended Live Mode or a deleted moment.
+ * Makes the browser's Back act like Android's. An extra history entry is kept, so that Back fires `popstate` and
+ * does not leave the page. Screens have no URLs, so Forward can never reopen an ended Live Mode or a deleted
+ * moment.
  */
 export function useBrowserBack(): void {
   useEffect(() => {

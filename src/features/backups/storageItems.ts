@@ -10,7 +10,7 @@ export interface Removal {
   fullLabel: string;
   title: string;
   message: string;
-  /** Resolves to what stood in its way, if anything did. */
+  /** Resolves to the reason if the removal was blocked. */
   run: () => Promise<Obstacle | null | void>;
 }
 

@@ -27,6 +27,9 @@ export function describeProblem({ code, weddingName, limit }: SyncProblem, noAns
   return messages[code] ?? noAnswer;
 }
 
-/** For a press, which nothing retries by itself. */
+/**
+ * Describes the failure of something that the user asked for. Unlike a sync round it is not retried, so the message
+ * promises no retry.
+ */
 export const describeFailure = (error: unknown): string =>
   describeProblem({ code: failureCodeOf(error) ?? 'device' }, text.unreachable);

@@ -92,7 +92,7 @@ describe('with the second of three files under way', () => {
     expect(titles()).toEqual([]);
   });
 
-  test('after Undo, the account counts only the tracks that are there', async () => {
+  test('after Undo, the report counts only the tracks that are there', async () => {
     await press('Back');
     await press('Undo');
     finishReading();
@@ -134,7 +134,7 @@ describe('with the second of three files under way', () => {
     await screen.findByText('Added 3 tracks to “Entrance”.', {}, SLOW);
   });
 
-  test('files whose moment has gone are named in an account that waits to be read', async () => {
+  test('files whose moment has gone are named in a report that waits to be read', async () => {
     await press('Back');
     await press('Back');
     const [{ id, moments }] = getWeddings();

@@ -5,7 +5,7 @@ import { AppText, Button } from '../../../shared/components';
 import { colors, spacing } from '../../../shared/constants';
 import type { Audition } from '../hooks/useAudition';
 
-/** Stands below the list, so Stop is in sight wherever the track has been scrolled or searched away to. */
+/** Sits below the list, so that Stop stays visible when the track is scrolled or filtered out of view. */
 export function AuditionBar({ track, isWaiting, stop }: Audition): ReactElement | null {
   if (!track) return null;
   return (

@@ -23,7 +23,7 @@ function Bar({ label, isOver }: { label: string; isOver: boolean }): ReactElemen
   );
 }
 
-/** Follows an import that has been left to run, and leads to its account. */
+/** Shows a background import's progress, or how many files it refused. A tap opens the report. */
 export function ImportBar(): ReactElement | null {
   const isOver = useFileImport(({ account }) => account !== null);
   const label = useFileImport(({ progress, account }) =>

@@ -38,7 +38,7 @@ export function OriginalsTab(moment: TabProps): ReactElement {
   const [query, setQuery] = useState('');
   const [chosenFilter, setChosenFilter] = useState<OccasionFilter>();
   const momentName = useMoment(moment.weddingId, moment.momentId)?.name ?? '';
-  // The moment's name is only a guess, so it must not hide what a search asks for.
+  // The occasion is only guessed from the moment's name, so a search ignores it until the user picks one.
   const filter = chosenFilter ?? (query.trim() ? 'all' : occasionOf(momentName));
   const advice = records.length > 0 ? text.showingCached : text.nothingCached;
   const downloadsById = indexById(downloads);

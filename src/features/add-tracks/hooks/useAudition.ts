@@ -12,9 +12,9 @@ import { describeKnownFailure } from '../../../stores/music/downloads';
 import { usePreview } from '../../../stores/music/previewStore';
 
 export interface SourceTrack extends TrackDetails {
-  /** What else helps to choose it, such as its instrument. */
+  /** Extra detail for its card, such as its instrument. */
   tags?: string;
-  /** Where it can be heard until it is downloaded. */
+  /** The address to preview it from, until it is downloaded. */
   previewUrl?: string;
 }
 
@@ -26,7 +26,7 @@ export interface Audition {
   stop: () => void;
 }
 
-/** Hearing a library's tracks, one at a time. */
+/** Previews a library's tracks, one at a time. */
 export function useAudition(): Audition {
   const preview = usePreview();
   const [chosen, setChosen] = useState<SourceTrack | null>(null);

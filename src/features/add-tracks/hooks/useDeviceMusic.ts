@@ -3,12 +3,15 @@ import { naturalOrder } from '../../../domain/audio/fileOrder';
 import { useWeddings } from '../../../stores/weddings/weddingsStore';
 import type { SourceTrack } from './useAudition';
 
-/** Each imported file that a wedding on this device plays, once, by title. It is tagged with where it is used. */
+/**
+ * The imported files that this device's weddings use, without duplicates and sorted by title. `tags` says where
+ * each is used.
+ */
 export function useDeviceMusic(weddingId: string): SourceTrack[] {
   const weddings = useWeddings(({ byId }) => byId);
   return useMemo(() => {
     const found = new Map<string, SourceTrack>();
-    // This wedding's own name for a song comes before another's.
+    // This wedding goes first, so that its title for a song is the one shown.
     for (const wedding of new Set([weddings[weddingId], ...Object.values(weddings)])) {
       for (const moment of wedding?.moments ?? []) {
         const tags = wedding?.id === weddingId ? moment.name : wedding?.name;

@@ -19,7 +19,7 @@ export interface TrackChoice {
   usesOf: (track: TrackDetails) => number;
 }
 
-/** Adding a library's tracks to a moment, or replacing a track with one. */
+/** Adds a chosen track to the moment, or replaces `replacedIds` with it. */
 export function useTrackChoice({ weddingId, momentId, replacedIds }: TabProps): TrackChoice {
   const { goBack } = useNavigation();
   const tracks = useMoment(weddingId, momentId)?.tracks ?? [];
@@ -30,7 +30,7 @@ export function useTrackChoice({ weddingId, momentId, replacedIds }: TabProps): 
         ? replaceSong(replacedIds, track)
         : addTracks(momentId, [newTrack(newId(), track)]);
       if (!editOrTell(weddingId, change)) return;
-      // Neither the library's word that a track is here nor another wedding's is taken on trust.
+      // The track's `offlineState` came from the library or another wedding and may be stale, so it is checked again.
       if (track.source !== 'original') void recheckReadiness(weddingId);
       else if (track.offlineState !== 'ready') void startDownload(track);
       if (!replacedIds) return;

@@ -16,7 +16,7 @@ const MISSPELT_SHARE = 0.25;
 const isOccasion = (name = ''): name is Occasion => OCCASIONS.includes(name as Occasion);
 const wordsOf = (text: string): string[] => plain(text).split(/[\s,.:;!?&/()"“”–—-]+/);
 
-/** The occasion that a moment's name speaks of. */
+/** Guesses the occasion from a moment's name. */
 export function occasionOf(momentName: string): OccasionFilter {
   const name = ` ${wordsOf(momentName).join(' ')} `;
   const named = OCCASIONS.filter((occasion) =>
@@ -39,7 +39,10 @@ const describe = (
 
 type FindOriginals = (typed: string, filter: OccasionFilter) => CatalogueRecord[];
 
-/** The best matches come first, then the newest. A track of no known occasion suits them all. */
+/**
+ * Builds the search. The best matches come first, then the newest. A track with no known occasion passes every
+ * filter.
+ */
 export function indexOriginals(catalogue: CatalogueRecord[]): FindOriginals {
   const records = [...catalogue].sort((a, b) => Date.parse(b.addedAt) - Date.parse(a.addedAt));
   const index = new MiniSearch({
@@ -48,7 +51,7 @@ export function indexOriginals(catalogue: CatalogueRecord[]): FindOriginals {
     processTerm: stemmer,
   });
   index.addAll(records.map(describe));
-  // Only a word that no track has is taken as half typed or misspelt.
+  // Prefix and fuzzy matching apply only to a word that matches no track exactly.
   const isUnknown = (stem: string): boolean =>
     index.search(stem, { processTerm: (same) => same }).length === 0;
   const options = {

@@ -3,7 +3,10 @@ import { noteCopyOffered, useCopyToOffer } from '../../../stores/backups/restore
 import { useIsLive } from '../../../stores/liveGate';
 import { CarryOnDialog } from './CarryOnDialog';
 
-/** Without it, a paired tablet or a friend would stay on the wedding that the copy was restored to repair. */
+/**
+ * Offers to switch to a copy that was restored on another device. Otherwise this one would stay on the faulty
+ * original.
+ */
 export function ArrivedCopyOffer(): ReactElement | null {
   const copy = useCopyToOffer();
   const isLive = useIsLive();

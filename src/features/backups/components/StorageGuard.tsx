@@ -18,7 +18,7 @@ function useStorageNotice(): ReactElement | null {
   const { hasFailedWrite, hasFailedBackup, unreadable } = useStorageHealth();
   const [dismissed, setDismissed] = useState<string[]>([]);
   const keys = Object.keys(unreadable);
-  // A wedding whose edits are going unsaved cannot be put off.
+  // If a loaded wedding's key is unreadable, its edits are not being saved, so that notice cannot be dismissed.
   const urgentKey = useWeddings(({ byId }) => keys.find((other) => byId[weddingIdOf(other) ?? '']));
   const key = urgentKey ?? keys.find((other) => !dismissed.includes(other));
   const reason = key && unreadable[key];
@@ -36,7 +36,10 @@ function useStorageNotice(): ReactElement | null {
   ) : null;
 }
 
-/** Reports storage problems in a banner above the app, never in Live Mode, and a failed launch in its place. */
+/**
+ * Shows storage problems in a banner, except in Live Mode. If storage could not be read at launch, the error fills
+ * the screen.
+ */
 export function StorageGuard({ children }: { children: ReactNode }): ReactElement {
   const hasFailedLoad = useStorageHealth((health) => health.hasFailedLoad);
   const notice = useStorageNotice();

@@ -41,7 +41,7 @@ export function UnreadableNotice({ storageKey, reason, onDismiss }: Props): Reac
     setIsBusy(true);
     carryOnWith(restoreAsCopy(latest).id);
     showToast(backupsText.restored, 'success');
-    // Until the copy is stored, the next launch must make the same offer.
+    // The unreadable data is set aside only once the copy is saved. Otherwise the next launch offers the backup again.
     if (await saveNow()) await putAway();
     else onDismiss();
   }

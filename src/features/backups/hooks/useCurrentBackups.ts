@@ -7,7 +7,7 @@ import { backUpChangesNow } from '../../../stores/backups/useAutomaticBackups';
 import { useActiveWedding } from '../../../stores/weddings/weddingsStore';
 
 interface CurrentBackups {
-  /** The top entries may be out of date, so none should be offered yet. */
+  /** True while pending backups are being written, when the list would be out of date. */
   isCatchingUp: boolean;
   isBusy: boolean;
   hasFailed: boolean;
@@ -15,7 +15,7 @@ interface CurrentBackups {
   backUpNow?: () => void;
 }
 
-/** Keeps each wedding's top entry current: opening the screen makes the backups that were waiting for their minute. */
+/** Writes any pending automatic backups when the screen opens, so that each wedding's newest backup is current. */
 export function useCurrentBackups(): CurrentBackups {
   const wedding = useActiveWedding();
   const [state, setState] = useState<'catchingUp' | 'busy' | 'idle' | 'failed'>('catchingUp');

@@ -13,7 +13,7 @@ export function StorageScreen(): ReactElement {
   const { data, isError, refetch } = useStoredQuery(['storage'], measureStorage);
   const [removal, setRemoval] = useState<Removal>();
   const [isRemoving, setIsRemoving] = useState(false);
-  // The screen stays mounted while a wedding is deleted in another tab.
+  // Measures again on focus, since this screen stays mounted while the user deletes a wedding in the Weddings tab.
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   async function remove({ run }: Removal, bytesBefore: number): Promise<void> {

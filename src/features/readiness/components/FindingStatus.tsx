@@ -25,7 +25,7 @@ function ReplaceDialog({ subject: { track, song }, answer }: ReplaceQuestion): R
   );
 }
 
-/** How the search for files is going. It stands above the list, so it shows wherever that is scrolled to. */
+/** The progress and result of a search for files. It sits above the list, so it cannot scroll out of view. */
 export function FindingStatus({
   fraction,
   failure,

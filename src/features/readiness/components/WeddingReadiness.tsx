@@ -19,7 +19,7 @@ import { FindingStatus } from './FindingStatus';
 import { ProblemCard } from './ProblemCard';
 import { WarningCard } from './WarningCard';
 
-/** False from each opening of the screen until its check is done, so that "No issues" is never old news. */
+/** Runs a check each time the screen opens, and is false until that ends, so that "No issues" is never out of date. */
 function useIsChecked(weddingId: string): boolean {
   const [isChecked, setIsChecked] = useState(false);
   useFocusEffect(

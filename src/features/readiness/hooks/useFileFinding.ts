@@ -24,9 +24,9 @@ export type ReplaceQuestion = Question<{ track: TrackRef; song: IdentifiedAudio 
 export interface FileFinding extends Omit<LongWork, 'run'> {
   question: ReplaceQuestion | null;
   lookAlikes: LookAlikesQuestion | null;
-  /** How "Find all files" went, if it left something over. */
+  /** The result of "Find all files", if some songs are still missing. */
   matching: (Matching & { wantedCount: number }) | null;
-  /** Opens the picker: for one file, or with a list of tracks for several. */
+  /** Opens the file picker. Given a list of tracks, it lets the user pick several files. */
   find: (wanted: TrackRef | TrackRef[]) => void;
 }
 

@@ -8,7 +8,7 @@ interface ConfirmedRequestProps {
   request: () => Promise<unknown>;
 }
 
-/** A button that asks first, and says why if the server does not do it. */
+/** A button that sends a request after a confirmation, and shows the error if it fails. */
 export function ConfirmedRequest({
   text: { button, ...question },
   request,

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { api } from '../../../shared/services/api';
 
-/** How soon a device that is showing a code sees that it was used. */
+/** How often to poll while a pairing code is shown, to notice that it has been used. */
 const WATCH_MS = 2000;
 
 interface OtherDevices {

@@ -29,9 +29,9 @@ function describeFailure(error: unknown): string {
   return isStorageFull(error) ? text.full : text.unreadable;
 }
 
-/** Opens each file that another app hands over or, with none, the one chosen in the picker. */
+/** Opens the wedding file that another app passed in. If there is none, it shows the file picker. */
 export function useOpening(
-  handed: { uri: string } | undefined,
+  incoming: { uri: string } | undefined,
   onOpened: (id: string, damaged: TrackRecord[]) => void,
 ): Opening {
   const { run, ...work } = useLongWork(describeFailure);
@@ -63,14 +63,14 @@ export function useOpening(
 
   // A file that arrives while another is being opened cancels that one, and starts once it has stopped.
   const isBusy = work.fraction !== null;
-  const started = useRef<typeof handed>(null);
+  const started = useRef<typeof incoming>(null);
   const follow = useEffectEvent(() => {
-    if (started.current === handed) return;
+    if (started.current === incoming) return;
     if (isBusy) return work.cancel();
-    started.current = handed;
-    if (handed) start(handed);
+    started.current = incoming;
+    if (incoming) start(incoming);
     else choose();
   });
-  useEffect(() => follow(), [handed, isBusy]);
+  useEffect(() => follow(), [incoming, isBusy]);
   return { ...work, name, question, lookAlikes, choose };
 }

@@ -16,10 +16,13 @@ interface Sending {
   send: () => void;
 }
 
-/** Waits for songs that are still coming in. Then it sends if every track can travel, and otherwise waits for `send`. */
+/**
+ * Waits for any import into the wedding, then sends it. If some audio cannot be included, it stops until `send` is
+ * called.
+ */
 export function useSending(weddingId: string): Sending {
   const { fraction, failure, run } = useLongWork((error) => (isStorageFull(error) ? text.full : text.failed));
-  const [parcel, setParcel] = useState<Parcel | null>(null);
+  const [parcel, setPlan] = useState<Parcel | null>(null);
   const [share, setShare] = useState<() => Promise<void>>();
 
   const send = (): void =>
@@ -29,7 +32,7 @@ export function useSending(weddingId: string): Sending {
       const wedding = getWedding(weddingId);
       if (!wedding) throw new Error('The wedding has gone');
       const planned = parcel ?? (await planParcel(wedding));
-      setParcel(planned);
+      setPlan(planned);
       if (!parcel && planned.leftBehind.length > 0) return;
       const handOver = await packParcel(planned, options);
       if (options.signal.aborted) return;

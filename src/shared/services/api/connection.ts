@@ -1,9 +1,12 @@
 import axios, { type AxiosStatic } from 'axios';
 
-/** There is no default: a build without an address keeps to itself. */
+/** There is no default, so a build without an address contacts no server. */
 export const serverAddress = (): string | undefined => process.env.EXPO_PUBLIC_SERVER_URL;
 
 export const loadAxios = async (): Promise<AxiosStatic> => axios;
 
-/** React Native itself compresses a string that is sent as gzip. Given bytes, Android drops the header and iOS zips twice. */
+/**
+ * Returns the string as it is, because React Native gzips a string body that has `Content-Encoding: gzip`. If it is
+ * given compressed bytes, Android drops the header and iOS compresses them again.
+ */
 export const gzipBody = async (json: string): Promise<string | Uint8Array> => json;

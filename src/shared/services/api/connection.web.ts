@@ -4,7 +4,7 @@ import type { AxiosStatic } from 'axios';
 export const serverAddress = (): string | undefined =>
   (__DEV__ && process.env.EXPO_PUBLIC_SERVER_URL) || window.location.origin;
 
-/** The first screen makes no call, so it does not wait for axios. */
+/** Loaded on first use, since the first screen makes no request. */
 export const loadAxios = async (): Promise<AxiosStatic> => (await import('axios')).default;
 
 export async function gzipBody(json: string): Promise<string | Uint8Array> {

@@ -1,8 +1,8 @@
 import type { ApiErrorCode } from '../../../domain/api/api';
 
 /**
- * The server's own refusals, and five of the client's: no answer, a wifi network's page in place of one, an answer
- * that fails its schema, a build with no server address, and a server that has no record of this install.
+ * The server's error codes, and five from the client: no reply, a wifi sign-in page, a reply that fails its schema,
+ * a build with no server address, and a server that has no record of this install.
  */
 export type ApiFailureCode =
   ApiErrorCode | 'unreachable' | 'sign_in_page' | 'bad_reply' | 'no_address' | 'unknown_install';

@@ -32,7 +32,7 @@ const bodyOf = async (wedding: WeddingRecord): Promise<AxiosRequestConfig> => ({
 /** The backend's calls. Each resolves to a validated reply within 15 s a request, or rejects. */
 export const api = {
   install: {
-    /** Registers if need be. The answer changes only when this device becomes a new install. */
+    /** The install's id, after registering if necessary. It changes only when this device registers again. */
     identify: async (): Promise<string> => (await openInstall()).id,
     forget: forgetInstall,
   },

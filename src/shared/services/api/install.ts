@@ -8,11 +8,11 @@ import { ApiFailure, failureCodeOf } from './failure';
 import { send } from './http';
 import { vault } from './vault';
 
-/** `id` never leaves the device. It tells this install from a later one, without giving out a token. */
+/** `id` is local to the device. It lets other code tell one install from the next without seeing a token. */
 const installSchema = tokensSchema.extend({ id: z.string() });
 type Install = z.infer<typeof installSchema>;
 
-/** Calls that start together share one registration, and one refresh. */
+/** Makes concurrent calls share one token refresh, as `opening` makes them share one registration. */
 const oneAtATime = pLimit(1);
 let opening: Promise<Install> | undefined;
 
@@ -21,7 +21,7 @@ async function readInstall(): Promise<Install | null> {
   return decoded.ok ? decoded.value : null;
 }
 
-async function keep(install: Install): Promise<Install> {
+async function saveInstall(install: Install): Promise<Install> {
   await vault.write(encodeEnvelope(install));
   return install;
 }
@@ -31,7 +31,7 @@ async function readOrRegister(): Promise<Install> {
   if (stored) return stored;
   const tokens = await send({ method: 'POST', url: '/installs' }, tokensSchema);
   // Another browser tab may have registered meanwhile.
-  return (await readInstall()) ?? keep({ ...tokens, id: newId() });
+  return (await readInstall()) ?? saveInstall({ ...tokens, id: newId() });
 }
 
 export function openInstall(): Promise<Install> {
@@ -48,7 +48,7 @@ const refresh = (refused: Install): Promise<Install> =>
       data: { refreshToken: install.refreshToken },
     };
     const tokens = await send(request, tokensSchema).catch(onUnauthorised('unknown_install'));
-    return keep({ ...install, ...tokens });
+    return saveInstall({ ...install, ...tokens });
   });
 
 const onUnauthorised =

@@ -14,7 +14,7 @@ export interface Billing {
   onChange(listener: (entitlement: Entitlement) => void): () => void;
 }
 
-/** What a store or its customer can do, outside the app. */
+/** Simulates what happens outside the app, in an app store. */
 export interface BillingSimulator {
   answerNextPurchase(outcome: PurchaseOutcome): void;
   cancelSubscription(): void;

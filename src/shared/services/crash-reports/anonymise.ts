@@ -3,8 +3,8 @@ const ERROR_CLASS = /^\w*(Error|Exception)$/;
 const ERROR_CODE = /^E[A-Z_]+$/;
 
 /**
- * An error's class, code and call stack. Messages quote weddings, tracks and files in ways that no filter could
- * foresee, so none of the text is kept.
+ * Keeps only an error's class, code and call stack. The message is dropped, since it may quote the names of
+ * weddings, tracks or files.
  */
 export function anonymise(error: unknown): Error {
   if (!(error instanceof Error)) return new Error(`Thrown ${typeof error}`);

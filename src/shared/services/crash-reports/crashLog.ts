@@ -24,7 +24,7 @@ function watchUnhandled(log: CrashLog): void {
   // Crashlytics has just installed its own handler, which would send the message as it is.
   const handleCrash = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, isFatal) => handleCrash(anonymise(error), isFatal));
-  // It watches only the Promise polyfill for rejections, and Hermes has its own Promise.
+  // Crashlytics tracks unhandled rejections only in the Promise polyfill, which Hermes does not use.
   (globalThis as { HermesInternal?: Hermes }).HermesInternal?.enablePromiseRejectionTracker?.({
     allRejections: true,
     onUnhandled: (_id, reason) => log(anonymise(reason), 'unhandled'),

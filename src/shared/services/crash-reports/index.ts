@@ -8,7 +8,7 @@ export function reportFailure(area: FailureArea, error: unknown): void {
   try {
     openCrashLog()?.(anonymise(error), area);
   } catch {
-    // A report is never worth a second failure.
+    // A failure to report must not break the caller.
   }
 }
 

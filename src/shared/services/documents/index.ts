@@ -25,8 +25,8 @@ export async function saveJsonDocument(name: string, json: string): Promise<void
 }
 
 /**
- * Offers files of every type, since a mail program may have changed the one that is wanted. Null if the user
- * backs out. Pass the file to `files.discardOutside` when done.
+ * Picks a file of any type, since a mail program may have changed the type of ours. Null if the user cancels. Pass
+ * the file to `files.discardOutside` when done.
  */
 export async function pickDocument(): Promise<OutsideFile | null> {
   // Android would make its copy on the main thread.
@@ -38,7 +38,8 @@ export async function pickDocument(): Promise<OutsideFile | null> {
 }
 
 export async function decodeText(bytes: Uint8Array): Promise<string> {
-  // Not loaded at launch: beside a global `Buffer` it takes Expo's UTF-8-only decoder for Node's, and throws.
+  // Imported on first use. If a global `Buffer` exists when this library loads, it mistakes Expo's UTF-8-only
+  // TextDecoder for Node's and throws.
   const { legacyHookDecode } = await import('@exodus/bytes/encoding-lite.js');
   return legacyHookDecode(bytes);
 }

@@ -2,7 +2,10 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { PrepareDocument } from './types';
 
-/** The app that receives a document may read it after the share sheet has closed, so it stays until the next of its type. */
+/**
+ * The receiving app may read the file after the share sheet closes, so it is kept until the next one of its type is
+ * written.
+ */
 export const prepareDocument: PrepareDocument = async ({ name, mimeType, UTI, pieces }) => {
   const folder = new Directory(Paths.cache, 'outgoing', UTI);
   if (folder.exists) folder.delete();

@@ -1,6 +1,6 @@
 import type { PrepareDocument } from './types';
 
-/** A browser may still be reading the address well after the click. */
+/** A browser may still be reading the object URL well after the click. */
 const KEEP_ADDRESS_MS = 60_000;
 
 export const prepareDocument: PrepareDocument = async ({ name, mimeType, pieces }) => {

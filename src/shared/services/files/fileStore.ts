@@ -5,15 +5,18 @@ import { missingFileError } from './errors';
 import { checkedPath } from './paths';
 import type { ByteSource, FileContent, FileStore, OutsideFile } from './types';
 
-/** A finished file on its way to replacing another. Replacing deletes first, so it can be interrupted. */
-const REPLACEMENT = '~new';
+/**
+ * The suffix of a finished file that is about to replace another. A move deletes its target first, so if the app is
+ * killed in between, `locate` completes the move.
+ */
+const REPLACEMENT_SUFFIX = '~new';
 const PIECE_BYTES = 1024 ** 2;
 let draftCount = 0;
 
 function locate(path: string): File {
   const file = new File(Paths.document, checkedPath(path));
   if (!file.exists) {
-    const replacement = new File(Paths.document, path + REPLACEMENT);
+    const replacement = new File(Paths.document, path + REPLACEMENT_SUFFIX);
     if (replacement.exists) replacement.moveSync(file);
   }
   return file;
@@ -30,16 +33,19 @@ function locateOutside({ uri }: OutsideFile): File {
   return new File(uri);
 }
 
-/** The picker's copy, or the one that iOS makes of a file from another app, whose address may start with /private. */
-const isOwnCopy = ({ uri }: File): boolean =>
+/**
+ * Whether this is a temporary copy that the app may delete: the picker's, or the one that iOS puts in Inbox. It
+ * matches anywhere in the URI, since iOS may add /private at the start.
+ */
+const isTemporaryCopy = ({ uri }: File): boolean =>
   [Paths.cache, new Directory(Paths.document, 'Inbox')].some((folder) =>
     uri.includes(folder.uri.replace('file://', '')),
   );
 
-/** By the address that Android's picker gave. */
+/** Local copies of Android's `content:` files, by URI. */
 const fetched = new Map<string, Promise<File>>();
 
-/** What another Android app provides may be a stream that cannot seek, so it is copied once, off the main thread. */
+/** A `content:` file on Android may be a stream that cannot seek, so it is copied once, off the main thread. */
 async function fetchOutside(outside: OutsideFile): Promise<File> {
   const file = locateOutside(outside);
   if (!file.uri.startsWith('content:')) return file;
@@ -72,15 +78,15 @@ function discard(file: File): void {
   if (file.exists) file.delete();
 }
 
-async function publish(path: string, fill: (draft: File) => Promise<void>): Promise<void> {
+async function writeAtomically(path: string, fill: (draft: File) => Promise<void>): Promise<void> {
   const target = locate(path);
   const draft = newDraft();
   const draftUri = draft.uri;
   try {
     await fill(draft);
     target.parentDirectory.create({ idempotent: true, intermediates: true });
-    draft.moveSync(new File(Paths.document, path + REPLACEMENT), { overwrite: true });
-    new File(Paths.document, path + REPLACEMENT).moveSync(target, { overwrite: true });
+    draft.moveSync(new File(Paths.document, path + REPLACEMENT_SUFFIX), { overwrite: true });
+    new File(Paths.document, path + REPLACEMENT_SUFFIX).moveSync(target, { overwrite: true });
   } finally {
     discard(new File(draftUri));
   }
@@ -97,8 +103,11 @@ async function fillWith(draft: File, content: FileContent): Promise<void> {
   }
 }
 
-/** Handles block, and a fade may be waiting for its next event. Timers stop on a locked Android, but this read does not. */
-async function letEventsIn(): Promise<void> {
+/**
+ * Yields to the event loop, since file handles are synchronous and could hold up a fade. It awaits a file read, not
+ * a timer, because timers stop on a locked Android.
+ */
+async function yieldToEventLoop(): Promise<void> {
   const empty = new File(Paths.cache, 'empty');
   if (!empty.exists) empty.create();
   await empty.text();
@@ -122,8 +131,8 @@ function bytesOf(file: File): ByteSource {
 }
 
 export const files: FileStore = {
-  write: (path, content) => publish(path, (draft) => fillWith(draft, content)),
-  copyIn: (path, file) => publish(path, async (draft) => (await fetchOutside(file)).copy(draft)),
+  write: (path, content) => writeAtomically(path, (draft) => fillWith(draft, content)),
+  copyIn: (path, file) => writeAtomically(path, async (draft) => (await fetchOutside(file)).copy(draft)),
   readText: async (path) => locateExisting(path).text(),
   readBytes: async (path) => locateExisting(path).bytes(),
   openBytes: async (path) => bytesOf(locateExisting(path)),
@@ -137,7 +146,7 @@ export const files: FileStore = {
     const copying = fetched.get(file.uri);
     fetched.delete(file.uri);
     if (copying) discard(await copying);
-    else if (isOwnCopy(file)) discard(file);
+    else if (isTemporaryCopy(file)) discard(file);
   },
   lend: async (path) => ({ uri: locateExisting(path).uri }),
   openUri: async (path) => ({ uri: locateExisting(path).uri, close: () => undefined }),
@@ -147,7 +156,7 @@ export const files: FileStore = {
       yield head;
       for (let done = 0; done < size; done += PIECE_BYTES) {
         yield await read(start + done, Math.min(PIECE_BYTES, size - done));
-        await letEventsIn();
+        await yieldToEventLoop();
       }
     }
     // iOS tells a file's format by its extension.
@@ -165,9 +174,9 @@ export const files: FileStore = {
     const directory = new Directory(Paths.document, checkedPath(folder));
     if (!directory.exists) return [];
     const entries = directory.list().filter((entry) => entry instanceof File);
-    return [...new Set(entries.map(({ name }) => `${folder}/${name.replace(REPLACEMENT, '')}`))];
+    return [...new Set(entries.map(({ name }) => `${folder}/${name.replace(REPLACEMENT_SUFFIX, '')}`))];
   },
   async remove(path) {
-    [locate(path), new File(Paths.document, path + REPLACEMENT)].forEach(discard);
+    [locate(path), new File(Paths.document, path + REPLACEMENT_SUFFIX)].forEach(discard);
   },
 };

@@ -27,7 +27,7 @@ export interface FileStore {
   openOutsideBytes: (file: OutsideFile) => Promise<ByteSource>;
   /** Deletes the temporary copy that a picker or a download left in the cache. Any other file is left alone. */
   discardOutside: (file: OutsideFile) => Promise<void>;
-  /** A stored file in the form that import and sharing take. It is good until the file is removed. */
+  /** Presents a stored file as an `OutsideFile`, without copying it. It is valid until the file is removed. */
   lend: (path: string) => Promise<OutsideFile>;
   /** An address that a player or the share sheet can use until it is closed. */
   openUri: (path: string) => Promise<OpenedUri>;

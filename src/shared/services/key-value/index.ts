@@ -5,7 +5,10 @@ import { files, isStorageFull } from '../files';
 const LONGEST_VALUE = 600_000;
 const OVERFLOW = 'overflow';
 
-/** Keys seen to have a file. It must go before the AsyncStorage value that hides it. */
+/**
+ * Keys known to have an overflow file. `remove` deletes that file first, or a crash could bring its older value
+ * back.
+ */
 const overflowed = new Set<string>();
 
 const pathOf = (key: string): string => `${OVERFLOW}/${key.replace(/[^\w-]/g, '.')}`;
@@ -16,7 +19,7 @@ async function readOverflow(key: string): Promise<string | null> {
   return files.readText(pathOf(key));
 }
 
-async function fitsInAsyncStorage(key: string, text: string): Promise<boolean> {
+async function trySetInAsyncStorage(key: string, text: string): Promise<boolean> {
   if (text.length > LONGEST_VALUE) return false;
   try {
     await AsyncStorage.setItem(key, text);
@@ -28,8 +31,8 @@ async function fitsInAsyncStorage(key: string, text: string): Promise<boolean> {
 }
 
 /**
- * AsyncStorage without its size limits (about 5 MB in a browser): a value that does not fit goes to a file.
- * Where a key has both, AsyncStorage's is the newer, so a write that is cut off leaves a whole value.
+ * AsyncStorage without its size limits (about 5 MB in a browser): a value that does not fit goes to a file. If a
+ * key is in both, AsyncStorage's value is read, so an interrupted write always leaves a complete value.
  */
 export const keyValue = {
   async get(key: string): Promise<string | null> {
@@ -55,7 +58,7 @@ export const keyValue = {
   },
 
   async set(key: string, text: string): Promise<void> {
-    if (await fitsInAsyncStorage(key, text)) return;
+    if (await trySetInAsyncStorage(key, text)) return;
     overflowed.add(key);
     await files.write(pathOf(key), text);
     await AsyncStorage.removeItem(key);

@@ -1,6 +1,9 @@
 import { QueryClient } from '@tanstack/react-query';
 
-/** Most reads are of this device, so they run offline too. A failure shows at once, and no screen opens on old data. */
+/**
+ * Most queries read local storage, so they run offline too. They are not retried, and nothing is cached once a
+ * screen closes.
+ */
 const DEFAULTS = { networkMode: 'always', retry: false, gcTime: 0 } as const;
 
 export const queryClient = new QueryClient({

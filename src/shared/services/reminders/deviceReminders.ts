@@ -13,7 +13,7 @@ const DAILY_TASK = 'daily-reminder-check';
 /** The system runs a task late or not at all, so asking twice a day gets closer to once. */
 const CHECK_EVERY_MINUTES = 12 * 60;
 
-/** iOS hands a date trigger back as an interval, so the time travels in the data. */
+/** iOS reports a scheduled date as an interval, so the exact time is kept in the notification's data. */
 const dataSchema = z.object({
   version: z.literal(1),
   kind: z.enum(REMINDER_KINDS),
@@ -29,7 +29,7 @@ function readReminder({ identifier, content }: Notifications.NotificationRequest
   return [{ id: identifier, weddingId, kind, fireAt: new Date(data.fireAt), ...words }];
 }
 
-/** One that is overdue is left to arrive: Android may hold an alarm back for a while. */
+/** Leaves out overdue reminders, so that they are not cancelled: Android may still deliver them late. */
 async function pending(): Promise<Reminder[]> {
   const requests = await Notifications.getAllScheduledNotificationsAsync();
   return requests.flatMap(readReminder).filter(({ fireAt }) => fireAt.getTime() > Date.now());

@@ -4,7 +4,8 @@ const NAME = 'wedding-music-tabs';
 
 const channel = new BroadcastChannel(NAME);
 
-// Held for as long as the tab lives. A page served over plain HTTP on the local network has no locks.
+// Every tab holds this shared lock until it closes, so that `isAlone` can count them. Web Locks are unavailable over
+// plain HTTP on the local network.
 void navigator.locks?.request(NAME, { mode: 'shared' }, () => new Promise(() => undefined));
 
 export const tabs: Tabs = {
@@ -13,7 +14,7 @@ export const tabs: Tabs = {
   listen(listener) {
     const listening = new AbortController();
     channel.addEventListener('message', ({ data }) => listener(String(data)), listening);
-    // An announcement can arrive before localStorage shows the change; this event never does.
+    // A broadcast can arrive before localStorage shows the change. The `storage` event always comes after.
     window.addEventListener('storage', ({ key }) => key !== null && listener(key), listening);
     return () => listening.abort();
   },

@@ -10,8 +10,8 @@ const HIGH_TABLE = Int32Array.from({ length: 2 ** 16 }, (_, half) => shiftByte(s
 const LOW_TABLE = HIGH_TABLE.map((crc) => shiftByte(shiftByte(crc)));
 
 /**
- * A zip's checksum, carried on from `previous`. Hermes has no JIT, so this takes four bytes a step, with a table for
- * each half of the word. The libraries look up every byte, and take two to six times as long there.
+ * CRC-32, continued from `previous`. Hermes has no JIT, so this takes four bytes a step, with a table for each half
+ * of the word. Libraries that take one byte a step are two to six times slower there.
  */
 export function crc32(bytes: Uint8Array, previous = 0): number {
   const aligned = bytes.byteOffset % 4 === 0 ? bytes : new Uint8Array(bytes);

@@ -1,6 +1,9 @@
 import { Inflate } from 'fflate';
 
-/** Hermes has Expo's streams but no `DecompressionStream`, of which the zip reader needs raw deflate alone. */
+/**
+ * A polyfill of `DecompressionStream` for Hermes. It handles only raw deflate, which is all that the zip reader
+ * needs.
+ */
 function InflateStream(): TransformStream<Uint8Array, Uint8Array> {
   const inflate = new Inflate();
   return new TransformStream({

@@ -4,14 +4,14 @@ import { crc32 } from './crc32';
 import './inflateStream';
 
 const PIECE_BYTES = 1024 ** 2;
-/** Far more than the list of a wedding's files, which is read whole. */
+/** Limits the central directory, which is read in one piece. A wedding file's is far smaller. */
 const LONGEST_READ_BYTES = 16 * 1024 ** 2;
 const METHODS = { stored: 0, deflated: 8 };
 
 export interface ZippedFile {
   name: string;
   size: number;
-  /** False if it needs a password, or a method of compression other than the usual one. */
+  /** False if it is encrypted, or compressed with anything but deflate. */
   isReadable: boolean;
   /** Rejects if the file is not exactly `size` long, or fails its checksum. A caller with a stronger check can skip that. */
   pieces: (options?: { skipsChecksum: boolean }) => AsyncIterable<Uint8Array>;
@@ -39,7 +39,7 @@ export async function startsAsZip(source: ByteSource): Promise<boolean> {
   return String.fromCharCode(...(await source.read(0, 2))) === 'PK';
 }
 
-/** The files that a zip lists at its end. Rejects if that list is missing or damaged. */
+/** The files in a zip's central directory. Rejects if that is missing or damaged. */
 export async function readZip(source: ByteSource): Promise<ZippedFile[]> {
   const { entries } = await unzipRaw({
     getLength: async () => source.size,

@@ -3,13 +3,16 @@ import { files } from '../files';
 import { crc32 } from './crc32';
 
 const PIECE_BYTES = 1024 ** 2;
-/** Info-ZIP takes the names in a zip from DOS, the default, for a DOS code page, even when they are marked UTF-8. */
+/**
+ * Marks entries as made on Unix. With the default, DOS, Info-ZIP reads names in a DOS code page even if they are
+ * flagged as UTF-8.
+ */
 const UNIX_FILE = { os: 3, attrs: 0o100644 << 16 };
 
 /** Text, or a file in app storage. */
 export type ZipMember = { name: string; text: string } | { name: string; path: string };
 
-/** As fflate's `ZipPassThrough`, with a faster checksum. Gives the function that takes the entry's pieces. */
+/** Like fflate's `ZipPassThrough`, with a faster checksum. Returns the function that appends data to the entry. */
 function addEntry(zip: Zip, filename: string): (piece: Uint8Array, isLast?: boolean) => void {
   const entry: ZipInputFile = { filename, size: 0, crc: 0, compression: 0, ...UNIX_FILE };
   zip.add(entry);
@@ -21,8 +24,8 @@ function addEntry(zip: Zip, filename: string): (piece: Uint8Array, isLast?: bool
 }
 
 /**
- * A zip in pieces, with nothing compressed, since music hardly shrinks. Where a stored file is a Blob, its pieces
- * are slices of that, so a browser holds none of the music in memory. `onPiece` may reject to stop the work.
+ * Streams a zip, uncompressed since music hardly shrinks. In a browser the pieces are slices of the stored Blobs,
+ * so the music is not kept in memory. `onPiece` may reject to stop the work.
  */
 export async function* writeZip(
   members: ZipMember[],
