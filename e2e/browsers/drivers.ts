@@ -1,6 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
 import { setTimeout as wait } from 'node:timers/promises';
 import { launch } from 'puppeteer-core';
 import { PHONE } from '../support/browser';
@@ -25,6 +27,8 @@ export async function openFirefox({ env, folder }: Room, executablePath: string)
   });
   const page = await browser.newPage();
   await page.setViewport(PHONE);
+  // Live Mode asks before a reload.
+  page.on('dialog', (dialog) => dialog.accept());
   return {
     open: (url) => page.goto(url),
     read: (expression) => page.evaluate(expression),
@@ -42,17 +46,27 @@ async function freePort(): Promise<number> {
   return port;
 }
 
-/** WebKitGTK's own small browser, in a private window. */
-export async function openWebKit({ env, folder }: Room, driverPath: string): Promise<Driver> {
-  const port = await freePort();
-  const group = spawn('xvfb-run', ['-a', 'dbus-run-session', driverPath, `--port=${port}`], {
+/** Runs a WebKitGTK program on a screen of its own. */
+function startOnDesktop({ env, folder }: Room, ...command: string[]) {
+  const group = spawn('xvfb-run', ['-a', 'dbus-run-session', ...command], {
     // GStreamer's own PulseAudio output starts seconds late.
-    env: { ...env, HOME: folder, GST_PLUGIN_FEATURE_RANK: 'pulsesink:0,alsasink:300' },
-    stdio: 'ignore',
+    env: { GST_PLUGIN_FEATURE_RANK: 'pulsesink:0,alsasink:300', ...env, HOME: folder },
+    stdio: ['pipe', 'pipe', 'ignore'],
     detached: true,
   });
-  const stop = () => process.kill(-group.pid);
+  function stop(): void {
+    process.off('exit', stop);
+    process.kill(-group.pid);
+  }
   process.once('exit', stop);
+  return { group, stop };
+}
+
+/** WebKitGTK's own small browser, in a private window. */
+export async function openWebKit(room: Room, driverPath: string): Promise<Driver> {
+  const port = await freePort();
+  const { group, stop } = startOnDesktop(room, driverPath, `--port=${port}`);
+  group.stdout.resume();
 
   async function send(path: string, body?: object, method = body ? 'POST' : 'GET') {
     const response = await fetch(`http://127.0.0.1:${port}${path}`, { method, body: JSON.stringify(body) });
@@ -81,9 +95,31 @@ export async function openWebKit({ env, folder }: Room, driverPath: string): Pro
         'key',
         [...text].flatMap((value) => ['keyDown', 'keyUp'].map((type) => ({ type, value }))),
       ),
-    async close() {
-      await send(session, undefined, 'DELETE').finally(stop);
-      process.off('exit', stop);
-    },
+    close: () => send(session, undefined, 'DELETE').finally(stop),
+  };
+}
+
+/** WebKitGTK with its profile on disk. Each `read` counts as a tap there, so it cannot test the rules on autoplay. */
+export async function openWebKitOnDisk(room: Room, gjsPath: string): Promise<Driver> {
+  const script = join(__dirname, 'webkitWindow.gjs');
+  const { group, stop } = startOnDesktop(room, gjsPath, script, `${PHONE.width}`, `${PHONE.height}`);
+  const lines = createInterface(group.stdout)[Symbol.asyncIterator]();
+
+  async function send(...command: unknown[]) {
+    group.stdin.write(`${JSON.stringify(command)}\n`);
+    let line = await lines.next();
+    // xvfb-run mixes the libraries' warnings in.
+    while (!line.done && !line.value.startsWith('{')) line = await lines.next();
+    if (line.done) throw new Error('The WebKit window has closed');
+    const { value, error } = JSON.parse(line.value);
+    if (error) throw new Error(`WebKit: ${error}`);
+    return value;
+  }
+  return {
+    open: (url) => send('open', url),
+    read: (expression) => send('read', expression),
+    tap: (x, y) => send('tap', x, y),
+    type: (text) => send('type', text),
+    close: async () => stop(),
   };
 }

@@ -1,9 +1,22 @@
+import { parse } from 'node:path';
 import { setTimeout as wait } from 'node:timers/promises';
 import type { MomentSetup } from '../support/liveSteps';
+import type { Room } from '../support/recorder';
 import type { ToneFile } from '../support/tones';
 import type { Driver } from './drivers';
 
-const FIND_LIMIT_MS = 30_000;
+export interface Session {
+  room: Room;
+  driver: Driver;
+  url: string;
+}
+
+interface Setup extends Omit<MomentSetup, 'fadeOutSec'> {
+  /** The first track's start and end, in seconds. */
+  trims?: number[];
+}
+
+const FIND_LIMIT_MS = 60_000;
 /** Past the screens' guard against a double tap, and their slide. */
 const SETTLE_MS = 600;
 
@@ -19,10 +32,19 @@ const middleOf = (name: string) => `[...document.querySelectorAll('[role], input
   })
   .findLast(Boolean) ?? null`;
 
+async function waitUntil(driver: Driver, condition: string): Promise<void> {
+  for (const until = Date.now() + FIND_LIMIT_MS; !(await driver.read(condition)); await wait(200)) {
+    if (Date.now() > until) throw new Error(`Never true: ${condition}`);
+  }
+}
+
+/** Waits until the control is there and has stopped moving. */
 export async function find(driver: Driver, name: string): Promise<[number, number]> {
+  let before: [number, number] | null = null;
   for (const until = Date.now() + FIND_LIMIT_MS; Date.now() < until; await wait(200)) {
     const middle = await driver.read<[number, number] | null>(middleOf(name));
-    if (middle) return middle;
+    if (middle && `${middle}` === `${before}`) return middle;
+    before = middle;
   }
   throw new Error(`No "${name}" on a screen that reads:\n${await driver.read('document.body.innerText')}`);
 }
@@ -34,9 +56,26 @@ export async function press(driver: Driver, ...names: string[]): Promise<void> {
   }
 }
 
-async function saveName(driver: Driver, label: string, name: string): Promise<void> {
-  await press(driver, label);
-  await driver.type(name);
+/** Presses a button, and then the one in its dialog that is not Cancel. */
+export async function confirm(driver: Driver, name: string): Promise<void> {
+  await press(driver, name);
+  await wait(SETTLE_MS);
+  const names = await driver.read<string[]>(
+    `[...document.querySelectorAll('[role=alertdialog] [role=button]')].map((button) => button.ariaLabel)`,
+  );
+  await press(
+    driver,
+    names.find((answer) => answer !== 'Cancel'),
+  );
+}
+
+async function fillAndSave(driver: Driver, fields: Record<string, string | number>): Promise<void> {
+  for (const [label, value] of Object.entries(fields)) {
+    await press(driver, label);
+    await driver.type(`${value}`);
+    // On a busy machine a tap can overtake the keys.
+    await waitUntil(driver, `document.activeElement.value === '${value}'`);
+  }
   await press(driver, 'Save');
 }
 
@@ -57,14 +96,23 @@ function offerFiles(driver: Driver, files: ToneFile[]): Promise<unknown> {
 }
 
 /** From a first launch, through the real screens, to Live Mode. Fade-outs keep their first length. */
-export async function goLiveWith(driver: Driver, moments: Omit<MomentSetup, 'fadeOutSec'>[]): Promise<void> {
+export async function goLiveWith(driver: Driver, moments: Setup[]): Promise<void> {
+  // Buttons move when their icons arrive.
+  await waitUntil(driver, `[...document.fonts].some((font) => font.status === 'loaded')`);
+  await wait(SETTLE_MS);
   await press(driver, 'Start my wedding');
-  await saveName(driver, 'Wedding name', 'Our Day');
-  for (const { name, files, crossfadeSec = 0, loops } of moments) {
+  await fillAndSave(driver, { 'Wedding name': 'Our Day' });
+  for (const { name, files, crossfadeSec = 0, loops, trims } of moments) {
     await press(driver, 'Add moment');
-    await saveName(driver, 'Moment name', name);
+    await fillAndSave(driver, { 'Moment name': name });
     await offerFiles(driver, files);
     await press(driver, 'Add Tracks', 'Files', 'Choose files');
+    const firstTrack = `${parse(files[0].name).name},.*`;
+    await find(driver, firstTrack);
+    if (trims) {
+      await press(driver, firstTrack);
+      await fillAndSave(driver, { 'Start trim': trims[0], 'End trim': trims[1] });
+    }
     await press(
       driver,
       ...Array(crossfadeSec).fill('Longer crossfade'),
