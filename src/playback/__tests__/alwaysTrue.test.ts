@@ -3,6 +3,8 @@ import { liveRig, moment, PLATFORMS, tone } from '../../__tests__/support/liveRi
 import { backIndex, hasMusic } from '../liveHistory';
 
 const RUNS = 600;
+/** A phone sets levels once a frame, so a seam can dip and recover by this much. */
+const HAND_OVER_WOBBLE = 0.005;
 const LONGEST_RAMP_MS = 1150;
 const between = (min: number, max: number) => fc.integer({ min, max });
 const rarely = fc.nat(5).map((roll) => roll === 5);
@@ -98,7 +100,7 @@ test(`what is always true holds through ${RUNS} sequences of taps and mishaps`, 
     let mayGoTo = null;
     let lastChosen = null;
     let isMending = false;
-    let last = { state: rig.session.state, level: 0 };
+    let last = { state: rig.session.state, level: 0, loudest: 0 };
     /** The moment that the screen last said was sounding, and until when its ramp may last. */
     let heard = { momentIndex: -1, until: 0 };
 
@@ -129,23 +131,21 @@ test(`what is always true holds through ${RUNS} sequences of taps and mishaps`, 
       );
       insist(!isUnasked || state.phase !== 'paused', 'no moment loses its opening');
 
-      // At a gapless seam two decks hand over, each at the whole level, give or take a tick.
+      // At a gapless seam one deck takes over from the other, so there only the louder one counts.
       const [one = 0, other = 0] = rig.device.decks().flatMap(({ volume }) => volume || []);
-      const isSeam =
-        Math.abs(one - other) < one / 100 &&
-        !built[state.momentIndex]?.crossfadeSec &&
-        one + other > last.level + 1e-9;
-      const level = isSeam ? one : one + other;
+      const [level, loudest] = [one + other, Math.max(one, other)];
+      const isSeam = !built[state.momentIndex]?.crossfadeSec && other > 0 && loudest <= last.loudest + 1e-9;
       const isFading = state.phase === 'fading' && phase === 'fading';
       // Decks that are reopened after a breakdown come back one at a time.
       isMending &&= state.phase === 'fading' || state.phase === 'playing';
       insist(
-        !isFading || isMending || last.level === 0 || level <= last.level + 1e-9,
+        !isFading || isMending || isSeam || last.level === 0 || level <= last.level + HAND_OVER_WOBBLE,
         'no level rises under a fade',
       );
       reached.add(`${state.phase} ${sounding.length}`);
+      const lowest = isFading && last.level > 0 ? Math.min(last.level, level) : level;
       // Between two decks there can be an instant with neither.
-      last = { state, level: isFading && level === 0 ? last.level : level };
+      last = isFading && level === 0 ? { ...last, state } : { state, level: lowest, loudest };
     }
 
     for (const [name, waitMs, amount] of [['playPause', 600, 0], ...steps] as [string, number, number][]) {
