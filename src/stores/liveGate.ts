@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { tabs } from '../shared/services/tabs';
 
-/** What browser tabs tell each other of Live Mode. */
+/** The messages that browser tabs send each other about Live Mode. */
 export const LIVE_NEWS = {
   asking: 'live-mode/asking',
   opened: 'live-mode/opened',
@@ -25,8 +25,8 @@ export function whenNotLive(): Promise<void> {
 
 /** For a rehearsal or a preview: calls back if another browser tab runs Live Mode, until the returned function is called. */
 export function yieldToLiveTab(onLiveElsewhere: () => void): () => void {
-  const stop = tabs.listen((news) => {
-    if (news !== LIVE_NEWS.runsHere && news !== LIVE_NEWS.opened) return;
+  const stop = tabs.listen((message) => {
+    if (message !== LIVE_NEWS.runsHere && message !== LIVE_NEWS.opened) return;
     stop();
     onLiveElsewhere();
   });

@@ -68,7 +68,7 @@ async function runDailyCheck(): Promise<void> {
   }
 }
 
-/** What must be in place while the bundle loads, screens or none. */
+/** Setup that must run while the bundle loads, even when the system starts it with no screen for the daily task. */
 export function startProcess(): void {
   startCrashReports();
   keepAppOffline();

@@ -34,7 +34,8 @@ export function keepAwake(tag: string, report: (isRefused: boolean) => void = wa
   let activation = activate();
   const release = (): Promise<void> => activation.then(() => deactivateKeepAwake(tag)).catch(ignore);
   const stops = [
-    // A hidden tab loses the lock, as does an activity that Android rebuilds. Android ignores a tag that it holds.
+    // The lock is lost when a tab is hidden or Android rebuilds the activity. It is released first, because Android
+    // ignores a request for a tag that it thinks is still held.
     onForeground(() => (activation = release().then(() => activate()))),
     onTap(() => isRefused && (activation = activate(true))),
   ];

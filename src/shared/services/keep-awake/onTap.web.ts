@@ -1,4 +1,4 @@
-/** To a browser a clicker's key is as good as a tap. */
+/** A browser counts a key press as a user gesture too, and that is what a clicker sends. */
 export function onTap(listener: () => void): () => void {
   const listening = new AbortController();
   for (const type of ['click', 'keydown'])
