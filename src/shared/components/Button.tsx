@@ -6,14 +6,14 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-const LOOKS = {
+const VARIANTS = {
   main: { ink: colors.onFill, backgroundColor: colors.accentFill, borderColor: colors.accentFill },
   quiet: { ink: colors.text, backgroundColor: colors.input, borderColor: colors.border },
   destructive: { ink: tones.error.text, backgroundColor: tones.error.tint, borderColor: tones.error.border },
   fade: { ink: colors.page, backgroundColor: tones.warning.text, borderColor: tones.warning.text },
 };
 
-export type ButtonVariant = keyof typeof LOOKS;
+export type ButtonVariant = keyof typeof VARIANTS;
 
 interface Props {
   label: string;
@@ -22,7 +22,7 @@ interface Props {
   icon?: IconName;
   busy?: boolean;
   disabled?: boolean;
-  /** Every tap of a quick run acts. */
+  /** Turns off the double-tap guard, so that each of several quick taps counts. */
   repeats?: boolean;
   /** Live Mode's size. */
   large?: boolean;
@@ -33,7 +33,7 @@ interface Props {
 
 export function Button(props: Props): ReactElement {
   const { label, onPress, variant = 'main', icon, busy, disabled, large, accessibilityLabel, style } = props;
-  const { ink, ...surface } = LOOKS[variant];
+  const { ink, ...surface } = VARIANTS[variant];
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}

@@ -18,11 +18,11 @@ interface Props {
   /** Escape or the system's Back, where that differs from pressing Cancel. */
   onDismiss?: () => void;
   destructive?: boolean;
-  /** Of the button that confirms. */
+  /** The look of the confirming button. */
   variant?: ButtonVariant;
-  /** Dims the buttons. Their presses still arrive, so that they can be answered. */
+  /** Dims the buttons. Their handlers still run, so that the caller can say why a press is ignored. */
   isResting?: boolean;
-  /** Drawn over the scrim, where it moves no button. */
+  /** A message over the backdrop, outside the panel, so that it never shifts the buttons. */
   banner?: ReactNode;
   busy?: boolean;
   /** Live Mode's size. */
@@ -61,7 +61,7 @@ export function Dialog({ visible = true, ...props }: Props): ReactElement | null
             )}
             {children}
           </ScrollView>
-          <View aria-disabled={isResting} style={[styles.buttons, isResting && styles.resting]}>
+          <View aria-disabled={isResting} style={[styles.buttons, isResting && styles.dimmed]}>
             <Button
               variant="quiet"
               label={commonText.cancel}
@@ -108,6 +108,6 @@ const styles = StyleSheet.create({
   words: { gap: spacing.sm },
   largeMessage: { fontSize: 18, lineHeight: 26 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  resting: { opacity: opacity.disabled },
+  dimmed: { opacity: opacity.disabled },
   button: { flexGrow: 1, minWidth: 110, maxWidth: '100%' },
 });

@@ -16,7 +16,7 @@ interface Props {
   filled?: boolean;
   disabled?: boolean;
   size?: number;
-  /** Every tap of a quick run acts. */
+  /** Turns off the double-tap guard, so that each of several quick taps counts. */
   repeats?: boolean;
 }
 

@@ -9,23 +9,23 @@ import { ToastHost } from './ToastHost';
 interface Props {
   label: string;
   onClose: () => void;
-  /** For a route that is a transparent modal: a phone has made the layer already, a browser has not. */
+  /** Set for a route that is a transparent modal. On a phone the navigator has already made the native modal. */
   inline?: boolean;
   children: ReactNode;
 }
 
-/** What the upper layers have handed to the lowest one to draw, in the order in which they opened. */
-const useUpperViews = create<Record<string, ReactElement>>(() => ({}));
+/** The upper layers' content, in the order in which they opened. The lowest layer renders it. */
+const usePortals = create<Record<string, ReactElement>>(() => ({}));
 
-function HandedDown({ children }: { children: ReactElement }): null {
+function Portal({ children }: { children: ReactElement }): null {
   const id = useId();
-  useLayoutEffect(() => useUpperViews.setState({ [id]: children }), [id, children]);
-  useLayoutEffect(() => () => useUpperViews.setState(({ [id]: _closed, ...open }) => open, true), [id]);
+  useLayoutEffect(() => usePortals.setState({ [id]: children }), [id, children]);
+  useLayoutEffect(() => () => usePortals.setState(({ [id]: _closed, ...open }) => open, true), [id]);
   return null;
 }
 
-function UpperViews(): ReactElement[] {
-  return Object.entries(useUpperViews()).map(([id, view]) => (
+function PortalHost(): ReactElement[] {
+  return Object.entries(usePortals()).map(([id, view]) => (
     <View key={id} style={StyleSheet.absoluteFill}>
       {view}
     </View>
@@ -36,7 +36,8 @@ const closeTopmost = (): void => useLayers.getState().at(-1)?.current();
 
 /**
  * A layer above the app that holds focus, and closes on Escape or the system's Back. On a phone only the lowest
- * layer is a native modal, and it draws the others: two that are dismissed together can leave iOS deaf to touches.
+ * layer is a native modal, and it renders the others: dismissing two modals at once can leave iOS ignoring all
+ * touches.
  */
 export function Overlay({ label, onClose, inline, children }: Props): ReactElement | null {
   const { depth, isCovered } = useLayer(onClose);
@@ -52,13 +53,13 @@ export function Overlay({ label, onClose, inline, children }: Props): ReactEleme
       <ToastHost isCovered={isCovered}>{children}</ToastHost>
     </View>
   );
-  if (!isWeb && depth > 0) return <HandedDown>{view}</HandedDown>;
+  if (!isWeb && depth > 0) return <Portal>{view}</Portal>;
 
   const layers = (
     // Android's modal is a window of its own, which the app's gesture root does not reach.
     <GestureHandlerRootView aria-modal={!isModal || undefined} style={styles.fill}>
       {view}
-      <UpperViews />
+      <PortalHost />
       <TapShield />
     </GestureHandlerRootView>
   );

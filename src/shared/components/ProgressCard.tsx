@@ -10,7 +10,7 @@ interface Props {
   detail?: string;
   /** From 0 to 1. */
   fraction: number;
-  /** For work that keeps what it has done so far. */
+  /** Replaces "Cancel", for work that keeps what it has done when it is stopped. */
   cancelLabel?: string;
   onCancel: () => void;
 }

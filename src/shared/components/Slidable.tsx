@@ -3,8 +3,8 @@ import { Platform, StyleSheet, View, type StyleProp, type ViewProps, type ViewSt
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Touchable } from './Touchable';
 
-/** Whichever way a finger first goes this far decides between a slide and a scroll. */
-const DECIDING_DISTANCE = 8;
+/** A finger that first moves this far sideways slides. One that first moves this far up or down scrolls. */
+const TOUCH_SLOP = 8;
 const KEY_DIRECTIONS: Record<string, 1 | -1 | undefined> = {
   ArrowLeft: -1,
   ArrowDown: -1,
@@ -32,11 +32,11 @@ interface Props {
   onStep: (direction: 1 | -1) => void;
   style?: StyleProp<ViewStyle>;
   onLayout?: ViewProps['onLayout'];
-  /** The picture. It takes no touches. */
+  /** What is drawn. It receives no touches. */
   children: ReactNode;
 }
 
-/** The base of every slider. It answers a sideways drag, and leaves one that goes up or down to the page. */
+/** The base of a slider. It handles a sideways drag, and leaves a vertical one to scroll the page. */
 export function Slidable(props: Props): ReactElement {
   const {
     label,
@@ -57,8 +57,8 @@ export function Slidable(props: Props): ReactElement {
     .withTestId(label)
     .enabled(!disabled)
     .runOnJS(true)
-    .activeOffsetX([-DECIDING_DISTANCE, DECIDING_DISTANCE])
-    .failOffsetY([-DECIDING_DISTANCE, DECIDING_DISTANCE])
+    .activeOffsetX([-TOUCH_SLOP, TOUCH_SLOP])
+    .failOffsetY([-TOUCH_SLOP, TOUCH_SLOP])
     .onBegin(({ absoluteX }) => {
       downAtX.current = absoluteX;
       hasSlid.current = false;

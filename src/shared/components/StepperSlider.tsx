@@ -85,9 +85,9 @@ export function StepperSlider(props: Props): ReactElement {
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           style={styles.slider}
         >
-          {/* It only draws: left to itself it takes every touch, a scroll's too. */}
+          {/* Only for its looks: if it handled touches, it would also capture scrolling. */}
           <Slider
-            // As a share, since it takes a value of 0 for none.
+            // Given as a fraction, because the library treats a value of 0 as unset.
             value={(value - min) / (max - min)}
             minimumValue={0}
             maximumValue={1}

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { DOUBLE_TAP_REACH, useLastTap } from '../utils/taps';
 
 /**
- * Covers the place of the last tap, so that a double tap's second half reaches no field, slider or scrim that has
- * come to lie there. It goes last in the app, and in each modal.
+ * Briefly covers the spot that was last tapped, so that the second half of a double tap cannot reach a field,
+ * slider or backdrop that has just appeared there. Render it last in the app, and in each modal.
  */
 export function TapShield(): ReactElement | null {
   const tap = useLastTap();

@@ -13,7 +13,10 @@ import { isSecondTap, rememberTap, tapOf } from '../utils/taps';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress?: () => void;
-  /** For a surface on which the place matters: how far along it a tap fell. Its children must take no touches. */
+  /**
+   * Receives the tap's distance from the left edge. The children must not receive touches, or it is measured from
+   * theirs.
+   */
   onTapAt?: (x: number) => void;
   /** For a control that is meant to be tapped in quick succession, such as a stepper. */
   repeats?: boolean;

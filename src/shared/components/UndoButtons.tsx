@@ -17,7 +17,7 @@ function StepButton({ step, onPress }: { step: 'undo' | 'redo'; onPress?: () => 
   );
 }
 
-/** Redo appears only when it has work, and before Undo, which must stay under a finger that taps on. */
+/** Redo appears only when it is possible, and to the left, so that Undo does not move during repeated taps. */
 export function UndoButtons({ onUndo, onRedo }: { onUndo?: () => void; onRedo?: () => void }): ReactElement {
   return (
     <View style={styles.pair}>

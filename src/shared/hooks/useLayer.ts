@@ -4,7 +4,7 @@ import { create } from 'zustand';
 /** How to close each open sheet and dialog, the topmost last. */
 export const useLayers = create<RefObject<() => void>[]>(() => []);
 
-/** Counts the component as an open layer. Its depth is 0 for the lowest, and -1 until it has been counted. */
+/** Registers the component as an open layer. Its depth is 0 for the lowest, and -1 until it is registered. */
 export function useLayer(onClose: () => void): { depth: number; isCovered: boolean } {
   const layer = useRef(onClose);
   useEffect(() => {

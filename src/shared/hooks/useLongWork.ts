@@ -10,7 +10,7 @@ export interface WorkOptions {
 export interface LongWork {
   /** From 0 to 1 while it runs. */
   fraction: number | null;
-  /** Why the last run failed. A cancelled one has not. */
+  /** Why the last run failed. Null if it succeeded or was cancelled. */
   failure: string | null;
   /** Does nothing while another runs. */
   run: (work: (options: WorkOptions) => Promise<void>) => void;
@@ -30,7 +30,7 @@ export function useLongWork(describeFailure: (error: unknown) => string): LongWo
     const letSleep = keepAwake(newId());
     setFailure(null);
     setFraction(0);
-    // Whole percents, so that the screen is not drawn again for nothing.
+    // Rounded to whole percents, to avoid needless renders.
     work({ signal, onProgress: (done) => setFraction(Math.floor(done * 100) / 100) })
       .catch((error: unknown) => signal.aborted || setFailure(describeFailure(error)))
       .finally(() => {

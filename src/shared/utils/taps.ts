@@ -1,20 +1,20 @@
 import { create } from 'zustand';
 
 const DOUBLE_TAP_MS = 400;
-/** How far from the first half of a double tap its second may land. Less than the way to a neighbouring control. */
+/** How far apart the two halves of a double tap may land. It is less than the distance to the next control. */
 export const DOUBLE_TAP_REACH = 32;
 
 interface Tap {
   x: number;
   y: number;
-  /** How far along its control it fell. */
+  /** From the left edge of its control. */
   offsetX: number;
 }
 
-/** Where a tap has just acted. Until the time for a double tap is over, nothing there answers. */
+/** The last tap, for as long as another at that spot would count as a double tap. */
 export const useLastTap = create<Tap | null>(() => null);
 
-/** Null for a press by a key or a screen reader, which has no place. A browser reports a tap as a click. */
+/** Null for a press by a key or a screen reader, which has no coordinates. A browser reports a tap as a click. */
 export function tapOf(event?: {
   nativeEvent?: Partial<Record<'pageX' | 'pageY' | 'locationX' | 'offsetX', number>>;
 }): Tap | null {
@@ -30,6 +30,7 @@ export function isSecondTap({ x, y }: Tap): boolean {
 export function rememberTap(tap: Tap): void {
   useLastTap.setState(tap, true);
   const forget = (): void => useLastTap.setState((last) => (last === tap ? null : last), true);
-  // The time runs from when the tap's own work is done: a second tap may be waiting behind a slow screen.
+  // The outer timeout starts the wait after the tap has been handled, since a slow render can delay the second
+  // tap.
   setTimeout(() => setTimeout(forget, DOUBLE_TAP_MS));
 }
