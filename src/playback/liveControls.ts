@@ -26,10 +26,10 @@ export const CONTROLS: Record<Phase, Control[]> = {
   leaving: [],
 };
 
-/** What a rehearsal adds, in every phase until it leaves. */
+/** The extra controls of a rehearsal, available in every phase but `leaving`. */
 export const REHEARSAL_CONTROLS: Control[] = ['again', 'nextTrack', 'hearStart', 'hearEnding', 'seek'];
 
-const ALWAYS_ASKING: Control[] = ['next', 'previous', 'restart', 'choose', 'exit'];
+const ALWAYS_CONFIRMED: Control[] = ['next', 'previous', 'restart', 'choose', 'exit'];
 
 export interface Mode {
   isRehearsal: boolean;
@@ -37,4 +37,5 @@ export interface Mode {
 }
 
 export const asksFirst = (control: Control, mode: Mode): control is ConfirmedControl =>
-  !mode.isRehearsal && (ALWAYS_ASKING.includes(control) || (control === 'fadeOut' && mode.askBeforeFading));
+  !mode.isRehearsal &&
+  (ALWAYS_CONFIRMED.includes(control) || (control === 'fadeOut' && mode.askBeforeFading));

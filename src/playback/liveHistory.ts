@@ -4,16 +4,16 @@ import type { Place } from './route';
 /** A moment that sounded for less than this was a false start, if the operator then goes back. */
 export const FALSE_START_MS = 60_000;
 
-/** How a moment that was left part-way carries on. */
+/** What is needed to resume a moment that was left part-way. */
 export interface Waiting {
   place: Place;
   isLowered: boolean;
   isRepeating: boolean;
 }
 
-/** What has happened so far, which is enough to reopen Live Mode. Moments go by their index. */
+/** What has happened so far, which is enough to reopen Live Mode. Its records are keyed by moment index. */
 export interface History {
-  /** The operator's steps. The last is the present moment, or one past the last moment when finished. */
+  /** The moments visited, in order. The last is the current one; an index past the end means finished. */
   visits: { index: number; hasSounded: boolean }[];
   /** How much has been heard of each moment that has played. */
   heardMs: Record<number, number>;
@@ -50,11 +50,11 @@ export const backIndex = (history: History, moments: Moment[]): number =>
 /** The moments that were jumped over, until two more have played. */
 export const recentlyJumpedOver = (history: History): number[] =>
   Object.entries(history.jumpedOver)
-    .filter(([, playedThen]) => playedIndexes(history).length < playedThen + 2)
+    .filter(([, playedCount]) => playedIndexes(history).length < playedCount + 2)
     .map(([index]) => Number(index))
     .filter((index) => index < currentIndex(history));
 
-function sounded(history: History, ms: number): History {
+function withSounded(history: History, ms: number): History {
   const index = currentIndex(history);
   return {
     ...history,
@@ -70,7 +70,7 @@ export function withPlace(history: History, now: Waiting): History {
   const hasMoved = momentMsOf(now.place) !== momentMsOf(before?.place);
   if (!hasMoved && !before) return history;
   const waiting = { ...history.waiting, [index]: now };
-  return { ...(hasMoved ? sounded(history, momentMsOf(now.place)) : history), waiting };
+  return { ...(hasMoved ? withSounded(history, momentMsOf(now.place)) : history), waiting };
 }
 
 export const withoutPlace = (history: History): History => ({
@@ -79,7 +79,7 @@ export const withoutPlace = (history: History): History => ({
 });
 
 export const playedOut = (history: History, lengthMs: number): History =>
-  withoutPlace(sounded(history, lengthMs));
+  withoutPlace(withSounded(history, lengthMs));
 
 const unplay = (history: History, isUndone: (index: number) => boolean): History => ({
   ...history,
@@ -90,7 +90,7 @@ const unplay = (history: History, isUndone: (index: number) => boolean): History
 export const restarted = (history: History): History =>
   unplay(history, (index) => index === currentIndex(history));
 
-/** Adds a step. The end of the day is not one to go back to. */
+/** Makes `index` the current moment. Drops any visit to "finished", so that "Back to" never leads there. */
 export function visit(history: History, moments: Moment[], index: number): History {
   const steps = history.visits.filter((step) => step.index < moments.length);
   return {
@@ -119,7 +119,10 @@ export function afterBack(history: History, moments: Moment[]): History {
   return visit({ ...undone, visits: undone.visits.slice(0, -1) }, moments, target);
 }
 
-/** A choice from the running order. Catching up on a moment that was jumped over is not going back. */
+/**
+ * A choice from the running order. Choosing an earlier or played moment undoes false starts, as "Back to" does,
+ * unless it is an unplayed one that was jumped over.
+ */
 export function afterChoice(history: History, moments: Moment[], target: number): History {
   const from = currentIndex(history);
   const goesBack = hasPlayed(history, target) || (target < from && !(target in history.jumpedOver));
@@ -131,7 +134,7 @@ export function afterChoice(history: History, moments: Moment[], target: number)
   return visit({ ...left, jumpedOver }, moments, target);
 }
 
-/** Begins at the first moment with music from `from` on. Only what is known of earlier moments is kept. */
+/** Starts at the first moment with music from `from` on, and clears the history of `from` and all later moments. */
 export function startingFrom(history: History, moments: Moment[], from: number): History {
   const isCleared = (index: number): boolean => index >= from;
   const firstCleared = history.visits.findIndex(({ index }) => isCleared(index));

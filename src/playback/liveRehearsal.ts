@@ -12,7 +12,7 @@ export function trackAfter(moment: Moment | undefined, trackId: string | null): 
   return next ? placeIn(next, 0) : null;
 }
 
-/** Where a rehearsal's tool takes the music. Null is the moment's start. */
+/** The place that a rehearsal control jumps to. Null is the moment's start. */
 export function placeFor(
   tool: RehearsalControl,
   moment: Moment,

@@ -3,32 +3,32 @@ import type { Control, Mode } from './liveControls';
 import type { LiveState } from './liveState';
 import type { AudioOutput } from './output';
 
-/** A finger can be this far behind the screen. */
+/** How long a control ignores presses after its meaning changes: the time that a person may need to notice. */
 export const REST_MS = 1000;
-/** Enough where a stray press does little harm, and for each of the two presses that a dialog needs. */
-const SHORT_REST_MS = 600;
+/** For controls where a stray press does little harm, and for those that a dialog confirms. */
+const SHORT_COOLDOWN_MS = 600;
 const HARMLESS: Control[] = ['lower', 'bringBack'];
 
-/** They may lie beneath a dialog's buttons. */
+/** Controls that a closing dialog may uncover, where a late press on its buttons would land. */
 const UNDER_DIALOG: Control[] = ['playPause', 'fadeOut', 'bringBack', 'silenceNow', 'lower', 'keepPlaying'];
 
-type Resting = LiveState['resting'];
+type CoolingDown = LiveState['resting'];
 
-/** The controls that would now do something else than their place on the screen did before. */
+/** The controls whose button does something different in `after` than it did in `before`. */
 function changedControls(before: LiveState, after: LiveState): Control[] {
   const wasFading = before.phase === 'fading';
   if (after.phase === 'fading') return wasFading ? [] : ['playPause', 'bringBack', 'silenceNow'];
   const moved: Control[] = ['next', 'previous', 'restart', 'again'];
-  // The countdown has announced Play, so that answers at once.
+  // Play has no cooldown after a fade, because the countdown has warned of the change.
   if (wasFading) return after.phase === 'playing' ? ['playPause', ...moved] : moved;
   if (before.momentIndex !== after.momentIndex) return ['playPause', ...moved];
   if (before.phase !== after.phase) return ['playPause'];
   return before.isLowered === after.isLowered ? [] : ['lower'];
 }
 
-/** Keeps a tap that was meant for one state from acting on the next. */
+/** Briefly disables controls after a change of state, so that a tap meant for the old state does nothing. */
 export class Rests {
-  private readonly restsUntil = new Map<Resting[number], number>();
+  private readonly endTimes = new Map<CoolingDown[number], number>();
   private cancelWake: (() => void) | null = null;
 
   constructor(
@@ -37,10 +37,10 @@ export class Rests {
     private readonly onOver: () => void,
   ) {}
 
-  /** It follows the clock, since a locked phone's timers may not run. */
-  read(): Resting {
+  /** Compares with the clock instead of relying on timers, which may not run on a locked phone. */
+  read(): CoolingDown {
     const now = this.output.now();
-    return [...this.restsUntil].filter(([, until]) => until > now).map(([control]) => control);
+    return [...this.endTimes].filter(([, until]) => until > now).map(([control]) => control);
   }
 
   follow(before: LiveState, after: LiveState): void {
@@ -48,24 +48,27 @@ export class Rests {
     const uncovered = before.dialog && !after.dialog ? UNDER_DIALOG.filter((control) => !asks(control)) : [];
     for (const control of [...changedControls(before, after), ...uncovered]) {
       const isPause = control === 'playPause' && after.phase === 'playing';
-      this.rest(control, isPause || HARMLESS.includes(control) || asks(control) ? SHORT_REST_MS : REST_MS);
+      this.start(
+        control,
+        isPause || HARMLESS.includes(control) || asks(control) ? SHORT_COOLDOWN_MS : REST_MS,
+      );
     }
-    if (after.dialog && after.dialog !== before.dialog) this.rest('dialog', SHORT_REST_MS);
+    if (after.dialog && after.dialog !== before.dialog) this.start('dialog', SHORT_COOLDOWN_MS);
   }
 
   stop(): void {
     this.cancelWake?.();
   }
 
-  private rest(what: Resting[number], ms: number): void {
-    this.restsUntil.set(what, this.output.now() + ms);
+  private start(what: CoolingDown[number], ms: number): void {
+    this.endTimes.set(what, this.output.now() + ms);
     this.wakeAtNextChange();
   }
 
   private wakeAtNextChange(): void {
     this.stop();
     const now = this.output.now();
-    const ends = [...this.restsUntil.values()].filter((end) => end > now);
+    const ends = [...this.endTimes.values()].filter((end) => end > now);
     if (ends.length === 0) return;
     this.cancelWake = this.output.wakeAfter(Math.ceil(Math.min(...ends) - now), () => {
       this.wakeAtNextChange();

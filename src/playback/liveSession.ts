@@ -21,7 +21,7 @@ export interface LiveOptions extends Mode {
   from: History;
   output: AudioOutput;
   latency: Latency;
-  /** `bookmark` is where to reopen. In it a fade that is under way counts as done. */
+  /** `bookmark` is the history to save for a relaunch. It treats a fade in progress as finished. */
   onChange(state: LiveState, bookmark: History): void;
   onFailure(error: unknown): void;
   onLeft(): void;
@@ -87,15 +87,18 @@ export class LiveSession {
     return true;
   }
 
-  /** A clicker's one key stands for every bold button, so it rests after itself and with the first button. */
+  /**
+   * A clicker's forward key presses whichever button is bold. As its meaning keeps changing, it has a cooldown
+   * after each click, and shares that of Play and Pause.
+   */
   click(): boolean {
     const { state, view, clickedAt } = this;
     this.clickedAt = this.options.output.now();
     if (state.dialog && state.dialog !== 'fadeOut') return view.ignore('clicker');
     const control = boldControl(state);
     if (!control) return view.ignore('playPause');
-    const isResting = this.clickedAt - clickedAt < REST_MS || view.rests.read().includes('playPause');
-    if (isResting) return view.ignore('tooSoon');
+    const isCoolingDown = this.clickedAt - clickedAt < REST_MS || view.rests.read().includes('playPause');
+    if (isCoolingDown) return view.ignore('tooSoon');
     return state.dialog ? this.answer('confirm') : this.press(control);
   }
 
@@ -201,7 +204,7 @@ export class LiveSession {
     else this.sound.endRamp();
   }
 
-  /** With the moment's Fade Out, if it is playing. */
+  /** Leaves the current moment: with its Fade Out if it is playing, and otherwise at once. */
   private moveOn(after: History, practised: number): void {
     const { phase, momentIndex: fadedIndex } = this.state;
     if (phase !== 'playing') return this.cue(after);
@@ -221,7 +224,7 @@ export class LiveSession {
     this.show({ ...FRESH_MOMENT, phase: 'cued', failedTitles, isUnplayable: true });
   }
 
-  /** Makes the history's present moment wait: at its start, or as it was left. */
+  /** Loads the history's current moment without playing it: at its start, or paused where it was left. */
   private cue(history: History, shown: Partial<LiveState> = {}): void {
     const index = currentIndex(history);
     const { place = null, ...settings } = history.waiting[index] ?? {};
@@ -240,7 +243,7 @@ export class LiveSession {
     this.sound.stop(rampMs);
     const nowPlaying = { title: moment?.name ?? '', artist: this.options.wedding.name };
     if (moment) this.sound.load(isRepeating ? repeating(moment) : moment, place, isLowered, nowPlaying);
-    // The day is over, and the phone need not be kept ready for hours.
+    // After the last moment, release the audio output to save the battery.
     else this.sound.whenSilent(() => this.options.output.close());
     this.show({
       momentIndex,

@@ -35,7 +35,7 @@ export class LiveSound {
     return (this.moment?.fadeOutSec ?? 0) * 1000;
   }
 
-  /** Fresh decks, which the system cannot resume behind our back. */
+  /** Always opens new decks, because expo-audio resumes paused ones by itself after a call. */
   load(moment: PlayableMoment, place: Place | null, isLowered: boolean, nowPlaying: NowPlaying): void {
     this.output.open(nowPlaying);
     this.nowPlaying = nowPlaying;
@@ -93,7 +93,10 @@ export class LiveSound {
     this.player?.fadeOut(this.fadeOutMs);
   }
 
-  /** The history, with where the loaded moment has got to. A fade leaves the place where it began. */
+  /**
+   * The history, updated with the loaded moment's position. During a fade it keeps the position where the fade
+   * began.
+   */
   record(history: History, { phase, isLowered, isRepeating }: LiveState): History {
     const { player, moment } = this;
     if (!player || !moment || phase === 'cued' || phase === 'fading') return history;
@@ -108,7 +111,7 @@ export class LiveSound {
     const progress = player?.progress();
     if (!player || !progress) return NOTHING_LOADED;
     const { fade } = player;
-    // Under a fade the countdown is the only clock.
+    // During a fade the screen shows the countdown in place of the track's times.
     if (fade) {
       const countdown = Math.ceil(Math.max(0, fade.leftAt(this.output.now())) / 1000);
       return { isEndingSoon: false, fadeMs: fade.lengthMs, countdown };

@@ -14,12 +14,12 @@ export interface LiveState {
   momentIndex: number;
   /** What will be cued when this moment ends. */
   upNext: number;
-  /** Counts changes of phase or moment, to tell a press that began before one. */
+  /** Goes up at each change of phase or moment, so that a press which began before the change can be ignored. */
   step: number;
   dialog: ConfirmedControl | 'runningOrder' | null;
   /** The moment that the `choose` dialog asks about. */
   chosen: number;
-  /** What visibly ignores presses for now. */
+  /** The controls in a cooldown, which are dimmed and ignore presses. */
   resting: (Control | 'dialog')[];
   /** The press that was just ignored: a dimmed control, one that came too soon, or a clicker's in a dialog. */
   ignored: Control | 'tooSoon' | 'clicker' | null;
@@ -43,18 +43,18 @@ export interface LiveState {
 
   history: History;
   played: number[];
-  /** The moments just before this one that lack their music. */
+  /** The names of the empty moments just before this one, except those marked "No music here". */
   passedOver: string[];
   failedTitles: string[];
   /** This moment has run out of tracks that play. */
   isUnplayable: boolean;
   /** The seconds from the last Play to its Fade Out. */
   stopwatch: number | null;
-  /** The moment that a rehearsal's tools act on: the one just walked, until another is played or chosen. */
+  /** The moment that the rehearsal controls act on: the one last played, until another is played or chosen. */
   practised: number;
 }
 
-/** What a moment starts without, each time that it is cued. */
+/** The fields that are reset each time a moment is cued. */
 export const FRESH_MOMENT = {
   dialog: null,
   isRepeating: false,
@@ -99,7 +99,7 @@ export const emptyBefore = (moments: Moment[], index: number): Moment[] =>
 export const practisedTrackId = ({ practised, momentIndex, trackId, history }: LiveState): string | null =>
   practised === momentIndex ? trackId : (history.waiting[practised]?.place.trackId ?? null);
 
-/** `index` is the moment that the control is about, where that is not the usual one. */
+/** `index` is the moment that the control would act on, such as a row of the running order. */
 export function isAvailable(
   control: Control,
   state: LiveState,

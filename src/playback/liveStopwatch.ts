@@ -1,6 +1,6 @@
 import type { LiveState } from './liveState';
 
-/** Times a walk from Play to Fade Out, pauses left out. */
+/** Times a rehearsed walk down the aisle, from Play to Fade Out, without its pauses. */
 export class Stopwatch {
   private countedMs: number | null = null;
   private runningSince: number | null = null;
@@ -11,7 +11,7 @@ export class Stopwatch {
     this.mode = 'armed';
   }
 
-  /** It keeps its reading through listening that is no walk. */
+  /** Freezes the reading, so that jumping about in the music does not overwrite the walk's time. */
   hold(): void {
     this.mode = 'held';
   }

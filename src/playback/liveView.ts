@@ -6,7 +6,7 @@ import { Stopwatch } from './liveStopwatch';
 import type { AudioOutput } from './output';
 
 const ZERO_LINGERS_MS = 1500;
-const ANSWER_MS = 3000;
+const IGNORED_NOTICE_MS = 3000;
 
 interface Options extends Mode {
   output: AudioOutput;
@@ -15,7 +15,10 @@ interface Options extends Mode {
 const isSame = (one: unknown, other: unknown): boolean =>
   one === other || (typeof one === 'object' && JSON.stringify(one) === JSON.stringify(other));
 
-/** Holds the state on screen, with what follows from its changes: closed dialogs, rests, the stopwatch and the 0. */
+/**
+ * Holds the state on screen. As that changes, it closes dialogs, starts cooldowns, runs the stopwatch and briefly
+ * keeps the countdown's 0 in view.
+ */
 export class LiveView {
   state: LiveState;
   readonly rests: Rests;
@@ -23,7 +26,7 @@ export class LiveView {
   private published: LiveState | null = null;
   private isClosed = false;
   private cancelLinger: (() => void) | null = null;
-  private cancelAnswer: (() => void) | null = null;
+  private cancelNotice: (() => void) | null = null;
 
   constructor(
     private readonly options: Options,
@@ -44,21 +47,21 @@ export class LiveView {
   /** Most of the engine's ticks change nothing on screen. */
   isNews(reading: Partial<LiveState>): boolean {
     const { state } = this;
-    // A rest is also ended here, since a locked phone's timers may not run.
-    let isNews = state.isRehearsal || state.resting.length > 0;
-    for (const key in reading) isNews ||= reading[key as keyof LiveState] !== state[key as keyof LiveState];
-    return isNews;
+    // Engine ticks must also end cooldowns, since a locked phone's timers may not run.
+    let differs = state.isRehearsal || state.resting.length > 0;
+    for (const key in reading) differs ||= reading[key as keyof LiveState] !== state[key as keyof LiveState];
+    return differs;
   }
 
-  /** Says for a while why a press did nothing. */
+  /** Shows for a few seconds why a press did nothing. */
   ignore(ignored: LiveState['ignored']): false {
-    this.cancelAnswer?.();
-    this.cancelAnswer = this.options.output.wakeAfter(ANSWER_MS, () => this.show({ ignored: null }));
+    this.cancelNotice?.();
+    this.cancelNotice = this.options.output.wakeAfter(IGNORED_NOTICE_MS, () => this.show({ ignored: null }));
     this.show({ ignored });
     return false;
   }
 
-  /** Asks for the sound first, so that drawing never delays it. */
+  /** Runs `sound` before publishing the new state, so that rendering never delays the audio. */
   showAfter(fields: Partial<LiveState>, sound: () => void): void {
     this.change(fields);
     sound();
@@ -69,12 +72,12 @@ export class LiveView {
     this.isClosed = true;
     this.rests.stop();
     this.cancelLinger?.();
-    this.cancelAnswer?.();
+    this.cancelNotice?.();
   }
 
   private change(fields: Partial<LiveState>): void {
     const before = this.state;
-    let next = { ...before, ...fields };
+    let next: LiveState = { ...before, ...fields };
     if (next.phase !== before.phase || next.momentIndex !== before.momentIndex) {
       next = { ...next, step: before.step + 1, dialog: null };
       this.cancelLinger?.();
@@ -84,7 +87,8 @@ export class LiveView {
     if (hasActed) next.ignored = null;
     this.rests.follow(before, next);
     const stopwatch = next.isRehearsal ? this.stopwatch.follow(next, this.options.output.now()) : null;
-    const changes = Object.entries({ ...next, resting: this.rests.read(), stopwatch }).filter(
+    next = { ...next, resting: this.rests.read(), stopwatch };
+    const changes = Object.entries(next).filter(
       ([key, value]) => !isSame(value, before[key as keyof LiveState]),
     );
     if (changes.length > 0) this.state = { ...before, ...Object.fromEntries(changes) };

@@ -117,13 +117,13 @@ export async function liveRig(moments: Moment[], options: RigOptions = {}) {
     } while (clock.step(until));
   }
 
-  /** Waits out a control's rest, as an operator who is looking does. */
+  /** Waits out a control's cooldown, as an operator who is looking does. */
   async function press(control: Control, details: Press = {}) {
-    const isResting = () =>
+    const isCoolingDown = () =>
       isAvailable(control, session.state, wedding.moments, details.momentIndex) &&
       session.state.resting.includes(control);
-    // On a locked phone the state still shows a rest that is over.
-    for (let waited = 0; isResting() && waited < 1000; waited += 4) await wait(4);
+    // On a locked phone the state still shows a cooldown that is over.
+    for (let waited = 0; isCoolingDown() && waited < 1000; waited += 4) await wait(4);
     return session.press(control, details);
   }
 

@@ -33,7 +33,7 @@ export async function press(name, role = 'button') {
   await act(async () => fireEvent.press(control));
 }
 
-/** Presses a button of the open dialog, once it has stopped resting. */
+/** Presses a button of the open dialog, once its cooldown is over. */
 export async function answerDialog(name) {
   const dialog = await screen.findByTestId('dialog');
   const button = await within(dialog).findByRole('button', { name });

@@ -140,7 +140,7 @@ describe('stray taps', () => {
   test.each([
     ['cued', 'Pause', 600],
     ['playing', 'Resume', 1000],
-  ])('when %s, the first button becomes %s and rests for %i ms, visibly', async (phase, _label, ms) => {
+  ])('when %s, the first button becomes %s and is dimmed for %i ms', async (phase, _label, ms) => {
     const rig = await reach(phase);
     await rig.tap('playPause');
     expect(await isTakenAfter(rig, ms - 1, 'playPause')).toBe(false);
@@ -150,7 +150,7 @@ describe('stray taps', () => {
     expect([rig.session.press('playPause'), rig.session.state.ignored]).toEqual([true, null]);
   });
 
-  test('a new dialog rests for 0.6 s', async () => {
+  test('a new dialog ignores presses for 0.6 s', async () => {
     const rig = await reach('playing');
     await rig.press('next');
     await rig.wait(599);
@@ -198,7 +198,7 @@ describe('stray taps', () => {
     expect([rig.session.state.countdown, rig.session.press('playPause')]).toEqual([0, true]);
   });
 
-  test('Raise music rests after Lower music', async () => {
+  test('Raise music has a cooldown after Lower music', async () => {
     const rig = await reach('playing');
     await rig.tap('lower');
     expect(await isTakenAfter(rig, 599, 'lower')).toBe(false);

@@ -34,7 +34,7 @@ interface LiveStore {
 
 export const useLive = create<LiveStore>(() => ({ live: null, isElsewhere: false, mayLock: false }));
 
-/** What the open session must undo when it ends. */
+/** Run when the open session ends. */
 const cleanUps: (() => void)[] = [];
 let claim: TabClaim | null = null;
 
@@ -110,8 +110,8 @@ export function startRehearsal(wedding: Wedding, momentIndex: number): void {
 }
 
 /**
- * At launch: goes back into a Live Mode that the app was killed in, paused where it was. One that is still running
- * is left alone, since Android can rebuild the screens around music that never stopped.
+ * At launch, reopens Live Mode, paused, if the app was killed in it. A session that is still running is left
+ * alone: Android can recreate the screens while the music plays on.
  */
 export function reopenLive(): void {
   const wedding = getWedding(interruptedWeddingId() ?? '');
@@ -129,6 +129,6 @@ export async function takeOverLive(): Promise<void> {
   else closeLive();
 }
 
-/** Keeps Go Live's offer true in a tab that is not the one running Live Mode. */
+/** Reloads the saved run when another tab writes it, so that this tab's "Carry on from…" stays up to date. */
 export const followSavedLive = (): (() => void) =>
   tabs.listen((key) => key === SAVED_LIVE_KEY && !claim && void loadSavedLive());

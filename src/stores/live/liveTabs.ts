@@ -6,7 +6,7 @@ const { asking, opened, runsHere, steppedAside, taken } = LIVE_NEWS;
 interface Listener {
   /** Live Mode belongs to another tab. */
   onLost(): void;
-  /** A tab that has stepped aside may have saved over this one's place. */
+  /** Another tab has given way to this one. It may have overwritten the saved run, so save again. */
   onKept(): void;
 }
 
@@ -17,15 +17,16 @@ export interface TabClaim {
 }
 
 /**
- * Keeps Live Mode to one browser tab. A tab that has just opened it gives way to any that answers, until its own
- * first press. No step waits on a timer, so a busy tab never loses its music and a frozen one never blocks another.
+ * Keeps Live Mode to one browser tab. A tab that has just opened it gives way to any other that runs it, until
+ * `take` is called. There are no timeouts, so a busy tab never loses its music and a frozen one never blocks
+ * another.
  */
 export function claimLiveTab(listener: Listener): TabClaim {
   let isTaken = false;
-  const release = tabs.listen((news) => {
-    if (news === opened || news === asking) tabs.announce(runsHere);
-    if (news === steppedAside) listener.onKept();
-    if (news !== taken && (news !== runsHere || isTaken)) return;
+  const release = tabs.listen((message) => {
+    if (message === opened || message === asking) tabs.announce(runsHere);
+    if (message === steppedAside) listener.onKept();
+    if (message !== taken && (message !== runsHere || isTaken)) return;
     release();
     listener.onLost();
     tabs.announce(steppedAside);

@@ -9,7 +9,7 @@ import type { SavedRuns } from './savedRun';
 export const SAVED_LIVE_KEY = 'live';
 const HOUR_MS = 60 * 60 * 1000;
 const KEPT_FOR_MS = 12 * HOUR_MS;
-/** An older run is more likely last night's run-through than the day itself. */
+/** A run older than this is more likely to be last night's practice than the wedding itself. */
 const UNDER_WAY_MS = 3 * HOUR_MS;
 
 export const useSavedRuns = create<SavedRuns>(() => ({}));

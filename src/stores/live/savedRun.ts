@@ -15,17 +15,17 @@ const placeSchema = z.object({
 
 const waitingSchema = z.object({
   place: placeSchema,
-  /** The song's position, by which the one after it is found if it is removed. */
+  /** The song's position in its moment, used to find the next song if this one is removed. */
   position: z.number().optional(),
   isLowered: z.boolean().default(false),
   isRepeating: z.boolean().default(false),
 });
 
-/** One wedding's Live Mode. Moments go by their ids, since the wedding may be edited before it carries on. */
+/** One wedding's saved Live Mode. It is keyed by moment id, since moments may be reordered before it is resumed. */
 const runSchema = z.object({
   at: z.number(),
   hasExited: z.boolean(),
-  /** A null id is the end of the day. */
+  /** A null id means finished. */
   visits: z.array(z.object({ id: idSchema.nullable(), hasSounded: z.boolean() })),
   heardMs: z.record(idSchema, z.number()),
   waiting: z.record(idSchema, waitingSchema),
@@ -33,7 +33,7 @@ const runSchema = z.object({
 });
 export type SavedRun = z.infer<typeof runSchema>;
 
-/** Formats 1 and 2 kept a single run, with no steps and no lengths heard. */
+/** Formats 1 and 2 kept a single run, without `visits` or `heardMs`. */
 const singleRunSchema = z
   .object({
     weddingId: idSchema,
@@ -59,7 +59,7 @@ const singleRunSchema = z
     return { [weddingId]: run };
   });
 
-/** By wedding. */
+/** Keyed by wedding id. */
 export type SavedRuns = Record<string, SavedRun>;
 export const savedRunsSchema: z.ZodType<SavedRuns> = z.union([
   z.record(idSchema, runSchema),
@@ -73,13 +73,13 @@ export function toSavedRun(history: History, moments: Moment[], at: number): Sav
   }));
   const run: SavedRun = { at, hasExited: false, visits, heardMs: {}, waiting: {}, jumpedOver: {} };
   for (const [index, { id, tracks }] of moments.entries()) {
-    const [heardMs, waiting, playedThen] = [
+    const [heardMs, waiting, playedCount] = [
       history.heardMs[index],
       history.waiting[index],
       history.jumpedOver[index],
     ];
     if (heardMs !== undefined) run.heardMs[id] = heardMs;
-    if (playedThen !== undefined) run.jumpedOver[id] = playedThen;
+    if (playedCount !== undefined) run.jumpedOver[id] = playedCount;
     if (!waiting) continue;
     run.waiting[id] = {
       ...waiting,
@@ -89,7 +89,7 @@ export function toSavedRun(history: History, moments: Moment[], at: number): Sav
   return run;
 }
 
-/** At the start of the following song, if its own has been removed. Null if there is none. */
+/** Where the moment resumes. If the saved song has been removed, that is the next song's start, or null with none. */
 function waitingIn({ tracks, loopMode }: Moment, saved: z.infer<typeof waitingSchema>): Waiting | null {
   const { position = -Infinity, ...waiting } = saved;
   if (tracks.some(({ id }) => id === waiting.place.trackId)) return waiting;
@@ -98,13 +98,13 @@ function waitingIn({ tracks, loopMode }: Moment, saved: z.infer<typeof waitingSc
   return following ? { ...waiting, place: { ...OPENING, trackId: following.id, offsetMs: 0 } } : null;
 }
 
-/** The run in the wedding as it is now, less whatever has been edited away. */
+/** Maps a saved run onto the wedding as it is now, dropping the moments and songs that have been removed. */
 export function toHistory(run: SavedRun, moments: Moment[]): History {
   const history: History = { visits: [], heardMs: {}, waiting: {}, jumpedOver: {} };
   const indexes = new Map<string | null, number>();
   for (const [index, moment] of moments.entries()) {
     if (!hasMusic(moment)) continue;
-    const [heardMs, saved, playedThen] = [
+    const [heardMs, saved, playedCount] = [
       run.heardMs[moment.id],
       run.waiting[moment.id],
       run.jumpedOver[moment.id],
@@ -112,7 +112,7 @@ export function toHistory(run: SavedRun, moments: Moment[]): History {
     const waiting = saved && waitingIn(moment, saved);
     indexes.set(moment.id, index);
     if (heardMs !== undefined) history.heardMs[index] = heardMs;
-    if (playedThen !== undefined) history.jumpedOver[index] = playedThen;
+    if (playedCount !== undefined) history.jumpedOver[index] = playedCount;
     if (waiting) history.waiting[index] = waiting;
   }
   for (const { id, hasSounded } of run.visits) {

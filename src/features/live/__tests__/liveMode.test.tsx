@@ -218,7 +218,7 @@ test('under a fade the first button names what will be cued, and Bring it back u
   expect([levels(), screen.queryByRole('timer')]).toEqual([{ Canon: 1 }, null]);
 });
 
-test('the first button is dimmed while it rests', async () => {
+test('the first button is dimmed during its cooldown', async () => {
   await goLive();
   await press('Play Entrance');
   await wait(500);

@@ -18,7 +18,7 @@ const ITEMS: [IconName, string][] = [
   ['battery-charging', goLiveText.checklist.battery],
 ];
 
-/** What the app cannot see for itself. */
+/** The things to check before going live that the app cannot detect. */
 export function Checklist(): ReactElement {
   return (
     <Section title={goLiveText.checklistTitle}>

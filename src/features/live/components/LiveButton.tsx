@@ -17,7 +17,7 @@ interface Props {
   hint?: string;
   icon?: IconName;
   textSize: number;
-  /** The most that the label may take. */
+  /** The most lines that the label may wrap to. */
   lines?: number;
   isMinor?: boolean;
   /** A blue outline draws the eye, without rivalling the bold button. */
@@ -31,7 +31,7 @@ export function LiveButton({ live, control, label, name = label, lines = 2, ...p
   const zoom = useContext(Zoom);
   const beganIn = useRef<LiveState>(undefined);
   const isEnabled = isAvailable(control, state, wedding.moments);
-  const isResting = isEnabled && state.resting.includes(control);
+  const isCoolingDown = isEnabled && state.resting.includes(control);
   const fill = boldControl(state) === control && tones[control === 'fadeOut' ? 'warning' : 'success'].text;
   const ink = fill ? colors.page : colors.onFill;
   const begin = (): void => void (beganIn.current = state);
@@ -41,15 +41,15 @@ export function LiveButton({ live, control, label, name = label, lines = 2, ...p
   };
 
   return (
-    // A rest is marked here and not on the button, which a browser would rob of the keyboard's focus.
-    // This view also takes a dimmed button's presses, so that they can be answered.
+    // A cooldown disables this wrapper and not the button, which in a browser would lose the keyboard's focus. The
+    // wrapper also catches presses on a disabled button, so that the screen can say why they are ignored.
     <View
       collapsable={false}
-      aria-disabled={!isEnabled || isResting}
+      aria-disabled={!isEnabled || isCoolingDown}
       onStartShouldSetResponder={() => true}
       onResponderGrant={begin}
       onResponderRelease={press}
-      style={[style, isResting && styles.resting]}
+      style={[style, isCoolingDown && styles.dimmed]}
     >
       <Touchable
         aria-label={name}
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   },
   tight: { paddingHorizontal: spacing.xs },
   rescue: { borderWidth: 3, borderColor: tones.info.text, backgroundColor: tones.info.tint },
-  resting: { opacity: opacity.disabled },
+  dimmed: { opacity: opacity.disabled },
   words: { flexShrink: 1, alignItems: 'center' },
   line: { maxWidth: '100%', textAlign: 'center' },
 });

@@ -13,7 +13,7 @@ export function LiveOrElsewhere({ onEnded }: { onEnded: () => void }): ReactElem
   const { live, isElsewhere } = useLive();
   const isLive = useIsLive();
   useEffect(() => {
-    // A rehearsal starts after the first render, so the store is asked afresh.
+    // A rehearsal starts after the first render, so `isLive` may be stale here.
     if (!useIsLive.getState()) onEnded();
   }, [isLive, onEnded]);
   if (!isElsewhere) return live && <LiveDesk live={live} />;

@@ -28,13 +28,13 @@ const headlineSize = ({ length }: string): number => (length <= 12 ? 34 : length
 
 const noteSize = ({ length }: string): number => (length <= 60 ? 18 : 15.5);
 
-function lampColor({ phase, isLowered, countdown }: LiveState): string {
+function statusColor({ phase, isLowered, countdown }: LiveState): string {
   if (phase === 'playing') return tones[isLowered ? 'warning' : 'success'].text;
   const isWaiting = phase === 'paused' || phase === 'interrupted';
   return phase === 'fading' || (isWaiting && countdown === null) ? tones.warning.text : colors.textSoft;
 }
 
-/** Background music is where a speech begins, and where Fade Out would lose the moment. */
+/** Speeches tend to begin over background music, where Fade Out would wrongly move on to the next moment. */
 function adviceOn(moment: Moment | undefined, { phase, isLowered, isRehearsal }: LiveState): string {
   if (phase !== 'playing' || isRehearsal) return '';
   if (isLowered) return liveText.afterSpeech;
@@ -46,7 +46,7 @@ export function LiveStage({ live }: { live: Live }): ReactElement {
   const { wedding, state } = live;
   const { moments } = wedding;
   const { phase, countdown, fadeMs } = state;
-  // The 0 stays under the name of the moment that has faded, where nobody can take it for a cue.
+  // While the 0 shows, keep the faded moment's name. Under the next one's name it could be read as "start now".
   const isCounting = countdown !== null;
   const index = isCounting ? state.fadedIndex : state.momentIndex;
   const nextIndex = isCounting && phase !== 'fading' ? state.momentIndex : state.upNext;
@@ -67,7 +67,7 @@ export function LiveStage({ live }: { live: Live }): ReactElement {
   const [room, setRoom] = useState({ width: Infinity, height: 0 });
   // Larger type would crowd out the countdown and the next note, just when they are needed.
   const wantedZoom = Math.min(isCounting ? scale : stageZoom, room.width / NARROWEST_STAGE);
-  const subject = [
+  const layoutKey = [
     room.width,
     room.height,
     wantedZoom,
@@ -78,9 +78,9 @@ export function LiveStage({ live }: { live: Live }): ReactElement {
     isEnding,
     phase === 'cued',
   ].join();
-  const { zoom, nextLines, frame, content } = useFit(wantedZoom, subject);
+  const { zoom, nextLines, frame, content } = useFit(wantedZoom, layoutKey);
   const padding = 12 * Math.min(1.5, zoom);
-  const color = lampColor(state);
+  const color = statusColor(state);
 
   return (
     <View
@@ -94,7 +94,7 @@ export function LiveStage({ live }: { live: Live }): ReactElement {
           <Zoom value={zoom}>
             <View>
               <View style={styles.status}>
-                <View style={[styles.lamp, { backgroundColor: color, width: 9 * zoom }]} />
+                <View style={[styles.statusDot, { backgroundColor: color, width: 9 * zoom }]} />
                 <LiveText aria-live="polite" size={14} weight="700" color={color} style={styles.fill}>
                   {status}
                 </LiveText>
@@ -171,7 +171,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  lamp: { aspectRatio: 1, borderRadius: radii.round },
+  statusDot: { aspectRatio: 1, borderRadius: radii.round },
   answer: { bottom: 0 },
   fill: { flex: 1 },
   grows: { flexGrow: 1 },

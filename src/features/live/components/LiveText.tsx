@@ -2,10 +2,10 @@ import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { colors } from '../../../shared/constants';
 
-/** Multiplies every size of type below it. The system's text size is already counted in it. */
+/** Scales the font of every `LiveText` inside it. It already includes the system's text size. */
 export const Zoom = createContext(1);
 
-/** No type below it is set smaller, however crowded the stage. */
+/** The smallest font size for every `LiveText` inside it, whatever the zoom. */
 export const SmallestType = createContext(16);
 
 export const useTypeSize = (size: number): number =>

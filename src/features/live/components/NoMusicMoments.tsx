@@ -10,7 +10,7 @@ interface Props {
   titleOf: (name: string) => string;
 }
 
-/** The readings, vows and speeches to wait through. They take no tap. */
+/** Lists readings, vows and speeches. The operator has nothing to press for them. */
 export function NoMusicMoments({ moments, titleOf }: Props): ReactElement | null {
   if (moments.length === 0) return null;
   return (

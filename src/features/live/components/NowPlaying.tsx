@@ -14,7 +14,7 @@ import { SeekBar } from './SeekBar';
 
 interface Props {
   live: Live;
-  /** In a rehearsal, this may be the one just walked. */
+  /** In a rehearsal, this may be the moment last played instead of the cued one. */
   moment: Moment;
 }
 
@@ -24,10 +24,10 @@ export function NowPlaying({ live, moment }: Props): ReactElement | null {
   const zoom = useContext(Zoom);
   const keepPlayingWidth = 5.6 * useTypeSize(14);
   const plan = useMemo(() => planMoment(moment), [moment]);
-  const isWalked = state.isRehearsal && state.practised !== state.momentIndex;
+  const showsLastPlayed = state.isRehearsal && state.practised !== state.momentIndex;
   const index = moment.tracks.findIndex(({ id }) => id === state.trackId);
   const track = moment.tracks[index];
-  if (!track && !isWalked) return null;
+  if (!track && !showsLastPlayed) return null;
 
   const totalSec = Math.round(plan.durationMs / 1000);
   const leftAtMs = momentMsOf(state.history.waiting[state.practised]?.place) || plan.durationMs;

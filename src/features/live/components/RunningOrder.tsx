@@ -38,7 +38,7 @@ export function RunningOrder({ live, hasExcerpts }: { live: Live; hasExcerpts?: 
   );
 }
 
-/** A tablet's own column for the list. One that is too long for it follows the present moment. */
+/** The running order as a side column on a tablet. It scrolls to keep the current moment in view. */
 export function RunningOrderColumn({ live, width }: { live: Live; width: number }): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const y =

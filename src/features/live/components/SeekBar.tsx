@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function SeekBar({ seconds, lengthSec, onSeek }: Props): ReactElement {
-  // The music moves on, and must not pull the thumb from under the finger.
+  // Freezes the value during a drag, so that playback does not move the thumb.
   const [heldAt, setHeldAt] = useState<number | null>(null);
   return (
     <Slider
@@ -37,7 +37,7 @@ export function SeekBar({ seconds, lengthSec, onSeek }: Props): ReactElement {
   );
 }
 
-// Its target reaches over the words above and below, which take no touches.
+// The negative margin lets its touch target overlap the text above and below.
 const styles = StyleSheet.create({
   slider: { height: sizes.target, marginVertical: -spacing.md, zIndex: 1 },
 });

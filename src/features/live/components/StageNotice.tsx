@@ -23,6 +23,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     backgroundColor: tones.warning.tint,
   },
-  // A screen reader announces only a region that was there before its words.
+  // Stays mounted while empty: a screen reader announces changes only in a live region that already exists.
   absent: { position: 'absolute' },
 });

@@ -14,12 +14,12 @@ import { LiveText, Zoom } from './LiveText';
 
 interface Props {
   moments: Moment[];
-  /** Of the moment on the stage. */
+  /** The index of the moment on the stage. */
   index: number;
   nextIndex: number;
-  /** Its name takes one, its first song one, and its note the rest. */
+  /** The lines available: one for the name, one for the first song, and any others for the note. */
   lines: number;
-  /** The stage's, which this band reaches across. */
+  /** The stage's padding, which this panel cancels to reach the edges. */
   padding: number;
 }
 

@@ -1,4 +1,4 @@
 import type { LiveSession } from '../../../playback/liveSession';
 
-/** Clickers work in a browser. React Native hands an app no keys. */
+/** Clickers work only in a browser, since React Native has no global key events. */
 export const useClicker: (session: LiveSession) => void = () => undefined;

@@ -8,10 +8,10 @@ const BACK_KEYS = ['PageUp', 'ArrowLeft', 'ArrowUp'];
 const OTHER_KEYS = ['F5', '.', 'b'];
 const KEYS = [...FORWARD_KEYS, ...BACK_KEYS, ...OTHER_KEYS];
 
-/** Takes the keys of a presenter's clicker from the browser. */
+/** Handles the keys that a presenter's clicker sends, and blocks their usual action in the browser. */
 export function useClicker(session: LiveSession): void {
   useEffect(() => {
-    // Someone who has tabbed to a control means that one. A tap leaves the focus behind by chance.
+    // After Tab, keys go to the focused control. Focus that a tap left behind is ignored.
     let hasTabbed = false;
     function onKey(event: KeyboardEvent): void {
       const { key, type, repeat, altKey, ctrlKey, metaKey } = event;

@@ -10,18 +10,18 @@ const LARGEST_LABEL = 1.15;
 export interface LiveLayout {
   /** The controls stand beside the stage, not below it. */
   isSideBySide: boolean;
-  /** As a column of its own, where that leaves the stage room for the system's text size. */
+  /** The running order has its own column, if that leaves the stage enough room at the system's text size. */
   showsRunningOrder: boolean;
   /** Too short for Fade Out and Next Moment to have a row each. */
   sharesRow: boolean;
   /** Multiplies targets and gaps: 1 on the smallest phone, and a little less when it lies on its side. */
   scale: number;
-  /** Multiplies the type of controls. */
+  /** Scales the buttons' text. */
   labelZoom: number;
-  /** Multiplies the type of the stage, where its words leave room. */
+  /** Scales the stage's text. `useFit` may reduce it. */
   stageZoom: number;
   smallestType: number;
-  /** Of the small buttons, whose labels take two lines. */
+  /** The height of the small buttons, whose labels take two lines. */
   minorHeight: number;
 }
 

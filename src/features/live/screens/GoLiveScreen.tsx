@@ -20,7 +20,7 @@ export function GoLiveScreen(): ReactElement {
   const wedding = useActiveWedding();
   const asks = useSettings((settings) => settings.askBeforeFading);
   useEffect(() => void recheckReadiness(wedding?.id), [wedding?.id]);
-  // Other devices' edits arrive while the checklist is read. Starting never waits for them.
+  // Sync more often here, to catch last edits from other devices. Starting never waits for them.
   useEffect(() => syncClosely(), []);
   const openTab = (screen: keyof TabParams): void =>
     navigation.dispatch(StackActions.popTo('Tabs', { screen }));

@@ -1,6 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
-/** Many tablets have no motor. */
+/** Many tablets have no vibration motor. */
 const ignoreAbsence = (): void => {};
 
 export const confirmPress = (): void => void impactAsync(ImpactFeedbackStyle.Medium).catch(ignoreAbsence);

@@ -7,7 +7,7 @@ import type { LiveState } from '../../../playback/liveState';
 
 export const oneLine = (note: string): string => note.replace(/\s+/g, ' ');
 
-/** A moment's number among those that count, which moments with no music do not. */
+/** A moment's number, not counting those marked "No music here". */
 export const numberOf = (moments: Moment[], index: number): number =>
   moments.slice(0, index + 1).filter((moment) => !isNoMusic(moment)).length;
 
@@ -38,7 +38,7 @@ export function closingWords(moments: Moment[], { played }: LiveState): { name: 
 /** What has gone wrong or been left out, or ''. */
 export function troubleOf(moments: Moment[], state: LiveState): string {
   const { phase, isUnplayable, failedTitles, passedOver, history, isRehearsal } = state;
-  const cure =
+  const advice =
     failedTitles.length > 0 &&
     moments.some(({ tracks }) =>
       tracks.some(
@@ -46,11 +46,11 @@ export function troubleOf(moments: Moment[], state: LiveState): string {
       ),
     ) &&
     rulesText.downloadToPlay;
-  if (isUnplayable) return sentences(liveText.unplayable, cure);
+  if (isUnplayable) return sentences(liveText.unplayable, advice);
   const jumpedOver = recentlyJumpedOver(history).flatMap((index) => moments[index]?.name ?? []);
   return sentences(
     failedTitles.length > 0 && rulesText.cannotPlay(failedTitles),
-    cure,
+    advice,
     passedOver.length > 0 && phase !== 'playing' && liveText.passedOver(passedOver),
     jumpedOver.length > 0 && phase !== 'finished' && !isRehearsal && liveText.jumpedOver(jumpedOver),
   );
