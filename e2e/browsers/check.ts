@@ -6,6 +6,7 @@ import { openRoom } from '../support/recorder';
 import { startServer } from '../support/server';
 import { openFirefox, openWebKit, openWebKitOnDisk } from './drivers';
 import { hearSongs } from './songs';
+import type { Session } from './steps';
 import { hearTones } from './tones';
 
 const PACKAGES =
@@ -25,10 +26,11 @@ const minutes = Number(values.minutes);
 
 const CHECKS = [
   { name: 'firefox-tones', ...FIREFOX, hear: hearTones({ minutes, rampErrorMs: 50, silenceMs: 10 }) },
-  { name: 'firefox-songs', ...FIREFOX, hear: hearSongs },
+  { name: 'firefox-songs', ...FIREFOX, hear: (session: Session) => hearSongs(session, 50) },
   // GStreamer starts unevenly, so here only a real hole fails.
   { name: 'webkit-tones', ...PRIVATE_WEBKIT, hear: hearTones({ minutes, rampErrorMs: 100, silenceMs: 500 }) },
-  { name: 'webkit-songs', ...WEBKIT_ON_DISK, hear: hearSongs },
+  // Unlocking a cued element, at the first tap after a reload, costs GStreamer its 200 ms buffer.
+  { name: 'webkit-songs', ...WEBKIT_ON_DISK, hear: (session: Session) => hearSongs(session, 300) },
 ];
 
 async function run({ name, programs, open, hear }: (typeof CHECKS)[number]): Promise<void> {

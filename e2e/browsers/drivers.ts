@@ -56,7 +56,7 @@ function startOnDesktop({ env, folder }: Room, ...command: string[]) {
   });
   function stop(): void {
     process.off('exit', stop);
-    process.kill(-group.pid);
+    if (group.exitCode === null) process.kill(-group.pid);
   }
   process.once('exit', stop);
   return { group, stop };
@@ -108,7 +108,7 @@ export async function openWebKitOnDisk(room: Room, gjsPath: string): Promise<Dri
   async function send(...command: unknown[]) {
     group.stdin.write(`${JSON.stringify(command)}\n`);
     let line = await lines.next();
-    // xvfb-run mixes the libraries' warnings in.
+    // The desktop's services also print here.
     while (!line.done && !line.value.startsWith('{')) line = await lines.next();
     if (line.done) throw new Error('The WebKit window has closed');
     const { value, error } = JSON.parse(line.value);

@@ -2,10 +2,10 @@
 import { execFileSync } from 'node:child_process';
 import { SAMPLE_RATE, type Recording } from '../support/sound';
 
-const SAMPLES_PER_MS = 2;
+const SAMPLES_PER_MS = 8;
 const STRIDE = SAMPLE_RATE / 1000 / SAMPLES_PER_MS;
-const WINDOW_MS = 500;
-const SEARCHED_SEC = 60;
+const WINDOW_MS = 300;
+const SEARCHED_SEC = 45;
 
 const thinned = (samples: Float32Array): Float32Array =>
   Float32Array.from({ length: samples.length / STRIDE }, (_, index) =>

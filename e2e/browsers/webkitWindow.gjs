@@ -16,12 +16,12 @@ Gio._promisify(
 );
 
 const view = new WebKit2.WebView();
-// Live Mode asks before a reload.
-view.connect('script-dialog', (_view, dialog) => {
-  dialog.confirm_set_confirmed(true);
-  dialog.close();
-  return true;
-});
+// Live Mode asks before a reload, and answering that dialog from gjs closes the window.
+const NO_QUESTION = `addEventListener('beforeunload', (event) => event.stopImmediatePropagation(), true)`;
+const { UserContentInjectedFrames: Frames, UserScriptInjectionTime: When } = WebKit2;
+view
+  .get_user_content_manager()
+  .add_script(WebKit2.UserScript.new(NO_QUESTION, Frames.TOP_FRAME, When.START, null, null));
 // The check answers a file picker from inside the page.
 view.connect('run-file-chooser', () => true);
 const [width, height] = ARGV.map(Number);
