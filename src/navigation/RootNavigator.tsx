@@ -6,7 +6,6 @@ import { DemoFrame } from '../features/demo/components/DemoFrame';
 import { GoLiveScreen } from '../features/live/screens/GoLiveScreen';
 import { LiveScreen } from '../features/live/screens/LiveScreen';
 import { RehearsalScreen } from '../features/live/screens/RehearsalScreen';
-import { WeddingFormScreen } from '../features/weddings/screens/WeddingFormScreen';
 import { WelcomeScreen } from '../features/welcome/screens/WelcomeScreen';
 import { commonText } from '../i18n/common';
 import { ToastHost } from '../shared/components';
@@ -69,7 +68,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen
           name="WeddingForm"
-          component={WeddingFormScreen}
+          component={laterScreen('WeddingForm')}
           options={{ animation: 'slide_from_bottom' }}
         />
         <Stack.Screen name="AddTracks" component={laterScreen('AddTracks')} />

@@ -11,6 +11,7 @@ import { TutorialScreen } from '../features/tutorials/screens/TutorialScreen';
 import { TutorialsScreen } from '../features/tutorials/screens/TutorialsScreen';
 import { OpenWeddingFileScreen } from '../features/wedding-file/screens/OpenWeddingFileScreen';
 import { SendWeddingScreen } from '../features/wedding-file/screens/SendWeddingScreen';
+import { WeddingFormScreen } from '../features/weddings/screens/WeddingFormScreen';
 
 /** Screens that a browser can load lazily, because the app never starts on them and Live Mode does not need them. */
 export const LATER_SCREENS = {
@@ -27,6 +28,7 @@ export const LATER_SCREENS = {
   TrackEditor: TrackEditorScreen,
   Tutorial: TutorialScreen,
   Tutorials: TutorialsScreen,
+  WeddingForm: WeddingFormScreen,
 };
 
 export type LaterScreens = typeof LATER_SCREENS;
