@@ -5,7 +5,10 @@ import { BUNDLED_IDS, BUNDLED_TRACKS, type BundledId } from './tracks';
 
 export { BUNDLED_IDS, BUNDLED_TRACKS, type BundledId } from './tracks';
 
-/** One feature's copies of the bundled audio, in a folder of its own. In a browser only a copy plays offline. */
+/**
+ * Copies of the bundled audio in one folder of app storage, for the demo or the sample library. In a browser only a
+ * copy plays offline.
+ */
 export class BundledCopies {
   private readonly copying = new Map<BundledId, Promise<void>>();
 

@@ -1,7 +1,7 @@
 import { JOIN_MS, type Rest, type Sound } from '../../domain/audio/sound';
 import { CROSSFADE_SEC } from '../../domain/wedding/limits';
 
-/** A recording's course, in even hops. */
+/** A recording's levels over time, one reading for each hop (a fixed step of `hopMs`). */
 export interface Levels {
   hopMs: number;
   /** Each hop's K-weighted power, summed over the channels. */
@@ -17,15 +17,21 @@ export interface Levels {
 const BLOCK_MS = 400;
 const GATES = { absoluteLufs: -70, relativeLu: -10 };
 const POWER_AT_0_LUFS = 10 ** 0.0691;
-/** Sound comes this near the song's loudness for this many hops of a block. A tick can straddle two. */
+/**
+ * Audio counts as sound if it is within `lu` of the song's loudness for `hops` hops of a block. Two would not do,
+ * since one tick can span two hops.
+ */
 const SOUND = { lu: -40, hops: 3 };
 /** Several short sounds that peak this high are a count-in, not ticks. */
 const COUNT_IN_LU = -10;
-/** A little shallower and shorter than what is heard as a hole, since a crossfade's ramp deepens it. */
+/**
+ * What counts as a rest. It is a little less deep and long than an audible gap, since a crossfade's ramp deepens
+ * it.
+ */
 const REST = { lu: -23, shortestMs: 400 };
 /** Until a song comes this near its loudness, it is still opening. */
 const UNDER_WAY_LU = -8;
-/** How far under its own loudness a song has yet to begin, and has died away. */
+/** Relative to the song's loudness: the level at which its music starts, and the level under which it has ended. */
 const OPENING_LU = -25;
 const ENDING_LU = -12;
 /** More than this of a faint opening or ending is part of the music. */
@@ -57,7 +63,7 @@ function integratedPower(blocks: number[]): number {
 /** How many hops go by before the level reaches `threshold`. */
 function hopsUnder(powers: number[], hopsInBlock: number, threshold: number): number {
   const block = blocksOf(powers, hopsInBlock).findIndex((power) => power >= threshold);
-  // A block reaches it as soon as a loud start enters its far end.
+  // The block's mean can reach the threshold while its first hops are still quiet, so this finds the hop within it.
   return block + powers.slice(block, block + hopsInBlock).findIndex((power) => power >= threshold);
 }
 
@@ -70,7 +76,8 @@ function hopsBeforeSound(powers: number[], peaks: number[], hopsInBlock: number,
   if (first <= 0) return 0;
   const isLoud = (peak: number): boolean => peak ** 2 >= power * ratioOf(COUNT_IN_LU);
   if (peaks.slice(0, first - 1).filter(isLoud).length >= SOUND.hops) return peaks.findIndex(isLoud);
-  // A hop's power is read from a part of it, so only its peak shows an attack that comes late in it.
+  // Power is measured on only part of each hop, so it can miss an attack late in the hop before. That hop's peak shows
+  // it.
   const before = peaks[first - 1]!;
   return before ** 2 >= floor && before > 2 * (peaks[first - 2] ?? 0) ? first - 1 : first;
 }

@@ -4,7 +4,7 @@ import { findSound } from './findSound';
 import type { Samples } from './formats/types';
 import { peakBetween, powerBetween, weightingAt, type Weighting } from './sampleLoops';
 
-/** Each hop gives one bar of the waveform and one reading of the level. */
+/** A hop is one step of the analysis. Each gives one bar of the waveform and one reading of the level. */
 const HOPS_A_SECOND = 20;
 const SILENCE = amplitudeOf(-60);
 /** BS.1770's weights, in WAV's order of channels. Mono counts twice, since both speakers play it. */

@@ -7,9 +7,9 @@ import { companionsOf, readAudioRecord, type StoredFrames } from './storedAudio'
 
 /** A cut runs on past the end trim, since a deck is stopped just after the next one is heard. */
 const CUT_MARGIN_MS = 2000;
-/** A phone has to write each cut down. Past this length, a near seek is the better deal. */
+/** A phone writes each cut to a file. Past this length that costs too much, so a nearly exact seek is preferred. */
 const LONG_CUT_MS = 15 * 60_000;
-/** A seek in a variable-rate file misses by a share of its distance, which this near the start is little. */
+/** A seek in a variable-rate file misses in proportion to its distance, so this near the start it is close enough. */
 const OPENING_MS = 5000;
 
 export interface PlayableAudio extends OpenedUri {
@@ -32,8 +32,8 @@ async function isLeftWhole(
 
 /** Opens imported audio to sound at the track's gain from `fromMs`. It decodes nothing and waits on no timer. */
 export async function openStoredAudio(path: string, track: TrackRef, fromMs: number): Promise<PlayableAudio> {
-  const companions = companionsOf(path);
-  if (!companions) throw new Error(`Not imported audio: ${path}`);
+  const sidecars = companionsOf(path);
+  if (!sidecars) throw new Error(`Not imported audio: ${path}`);
   const {
     copy = null,
     frames = null,
@@ -41,17 +41,17 @@ export async function openStoredAudio(path: string, track: TrackRef, fromMs: num
     originalPlays = true,
   } = (await readAudioRecord(path)) ?? {};
   // If the copy has gone, the original without its boost is better than silence.
-  if (copy && originalPlays && !(await files.exists(companions[copy.format])))
+  if (copy && originalPlays && !(await files.exists(sidecars[copy.format])))
     return { ...(await files.openUri(path)), volume: playerVolume(track.gainDb) };
 
-  const audio = copy ? companions[copy.format] : path;
+  const audio = copy ? sidecars[copy.format] : path;
   const volume = playerVolume(heardGainDb({ ...track, sound }) - (copy?.gainDb ?? 0));
   // If there is no room for a cut, a rough seek is better than silence too.
   const cut =
     frames &&
     !(await isLeftWhole(audio, frames, track, fromMs)) &&
     (await openMp3Cut(
-      { audio, index: companions.frames },
+      { audio, index: sidecars.frames },
       frames,
       fromMs,
       track.trimEndMs + CUT_MARGIN_MS,
@@ -65,7 +65,7 @@ export const readStoredSound = async (path: string): Promise<Sound | null> =>
 
 /** Each bar's height from 0 to 100. Empty if the audio is not there or was not measured. */
 export async function readStoredWaveform(path: string): Promise<number[]> {
-  const [record, companions] = [await readAudioRecord(path), companionsOf(path)];
+  const [record, sidecars] = [await readAudioRecord(path), companionsOf(path)];
   if (record?.version === 1) return record.waveform;
-  return record && companions ? files.readBytes(companions.waveform).then(Array.from<number>, () => []) : [];
+  return record && sidecars ? files.readBytes(sidecars.waveform).then(Array.from<number>, () => []) : [];
 }

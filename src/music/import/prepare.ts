@@ -15,7 +15,7 @@ import {
 
 const COPY_FORMATS = ['wav', 'mp3'] as const;
 
-/** Null where this build has no decoder for a file that its players can play all the same. */
+/** Null if this build cannot decode the file but can still play it. */
 export async function measureIfPossible(
   stream: AudioStream,
   checkpoint: Checkpoint,
@@ -26,22 +26,24 @@ export async function measureIfPossible(
   );
 }
 
-/** The record is the switch from one way of playing to the next, so the old copy goes only after it. */
-async function commit(companions: Companions, record: AudioRecord): Promise<AudioRecord> {
-  await files.write(companions.record, JSON.stringify(record));
-  for (const format of COPY_FORMATS)
-    if (format !== record.copy?.format) await files.remove(companions[format]);
+/** Writes the info record, and only then deletes unused copies, so that the record never names a missing one. */
+async function commit(sidecars: Companions, record: AudioRecord): Promise<AudioRecord> {
+  await files.write(sidecars.record, JSON.stringify(record));
+  for (const format of COPY_FORMATS) if (format !== record.copy?.format) await files.remove(sidecars[format]);
   return record;
 }
 
-/** Stores the record, and whatever else it needs to play, beside the original at `path`. */
+/**
+ * Writes the sidecar files for the original at `path`: its info record, waveform, and any frame index or playback
+ * copy.
+ */
 export async function prepareForPlayback(
   path: string,
   stream: AudioStream,
   measured: Measurement | null,
   checkpoint: Checkpoint,
 ): Promise<AudioRecord> {
-  const companions = companionsOf(path)!;
+  const sidecars = companionsOf(path)!;
   const previous = await readRecordIfComplete(path);
   const peakDbfs = measured && peakDbfsOf(measured.peak);
   const bare: AudioRecord = {
@@ -54,23 +56,23 @@ export async function prepareForPlayback(
     copy: null,
     frames: null,
   };
-  if (!measured) return previous ?? commit(companions, bare);
+  if (!measured) return previous ?? commit(sidecars, bare);
 
   const { original, copy, index } = planPlayback(stream, measured, bare.gainDb);
-  await files.write(companions.waveform, measured.waveform);
-  if (index) await files.write(companions.frames, index);
-  if (!copy) return commit(companions, { ...bare, ...original });
+  await files.write(sidecars.waveform, measured.waveform);
+  if (index) await files.write(sidecars.frames, index);
+  if (!copy) return commit(sidecars, { ...bare, ...original });
 
   const { render, frames, ...made } = copy;
   const earlier = previous?.copy && { ...bare, copy: previous.copy, frames: previous.frames };
-  if (earlier?.copy.format === copy.format) return commit(companions, earlier);
+  if (earlier?.copy.format === copy.format) return commit(sidecars, earlier);
   try {
-    await files.write(companions[copy.format], render(checkpoint));
-    return await commit(companions, { ...bare, copy: made, frames });
+    await files.write(sidecars[copy.format], render(checkpoint));
+    return await commit(sidecars, { ...bare, copy: made, frames });
   } catch (error) {
     if (!original || (error instanceof Refusal && error.reason === 'stopped')) throw error;
-    await files.remove(companions[copy.format]);
+    await files.remove(sidecars[copy.format]);
     const lacks = bare.gainDb > 0 ? 'boost' : 'exactness';
-    return commit(companions, earlier ?? { ...bare, ...original, sound: { ...measured.sound, lacks } });
+    return commit(sidecars, earlier ?? { ...bare, ...original, sound: { ...measured.sound, lacks } });
   }
 }

@@ -1,6 +1,9 @@
 // The loops that touch every sample. Phones interpret them, so they use locals and plain indexing only.
 
-/** The largest absolute value from `start` up to `end`. Squares, four to a turn, save a third of a phone's time. */
+/**
+ * The largest absolute value from `start` up to `end`. Comparing squares, four to an iteration, saves a third of
+ * the time on a phone.
+ */
 export function peakBetween(samples: Float32Array, start: number, end: number): number {
   let square = 0;
   let index = start;
@@ -20,31 +23,34 @@ export function peakBetween(samples: Float32Array, start: number, end: number): 
 
 /** ITU-R BS.1770's K-weighting: a high-pass, here as two like stages, and a shelf that raises the treble. */
 export interface Weighting {
-  /** How far each stage's estimate of the rumble moves towards a sample, and towards one of the run-up's. */
-  pull: number;
-  runUpPull: number;
-  runUpStride: number;
+  /**
+   * Each high-pass stage subtracts a running average. These are its smoothing factors, at the full rate and during
+   * the warm-up.
+   */
+  smoothing: number;
+  warmUpSmoothing: number;
+  warmUpStride: number;
   shelf: [b0: number, b1: number, b2: number, a1: number, a2: number];
 }
 
 const RUMBLE_HZ = 38.135;
 const SHELF = { hz: 1681.974, q: 0.70718, gain: 1.58486, bandGain: 1.25872 };
-const RUN_UP_HZ = 2600;
-/** 12 ms, in which the high-pass all but settles. */
-const RUN_UP_STEPS = 32;
+const WARM_UP_HZ = 2600;
+/** The filter's warm-up lasts 12 ms, in which the high-pass nearly settles. */
+const WARM_UP_STEPS = 32;
 
 export function weightingAt(sampleRate: number): Weighting {
-  const runUpStride = Math.round(sampleRate / RUN_UP_HZ) | 1;
-  const pullAt = (rate: number): number => 1 - Math.exp((-2 * Math.PI * RUMBLE_HZ) / rate);
+  const warmUpStride = Math.round(sampleRate / WARM_UP_HZ) | 1;
+  const smoothingAt = (rate: number): number => 1 - Math.exp((-2 * Math.PI * RUMBLE_HZ) / rate);
   const warp = Math.tan(Math.PI * Math.min(0.45, SHELF.hz / sampleRate));
   const [band, low] = [warp / SHELF.q, warp * warp];
   const scale = 1 + band + low;
-  // The standard's high-pass gains 0.04 dB; ours gains the more, the lower the rate.
-  const level = (1.005 * (1 - pullAt(sampleRate) / 2) ** 2) / scale;
+  // Matches the gain of the standard's high-pass (0.04 dB). Ours has more, especially at low sample rates.
+  const level = (1.005 * (1 - smoothingAt(sampleRate) / 2) ** 2) / scale;
   return {
-    pull: pullAt(sampleRate),
-    runUpPull: pullAt(sampleRate / runUpStride),
-    runUpStride,
+    smoothing: smoothingAt(sampleRate),
+    warmUpSmoothing: smoothingAt(sampleRate / warmUpStride),
+    warmUpStride,
     shelf: [
       (SHELF.gain + SHELF.bandGain * band + low) * level,
       2 * (low - SHELF.gain) * level,
@@ -57,7 +63,7 @@ export function weightingAt(sampleRate: number): Weighting {
 
 /** The mean square of the weighted samples from `start` up to `end`. It needs only a few of those before. */
 function weightedPower(samples: Float32Array, start: number, end: number, weighting: Weighting): number {
-  const { pull, runUpPull, runUpStride, shelf } = weighting;
+  const { smoothing, warmUpSmoothing, warmUpStride, shelf } = weighting;
   const b0 = shelf[0];
   const b1 = shelf[1];
   const b2 = shelf[2];
@@ -65,22 +71,22 @@ function weightedPower(samples: Float32Array, start: number, end: number, weight
   const a2 = shelf[4];
   let rumble = 0;
   let rest = 0;
-  let index = Math.max(start % runUpStride, start - runUpStride * RUN_UP_STEPS);
-  // It starts from the run-up's mean, or a DC offset would pass for a faint sound.
-  for (let at = index; at < start; at += runUpStride) rumble += samples[at]! / RUN_UP_STEPS;
-  for (; index < start; index += runUpStride) {
+  let index = Math.max(start % warmUpStride, start - warmUpStride * WARM_UP_STEPS);
+  // The filter starts from the warm-up's mean, or a DC offset would be measured as a faint sound.
+  for (let at = index; at < start; at += warmUpStride) rumble += samples[at]! / WARM_UP_STEPS;
+  for (; index < start; index += warmUpStride) {
     const sample = samples[index]! - rumble;
-    rumble += runUpPull * sample;
-    rest += runUpPull * (sample - rest);
+    rumble += warmUpSmoothing * sample;
+    rest += warmUpSmoothing * (sample - rest);
   }
   let next = 0;
   let afterNext = 0;
   let energy = 0;
   for (; index < end; index++) {
     let sample = samples[index]! - rumble;
-    rumble += pull * sample;
+    rumble += smoothing * sample;
     sample -= rest;
-    rest += pull * sample;
+    rest += smoothing * sample;
     const weighted = b0 * sample + next;
     next = b1 * sample - a1 * weighted + afterNext;
     afterNext = b2 * sample - a2 * weighted;
@@ -93,16 +99,19 @@ function weightedPower(samples: Float32Array, start: number, end: number, weight
 const SHARE_WEIGHTED = 1 / 8;
 const GOLDEN_RATIO = 0.618034;
 
-/** The weighted power from `start` up to `end`, from a part that moves with `turn`, so as to follow no beat. */
+/**
+ * Estimates the weighted power from `start` up to `end` from one part of that range. The part moves with `hop`, so
+ * that it cannot fall in step with a beat.
+ */
 export function powerBetween(
   samples: Float32Array,
   start: number,
   end: number,
   weighting: Weighting,
-  turn: number,
+  hop: number,
 ): number {
   const length = Math.ceil((end - start) * SHARE_WEIGHTED);
-  const from = start + Math.floor(((turn * GOLDEN_RATIO) % 1) * (end - start - length));
+  const from = start + Math.floor(((hop * GOLDEN_RATIO) % 1) * (end - start - length));
   return weightedPower(samples, from, from + length, weighting);
 }
 

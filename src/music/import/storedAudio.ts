@@ -6,7 +6,7 @@ export const AUDIO_FOLDER = 'audio';
 export const RECORD_VERSION = 3;
 const ORIGINAL_PATH = /^audio\/([0-9a-f]{32})\.(mp3|m4a|aac|wav|aif)$/;
 
-/** How to cut an MP3 at any frame, with the index that lies beside the record. */
+/** What is needed, with the `.frames` index, to cut an MP3 at any frame. */
 const framesSchema = z.object({
   /** The four bytes that open the first frame. */
   header: z.array(z.int()),
@@ -16,7 +16,7 @@ const framesSchema = z.object({
   length: z.int(),
   /** Where the frames begin in the file that plays. */
   start: z.int(),
-  /** Whether players can seek that file by themselves, to within a frame or so. */
+  /** True for a constant bit rate, which players can seek to within a frame or so. */
   isSteady: z.boolean(),
 });
 export type StoredFrames = z.infer<typeof framesSchema>;
@@ -28,10 +28,13 @@ const measured = {
   originalPlays: z.boolean(),
 };
 
-/** What import learned about a file. It is written after the files that it describes. */
+/**
+ * The info record (`.info.json`): what import learned about a file. It is written after the files that it
+ * describes.
+ */
 export const recordSchema = z.object({
   ...measured,
-  /** Version 2 took ticks and hiss for sound, and knew no rests. */
+  /** Version 2 counted ticks and hiss as sound, and has no `rests`. */
   version: z.literal([2, RECORD_VERSION]),
   /** Null where this build could not decode the file. */
   sound: soundSchema.nullable(),
@@ -41,7 +44,7 @@ export const recordSchema = z.object({
   frames: framesSchema.nullable(),
 });
 
-/** Version 1 knew no loudness, made only WAV copies and held a coarse waveform itself. */
+/** Version 1 has no loudness, only WAV copies, and a coarse waveform inside the record. */
 const firstRecordSchema = z
   .object({
     ...measured,
@@ -65,7 +68,7 @@ export const originalPathOf = (hash: string, extension: string): string =>
 
 export type Companions = Record<Copy['format'] | 'record' | 'waveform' | 'frames', string>;
 
-/** The files that may belong to an original. Null for a path that import did not make, as a backup might hold. */
+/** The paths of an original's sidecar files. Null for a path that import did not make, which a backup might hold. */
 export function companionsOf(path: string): Companions | null {
   const hash = ORIGINAL_PATH.exec(path)?.[1];
   if (!hash) return null;
@@ -81,9 +84,9 @@ export function companionsOf(path: string): Companions | null {
 
 /** Null if the record is absent or unreadable; either way it can be made again from the original. */
 export async function readAudioRecord(path: string): Promise<AudioRecord | null> {
-  const companions = companionsOf(path);
+  const sidecars = companionsOf(path);
   try {
-    return companions && anyRecordSchema.parse(JSON.parse(await files.readText(companions.record)));
+    return sidecars && anyRecordSchema.parse(JSON.parse(await files.readText(sidecars.record)));
   } catch {
     return null;
   }
@@ -91,12 +94,15 @@ export async function readAudioRecord(path: string): Promise<AudioRecord | null>
 
 /** The record, if it and the files that it needs to play are all there. */
 export async function readRecordIfComplete(path: string): Promise<AudioRecord | null> {
-  const [record, companions] = [await readAudioRecord(path), companionsOf(path)];
-  if (!record || !companions) return null;
-  if (record.copy && !(await files.exists(companions[record.copy.format]))) return null;
-  return !record.frames || (await files.exists(companions.frames)) ? record : null;
+  const [record, sidecars] = [await readAudioRecord(path), companionsOf(path)];
+  if (!record || !sidecars) return null;
+  if (record.copy && !(await files.exists(sidecars[record.copy.format]))) return null;
+  return !record.frames || (await files.exists(sidecars.frames)) ? record : null;
 }
 
-/** Whether measuring the file again could give it no more than it has. */
+/**
+ * Whether the record is of the current version and lacks no playback copy, so that measuring again would add
+ * nothing.
+ */
 export const isFinal = (record: AudioRecord): boolean =>
   record.version === RECORD_VERSION && !record.sound?.lacks;

@@ -11,16 +11,16 @@ import {
 } from './storedAudio';
 import { inTurn } from './workQueue';
 
-/** Makes an original's record and copies again, unless by its turn it has a record that `willDo`. */
+/** Rebuilds an original's sidecar files, unless its info record passes `isGoodEnough` once the lock is held. */
 async function remeasureUnless(
   path: string,
-  willDo: (record: AudioRecord) => boolean,
+  isGoodEnough: (record: AudioRecord) => boolean,
   options: ImportOptions,
 ): Promise<void> {
   const { remeasure } = await import('./pipeline');
   await inTurn(async () => {
     const record = await readRecordIfComplete(path);
-    if (!(record && willDo(record)) && (await files.exists(path))) await remeasure(path, options);
+    if (!(record && isGoodEnough(record)) && (await files.exists(path))) await remeasure(path, options);
   });
 }
 
@@ -34,7 +34,7 @@ export async function checkStoredAudio(path: string): Promise<boolean> {
   );
 }
 
-/** Gives audio what it is without: a measurement of today's kind, or a copy that did not fit before. */
+/** Measures audio again if its info record is of an older version, or its playback copy did not fit before. */
 export const completeStoredAudio = (path: string, options: ImportOptions): Promise<void> =>
   remeasureUnless(path, isFinal, options);
 

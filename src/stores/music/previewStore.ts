@@ -14,7 +14,7 @@ import { useIsLive, yieldToLiveTab } from '../liveGate';
 
 /** Fine enough for a playhead, and far coarser than the engine's ticks. */
 const PLAYHEAD_STEP_MS = 250;
-/** As fine as a trim. */
+/** The same step as a trim, since a trim can be set from this position. */
 const PLACE_STEP_MS = 100;
 const STOP_RAMP_MS = 300;
 
@@ -36,7 +36,7 @@ const usePreviewState = create<PreviewState>(() => ({
 }));
 let endPreview: (() => void) | null = null;
 let previewCount = 0;
-/** The one that plays, and any that are still dying away. */
+/** Counts the playing preview and any that are still fading out. */
 let playersOpen = 0;
 
 const floorTo = (ms: number, stepMs: number): number => Math.floor(ms / stepMs) * stepMs;
@@ -138,7 +138,7 @@ export function usePreview(): Preview {
   };
 }
 
-/** A preview plays the music as it was, so it must not outlast an edit of what it sounds like. */
+/** Stops the preview when any of `values` changes, since it would go on playing the music as it was before the edit. */
 export function useStopPreviewOnChange(...values: unknown[]): void {
   const navigation = useNavigation();
   const before = useRef(values);

@@ -3,15 +3,18 @@ import { HEADER_BYTES, isMpeg1, sideInfoBytes, sideInfoStart } from '../formats/
 import type { Frame, Mp3Frames } from '../formats/types';
 import type { Checkpoint } from '../pacing';
 
-/** Each part of a frame is scaled by a number of its own, global_gain, in steps of this much. */
+/** Each granule of each channel has a global_gain field, which scales it in steps of this much. */
 const STEP_DB = 5 * Math.log10(2);
 const FRAMES_A_PIECE = 1000;
-/** In bits: what leads the side information (mono, stereo), and each of the parts after it. */
+/**
+ * The side information's layout, in bits: its leading fields (mono, stereo), then one part for each granule of each
+ * channel.
+ */
 const MPEG1_LAYOUT = { lead: [18, 20], part: 59, partsAChannel: 2 };
 const MPEG2_LAYOUT = { lead: [9, 10], part: 63, partsAChannel: 1 };
 const GAIN_BIT_IN_PART = 21;
 
-/** The least gain that an MP3 can be given to reach `gainDb`. The player's volume takes off what is over. */
+/** `gainDb` rounded up to a whole step of global_gain. The player's volume takes off the excess. */
 export const mp3GainDbFor = (gainDb: number): number => Math.max(0, Math.ceil(gainDb / STEP_DB)) * STEP_DB;
 
 /** Where each frame begins once they are laid end to end, and where the last ends. */
@@ -49,14 +52,17 @@ function raiseFrame(bytes: Uint8Array, view: DataView, start: number, frame: Fra
   view.setUint16(start + HEADER_BYTES, checksumOf(covered));
 }
 
-/** The note and then the frames alone, raised without being decoded, so nothing of the sound is lost. */
+/**
+ * Writes the Xing header, then the frames with their global_gain raised. Nothing is decoded, so the copy is
+ * lossless.
+ */
 export async function* renderMp3Copy(
   { frames, read }: Mp3Frames,
-  note: Uint8Array,
+  xingFrame: Uint8Array,
   gainDb: number,
   checkpoint: Checkpoint,
 ): AsyncIterable<Uint8Array> {
-  yield note;
+  yield xingFrame;
   const steps = Math.round(gainDb / STEP_DB);
   for (let first = 0; first < frames.length; first += FRAMES_A_PIECE) {
     await checkpoint(first / frames.length);

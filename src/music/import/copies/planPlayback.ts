@@ -6,14 +6,14 @@ import { frameOffsets, mp3GainDbFor, renderMp3Copy } from './mp3Copy';
 import { mp3Note } from './mp3Note';
 import { renderWavCopy } from './wavCopy';
 
-/** How a file can be played: from its original, and better from a copy where it needs one. */
+/** How a file can be played: from the original, or from a playback copy if it needs one. */
 export interface PlaybackPlan {
-  /** `frames` is set where it has to be cut to start exactly. Null if no player can be given it. */
+  /** Null if players cannot play the original. `frames` is set for an MP3 that can be cut to start exactly. */
   original: { frames: StoredFrames | null } | null;
   copy:
     | (Copy & { frames: StoredFrames | null; render: (checkpoint: Checkpoint) => AsyncIterable<Uint8Array> })
     | null;
-  /** The index that any `frames` go with. */
+  /** The MP3's frame offsets, for the `.frames` sidecar file. */
   index: Uint8Array | null;
 }
 
@@ -41,7 +41,7 @@ export function planPlayback(stream: AudioStream, measured: Measurement, gainDb:
   });
   const inPlace =
     plays !== 'never' && start !== null ? { frames: framesAt(start, plays === 'exactly') } : null;
-  const note = mp3Note(header, offsets, skip, length);
+  const xingFrame = mp3Note(header, offsets, skip, length);
   const inCopy = mp3GainDbFor(gainDb);
   return {
     original: inPlace ?? asItIs,
@@ -51,8 +51,8 @@ export function planPlayback(stream: AudioStream, measured: Measurement, gainDb:
         : {
             format: 'mp3',
             gainDb: inCopy,
-            frames: framesAt(note.length),
-            render: (checkpoint) => renderMp3Copy(mp3, note, inCopy, checkpoint),
+            frames: framesAt(xingFrame.length),
+            render: (checkpoint) => renderMp3Copy(mp3, xingFrame, inCopy, checkpoint),
           },
     index: new Uint8Array(offsets.buffer),
   };

@@ -26,29 +26,32 @@ async function findExisting(path: string): Promise<Blob> {
 async function put(path: string, blob: Blob): Promise<void> {
   await set(checkedPath(path), blob, database).catch(async (error: unknown) => {
     if (isStorageFull(error)) throw error;
-    // A private WebKit window stores bytes, but no Blob.
+    // A private WebKit window can store an ArrayBuffer but not a Blob.
     await set(path, await blob.arrayBuffer(), database);
   });
   // Otherwise a browser short of space may clear the music.
   void navigator.storage?.persist?.();
 }
 
-/** A new Blob lives in memory and one read from the database on disk, so a long file is parked there in sections. */
+/**
+ * A new Blob is held in memory, but one read from IndexedDB stays on disk. So a long file is stored in sections,
+ * which are then joined.
+ */
 async function writeParts(path: string, parts: AsyncIterable<Uint8Array>): Promise<void> {
-  const parked: Blob[] = [];
+  const storedSections: Blob[] = [];
   const sectionPath = (index: number): string => `${path}.section-${index}`;
   let section = new Blob();
   try {
     for await (const part of parts) {
       section = new Blob([section, part as BlobPart]);
       if (section.size < SECTION_BYTES) continue;
-      await put(sectionPath(parked.length), section);
-      parked.push(await findExisting(sectionPath(parked.length)));
+      await put(sectionPath(storedSections.length), section);
+      storedSections.push(await findExisting(sectionPath(storedSections.length)));
       section = new Blob();
     }
-    await put(path, new Blob([...parked, section]));
+    await put(path, new Blob([...storedSections, section]));
   } finally {
-    await Promise.all(parked.map((_, index) => del(sectionPath(index), database)));
+    await Promise.all(storedSections.map((_, index) => del(sectionPath(index), database)));
   }
 }
 
