@@ -3,20 +3,20 @@ import type { Latency } from './latency';
 /** A player's first reports run ahead of its sound, so they are not used. */
 const UNRELIABLE_MS = 100;
 /** A seek can land this far past its target with nothing played. */
-const STIRRED_MS = 1;
+const SEEK_OVERSHOOT_MS = 1;
 const SETTLED_MS = 300;
 const WINDOW_MS = 400;
-/** A smaller error is worked off gradually, where it cannot be heard. */
+/** A larger error is corrected at once. A smaller one is corrected gradually, so that it cannot be heard. */
 const SNAP_MS = 25;
 const SLEW = 0.005;
 /** How far the clock runs on past the last report. */
-const COAST_MS = 1000;
+const MAX_EXTRAPOLATION_MS = 1000;
 
-/** Where a playing deck has got to, between and despite its reports. */
+/** Estimates a playing deck's position between its reports, which arrive late and unevenly. */
 export class DeckClock {
   isSettled = false;
   advancedAt: number;
-  /** It should be moving by now, and has said that it is not. */
+  /** The deck should have started by now, but still reports its starting position. */
   isLate = false;
   /** The furthest offset that the deck has reported. */
   reportedMs: number;
@@ -35,11 +35,12 @@ export class DeckClock {
   }
 
   offsetAt(now: number): number {
-    return Math.min(now - this.origin, this.reportedMs + COAST_MS);
+    return Math.min(now - this.origin, this.reportedMs + MAX_EXTRAPOLATION_MS);
   }
 
   observe(now: number, offsetMs: number): void {
-    this.isLate = offsetMs < this.fromMs + STIRRED_MS && this.offsetAt(now) > this.fromMs + STIRRED_MS;
+    this.isLate =
+      offsetMs < this.fromMs + SEEK_OVERSHOOT_MS && this.offsetAt(now) > this.fromMs + SEEK_OVERSHOOT_MS;
     if (offsetMs <= this.reportedMs) return;
     const allowedMs = (now - this.advancedAt) * SLEW;
     this.reportedMs = offsetMs;
@@ -52,12 +53,12 @@ export class DeckClock {
       { at: now, origin: now - offsetMs },
     ];
     if (playedMs < SETTLED_MS) return;
-    // A report can arrive late but never early, so the earliest origin is the truest.
-    const heardOrigin = Math.min(...this.recent.map(({ origin }) => origin));
-    if (!this.isSettled) this.latency.recordStart(heardOrigin + this.fromMs - this.startedAt);
+    // A report can arrive late but never early, so the earliest origin is the most accurate.
+    const measuredOrigin = Math.min(...this.recent.map(({ origin }) => origin));
+    if (!this.isSettled) this.latency.recordStart(measuredOrigin + this.fromMs - this.startedAt);
     this.isSettled = true;
 
-    const errorMs = heardOrigin - this.origin;
+    const errorMs = measuredOrigin - this.origin;
     this.origin += Math.abs(errorMs) > SNAP_MS ? errorMs : Math.max(-allowedMs, Math.min(allowedMs, errorMs));
   }
 }

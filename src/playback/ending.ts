@@ -1,7 +1,7 @@
 import type { TrackRef } from '../domain/wedding/schemas';
 import { isSpacer, sectionOf } from './section';
 
-/** Music that runs to within this of where the track stops ends at full level. An encoder pads by less. */
+/** Music that ends closer than this to the track's end stops at full level. An encoder's padding is shorter. */
 const SHORTEST_ENDING_MS = 200;
 
 /** What happens at a track's end trim. "Fade at the end" chooses between the last two, and does nothing otherwise. */
@@ -16,7 +16,7 @@ export function endTrimOf(track: TrackRef, next: TrackRef | undefined, isCrossfa
   return (track.fadeAtEnd ?? !next) ? 'fade' : 'cut';
 }
 
-/** The time in its file at which a track that nothing followed would fall silent. Null if it would stop dead. */
+/** Where in its file the track would fall silent if nothing followed it. Null if it would stop at full level. */
 export function silentAtMs(track: TrackRef, endTrim: EndTrim): number | null {
   const fades = endTrim === 'fade' || (endTrim === 'crossfade' && track.fadeAtEnd === true);
   const diesAway = track.trimEndMs - (track.sound?.musicEndMs ?? Infinity) >= SHORTEST_ENDING_MS;

@@ -8,7 +8,7 @@ import type { Place } from './route';
 const LEAD_IN_MS = 3000;
 /** How much of a moment's ending is heard, before any closing fade. */
 const ENDING_MS = 8000;
-const PARTING_FADE_MS = 1000;
+const PREVIEW_FADE_MS = 1000;
 
 /** A part of a moment, for a preview. */
 export interface Excerpt {
@@ -46,7 +46,7 @@ export function placeAt(moment: PlayableMoment, momentMs: number): Place | null 
   return pass ? placeIn(pass, Math.min(pass.lengthMs, Math.max(0, momentMs - pass.startMs))) : null;
 }
 
-/** A little before the moment's music ends or, if it loops, before it comes round. */
+/** A little before the moment's music ends or, if it loops, starts again. */
 export function beforeEnding(moment: PlayableMoment): Place | null {
   const last = planMoment(moment).passes.at(-1);
   if (!last) return null;
@@ -63,7 +63,7 @@ export function aroundJoin(moment: PlayableMoment, trackIndex = 0): Excerpt | nu
   const joinAtMs = pass.lengthMs - pass.joinOutMs;
   const offsetMs = Math.max(0, joinAtMs - LEAD_IN_MS);
   const afterMs = joinAtMs - offsetMs + pass.joinOutMs + LEAD_IN_MS;
-  return { moment, from: placeIn(pass, offsetMs), fade: { afterMs, lengthMs: PARTING_FADE_MS } };
+  return { moment, from: placeIn(pass, offsetMs), fade: { afterMs, lengthMs: PREVIEW_FADE_MS } };
 }
 
 /** A little of the middle of the first track that is long enough, then the moment's Fade Out. */

@@ -22,30 +22,30 @@ export class FadeOut {
   }
 }
 
-/** A move from a value towards a target. */
-interface Glide {
+/** A linear change from `from` to a target that the caller supplies. */
+interface Ramp {
   from: number;
   startedAt: number;
   lengthMs: number;
 }
 
-const AT_REST: Glide = { from: 0, startedAt: -Infinity, lengthMs: 1 };
+const NO_RAMP: Ramp = { from: 0, startedAt: -Infinity, lengthMs: 1 };
 
-const glideAt = ({ from, startedAt, lengthMs }: Glide, target: number, now: number): number =>
+const rampValueAt = ({ from, startedAt, lengthMs }: Ramp, target: number, now: number): number =>
   target + (from - target) * (1 - unit((now - startedAt) / lengthMs));
 
-const isGliding = ({ startedAt, lengthMs }: Glide, now: number): boolean => now < startedAt + lengthMs;
+const isRamping = ({ startedAt, lengthMs }: Ramp, now: number): boolean => now < startedAt + lengthMs;
 
 /**
- * The operator's hand on a moment's overall level. The plan still shares that level out between the two sides
- * of a crossfade. Under a fade the level never rises, and no voice is louder than its plan.
+ * A moment's master level, which Fade Out, Bring it back and Lower music change. In a crossfade the plan divides
+ * it between the two songs. During a fade it never rises, and no voice is louder than planned.
  */
 export class Fader {
   fade: FadeOut | null = null;
-  /** The lowest that the plan has been during this fade. */
+  /** The lowest planned level so far in this fade. The fade stays under it, so that it never rises. */
   private ceiling = 1;
-  private returning = AT_REST;
-  private lowering = AT_REST;
+  private returning = NO_RAMP;
+  private lowering = NO_RAMP;
   private loweredDb = 0;
 
   fadeOut(now: number, lengthMs: number, sounding: Voice[]): void {
@@ -61,48 +61,52 @@ export class Fader {
 
   /** Goes smoothly from `level` to whatever the plan says, by closing the gap between them. */
   returnFrom(level: number, now: number, sounding: Voice[]): void {
-    this.returning = { from: level - this.untouchedAt(now, sounding), startedAt: now, lengthMs: RETURN_MS };
+    this.returning = {
+      from: level - this.unfadedLevelAt(now, sounding),
+      startedAt: now,
+      lengthMs: RETURN_MS,
+    };
   }
 
   setLowered(isLowered: boolean, now: number, isHeard: boolean): void {
-    const from = glideAt(this.lowering, this.loweredDb, now);
-    this.lowering = isHeard ? { from, startedAt: now, lengthMs: LOWERED.overMs } : AT_REST;
+    const from = rampValueAt(this.lowering, this.loweredDb, now);
+    this.lowering = isHeard ? { from, startedAt: now, lengthMs: LOWERED.overMs } : NO_RAMP;
     this.loweredDb = isLowered ? LOWERED.db : 0;
   }
 
   isMoving(now: number): boolean {
-    return this.fade !== null || isGliding(this.returning, now) || isGliding(this.lowering, now);
+    return this.fade !== null || isRamping(this.returning, now) || isRamping(this.lowering, now);
   }
 
   levelAt(now: number, sounding: Voice[]): number {
     if (this.fade) return Math.min(this.ceiling, this.fade.levelAt(now));
-    return unit(this.untouchedAt(now, sounding) + glideAt(this.returning, 0, now));
+    return unit(this.unfadedLevelAt(now, sounding) + rampValueAt(this.returning, 0, now));
   }
 
   /** Each sounding voice's level. */
   levelsAt(now: number, sounding: Voice[]): number[] {
     const planned = this.plannedAt(now, sounding);
-    if (!this.fade && !isGliding(this.returning, now))
+    if (!this.fade && !isRamping(this.returning, now))
       return planned.map((part) => part * this.loweringAt(now));
-    if (sounding.length > 0) this.ceiling = Math.min(this.ceiling, this.untouchedAt(now, sounding));
+    if (sounding.length > 0) this.ceiling = Math.min(this.ceiling, this.unfadedLevelAt(now, sounding));
     const level = this.levelAt(now, sounding);
     const whole = isCrossfade(sounding) ? planned.reduce((sum, part) => sum + part) : Math.max(...planned);
     return planned.map((part) => (whole > 0 ? level * (part / whole) : 0));
   }
 
-  /** The sides of a crossfade add up. At a gapless seam one only takes over from the other. */
-  private untouchedAt(now: number, sounding: Voice[]): number {
+  /** In a crossfade the two levels add up. At a gapless join only one is heard at a time. */
+  private unfadedLevelAt(now: number, sounding: Voice[]): number {
     const [first = 0, second = 0] = this.plannedAt(now, sounding);
     return unit(isCrossfade(sounding) ? first + second : Math.max(first, second)) * this.loweringAt(now);
   }
 
-  /** A deck that is reopened under a fade has no soft start, which would hold the rest of the fade at silence. */
+  /** Soft starts are left out during a fade: a reopened deck's level of 0 would pull `ceiling` down to silence. */
   private plannedAt(now: number, sounding: Voice[]): number[] {
     return sounding.map((voice) => voice.plannedLevelAt(now) * (this.fade ? 1 : voice.softStartAt(now)));
   }
 
   private loweringAt(now: number): number {
-    return amplitudeOf(glideAt(this.lowering, this.loweredDb, now));
+    return amplitudeOf(rampValueAt(this.lowering, this.loweredDb, now));
   }
 }
 

@@ -1,6 +1,6 @@
 const FIRST_GUESS_MS = 80;
 const STARTS_REMEMBERED = 5;
-/** Starts on one speaker differ by about an output buffer. Beyond this a deck was slow to wake. */
+/** Start delays on one speaker vary by about an output buffer. Anything wider is an outlier. */
 const WIDEST_SPREAD_MS = 40;
 /** One start slower than this was a stall. Two in a row are a slow speaker. */
 const SUSPECT_START_MS = 500;
@@ -9,7 +9,7 @@ const SUSPECT_START_MS = 500;
 export class Latency {
   /** From asking for a start until the deck moves. */
   usualStartMs = FIRST_GUESS_MS;
-  /** The same, on a bad day. */
+  /** The slowest of the recent starts, outliers aside. */
   slowStartMs = FIRST_GUESS_MS;
   private starts: number[] = [];
   private lastStartMs = 0;

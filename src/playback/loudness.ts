@@ -5,13 +5,13 @@ const LARGEST_MATCH_DB = 9;
 
 export type MomentLevels = Pick<Moment, 'tracks'> & Partial<Pick<Moment, 'matchLoudness' | 'volumeDb'>>;
 
-/** After the track's own gain. Null for one that is silent or not yet measured. */
+/** The track's loudness with its gain applied. Null if it is silent or not yet measured. */
 function heardLufs(track: TrackRef): number | null {
   const lufs = track.sound?.loudnessLufs ?? null;
   return lufs === null ? null : lufs + heardGainDb(track);
 }
 
-/** Every pass of a playlist asks, so the answer is kept with the playlist. */
+/** Cached per playlist, since each of its passes needs the same value. */
 const quietest = new WeakMap<TrackRef[], number>();
 
 function quietestLufs(tracks: TrackRef[]): number {

@@ -20,7 +20,7 @@ export interface MomentListener {
   onProgress(): void;
   /** The file would not open, and the next track has taken its place for this pass. */
   onTrackFailed(track: TrackRef, error: unknown): void;
-  /** Something outside stopped the music, or a stall could not be mended. `place()` still holds. */
+  /** Something outside stopped the music, or a stall could not be recovered from. `place()` is still valid. */
   onInterrupted(): void;
   /** The player has already disposed of itself. */
   onEnd(ending: Ending): void;
@@ -31,10 +31,13 @@ export class MomentPlayer {
   /** In playing order: at most two that sound, then one on standby. */
   private voices: Voice[] = [];
   private isPlaying = false;
-  /** The voice that was opened to mend a stall. */
+  /** The voice that was opened to recover from a stall. */
   private reopened: Voice | undefined;
-  /** The voice during which a track last failed. Failed tracks are tried again once it is past. */
-  private detouring: Voice | undefined;
+  /**
+   * The voice that was playing when a track last failed. Failed tracks are retried once another voice has followed
+   * it.
+   */
+  private playingAtFailure: Voice | undefined;
   private readonly fader = new Fader();
   private readonly tails = new Tails();
   private readonly route: Route;
@@ -154,12 +157,13 @@ export class MomentPlayer {
   /** One step of playback. Everything follows from the clock, so a missed step does no lasting harm. */
   private advance(): number {
     for (const voice of [...this.voices]) {
-      if (this.voices.includes(voice) && voice.pollIsStuck()) this.mend(voice, null);
+      if (this.voices.includes(voice) && voice.pollIsStuck()) this.recover(voice, null);
     }
     const now = this.output.now();
     if (this.fade && this.fade.leftAt(now) <= 0) this.drop(0, Infinity);
     const last = this.voices.at(-1);
-    if (!this.fade && last?.isSettled && last !== this.detouring && this.route.retryFailed()) this.replan();
+    if (!this.fade && last?.isSettled && last !== this.playingAtFailure && this.route.retryFailed())
+      this.replan();
     this.openStandby(now);
     this.startIfDue(now);
     if (isOver(this.voices, now)) this.tails.add(this.voices.shift()!, now);
@@ -184,7 +188,7 @@ export class MomentPlayer {
     this.voices.push(
       new Voice(this.fade ? underFadeOut(pass, fromMs) : pass, fromMs, this.output, this.latency, {
         onNews: this.tick,
-        onFailed: (voice, error) => this.mend(voice, { error }),
+        onFailed: (voice, error) => this.recover(voice, { error }),
         onInterrupted: () => this.listener.onInterrupted(),
       }),
     );
@@ -217,12 +221,12 @@ export class MomentPlayer {
     sounding.forEach((voice, index) => voice.setLevel(levels[index] ?? 0));
   }
 
-  /** For a voice that has failed, or with no failure has stopped loading or moving. */
-  private mend(voice: Voice, failure: { error: unknown } | null): void {
+  /** Reopens or skips a voice that has failed or, where `failure` is null, has stalled. */
+  private recover(voice: Voice, failure: { error: unknown } | null): void {
     if (!this.voices.includes(voice)) return;
     if (voice === this.reopened && !voice.hasMadeHeadway) return this.listener.onInterrupted();
     const hasOpenedBefore = failure ? voice.hasMadeHeadway : voice.isReady || voice.fromMs > 0;
-    if (!hasOpenedBefore) return this.goAround(voice, failure?.error ?? new Error('The file did not load'));
+    if (!hasOpenedBefore) return this.skipFailed(voice, failure?.error ?? new Error('The file did not load'));
     const place = this.place();
     this.drop(0, Infinity);
     if (place) this.openAt(place);
@@ -230,21 +234,21 @@ export class MomentPlayer {
     this.tick();
   }
 
-  private goAround(voice: Voice, error: unknown): void {
+  private skipFailed(voice: Voice, error: unknown): void {
     const index = this.voices.indexOf(voice);
     const isLast = !this.voices[index + 1]?.hasStarted;
     this.route.avoid(voice.pass.track);
     this.drop(index, isLast ? Infinity : 1);
-    this.detouring = this.voices.at(-1);
+    this.playingAtFailure = this.voices.at(-1);
     this.listener.onTrackFailed(voice.pass.track, error);
-    if (this.detouring) return isLast ? this.replan() : undefined;
+    if (this.playingAtFailure) return isLast ? this.replan() : undefined;
     const replacement = this.route.insteadOf(voice.pass);
     if (!replacement) return this.end(this.fade ? 'faded' : 'unplayable');
     this.open(replacement, 0);
     this.listener.onProgress();
   }
 
-  /** Gives the last voice the ending that the route now has for it, with no jump in its level. */
+  /** Replans how the last voice ends, after a change of route or a cancelled fade, with no jump in level. */
   private replan(): void {
     const now = this.output.now();
     const voice = this.voices.at(-1);

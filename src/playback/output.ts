@@ -2,16 +2,16 @@ import type { TrackRef } from '../domain/wedding/schemas';
 
 /** One track, loaded at a position and played once from there. It is silent until given a level. */
 export interface Deck {
-  /** Its audio is still being prepared, which for a long MP3 can mean a copy. */
+  /** Its audio is still being prepared. For a long MP3 that can mean writing a copy of the file. */
   readonly isOpening: boolean;
   /** The player says that it is waiting for data, and will carry on by itself. */
   readonly isBuffering: boolean;
-  /** Has `outgoing` ramp out just as this deck's first sound ramps in. False where the player cannot do that. */
+  /** Ramps `outgoing` out exactly as this deck's first sound ramps in. False if the player cannot do that. */
   duck(outgoing: Deck): boolean;
   play(): void;
   /** From 0 to 1, on top of the track's own gain. */
   setLevel(level: number): void;
-  /** Lets a deck whose events are slow or lost report its state now. */
+  /** Reads the player's state now, in case its events are slow or lost. */
   poll(): void;
   dispose(): void;
 }
@@ -48,7 +48,7 @@ export interface AudioOutput {
   openDeck(track: TrackRef, fromMs: number, listener: DeckListener): Deck;
   /** Keeps the speaker awake through every silence, until `close`. */
   open(nowPlaying: NowPlaying): void;
-  /** Keeps the audio session and the lock screen across changes of deck. */
+  /** Call as music starts. Shows it on the lock screen, and keeps the audio session across changes of deck. */
   hold(nowPlaying: NowPlaying, listener: HoldListener): void;
   letGo(): void;
   /** At the end of Live Mode or a preview. Gives up the lock screen too. */

@@ -3,9 +3,9 @@ import { endTrimOf, silentAtMs, type EndTrim } from './ending';
 import { volumeOf, type MomentLevels } from './loudness';
 import { isSpacer, sectionOf, type Section, type SectionStart } from './section';
 
-/** The least crossfade with which Keep playing returns to the first track. */
-const KEPT_WRAP_MS = 2000;
-/** A join that is planned late leaves this long to load the next track, and then takes this long. */
+/** The shortest crossfade from the last track back to the first, after Keep playing. */
+const KEEP_PLAYING_CROSSFADE_MS = 2000;
+/** For a join that is added near the end of a playing track: the time to load the next one, and the overlap. */
 const LATE_JOIN = { loadMs: 300, lengthMs: 1000 };
 /** A Fade Out in the silence after a song still takes this long. */
 const SHORTEST_FADE_MS = 200;
@@ -17,7 +17,7 @@ export interface PlayableMoment
   isKeptPlaying?: boolean;
 }
 
-/** How a pass begins, which the pass before it decides. */
+/** How a pass begins. It depends on the pass before. */
 export interface PassEntry {
   /** From the start of the moment. */
   startMs: number;
@@ -38,17 +38,17 @@ export interface Pass extends PassEntry, Section {
   endTrim: EndTrim;
   /** The fade into an end trim. */
   closingFadeMs: number;
-  /** The time in the file at which the track's own ending is over. Null if it would stop dead. */
+  /** Where in the file the track falls silent by itself. Null if it stops at full level. */
   silentAtMs: number | null;
 }
 
 export interface MomentPlan {
   /** Each track that can be reached, once. */
   passes: Pass[];
-  /** The first time through, with trims, overlaps and what is passed over counted. */
+  /** The length of the first time through, less trims, overlaps and skipped silence. */
   durationMs: number;
   loops: boolean;
-  /** Tracks behind one that repeats. */
+  /** Tracks that never play, because an earlier one repeats. */
   unreachable: TrackRef[];
 }
 
@@ -68,23 +68,26 @@ function followingIndex(moment: PlayableMoment, index: number): number | null {
   return moment.loopMode === 'moment' ? 0 : null;
 }
 
-const isKeptWrap = (moment: PlayableMoment, intoIndex: number): boolean =>
+const isKeepPlayingWrap = (moment: PlayableMoment, intoIndex: number): boolean =>
   moment.isKeptPlaying === true && intoIndex === 0;
 
 const closesGap = (moment: PlayableMoment, intoIndex: number): boolean =>
-  moment.closeGaps === true || isKeptWrap(moment, intoIndex);
+  moment.closeGaps === true || isKeepPlayingWrap(moment, intoIndex);
 
-/** The crossfade that the settings ask for after a track. There is no music to join beside a spacer. */
+/** The crossfade that the settings ask for after a track. A silent track is never crossfaded. */
 function wantedJoinMs(moment: PlayableMoment, index: number): number {
   const following = followingIndex(moment, index);
   if (following === null) return 0;
   if ([moment.tracks[index], moment.tracks[following]].some((track) => track && isSpacer(track))) return 0;
-  return Math.max(moment.crossfadeSec * 1000, isKeptWrap(moment, following) ? KEPT_WRAP_MS : 0);
+  return Math.max(
+    moment.crossfadeSec * 1000,
+    isKeepPlayingWrap(moment, following) ? KEEP_PLAYING_CROSSFADE_MS : 0,
+  );
 }
 
 function sectionAt(moment: PlayableMoment, track: TrackRef, index: number, start: SectionStart): Section {
   const following = followingIndex(moment, index);
-  const crossfadeMs = moment.crossfadeSec * 1000 || KEPT_WRAP_MS;
+  const crossfadeMs = moment.crossfadeSec * 1000 || KEEP_PLAYING_CROSSFADE_MS;
   if (following === null) return sectionOf(track, start, 'lastSound', crossfadeMs);
   const endsOnMusic = wantedJoinMs(moment, index) > 0 && closesGap(moment, following);
   return sectionOf(track, start, endsOnMusic ? 'music' : 'file', crossfadeMs);
@@ -95,13 +98,13 @@ function startOf(moment: PlayableMoment, index: number, entry: PassEntry): Secti
   return entry.startMs === 0 && entry.joinInMs === 0 && !entry.isRepeat ? 'firstSound' : 'file';
 }
 
-/** The most that a track can give to one join: half, if it has a join at both ends. */
-function joinAllowanceMs(moment: PlayableMoment, index: number): number {
+/** The longest overlap that a track allows: half of its length if it has a join at both ends, or else all of it. */
+function maxJoinMs(moment: PlayableMoment, index: number): number {
   const track = moment.tracks[index];
   if (!track) return 0;
   const following = followingIndex(moment, index);
   const isJoinedInto = index > 0 || following === index || moment.loopMode === 'moment';
-  // The latest start that any of its passes has.
+  // Its passes can start at different points. Take the latest, so that the overlap fits them all.
   const laterStart = index === 0 ? 'firstSound' : 'file';
   const start = isJoinedInto && closesGap(moment, index) ? 'music' : laterStart;
   const { lengthMs } = sectionAt(moment, track, index, start);
@@ -118,15 +121,15 @@ export function planPass(moment: PlayableMoment, trackIndex: number, entry: Pass
       ? null
       : Math.min(
           wantedJoinMs(moment, trackIndex),
-          joinAllowanceMs(moment, trackIndex),
-          joinAllowanceMs(moment, following),
+          maxJoinMs(moment, trackIndex),
+          maxJoinMs(moment, following),
           lengthMs,
         );
 
   const fadeInMs = entry.isRepeat ? 0 : track.fadeInSec * 1000;
   const fadeOutMs = moment.fadeOutSec * 1000;
-  // Fades that overrun a short track shrink together.
-  const fit = Math.min(1, lengthMs / (fadeInMs + fadeOutMs));
+  // If the fade-in and fade-out do not both fit, shorten them in proportion.
+  const fadeScale = Math.min(1, lengthMs / (fadeInMs + fadeOutMs));
   const endTrim = endTrimOf(
     track,
     following === null ? undefined : moment.tracks[following],
@@ -141,10 +144,10 @@ export function planPass(moment: PlayableMoment, trackIndex: number, entry: Pass
     fromMs,
     lengthMs,
     volume: volumeOf(moment, track),
-    rampInMs: Math.max(entry.joinInMs, fadeInMs * fit),
+    rampInMs: Math.max(entry.joinInMs, fadeInMs * fadeScale),
     joinOutMs,
     endTrim,
-    closingFadeMs: endTrim === 'fade' ? fadeOutMs * fit : 0,
+    closingFadeMs: endTrim === 'fade' ? fadeOutMs * fadeScale : 0,
     silentAtMs: silentAtMs(track, endTrim),
   };
 }
@@ -176,7 +179,7 @@ export function planMoment(moment: PlayableMoment): MomentPlan {
 export const firstPassOf = (moment: PlayableMoment, trackIndex: number): Pass | null =>
   planMoment(moment).passes[trackIndex] ?? planPass(moment, trackIndex, OPENING);
 
-/** A pass that is under way, with the ending of its new plan fitted in after `offsetMs`. */
+/** Gives a playing pass the ending of `replanned`, adjusted to fit in what is left after `offsetMs`. */
 export function withEndingOf(pass: Pass, replanned: Pass, offsetMs: number): Pass {
   const { trackIndex, joinOutMs, endTrim, closingFadeMs } = replanned;
   const soonestMs = offsetMs + (joinOutMs ? LATE_JOIN.loadMs : 0);
@@ -196,7 +199,10 @@ export function withEndingOf(pass: Pass, replanned: Pass, offsetMs: number): Pas
   };
 }
 
-/** The pass under a Fade Out: its own ending ends the moment, unless it has none or its crossfade has begun. */
+/**
+ * The pass as it plays during a Fade Out: no track follows it. It is unchanged if the song would stop at full
+ * level, or if its crossfade has begun.
+ */
 export function underFadeOut(pass: Pass, offsetMs: number): Pass {
   const { track, fromMs, lengthMs, joinOutMs } = pass;
   if (pass.silentAtMs === null || joinOutMs === null) return pass;

@@ -1,9 +1,12 @@
 import { JOIN_MS, type Rest, type Sound } from '../domain/audio/sound';
 
-/** The other song covers a rest for half of a crossfade, and nearly always for three quarters. */
+/**
+ * A rest is a quiet stretch in a song. The other song masks one in the first half of a crossfade, and nearly
+ * always in the first three quarters, so these shares are tried in turn.
+ */
 const COVERED_SHARES = [0.5, 0.75];
 
-/** The start nearest to `musicMs` that leaves no rest bare in or near the crossfade. With none in reach, `musicMs`. */
+/** The start nearest to `musicMs` that leaves no audible rest in or near the crossfade, or else `musicMs`. */
 function clearStartMs(musicMs: number, rests: Rest[], crossfadeMs: number): number {
   if (rests.length === 0) return musicMs;
   const reachMs = crossfadeMs + JOIN_MS.nearRest;

@@ -13,12 +13,12 @@ export function placeIn(pass: Pass, offsetMs: number): Place {
   return { trackId: pass.track.id, startMs, joinInMs, isRepeat, offsetMs };
 }
 
-/** The way through a moment's plan, around the tracks that have failed. */
+/** Steps through a moment's plan, skipping the tracks that have failed. */
 export class Route {
   private playable: PlayableMoment;
-  /** Every tick asks what follows, so the answers are kept until the route changes. */
+  /** Caches `after`, which every tick calls. An entry is valid until `playable` changes. */
   private readonly following = new WeakMap<Pass, { on: PlayableMoment; next: Pass | null }>();
-  private rest: { from: Pass | null; ms: number } = { from: null, ms: 0 };
+  private remaining: { from: Pass | null; ms: number } = { from: null, ms: 0 };
 
   constructor(private moment: PlayableMoment) {
     this.playable = moment;
@@ -38,7 +38,7 @@ export class Route {
     this.playable = { ...this.playable, tracks: this.playable.tracks.filter((track) => track !== failed) };
   }
 
-  /** Takes the failed tracks back in. False if there are none. */
+  /** Puts the failed tracks back in the route. False if there are none. */
   retryFailed(): boolean {
     const hasFailed = this.playable.tracks !== this.moment.tracks;
     this.playable = this.moment;
@@ -80,13 +80,13 @@ export class Route {
   /** How long the moment goes on after the pass. Infinity if it repeats. */
   msAfter(pass: Pass): number {
     const first = this.after(pass);
-    if (this.rest.from === first) return this.rest.ms;
+    if (this.remaining.from === first) return this.remaining.ms;
     let ms = 0;
     for (let next = first, index = -1; next && ms < Infinity; next = passAfter(this.playable, next)) {
       ms += next.trackIndex > index ? next.lengthMs - next.joinInMs : Infinity;
       index = next.trackIndex;
     }
-    this.rest = { from: first, ms };
+    this.remaining = { from: first, ms };
     return ms;
   }
 

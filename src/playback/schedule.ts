@@ -5,7 +5,7 @@ export const MINUTE_MS = 60_000;
 const DAY_MIN = 24 * 60;
 const EVENING_MIN = 18 * 60;
 const MORNING_MIN = 6 * 60;
-/** Music may fall short of a moment's length by this much time, or by this share of it. */
+/** Music counts as too short only if it lacks more than this time and more than this share of the moment. */
 const ALLOWED_SHORTAGE = { ms: 2 * MINUTE_MS, share: 1 / 5 };
 
 /** A moment whose music ends well before the moment does. */
@@ -16,10 +16,10 @@ export interface Shortage {
 }
 
 export interface MomentTiming {
-  /** Its music, the first time through. */
+  /** The length of its music, the first time through. */
   musicMs: number;
   loops: boolean;
-  /** Tracks behind one that repeats. */
+  /** How many tracks never play, because an earlier one repeats. */
   unreachableCount: number;
   /** Lasts about, or else the length of music that does not loop. */
   lengthMs: number | null;
@@ -71,7 +71,7 @@ export const minutesOfDay = (time: string): number => Number(time.slice(0, 2)) *
 
 export const isAfterMidnight = ({ minutes }: StartTime): boolean => minutes >= DAY_MIN;
 
-/** Each moment's start, in the same order, or null where it is unknown. It is for reading: nothing plays by it. */
+/** Each moment's start, or null where it is unknown. It is only displayed: nothing plays by the clock. */
 export function startTimes(moments: readonly Moment[]): (StartTime | null)[] {
   let lastSet = 0;
   let lastShown = 0;

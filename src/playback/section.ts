@@ -14,7 +14,10 @@ export type SectionEnd = 'file' | 'lastSound' | 'music';
 /** A wholly silent track is a pause that someone put there. */
 export const isSpacer = (track: TrackRef): boolean => track.sound?.loudnessLufs === null;
 
-/** A trim overrules the measurements at its end of the track. `crossfadeMs` is what joins it at a 'music' end. */
+/**
+ * A trim overrules the measurements at its end of the track. `crossfadeMs` matters only at a 'music' start or end,
+ * which moves to avoid rests.
+ */
 export function sectionOf(track: TrackRef, start: SectionStart, end: SectionEnd, crossfadeMs = 0): Section {
   const { trimStartMs, trimEndMs, durationMs, sound } = track;
   const trimmed = { fromMs: trimStartMs, lengthMs: trimEndMs - trimStartMs };
@@ -27,6 +30,6 @@ export function sectionOf(track: TrackRef, start: SectionStart, end: SectionEnd,
     music: joinEndMs(sound, crossfadeMs, durationMs),
   };
   const lengthMs = (trimEndMs < durationMs ? trimEndMs : Math.min(ends[end], trimEndMs)) - fromMs;
-  // A trim at one end can lie in what the other end would pass over.
+  // A trim can lie in the silence that the other end skips, which would leave nothing to play.
   return lengthMs < LIMITS.shortestSectionMs ? trimmed : { fromMs, lengthMs };
 }

@@ -1,9 +1,9 @@
 import type { Voice } from './voice';
 
-/** Long enough for an output to glide to a new level. */
+/** Long enough for the output to ramp down to zero. */
 const TAIL_MS = 80;
 
-/** The voices that have been cut. A player that is stopped clicks, so each runs on muted for a moment. */
+/** Voices that are muted and about to be disposed of. Stopping a player while it sounds would click. */
 export class Tails {
   private readonly cutAt = new Map<Voice, number>();
 

@@ -1,6 +1,6 @@
 import type { AudioOutput } from './output';
 
-/** A locked phone ticks this slowly. A longer pause is a freeze, and predicts nothing. */
+/** The gap between ticks on a locked phone. A longer one is a one-off freeze, so the estimate stops here. */
 const LONGEST_USUAL_GAP_MS = 60;
 const GAP_DECAY = 0.9;
 

@@ -5,21 +5,21 @@ import { passLevel, unit } from './plan';
 import type { Pass } from './plan';
 import { placeIn, type Place } from './route';
 
-/** For loading, and for the first movement: a wireless speaker can take seconds to wake. */
+/** The time allowed for loading, and again for starting: a wireless speaker can take seconds to wake. */
 const START_LIMIT_MS = 5000;
-/** For preparing the audio, before the player is given it. */
+/** The time allowed for preparing the audio, before the player gets it. */
 const OPENING_LIMIT_MS = 20_000;
 /** Longer than any wait between two reports of a deck that is moving. */
 const STANDSTILL_MS = 600;
 const STALL_LIMIT_MS = 2000;
 const BUFFERING_LIMIT_MS = 10_000;
-/** A deck that fails sooner than this has not got past whatever is wrong. */
-const HEADWAY_MS = 2000;
-/** Music that starts from inside a pass comes up over this long. */
+/** A deck must play for this long before it counts as working. */
+const MIN_PROGRESS_MS = 2000;
+/** The fade-in for music that starts part-way through a pass, as after Resume. */
 const SOFT_START_MS = 300;
 /** A player can find a file a little shorter than the importer did, by the encoder's padding. */
 const LARGEST_SHORTFALL_MS = 500;
-/** A level holds for a whole output buffer, so it is aimed at the buffer's middle. */
+/** A level lasts for a whole output buffer, so it is computed for the buffer's middle. */
 const HALF_BUFFER_MS = 10;
 
 export interface VoiceListener {
@@ -39,9 +39,9 @@ export class Voice {
   private loadingSince: number | null = null;
   private deck: Deck;
   private hasRetried = false;
-  /** It stays muted until this voice has been cut. */
+  /** The outgoing voice of a gapless join. This voice stays muted until that one is cut. */
   private waitsFor: Voice | null = null;
-  /** Fixed, so that no change of plan makes it jump. */
+  /** Copied from the pass once, so that replanning cannot make the level jump. */
   private readonly volume: number;
 
   constructor(
@@ -78,7 +78,7 @@ export class Voice {
   }
 
   get hasMadeHeadway(): boolean {
-    return this.reportedMs - this.fromMs > HEADWAY_MS;
+    return this.reportedMs - this.fromMs > MIN_PROGRESS_MS;
   }
 
   offsetAt(now: number): number {
@@ -109,7 +109,7 @@ export class Voice {
     return this.fromMs > 0 ? unit((this.offsetAt(now) + HALF_BUFFER_MS - this.fromMs) / SOFT_START_MS) : 1;
   }
 
-  /** Comes before `play`, so that the first level can be set in between. */
+  /** Call before `play`, so that the first level can be set in between. */
   startClock(now: number): void {
     this.clock = new DeckClock(now, this.fromMs, this.latency);
   }
@@ -118,7 +118,7 @@ export class Voice {
     this.deck.play();
   }
 
-  /** At a gapless seam, keeps the two sides from adding up. It comes before `play`. */
+  /** Keeps the two sides of a gapless join from sounding at once. Call before `play`. */
   takeOverFrom(outgoing: Voice): void {
     const isDucked = this.deck.duck(outgoing.deck);
     // Waiting for a file that is about to run out would open a gap.

@@ -4,8 +4,8 @@ import { disposePlayer, isPausedNow, saysPaused } from './players';
 
 /** On iOS each event rewrites Now Playing, so they are kept slow. */
 const UPDATE_INTERVAL_MS = 500;
-/** Longer than any pause in a ceremony. After it, with the app off screen, the anchor is only using the battery. */
-const LONGEST_SILENCE_MS = 60 * 60 * 1000;
+/** Longer than any silence in a ceremony. After it the anchor stops to save battery, if the app is off screen. */
+const IDLE_TIMEOUT_MS = 60 * 60 * 1000;
 const RESTART_AFTER_MS = 1000;
 const PLAY_AND_PAUSE_ONLY = { isLiveStream: true, showSeekForward: false, showSeekBackward: false };
 
@@ -31,7 +31,7 @@ export class Anchor {
     private readonly isAnyDeckSounding: () => boolean,
   ) {}
 
-  /** Starts in a silence, once the audio mode has been set. */
+  /** Starts the anchor before any music plays, once the audio mode has been set. */
   async open(nowPlaying: NowPlaying, modeSet: Promise<void>): Promise<void> {
     if (this.isOpen) return;
     this.isOpen = true;
@@ -62,7 +62,7 @@ export class Anchor {
     return true;
   }
 
-  /** And so may its Play. */
+  /** A headset's Play may also reach a deck, which passes it on here. */
   takeRemotePlay(): void {
     if (this.awaitsRemotePlay) this.player?.play();
   }
@@ -73,7 +73,7 @@ export class Anchor {
     this.cancelRestart?.();
     this.stop();
     this.listener = null;
-    // iOS adds remote handlers at every activation and never removes them, so there it is kept for good.
+    // iOS adds remote handlers at every activation and never removes them, so there the player is reused.
     if (!this.player || this.host.os === 'ios') return;
     this.player.clearLockScreenControls();
     disposePlayer(this.player);
@@ -81,7 +81,7 @@ export class Anchor {
   }
 
   private isNeeded(): boolean {
-    const isLongSilence = this.host.now() - this.silentSince > LONGEST_SILENCE_MS;
+    const isLongSilence = this.host.now() - this.silentSince > IDLE_TIMEOUT_MS;
     return this.isOpen && (!isLongSilence || !!this.host.isOnScreen?.());
   }
 
@@ -99,8 +99,9 @@ export class Anchor {
   }
 
   /**
-   * iOS pauses every player for good when a speaker goes, and a browser refuses to play before the first tap. Off
-   * screen, and on Android, the cause may be another music app, which a restart would silence.
+   * A restart is needed because iOS pauses every player when a speaker disconnects, and a browser refuses to play
+   * before the first tap. It is not tried off screen or on Android, where it might silence another music app that
+   * has taken over.
    */
   private restartSoon(): void {
     if (this.host.os === 'android') return;

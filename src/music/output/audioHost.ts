@@ -4,11 +4,11 @@ import type { AudioOutput } from '../../playback/output';
 
 export interface OpenedAudio {
   uri: string;
-  /** The part of the track's gain that is left to the player. */
+  /** The part of the track's gain that the player's `volume` must apply. */
   volume: number;
-  /** Where in the track the audio at `uri` begins, if it is a cut. */
+  /** Where in the track the audio at `uri` begins, if it holds only a part of the track. */
   startsAtMs?: number;
-  /** For a source that starts its own tracks. */
+  /** Replaces `player.play()`, for a source that must start playback itself. */
   start?(player: Player): void;
   close(): void;
 }
@@ -47,7 +47,7 @@ export interface Player extends Pick<
   addListener(event: 'playbackStatusUpdate', listener: (status: PlayerStatus) => void): { remove(): void };
 }
 
-/** expo-audio on a phone, and in the browser our own player in its shape. */
+/** expo-audio on a phone, and in the browser our own player with the same interface. */
 export interface PlayerLibrary {
   createAudioPlayer(source: AudioSource, options: AudioPlayerOptions): Player;
   setAudioModeAsync(mode: Partial<AudioMode>): Promise<void>;
@@ -60,7 +60,7 @@ export interface AudioHost extends PlayerLibrary, Pick<AudioOutput, 'now' | 'wak
   silence: AudioSource;
   isOnScreen?(): boolean;
   openTrackAudio(track: TrackRef, fromMs: number): Promise<OpenedAudio>;
-  /** Whether a Bluetooth or wired output is connected. Only where the players do not pause when it goes. */
+  /** Whether a Bluetooth or wired output is connected. Only for platforms that play on when it disconnects. */
   hasExternalSpeaker?(): Promise<boolean>;
   reportFailure(error: unknown): void;
 }

@@ -4,7 +4,7 @@ import type { AudioHost } from './audioHost';
 import { ExpoDeck } from './expoDeck';
 import { SpeakerWatch } from './speakerWatch';
 
-/** Omitted fields reset, and the other interruption modes do not pause for a call. */
+/** expo-audio resets any field that is left out. Only `doNotMix` pauses for a call. */
 const AUDIO_MODE = {
   playsInSilentMode: true,
   shouldPlayInBackground: true,
@@ -17,7 +17,7 @@ export function createAudioOutput(host: AudioHost): AudioOutput {
   const anchor = new Anchor(host, () => [...decks].some((deck) => deck.isSounding));
   const speaker = new SpeakerWatch(host, () => [...decks].forEach((deck) => deck.interrupt()));
   let modeSet: Promise<void> | undefined;
-  // Not for every deck: on Android each call also resets the speakerphone.
+  // Set once and not for each deck, because on Android each call also resets the speakerphone.
   const setMode = (): Promise<void> =>
     (modeSet ??= host.setAudioModeAsync(AUDIO_MODE).catch(host.reportFailure));
 
@@ -44,7 +44,7 @@ export function createAudioOutput(host: AudioHost): AudioOutput {
     close() {
       speaker.forget();
       anchor.close();
-      // On iOS a tutorial's video player rewrites the session that both share.
+      // On iOS a tutorial's video changes the app's audio session, so the mode must be set again next time.
       if (host.os === 'ios') modeSet = undefined;
     },
   };

@@ -12,9 +12,9 @@ const JUMP_MS = 700;
 
 /** What a deck shares with the rest of the adapter. */
 export interface DeckOwner {
-  /** For a player that was paused from outside. True if that was a remote Pause, and has been dealt with. */
+  /** Called when something outside paused the player. True if that was a remote Pause, and has been handled. */
   takeRemotePause(): boolean;
-  /** For a waiting player that was started from outside, and has been put back. */
+  /** Called when something outside started a cued player, after the deck has paused it again. */
   takeRemotePlay(): void;
   onSounding(): void;
   onDisposed(): void;
@@ -27,9 +27,9 @@ export class ExpoDeck implements Deck {
   private player: DeckPlayer | null = null;
   private audio: OpenedAudio | null = null;
   private subscription: { remove(): void } | null = null;
-  private heardAt = 0;
+  private statusAt = 0;
   private playedAt = 0;
-  /** Positions here are the player's. The track's are later by this much. */
+  /** This class counts positions in the player's file. Add this for the position in the track. */
   private startsAtMs = 0;
   private last = { positionMs: 0, at: 0 };
 
@@ -57,7 +57,7 @@ export class ExpoDeck implements Deck {
 
   play(): void {
     this.phase = 'playing';
-    this.playedAt = this.heardAt = this.last.at = this.host.now();
+    this.playedAt = this.statusAt = this.last.at = this.host.now();
     try {
       if (this.player && this.audio?.start) this.audio.start(this.player);
       else this.player?.play();
@@ -77,7 +77,7 @@ export class ExpoDeck implements Deck {
 
   poll(): void {
     // A browser reports only four times a second, but costs nothing to ask.
-    const isOverdue = this.host.os === 'web' || this.host.now() - this.heardAt > OVERDUE_MS;
+    const isOverdue = this.host.os === 'web' || this.host.now() - this.statusAt > OVERDUE_MS;
     if (this.player && isOverdue && this.phase !== 'ready') this.read(this.player, this.player.currentStatus);
   }
 
@@ -100,13 +100,13 @@ export class ExpoDeck implements Deck {
     const player = (this.player = this.host.createAudioPlayer({ uri: audio.uri }, options));
     player.volume = 0;
     this.phase = 'loading';
-    this.heardAt = this.host.now();
+    this.statusAt = this.host.now();
     this.subscription = player.addListener('playbackStatusUpdate', (status) => this.read(player, status));
   }
 
   private read(player: Player, status: PlayerStatus): void {
     if (this.phase === 'disposed') return;
-    this.heardAt = this.host.now();
+    this.statusAt = this.host.now();
     this.isBuffering = status.isBuffering;
     if (status.error) return this.fail(new Error(status.error));
     if (this.phase === 'playing') return this.readPlaying(player, status);
@@ -140,22 +140,22 @@ export class ExpoDeck implements Deck {
     }
     this.owner.onSounding();
     if (!this.isJump(positionMs)) {
-      if (positionMs > this.last.positionMs) this.last = { positionMs, at: this.heardAt };
+      if (positionMs > this.last.positionMs) this.last = { positionMs, at: this.statusAt };
       return this.listener.onPosition(this.startsAtMs + positionMs);
     }
     if (this.isJump(player.currentTime * 1000))
-      this.seek(player, this.last.positionMs + this.heardAt - this.last.at);
+      this.seek(player, this.last.positionMs + this.statusAt - this.last.at);
   }
 
   private wasPaused(player: Player, status: PlayerStatus): boolean {
     if (!saysPaused(status)) return false;
-    // Once a player is under way the event is believed, even if the library has since resumed it.
+    // Once playback has begun, trust the pause event: expo-audio may already have resumed the player.
     const isUnderWay = status.currentTime * 1000 > this.fromMs + UNDER_WAY_MS;
     return isUnderWay || isPausedNow(player);
   }
 
   private isJump(positionMs: number): boolean {
-    const furthestMs = this.fromMs + (this.heardAt - this.playedAt) * 1.001;
+    const furthestMs = this.fromMs + (this.statusAt - this.playedAt) * 1.001;
     return positionMs < this.last.positionMs - JUMP_MS || positionMs > furthestMs + JUMP_MS;
   }
 

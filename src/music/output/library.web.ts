@@ -8,7 +8,8 @@ import { createGainMixer, directMixer, usesGainNodes } from './web/mixer';
 const pool = new ElementPool(() => (usesGainNodes() ? createGainMixer() : directMixer));
 
 for (const gesture of ['click', 'keydown']) {
-  // Captured, so that it comes before whatever the tap starts. Escape, for one, permits nothing.
+  // The capture phase unlocks the elements before the tap starts any playback. Some keys, such as Escape, are no
+  // user activation.
   window.addEventListener(gesture, () => navigator.userActivation?.isActive !== false && pool.unlock(), true);
 }
 

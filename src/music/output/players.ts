@@ -9,7 +9,7 @@ export interface DeckPlayer extends Player {
 export const saysPaused = (status: PlayerStatus): boolean =>
   status.timeControlStatus === 'paused' && !status.isBuffering;
 
-/** Asks the player itself, as an event may be stale. On Android this blocks, so it is for doubts only. */
+/** Asks the player itself, as an event may be stale. On Android this blocks, so call it sparingly. */
 export const isPausedNow = (player: Player): boolean => player.paused && saysPaused(player.currentStatus);
 
 /** `remove` stops the library resuming it but frees nothing; `release` frees it but leaves it registered. */

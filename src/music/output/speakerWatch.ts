@@ -1,11 +1,11 @@
 import type { AudioHost } from './audioHost';
 
-const ASK_EVERY_MS = 100;
+const POLL_INTERVAL_MS = 100;
 
-/** Notices a speaker that goes while music plays. Android would carry on through the phone's own, and not say. */
+/** Detects a speaker that disconnects while music plays. Android would switch to the phone's own, with no event. */
 export class SpeakerWatch {
   private wasConnected = false;
-  private askedAt = -Infinity;
+  private polledAt = -Infinity;
 
   constructor(
     private readonly host: AudioHost,
@@ -14,9 +14,9 @@ export class SpeakerWatch {
 
   /** Called on each of a sounding deck's events, since a locked phone runs no timers. */
   check(): void {
-    const askedAt = this.host.now();
-    if (askedAt - this.askedAt < ASK_EVERY_MS) return;
-    this.askedAt = askedAt;
+    const polledAt = this.host.now();
+    if (polledAt - this.polledAt < POLL_INTERVAL_MS) return;
+    this.polledAt = polledAt;
     this.host.hasExternalSpeaker?.().then((isConnected) => {
       const isLost = this.wasConnected && !isConnected;
       this.wasConnected = isConnected;
@@ -24,7 +24,7 @@ export class SpeakerWatch {
     }, this.host.reportFailure);
   }
 
-  /** After a silence, whichever speaker is there at Play is the one that was meant. */
+  /** A speaker that is unplugged between moments must not interrupt the next Play. */
   forget(): void {
     this.wasConnected = false;
   }

@@ -4,23 +4,23 @@ import type { DeckPlayer } from '../players';
 import type { Lease } from './elementPool';
 
 const STATUS_EVENTS = ['canplay', 'play', 'pause', 'waiting', 'timeupdate', 'ended', 'error'] as const;
-/** The browser inside another Android app has none. */
+/** Undefined in an Android WebView. */
 const lockScreen: MediaSession | undefined = navigator.mediaSession;
 
-/** expo-audio's player, on a borrowed media element. The library's own makes a new element for every track. */
+/** expo-audio's player interface on a pooled media element. Its own web player makes a new element for every track. */
 export class ElementPlayer implements DeckPlayer {
   private isLoaded = false;
   private level = 1;
   private readonly element: HTMLAudioElement;
   private readonly listeners = new Set<(status: PlayerStatus) => void>();
-  private readonly life = new AbortController();
+  private readonly subscriptions = new AbortController();
 
   constructor(
     private readonly lease: Lease,
     uri: string,
   ) {
     this.element = lease.element;
-    const { signal } = this.life;
+    const { signal } = this.subscriptions;
     this.element.addEventListener('canplay', () => (this.isLoaded = true), { signal });
     for (const event of STATUS_EVENTS) this.element.addEventListener(event, this.report, { signal });
     lease.channel.setLevel(this.level);
@@ -94,7 +94,10 @@ export class ElementPlayer implements DeckPlayer {
   /** Resolves once the player is there, so that a deck which is ready starts without delay. */
   seekTo(seconds: number): Promise<void> {
     return new Promise((resolve) => {
-      this.element.addEventListener('seeked', () => resolve(), { once: true, signal: this.life.signal });
+      this.element.addEventListener('seeked', () => resolve(), {
+        once: true,
+        signal: this.subscriptions.signal,
+      });
       this.element.currentTime = seconds;
     });
   }
@@ -116,7 +119,7 @@ export class ElementPlayer implements DeckPlayer {
   }
 
   remove(): void {
-    this.life.abort();
+    this.subscriptions.abort();
     this.listeners.clear();
   }
 

@@ -1,12 +1,12 @@
 import type { Channel, Mixer } from './mixer';
 
-/** Three decks of a moment, as many of one that is ramping down, the anchor and one to spare. */
+/** Three decks for the current moment, three for one that is ramping down, the anchor and a spare. */
 const POOL_SIZE = 8;
 
 export interface Lease {
   element: HTMLAudioElement;
   channel: Channel;
-  /** Comes before every `play()`. */
+  /** Resumes the mixer. Call before every `play()`. */
   wake(): void;
   giveBack(): void;
 }
@@ -19,8 +19,8 @@ interface Slot {
 
 /**
  * WebKit refuses `play()` long after a tap, except on an element that was loaded or played during one. So a few
- * elements are unlocked at the first tap, and every track takes its turn on them. The mixer's context
- * must be started once during a tap too.
+ * elements are unlocked at the first tap, and reused for every track. The mixer's context must be started once
+ * during a tap too.
  */
 export class ElementPool {
   private readonly slots: Slot[] = [];

@@ -1,11 +1,11 @@
 import { StartGate } from './startGate';
 
-/** Long enough to join up levels that arrive one output buffer apart. */
+/** Long enough to smooth the steps between levels that arrive one output buffer apart. */
 const SMOOTHING_SEC = 0.01;
 /** After 30 s of pure silence Chromium closes its output, and the next Play would wait for it to reopen. */
 const NOT_QUITE_SILENCE = 1e-10;
 
-/** One media element's way to the speaker, for as long as it plays one file. */
+/** Connects one media element to the output while it plays one file. */
 export interface Channel {
   setLevel(level: number): void;
   gate?: StartGate;
@@ -31,7 +31,7 @@ export const directMixer: Mixer = {
  * with the same short delay, levels glide, and fades work where `volume` is ignored.
  */
 export function createGainMixer(): Mixer {
-  // The smallest buffers crackle on a phone, and the largest loosen the joins.
+  // The smallest buffers crackle on a phone, and the largest make joins less exact.
   const context = new AudioContext({ latencyHint: 'balanced' });
   const keepAwake = new ConstantSourceNode(context, { offset: NOT_QUITE_SILENCE });
   keepAwake.connect(context.destination);
@@ -66,7 +66,7 @@ export function createGainMixer(): Mixer {
   };
 }
 
-/** Browsers on iPhone and iPad ignore `volume`. Some echo the value back, so they are also known by name. */
+/** Browsers on iPhone and iPad ignore `volume`. Some still return the value set, so the user agent is checked too. */
 function ignoresVolume(): boolean {
   const probe = new Audio();
   probe.volume = 0.5;
@@ -75,5 +75,5 @@ function ignoresVolume(): boolean {
   return probe.volume !== 0.5 || isAppleTouchDevice;
 }
 
-/** WebKitGTK races through a file that feeds a gain node, so WebKit gets one only where nothing else can fade. */
+/** WebKitGTK plays too fast through a gain node, so WebKit uses one only where `volume` is ignored. */
 export const usesGainNodes = (): boolean => !navigator.vendor.startsWith('Apple') || ignoresVolume();
