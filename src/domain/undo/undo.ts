@@ -8,13 +8,12 @@ import { byPosition } from '../wedding/positions';
 import { indexById } from '../wedding/records';
 import type { MomentRecord, WeddingRecord } from '../wedding/schemas';
 
-/** A wedding on either side of one edit. */
 export interface Edit {
   before: WeddingRecord;
   after: WeddingRecord;
 }
 
-/** An Original's length and gain are measured when it arrives, which is no one's edit. */
+/** Ignores length and gain, which the app itself updates when an Original is downloaded. */
 function isEditedSince(added: ChildRecord, current: ChildRecord): boolean {
   if (!isTrack(added) || !isTrack(current)) return changedPlan(added, current).length > 0;
   if (added.momentId !== current.momentId || audioKey(added) !== audioKey(current)) return true;
@@ -31,13 +30,13 @@ function nest(records: ChildRecord[]): MomentRecord[] {
 }
 
 /**
- * Takes one edit back out of the wedding as it is now, as a plain edit. What has been changed elsewhere since
- * stays as it is, and `onLeft` hears of it.
+ * Reverts one edit in the wedding as it is now. Anything that has been changed elsewhere since is kept, and
+ * `onSkipped` is called.
  */
 export function revertEdit(
   { before, after }: Edit,
   wedding: WeddingRecord,
-  onLeft: () => void,
+  onSkipped: () => void,
 ): WeddingRecord {
   const [was, became] = [indexById(changedRecords(before, after)), indexById(changedRecords(after, before))];
   const [current, tombstones] = [indexById(shownRecords(wedding)), indexById(tombstonesOf(wedding))];
@@ -51,11 +50,11 @@ export function revertEdit(
     const since = changedValues(edited, now).map(({ name }) => name);
     // A title or trim must not pass from one recording to another.
     const isReplaced = since.includes('sourceId') || changed.some(({ name }) => name === 'sourceId');
-    const isRecordingLeft = isReplaced && isTrack(edited) && isTrack(now) && isEditedSince(edited, now);
+    const keepsRecording = isReplaced && isTrack(edited) && isTrack(now) && isEditedSince(edited, now);
     const reverted = changed.filter(({ name }) =>
-      isReplaced && RECORDING.has(name) ? !isRecordingLeft : !since.includes(name),
+      isReplaced && RECORDING.has(name) ? !keepsRecording : !since.includes(name),
     );
-    if (reverted.length < changed.length) onLeft();
+    if (reverted.length < changed.length) onSkipped();
     return reverted.length === 0
       ? now
       : Object.assign({ ...now }, ...reverted.map((value) => fieldsOf(old, value)));
@@ -65,7 +64,7 @@ export function revertEdit(
     const [edited, now, tombstone] = [became.get(id), current.get(id), tombstones.get(id)];
     const wentWithMoment = isTrack(old) && !became.has(old.momentId);
     if (edited && now) records.set(id, revert(old, edited, now));
-    else if (edited && changedValues(old, edited).length > 0) onLeft();
+    else if (edited && changedValues(old, edited).length > 0) onSkipped();
     else if (!edited && !now && !(wentWithMoment && tombstone?.isDeleted))
       records.set(id, tombstone ? revert(old, tombstonesThen.get(id) ?? old, tombstone) : old);
   }
@@ -74,13 +73,13 @@ export function revertEdit(
     const added = became.get(record.id);
     return !!added && !isEditedSince(added, record) && (isTrack(record) || record.tracks.every(isUntouched));
   }
-  // A moment comes before its tracks, so one that stays keeps them.
+  // Remove what the edit added. Moments come before their tracks here, so a moment that is kept keeps its tracks.
   for (const id of became.keys()) {
     const now = current.get(id);
     if (was.has(id) || !now) continue;
     const staysWithMoment = isTrack(now) && !was.has(now.momentId) && records.has(now.momentId);
     if (isUntouched(now) && !staysWithMoment) records.delete(id);
-    else onLeft();
+    else onSkipped();
   }
 
   // A track cannot go back to a moment that has gone.
@@ -89,7 +88,7 @@ export function revertEdit(
     const now = current.get(record.id);
     const moment = now && isTrack(now) && current.get(now.momentId);
     if (moment) records.set(now.id, now).set(moment.id, records.get(moment.id) ?? moment);
-    onLeft();
+    onSkipped();
   }
   return { ...revert(before, after, wedding), moments: nest([...records.values()]) };
 }

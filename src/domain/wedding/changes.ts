@@ -111,12 +111,12 @@ export const moveTracks =
       ? addTracks(toMomentId, selected(wedding, selection))(removeTracks(selection)(wedding))
       : wedding;
 
-/** Any other order, each as likely as the next. `random` gives numbers from 0 up to 1. */
+/** A random order that differs from the current one. `random` works like `Math.random`. */
 export const shuffleTracks = (momentId: string, random: () => number): WeddingChange =>
   withTracks(momentId, function shuffle(tracks): TrackRef[] {
     const shuffled = tracks
-      .map((track) => ({ track, lot: random() }))
-      .sort((a, b) => a.lot - b.lot)
+      .map((track) => ({ track, sortKey: random() }))
+      .sort((a, b) => a.sortKey - b.sortKey)
       .map(({ track }) => track);
     const isSame = shuffled.every((track, index) => track === tracks[index]);
     return isSame && tracks.length > 1 ? shuffle(tracks) : shuffled;

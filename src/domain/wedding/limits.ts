@@ -5,7 +5,7 @@ export const LIMITS = {
   trackText: 200,
   moments: 100,
   tracks: 3000,
-  /** Of moments, and of tracks. An older one shrinks to a delete marker. */
+  /** For moments and for tracks, separately. Beyond this the oldest are reduced to delete markers. */
   tombstones: 500,
   deleteMarkers: 20_000,
   shortestSectionMs: 1000,

@@ -8,7 +8,7 @@ export const byId = (a: Ordered, b: Ordered): number => (a.id < b.id ? -1 : 1);
 
 export const byPosition = (a: Ordered, b: Ordered): number => a.position - b.position || byId(a, b);
 
-/** Gives each item its parent, and a position that puts it where it stands. One that has both is left as it is. */
+/** Gives each item its parent's id and a position that matches its index. Items that need no change are reused. */
 function placed<Item extends Ordered>(items: Item[], momentId?: string): Item[] {
   const isPlaced = (item: Ordered): boolean =>
     item.updatedAt !== '' && (!('momentId' in item) || item.momentId === momentId);
@@ -22,7 +22,7 @@ function placed<Item extends Ordered>(items: Item[], momentId?: string): Item[] 
   );
 }
 
-/** Makes the order of a plain edit's lists into positions. */
+/** Sets each `position` from the order of the edited wedding's arrays. */
 export function withPositions(wedding: WeddingRecord, before: WeddingRecord): WeddingRecord {
   const untouched = new Set(before.moments);
   const moments = wedding.moments.map((moment) =>

@@ -25,11 +25,11 @@ export function momentProblems(moment: Moment): ReadinessProblem[] {
 export const weddingProblems = (wedding: Wedding): ReadinessProblem[] =>
   wedding.moments.flatMap(momentProblems);
 
-/** One for each problem, wherever they are counted. A wedding with no moments has no music either. */
+/** One entry for each problem, so that all counts agree. A wedding with no moments counts as one empty moment. */
 export const problemKinds = (wedding: Wedding): ReadinessProblem['kind'][] =>
   wedding.moments.length === 0 ? ['emptyMoment'] : weddingProblems(wedding).map(({ kind }) => kind);
 
-/** A track that plays, but without its boost or with rough trims, since its playback copy did not fit. */
+/** A track that plays without its gain boost or with inexact trims, as there was no room for its playback copy. */
 export interface Shortfall {
   kind: 'unboosted' | 'inexact';
   moment: Moment;

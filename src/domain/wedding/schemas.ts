@@ -8,12 +8,12 @@ export const idSchema = z.uuid();
 /** Always UTC with milliseconds, so that stamps compare as strings. */
 export const stampSchema = z.iso.datetime({ precision: 3 });
 const storedName = (limit: number): z.ZodString => z.string().trim().min(1).max(limit);
-/** A name that is typed must show. One that is already stored opens even if it does not. */
+/** A typed name needs a visible character. Stored names are not checked for one, so that old data still opens. */
 export const weddingNameSchema = storedName(LIMITS.weddingName).refine(isVisible);
 export const momentNameSchema = storedName(LIMITS.momentName).refine(isVisible);
 export const weddingDateSchema = z.iso.date().nullable();
 
-/** Refuses a list or map by its size alone, since describing each of a million bad items takes gigabytes. */
+/** Checks the size of a list or map before its items, since zod's errors for a million bad items take gigabytes. */
 export const atMost = <Value>(count: number, schema: z.ZodType<Value>): z.ZodType<Value> =>
   z
     .unknown()
@@ -23,8 +23,8 @@ export const atMost = <Value>(count: number, schema: z.ZodType<Value>): z.ZodTyp
     )
     .pipe(schema);
 
-// Each record has the values that its user plans, which Undo takes back, and its state, which the app keeps.
-// Both are merged value by value.
+// `plan` holds the values that the user edits and Undo reverts. `state` holds those that the app maintains. Both
+// are merged value by value.
 
 export const TRACK_VALUES = {
   plan: {
@@ -48,9 +48,12 @@ export const TRACK_VALUES = {
     momentId: idSchema,
     position: z.int(),
     isDeleted: z.boolean().optional(),
-    /** The moment that held the track when that was deleted. The track is hidden while it is still there. */
+    /**
+     * Set to its moment's id when that moment is deleted. The track is hidden for as long as it stays in that
+     * moment.
+     */
     deletedWith: idSchema.nullish(),
-    /** Set by each change of recording, so that its time tells a track's recordings apart. */
+    /** Written each time the recording is replaced. Its edit time tells a merge which recording is the later. */
     isReplaced: z.boolean().optional(),
   },
 };
@@ -79,7 +82,7 @@ export const WEDDING_VALUES = {
     isDemo: z.boolean(),
     createdAt: stampSchema,
     syncEnabled: z.boolean(),
-    /** In a restored copy, the first wedding of its line. */
+    /** In a restored copy, the id of the original wedding, even for a copy of a copy. */
     restoredFrom: idSchema.optional(),
   },
 };
@@ -100,7 +103,7 @@ export const trackSchema = z
     ...recordFields,
     ...TRACK_VALUES.plan,
     ...TRACK_VALUES.state,
-    /** The earlier of two trims that crossed in a merge. It does not apply, but later merges need it. */
+    /** If a merge made the trims cross, the older one is set aside here. Playback ignores it; later merges need it. */
     crossedTrim: z.partialRecord(z.enum(['trimStartMs', 'trimEndMs']), z.int().nonnegative()).optional(),
   })
   .refine(
@@ -110,14 +113,14 @@ export const trackSchema = z
   )
   .transform((track) => withValueTimes(track, { fileName: '' }));
 
-const momentWith = (mostTracks: number) =>
+const momentWith = (maxTracks: number) =>
   z
     .object({
       ...recordFields,
       ...MOMENT_VALUES.plan,
       ...MOMENT_VALUES.state,
       weddingId: idSchema,
-      tracks: atMost(mostTracks, z.array(trackSchema)),
+      tracks: atMost(maxTracks, z.array(trackSchema)),
     })
     .transform((moment) => {
       for (const track of moment.tracks) track.momentId = moment.id;
@@ -133,7 +136,7 @@ export const weddingSchema = z
     ...WEDDING_VALUES.plan,
     ...WEDDING_VALUES.state,
     moments: z.array(momentSchema),
-    /** Deleted records keep their values, so that an edit made meanwhile is there if one is brought back. */
+    /** Deleted records keep their values, so that one which is restored still has the edits made to it elsewhere. */
     tombstones: z
       .object({
         moments: atMost(LIMITS.tombstones, z.array(momentWith(0))),

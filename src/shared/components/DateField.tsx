@@ -24,7 +24,7 @@ export function DateField({ value, onChange, ...words }: DateFieldProps): ReactE
   } as const;
   const togglePicker = (): void => {
     Keyboard.dismiss();
-    // As a component, Android's dialog would go back to `value` each time that the form is drawn.
+    // Opened by a call on Android, where the component would reset to `value` on every render.
     if (Platform.OS === 'android') DateTimePickerAndroid.open(picker);
     else setPicking(!picking);
   };

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform, Pressable, type StyleProp, type ViewStyle } from 'react-native';
 import { isMouse } from './ReorderBrowser';
 
-/** A finger that moves sooner means to scroll. */
+/** The long press that starts a drag. A finger that moves sooner scrolls the list. */
 const HOLD_MS = 250;
 
 interface Props {
@@ -15,7 +15,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** The part of a card that lifts it. Keyboards and screen readers use `MoveActions` instead. */
+/** The part of a card by which it is dragged. Keyboards and screen readers use `MoveActions` instead. */
 export function DragHandle({ name, isLifted, onDrag, onPress, style, children }: Props): ReactElement {
   return (
     <Pressable

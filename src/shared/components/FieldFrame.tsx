@@ -36,7 +36,7 @@ export function FieldFrame({
   );
 }
 
-// 16 points, or Safari zooms the page when the field takes focus.
+// The font is 16 points because Safari zooms the page when a field with a smaller one takes focus.
 export const inputLook = {
   minHeight: 48,
   padding: spacing.md,

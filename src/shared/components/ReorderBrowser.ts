@@ -6,7 +6,7 @@ import type { FlatList } from 'react-native-gesture-handler';
 /** Only a browser tells a mouse from a finger. */
 export const isMouse = (_event: GestureResponderEvent): boolean => false;
 
-/** A phone's list needs no help to be dragged in. */
+/** The drag library needs no workarounds on a phone. */
 export const useBrowserDrag = <Item>(
   _list: RefObject<FlatList<Item> | null>,
   _items: Item[],

@@ -6,14 +6,14 @@ import type { FlatList } from 'react-native-gesture-handler';
 export const isMouse = ({ nativeEvent }: GestureResponderEvent): boolean =>
   'type' in nativeEvent && nativeEvent.type === 'mousedown';
 
-/** A browser reports a card's layout when its size changes, not when it moves. So change every width by a hair. */
+/** In a browser `onLayout` fires on a resize but not on a move, so resize the cards by a fraction of a pixel. */
 function measureCards<Item>(list: FlatList<Item> | null): void {
   if (!list) return;
   const { style }: HTMLElement = list.getScrollableNode().firstChild;
   style.marginRight = `${((parseFloat(style.marginRight) || 0) + 1 / 32) % 0.25}px`;
 }
 
-/** What the drag library takes for granted on a phone. */
+/** Workarounds that the drag library needs in a browser. */
 export function useBrowserDrag<Item>(
   list: RefObject<FlatList<Item> | null>,
   items: Item[],
@@ -38,9 +38,9 @@ export function useBrowserDrag<Item>(
     },
     onContainerLayout({ containerRef }) {
       const scroller: HTMLElement | undefined = list.current?.getScrollableNode();
-      // Measured against the container, a card's place would lack what has scrolled by.
+      // Measure cards against the scrolled content. Against the container, the scroll offset would be missing.
       Object.assign(containerRef, { current: scroller?.firstChild });
-      // A scroll that ends under another screen is reported as 0, and the list would come back with the wrong rows.
+      // A list that another screen covers reports an offset of 0. Report it again, or the wrong rows are rendered.
       scroller?.dispatchEvent(new Event('scroll'));
     },
   };

@@ -19,7 +19,7 @@ interface Props<Item> {
   onMove: (item: Item, toIndex: number) => void;
   /** The list scrolls to this card, once. */
   scrollToId?: string;
-  /** The first frame draws one card for each this much of the window's height. */
+  /** An estimate, which decides how many cards the first render draws. */
   cardHeight: number;
   header?: ReactNode;
   footer?: ReactNode;

@@ -21,7 +21,7 @@ interface Props {
   scroll?: boolean;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
-  /** A line of buttons styled `barButton`: the footer, or on a phone held sideways a part of the header. */
+  /** Buttons styled with `barButton`. They go in the footer, or in the header on a phone held sideways. */
   buttons?: ReactNode;
   /** Lets the content use a tablet's width rather than one reading column. */
   wide?: boolean;

@@ -5,7 +5,7 @@ import { colors, tones } from '../constants';
 const BAR_PITCH = 4;
 const BAR_WIDTH = 2.5;
 const TALLEST_BAR = 0.84;
-/** So that near silence is not enlarged into music. */
+/** Limits how far `fillsHeight` scales up, so that near silence does not look like music. */
 const FAINTEST_ENLARGED = 20;
 
 /** Every time is from the start of the recording. */

@@ -7,9 +7,9 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 
 /** Until a card is lifted, the list's pan must lose to scrolling, which starts at about 10 points. */
 const PAN_START = { idle: Platform.OS === 'web' ? 5 : 20, dragging: 5 };
-const SETTLE = { damping: 30, mass: 0.3, stiffness: 400 };
-const EDGE = 32;
-const FASTEST_STEP = 12;
+const DROP_SPRING = { damping: 30, mass: 0.3, stiffness: 400 };
+const AUTOSCROLL_ZONE = 32;
+const MAX_SCROLL_STEP = 12;
 const FRAME_MS = 16;
 
 type DragProps<Item> = Partial<DraggableFlatListProps<Item>>;
@@ -26,7 +26,7 @@ interface Options<Item> {
 }
 
 /** From 0 away from an edge to 1 against it. */
-const closeness = (distance: number): number => Math.min(1, Math.max(0, 1 - distance / EDGE));
+const closeness = (distance: number): number => Math.min(1, Math.max(0, 1 - distance / AUTOSCROLL_ZONE));
 
 /** Where the list scrolls to in this frame, if a card is held against its top or bottom. */
 function edgeScrollOffset(values: DragValues): number | null {
@@ -35,7 +35,7 @@ function edgeScrollOffset(values: DragValues): number | null {
   const scrolled = values.scrollOffset.get();
   const above = values.hoverOffset.value - scrolled;
   const below = values.containerSize.get() - above - values.activeCellSize.get();
-  const step = Math.round(FASTEST_STEP * (pull < 0 ? -closeness(above) : closeness(below)));
+  const step = Math.round(MAX_SCROLL_STEP * (pull < 0 ? -closeness(above) : closeness(below)));
   const end = values.scrollViewSize.get() - values.containerSize.get();
   return step === 0 ? null : Math.max(0, Math.min(end, scrolled + step));
 }
@@ -46,7 +46,7 @@ export function useReorderDrag<Item>(options: Options<Item>): DragProps<Item> {
   const [values, setValues] = useState<DragValues>();
   const { hoverOffset, activeCellSize, scrollViewSize, spacerIndexAnim, isDraggingCell } = values ?? {};
 
-  // The library lets go of a dropped card late or never, and until then takes the next scroll for a second drop.
+  // The library clears its active card late or never, and until then treats the next scroll as a second drop.
   useEffect(() => {
     if (!dragging) values?.activeIndexAnim.set(-1);
   }, [dragging, values]);
@@ -61,7 +61,7 @@ export function useReorderDrag<Item>(options: Options<Item>): DragProps<Item> {
     return () => clearInterval(timer);
   }, [dragging, values, list]);
 
-  // It finds the gap by the card underneath, and a quick drag past either end has none.
+  // The library finds the drop index from the card underneath. Past either end there is none, so set it here.
   useAnimatedReaction(
     () => {
       if (!isDraggingCell?.value || !hoverOffset || !activeCellSize || !scrollViewSize) return null;
@@ -76,7 +76,7 @@ export function useReorderDrag<Item>(options: Options<Item>): DragProps<Item> {
     [values, margins, count],
   );
 
-  // It moves only the cards that the list last called viewable, and after a reorder the list calls none.
+  // The library shifts only the cards last reported as viewable, and after a reorder the list reports none.
   const letEveryCardMove = (): void => {
     values?.viewableIndexMin.set(0);
     values?.viewableIndexMax.set(count);
@@ -86,10 +86,10 @@ export function useReorderDrag<Item>(options: Options<Item>): DragProps<Item> {
     onAnimValInit: setValues,
     autoscrollThreshold: -1,
     activationDistance: dragging ? PAN_START.dragging : PAN_START.idle,
-    animationConfig: SETTLE,
+    animationConfig: DROP_SPRING,
     onViewableItemsChanged: letEveryCardMove,
     onDragBegin() {
-      // The last scroll's pan is still in there.
+      // Clear the distance left over from the last scroll.
       values?.touchTranslate.set(0);
       letEveryCardMove();
       setDragging(true);

@@ -1,7 +1,7 @@
 import { dayText } from '../../i18n/day';
 import { MINUTE_MS, type StartTime } from '../../playback/schedule';
 
-// In UTC, which has no change of clocks to move a wall-clock time.
+// Formatted in UTC, so that daylight saving cannot shift the time.
 const timeFormat = new Intl.DateTimeFormat(undefined, { timeStyle: 'short', timeZone: 'UTC' });
 
 /** Minutes from midnight as the device shows times: "2:30 PM" or "14:30". */

@@ -11,13 +11,13 @@ import { dropWedding, getWedding } from './weddingsStore';
 
 const listeners = new Set<(wedding: Wedding) => void>();
 
-/** Hears of each wedding that the user deletes, after its backup and just before it goes. */
+/** Calls the listener for each wedding that the user deletes, after its backup and just before its removal. */
 export function onWeddingDeleted(listener: (wedding: Wedding) => void): () => void {
   listeners.add(listener);
   return () => void listeners.delete(listener);
 }
 
-/** Runs a delete or a replace only when a backup holds the wedding exactly as it then is. */
+/** Backs the wedding up, then runs `remove`. If it is edited during the backup, it is backed up again first. */
 export async function afterBackup(
   weddingId: string,
   trigger: BackupTrigger,
@@ -36,7 +36,7 @@ export async function afterBackup(
   return { ok: false, message: rulesText.weddingGone };
 }
 
-/** For an edit that may remove a moment, which is only done after a backup. */
+/** Makes an edit, after a backup if it removes a moment. */
 export async function editWithBackup(
   weddingId: string,
   change: Change,

@@ -1,7 +1,7 @@
 import { showToast } from '../../shared/services/toast';
 import { editWedding } from './weddingEdits';
 
-/** An edit from a control that has no place of its own to show a refusal. True if it was made. */
+/** Makes an edit, or shows in a toast why it was refused. True if it was made. */
 export function editOrTell(...edit: Parameters<typeof editWedding>): boolean {
   const result = editWedding(...edit);
   if (!result.ok) showToast(result.message, 'error');

@@ -5,7 +5,7 @@ import { currentTier, useEntitlement } from '../billing/entitlementStore';
 import { updateSettings, useSettings } from '../persistence/settingsStore';
 import { getWeddings, useWeddings } from './weddingsStore';
 
-function settle(): void {
+function chooseEditable(): void {
   const { editableWeddingId: chosenId, activeWeddingId } = useSettings.getState();
   const weddings = currentTier() === 'pro' ? [] : ownWeddings(getWeddings());
   const isOverCap = weddings.length > 1;
@@ -16,17 +16,17 @@ function settle(): void {
 }
 
 /**
- * As a device goes over the cap of one, by a lapse, a pairing, a restore or a wedding file, the wedding in use
- * becomes the editable one. It stays so until the user chooses another.
+ * Without Pro only one wedding is editable. When a device comes to hold more (Pro lapses, or one arrives by
+ * pairing, a restore or a wedding file), the wedding in use becomes that one, until the user chooses another.
  */
 export function watchEditableWedding(): () => void {
-  const stops = [useWeddings.subscribe(settle), useEntitlement.subscribe(settle)];
-  settle();
+  const stops = [useWeddings.subscribe(chooseEditable), useEntitlement.subscribe(chooseEditable)];
+  chooseEditable();
   return () => stops.forEach((stop) => stop());
 }
 
 /** Opens a wedding, and makes it the editable one where only one can be. */
 export function carryOnWith(weddingId: string): void {
   updateSettings({ activeWeddingId: weddingId, editableWeddingId: weddingId });
-  settle();
+  chooseEditable();
 }

@@ -15,8 +15,8 @@ function describe(summary: EditSummary): string {
   return 'name' in summary ? text.trackOrder(summary.name) : text.whole[summary.kind];
 }
 
-/** Takes back the latest step, as an edit like any other. That edit is the step for the other direction. */
-async function takeBackStep(weddingId: string, direction: Direction): Promise<void> {
+/** Reverts the latest step by an ordinary edit, which becomes a step on the opposite stack. */
+async function revertLatestStep(weddingId: string, direction: Direction): Promise<void> {
   const step = useHistories.getState()[weddingId]?.[direction].at(-1);
   if (!step) return;
   let before: WeddingRecord | undefined;
@@ -29,16 +29,16 @@ async function takeBackStep(weddingId: string, direction: Direction): Promise<vo
   const name = describe(step.summary);
   if (!result.ok && result.canRetry) return showToast(text.refused[direction](name, result.message), 'error');
 
-  // A step that cannot be taken back is dropped, or it would bar the way to those before it.
+  // A step that cannot be reverted is dropped, or it would block the earlier ones.
   const history = { undo: [], redo: [], ...useHistories.getState()[weddingId] };
-  const rest = { ...history, [direction]: history[direction].filter((other) => other !== step) };
+  const withoutStep = { ...history, [direction]: history[direction].filter((other) => other !== step) };
   if (!before || !result.ok || result.wedding === before) {
-    useHistories.setState({ [weddingId]: rest });
+    useHistories.setState({ [weddingId]: withoutStep });
     return showToast(text.refused[direction](name, result.ok ? text.overtaken : result.message), 'warning');
   }
   const opposite = direction === 'undo' ? 'redo' : 'undo';
-  const back = { edits: [{ before, after: result.wedding }], summary: step.summary };
-  useHistories.setState({ [weddingId]: { ...rest, [opposite]: [...history[opposite], back] } });
+  const inverse = { edits: [{ before, after: result.wedding }], summary: step.summary };
+  useHistories.setState({ [weddingId]: { ...withoutStep, [opposite]: [...history[opposite], inverse] } });
   showToast(text.done[direction](isPartial ? text.partly(name) : name), isPartial ? 'warning' : 'success');
 }
 
@@ -46,9 +46,9 @@ async function takeBackStep(weddingId: string, direction: Direction): Promise<vo
 const oneAtATime = pLimit(1);
 
 export const takeBack = (weddingId: string, direction: Direction): Promise<void> =>
-  oneAtATime(() => takeBackStep(weddingId, direction));
+  oneAtATime(() => revertLatestStep(weddingId, direction));
 
-/** A direction is left out when it has no step. */
+/** A handler is undefined when its stack is empty. */
 export function useUndo(weddingId: string): { onUndo?: () => void; onRedo?: () => void } {
   const canUndo = useHistories((histories) => !!histories[weddingId]?.undo.length);
   const canRedo = useHistories((histories) => !!histories[weddingId]?.redo.length);

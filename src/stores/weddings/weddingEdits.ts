@@ -16,13 +16,13 @@ export type EditResult = { ok: true; wedding: Wedding } | { ok: false; message: 
 
 const refuse = (message: string): EditResult => ({ ok: false, message });
 
-/** A `WeddingChange`, or one that also brings records back. */
+/** A `WeddingChange`, or an undo, which may restore deleted records. */
 export type Change = (wedding: Wedding) => WeddingRecord;
 
 export interface EditOptions {
   /** Edits in a row that pass the same object, such as a name's keystrokes, are undone as one. */
   group?: object;
-  /** `upkeep` is the app's own change, which Undo passes over. `undo` keeps its own history. */
+  /** Neither kind is recorded for Undo: `upkeep` is the app's own change, and `undo` updates the history itself. */
   kind?: 'upkeep' | 'undo';
 }
 

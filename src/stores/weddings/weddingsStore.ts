@@ -18,7 +18,7 @@ import { isWaiting, queueWrite } from '../persistence/writeQueue';
 
 const KEY_PREFIX = 'wedding:';
 
-/** Each key's text as this tab last read or wrote it. Any other text there is another tab's. */
+/** Each key's text as this tab last read or wrote it. If storage holds anything else, another tab wrote it. */
 let knownTexts = new Map<string, string>();
 const localVersions = new Map<string, string>();
 const audioStates: AudioStates = new Map();
@@ -73,13 +73,13 @@ function remember(record: WeddingRecord, localVersion: string): void {
   useWeddings.setState(({ byId }) => ({ byId: { ...byId, [wedding.id]: wedding } }));
 }
 
-/** Gives the weddings that have changed as a result. */
+/** Returns the weddings that changed as a result. */
 function rememberAudio(states: AudioStates): Wedding[] {
-  const news = [...states].filter(
+  const updates = [...states].filter(
     ([key, state]) => JSON.stringify(state) !== JSON.stringify(audioStates.get(key)),
   );
-  if (news.length === 0) return [];
-  for (const [key, state] of news) audioStates.set(key, state);
+  if (updates.length === 0) return [];
+  for (const [key, state] of updates) audioStates.set(key, state);
   const changed = getWeddings()
     .map((wedding) => withAudioStates(wedding, audioStates))
     .filter((wedding) => wedding !== getWedding(wedding.id));
@@ -97,7 +97,7 @@ function forget(id: string): void {
 }
 
 /** Merges in what another tab stored. True if this tab has something that the stored copy lacks. */
-function takeIn(key: string, text: string): boolean {
+function mergeStored(key: string, text: string): boolean {
   if (text === knownTexts.get(key)) return false;
   const stored = decodeWedding(key, text);
   if (!stored) return false;
@@ -113,7 +113,7 @@ function takeIn(key: string, text: string): boolean {
 async function save(id: string): Promise<void> {
   const key = KEY_PREFIX + id;
   const storedText = knownTexts.has(key) && getWedding(id) ? await keyValue.get(key) : null;
-  if (storedText !== null && getWedding(id)) takeIn(key, storedText);
+  if (storedText !== null && getWedding(id)) mergeStored(key, storedText);
   if (isUnreadable(key)) return;
   const wedding = getWedding(id);
   if (wedding) {
@@ -134,7 +134,7 @@ export function putWedding(wedding: WeddingRecord): void {
   queueSave(wedding.id);
 }
 
-/** Shows what has been found out about some audio in every wedding that plays it. This is no edit. */
+/** Updates the state of some audio in every wedding that plays it. It is not synced and cannot be undone. */
 export function putAudioStates(states: AudioStates): void {
   for (const { id } of rememberAudio(states)) queueSave(id);
 }
@@ -145,17 +145,17 @@ export function dropWedding(id: string): void {
   forget(id);
 }
 
-async function catchUp(key: string): Promise<void> {
+async function reloadKey(key: string): Promise<void> {
   const id = weddingIdOf(key);
   if (id === null) return;
   const text = await keyValue.get(key);
-  // An unsaved edit does its own merging, and outlives another tab's delete.
+  // A pending save will merge the other tab's change itself, or write the wedding back if that tab deleted it.
   if (isWaiting(key)) return;
   if (text === null) {
     if (knownTexts.delete(key)) forget(id);
-  } else if (takeIn(key, text)) queueSave(id);
+  } else if (mergeStored(key, text)) queueSave(id);
 }
 
 /** Shows other tabs' changes to weddings as they happen. One that is missed is merged at the next save. */
 export const followOtherTabs = (): (() => void) =>
-  tabs.listen((key) => void catchUp(key).catch(() => undefined));
+  tabs.listen((key) => void reloadKey(key).catch(() => undefined));

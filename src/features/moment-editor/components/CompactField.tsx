@@ -14,7 +14,7 @@ interface Props extends TextInputProps {
 
 const INSET = 5;
 
-/** A field with its label inside, which leaves the height to the songs. */
+/** A field with its label inside, to leave more room for the list of songs. */
 export function CompactField({ label, icon, hint, isInvalid, style, ...input }: Props): ReactElement {
   const paddingTop = INSET + typography.caption.lineHeight * useWindowDimensions().fontScale;
   return (

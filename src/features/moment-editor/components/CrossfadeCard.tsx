@@ -16,7 +16,7 @@ import { PreviewButton } from './PreviewButton';
 const { crossfade: text, closeGaps: gaps } = momentEditorText;
 
 interface Props extends EditorProps {
-  /** By the index of the track before it. */
+  /** The join that is shown, as the index of the track before it. */
   chosenJoin: number;
   onChooseJoin: (join: number) => void;
 }
@@ -37,7 +37,7 @@ export function CrossfadeCard({ moment, editable, preview, chosenJoin, onChooseJ
   const join = Math.min(chosenJoin, joinCount - 1);
   const [outgoing, incoming] = passes.slice(join, join + 2);
   const excerpt = aroundJoin({ ...moment, crossfadeSec }, join);
-  const turnTo = (next: number): void => {
+  const showJoin = (next: number): void => {
     if (preview.playing === text.hear) preview.stop();
     onChooseJoin(next);
   };
@@ -70,7 +70,7 @@ export function CrossfadeCard({ moment, editable, preview, chosenJoin, onChooseJ
               icon="chevron-back"
               label={text.previousJoin}
               disabled={join === 0}
-              onPress={() => turnTo(join - 1)}
+              onPress={() => showJoin(join - 1)}
             />
             <AppText variant="detail" tone="neutral" tabular aria-live="polite">
               {text.join(join + 1, joinCount)}
@@ -80,7 +80,7 @@ export function CrossfadeCard({ moment, editable, preview, chosenJoin, onChooseJ
               icon="chevron-forward"
               label={text.nextJoin}
               disabled={join === joinCount - 1}
-              onPress={() => turnTo(join + 1)}
+              onPress={() => showJoin(join + 1)}
             />
           </View>
         )}

@@ -12,7 +12,7 @@ import { colors, radii, sizes, spacing, typography } from '../../../shared/const
 import { useTypedValue } from '../hooks/useTypedValue';
 import type { EditorProps } from '../types';
 
-/** The moment's name and size. A field lies over them, so that a tap renames the moment in place. */
+/** The moment's name, track count and length. An invisible field covers them, so that a tap renames it in place. */
 export function EditorTitle({ moment, plan, editable }: EditorProps): ReactElement {
   const { typed, type, finish } = useTypedValue(moment, 'name');
   const [isEditing, setIsEditing] = useState(false);

@@ -12,7 +12,7 @@ import { useWaveform } from '../../../stores/music/useWaveform';
 const text = momentEditorText.crossfade;
 const LANE_HEIGHT = 48;
 /** Less than this is not worth a caption. */
-const LEAST_PASSED_OVER_MS = 100;
+const MIN_PASSED_OVER_MS = 100;
 
 /** The stretch of the moment that the strip spans. */
 interface Span {
@@ -26,7 +26,7 @@ const xOf = ({ startMs, endMs, width }: Span, momentMs: number): number =>
 
 const titleOf = ({ track, isRepeat }: Pass): string => (isRepeat ? text.again(track.title) : track.title);
 
-/** A song's waveform where it lies in the span, under the line of its level. */
+/** The part of a song's waveform that falls in the span, with its level drawn over it as a line. */
 function Lane({ pass, span, tone }: { pass: Pass; span: Span; tone: Tone }): ReactElement {
   const { track, startMs, fromMs, lengthMs } = pass;
   const fileStartMs = startMs - fromMs;
@@ -78,7 +78,7 @@ function Caption({
       <AppText variant="caption" tone={tone} numberOfLines={1} style={styles.title}>
         {titleOf(pass)}
       </AppText>
-      {passedOverMs >= LEAST_PASSED_OVER_MS && (
+      {passedOverMs >= MIN_PASSED_OVER_MS && (
         <AppText variant="caption" tone="neutral" tabular>
           {text.passedOver(passedOverMs)}
         </AppText>

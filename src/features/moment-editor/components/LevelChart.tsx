@@ -8,7 +8,7 @@ const TOP_MARGIN = 2;
 
 const RAMP_STEPS = 48;
 
-/** Both run from 0 to 1, and x across the chart. */
+/** Both run from 0 to 1. */
 interface Point {
   x: number;
   level: number;
@@ -18,7 +18,6 @@ export const sampleRamp = (pointAt: (progress: number) => Point): Point[] =>
   Array.from({ length: RAMP_STEPS + 1 }, (_, step) => pointAt(step / RAMP_STEPS));
 
 interface Props {
-  /** Each outline's x runs from 0 to 1 across the chart. */
   shapes: { outline: Point[]; tone: Tone }[];
   height: number;
 }

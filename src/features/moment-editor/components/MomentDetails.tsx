@@ -16,7 +16,7 @@ type Props = Pick<EditorProps, 'moment' | 'editable'>;
 
 const EXAMPLE_TIME = 14 * 60 + 30;
 const LONGEST_TIME_TEXT = 30;
-/** A phone's field grows with its text. A browser's must be asked to, and an older one told how many lines. */
+/** A phone's field grows with its text. A browser needs `field-sizing`, and an older one `numberOfLines`. */
 const GROWS: object = Platform.select({ web: { fieldSizing: 'content' }, default: {} });
 const NOTE_LETTERS_PER_LINE = 30;
 
@@ -57,7 +57,7 @@ function QuestionNotice({ message, answers }: Question): ReactElement {
   );
 }
 
-/** What a moment is: its time, its length and its note. */
+/** The fields for a moment's time, length and note. */
 export function MomentDetails({
   moment,
   editable,

@@ -22,7 +22,7 @@ import { TrackSheets } from './TrackSheets';
 /** From this window width up, the settings have a column of their own beside the running order and the tracks. */
 const THREE_COLUMNS = 1080;
 /** A short list leaves room for the settings under it. */
-const MOST_TRACKS_ABOVE_SETTINGS = 8;
+const MAX_TRACKS_ABOVE_SETTINGS = 8;
 const HEIGHT_PER_TRACK = 125;
 const NO_TRACKS: TrackRef[] = [];
 
@@ -62,10 +62,11 @@ export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Mo
       onChooseJoin={setChosenJoin}
     />
   );
-  // A song that arrives must not take the settings from under a finger.
-  const [openedShort] = useState(tracks.length <= MOST_TRACKS_ABOVE_SETTINGS);
-  const isShortList = openedShort || tracks.length <= MOST_TRACKS_ABOVE_SETTINGS;
-  // Under the tracks they are drawn a frame later, so that the music shows at once.
+  // A list that opened short keeps its settings below it, so that an import cannot remove them while they are in
+  // use.
+  const [openedShort] = useState(tracks.length <= MAX_TRACKS_ABOVE_SETTINGS);
+  const isShortList = openedShort || tracks.length <= MAX_TRACKS_ABOVE_SETTINGS;
+  // The settings are rendered a frame after the tracks, so that the tracks show at once.
   const hasRoomBelow = useDeferredValue(!selection.ids && isShortList, false);
   const settingsFollow = !hasPanel && (view === 'settings' || hasRoomBelow);
 
@@ -94,7 +95,8 @@ export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Mo
           onShuffle={shuffle}
         />
         <ReorderList
-          // Each view and each shuffle starts at the top, with only the rows that show.
+          // Remount on each change of view and each shuffle, to scroll to the top and render only the visible
+          // rows.
           key={`${view} ${shuffles}`}
           items={view === 'tracks' ? tracks : NO_TRACKS}
           cardHeight={HEIGHT_PER_TRACK}

@@ -24,7 +24,7 @@ export function MomentSettings({ isDemo, chosenJoin, onChooseJoin, ...editor }: 
         <>
           <FadeOutCard {...editor} />
           <LoopCard {...editor} />
-          {/* A lone track's join comes and goes with Loop, which must stay under the finger. */}
+          {/* For a single track this card appears with Loop. It goes below, so that Loop does not move. */}
           {tracks.length === 1 && editor.plan.loops && crossfade}
           <VolumeCard {...editor} />
         </>

@@ -8,7 +8,10 @@ import { AppText, Icon } from '../../../shared/components';
 import { spacing, tones } from '../../../shared/constants';
 import { usePreviewFileMs, usePreviewPlayheadMs } from '../../../stores/music/previewStore';
 
-/** Its children, or in their place the track's time while it plays. The playhead redraws nothing else of a row. */
+/**
+ * Shows the track's time while it plays, and otherwise its children. Only this part of a row re-renders as it
+ * plays.
+ */
 export function PlayingOr({ track, children }: { track: TrackRef; children: ReactElement }): ReactElement {
   const fileMs = usePreviewFileMs(track.id);
   const isPlaying = usePreviewPlayheadMs() !== null;

@@ -5,7 +5,7 @@ import { Button } from '../../../shared/components';
 import type { EditorProps } from '../types';
 
 interface Props extends Partial<Pick<ComponentProps<typeof Button>, 'label' | 'disabled' | 'style'>> {
-  /** The preview's and the button's. It is also the label, unless a shorter one is given. */
+  /** Identifies the preview, and is the button's accessible name and default label. */
   name: string;
   preview: EditorProps['preview'];
   hidesIcon?: boolean;

@@ -9,7 +9,7 @@ import { useSliderSetting } from '../hooks/useSliderSetting';
 import type { EditorProps } from '../types';
 
 const { volume: text, matchLoudness: match } = momentEditorText;
-/** A step in loudness between neighbours that a room notices. */
+/** The difference in loudness between neighbouring songs that guests would notice. */
 const NOTICEABLE_LU = 4;
 
 export function VolumeCard({ moment, editable }: EditorProps): ReactElement {

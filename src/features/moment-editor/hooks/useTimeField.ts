@@ -9,7 +9,7 @@ import { minutesOfDay } from '../../../playback/schedule';
 import { formatTimeOfDay } from '../../../shared/utils/describeTime';
 import { useTypedValue } from './useTypedValue';
 
-/** Half-typed text is no mistake, so a question waits for a pause this long. */
+/** Errors and questions wait for this long a pause in typing, so that half-typed text raises none. */
 const PAUSE_MS = 800;
 
 type TimeName = 'startsAt' | 'lastsMin';

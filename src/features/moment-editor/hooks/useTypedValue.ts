@@ -6,7 +6,7 @@ import { editOrTell } from '../../../stores/weddings/editOrTell';
 interface TypedValue<Value> {
   /** Undefined while the field shows the stored value. */
   typed: string | undefined;
-  /** Stores what the text means. Undefined, for text that means nothing, puts back the value from before the typing. */
+  /** Saves the parsed value. Undefined, for text that cannot be parsed, restores the value from before the typing. */
   type: (text: string, value: Value | undefined) => void;
   /** Shows the stored value again, and ends the step of Undo. */
   finish: () => void;
@@ -23,7 +23,7 @@ export function useTypedValue<Name extends 'name' | 'note' | 'startsAt' | 'lasts
     saved: Moment[Name];
     group: object;
   }>();
-  // An Undo, or another device, has changed the value under the field.
+  // Drop the draft if an Undo or another device has changed the value.
   if (draft && draft.saved !== moment[name]) setDraft(undefined);
   return {
     typed: draft?.typed,

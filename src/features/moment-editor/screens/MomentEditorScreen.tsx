@@ -14,7 +14,7 @@ export function MomentEditorScreen({ route }: ScreenProps<'MomentEditor'>): Reac
   // On a tablet another moment opens in this same screen.
   useStopPreviewOnChange(momentId);
 
-  // The moment may go by its own button, with its wedding, or from another device.
+  // Leave if the moment is deleted: here, with its wedding, or on another device.
   useEffect(() => {
     if (!moment && focused) navigation.dispatch(StackActions.popTo('TimelineHome'));
   }, [moment, focused, navigation]);

@@ -49,7 +49,7 @@ function Line({ line }: { line: SheetLine }): ReactElement {
   );
 }
 
-/** The sheet's words on paper, laid out for the width of the screen. */
+/** The sheet in black on white, laid out for the width of the screen. */
 export function SheetPreview({ sheet }: { sheet: Sheet }): ReactElement {
   return (
     <FlatList

@@ -80,11 +80,11 @@ function blocksOf({ lines, hasTimes }: Sheet, style: Style): Block[] {
   return blocks;
 }
 
-function fillColumns(blocks: Block[], mostEm: number): Block[] {
+function fillColumns(blocks: Block[], maxEm: number): Block[] {
   const columns: Block[] = [];
   for (const { lines, height, continues } of blocks) {
     const last = columns.at(-1);
-    if (last && last.height + height <= mostEm) {
+    if (last && last.height + height <= maxEm) {
       last.lines.push(...lines);
       last.height += height;
     } else
@@ -105,8 +105,8 @@ function roomPt({ title }: Sheet, { fontPt }: Style): number {
 }
 
 /**
- * The largest type that keeps the day on one page, in columns as even as they can be. The columns are cut here,
- * as WebKit prints CSS columns as one. A day that no page holds runs on in one column.
+ * Picks the largest font that fits the day on one page, in columns as even as possible. The columns are split
+ * here, because WebKit prints CSS columns as one. A day too long for a page runs over several, in one column.
  */
 export function layOutPage(sheet: Sheet): Style & { columns: Column[] } {
   for (const style of STYLES) {

@@ -12,7 +12,7 @@ import {
 } from './pageLayout';
 import type { MomentLine, Sheet, SheetLine } from './sheet';
 
-/** In a browser this joins the app's own page, so every rule stays inside `.sheet`. */
+/** In a browser this is added to the app's own page, so every rule is scoped to `.sheet`. */
 const STYLE = `
   @page { margin: 12mm }
   .sheet { padding: 0 1pt; color: #000; background: #fff; font-family: -apple-system, 'Helvetica Neue', Roboto, Arial, sans-serif; line-height: ${LINE_HEIGHT}; overflow-wrap: anywhere; -webkit-text-size-adjust: none }
@@ -40,7 +40,6 @@ const STYLE = `
   .sheet ol { padding-left: 1.6em }
 `;
 
-/** Nothing for empty words. */
 const tag = (name: string, className: string, words: string): string =>
   words && `<${name} class="${className}">${escape(words)}</${name}>`;
 
@@ -54,7 +53,7 @@ function lineHtml(line: SheetLine, clipsNames: boolean): string {
   const aside = (words: string): string => words && `<small> · ${escape(words)}</small>`;
   const song = (className: string, names: string): string =>
     `<div class="line song ${className}"><span class="name">${names}</span>${tag('small', 'length', length)}</div>`;
-  // A start point must never be cut off with the name.
+  // Where names are clipped, remarks such as a start time get their own line, so that they are never cut off.
   return clipsNames
     ? song('clipped', escape(title) + aside(artist)) + tag('p', 'remarks', remarks)
     : song('', escape(title) + aside(artist) + aside(remarks));

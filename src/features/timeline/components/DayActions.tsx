@@ -10,7 +10,7 @@ import { useIsWide } from '../../../shared/hooks/useIsWide';
 export function DayActions({ wedding }: { wedding: Wedding }): ReactElement {
   const { navigate } = useNavigation();
   const [isNarrow, isShort, isWide] = [useIsNarrow(), useIsShort(), useIsWide()];
-  // A small phone makes do with the tab bar's Go Live, just below.
+  // A small phone has no room for Go Live here, and the tab bar has it just below.
   const hasRoom = isShort ? isWide : !isNarrow;
   return (
     <>

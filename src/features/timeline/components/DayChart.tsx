@@ -15,11 +15,11 @@ const NAME_WIDTH = 128;
 const LENGTH_WIDTH = 104;
 const TICK_WIDTH = 68;
 /** In a narrower card, each bar has the whole width, under its name. */
-const LEAST_WIDTH_FOR_COLUMNS = 560;
+const MIN_WIDTH_FOR_COLUMNS = 560;
 const FILLS = ['music', 'repeats', 'silence', 'spoken'] as const;
 
 /** What fills the part of a moment that is left once its music has played through. */
-function restOf(moment: Moment): (typeof FILLS)[number] {
+function fillAfterMusic(moment: Moment): (typeof FILLS)[number] {
   if (isNoMusic(moment)) return 'spoken';
   return timingOf(moment).loops ? 'repeats' : 'silence';
 }
@@ -32,8 +32,8 @@ function describeLength({ moment, length }: DayBar): string {
 
 /** The day to scale: when each moment comes, how long it lasts, and how much of it has music. */
 export function DayChart({ moments }: { moments: Moment[] }): ReactElement {
-  const [width, setWidth] = useState(LEAST_WIDTH_FOR_COLUMNS);
-  const isStacked = width < LEAST_WIDTH_FOR_COLUMNS;
+  const [width, setWidth] = useState(MIN_WIDTH_FOR_COLUMNS);
+  const isStacked = width < MIN_WIDTH_FOR_COLUMNS;
   const margins = isStacked ? { left: 0, right: 0 } : { left: NAME_WIDTH, right: LENGTH_WIDTH };
   const plotWidth = Math.max(TICK_WIDTH, width - margins.left - margins.right);
   const bars = dayBars(moments);
@@ -81,7 +81,7 @@ export function DayChart({ moments }: { moments: Moment[] }): ReactElement {
               <View
                 style={[
                   styles.bar,
-                  fills[restOf(bar.moment)],
+                  fills[fillAfterMusic(bar.moment)],
                   { left: share(bar.start - from), width: share(bar.length) },
                 ]}
               >

@@ -38,7 +38,7 @@ export function MomentCard({ moment, start, editable, isOpen, isLifted }: Props)
   const { openMoment, showSheet } = useTimelineActions();
   const { size, badges, songs, loop, settings } = describeMoment(moment);
   const isSlim = isNoMusic(moment);
-  const spoken = [
+  const labelParts = [
     name,
     ...(isSlim
       ? [dayText.noMusic]
@@ -60,7 +60,7 @@ export function MomentCard({ moment, start, editable, isOpen, isLifted }: Props)
       ]}
     >
       <Touchable
-        aria-label={joined(spoken, ', ')}
+        aria-label={joined(labelParts, ', ')}
         {...(isOpen && { 'aria-current': true })}
         accessibilityHint={moment.note}
         onPress={() => openMoment(momentId)}

@@ -6,11 +6,11 @@ import { AppText } from '../../../shared/components';
 import { formatTimeOfDay } from '../../../shared/utils/describeTime';
 
 const WIDTH = 64;
-const MOST_FONT_SCALE = 1.3;
+const MAX_FONT_SCALE = 1.3;
 
 function Caption({ children }: { children: string }): ReactElement {
   return (
-    <AppText tone="neutral" maxFontSizeMultiplier={MOST_FONT_SCALE} style={styles.caption}>
+    <AppText tone="neutral" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.caption}>
       {children}
     </AppText>
   );
@@ -24,7 +24,7 @@ export function StartLabel({
   start: StartTime | null;
   lastsMin: number | null;
 }): ReactElement {
-  const width = WIDTH * Math.min(MOST_FONT_SCALE, Math.max(1, useWindowDimensions().fontScale));
+  const width = WIDTH * Math.min(MAX_FONT_SCALE, Math.max(1, useWindowDimensions().fontScale));
   const [clock, period] = start ? formatTimeOfDay(start.minutes).split(/( \D+)$/) : [];
   return (
     <View style={[styles.label, { width }, !start?.isEstimate && styles.belowCaption]}>
@@ -33,7 +33,7 @@ export function StartLabel({
         <AppText
           tabular
           tone={start.isOutOfOrder ? 'warning' : start.isEstimate ? 'neutral' : 'accent'}
-          maxFontSizeMultiplier={MOST_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[styles.clock, !start.isEstimate && styles.bold]}
         >
           {clock}

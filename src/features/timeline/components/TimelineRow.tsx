@@ -22,7 +22,7 @@ function Marker({ number, hasTimes, start }: Props): ReactElement {
   return hasTimes ? <View style={styles.dot} /> : <NumberBadge number={number} />;
 }
 
-/** A moment's card, with its time and its place on the day's line, by which it is dragged. */
+/** A moment's card. Its time and its marker on the timeline are the drag handle. */
 function Row(props: Props): ReactElement {
   const { moment, start, editable, hasTimes, isFirst, isLast, isLifted, onDrag } = props;
   return (
@@ -49,7 +49,7 @@ function Row(props: Props): ReactElement {
   );
 }
 
-// Every edit gives each row a new `start`, mostly with the same values.
+// `start` is compared by value, since every edit makes a new object for each row.
 export const TimelineRow = memo(
   Row,
   ({ start: oldStart, ...old }, { start, ...next }) => shallow(old, next) && shallow(oldStart, start),

@@ -8,7 +8,7 @@ import { WeddingOverview } from '../components/WeddingOverview';
 export function TimelineScreen(): ReactElement {
   const { navigate } = useNavigation();
   const latest = useActiveWedding();
-  // Under an editor it catches up after the editor has answered the tap.
+  // While an editor covers this screen, defer its render so that the editor responds first.
   const deferred = useDeferredValue(latest);
   const wedding = useIsFocused() ? latest : deferred;
   if (wedding) return <WeddingOverview key={wedding.id} wedding={wedding} />;

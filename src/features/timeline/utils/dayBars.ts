@@ -30,10 +30,10 @@ export function dayBars(moments: Moment[]): DayBar[] {
   });
 }
 
-/** Round times between two others, about `most` of them or fewer. */
-export function axisTicks(from: number, to: number, most: number): number[] {
-  const leastStep = (to - from) / most;
-  const step = TICK_STEPS_MIN.find((each) => each >= leastStep) ?? Math.ceil(leastStep / 720) * 720;
+/** Round times from `from` to `to` for the axis: about `maxCount` of them, or fewer. */
+export function axisTicks(from: number, to: number, maxCount: number): number[] {
+  const minStep = (to - from) / maxCount;
+  const step = TICK_STEPS_MIN.find((each) => each >= minStep) ?? Math.ceil(minStep / 720) * 720;
   const ticks: number[] = [];
   for (let tick = Math.ceil(from / step) * step; tick <= to; tick += step) ticks.push(tick);
   return ticks;

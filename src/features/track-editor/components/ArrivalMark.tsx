@@ -8,7 +8,7 @@ import { FLAG_HEIGHT } from './Playhead';
 
 interface Props {
   x: number;
-  /** Of the waveform. */
+  /** The waveform's width. */
   width: number;
   walkMs: number;
 }

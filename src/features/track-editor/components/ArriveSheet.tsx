@@ -24,7 +24,8 @@ export function ArriveSheet({ arrivalMs, trimEndMs, onSet, onClose }: Props): Re
   const submit = (): void => {
     setWasSubmitted(true);
     if (startMs === null || isTooLong) return;
-    // Zero is no trim: a silent opening would be passed over, and the arrival would come early.
+    // At least 1 ms, since 0 means no trim: a silent opening would then be skipped, and the arrival would come
+    // early.
     onSet(Math.max(1, startMs));
     onClose();
   };

@@ -10,7 +10,7 @@ import { formatTenths } from '../utils/trimText';
 export const FLAG_HEIGHT = 22;
 const FLAG_WIDTH = 64;
 
-/** A line through the waveform under a flag with its time. Until there is one, it says how to get it. */
+/** A line through the waveform, labelled with its time. Before the first preview it shows a hint instead. */
 export function Playhead({ trackId, pointsPerMs }: { trackId: string; pointsPerMs: number }): ReactElement {
   const fileMs = usePreviewFileMs(trackId);
   if (fileMs === null) {

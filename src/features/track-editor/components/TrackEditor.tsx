@@ -20,9 +20,9 @@ export function TrackEditor({ moment, track }: { moment: Moment; track: TrackRef
   const isWide = useIsWide();
   const draft = useTrackDraft(track, moment);
   const canEdit = useCanEdit(moment.weddingId);
-  const [heldExit, setHeldExit] = useState<NavigationAction>();
+  const [pendingExit, setPendingExit] = useState<NavigationAction>();
   const [isSaved, setIsSaved] = useState(false);
-  usePreventRemove(draft.isChanged && !isSaved, ({ data }) => setHeldExit(data.action));
+  usePreventRemove(draft.isChanged && !isSaved, ({ data }) => setPendingExit(data.action));
   useEffect(() => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
@@ -75,12 +75,12 @@ export function TrackEditor({ moment, track }: { moment: Moment; track: TrackRef
           <GainNote track={track} />
         </View>
       </View>
-      {heldExit && (
+      {pendingExit && (
         <Dialog
           destructive
           {...trackEditorText.discard}
-          onConfirm={() => navigation.dispatch(heldExit)}
-          onCancel={() => setHeldExit(undefined)}
+          onConfirm={() => navigation.dispatch(pendingExit)}
+          onCancel={() => setPendingExit(undefined)}
         />
       )}
     </Screen>

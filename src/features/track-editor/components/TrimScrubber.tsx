@@ -24,7 +24,7 @@ export function TrimScrubber({ draft, preview, arrivalMs, disabled }: Props): Re
   const [width, setWidth] = useState(1);
   const height = useWaveHeights().wave;
   const pointsPerMs = width / durationMs;
-  // A typed time can lie past the end. The handle waits there while the error says so.
+  // A typed time can lie past the track's end. The handle then stays at the end, and an error is shown.
   const xOf = (ms: number): number => Math.min(ms, durationMs) * pointsPerMs;
   const [startX, endX] = [xOf(trimStartMs), xOf(trimEndMs)];
   const playAt = (x: number): void =>

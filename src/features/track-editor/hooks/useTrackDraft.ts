@@ -23,7 +23,7 @@ export interface TrackDraft {
   /** Why what was typed cannot be saved. */
   mistake: string | null;
   lacksTitle: boolean;
-  /** True from a keystroke until the field is left, while half-typed text is no mistake yet. */
+  /** True from a keystroke until the field is left. Errors are hidden meanwhile. */
   isTyping: boolean;
   textOf: (edge: TrimEdge) => string;
   isUnreadable: (edge: TrimEdge) => boolean;
@@ -33,9 +33,9 @@ export interface TrackDraft {
   stopTyping: () => void;
 }
 
-/** A value that was put back is no edit, and must not undo another device's. */
+/** Drops values that are the same as when the editor opened, so that saving cannot overwrite another device's edit. */
 function changesFrom(opened: TrackRef, edits: Edits): Edits {
-  // A new end trim turns its fade on, so then it is an edit to leave that off.
+  // A new end trim turns its fade on by default, so `fadeAtEnd: false` must then count as a change.
   const { fadeAtEnd } = editedTrack(opened, { trimEndMs: edits.trimEndMs ?? opened.trimEndMs });
   const untouched = { ...opened, fadeAtEnd };
   return Object.fromEntries(

@@ -15,8 +15,8 @@ import { repeatsItself } from '../utils/describePass';
 import type { TrimEdge } from '../utils/trimMoves';
 import type { TrackDraft } from './useTrackDraft';
 
-/** A run of nudges, or a drag, is heard once it has rested this long. */
-const SETTLE_MS = 300;
+/** An edit is played this long after the last nudge or movement of a drag. */
+const DEBOUNCE_MS = 300;
 
 export interface TrackPreview {
   isPlaying: boolean;
@@ -61,7 +61,7 @@ export function useTrackPreview(draft: TrackDraft): TrackPreview {
 
   const hearEdit = useDebouncedCallback((isAtEnd: boolean) => {
     if (isPlaying && pass) (isAtEnd ? playEnding : playSection)();
-  }, SETTLE_MS);
+  }, DEBOUNCE_MS);
   const heard = useRef({ trimStartMs, trimEndMs, fadeInSec, fadeAtEnd, loop });
   useEffect(() => {
     const before = heard.current;

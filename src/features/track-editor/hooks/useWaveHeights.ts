@@ -6,7 +6,7 @@ import { useIsWide } from '../../../shared/hooks/useIsWide';
 const CONTROLS = { narrow: 430, wide: 255 };
 const WAVE = { min: 120, max: 320 };
 const CLOSE_UP = 56;
-/** With close-ups, the next lines also show, so that the screen is seen to scroll. */
+/** Room for a glimpse of what lies below the close-ups, so that the user sees that the screen scrolls. */
 const NEXT_LINES = 40;
 
 /** The waveform takes the room that its controls leave. A short window has no close-ups. */

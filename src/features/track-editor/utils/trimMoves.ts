@@ -15,12 +15,12 @@ export function reachOf(track: Trimmed, edge: TrimEdge): { minMs: number; maxMs:
     : { minMs: Math.min(durationMs, trimStartMs + LIMITS.shortestSectionMs), maxMs: durationMs };
 }
 
-/** Stops a move at the edge of its reach. A trim that is already outside can come back, and does not jump. */
+/** Clamps a move to the allowed range. A trim that is already outside it may move back gradually. */
 export function withinReach(track: Trimmed, edge: TrimEdge, ms: number): number {
   const { minMs, maxMs } = reachOf(track, edge);
   return Math.min(Math.max(maxMs, track[edge]), Math.max(Math.min(minMs, track[edge]), ms));
 }
 
-/** One step from the time as it is shown, which for an untrimmed end is cut to tenths. */
+/** Steps from the time as it is shown, which is rounded down to tenths. */
 export const nudged = (track: Trimmed, edge: TrimEdge, direction: 1 | -1): number =>
   withinReach(track, edge, (Math.floor(track[edge] / TRIM_STEP_MS) + direction) * TRIM_STEP_MS);

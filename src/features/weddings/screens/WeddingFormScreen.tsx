@@ -44,7 +44,7 @@ function startingDetails(mode: RootStackParams['WeddingForm']['mode'], source?: 
   };
 }
 
-/** A moment that had songs must ask for new ones, even if its "No music here" was left on. */
+/** A moment that had songs must show as lacking music, even if its "No music here" was left on. */
 const emptied = (moment: Moment): Moment => ({ ...moment, noMusic: isNoMusic(moment), tracks: [] });
 
 export function WeddingFormScreen({ route }: ScreenProps<'WeddingForm'>): ReactElement {
@@ -52,13 +52,13 @@ export function WeddingFormScreen({ route }: ScreenProps<'WeddingForm'>): ReactE
   const navigation = useNavigation();
   const source = useWedding(weddingId);
   const [saved, setSaved] = useState(false);
-  const [heldExit, setHeldExit] = useState<NavigationAction>();
+  const [pendingExit, setPendingExit] = useState<NavigationAction>();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: startingDetails(mode, source),
   });
 
-  usePreventRemove(formState.isDirty && !saved, ({ data }) => setHeldExit(data.action));
+  usePreventRemove(formState.isDirty && !saved, ({ data }) => setPendingExit(data.action));
   // Leaves only after the render that lifts the guard above.
   useEffect(() => {
     if (!saved) return;
@@ -130,12 +130,12 @@ export function WeddingFormScreen({ route }: ScreenProps<'WeddingForm'>): ReactE
           />
         )}
       />
-      {heldExit && (
+      {pendingExit && (
         <Dialog
           destructive
           {...text.discard}
-          onConfirm={() => navigation.dispatch(heldExit)}
-          onCancel={() => setHeldExit(undefined)}
+          onConfirm={() => navigation.dispatch(pendingExit)}
+          onCancel={() => setPendingExit(undefined)}
         />
       )}
     </Screen>
