@@ -1,3 +1,5 @@
+import { withoutExtension } from '../text/text';
+
 interface AlbumPlace {
   disc: number | null;
   track: number | null;
@@ -20,9 +22,9 @@ export async function inPlayingOrder<File extends { name: string; folder?: strin
   readPlace: (file: File) => Promise<AlbumPlace>,
 ): Promise<File[]> {
   const compare = naturalOrder();
-  const stemOf = ({ name }: File): string => name.replace(/\.\w+$/, '');
   const byName = [...files].sort(
-    (a, b) => compare(a.folder ?? '', b.folder ?? '') || compare(stemOf(a), stemOf(b)),
+    (a, b) =>
+      compare(a.folder ?? '', b.folder ?? '') || compare(withoutExtension(a.name), withoutExtension(b.name)),
   );
   if (files.length < 2 || areAllDifferent(files.map(({ name }) => /^\d+/.exec(name)?.[0]))) return byName;
 

@@ -1,5 +1,5 @@
 import type { TrackRecord } from '../wedding/schemas';
-import { plain } from '../text/text';
+import { plain, withoutExtension } from '../text/text';
 
 /** Allows for encoder padding. With a larger difference, a track's trims would fall in the wrong places. */
 const SAME_LENGTH_MS = 1000;
@@ -16,7 +16,7 @@ const bare = (name: string): string =>
     .replace(/[\s!-/:-@[-`{-~\u2010-\u2027]+/g, '');
 
 const namesOf = ({ title, fileName }: Pick<SongDetails, 'title' | 'fileName'>): string[] =>
-  [bare(title), bare(fileName.replace(/\.\w+$/, ''))].filter(Boolean);
+  [bare(title), bare(withoutExtension(fileName))].filter(Boolean);
 
 /** Whether a title or file name of one is a title or file name of the other. */
 export function sharesName(first: Pick<SongDetails, 'title' | 'fileName'>, second: typeof first): boolean {

@@ -20,3 +20,5 @@ export function matchesSearch(query: string, text: string): boolean {
 const BLANK = /^[\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800\ufffc\u{1d159}]*$/u;
 
 export const isVisible = (text: string): boolean => !BLANK.test(text);
+
+export const withoutExtension = (fileName: string): string => fileName.replace(/\.\w+$/, '');

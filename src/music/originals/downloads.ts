@@ -38,27 +38,33 @@ export async function listDownloads(): Promise<DownloadedAudio[]> {
   return downloads.filter((download) => download !== null);
 }
 
-/** Fetches a track and, once `beforeImport` resolves, measures and stores it as any imported file. */
+interface DownloadOptions extends FetchOptions {
+  /** Runs the import when there is time for it. It may abort the work and run it again. */
+  schedule: (work: (signal: AbortSignal) => Promise<void>) => Promise<void>;
+}
+
+/** Fetches a track, then measures and stores it as any imported file. */
 export async function downloadOriginal(
   { id, title, fileUrl }: CatalogueRecord,
-  { onProgress, signal, beforeImport }: FetchOptions & { beforeImport: () => Promise<void> },
+  { onProgress, signal, schedule }: DownloadOptions,
 ): Promise<void> {
   const file = await fetchServed(fileUrl, {
     signal,
     onProgress: (done) => onProgress(done * FETCHING_SHARE),
   });
   try {
-    await beforeImport();
-    await holdingStoredAudio(async () => {
-      const { sourceId, durationMs, peakDbfs, gainDb, sound } = await importAudioFile(
-        { ...file, name: title },
-        { signal, onProgress: (done) => onProgress(FETCHING_SHARE + done * (1 - FETCHING_SHARE)) },
-      );
-      await files.write(
-        pathOf(id),
-        encodeEnvelope({ id, path: sourceId, durationMs, peakDbfs, gainDb, sound }),
-      );
-    });
+    await schedule((attempt) =>
+      holdingStoredAudio(async () => {
+        const { sourceId, durationMs, peakDbfs, gainDb, sound } = await importAudioFile(
+          { ...file, name: title },
+          { signal: attempt, onProgress: (done) => onProgress(FETCHING_SHARE + done * (1 - FETCHING_SHARE)) },
+        );
+        await files.write(
+          pathOf(id),
+          encodeEnvelope({ id, path: sourceId, durationMs, peakDbfs, gainDb, sound }),
+        );
+      }),
+    );
   } finally {
     await files.discardOutside(file).catch(() => undefined);
   }

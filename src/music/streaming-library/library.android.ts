@@ -8,6 +8,7 @@ import {
   type AssetMetadata,
 } from 'expo-media-library';
 import { Linking } from 'react-native';
+import { naturalOrder } from '../../domain/audio/fileOrder';
 import { LIMITS } from '../../domain/wedding/limits';
 import { matchesSearch } from '../../domain/text/text';
 import { trackNames } from '../import/names';
@@ -47,7 +48,7 @@ export const streamingLibrary: StreamingLibrary = {
   },
   async search(query) {
     const found = await new Query().eq(AssetField.MEDIA_TYPE, MediaType.AUDIO).exeForMetadata();
-    const { compare } = new Intl.Collator();
+    const compare = naturalOrder();
     return found
       .flatMap(toTracks)
       .filter(({ title }) => matchesSearch(query, title))

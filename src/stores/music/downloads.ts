@@ -16,6 +16,7 @@ import { downloadOriginal, NotServed, readDownload } from '../../music/originals
 import { streamingLibrary } from '../../music/streaming-library';
 import { whenNotLive } from '../liveGate';
 import { findRecord } from './originalsCatalogue';
+import { outsideLive } from './outsideLive';
 import { recheckReadiness } from './readiness';
 import { refreshDeviceQueries } from './useDeviceQuery';
 import { editWedding } from '../weddings/weddingEdits';
@@ -90,7 +91,11 @@ async function fetchAudio(track: Downloadable, signal: AbortSignal): Promise<voi
   const demoId = demoAudio.idOf(sourceId);
   if (demoId) return demoAudio.keep(demoId);
 
-  await downloadOriginal(await findRecord(sourceId), { signal, onProgress, beforeImport: whenNotLive });
+  await downloadOriginal(await findRecord(sourceId), {
+    signal,
+    onProgress,
+    schedule: (work) => outsideLive(work, signal),
+  });
   await fitTracksToDownload(sourceId);
 }
 

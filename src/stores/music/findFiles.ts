@@ -1,7 +1,7 @@
 import { audioKey } from '../../domain/audio/audioKey';
 import { replaceSong } from '../../domain/audio/replaceAudio';
 import { looksAlike, sharesName, type ConfirmCopies } from '../../domain/audio/sameSong';
-import { plain } from '../../domain/text/text';
+import { plain, withoutExtension } from '../../domain/text/text';
 import type { TrackRef } from '../../domain/wedding/schemas';
 import { holdingStoredAudio, identifyAudioFile, importAudioFile, ImportError } from '../../music/import';
 import type { IdentifiedAudio, SongFile } from '../../music/import';
@@ -15,7 +15,7 @@ export type Verdict = 'same' | 'replace';
 const isSameFile = (track: TrackRef, { sourceId }: IdentifiedAudio): boolean =>
   audioKey(track) === audioKey({ source: 'file', sourceId });
 
-const stemOf = ({ fileName }: { fileName: string }): string => plain(fileName.replace(/\.\w+$/, ''));
+const stemOf = ({ fileName }: { fileName: string }): string => plain(withoutExtension(fileName));
 
 /**
  * Tries one file for one track. An identical file is accepted at once. For any other `judge` decides, and null

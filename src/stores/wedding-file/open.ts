@@ -8,15 +8,14 @@ import { weddingFileText as text } from '../../i18n/weddingFile';
 import { holdingStoredAudio } from '../../music/import';
 import { keepOwnCopy } from '../../music/own-copies';
 import { describeLimit } from '../../shared/utils/describeLimit';
-import { cleanUpAudio } from '../backups/audioCleanUp';
+import { cleanUpAudio, unreadableWeddingIds } from '../backups/audioCleanUp';
 import { recheckReadiness } from '../music/readiness';
 import { serverNow } from '../persistence/serverClock';
 import { updateSettings } from '../persistence/settingsStore';
-import { useStorageHealth } from '../persistence/storageHealth';
 import { noteReopened } from '../sync/syncState';
 import { afterBackup } from '../weddings/deletions';
 import { recordEdit } from '../weddings/editHistory';
-import { getWedding, putWedding, weddingIdOf } from '../weddings/weddingsStore';
+import { getWedding, putWedding } from '../weddings/weddingsStore';
 import { WeddingFileError, type WeddingFile } from './read';
 import { unpackSongs, type OpenOptions } from './unpack';
 
@@ -25,7 +24,7 @@ import { unpackSongs, type OpenOptions } from './unpack';
  * old, so opening the file again gives the same one.
  */
 function withFreeId(sent: WeddingRecord): WeddingRecord {
-  const unreadable = Object.keys(useStorageHealth.getState().unreadable).map(weddingIdOf);
+  const unreadable = unreadableWeddingIds();
   let { id } = sent;
   while (getWedding(id)?.isDemo ?? unreadable.includes(id)) id = v5('again', id);
   return { ...sent, id };

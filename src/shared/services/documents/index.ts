@@ -1,4 +1,4 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { getDocumentAsync, type DocumentPickerOptions } from 'expo-document-picker';
 import { Platform } from 'react-native';
 import { shorten } from '../../../domain/text/text';
 import { files, type OutsideFile } from '../files';
@@ -24,18 +24,23 @@ export async function saveJsonDocument(name: string, json: string): Promise<void
   await share();
 }
 
-/**
- * Picks a file of any type, since a mail program may have changed the type of ours. Null if the user cancels. Pass
- * the file to `files.discardOutside` when done.
- */
-export async function pickDocument(): Promise<OutsideFile | null> {
-  // Android would make its copy on the main thread.
-  const options = { base64: false, copyToCacheDirectory: Platform.OS !== 'android' };
-  const asset = (await getDocumentAsync(options)).assets?.[0];
-  if (!asset?.file) return asset ? { uri: asset.uri } : null;
-  URL.revokeObjectURL(asset.uri);
-  return { blob: asset.file };
+/** Opens the system's picker. Empty if the user backs out. Pass each file to `files.discardOutside` when done. */
+export async function pickFiles(
+  options: DocumentPickerOptions = {},
+): Promise<(OutsideFile & { name: string })[]> {
+  // Android's picker would copy every file on the main thread. iOS needs the copy, since access to the original ends
+  // when the picker returns.
+  const copyToCacheDirectory = Platform.OS !== 'android';
+  const { assets } = await getDocumentAsync({ ...options, base64: false, copyToCacheDirectory });
+  return (assets ?? []).map(({ name, uri, file }) => {
+    if (!file) return { name, uri };
+    URL.revokeObjectURL(uri);
+    return { name, blob: file };
+  });
 }
+
+/** Picks one file of any type, since a mail program may have changed the type of ours. */
+export const pickDocument = async (): Promise<OutsideFile | null> => (await pickFiles())[0] ?? null;
 
 export async function decodeText(bytes: Uint8Array): Promise<string> {
   // Imported on first use. If a global `Buffer` exists when this library loads, it mistakes Expo's UTF-8-only

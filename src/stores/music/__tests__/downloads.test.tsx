@@ -4,6 +4,7 @@ import { press } from '../../../__tests__/support/renderApp';
 import { CATALOGUE, standIn } from '../../../__tests__/support/standInServer';
 import { pass } from '../../../__tests__/support/tiers';
 import { readDownload } from '../../../music/originals';
+import { files } from '../../../shared/services/files';
 import { useIsLive } from '../../liveGate';
 import { startDownload } from '../../../stores/music/downloads';
 
@@ -40,6 +41,21 @@ test('a download that arrives during Live Mode is not measured until Exit', asyn
   await setLive(false);
   await pass(2000);
   expect(await readDownload(track.sourceId)).toBeTruthy();
+});
+
+test('going live stops a download that is being measured, and Exit finishes it', async () => {
+  const track = await findOriginal();
+  const open = files.openOutsideBytes;
+  jest
+    .spyOn(files, 'openOutsideBytes')
+    .mockImplementationOnce((file) => (useIsLive.setState(true), open(file)));
+  await act(async () => void startDownload(track));
+  await pass(5000);
+  expect([useIsLive.getState(), await readDownload(track.sourceId)]).toEqual([true, null]);
+  await setLive(false);
+  await pass(2000);
+  expect(await readDownload(track.sourceId)).toBeTruthy();
+  expect(downloadFile).toHaveBeenCalledTimes(1);
 });
 
 test.each([
