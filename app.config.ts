@@ -11,7 +11,7 @@ const clearTextHost = /^http:/i.test(serverUrl) ? new URL(serverUrl).hostname : 
 const config: ExpoConfig = {
   name: 'Wedding Music Playlist',
   slug: 'wedding-music-playlist',
-  version: '1.1.0',
+  version: '1.2.0',
   icon: './assets/icon.png',
   orientation: 'default',
   userInterfaceStyle: 'dark',
