@@ -2,7 +2,7 @@ import express, { type Express } from 'express';
 import { join } from 'node:path';
 
 import type { Backend } from './backend';
-import { answerErrors } from './middleware/answerErrors';
+import { errorHandler } from './middleware/errorHandler';
 import { securityHeaders } from './middleware/securityHeaders';
 import { apiRoutes } from './routes/api';
 import { webAppRoutes } from './routes/webApp';
@@ -13,5 +13,5 @@ export function createApp(backend: Backend, webFolder = join(__dirname, '../dist
     .use(securityHeaders)
     .use('/api', apiRoutes(backend))
     .use(webAppRoutes(webFolder))
-    .use(answerErrors(backend.log));
+    .use(errorHandler(backend.log));
 }

@@ -1,4 +1,4 @@
-import { measure, type Measurement } from '../../src/music/import/measure';
+import { measure, type Measurement } from '../../src/music/import/measuring/measure';
 import { createCheckpoint } from '../../src/music/import/pacing';
 
 /** Import's own measuring, of audio that is decoded already. */

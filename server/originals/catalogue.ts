@@ -4,7 +4,7 @@ import { basename, join } from 'node:path';
 
 import { SCORES_FOLDER } from '../paths';
 import knownDurations from './durations.json';
-import { byFame, keywordsOf } from './findability';
+import { byPopularity, keywordsOf } from './keywords';
 import { readVoices } from './readVoices';
 import { readHeader, type ScoreHeader } from './scoreHeader';
 import { durationMsOf } from './timing';
@@ -57,5 +57,5 @@ export function listScores(folder = SCORES_FOLDER): Score[] {
       throw new Error(`Cannot read the score ${file.path}: ${String(cause)}`, { cause });
     }
   });
-  return scores.sort(byFame);
+  return scores.sort(byPopularity);
 }

@@ -6,7 +6,7 @@ import { mergeWeddings } from '../../src/domain/merge/merge';
 import { timeOf } from '../../src/domain/merge/values';
 import { LIMITS } from '../../src/domain/wedding/limits';
 import { weddingSchema, type WeddingRecord } from '../../src/domain/wedding/schemas';
-import { findPassedLimit } from '../../src/domain/wedding/weddingLimits';
+import { findExceededLimit } from '../../src/domain/wedding/weddingLimits';
 import { ApiError, megabytes } from '../errors';
 
 function readDocument(document: string): WeddingRecord {
@@ -31,7 +31,7 @@ const tooLarge = (limit: string): ApiError =>
   new ApiError('wedding_too_large', `The wedding would pass the limit of ${limit}.`);
 
 function checkCounts(wedding: unknown, stored: WeddingRecord | undefined): void {
-  const passed = findPassedLimit(wedding, stored);
+  const passed = findExceededLimit(wedding, stored);
   if (passed) throw tooLarge(`${LIMITS[passed]} ${passed}`);
 }
 

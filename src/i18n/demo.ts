@@ -32,7 +32,7 @@ export const demoText = {
     crossfadeThenFade: 'Hear the tracks crossfade, then tap Fade Out. One tap does it.',
     fade: 'Listen a little, then tap Fade Out. One tap does it.',
     countdown: 'The countdown shows the seconds left. Too soon? Bring it back.',
-    cued: 'The next moment waits for you. Too soon? “Back to” kept the place. Or tap Exit.',
+    cued: 'The next moment waits for you. Play it, go back, or tap Exit.',
     resume: 'The music keeps its place. Tap Resume to carry on.',
     end: 'That is the end of the day. Tap Exit for a last tip.',
     leaving: 'The music never stops dead.',

@@ -15,7 +15,7 @@ import { useIsLive } from '../stores/liveGate';
 import { useSettings } from '../stores/persistence/settingsStore';
 import { getWeddings } from '../stores/weddings/weddingsStore';
 import { guardScreen } from './guardScreen';
-import { laterScreen, useLaterScreens } from './laterScreen';
+import { lazyScreen, usePrefetchLazyScreens } from './lazyScreen';
 import { navigationRef } from './navigationRef';
 import type { RootStackParams } from './routes';
 import { STACK_OPTIONS } from './stackOptions';
@@ -51,7 +51,7 @@ export function RootNavigator(): ReactElement {
   useReminderLinks();
   useIncomingFiles();
   useBrowserBack();
-  useLaterScreens();
+  usePrefetchLazyScreens();
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -68,18 +68,18 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen
           name="WeddingForm"
-          component={laterScreen('WeddingForm')}
+          component={lazyScreen('WeddingForm')}
           options={{ animation: 'slide_from_bottom' }}
         />
-        <Stack.Screen name="AddTracks" component={laterScreen('AddTracks')} />
-        <Stack.Screen name="TrackEditor" component={laterScreen('TrackEditor')} />
-        <Stack.Screen name="RunningOrderSheet" component={laterScreen('RunningOrderSheet')} />
-        <Stack.Screen name="SendWedding" component={laterScreen('SendWedding')} />
-        <Stack.Screen name="OpenWeddingFile" component={laterScreen('OpenWeddingFile')} />
-        <Stack.Screen name="Tutorial" component={laterScreen('Tutorial')} />
+        <Stack.Screen name="AddTracks" component={lazyScreen('AddTracks')} />
+        <Stack.Screen name="TrackEditor" component={lazyScreen('TrackEditor')} />
+        <Stack.Screen name="RunningOrderSheet" component={lazyScreen('RunningOrderSheet')} />
+        <Stack.Screen name="SendWedding" component={lazyScreen('SendWedding')} />
+        <Stack.Screen name="OpenWeddingFile" component={lazyScreen('OpenWeddingFile')} />
+        <Stack.Screen name="Tutorial" component={lazyScreen('Tutorial')} />
         <Stack.Screen
           name="Purchase"
-          component={laterScreen('Purchase')}
+          component={lazyScreen('Purchase')}
           options={{ animation: 'slide_from_bottom' }}
         />
         <Stack.Screen

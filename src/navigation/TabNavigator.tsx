@@ -9,7 +9,7 @@ import { TimelineScreen } from '../features/timeline/screens/TimelineScreen';
 import { WeddingsScreen } from '../features/weddings/screens/WeddingsScreen';
 import { useSettings } from '../stores/persistence/settingsStore';
 import { guardScreen } from './guardScreen';
-import { laterScreen } from './laterScreen';
+import { lazyScreen } from './lazyScreen';
 import type { SettingsStackParams, TabParams, TimelineStackParams, WeddingsStackParams } from './routes';
 import { STACK_OPTIONS } from './stackOptions';
 import { TabBar } from './TabBar';
@@ -23,9 +23,9 @@ function WeddingsStack(): ReactElement {
   return (
     <Weddings.Navigator screenLayout={guardScreen} screenOptions={STACK_OPTIONS}>
       <Weddings.Screen name="WeddingsList" component={WeddingsScreen} />
-      <Weddings.Screen name="ProSummary" component={laterScreen('ProSummary')} />
-      <Weddings.Screen name="Backups" component={laterScreen('Backups')} />
-      <Weddings.Screen name="Sync" component={laterScreen('Sync')} />
+      <Weddings.Screen name="ProSummary" component={lazyScreen('ProSummary')} />
+      <Weddings.Screen name="Backups" component={lazyScreen('Backups')} />
+      <Weddings.Screen name="Sync" component={lazyScreen('Sync')} />
     </Weddings.Navigator>
   );
 }
@@ -50,11 +50,11 @@ function SettingsStack(): ReactElement {
   return (
     <Settings.Navigator screenLayout={guardScreen} screenOptions={STACK_OPTIONS}>
       <Settings.Screen name="SettingsHome" component={SettingsScreen} />
-      <Settings.Screen name="Backups" component={laterScreen('Backups')} />
-      <Settings.Screen name="Storage" component={laterScreen('Storage')} />
-      <Settings.Screen name="Reminders" component={laterScreen('Reminders')} />
-      <Settings.Screen name="Sync" component={laterScreen('Sync')} />
-      <Settings.Screen name="Tutorials" component={laterScreen('Tutorials')} />
+      <Settings.Screen name="Backups" component={lazyScreen('Backups')} />
+      <Settings.Screen name="Storage" component={lazyScreen('Storage')} />
+      <Settings.Screen name="Reminders" component={lazyScreen('Reminders')} />
+      <Settings.Screen name="Sync" component={lazyScreen('Sync')} />
+      <Settings.Screen name="Tutorials" component={lazyScreen('Tutorials')} />
     </Settings.Navigator>
   );
 }

@@ -1,5 +1,5 @@
 import type { TrackRef } from '../domain/wedding/schemas';
-import { isSpacer, sectionOf } from './section';
+import { isSilentTrack, sectionOf } from './section';
 
 /** Music that ends closer than this to the track's end stops at full level. An encoder's padding is shorter. */
 const SHORTEST_ENDING_MS = 200;
@@ -20,7 +20,7 @@ export function endTrimOf(track: TrackRef, next: TrackRef | undefined, isCrossfa
 export function silentAtMs(track: TrackRef, endTrim: EndTrim): number | null {
   const fades = endTrim === 'fade' || (endTrim === 'crossfade' && track.fadeAtEnd === true);
   const diesAway = track.trimEndMs - (track.sound?.musicEndMs ?? Infinity) >= SHORTEST_ENDING_MS;
-  if (!fades && !diesAway && !isSpacer(track)) return null;
+  if (!fades && !diesAway && !isSilentTrack(track)) return null;
   const { fromMs, lengthMs } = sectionOf(track, 'file', 'lastSound');
   return fromMs + lengthMs;
 }

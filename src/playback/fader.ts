@@ -1,5 +1,5 @@
 import { amplitudeOf } from '../domain/audio/gain';
-import { fadeLevel, unit } from './plan';
+import { fadeLevel, clamp01 } from './plan';
 import type { Voice } from './voice';
 
 const RETURN_MS = 1500;
@@ -32,7 +32,7 @@ interface Ramp {
 const NO_RAMP: Ramp = { from: 0, startedAt: -Infinity, lengthMs: 1 };
 
 const rampValueAt = ({ from, startedAt, lengthMs }: Ramp, target: number, now: number): number =>
-  target + (from - target) * (1 - unit((now - startedAt) / lengthMs));
+  target + (from - target) * (1 - clamp01((now - startedAt) / lengthMs));
 
 const isRamping = ({ startedAt, lengthMs }: Ramp, now: number): boolean => now < startedAt + lengthMs;
 
@@ -80,7 +80,7 @@ export class Fader {
 
   levelAt(now: number, sounding: Voice[]): number {
     if (this.fade) return Math.min(this.ceiling, this.fade.levelAt(now));
-    return unit(this.unfadedLevelAt(now, sounding) + rampValueAt(this.returning, 0, now));
+    return clamp01(this.unfadedLevelAt(now, sounding) + rampValueAt(this.returning, 0, now));
   }
 
   /** Each sounding voice's level. */
@@ -97,7 +97,7 @@ export class Fader {
   /** In a crossfade the two levels add up. At a gapless join only one is heard at a time. */
   private unfadedLevelAt(now: number, sounding: Voice[]): number {
     const [first = 0, second = 0] = this.plannedAt(now, sounding);
-    return unit(isCrossfade(sounding) ? first + second : Math.max(first, second)) * this.loweringAt(now);
+    return clamp01(isCrossfade(sounding) ? first + second : Math.max(first, second)) * this.loweringAt(now);
   }
 
   /** Soft starts are left out during a fade: a reopened deck's level of 0 would pull `ceiling` down to silence. */

@@ -133,10 +133,10 @@ export class MomentPlayer {
     return lead ? progressOf(lead, this.output.now()) : null;
   }
 
-  /** Infinity if the moment repeats. */
-  musicLeftMs(): number {
+  /** How long the music goes on after this track, without those that failed. Infinity if the moment repeats. */
+  msAfterTrack(): number {
     const lead = this.lead();
-    return lead ? lead.leftAt(this.output.now()) + this.route.msAfter(lead.pass) : 0;
+    return lead ? this.route.msAfter(lead.pass) : 0;
   }
 
   dispose(): void {
@@ -187,7 +187,7 @@ export class MomentPlayer {
   private open(pass: Pass, fromMs: number): void {
     this.voices.push(
       new Voice(this.fade ? underFadeOut(pass, fromMs) : pass, fromMs, this.output, this.latency, {
-        onNews: this.tick,
+        onUpdate: this.tick,
         onFailed: (voice, error) => this.recover(voice, { error }),
         onInterrupted: () => this.listener.onInterrupted(),
       }),
@@ -224,8 +224,8 @@ export class MomentPlayer {
   /** Reopens or skips a voice that has failed or, where `failure` is null, has stalled. */
   private recover(voice: Voice, failure: { error: unknown } | null): void {
     if (!this.voices.includes(voice)) return;
-    if (voice === this.reopened && !voice.hasMadeHeadway) return this.listener.onInterrupted();
-    const hasOpenedBefore = failure ? voice.hasMadeHeadway : voice.isReady || voice.fromMs > 0;
+    if (voice === this.reopened && !voice.hasProgressed) return this.listener.onInterrupted();
+    const hasOpenedBefore = failure ? voice.hasProgressed : voice.isReady || voice.fromMs > 0;
     if (!hasOpenedBefore) return this.skipFailed(voice, failure?.error ?? new Error('The file did not load'));
     const place = this.place();
     this.drop(0, Infinity);

@@ -28,7 +28,7 @@ export interface DeckListener {
 
 export interface HoldListener {
   /** Arrives about twice a second, even where timers have stopped. */
-  onPulse(): void;
+  onTick(): void;
   onInterrupted(): void;
   /** Play was pressed on the lock screen, after Pause was. */
   onRemotePlay(): void;

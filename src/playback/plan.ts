@@ -1,7 +1,7 @@
 import type { Moment, TrackRef } from '../domain/wedding/schemas';
 import { endTrimOf, silentAtMs, type EndTrim } from './ending';
 import { volumeOf, type MomentLevels } from './loudness';
-import { isSpacer, sectionOf, type Section, type SectionStart } from './section';
+import { isSilentTrack, sectionOf, type Section, type SectionStart } from './section';
 
 /** The shortest crossfade from the last track back to the first, after Keep playing. */
 const KEEP_PLAYING_CROSSFADE_MS = 2000;
@@ -78,7 +78,8 @@ const closesGap = (moment: PlayableMoment, intoIndex: number): boolean =>
 function wantedJoinMs(moment: PlayableMoment, index: number): number {
   const following = followingIndex(moment, index);
   if (following === null) return 0;
-  if ([moment.tracks[index], moment.tracks[following]].some((track) => track && isSpacer(track))) return 0;
+  if ([moment.tracks[index], moment.tracks[following]].some((track) => track && isSilentTrack(track)))
+    return 0;
   return Math.max(
     moment.crossfadeSec * 1000,
     isKeepPlayingWrap(moment, following) ? KEEP_PLAYING_CROSSFADE_MS : 0,
@@ -211,16 +212,16 @@ export function underFadeOut(pass: Pass, offsetMs: number): Pass {
   return { ...pass, lengthMs: Math.min(endMs, track.trimEndMs) - fromMs, joinOutMs: null };
 }
 
-export const unit = (value: number): number => Math.min(1, Math.max(0, value));
+export const clamp01 = (value: number): number => Math.min(1, Math.max(0, value));
 
 /** A raised cosine from 1 to 0: a straight ramp seems to hang and then drop. */
-export const fadeLevel = (progress: number): number => (1 + Math.cos(Math.PI * unit(progress))) / 2;
+export const fadeLevel = (progress: number): number => (1 + Math.cos(Math.PI * clamp01(progress))) / 2;
 
 /** A pass's level, from 0 to 1, at a time from its own start. */
 export function passLevel(pass: Pass, offsetMs: number): number {
   const leftMs = pass.lengthMs - offsetMs;
-  const rising = pass.rampInMs > 0 ? unit(offsetMs / pass.rampInMs) : 1;
-  const falling = pass.joinOutMs ? unit(leftMs / pass.joinOutMs) : 1;
+  const rising = pass.rampInMs > 0 ? clamp01(offsetMs / pass.rampInMs) : 1;
+  const falling = pass.joinOutMs ? clamp01(leftMs / pass.joinOutMs) : 1;
   const closing = pass.closingFadeMs > 0 ? fadeLevel(1 - leftMs / pass.closingFadeMs) : 1;
   return Math.min(rising, falling, closing);
 }

@@ -12,7 +12,7 @@ export type SectionStart = 'file' | 'firstSound' | 'music';
 export type SectionEnd = 'file' | 'lastSound' | 'music';
 
 /** A wholly silent track is a pause that someone put there. */
-export const isSpacer = (track: TrackRef): boolean => track.sound?.loudnessLufs === null;
+export const isSilentTrack = (track: TrackRef): boolean => track.sound?.loudnessLufs === null;
 
 /**
  * A trim overrules the measurements at its end of the track. `crossfadeMs` matters only at a 'music' start or end,
@@ -21,7 +21,7 @@ export const isSpacer = (track: TrackRef): boolean => track.sound?.loudnessLufs 
 export function sectionOf(track: TrackRef, start: SectionStart, end: SectionEnd, crossfadeMs = 0): Section {
   const { trimStartMs, trimEndMs, durationMs, sound } = track;
   const trimmed = { fromMs: trimStartMs, lengthMs: trimEndMs - trimStartMs };
-  if (!sound || isSpacer(track)) return trimmed;
+  if (!sound || isSilentTrack(track)) return trimmed;
   const starts = { file: 0, firstSound: sound.firstSoundMs, music: joinStartMs(sound, crossfadeMs) };
   const fromMs = trimStartMs > 0 ? trimStartMs : starts[start];
   const ends = {

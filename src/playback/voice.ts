@@ -1,7 +1,7 @@
 import { DeckClock } from './deckClock';
 import type { Latency } from './latency';
 import type { AudioOutput, Deck } from './output';
-import { passLevel, unit } from './plan';
+import { passLevel, clamp01 } from './plan';
 import type { Pass } from './plan';
 import { placeIn, type Place } from './route';
 
@@ -23,7 +23,7 @@ const LARGEST_SHORTFALL_MS = 500;
 const HALF_BUFFER_MS = 10;
 
 export interface VoiceListener {
-  onNews(): void;
+  onUpdate(): void;
   onFailed(voice: Voice, error: unknown): void;
   onInterrupted(): void;
 }
@@ -77,7 +77,7 @@ export class Voice {
     return this.clock?.reportedMs ?? this.fromMs;
   }
 
-  get hasMadeHeadway(): boolean {
+  get hasProgressed(): boolean {
     return this.reportedMs - this.fromMs > MIN_PROGRESS_MS;
   }
 
@@ -106,7 +106,7 @@ export class Voice {
   }
 
   softStartAt(now: number): number {
-    return this.fromMs > 0 ? unit((this.offsetAt(now) + HALF_BUFFER_MS - this.fromMs) / SOFT_START_MS) : 1;
+    return this.fromMs > 0 ? clamp01((this.offsetAt(now) + HALF_BUFFER_MS - this.fromMs) / SOFT_START_MS) : 1;
   }
 
   /** Call before `play`, so that the first level can be set in between. */
@@ -156,15 +156,15 @@ export class Voice {
       onReady: (durationMs) => {
         this.fileMs = durationMs;
         this.isReady = true;
-        this.listener.onNews();
+        this.listener.onUpdate();
       },
       onPosition: (positionMs) => {
         this.clock?.observe(this.output.now(), positionMs - fromMs);
-        this.listener.onNews();
+        this.listener.onUpdate();
       },
       onEnded: () => {
         this.hasEnded = true;
-        this.listener.onNews();
+        this.listener.onUpdate();
       },
       onFailed: (error) => this.fail(error),
       onInterrupted: () => this.listener.onInterrupted(),
@@ -173,7 +173,7 @@ export class Voice {
 
   /** A player sometimes refuses a good file, so one that fails at its start is opened once more. */
   private fail(error: unknown): void {
-    if (this.hasRetried || this.hasMadeHeadway) return this.listener.onFailed(this, error);
+    if (this.hasRetried || this.hasProgressed) return this.listener.onFailed(this, error);
     this.dispose();
     this.hasRetried = true;
     this.isReady = false;

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { tabs } from '../shared/services/tabs';
 
 /** The messages that browser tabs send each other about Live Mode. */
-export const LIVE_NEWS = {
+export const LIVE_MESSAGES = {
   asking: 'live-mode/asking',
   opened: 'live-mode/opened',
   runsHere: 'live-mode/runs-here',
@@ -26,10 +26,10 @@ export function whenNotLive(): Promise<void> {
 /** For a rehearsal or a preview: calls back if another browser tab runs Live Mode, until the returned function is called. */
 export function yieldToLiveTab(onLiveElsewhere: () => void): () => void {
   const stop = tabs.listen((message) => {
-    if (message !== LIVE_NEWS.runsHere && message !== LIVE_NEWS.opened) return;
+    if (message !== LIVE_MESSAGES.runsHere && message !== LIVE_MESSAGES.opened) return;
     stop();
     onLiveElsewhere();
   });
-  tabs.announce(LIVE_NEWS.asking);
+  tabs.announce(LIVE_MESSAGES.asking);
   return stop;
 }

@@ -6,7 +6,7 @@ import { startAudioCleanUp } from './backups/audioCleanUp';
 import { useAutomaticBackups } from './backups/useAutomaticBackups';
 import { loadEntitlement, watchEntitlement } from './billing/entitlementStore';
 import { watchUnmeasuredOriginals } from './music/downloads';
-import { loadImportAccount } from './music/fileImport';
+import { loadImportReport } from './music/fileImport';
 import { recheckReadiness, watchReadiness } from './music/readiness';
 import { checkReminders, watchReminders } from './reminders/reminderChecks';
 import { watchReminderTaps } from './reminders/reminderTaps';
@@ -15,7 +15,7 @@ import { followSavedLive, reopenLive } from './live/liveStore';
 import { loadSavedLive } from './live/savedLive';
 import { loadSettings } from './persistence/settingsStore';
 import { useStorageHealth } from './persistence/storageHealth';
-import { loadLedger } from './sync/syncState';
+import { loadSyncMetadata } from './sync/syncState';
 import { watchSync } from './sync/watchSync';
 import { watchEditableWedding } from './weddings/editableWedding';
 import { followOtherTabs, loadWeddings } from './weddings/weddingsStore';
@@ -26,9 +26,9 @@ const LOADS: (() => Promise<void>)[] = [
   loadSavedLive,
   loadSettings,
   loadEntitlement,
-  loadLedger,
+  loadSyncMetadata,
   loadWeddings,
-  loadImportAccount,
+  loadImportReport,
 ];
 
 /** Background work, started after the loads. Each returns the function that stops it. */

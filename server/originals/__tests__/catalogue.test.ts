@@ -2,7 +2,7 @@ import { listScores, readScoreFiles } from '../catalogue';
 import { checkScore } from '../checks/checkScore';
 import { findSharedMelodies } from '../checks/findSharedMelodies';
 import durations from '../durations.json';
-import { FIRST_DANCES, STANDARDS } from '../findability';
+import { FIRST_DANCES, STANDARDS } from '../keywords';
 import { MOODS } from '../moods';
 import { readVoices } from '../readVoices';
 import { ENSEMBLES, OCCASIONS } from '../scoreHeader';

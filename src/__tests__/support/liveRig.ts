@@ -1,10 +1,10 @@
 import { allTracks } from '../../domain/wedding/records';
 import type { Moment } from '../../domain/wedding/schemas';
 import { Latency } from '../../playback/latency';
-import type { Control } from '../../playback/liveControls';
-import { freshStart, type History } from '../../playback/liveHistory';
-import { LiveSession, type Press } from '../../playback/liveSession';
-import { isAvailable } from '../../playback/liveState';
+import type { Control } from '../../playback/live/controls';
+import { freshStart, type History } from '../../playback/live/history';
+import { LiveSession, type Press } from '../../playback/live/session';
+import { isAvailable } from '../../playback/live/state';
 import { createAudioOutput } from '../../music/output/createAudioOutput';
 import { FakeAudioDevice, type DeviceOptions } from './fakeAudioDevice';
 import { aMoment, aTrack, aWedding } from './fixtures';
@@ -121,7 +121,7 @@ export async function liveRig(moments: Moment[], options: RigOptions = {}) {
   async function press(control: Control, details: Press = {}) {
     const isCoolingDown = () =>
       isAvailable(control, session.state, wedding.moments, details.momentIndex) &&
-      session.state.resting.includes(control);
+      session.state.coolingDown.includes(control);
     // On a locked phone the state still shows a cooldown that is over.
     for (let waited = 0; isCoolingDown() && waited < 1000; waited += 4) await wait(4);
     return session.press(control, details);

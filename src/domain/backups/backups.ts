@@ -47,7 +47,7 @@ export const decodeSavedBackup = (text: string): DecodedDocument<Backup> =>
   decodeDocument(text, backupSchema);
 
 /** The original wedding's id, which is the same for that wedding and for every copy restored from it. */
-export const firstOfLine = ({ id, restoredFrom }: WeddingRecord): string => restoredFrom ?? id;
+export const originalIdOf = ({ id, restoredFrom }: WeddingRecord): string => restoredFrom ?? id;
 
 /**
  * A new wedding with the same moments and music. Its name ends in one `suffix`, and is shortened if that would not
@@ -65,7 +65,7 @@ export function restoredCopy(
   const empty = {
     ...newWedding(newId(), { name, date: original.date }, now),
     syncEnabled: original.syncEnabled,
-    restoredFrom: firstOfLine(original),
+    restoredFrom: originalIdOf(original),
   };
   return stampChanges(empty, { ...empty, moments: copyMoments(original.moments, newId) }, now);
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { decodeVersioned } from './storedFormat';
 import type { Decoded } from './storedFormat';
-import { findPassedLimit, type CountLimit } from '../wedding/weddingLimits';
+import { findExceededLimit, type CountLimit } from '../wedding/weddingLimits';
 
 /** Exported JSON is indented, because a mail program may wrap one long line and so break it. */
 export const SAVED_INDENT = 2;
@@ -22,7 +22,7 @@ export function decodeDocument<Value>(text: string, schema: z.ZodType<Value>): D
   // U+FFFD marks bytes that could not be decoded. One that is really in a title was escaped by `encodeDocument`.
   if (text.includes('\uFFFD')) return { ok: false, reason: 'damaged' };
   const decoded = decodeVersioned(text, (json): DecodedDocument<Value> => {
-    const limit = findPassedLimit(outlineSchema.parse(json).payload);
+    const limit = findExceededLimit(outlineSchema.parse(json).payload);
     return limit ? { ok: false, reason: limit } : { ok: true, value: schema.parse(json) };
   });
   return decoded.ok ? decoded.value : decoded;

@@ -17,7 +17,7 @@ export const ISSUE_KINDS = ['offline', 'emptyMoment', 'authLost'] as const;
 export type IssueKind = (typeof ISSUE_KINDS)[number];
 
 /** A real wedding that has not yet passed, with how many problems of each kind it has. */
-export interface Outlook {
+export interface UpcomingWedding {
   id: string;
   name: string;
   date: string;
@@ -29,8 +29,8 @@ export interface Outlook {
 export const calendarDay = (date: Date): string => lightFormat(date, 'yyyy-MM-dd');
 
 /** Soonest first. The demo, and weddings with no date, are left out. */
-export function outlooksFrom(today: string, weddings: Wedding[]): Outlook[] {
-  const upcoming: Outlook[] = [];
+export function upcomingWeddings(today: string, weddings: Wedding[]): UpcomingWedding[] {
+  const upcoming: UpcomingWedding[] = [];
   for (const wedding of weddings) {
     const { id, name, date, isDemo, moments } = wedding;
     if (isDemo || date === null || date < today) continue;
@@ -41,11 +41,11 @@ export function outlooksFrom(today: string, weddings: Wedding[]): Outlook[] {
   return upcoming.sort((a, b) => (a.date + a.id < b.date + b.id ? -1 : 1));
 }
 
-export const openIssues = ({ issues }: Outlook): IssueKind[] =>
+export const openIssues = ({ issues }: UpcomingWedding): IssueKind[] =>
   ISSUE_KINDS.filter((kind) => issues[kind] > 0);
 
 /** The Pro Summary as it stands on `day`: from that day to 24 calendar months later, inclusive. */
-export function needingAttention(day: string, upcoming: Outlook[]): Outlook[] {
+export function needingAttention(day: string, upcoming: UpcomingWedding[]): UpcomingWedding[] {
   const lastDay = calendarDay(addMonths(parseISO(day), SUMMARY_MONTHS));
   return upcoming.filter(
     (wedding) => wedding.date >= day && wedding.date <= lastDay && openIssues(wedding).length > 0,

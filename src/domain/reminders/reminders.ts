@@ -1,7 +1,7 @@
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
-import { calendarDay, ISSUE_KINDS, needingAttention, openIssues, outlooksFrom } from './attention';
-import type { IssueKind, Outlook } from './attention';
+import { calendarDay, ISSUE_KINDS, needingAttention, openIssues, upcomingWeddings } from './attention';
+import type { IssueKind, UpcomingWedding } from './attention';
 import type { Tier, Wedding } from '../wedding/schemas';
 import { hasFullAccess } from '../tiers/tiers';
 
@@ -21,9 +21,9 @@ const MOST_PENDING = 60;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 type Subject =
-  | { kind: 'countdown'; wedding: Outlook; daysLeft: number }
-  | { kind: IssueKind | 'dayBefore'; wedding: Outlook }
-  | { kind: 'proSummary'; weddings: Outlook[] };
+  | { kind: 'countdown'; wedding: UpcomingWedding; daysLeft: number }
+  | { kind: IssueKind | 'dayBefore'; wedding: UpcomingWedding }
+  | { kind: 'proSummary'; weddings: UpcomingWedding[] };
 
 /** `slot` is the local day and hour as yyyy-MM-ddTHH, so that it sorts as text. */
 type Draft = Subject & { slot: string };
@@ -38,7 +38,7 @@ const mondayFrom = (day: string): string => shiftDay(day, (8 - new Date(day).get
 
 const at = (day: string, hour: string): string => `${day}T${hour}`;
 
-const countdowns = (wedding: Outlook): Draft[] =>
+const countdowns = (wedding: UpcomingWedding): Draft[] =>
   COUNTDOWN_DAYS.map((daysLeft) => ({
     kind: 'countdown',
     wedding,
@@ -46,13 +46,13 @@ const countdowns = (wedding: Outlook): Draft[] =>
     slot: at(shiftDay(wedding.date, -daysLeft), MORNING),
   }));
 
-const dayBefore = (wedding: Outlook): Draft => ({
+const dayBefore = (wedding: UpcomingWedding): Draft => ({
   kind: 'dayBefore',
   wedding,
   slot: at(shiftDay(wedding.date, -1), EVENING),
 });
 
-function issueMorningFrom(day: string, wedding: Outlook): string {
+function issueMorningFrom(day: string, wedding: UpcomingWedding): string {
   const firstDaily = shiftDay(wedding.date, -DAILY_ISSUE_DAYS);
   if (firstDaily <= day) return day;
   return mondayFrom(day) < firstDaily ? mondayFrom(day) : firstDaily;
@@ -62,7 +62,7 @@ function issueMorningFrom(day: string, wedding: Outlook): string {
  * Issue reminders, grouped by priority: every wedding's next morning, then every wedding's morning after that, and
  * so on.
  */
-function issueReminders(nextMorning: string, upcoming: Outlook[]): Draft[][] {
+function issueReminders(nextMorning: string, upcoming: UpcomingWedding[]): Draft[][] {
   const rounds = Array.from({ length: ISSUE_MORNINGS }, (): Draft[] => []);
   const soonest = upcoming.filter((wedding) => openIssues(wedding).length > 0).slice(0, MOST_PENDING);
   for (const wedding of soonest) {
@@ -76,7 +76,7 @@ function issueReminders(nextMorning: string, upcoming: Outlook[]): Draft[][] {
   return rounds.map((round) => round.sort(bySlot));
 }
 
-function weeklySummaries(nextMorning: string, upcoming: Outlook[]): Draft[] {
+function weeklySummaries(nextMorning: string, upcoming: UpcomingWedding[]): Draft[] {
   return Array.from({ length: SUMMARY_WEEKS }, (_, week) => shiftDay(mondayFrom(nextMorning), week * 7))
     .filter((monday) => upcoming.some(({ date }) => date >= monday))
     .map((monday) => ({
@@ -109,7 +109,7 @@ export function planReminders(
   const today = calendarDay(wallClock);
   const thisHour = at(today, String(wallClock.getHours()).padStart(2, '0'));
   const nextMorning = thisHour < at(today, MORNING) ? today : shiftDay(today, 1);
-  const upcoming = outlooksFrom(today, weddings);
+  const upcoming = upcomingWeddings(today, weddings);
 
   const issues = hasFullAccess(tier) ? issueReminders(nextMorning, upcoming) : [];
   const dated = upcoming.flatMap(countdowns);

@@ -3,7 +3,7 @@ import { momentSchema, trackSchema, weddingSchema } from './schemas';
 import type { MomentRecord, TrackRecord, WeddingRecord } from './schemas';
 import { fadeExcessMs, findTrimProblem } from './trims';
 import type { TrimProblem } from './trims';
-import { findPassedLimit } from './weddingLimits';
+import { findExceededLimit } from './weddingLimits';
 
 export type EditProblem =
   | { kind: 'tooManyMoments' | 'tooManyTracks' }
@@ -20,7 +20,7 @@ export function findEditProblem(
   after: WeddingRecord,
   isUndo = false,
 ): EditProblem | null {
-  const limit = findPassedLimit(after, before);
+  const limit = findExceededLimit(after, before);
   if (limit) return { kind: limit === 'moments' ? 'tooManyMoments' : 'tooManyTracks' };
 
   const oldMoments = indexById(before.moments);

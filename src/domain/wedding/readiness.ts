@@ -30,15 +30,15 @@ export const problemKinds = (wedding: Wedding): ReadinessProblem['kind'][] =>
   wedding.moments.length === 0 ? ['emptyMoment'] : weddingProblems(wedding).map(({ kind }) => kind);
 
 /** A track that plays without its gain boost or with inexact trims, as there was no room for its playback copy. */
-export interface Shortfall {
+export interface DegradedTrack {
   kind: 'unboosted' | 'inexact';
   moment: Moment;
   track: TrackRef;
 }
 
-export const weddingShortfalls = (wedding: Wedding): Shortfall[] =>
+export const degradedTracks = (wedding: Wedding): DegradedTrack[] =>
   wedding.moments.flatMap((moment) =>
-    moment.tracks.flatMap((track): Shortfall[] => {
+    moment.tracks.flatMap((track): DegradedTrack[] => {
       const lacks = track.offlineState === 'ready' && track.sound?.lacks;
       return lacks ? [{ kind: lacks === 'boost' ? 'unboosted' : 'inexact', moment, track }] : [];
     }),

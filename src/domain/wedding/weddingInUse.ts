@@ -1,5 +1,5 @@
 import type { Wedding } from './schemas';
-import { firstOfLine } from '../backups/backups';
+import { originalIdOf } from '../backups/backups';
 import { latestStamp } from '../merge/stamps';
 
 /**
@@ -25,6 +25,6 @@ export function withoutSpareCopies(weddings: Wedding[], editableId: string | nul
   const editable = weddings.find(({ id }) => id === editableId);
   const isCopy = (wedding: Wedding): boolean =>
     wedding.date === editable?.date &&
-    (firstOfLine(wedding) === firstOfLine(editable) || wedding.name === editable.name);
+    (originalIdOf(wedding) === originalIdOf(editable) || wedding.name === editable.name);
   return weddings.filter((wedding) => wedding === editable || !isCopy(wedding));
 }

@@ -16,7 +16,7 @@ const sum = (counts: number[]): number => counts.reduce((total, count) => total 
  * The limit that a wedding exceeds, if any. One that was over a limit `before` may stay there but not get worse.
  * It takes unchecked JSON, so that what is too large is refused before any other work.
  */
-export function findPassedLimit(wedding: unknown, before?: unknown): CountLimit | null {
+export function findExceededLimit(wedding: unknown, before?: unknown): CountLimit | null {
   if (listIn(wedding, 'moments').length > Math.max(LIMITS.moments, listIn(before, 'moments').length))
     return 'moments';
   const counts = trackCounts(wedding);

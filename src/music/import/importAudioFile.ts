@@ -1,11 +1,11 @@
 import { importText } from '../../i18n/audioImport';
 import { isStorageFull } from '../../shared/services/files';
-import { holdingStoredAudio } from './holds';
+import { withCleanUpPaused } from './storage/cleanUpPause';
 import type { ImportOptions } from './pacing';
 import { Refusal, type RefusalReason } from './refusal';
 import type { IdentifiedAudio, ImportedAudio, IncomingFile, SongFile } from './types';
-import { withUnzipped } from './unzip';
-import { inTurn } from './workQueue';
+import { withUnzipped } from './picking/unzip';
+import { withAudioLock } from './storage/audioLock';
 
 /** Its message is for the user: it names the file and the cause. */
 export class ImportError extends Error {
@@ -24,7 +24,7 @@ function withPipeline<Result>(
   signal: AbortSignal | undefined,
   run: (pipeline: typeof import('./pipeline'), file: IncomingFile) => Promise<Result>,
 ): Promise<Result> {
-  return holdingStoredAudio(async () => {
+  return withCleanUpPaused(async () => {
     try {
       const pipeline = await import('./pipeline').catch(() => Promise.reject(new Refusal('notLoaded')));
       return await withUnzipped(file, (plain) => run(pipeline, plain), signal);
@@ -39,7 +39,9 @@ function withPipeline<Result>(
  * behind. If the result is not put in a wedding at once, wrap both steps in `withCleanUpPaused`.
  */
 export const importAudioFile = (file: SongFile, options: ImportOptions = {}): Promise<ImportedAudio> =>
-  withPipeline(file, options.signal, ({ runImport }, plain) => inTurn(() => runImport(plain, options)));
+  withPipeline(file, options.signal, ({ runImport }, plain) =>
+    withAudioLock(() => runImport(plain, options)),
+  );
 
 /** Tells which song a file is, without decoding or storing it. It rejects as an import does. */
 export const identifyAudioFile = (file: SongFile, signal: AbortSignal): Promise<IdentifiedAudio> =>

@@ -1,7 +1,12 @@
-export { holdingStoredAudio, watchHolds } from './holds';
+export { withCleanUpPaused, watchCleanUpPauses } from './storage/cleanUpPause';
 export { identifyAudioFile, importAudioFile, ImportError, readTrackPlace } from './importAudioFile';
-export { pickAudioFiles } from './picker';
-export { openStoredAudio, readStoredSound, readStoredWaveform, type PlayableAudio } from './playStored';
-export { listSongs } from './listSongs';
+export { pickAudioFiles } from './picking/picker';
+export {
+  openStoredAudio,
+  readStoredSound,
+  readStoredWaveform,
+  type PlayableAudio,
+} from './storage/playStored';
+export { listSongs } from './picking/listSongs';
 export type { IdentifiedAudio, ImportedAudio, IncomingFile, SongFile } from './types';
-export { checkStoredAudio, completeStoredAudio, listUnmeasuredAudio } from './upkeep';
+export { checkStoredAudio, completeStoredAudio, listUnmeasuredAudio } from './storage/repair';

@@ -3,11 +3,11 @@ import { importText } from '../../i18n/audioImport';
 import type { ByteSource } from '../../shared/services/files';
 import { openAudio } from './formats/openAudio';
 import type { AudioStream } from './formats/types';
-import { checkedDurationMs, measure } from './measure';
-import { trackNames } from './names';
+import { checkedDurationMs, measure } from './measuring/measure';
+import { trackNames } from './metadata/names';
 import { createCheckpoint } from './pacing';
-import { blameFile, DecoderUnavailable, Refusal } from './refusal';
-import { readTags } from './tags';
+import { refuseAsDamaged, DecoderUnavailable, Refusal } from './refusal';
+import { readTags } from './metadata/tags';
 
 export interface Inspection extends Pick<AudioStream, 'extension' | 'plays'> {
   durationMs: number;
@@ -18,11 +18,11 @@ export interface Inspection extends Pick<AudioStream, 'extension' | 'plays'> {
 
 async function inspect(source: ByteSource, fileName: string): Promise<Inspection> {
   if (source.size === 0) throw new Refusal('empty');
-  const stream = await openAudio(source).catch(blameFile);
+  const stream = await openAudio(source).catch(refuseAsDamaged);
   const { extension, plays, length, sampleRate } = stream;
   const durationMs = checkedDurationMs(length, sampleRate);
   await measure(stream, createCheckpoint()).catch(
-    (error: unknown) => error instanceof DecoderUnavailable || blameFile(error),
+    (error: unknown) => error instanceof DecoderUnavailable || refuseAsDamaged(error),
   );
   const tags = await readTags(source, extension);
   const { title, artist } = trackNames({ ...tags, artist: tags.composer || tags.artist }, fileName);

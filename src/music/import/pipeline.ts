@@ -1,16 +1,22 @@
 import { LIMITS } from '../../domain/wedding/limits';
 import { files, isStorageFull, type ByteSource } from '../../shared/services/files';
-import { contentHash } from './contentHash';
+import { contentHash } from './storage/contentHash';
 import { guessExtension, openAudio } from './formats/openAudio';
 import type { AudioStream } from './formats/types';
-import { checkedDurationMs } from './measure';
-import { trackNames } from './names';
+import { checkedDurationMs } from './measuring/measure';
+import { trackNames } from './metadata/names';
 import { createCheckpoint, stageOf, type Checkpoint, type ImportOptions } from './pacing';
-import { measureIfPossible, prepareForPlayback } from './prepare';
-import { blameFile, Refusal } from './refusal';
-import { readSentMeasurement } from './sentMeasurement';
-import { companionsOf, isFinal, originalPathOf, readRecordIfComplete, type AudioRecord } from './storedAudio';
-import { readTags, type Tags } from './tags';
+import { measureIfPossible, prepareForPlayback } from './copies/prepareForPlayback';
+import { refuseAsDamaged, Refusal } from './refusal';
+import { readSentMeasurement } from './measuring/sentMeasurement';
+import {
+  sidecarsOf,
+  isFinal,
+  originalPathOf,
+  readRecordIfComplete,
+  type AudioRecord,
+} from './storage/storedAudio';
+import { readTags, type Tags } from './metadata/tags';
 import type { IdentifiedAudio, ImportedAudio, IncomingFile, SentAudio } from './types';
 
 const HASHING_SHARE = 0.1;
@@ -55,7 +61,7 @@ export async function runImport(file: IncomingFile, options: ImportOptions): Pro
   const checkpoint = createCheckpoint(options);
   await checkpoint(0);
   const source = await openIncoming(file);
-  const stream = await openAudio(source).catch(blameFile);
+  const stream = await openAudio(source).catch(refuseAsDamaged);
   // A song from a wedding file already has its title and artist.
   const tags = file.sent ? {} : readTags(source, stream.extension);
   const path = originalPathOf(
@@ -67,7 +73,7 @@ export async function runImport(file: IncomingFile, options: ImportOptions): Pro
     if (!(await files.exists(path))) await files.copyIn(path, file);
   };
   const { durationMs, peakDbfs, gainDb, sound } = await allOrNothing(
-    [path, ...Object.values(companionsOf(path)!)],
+    [path, ...Object.values(sidecarsOf(path)!)],
     async () => {
       const known = await readRecordIfComplete(path);
       if (!known || !isFinal(known))
@@ -89,7 +95,7 @@ export async function runImport(file: IncomingFile, options: ImportOptions): Pro
 
 export async function identify(file: IncomingFile, options: ImportOptions): Promise<IdentifiedAudio> {
   const source = await openIncoming(file);
-  const { extension, length, sampleRate } = await openAudio(source).catch(blameFile);
+  const { extension, length, sampleRate } = await openAudio(source).catch(refuseAsDamaged);
   return {
     sourceId: originalPathOf(await contentHash(source, createCheckpoint(options)), extension),
     ...trackNames(await readTags(source, extension), file.name),

@@ -19,6 +19,6 @@ export class DecoderUnavailable extends Error {}
  * Rethrows an error from parsing or decoding as a `Refusal`. Do not use it for storage errors, which are not the
  * file's fault.
  */
-export function blameFile(error: unknown): never {
+export function refuseAsDamaged(error: unknown): never {
   throw error instanceof Refusal ? error : Object.assign(new Refusal('damaged'), { cause: error });
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { catalogueRecordSchema, type CatalogueRecord } from '../../domain/api/api';
 import { soundSchema } from '../../domain/audio/sound';
 import { decodeEnvelope, encodeEnvelope } from '../../domain/formats/storedFormat';
-import { holdingStoredAudio, importAudioFile } from '../import';
+import { withCleanUpPaused, importAudioFile } from '../import';
 import { files } from '../../shared/services/files';
 import { fetchServed } from './serverAudio';
 import type { FetchOptions } from './types';
@@ -54,7 +54,7 @@ export async function downloadOriginal(
   });
   try {
     await schedule((attempt) =>
-      holdingStoredAudio(async () => {
+      withCleanUpPaused(async () => {
         const { sourceId, durationMs, peakDbfs, gainDb, sound } = await importAudioFile(
           { ...file, name: title },
           { signal: attempt, onProgress: (done) => onProgress(FETCHING_SHARE + done * (1 - FETCHING_SHARE)) },

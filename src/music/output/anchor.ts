@@ -153,7 +153,7 @@ export class Anchor {
       if (status.isLoaded && saysPaused(status) && isPausedNow(player))
         this.interrupt(this.isAnyDeckSounding());
       else if (!this.isNeeded()) this.stop();
-      else this.listener?.onPulse();
+      else this.listener?.onTick();
     } else if (status.playing && !isPausedNow(player)) {
       if (this.awaitsRemotePlay) this.listener?.onRemotePlay();
       // After a call the library resumes this player, and with it the focus comes back.

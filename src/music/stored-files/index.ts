@@ -1,5 +1,5 @@
 import { files } from '../../shared/services/files';
-import { AUDIO_FOLDER } from '../import/storedAudio';
+import { AUDIO_FOLDER } from '../import/storage/storedAudio';
 
 /** The content hash in the name of an original or of one of its sidecar files. */
 export const hashOf = (path: string): string => path.slice(path.lastIndexOf('/') + 1).replace(/\..*/, '');

@@ -11,7 +11,7 @@ import { Linking } from 'react-native';
 import { naturalOrder } from '../../domain/audio/fileOrder';
 import { LIMITS } from '../../domain/wedding/limits';
 import { matchesSearch } from '../../domain/text/text';
-import { trackNames } from '../import/names';
+import { trackNames } from '../import/metadata/names';
 import type { LibraryTrack, StreamingLibrary } from './types';
 
 /** Android's id and the file's name, because on another phone the same id is a different song. */

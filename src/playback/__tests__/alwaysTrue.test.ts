@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { liveRig, moment, PLATFORMS, tone } from '../../__tests__/support/liveRig';
-import { backIndex, hasMusic } from '../liveHistory';
+import { backIndex, hasMusic } from '../live/history';
 
 const RUNS = 600;
 /** A phone sets levels once a frame, so a seam can dip and recover by this much. */

@@ -114,9 +114,10 @@ describe.each(PLATFORMS)('the operator’s hand on %s', (os) => {
 
     test('crossfades the music’s end into its start, even with the crossfade off', async () => {
       const rig = await playing(15_000, dying(), { closeGaps: false });
-      expect(rig.player.musicLeftMs()).toBeCloseTo(23_080, -2);
+      const { lengthMs, elapsedMs } = rig.player.progress();
+      expect(lengthMs - elapsedMs + rig.player.msAfterTrack()).toBeCloseTo(23_080, -2);
       rig.player.keepPlaying();
-      expect(rig.player.musicLeftMs()).toBe(Infinity);
+      expect(rig.player.msAfterTrack()).toBe(Infinity);
       expect(Math.min(...(await rig.trace(60_000)))).toBeGreaterThan(0.95);
       const [first, second] = rig.device.history;
       expect((second.heard.from - first.heard.from) / 1000).toBeCloseTo(26, 1);

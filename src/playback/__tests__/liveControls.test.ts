@@ -144,9 +144,9 @@ describe('stray taps', () => {
     const rig = await reach(phase);
     await rig.tap('playPause');
     expect(await isTakenAfter(rig, ms - 1, 'playPause')).toBe(false);
-    expect(rig.session.state).toMatchObject({ resting: ['playPause'], ignored: 'tooSoon' });
+    expect(rig.session.state).toMatchObject({ coolingDown: ['playPause'], ignored: 'tooSoon' });
     await rig.wait(20);
-    expect(rig.session.state.resting).toEqual([]);
+    expect(rig.session.state.coolingDown).toEqual([]);
     expect([rig.session.press('playPause'), rig.session.state.ignored]).toEqual([true, null]);
   });
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { liveRig, moment, tone } from '../../__tests__/support/liveRig';
-import { backIndex, recentlyJumpedOver } from '../liveHistory';
+import { backIndex, recentlyJumpedOver } from '../live/history';
 
 const NAMES = ['Prelude', 'Entrance', 'Signing', 'Exit', 'Dinner', 'Dance'];
 const day = () => NAMES.map((name) => moment(name, [tone(name, 100)], { fadeOutSec: 2 }));

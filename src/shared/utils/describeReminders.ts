@@ -1,14 +1,14 @@
-import { openIssues, type IssueKind, type Outlook } from '../../domain/reminders/attention';
+import { openIssues, type IssueKind, type UpcomingWedding } from '../../domain/reminders/attention';
 import type { PlannedReminder } from '../../domain/reminders/reminders';
 import { remindersText as text } from '../../i18n/reminders';
 import { rulesText } from '../../i18n/rules';
 import type { ReminderWords } from '../services/reminders';
 
-const describeIssue = (wedding: Outlook, kind: IssueKind): string =>
+const describeIssue = (wedding: UpcomingWedding, kind: IssueKind): string =>
   wedding.hasMoments ? text.issues[kind](wedding.issues[kind]) : text.noMoments;
 
 /** One sentence for each thing that a wedding still needs. */
-export const describeNeeds = (wedding: Outlook): string[] =>
+export const describeNeeds = (wedding: UpcomingWedding): string[] =>
   openIssues(wedding).map((kind) => describeIssue(wedding, kind));
 
 export function describeReminder(reminder: PlannedReminder): ReminderWords {

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 const DOUBLE_TAP_MS = 400;
 /** How far apart the two halves of a double tap may land. It is less than the distance to the next control. */
-export const DOUBLE_TAP_REACH = 32;
+export const DOUBLE_TAP_SLOP = 32;
 
 interface Tap {
   x: number;
@@ -24,7 +24,7 @@ export function tapOf(event?: {
 
 export function isSecondTap({ x, y }: Tap): boolean {
   const last = useLastTap.getState();
-  return last !== null && Math.max(Math.abs(x - last.x), Math.abs(y - last.y)) < DOUBLE_TAP_REACH;
+  return last !== null && Math.max(Math.abs(x - last.x), Math.abs(y - last.y)) < DOUBLE_TAP_SLOP;
 }
 
 export function rememberTap(tap: Tap): void {

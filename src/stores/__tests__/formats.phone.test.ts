@@ -8,7 +8,7 @@ import { useEntitlement } from '../billing/entitlementStore';
 import { useSettings } from '../persistence/settingsStore';
 import { useStorageHealth } from '../persistence/storageHealth';
 import { readServerCopy } from '../sync/serverCopies';
-import { useLedger } from '../sync/syncState';
+import { useSyncMetadata } from '../sync/syncState';
 import { getWeddings } from '../weddings/weddingsStore';
 import { reopen } from './support/device';
 
@@ -66,6 +66,6 @@ describe.each([1, 2, 3])('version %i', (version) => {
 test('what sync keeps in version 2 opens whole', async () => {
   const stored = await openDevice(2);
   const { data } = JSON.parse(fixture('server-copy-v2.json'));
-  expect(useLedger.getState()).toMatchObject(stored('sync'));
+  expect(useSyncMetadata.getState()).toMatchObject(stored('sync'));
   expect(await readServerCopy(data.wedding.id)).toMatchObject(without([...RETIRED, ...BY_AUDIO], data));
 });

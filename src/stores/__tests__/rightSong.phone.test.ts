@@ -109,8 +109,8 @@ const ACTIONS = {
     (tab, { weddingId, momentId }, track) =>
       track && tab.editWedding(weddingId, removeTrack(momentId, track.id)),
   ),
-  undo: inWedding((tab, { weddingId }) => tab.takeBack(weddingId, 'undo')),
-  redo: inWedding((tab, { weddingId }) => tab.takeBack(weddingId, 'redo')),
+  undo: inWedding((tab, { weddingId }) => tab.undoOrRedo(weddingId, 'undo')),
+  redo: inWedding((tab, { weddingId }) => tab.undoOrRedo(weddingId, 'redo')),
   deleteWedding: inWedding((tab, { weddingId }) => tab.deleteWedding(weddingId)),
   openFile: (tab, number) => tab.open(at(zips, number), { replaces: number % 3 === 0 }),
   async cancelFile(tab, number) {

@@ -1,7 +1,7 @@
-import { watchHolds } from '../../music/import';
-import { AUDIO_FOLDER } from '../../music/import/storedAudio';
-import { UNPACKING_FOLDER } from '../../music/import/unzip';
-import { inTurn } from '../../music/import/workQueue';
+import { watchCleanUpPauses } from '../../music/import';
+import { AUDIO_FOLDER } from '../../music/import/storage/storedAudio';
+import { UNPACKING_FOLDER } from '../../music/import/picking/unzip';
+import { withAudioLock } from '../../music/import/storage/audioLock';
 import { forgetLostCopies } from '../../music/own-copies';
 import { hashOf } from '../../music/stored-files';
 import { files } from '../../shared/services/files';
@@ -34,7 +34,7 @@ const forgetStepsOfDeletedWeddings = (): void =>
  */
 export async function removeUnusedAudio(waived: AudioUse[] = []): Promise<Obstacle | null> {
   const isRequested = waived.length > 0;
-  const hasBeenPaused = watchHolds();
+  const hasBeenPaused = watchCleanUpPauses();
   async function findObstacle(): Promise<Obstacle | null> {
     // Another tab's imports and undo steps cannot be seen from here.
     if (!((await tabs.isAlone()) ?? isRequested)) return 'otherTab';
@@ -58,7 +58,7 @@ export async function removeUnusedAudio(waived: AudioUse[] = []): Promise<Obstac
     return null;
   }
   // Imports take the same lock, so none can finish between the search and the deletes.
-  return inTurn(async () => (await findObstacle()) ?? remove());
+  return withAudioLock(async () => (await findObstacle()) ?? remove());
 }
 
 /**

@@ -1,4 +1,4 @@
-import { firstOfLine, restoredCopy } from '../../domain/backups/backups';
+import { originalIdOf, restoredCopy } from '../../domain/backups/backups';
 import type { Backup } from '../../domain/backups/backups';
 import type { WeddingRecord } from '../../domain/wedding/schemas';
 import { backupsText } from '../../i18n/backups';
@@ -8,7 +8,7 @@ import { updateSettings, useSettings } from '../persistence/settingsStore';
 import { getWedding, putWedding, useWeddings } from '../weddings/weddingsStore';
 import { readBackup, readIndex } from '../persistence/backupFiles';
 
-export const noteCopyOffered = (id: string): void =>
+export const markCopyOffered = (id: string): void =>
   updateSettings({ offeredCopyIds: [...(useSettings.getState().offeredCopyIds ?? []), id] });
 
 /** A restored copy that has not been offered yet, if this device also has its original or an older copy of that. */
@@ -22,7 +22,7 @@ export function useCopyToOffer(): WeddingRecord | undefined {
         !offeredIds?.includes(copy.id) &&
         weddings.some(
           (other) =>
-            firstOfLine(other) === copy.restoredFrom &&
+            originalIdOf(other) === copy.restoredFrom &&
             (!other.restoredFrom || other.createdAt < copy.createdAt),
         ),
     );
@@ -33,7 +33,7 @@ export function useCopyToOffer(): WeddingRecord | undefined {
 export function restoreAsCopy(backup: Backup): WeddingRecord {
   const copy = restoredCopy(backup.payload, backupsText.restoredSuffix, newId, serverNow());
   // The screen that restores it makes its own offer to switch, so `useCopyToOffer` must not.
-  noteCopyOffered(copy.id);
+  markCopyOffered(copy.id);
   putWedding(copy);
   if (!getWedding(useSettings.getState().activeWeddingId ?? '')) updateSettings({ activeWeddingId: copy.id });
   return copy;

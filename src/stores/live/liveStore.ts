@@ -1,10 +1,10 @@
 import { create } from 'zustand';
 import type { Wedding } from '../../domain/wedding/schemas';
 import { audioLatency, audioOutput } from '../../music/output';
-import { freshStart, type History } from '../../playback/liveHistory';
-import { LiveSession } from '../../playback/liveSession';
-import type { LiveOptions } from '../../playback/liveSession';
-import type { LiveState } from '../../playback/liveState';
+import { freshStart, type History } from '../../playback/live/history';
+import { LiveSession } from '../../playback/live/session';
+import type { LiveOptions } from '../../playback/live/session';
+import type { LiveState } from '../../playback/live/state';
 import { reportFailure } from '../../shared/services/crash-reports';
 import { keepAwake } from '../../shared/services/keep-awake';
 import { tabs } from '../../shared/services/tabs';

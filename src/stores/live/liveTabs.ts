@@ -1,7 +1,7 @@
 import { tabs } from '../../shared/services/tabs';
-import { LIVE_NEWS } from '../liveGate';
+import { LIVE_MESSAGES } from '../liveGate';
 
-const { asking, opened, runsHere, steppedAside, taken } = LIVE_NEWS;
+const { asking, opened, runsHere, steppedAside, taken } = LIVE_MESSAGES;
 
 interface Listener {
   /** Live Mode belongs to another tab. */

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { Wedding } from '../../domain/wedding/schemas';
-import { afterBack, currentIndex, nextIndex, playedIndexes, visit } from '../../playback/liveHistory';
-import type { History } from '../../playback/liveHistory';
+import { afterBack, currentIndex, nextIndex, playedIndexes, visit } from '../../playback/live/history';
+import type { History } from '../../playback/live/history';
 import { persistStore } from '../persistence/storage';
 import { savedRunsSchema, toHistory, toSavedRun } from './savedRun';
 import type { SavedRuns } from './savedRun';

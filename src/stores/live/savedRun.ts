@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { idSchema } from '../../domain/wedding/schemas';
 import type { Moment } from '../../domain/wedding/schemas';
-import { afterNext, FALSE_START_MS, hasMusic, momentMsOf, visit } from '../../playback/liveHistory';
-import type { History, Waiting } from '../../playback/liveHistory';
+import { afterNext, FALSE_START_MS, hasMusic, momentMsOf, visit } from '../../playback/live/history';
+import type { History, ResumePoint } from '../../playback/live/history';
 import { OPENING } from '../../playback/plan';
 
 const placeSchema = z.object({
@@ -90,7 +90,7 @@ export function toSavedRun(history: History, moments: Moment[], at: number): Sav
 }
 
 /** Where the moment resumes. If the saved song has been removed, that is the next song's start, or null with none. */
-function waitingIn({ tracks, loopMode }: Moment, saved: z.infer<typeof waitingSchema>): Waiting | null {
+function waitingIn({ tracks, loopMode }: Moment, saved: z.infer<typeof waitingSchema>): ResumePoint | null {
   const { position = -Infinity, ...waiting } = saved;
   if (tracks.some(({ id }) => id === waiting.place.trackId)) return waiting;
   const wrapsTo = loopMode !== 'off' || waiting.isRepeating ? tracks[0] : undefined;

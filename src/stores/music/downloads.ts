@@ -61,7 +61,7 @@ async function fitTracksToDownload(sourceId: string): Promise<void> {
       Math.abs(track.gainDb - audio.gainDb) > SAME_AUDIO.withinDb);
   for (const wedding of getWeddings()) {
     if (allTracks(wedding).some(differs))
-      editWedding(wedding.id, replaceAudio(audio, audio), { kind: 'upkeep' });
+      editWedding(wedding.id, replaceAudio(audio, audio), { kind: 'automatic' });
   }
 }
 

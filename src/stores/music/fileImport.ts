@@ -4,7 +4,7 @@ import { replaceSong } from '../../domain/audio/replaceAudio';
 import { addTracks } from '../../domain/wedding/changes';
 import { newTrack } from '../../domain/wedding/records';
 import { addTracksText } from '../../i18n/addTracks';
-import { holdingStoredAudio, importAudioFile, listSongs, readTrackPlace } from '../../music/import';
+import { withCleanUpPaused, importAudioFile, listSongs, readTrackPlace } from '../../music/import';
 import type { IncomingFile, SongFile } from '../../music/import';
 import { files } from '../../shared/services/files';
 import { showToast } from '../../shared/services/toast';
@@ -60,9 +60,10 @@ interface Run {
 }
 
 /** `report` is set only if some file was not imported, and stays until the user dismisses it. */
-export const useFileImport = create<{ progress: ImportProgress | null; account: ImportReport | null }>(
-  () => ({ progress: null, account: null }),
-);
+export const useFileImport = create<{ progress: ImportProgress | null; report: ImportReport | null }>(() => ({
+  progress: null,
+  report: null,
+}));
 
 let current: { run: Run; finished: Promise<boolean> } | null = null;
 
@@ -146,9 +147,9 @@ async function work(run: Run): Promise<boolean> {
   const { failures } = run;
   const isStopped = run.stopping.signal.aborted;
   const title = (isStopped ? text.stopped : text.added)(places.length);
-  const account = failures.length > 0 ? { importIds: [run.id], title, failures } : null;
-  useFileImport.setState({ progress: null, account });
-  if (account) return false;
+  const report = failures.length > 0 ? { importIds: [run.id], title, failures } : null;
+  useFileImport.setState({ progress: null, report });
+  if (report) return false;
   void storeAwaitedFiles(run.id, []);
   if (places.length > 0 && !isStopped)
     showToast(text.addedTo(places.length, [...new Set(places)]), 'success');
@@ -169,10 +170,10 @@ export function importFiles(request: Request): Promise<boolean> {
   };
   const { progress } = useFileImport.getState();
   run.batches.push({ ...request, songs: request.picked });
-  dismissImportAccount();
+  dismissImportReport();
   showProgress(run, progress?.fileName ?? '', progress?.fraction ?? 0);
   void savePendingFiles(run);
-  current ??= { run, finished: holdingStoredAudio(() => work(run)) };
+  current ??= { run, finished: withCleanUpPaused(() => work(run)) };
   return current.finished;
 }
 
@@ -189,17 +190,17 @@ export async function whenImported(weddingId: string): Promise<void> {
   while (current && importProgressOf(weddingId)) await current.finished;
 }
 
-export function dismissImportAccount(): void {
-  for (const id of useFileImport.getState().account?.importIds ?? []) void storeAwaitedFiles(id, []);
-  useFileImport.setState({ account: null });
+export function dismissImportReport(): void {
+  for (const id of useFileImport.getState().report?.importIds ?? []) void storeAwaitedFiles(id, []);
+  useFileImport.setState({ report: null });
 }
 
 /** Names the files that had not come in when the app was last closed. */
-export async function loadImportAccount(): Promise<void> {
+export async function loadImportReport(): Promise<void> {
   const imports = await readUnfinishedImports();
   const failures = imports.flatMap(({ awaited }) =>
     awaited.map(({ name, moment }) => text.notReached(name, moment)),
   );
-  const account = { importIds: imports.map(({ id }) => id), title: text.unfinished, failures };
-  useFileImport.setState({ account: failures.length > 0 ? account : null });
+  const report = { importIds: imports.map(({ id }) => id), title: text.unfinished, failures };
+  useFileImport.setState({ report: failures.length > 0 ? report : null });
 }

@@ -3,7 +3,7 @@ import { replaceSong } from '../../domain/audio/replaceAudio';
 import { looksAlike, sharesName, type ConfirmCopies } from '../../domain/audio/sameSong';
 import { plain, withoutExtension } from '../../domain/text/text';
 import type { TrackRef } from '../../domain/wedding/schemas';
-import { holdingStoredAudio, identifyAudioFile, importAudioFile, ImportError } from '../../music/import';
+import { withCleanUpPaused, identifyAudioFile, importAudioFile, ImportError } from '../../music/import';
 import type { IdentifiedAudio, SongFile } from '../../music/import';
 import { keepOwnCopy } from '../../music/own-copies';
 import type { WorkOptions } from '../../shared/hooks/useLongWork';
@@ -29,7 +29,7 @@ export async function tryFile(
   const song = await identifyAudioFile(file, options.signal);
   const verdict = isSameFile(track, song) ? 'same' : await judge(song);
   if (!verdict) return { song, verdict };
-  await holdingStoredAudio(async () => {
+  await withCleanUpPaused(async () => {
     const audio = await importAudioFile(file, options);
     if (verdict === 'same') return keepOwnCopy(track, audio);
     const result = editWedding(weddingId, replaceSong([track.id], { ...audio, source: 'file' }));
@@ -77,7 +77,7 @@ export function matchFiles(
     else others.push({ file, song });
   }
 
-  return holdingStoredAudio(async () => {
+  return withCleanUpPaused(async () => {
     // Files with a likely name go first, since the search ends when nothing is missing.
     const likely = picked.filter(({ name }) =>
       tracks.some((track) => sharesName(track, { title: '', fileName: name })),

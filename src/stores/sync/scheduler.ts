@@ -3,8 +3,8 @@ import { failureCodeOf } from '../../shared/services/api';
 import { reportFailure } from '../../shared/services/crash-reports';
 import { getWeddings } from '../weddings/weddingsStore';
 import { isUnsent, runRound } from './syncRound';
-import { isSyncActive, useLedger, useSyncProgress, type SyncProblem } from './syncState';
-import { SyncStopped, turnWhile } from './turn';
+import { isSyncActive, useSyncMetadata, useSyncProgress, type SyncProblem } from './syncState';
+import { SyncStopped, createSyncCheckpoint } from './checkpoint';
 
 const AFTER_EDIT_MS = 1500;
 const POLL_MS = 30_000;
@@ -19,7 +19,7 @@ interface Scheduler {
 }
 
 export const hasUnsentWork = (): boolean =>
-  useLedger.getState().unsentDeletes.length > 0 || getWeddings().some(isUnsent);
+  useSyncMetadata.getState().unsentDeletes.length > 0 || getWeddings().some(isUnsent);
 
 function showOutcome(problem: SyncProblem | null, cause: unknown): void {
   // One report for each outage, rather than one for each try.
@@ -35,7 +35,7 @@ export function createScheduler(): Scheduler {
   let isLatestWaiting = false;
   let pollTimer: ReturnType<typeof setTimeout> | undefined;
   let editTimer: ReturnType<typeof setTimeout> | undefined;
-  const checkpoint = turnWhile(() => isRunning);
+  const checkpoint = createSyncCheckpoint(() => isRunning);
 
   async function attempt(): Promise<void> {
     isLatestWaiting = false;

@@ -1,9 +1,9 @@
 import type { SyncGroup } from '../../domain/api/api';
 import { api, failureCodeOf } from '../../shared/services/api';
-import { stopTracking, useLedger } from './syncState';
+import { stopTracking, useSyncMetadata } from './syncState';
 import { syncNow } from './watchSync';
 
-export const setSyncOn = (isOn: boolean): void => useLedger.setState({ isOn });
+export const setSyncOn = (isOn: boolean): void => useSyncMetadata.setState({ isOn });
 
 export async function joinGroup(code: string): Promise<SyncGroup> {
   const group = await api.syncGroup.join(code);
@@ -26,7 +26,7 @@ export async function startAgain(): Promise<void> {
 /** Tries a last sync, erases this group's weddings from the server, and turns sync off. */
 export async function removeFromServer(): Promise<void> {
   await syncNow();
-  const { isOn, agreed } = useLedger.getState();
+  const { isOn, agreed } = useSyncMetadata.getState();
   setSyncOn(false);
   try {
     await api.syncGroup.erase();
@@ -39,5 +39,5 @@ export async function removeFromServer(): Promise<void> {
   }
   await api.install.forget();
   await Promise.all(Object.keys(agreed).map(stopTracking));
-  useLedger.setState(useLedger.getInitialState());
+  useSyncMetadata.setState(useSyncMetadata.getInitialState());
 }

@@ -1,7 +1,7 @@
 import type { Revisions } from '../../domain/api/api';
 import type { Wedding } from '../../domain/wedding/schemas';
 import { api, failureCodeOf } from '../../shared/services/api';
-import { noteServerTime } from '../persistence/serverClock';
+import { updateClockOffset } from '../persistence/serverClock';
 import { useSettings } from '../persistence/settingsStore';
 import { getWedding, getWeddings, localVersionOf } from '../weddings/weddingsStore';
 import {
@@ -9,20 +9,20 @@ import {
   isSynced,
   setRevision,
   stopTracking,
-  useLedger,
+  useSyncMetadata,
   type SyncProblem,
 } from './syncState';
 import { syncWedding } from './syncWedding';
-import { takeDelete } from './takeRemote';
-import type { Turn } from './turn';
+import { applyRemoteDelete } from './applyRemote';
+import type { SyncCheckpoint } from './checkpoint';
 
 /** A wedding that was too large is not tried again until it changes on one side. */
 const tooLarge = new Map<string, { ours?: Wedding; listed?: string; problem: SyncProblem }>();
 
 export const isUnsent = (wedding: Wedding): boolean =>
-  isSynced(wedding) && useLedger.getState().agreed[wedding.id] !== localVersionOf(wedding.id);
+  isSynced(wedding) && useSyncMetadata.getState().agreed[wedding.id] !== localVersionOf(wedding.id);
 
-async function sendDelete(id: string, checkpoint: Turn): Promise<void> {
+async function sendDelete(id: string, checkpoint: SyncCheckpoint): Promise<void> {
   await checkpoint();
   await api.weddings.remove(id).catch((error: unknown) => {
     // A delete gets `storage_full` only if the server never had the wedding, so there is nothing to delete.
@@ -30,18 +30,18 @@ async function sendDelete(id: string, checkpoint: Turn): Promise<void> {
   });
 }
 
-async function sendDeletes(checkpoint: Turn): Promise<void> {
-  for (const id of useLedger.getState().unsentDeletes) {
+async function sendDeletes(checkpoint: SyncCheckpoint): Promise<void> {
+  for (const id of useSyncMetadata.getState().unsentDeletes) {
     await sendDelete(id, checkpoint);
     await stopTracking(id);
-    useLedger.setState(({ unsentDeletes }) => ({
+    useSyncMetadata.setState(({ unsentDeletes }) => ({
       unsentDeletes: unsentDeletes.filter((other) => other !== id),
     }));
   }
 }
 
-async function applyRemoteDeletes(listing: Revisions, checkpoint: Turn): Promise<void> {
-  const before = useLedger.getState().deleted;
+async function applyRemoteDeletes(listing: Revisions, checkpoint: SyncCheckpoint): Promise<void> {
+  const before = useSyncMetadata.getState().deleted;
   const deleted = { ...listing.deleted };
   for (const [id, deletedAt] of Object.entries(before)) {
     // A revision older than a known delete means that the server was restored from a backup, so the delete is sent
@@ -50,13 +50,14 @@ async function applyRemoteDeletes(listing: Revisions, checkpoint: Turn): Promise
     await sendDelete(id, checkpoint);
     deleted[id] = deletedAt;
   }
-  if (JSON.stringify(deleted) !== JSON.stringify(before)) useLedger.setState({ deleted });
-  const { agreed } = useLedger.getState();
-  for (const id of Object.keys(deleted)) if (id in agreed || getWedding(id)) await takeDelete(id, checkpoint);
+  if (JSON.stringify(deleted) !== JSON.stringify(before)) useSyncMetadata.setState({ deleted });
+  const { agreed } = useSyncMetadata.getState();
+  for (const id of Object.keys(deleted))
+    if (id in agreed || getWedding(id)) await applyRemoteDelete(id, checkpoint);
 }
 
 function differs(id: string, listed: string | undefined): boolean {
-  const { agreed, revisions } = useLedger.getState();
+  const { agreed, revisions } = useSyncMetadata.getState();
   const ours = getWedding(id);
   // A wedding that is tracked but not on this device was lost, as to damaged storage, so it is fetched again.
   return !listed || listed !== revisions[id] || (ours ? isUnsent(ours) : id in agreed);
@@ -65,7 +66,7 @@ function differs(id: string, listed: string | undefined): boolean {
 async function syncIfNeeded(
   id: string,
   listed: string | undefined,
-  checkpoint: Turn,
+  checkpoint: SyncCheckpoint,
 ): Promise<SyncProblem | null> {
   const ours = getWedding(id);
   if (ours && !isSynced(ours)) {
@@ -82,15 +83,15 @@ async function syncIfNeeded(
 }
 
 /** Syncs every wedding once. Each step is safe to repeat. If a wedding was refused, it resolves to that problem. */
-export async function runRound(checkpoint: Turn): Promise<SyncProblem | null> {
+export async function runRound(checkpoint: SyncCheckpoint): Promise<SyncProblem | null> {
   await checkpoint();
   const installId = await api.install.identify();
-  if (installId !== useLedger.getState().installId) useLedger.setState({ installId });
+  if (installId !== useSyncMetadata.getState().installId) useSyncMetadata.setState({ installId });
   await sendDeletes(checkpoint);
   await checkpoint();
   const askedAt = Date.now();
   const listing = await api.weddings.revisions();
-  noteServerTime(listing.now, askedAt);
+  updateClockOffset(listing.now, askedAt);
   await applyRemoteDeletes(listing, checkpoint);
 
   const ids = [...Object.keys(listing.weddings), ...getWeddings().map(({ id }) => id)];

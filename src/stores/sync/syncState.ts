@@ -7,7 +7,7 @@ import { currentTier, useTier } from '../billing/entitlementStore';
 import { persistStore } from '../persistence/storage';
 import { removeServerCopy } from './serverCopies';
 
-export const LEDGER_KEY = 'sync';
+export const SYNC_METADATA_KEY = 'sync';
 
 const metadataSchema = z.object({
   isOn: z.boolean(),
@@ -30,7 +30,7 @@ const metadataSchema = z.object({
   reopened: z.array(idSchema).default([]),
 });
 
-export const useLedger = create<z.infer<typeof metadataSchema>>(() => ({
+export const useSyncMetadata = create<z.infer<typeof metadataSchema>>(() => ({
   isOn: false,
   installId: null,
   agreed: {},
@@ -40,52 +40,52 @@ export const useLedger = create<z.infer<typeof metadataSchema>>(() => ({
   reopened: [],
 }));
 
-export const loadLedger = persistStore(LEDGER_KEY, useLedger, metadataSchema);
+export const loadSyncMetadata = persistStore(SYNC_METADATA_KEY, useSyncMetadata, metadataSchema);
 
 export function setAgreed(id: string, version: string | null): void {
-  const { agreed } = useLedger.getState();
-  if (agreed[id] !== version) useLedger.setState({ agreed: { ...agreed, [id]: version } });
+  const { agreed } = useSyncMetadata.getState();
+  if (agreed[id] !== version) useSyncMetadata.setState({ agreed: { ...agreed, [id]: version } });
 }
 
 const without = (ids: string[], id: string): string[] => ids.filter((other) => other !== id);
 
-export const noteReopened = (id: string): void =>
-  useLedger.setState(({ reopened, unsentDeletes }) => ({
+export const markReopened = (id: string): void =>
+  useSyncMetadata.setState(({ reopened, unsentDeletes }) => ({
     reopened: [...without(reopened, id), id],
     unsentDeletes: without(unsentDeletes, id),
   }));
 
 /** Call this once the server has the wedding. A reopened wedding then stops overriding deletes. */
-export function noteSent(id: string): void {
-  const { reopened, deleted } = useLedger.getState();
+export function markSent(id: string): void {
+  const { reopened, deleted } = useSyncMetadata.getState();
   const { [id]: _overruled, ...others } = deleted;
-  if (reopened.includes(id)) useLedger.setState({ reopened: without(reopened, id), deleted: others });
+  if (reopened.includes(id)) useSyncMetadata.setState({ reopened: without(reopened, id), deleted: others });
 }
 
 export function setRevision(id: string, revision: string): void {
-  const { revisions } = useLedger.getState();
-  if (revisions[id] !== revision) useLedger.setState({ revisions: { ...revisions, [id]: revision } });
+  const { revisions } = useSyncMetadata.getState();
+  if (revisions[id] !== revision) useSyncMetadata.setState({ revisions: { ...revisions, [id]: revision } });
 }
 
 /** For a wedding that has left this device. Its revision stays, so that only a new edit of it is fetched. */
 export async function stopTracking(id: string): Promise<void> {
-  const { [id]: dropped, ...agreed } = useLedger.getState().agreed;
-  if (dropped !== undefined) useLedger.setState({ agreed });
+  const { [id]: dropped, ...agreed } = useSyncMetadata.getState().agreed;
+  if (dropped !== undefined) useSyncMetadata.setState({ agreed });
   await removeServerCopy(id);
 }
 
 /** Whether sync would delete a wedding that had this id. */
 export function isDeletedInGroup(id: string): boolean {
-  const { deleted, unsentDeletes, reopened } = useLedger.getState();
+  const { deleted, unsentDeletes, reopened } = useSyncMetadata.getState();
   return unsentDeletes.includes(id) || (id in deleted && !reopened.includes(id));
 }
 
 export const isSynced = (wedding: WeddingRecord): boolean => wedding.syncEnabled && !wedding.isDemo;
 
-export const isSyncActive = (): boolean => useLedger.getState().isOn && hasFullAccess(currentTier());
+export const isSyncActive = (): boolean => useSyncMetadata.getState().isOn && hasFullAccess(currentTier());
 
 /** Whether the server may hold weddings from this device. */
-export const useHasSynced = (): boolean => useLedger((metadata) => metadata.installId !== null);
+export const useHasSynced = (): boolean => useSyncMetadata((metadata) => metadata.installId !== null);
 
 export interface SyncProblem {
   /** `device` is a failure of this device's storage. */
@@ -105,7 +105,7 @@ export type SyncStatus = 'locked' | 'off' | 'paused' | 'syncing' | 'upToDate';
 
 export function useSyncStatus(): SyncStatus {
   const tier = useTier();
-  const isOn = useLedger((metadata) => metadata.isOn);
+  const isOn = useSyncMetadata((metadata) => metadata.isOn);
   return useSyncProgress(({ isBehind, problem }) => {
     // If sync was on when the plan lapsed, it shows as paused, so that the user notices.
     if (!hasFullAccess(tier)) return isOn ? 'paused' : 'locked';

@@ -4,7 +4,7 @@ import { changedIds, partOf } from '../../domain/merge/compare';
 import { mergeWeddings } from '../../domain/merge/merge';
 import { indexById } from '../../domain/wedding/records';
 import { weddingSchema, type WeddingRecord } from '../../domain/wedding/schemas';
-import { findPassedLimit } from '../../domain/wedding/weddingLimits';
+import { findExceededLimit } from '../../domain/wedding/weddingLimits';
 import { api, failureCodeOf, type ApiFailureCode } from '../../shared/services/api';
 import { saveNow } from '../persistence/writeQueue';
 import { getWedding, localVersionOf } from '../weddings/weddingsStore';
@@ -13,13 +13,13 @@ import {
   isDeletedInGroup,
   isSynced,
   setAgreed,
-  noteSent,
+  markSent,
   setRevision,
-  useLedger,
+  useSyncMetadata,
   type SyncProblem,
 } from './syncState';
-import { takeDelete, takeWedding } from './takeRemote';
-import type { Turn } from './turn';
+import { applyRemoteDelete, applyRemoteWedding } from './applyRemote';
+import type { SyncCheckpoint } from './checkpoint';
 
 /** Refusals of one wedding, which must not hold back the others. */
 const REFUSALS: ApiFailureCode[] = [
@@ -39,7 +39,7 @@ async function fetchCopy(
   known: ServerCopy | undefined,
 ): Promise<(ServerCopy & { isWhole: boolean }) | SyncProblem> {
   const { revision, isWhole, wedding: json } = await api.weddings.read(id, known?.revision);
-  const limit = findPassedLimit(json, getWedding(id));
+  const limit = findExceededLimit(json, getWedding(id));
   if (limit)
     return { code: 'wedding_too_large', weddingName: String(Reflect.get(Object(json), 'name')), limit };
   const arrived = weddingSchema.safeParse(json).data;
@@ -63,7 +63,10 @@ async function send(ours: WeddingRecord, theirs: ServerCopy | undefined): Promis
   for (const part of partsToSend(withoutAudioStates(ours), theirs?.wedding)) {
     // Marked before the request, since the server may store the wedding even if its reply is lost.
     setAgreed(ours.id, null);
-    const revision = await api.weddings.put(part, copy?.revision ?? useLedger.getState().deleted[ours.id]);
+    const revision = await api.weddings.put(
+      part,
+      copy?.revision ?? useSyncMetadata.getState().deleted[ours.id],
+    );
     copy = { revision, wedding: mergeWeddings(copy?.wedding ?? part, part) };
     await writeServerCopy(copy);
   }
@@ -73,7 +76,7 @@ async function send(ours: WeddingRecord, theirs: ServerCopy | undefined): Promis
 async function exchange(
   id: string,
   listed: string | undefined,
-  checkpoint: Turn,
+  checkpoint: SyncCheckpoint,
 ): Promise<SyncProblem | null> {
   const known = await readServerCopy(id);
   await checkpoint();
@@ -82,7 +85,7 @@ async function exchange(
   const theirs = listed ? (fetched ?? known) : undefined;
   if (theirs) {
     const remote = { theirs: theirs.wedding, sent: known?.wedding, isWhole: fetched?.isWhole ?? false };
-    const outcome = await takeWedding(remote, checkpoint);
+    const outcome = await applyRemoteWedding(remote, checkpoint);
     if (outcome === 'unwanted') setRevision(id, theirs.revision);
     if (outcome !== 'taken') return outcome === 'unwanted' ? null : outcome;
     // Saves the wedding, then the server's copy, then the sync metadata. After a crash in between, the merge is simply
@@ -99,10 +102,10 @@ async function exchange(
   } catch (error) {
     const code = failureCodeOf(error);
     if (!code || !REFUSALS.includes(code)) throw error;
-    return { code, weddingName: ours.name, limit: findPassedLimit(ours, theirs?.wedding) ?? undefined };
+    return { code, weddingName: ours.name, limit: findExceededLimit(ours, theirs?.wedding) ?? undefined };
   }
   setAgreed(id, version);
-  noteSent(id);
+  markSent(id);
   return null;
 }
 
@@ -113,7 +116,7 @@ async function exchange(
 export async function syncWedding(
   id: string,
   listed: string | undefined,
-  checkpoint: Turn,
+  checkpoint: SyncCheckpoint,
 ): Promise<SyncProblem | null> {
   for (let tries = 1, revision = listed; ; tries++) {
     try {
@@ -125,8 +128,8 @@ export async function syncWedding(
       const listing = await api.weddings.revisions();
       const deletedAt = listing.deleted[id];
       if (deletedAt) {
-        useLedger.setState(({ deleted }) => ({ deleted: { ...deleted, [id]: deletedAt } }));
-        await takeDelete(id, checkpoint);
+        useSyncMetadata.setState(({ deleted }) => ({ deleted: { ...deleted, [id]: deletedAt } }));
+        await applyRemoteDelete(id, checkpoint);
       }
       revision = listing.weddings[id];
     }

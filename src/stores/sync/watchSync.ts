@@ -11,10 +11,10 @@ import { isUnsent } from './syncRound';
 import {
   isSyncActive,
   isSynced,
-  LEDGER_KEY,
-  loadLedger,
+  SYNC_METADATA_KEY,
+  loadSyncMetadata,
   stopTracking,
-  useLedger,
+  useSyncMetadata,
   useSyncProgress,
 } from './syncState';
 
@@ -25,7 +25,7 @@ let scheduler = createScheduler();
 export const syncNow = (): Promise<void> => scheduler.syncNow();
 
 /** Syncs now and then often until stopped, so that Live Mode can start with the latest edits and need not wait. */
-export function syncClosely(): () => void {
+export function startFastPolling(): () => void {
   void syncNow();
   const timer = setInterval(() => void syncNow(), FAST_POLL_MS);
   return () => clearInterval(timer);
@@ -42,9 +42,9 @@ function queueDelete(wedding: Wedding): void {
   // This wedding does not sync, so its delete is not sent. If it stayed tracked, it would look lost and be fetched
   // again.
   if (!isSynced(wedding)) return void stopTracking(wedding.id);
-  const { agreed, unsentDeletes } = useLedger.getState();
+  const { agreed, unsentDeletes } = useSyncMetadata.getState();
   if (!(wedding.id in agreed || isSyncActive())) return;
-  useLedger.setState({ unsentDeletes: [...unsentDeletes, wedding.id] });
+  useSyncMetadata.setState({ unsentDeletes: [...unsentDeletes, wedding.id] });
   scheduleUpload();
 }
 
@@ -66,7 +66,7 @@ export function watchSync(): () => void {
     addNetworkStateListener(() => void syncNow()),
   ];
   const stops = [
-    useLedger.subscribe(followSwitch),
+    useSyncMetadata.subscribe(followSwitch),
     useEntitlement.subscribe(followSwitch),
     onWeddingDeleted(queueDelete),
     useWeddings.subscribe(({ byId }, before) => {
@@ -75,7 +75,7 @@ export function watchSync(): () => void {
       if (changed.some(isUnsent)) scheduleUpload();
     }),
     tabs.listen((key) => {
-      if (key === LEDGER_KEY && !isWaiting(key)) loadLedger().catch(() => undefined);
+      if (key === SYNC_METADATA_KEY && !isWaiting(key)) loadSyncMetadata().catch(() => undefined);
     }),
   ];
   followSwitch();

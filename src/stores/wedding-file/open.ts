@@ -3,16 +3,16 @@ import { changedIds, isSamePlan } from '../../domain/merge/compare';
 import { mergeWeddings } from '../../domain/merge/merge';
 import { stampChanges } from '../../domain/merge/stamps';
 import type { TrackRecord, Wedding, WeddingRecord } from '../../domain/wedding/schemas';
-import { findPassedLimit } from '../../domain/wedding/weddingLimits';
+import { findExceededLimit } from '../../domain/wedding/weddingLimits';
 import { weddingFileText as text } from '../../i18n/weddingFile';
-import { holdingStoredAudio } from '../../music/import';
+import { withCleanUpPaused } from '../../music/import';
 import { keepOwnCopy } from '../../music/own-copies';
 import { describeLimit } from '../../shared/utils/describeLimit';
 import { cleanUpAudio, unreadableWeddingIds } from '../backups/audioCleanUp';
 import { recheckReadiness } from '../music/readiness';
 import { serverNow } from '../persistence/serverClock';
 import { updateSettings } from '../persistence/settingsStore';
-import { noteReopened } from '../sync/syncState';
+import { markReopened } from '../sync/syncState';
 import { afterBackup } from '../weddings/deletions';
 import { recordEdit } from '../weddings/editHistory';
 import { getWedding, putWedding } from '../weddings/weddingsStore';
@@ -49,7 +49,7 @@ function updated(ours: Wedding, sent: WeddingRecord, replaces: boolean): Wedding
     { ...merged, name, date, moments, syncEnabled: ours.syncEnabled },
     serverNow(),
   );
-  const limit = findPassedLimit(wedding, ours);
+  const limit = findExceededLimit(wedding, ours);
   if (limit) throw new WeddingFileError(text.refusals.overLimit(describeLimit(limit)));
   return wedding;
 }
@@ -57,7 +57,7 @@ function updated(ours: Wedding, sent: WeddingRecord, replaces: boolean): Wedding
 async function storeWedding(sent: WeddingRecord, replaces: boolean): Promise<void> {
   const ours = getWedding(sent.id);
   if (!ours) {
-    noteReopened(sent.id);
+    markReopened(sent.id);
     return putWedding(mergeWeddings(sent, sent));
   }
   const wedding = updated(ours, sent, replaces);
@@ -81,7 +81,7 @@ export async function openWeddingFile(
   replaces: boolean,
   options: OpenOptions,
 ): Promise<{ id: string; damaged: TrackRecord[] }> {
-  const opened = await holdingStoredAudio(async () => {
+  const opened = await withCleanUpPaused(async () => {
     const { arrived, damaged } = await unpackSongs(file, options);
     if (options.signal.aborted) throw new Error('Cancelled');
     for (const [track, audio] of arrived) await keepOwnCopy(track, audio);

@@ -7,13 +7,13 @@ import { weddingFileText as text } from '../../i18n/weddingFile';
 import { demoAudio } from '../../music/bundled';
 import { checkStoredAudio } from '../../music/import';
 import { createCheckpoint, type ImportOptions } from '../../music/import/pacing';
-import { companionsOf } from '../../music/import/storedAudio';
+import { sidecarsOf } from '../../music/import/storage/storedAudio';
 import { hashOf } from '../../music/stored-files';
 import { storedPathOf } from '../../music/track-audio';
 import { fileNameFrom, prepareDocument } from '../../shared/services/documents';
 import { files } from '../../shared/services/files';
 
-export interface Parcel {
+export interface WeddingFilePlan {
   wedding: Wedding;
   songs: { song: Song; path: string }[];
   bytes: number;
@@ -34,8 +34,8 @@ async function findAudio(track: TrackRef): Promise<{ path: string; hash: string 
 }
 
 /** What a wedding's file would hold. Songs are numbered in playing order, so the zip is also a plain music folder. */
-export async function planParcel(wedding: Wedding): Promise<Parcel> {
-  const plan: Parcel = { wedding, songs: [], bytes: 0, leftBehind: [] };
+export async function planWeddingFile(wedding: Wedding): Promise<WeddingFilePlan> {
+  const plan: WeddingFilePlan = { wedding, songs: [], bytes: 0, leftBehind: [] };
   const seen = new Set<string>();
   const digits = Math.max(2, String(allTracks(wedding).length).length);
   for (const moment of wedding.moments) {
@@ -63,11 +63,11 @@ export async function planParcel(wedding: Wedding): Promise<Parcel> {
 }
 
 /** These spare the other device from measuring the songs again. */
-async function listMeasurements({ songs }: Parcel): Promise<{ name: string; path: string }[]> {
+async function listMeasurements({ songs }: WeddingFilePlan): Promise<{ name: string; path: string }[]> {
   const members = [];
   for (const original of new Set(songs.map(({ path }) => path))) {
     for (const kind of ['record', 'waveform'] as const) {
-      const path = companionsOf(original)?.[kind];
+      const path = sidecarsOf(original)?.[kind];
       if (path && (await files.exists(path)))
         members.push({ name: measurementNames(hashOf(original))[kind], path });
     }
@@ -76,7 +76,10 @@ async function listMeasurements({ songs }: Parcel): Promise<{ name: string; path
 }
 
 /** Writes the wedding file, and gives the function that hands it to the user. */
-export async function packParcel(plan: Parcel, options: ImportOptions): Promise<() => Promise<void>> {
+export async function packWeddingFile(
+  plan: WeddingFilePlan,
+  options: ImportOptions,
+): Promise<() => Promise<void>> {
   const { writeZip } = await import('../../shared/services/zip/writeZip');
   const { wedding, songs } = plan;
   const manifest = encodeManifest({

@@ -45,7 +45,7 @@ async function revertLatestStep(weddingId: string, direction: Direction): Promis
 /** A step may wait for a backup, and the next press must not overtake it. */
 const oneAtATime = pLimit(1);
 
-export const takeBack = (weddingId: string, direction: Direction): Promise<void> =>
+export const undoOrRedo = (weddingId: string, direction: Direction): Promise<void> =>
   oneAtATime(() => revertLatestStep(weddingId, direction));
 
 /** A handler is undefined when its stack is empty. */
@@ -53,7 +53,7 @@ export function useUndo(weddingId: string): { onUndo?: () => void; onRedo?: () =
   const canUndo = useHistories((histories) => !!histories[weddingId]?.undo.length);
   const canRedo = useHistories((histories) => !!histories[weddingId]?.redo.length);
   return {
-    onUndo: canUndo ? () => void takeBack(weddingId, 'undo') : undefined,
-    onRedo: canRedo ? () => void takeBack(weddingId, 'redo') : undefined,
+    onUndo: canUndo ? () => void undoOrRedo(weddingId, 'undo') : undefined,
+    onRedo: canRedo ? () => void undoOrRedo(weddingId, 'redo') : undefined,
   };
 }

@@ -22,8 +22,8 @@ export type Change = (wedding: Wedding) => WeddingRecord;
 export interface EditOptions {
   /** Edits in a row that pass the same object, such as a name's keystrokes, are undone as one. */
   group?: object;
-  /** Neither kind is recorded for Undo: `upkeep` is the app's own change, and `undo` updates the history itself. */
-  kind?: 'upkeep' | 'undo';
+  /** Neither kind is recorded for Undo: `automatic` is the app's own change, and `undo` updates the history itself. */
+  kind?: 'automatic' | 'undo';
 }
 
 function applyChange(before: Wedding, change: Change, { kind }: EditOptions = {}): EditResult {

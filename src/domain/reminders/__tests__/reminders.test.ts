@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
-import { needingAttention, outlooksFrom } from '../attention';
+import { needingAttention, upcomingWeddings } from '../attention';
 import { planReminders } from '../reminders';
 import type { Tier, Wedding } from '../../wedding/schemas';
 
@@ -144,7 +144,7 @@ test('200 weddings give 60 reminders, and issues do not crowd out the rest', () 
 
 describe('the Pro Summary', () => {
   const listed = (today: string, weddings: Wedding[]) =>
-    needingAttention(today, outlooksFrom(today, weddings)).map(({ date }) => date);
+    needingAttention(today, upcomingWeddings(today, weddings)).map(({ date }) => date);
 
   test('runs from today to 24 calendar months on, inclusive, sorted by date', () => {
     const dates = ['2029-01-07', '2029-01-06', '2027-01-05', '2027-01-06', null];

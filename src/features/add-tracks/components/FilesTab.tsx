@@ -6,7 +6,7 @@ import { sourcesText } from '../../../i18n/sources';
 import { pickAudioFiles } from '../../../music/import';
 import { AppText, Button, EmptyState, SearchField, Section } from '../../../shared/components';
 import { showToast } from '../../../shared/services/toast';
-import { dismissImportAccount, importFiles, useFileImport } from '../../../stores/music/fileImport';
+import { dismissImportReport, importFiles, useFileImport } from '../../../stores/music/fileImport';
 import { useDeviceMusic } from '../hooks/useDeviceMusic';
 import type { TabProps } from '../types';
 import { ImportReport } from './ImportReport';
@@ -39,7 +39,7 @@ export function FilesTab(moment: TabProps): ReactElement {
     if (areAllIn && isShown.current && navigation.isFocused()) navigation.goBack();
   }
   const finish = (): void => {
-    dismissImportAccount();
+    dismissImportReport();
     navigation.goBack();
   };
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { addTracksText } from '../../../i18n/addTracks';
 import { Sheet, StatusStrip } from '../../../shared/components';
-import { dismissImportAccount, useFileImport } from '../../../stores/music/fileImport';
+import { dismissImportReport, useFileImport } from '../../../stores/music/fileImport';
 import { ImportReport } from './ImportReport';
 
 const text = addTracksText.files;
@@ -17,7 +17,7 @@ function Bar({ label, isOver }: { label: string; isOver: boolean }): ReactElemen
         onPress={() => setIsOpen(true)}
       />
       <Sheet visible={isOpen} title={text.title} onClose={() => setIsOpen(false)}>
-        <ImportReport onDone={dismissImportAccount} />
+        <ImportReport onDone={dismissImportReport} />
       </Sheet>
     </>
   );
@@ -25,11 +25,11 @@ function Bar({ label, isOver }: { label: string; isOver: boolean }): ReactElemen
 
 /** Shows a background import's progress, or how many files it refused. A tap opens the report. */
 export function ImportBar(): ReactElement | null {
-  const isOver = useFileImport(({ account }) => account !== null);
-  const label = useFileImport(({ progress, account }) =>
+  const isOver = useFileImport(({ report }) => report !== null);
+  const label = useFileImport(({ progress, report }) =>
     progress
       ? text.importing(progress.index + 1, progress.count)
-      : account && text.refused(account.failures.length),
+      : report && text.refused(report.failures.length),
   );
   return label === null ? null : <Bar label={label} isOver={isOver} />;
 }

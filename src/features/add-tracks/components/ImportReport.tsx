@@ -7,7 +7,7 @@ const text = addTracksText.files;
 
 /** How far an import has got or, once it is over, what came in and what did not. */
 export function ImportReport({ onDone }: { onDone: () => void }): ReactElement | null {
-  const { progress, account } = useFileImport();
+  const { progress, report } = useFileImport();
   if (progress) {
     return (
       <>
@@ -24,8 +24,8 @@ export function ImportReport({ onDone }: { onDone: () => void }): ReactElement |
       </>
     );
   }
-  if (!account) return null;
-  const { title, failures } = account;
+  if (!report) return null;
+  const { title, failures } = report;
   return (
     <>
       <Notice

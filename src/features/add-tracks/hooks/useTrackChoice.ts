@@ -6,7 +6,7 @@ import { audioKey } from '../../../domain/audio/audioKey';
 import { addTracksText } from '../../../i18n/addTracks';
 import { showToast } from '../../../shared/services/toast';
 import { newId } from '../../../shared/utils/newId';
-import { editOrTell } from '../../../stores/weddings/editOrTell';
+import { editOrToast } from '../../../stores/weddings/editOrToast';
 import { startDownload } from '../../../stores/music/downloads';
 import { recheckReadiness } from '../../../stores/music/readiness';
 import { useMoment } from '../../../stores/weddings/weddingsStore';
@@ -29,7 +29,7 @@ export function useTrackChoice({ weddingId, momentId, replacedIds }: TabProps): 
       const change = replacedIds
         ? replaceSong(replacedIds, track)
         : addTracks(momentId, [newTrack(newId(), track)]);
-      if (!editOrTell(weddingId, change)) return;
+      if (!editOrToast(weddingId, change)) return;
       // The track's `offlineState` came from the library or another wedding and may be stale, so it is checked again.
       if (track.source !== 'original') void recheckReadiness(weddingId);
       else if (track.offlineState !== 'ready') void startDownload(track);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { noteCopyOffered, useCopyToOffer } from '../../../stores/backups/restore';
+import { markCopyOffered, useCopyToOffer } from '../../../stores/backups/restore';
 import { useIsLive } from '../../../stores/liveGate';
 import { CarryOnDialog } from './CarryOnDialog';
 
@@ -11,5 +11,5 @@ export function ArrivedCopyOffer(): ReactElement | null {
   const copy = useCopyToOffer();
   const isLive = useIsLive();
   if (!copy || isLive) return null;
-  return <CarryOnDialog key={copy.id} copy={copy} onClose={() => noteCopyOffered(copy.id)} />;
+  return <CarryOnDialog key={copy.id} copy={copy} onClose={() => markCopyOffered(copy.id)} />;
 }

@@ -31,7 +31,8 @@ jest.mock('expo-keep-awake', () => ({
 }));
 jest.mock('../../../music/track-audio/fileSource', () => ({
   fileSource: {
-    open: async ({ title }) => ({ uri: title, volume: 1, close() {} }),
+    open: async ({ title }) =>
+      title === 'Dud' ? Promise.reject(new Error('Gone')) : { uri: title, volume: 1, close() {} },
     check: async () => 'ready',
     storedPath: async () => null,
   },
@@ -461,4 +462,11 @@ test('the music plays on when Android rebuilds the screens', async () => {
   expect(levels()).toEqual({ Canon: 1 });
   await press('Fade Out');
   expect(countdown()).toHaveTextContent('8');
+});
+
+test('“Music ends in” leaves out a song that will not open', async () => {
+  await goLive({ moments: [moment('Dinner', [tone('Waltz', 6), tone('Dud', 600), tone('Air', 175)])] });
+  await press('Play Dinner');
+  await wait(1500);
+  shows('Music ends in 3 min');
 });

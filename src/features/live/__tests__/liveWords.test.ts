@@ -1,7 +1,7 @@
 import { liveRig, moment, tone } from '../../../__tests__/support/liveRig';
 import { rulesText } from '../../../i18n/rules';
-import { isAvailable } from '../../../playback/liveState';
-import { answerTo, closingWords, troubleOf } from '../utils/liveWords';
+import { isAvailable } from '../../../playback/live/state';
+import { describeIgnoredPress, closingWords, troubleOf } from '../utils/liveWords';
 
 test.each([
   ['needsDownload', true],
@@ -34,7 +34,7 @@ test('in every state, a press on each dimmed button is answered', async () => {
     ] as const) {
       if (isAvailable(control, rig.session.state, rig.wedding.moments)) continue;
       rig.session.press(control);
-      answers.add(`${rig.session.state.phase}: ${answerTo(rig.session.state)}`);
+      answers.add(`${rig.session.state.phase}: ${describeIgnoredPress(rig.session.state)}`);
     }
     await rig.tap(step, 1100);
   }

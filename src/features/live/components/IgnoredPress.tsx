@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import type { LiveState } from '../../../playback/liveState';
+import type { LiveState } from '../../../playback/live/state';
 import { colors, radii, spacing } from '../../../shared/constants';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { answerTo } from '../utils/liveWords';
+import { describeIgnoredPress } from '../utils/liveWords';
 import { LiveText } from './LiveText';
 
 /** Says why a press did nothing. It lies over the screen, so that nothing moves. */
@@ -14,7 +14,7 @@ export function IgnoredPress({
   state: LiveState;
   style: StyleProp<ViewStyle>;
 }): ReactElement {
-  const answer = answerTo(state);
+  const answer = describeIgnoredPress(state);
   useAnnouncement(answer);
   return (
     <View aria-live="assertive" style={[styles.place, style]}>

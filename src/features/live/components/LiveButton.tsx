@@ -1,7 +1,7 @@
 import { useContext, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import type { Control } from '../../../playback/liveControls';
-import { boldControl, isAvailable, type LiveState } from '../../../playback/liveState';
+import type { Control } from '../../../playback/live/controls';
+import { boldControl, isAvailable, type LiveState } from '../../../playback/live/state';
 import { Icon, Touchable, type IconName } from '../../../shared/components';
 import { colors, opacity, radii, spacing, tones } from '../../../shared/constants';
 import type { Live } from '../../../stores/live/liveStore';
@@ -31,7 +31,7 @@ export function LiveButton({ live, control, label, name = label, lines = 2, ...p
   const zoom = useContext(Zoom);
   const beganIn = useRef<LiveState>(undefined);
   const isEnabled = isAvailable(control, state, wedding.moments);
-  const isCoolingDown = isEnabled && state.resting.includes(control);
+  const isCoolingDown = isEnabled && state.coolingDown.includes(control);
   const fill = boldControl(state) === control && tones[control === 'fadeOut' ? 'warning' : 'success'].text;
   const ink = fill ? colors.page : colors.onFill;
   const begin = (): void => void (beganIn.current = state);

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { liveText, rehearsalText } from '../../../i18n/live';
-import type { Control } from '../../../playback/liveControls';
+import type { Control } from '../../../playback/live/controls';
 import type { IconName } from '../../../shared/components';
 import { sizes, spacing } from '../../../shared/constants';
 import type { Live } from '../../../stores/live/liveStore';
-import { backIndex } from '../../../playback/liveHistory';
+import { backIndex } from '../../../playback/live/history';
 import { useLiveLayout } from '../hooks/useLiveLayout';
 import { LiveButton } from './LiveButton';
 

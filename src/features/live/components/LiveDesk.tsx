@@ -10,7 +10,7 @@ import { LiveControls } from './LiveControls';
 import { LiveDialog } from './LiveDialog';
 import { LiveHeader } from './LiveHeader';
 import { LiveStage } from './LiveStage';
-import { SmallestType, Zoom } from './LiveText';
+import { MinFontSize, Zoom } from './LiveText';
 import { RehearsalTools } from './RehearsalTools';
 import { RunningOrderColumn } from './RunningOrder';
 
@@ -29,7 +29,7 @@ export function LiveDesk({ live }: { live: Live }): ReactElement {
   const gap = spacing.sm * scale;
   return (
     <View role="main" style={styles.page}>
-      <SmallestType value={smallestType}>
+      <MinFontSize value={smallestType}>
         <Zoom value={labelZoom}>
           <View
             style={[
@@ -54,7 +54,7 @@ export function LiveDesk({ live }: { live: Live }): ReactElement {
           </View>
           <LiveDialog live={live} />
         </Zoom>
-      </SmallestType>
+      </MinFontSize>
     </View>
   );
 }

@@ -25,7 +25,7 @@ export function LiveDialog({ live }: { live: Live }): ReactElement | null {
       large
       {...dialogWords(state.dialog, wedding.moments, state)}
       variant={state.dialog === 'fadeOut' ? 'fade' : 'main'}
-      isResting={state.resting.includes('dialog')}
+      isCoolingDown={state.coolingDown.includes('dialog')}
       banner={<IgnoredPress state={state} style={{ top, margin: spacing.lg }} />}
       onDismiss={() => session.cancel()}
       onCancel={() => session.answer('cancel')}

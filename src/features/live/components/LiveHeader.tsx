@@ -6,7 +6,7 @@ import { useLive, type Live } from '../../../stores/live/liveStore';
 import { useLiveLayout } from '../hooks/useLiveLayout';
 import { numberOf } from '../utils/liveWords';
 import { LiveButton } from './LiveButton';
-import { LiveText, useTypeSize } from './LiveText';
+import { LiveText, useFontSize } from './LiveText';
 
 export function LiveHeader({ live }: { live: Live }): ReactElement {
   const { showsRunningOrder } = useLiveLayout();
@@ -19,7 +19,7 @@ export function LiveHeader({ live }: { live: Live }): ReactElement {
       ? liveText.position(numberOf(moments, momentIndex), count)
       : liveText.runningOrder.end;
   // As wide as the longest position, so that the button keeps its size.
-  const width = (2.5 + 0.56 * liveText.position(count, count).length) * useTypeSize(14);
+  const width = (2.5 + 0.56 * liveText.position(count, count).length) * useFontSize(14);
 
   return (
     <View style={styles.header}>

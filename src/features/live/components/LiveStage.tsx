@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { isNoMusic } from '../../../domain/wedding/readiness';
 import type { Moment } from '../../../domain/wedding/schemas';
 import { liveText } from '../../../i18n/live';
-import { emptyBefore, type LiveState } from '../../../playback/liveState';
+import { emptyBefore, type LiveState } from '../../../playback/live/state';
 import { colors, radii, spacing, tones } from '../../../shared/constants';
 import type { Live } from '../../../stores/live/liveStore';
 import { useAnnouncement } from '../hooks/useAnnouncement';

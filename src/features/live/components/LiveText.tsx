@@ -6,10 +6,10 @@ import { colors } from '../../../shared/constants';
 export const Zoom = createContext(1);
 
 /** The smallest font size for every `LiveText` inside it, whatever the zoom. */
-export const SmallestType = createContext(16);
+export const MinFontSize = createContext(16);
 
-export const useTypeSize = (size: number): number =>
-  Math.max(useContext(SmallestType), Math.round(size * useContext(Zoom)));
+export const useFontSize = (size: number): number =>
+  Math.max(useContext(MinFontSize), Math.round(size * useContext(Zoom)));
 
 interface Props extends TextProps {
   /** On the smallest phone. It grows with the screen. */
@@ -19,7 +19,7 @@ interface Props extends TextProps {
 }
 
 export function LiveText({ size, weight = '600', color = colors.text, style, ...rest }: Props): ReactElement {
-  const fontSize = useTypeSize(size);
+  const fontSize = useFontSize(size);
   return (
     <Text
       numberOfLines={1}

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { formatClock } from '../../../domain/text/clockTime';
 import type { Moment } from '../../../domain/wedding/schemas';
 import { liveText, rehearsalText } from '../../../i18n/live';
-import { momentMsOf } from '../../../playback/liveHistory';
-import { isAvailable } from '../../../playback/liveState';
+import { momentMsOf } from '../../../playback/live/history';
+import { isAvailable } from '../../../playback/live/state';
 import { planMoment } from '../../../playback/plan';
 import { colors, radii, spacing, tones } from '../../../shared/constants';
 import type { Live } from '../../../stores/live/liveStore';
 import { LiveButton } from './LiveButton';
-import { LiveText, useTypeSize, Zoom } from './LiveText';
+import { LiveText, useFontSize, Zoom } from './LiveText';
 import { SeekBar } from './SeekBar';
 
 interface Props {
@@ -22,7 +22,7 @@ interface Props {
 export function NowPlaying({ live, moment }: Props): ReactElement | null {
   const { state, session, wedding } = live;
   const zoom = useContext(Zoom);
-  const keepPlayingWidth = 5.6 * useTypeSize(14);
+  const keepPlayingWidth = 5.6 * useFontSize(14);
   const plan = useMemo(() => planMoment(moment), [moment]);
   const showsLastPlayed = state.isRehearsal && state.practised !== state.momentIndex;
   const index = moment.tracks.findIndex(({ id }) => id === state.trackId);
@@ -33,15 +33,15 @@ export function NowPlaying({ live, moment }: Props): ReactElement | null {
   const leftAtMs = momentMsOf(state.history.waiting[state.practised]?.place) || plan.durationMs;
   const beforeSec = Math.round((plan.passes[index]?.startMs ?? 0) / 1000);
   const momentSec = track ? beforeSec + state.elapsedSec : Math.floor(leftAtMs / 1000);
-  const musicLeftSec = Math.max(0, totalSec - momentSec);
+  const musicLeftSec = state.leftSec + state.afterTrackSec;
   const [elapsedSec, leftSec] = state.isRehearsal
-    ? [momentSec, musicLeftSec]
+    ? [momentSec, Math.max(0, totalSec - momentSec)]
     : [state.elapsedSec, state.leftSec];
   const elapsed = formatClock(elapsedSec * 1000);
   const left = formatClock(leftSec * 1000);
   const isCued = state.phase === 'cued';
   const isEnding = state.isEndingSoon && !isCued;
-  const lasts = (isCued ? liveText.musicLasts : liveText.musicEndsIn)(musicLeftSec);
+  const describeLeft = isCued ? liveText.musicLasts : liveText.musicEndsIn;
 
   return (
     <View style={styles.row}>
@@ -91,7 +91,7 @@ export function NowPlaying({ live, moment }: Props): ReactElement | null {
             color={isEnding ? tones.warning.text : colors.onFill}
             numberOfLines={0}
           >
-            {plan.loops || state.isRepeating ? liveText.repeats : lasts}
+            {musicLeftSec === Infinity ? liveText.repeats : describeLeft(musicLeftSec)}
           </LiveText>
         )}
       </View>

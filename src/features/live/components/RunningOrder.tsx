@@ -1,7 +1,7 @@
 import { useCallback, useContext, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { liveText } from '../../../i18n/live';
-import { CONTROLS, type Control } from '../../../playback/liveControls';
+import { CONTROLS, type Control } from '../../../playback/live/controls';
 import { colors, spacing } from '../../../shared/constants';
 import type { Live } from '../../../stores/live/liveStore';
 import { confirmPress } from '../utils/haptics';

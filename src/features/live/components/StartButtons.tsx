@@ -2,8 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Wedding } from '../../../domain/wedding/schemas';
 import { goLiveText as text } from '../../../i18n/live';
-import { currentIndex, freshStart, hasPlayed, NO_HISTORY, startingFrom } from '../../../playback/liveHistory';
-import type { History } from '../../../playback/liveHistory';
+import {
+  currentIndex,
+  freshStart,
+  hasPlayed,
+  NO_HISTORY,
+  startingFrom,
+} from '../../../playback/live/history';
+import type { History } from '../../../playback/live/history';
 import { Button, ButtonRow, Dialog, Sheet } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
 import { carryOn, savedHistory } from '../../../stores/live/savedLive';

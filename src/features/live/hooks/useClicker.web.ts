@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import type { LiveSession } from '../../../playback/liveSession';
+import type { LiveSession } from '../../../playback/live/session';
 
 const FORWARD_KEYS = [' ', 'PageDown', 'ArrowRight', 'ArrowDown'];
 /** Escape closes every dialog already. */

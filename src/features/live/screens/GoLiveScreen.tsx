@@ -9,7 +9,7 @@ import { spacing } from '../../../shared/constants';
 import { startLive } from '../../../stores/live/liveStore';
 import { recheckReadiness } from '../../../stores/music/readiness';
 import { updateSettings, useSettings } from '../../../stores/persistence/settingsStore';
-import { syncClosely } from '../../../stores/sync/watchSync';
+import { startFastPolling } from '../../../stores/sync/watchSync';
 import { useActiveWedding } from '../../../stores/weddings/weddingsStore';
 import { Checklist, SoundCheck } from '../components/Checklist';
 import { ReadinessSummary } from '../components/ReadinessSummary';
@@ -21,7 +21,7 @@ export function GoLiveScreen(): ReactElement {
   const asks = useSettings((settings) => settings.askBeforeFading);
   useEffect(() => void recheckReadiness(wedding?.id), [wedding?.id]);
   // Sync more often here, to catch last edits from other devices. Starting never waits for them.
-  useEffect(() => syncClosely(), []);
+  useEffect(() => startFastPolling(), []);
   const openTab = (screen: keyof TabParams): void =>
     navigation.dispatch(StackActions.popTo('Tabs', { screen }));
 

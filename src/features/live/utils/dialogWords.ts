@@ -1,6 +1,6 @@
 import type { Moment } from '../../../domain/wedding/schemas';
 import { liveText } from '../../../i18n/live';
-import type { ConfirmedControl } from '../../../playback/liveControls';
+import type { ConfirmedControl } from '../../../playback/live/controls';
 import {
   afterBack,
   afterChoice,
@@ -8,9 +8,9 @@ import {
   hasMusic,
   hasPlayed,
   nextIndex,
-} from '../../../playback/liveHistory';
-import type { History } from '../../../playback/liveHistory';
-import type { LiveState } from '../../../playback/liveState';
+} from '../../../playback/live/history';
+import type { History } from '../../../playback/live/history';
+import type { LiveState } from '../../../playback/live/state';
 import { sentences } from './liveWords';
 
 const { dialogs } = liveText;

@@ -2,8 +2,8 @@ import { isNoMusic } from '../../../domain/wedding/readiness';
 import type { Moment } from '../../../domain/wedding/schemas';
 import { liveText } from '../../../i18n/live';
 import { rulesText } from '../../../i18n/rules';
-import { hasMusic, recentlyJumpedOver } from '../../../playback/liveHistory';
-import type { LiveState } from '../../../playback/liveState';
+import { hasMusic, recentlyJumpedOver } from '../../../playback/live/history';
+import type { LiveState } from '../../../playback/live/state';
 
 export const oneLine = (note: string): string => note.replace(/\s+/g, ' ');
 
@@ -57,7 +57,7 @@ export function troubleOf(moments: Moment[], state: LiveState): string {
 }
 
 /** Why the last press did nothing, or ''. */
-export function answerTo({ ignored, phase }: LiveState): string {
+export function describeIgnoredPress({ ignored, phase }: LiveState): string {
   const text = liveText.ignored;
   if (!ignored || phase === 'leaving') return '';
   if (ignored === 'tooSoon' || ignored === 'clicker' || ignored === 'nextTrack') return text[ignored];

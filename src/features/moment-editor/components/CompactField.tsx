@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 import { AppText, Icon, type IconName } from '../../../shared/components';
-import { inputColors, inputLook, invalidLook } from '../../../shared/components/FieldFrame';
+import { inputColors, inputStyle, invalidStyle } from '../../../shared/components/forms/FieldFrame';
 import { spacing, tones, typography } from '../../../shared/constants';
 
 interface Props extends TextInputProps {
@@ -25,7 +25,7 @@ export function CompactField({ label, icon, hint, isInvalid, style, ...input }: 
         returnKeyType="done"
         {...inputColors}
         {...input}
-        style={[inputLook, isInvalid && invalidLook, { paddingTop, paddingBottom: INSET }, style]}
+        style={[inputStyle, isInvalid && invalidStyle, { paddingTop, paddingBottom: INSET }, style]}
       />
       <View aria-hidden style={styles.label}>
         <Icon name={icon} size={13} color={tones.accent.text} />
@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    backgroundColor: inputLook.backgroundColor,
+    backgroundColor: inputStyle.backgroundColor,
     pointerEvents: 'none',
   },
 });

@@ -5,9 +5,9 @@ import { CROSSFADE_SEC } from '../../../domain/wedding/limits';
 import { momentEditorText } from '../../../i18n/momentEditor';
 import { aroundJoin } from '../../../playback/excerpts';
 import { passAfter, planMoment, type Pass, type PlayableMoment } from '../../../playback/plan';
-import { isSpacer } from '../../../playback/section';
+import { isSilentTrack } from '../../../playback/section';
 import { AppText, Card, IconButton, Notice, Row, StepperSlider } from '../../../shared/components';
-import { editOrTell } from '../../../stores/weddings/editOrTell';
+import { editOrToast } from '../../../stores/weddings/editOrToast';
 import { useSliderSetting } from '../hooks/useSliderSetting';
 import type { EditorProps } from '../types';
 import { JoinStrip } from './JoinStrip';
@@ -44,7 +44,7 @@ export function CrossfadeCard({ moment, editable, preview, chosenJoin, onChooseJ
 
   const shortened = passes.flatMap((to, index) => {
     const from = passes[index - 1];
-    if (!from || isSpacer(from.track) || isSpacer(to.track)) return [];
+    if (!from || isSilentTrack(from.track) || isSilentTrack(to.track)) return [];
     return to.joinInMs < crossfadeSec * 1000 ? [{ from, to }] : [];
   });
   const example = shortened.find(({ from }) => from === passes[join]) ?? shortened[0];
@@ -103,7 +103,7 @@ export function CrossfadeCard({ moment, editable, preview, chosenJoin, onChooseJ
         disabled={!editable}
         toggle={{
           value: moment.closeGaps,
-          onChange: (closeGaps) => editOrTell(moment.weddingId, updateMoment(moment.id, { closeGaps })),
+          onChange: (closeGaps) => editOrToast(moment.weddingId, updateMoment(moment.id, { closeGaps })),
         }}
       />
     </>

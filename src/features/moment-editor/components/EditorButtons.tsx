@@ -8,7 +8,7 @@ import { spacing } from '../../../shared/constants';
 import { useIsNarrow } from '../../../shared/hooks/useIsNarrow';
 import type { Selection } from '../hooks/useTrackSelection';
 import type { EditorProps, TrackSheet } from '../types';
-import { removeAndTell } from '../utils/trackEdits';
+import { removeWithToast } from '../utils/trackEdits';
 import { PreviewButton } from './PreviewButton';
 
 /** Room for Play or Stop, so that the buttons beside it keep still. */
@@ -38,7 +38,7 @@ export function EditorButtons({
   if (trackIds) {
     const narrow = { ...look, style: [barButton, styles.narrow] };
     const remove = (): void => {
-      removeAndTell(moment, trackIds);
+      removeWithToast(moment, trackIds);
       selection.select(null);
     };
     return (

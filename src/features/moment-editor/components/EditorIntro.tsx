@@ -8,7 +8,7 @@ import { rulesText } from '../../../i18n/rules';
 import { startTimes, timingOf } from '../../../playback/schedule';
 import { EmptyState, NoMusicSwitch, Notice } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
-import { editOrTell } from '../../../stores/weddings/editOrTell';
+import { editOrToast } from '../../../stores/weddings/editOrToast';
 import { repeatMusic } from '../../../stores/weddings/repeatMusic';
 import type { EditorProps } from '../types';
 import { MomentDetails } from './MomentDetails';
@@ -42,7 +42,7 @@ export function EditorIntro({ moment, moments, editable }: Props): ReactElement 
         <NoMusicSwitch
           value={moment.noMusic}
           disabled={!editable}
-          onChange={(noMusic) => editOrTell(moment.weddingId, updateMoment(moment.id, { noMusic }))}
+          onChange={(noMusic) => editOrToast(moment.weddingId, updateMoment(moment.id, { noMusic }))}
         />
       )}
       {isEmpty && !moment.noMusic && <EmptyState {...text.noTracks} />}

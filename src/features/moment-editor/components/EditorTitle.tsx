@@ -7,7 +7,7 @@ import { momentNameSchema } from '../../../domain/wedding/schemas';
 import { commonText } from '../../../i18n/common';
 import { momentEditorText as text } from '../../../i18n/momentEditor';
 import { AppText, Icon } from '../../../shared/components';
-import { inputColors } from '../../../shared/components/FieldFrame';
+import { inputColors } from '../../../shared/components/forms/FieldFrame';
 import { colors, radii, sizes, spacing, typography } from '../../../shared/constants';
 import { useTypedValue } from '../hooks/useTypedValue';
 import type { EditorProps } from '../types';

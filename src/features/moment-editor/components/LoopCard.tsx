@@ -4,7 +4,7 @@ import { dayText } from '../../../i18n/day';
 import { momentEditorText } from '../../../i18n/momentEditor';
 import { timingOf } from '../../../playback/schedule';
 import { AppText, Card, Notice, Segmented } from '../../../shared/components';
-import { editOrTell } from '../../../stores/weddings/editOrTell';
+import { editOrToast } from '../../../stores/weddings/editOrToast';
 import type { EditorProps } from '../types';
 
 const text = momentEditorText.loop;
@@ -26,7 +26,7 @@ export function LoopCard({ moment, editable, plan }: EditorProps): ReactElement 
         options={OPTIONS}
         value={moment.loopMode}
         disabled={!editable}
-        onChange={(loopMode) => editOrTell(moment.weddingId, updateMoment(moment.id, { loopMode }))}
+        onChange={(loopMode) => editOrToast(moment.weddingId, updateMoment(moment.id, { loopMode }))}
       />
       <AppText variant="detail" tone="neutral">
         {last?.loop ? text.trackRepeats(last.title) : text.meanings[moment.loopMode]}

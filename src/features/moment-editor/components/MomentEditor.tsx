@@ -6,7 +6,7 @@ import type { Moment, TrackRef, Wedding } from '../../../domain/wedding/schemas'
 import { planMoment } from '../../../playback/plan';
 import { ReorderList, Screen, TwoColumns, UndoButtons } from '../../../shared/components';
 import { usePreview, useStopPreviewOnChange } from '../../../stores/music/previewStore';
-import { editOrTell } from '../../../stores/weddings/editOrTell';
+import { editOrToast } from '../../../stores/weddings/editOrToast';
 import { useUndo } from '../../../stores/weddings/undo';
 import { useCanEdit } from '../../../stores/weddings/weddingEdits';
 import { useTrackSelection } from '../hooks/useTrackSelection';
@@ -50,7 +50,7 @@ export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Mo
   );
   const showOptions = useCallback((trackId: string) => showSheet({ kind: 'options', trackId }), []);
   const shuffle = (): void => {
-    if (editOrTell(weddingId, shuffleTracks(momentId, Math.random))) setShuffles(shuffles + 1);
+    if (editOrToast(weddingId, shuffleTracks(momentId, Math.random))) setShuffles(shuffles + 1);
   };
 
   const editor = { moment, plan, editable, preview };
@@ -113,7 +113,7 @@ export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Mo
               onOptions={showOptions}
             />
           )}
-          onMove={({ id }, toIndex) => editOrTell(weddingId, moveTrack(momentId, id, toIndex))}
+          onMove={({ id }, toIndex) => editOrToast(weddingId, moveTrack(momentId, id, toIndex))}
           header={view === 'tracks' && <EditorIntro {...editor} moments={wedding.moments} />}
           footer={settingsFollow && settings}
         />

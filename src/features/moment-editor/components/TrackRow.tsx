@@ -9,7 +9,7 @@ import { rulesText } from '../../../i18n/rules';
 import { AppText, Badge, Touchable } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
 import { describeGain } from '../../../shared/utils/describeRules';
-import { PlayingOr } from './PlayingOr';
+import { TimeWhilePlaying } from './TimeWhilePlaying';
 
 const text = momentEditorText.track;
 
@@ -53,7 +53,7 @@ export const TrackRow = memo(function TrackRow(props: Props): ReactElement {
       <AppText variant="subheading" numberOfLines={1}>
         {track.title}
       </AppText>
-      <PlayingOr track={track}>
+      <TimeWhilePlaying track={track}>
         <View style={styles.facts}>
           <AppText variant="detail" tone="neutral" numberOfLines={1} style={styles.artist}>
             {[length, isolated(track.artist)].filter(Boolean).join(' · ')}
@@ -62,7 +62,7 @@ export const TrackRow = memo(function TrackRow(props: Props): ReactElement {
             {gain}
           </AppText>
         </View>
-      </PlayingOr>
+      </TimeWhilePlaying>
       {badges.length > 0 && (
         <View style={styles.badges}>
           {badges.map((badge) => (

@@ -5,9 +5,9 @@ import type { Moment } from '../../../domain/wedding/schemas';
 import { momentEditorText as text } from '../../../i18n/momentEditor';
 import { placeIn } from '../../../playback/route';
 import { Button, MoveActions, Row, Sheet } from '../../../shared/components';
-import { editOrTell } from '../../../stores/weddings/editOrTell';
+import { editOrToast } from '../../../stores/weddings/editOrToast';
 import type { EditorProps, SendKind, TrackSheet } from '../types';
-import { removeAndTell, sendAndTell, titlesOf } from '../utils/trackEdits';
+import { removeWithToast, sendWithToast, titlesOf } from '../utils/trackEdits';
 import { ShortenForm } from './ShortenForm';
 
 const FIRST_FRAME_ROWS = 12;
@@ -62,7 +62,7 @@ function TrackOptions(props: Props & { trackId: string; index: number }): ReactE
   };
   const remove = (): void => {
     showSheet(null);
-    removeAndTell(moment, trackIds);
+    removeWithToast(moment, trackIds);
   };
   return (
     <>
@@ -83,7 +83,7 @@ function TrackOptions(props: Props & { trackId: string; index: number }): ReactE
       <MoveActions
         index={index}
         count={moment.tracks.length}
-        onMove={(toIndex) => editOrTell(moment.weddingId, moveTrack(moment.id, trackId, toIndex))}
+        onMove={(toIndex) => editOrToast(moment.weddingId, moveTrack(moment.id, trackId, toIndex))}
       />
       <Button variant="destructive" icon="trash" label={text.track.remove} onPress={remove} />
     </>
@@ -94,7 +94,7 @@ function Destinations(props: Props & { kind: SendKind; trackIds: ReadonlySet<str
   const { moment, moments, kind, trackIds, onDone } = props;
   const rows = useDeferredValue(moments.length, FIRST_FRAME_ROWS);
   const send = (to: Moment): void => {
-    if (sendAndTell(kind, moment, trackIds, to)) onDone();
+    if (sendWithToast(kind, moment, trackIds, to)) onDone();
   };
   return moments
     .slice(0, rows)

@@ -4,7 +4,7 @@ import { VOLUME_DB } from '../../../domain/wedding/limits';
 import { momentEditorText } from '../../../i18n/momentEditor';
 import { loudnessJumpLu } from '../../../playback/loudness';
 import { AppText, Card, Row, StepperSlider } from '../../../shared/components';
-import { editOrTell } from '../../../stores/weddings/editOrTell';
+import { editOrToast } from '../../../stores/weddings/editOrToast';
 import { useSliderSetting } from '../hooks/useSliderSetting';
 import type { EditorProps } from '../types';
 
@@ -40,7 +40,7 @@ export function VolumeCard({ moment, editable }: EditorProps): ReactElement {
         toggle={{
           value: moment.matchLoudness,
           onChange: (matchLoudness) =>
-            editOrTell(moment.weddingId, updateMoment(moment.id, { matchLoudness })),
+            editOrToast(moment.weddingId, updateMoment(moment.id, { matchLoudness })),
         }}
       />
     </>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { updateMoment } from '../../../domain/wedding/changes';
 import type { Moment } from '../../../domain/wedding/schemas';
-import { editOrTell } from '../../../stores/weddings/editOrTell';
+import { editOrToast } from '../../../stores/weddings/editOrToast';
 
 interface TypedValue<Value> {
   /** Undefined while the field shows the stored value. */
@@ -30,7 +30,7 @@ export function useTypedValue<Name extends 'name' | 'note' | 'startsAt' | 'lasts
     type(typed, value) {
       const { before, group } = draft ?? { before: moment[name], group: {} };
       const saved = value === undefined ? before : value;
-      editOrTell(moment.weddingId, updateMoment(moment.id, { [name]: saved }), { group });
+      editOrToast(moment.weddingId, updateMoment(moment.id, { [name]: saved }), { group });
       setDraft({ typed, before, saved, group });
     },
     finish: () => setDraft(undefined),

@@ -4,8 +4,8 @@ import { FlatList } from 'react-native';
 import {
   calendarDay,
   needingAttention,
-  outlooksFrom,
-  type Outlook,
+  upcomingWeddings,
+  type UpcomingWedding,
 } from '../../../domain/reminders/attention';
 import { daysUntil } from '../../../domain/wedding/countdown';
 import { proSummaryText } from '../../../i18n/proSummary';
@@ -18,7 +18,7 @@ import { formatDay } from '../../../shared/utils/formatDay';
 import { updateSettings } from '../../../stores/persistence/settingsStore';
 import { useWeddings } from '../../../stores/weddings/weddingsStore';
 
-function AttentionRow({ wedding, now }: { wedding: Outlook; now: Date }): ReactElement {
+function AttentionRow({ wedding, now }: { wedding: UpcomingWedding; now: Date }): ReactElement {
   const navigation = useNavigation();
   const when = `${formatDay(wedding.date)} · ${rulesText.countdown(daysUntil(wedding.date, now))}`;
 
@@ -44,7 +44,7 @@ export function AttentionList(): ReactElement {
   const byId = useWeddings((state) => state.byId);
   const now = useToday();
   const today = calendarDay(now);
-  const weddings = needingAttention(today, outlooksFrom(today, Object.values(byId)));
+  const weddings = needingAttention(today, upcomingWeddings(today, Object.values(byId)));
   const headline = remindersText.needAttention(weddings.length);
   return (
     <FlatList

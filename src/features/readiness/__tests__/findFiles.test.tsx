@@ -16,7 +16,7 @@ import { changedIds } from '../../../domain/merge/compare';
 import { openTrackAudio } from '../../../music/track-audio';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { importedTrack } from '../../../stores/wedding-file/__tests__/transfer';
-import { takeBack } from '../../../stores/weddings/undo';
+import { undoOrRedo } from '../../../stores/weddings/undo';
 import { getWeddings } from '../../../stores/weddings/weddingsStore';
 
 jest.useFakeTimers();
@@ -103,7 +103,7 @@ test('Replace asks about a song that is in several places, takes an Original, an
   await pass(3000);
   await seeText('1 problem to fix');
   expect(songs()).toEqual(['Processional in D from 0', 'Signing song from 2000', 'Processional in D from 0']);
-  await act(() => takeBack(wedding.id, 'undo'));
+  await act(() => undoOrRedo(wedding.id, 'undo'));
   expect(songs()).toEqual(before);
 });
 

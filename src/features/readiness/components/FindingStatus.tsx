@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { isSameLength } from '../../../domain/audio/sameSong';
 import { readinessText as text } from '../../../i18n/readiness';
 import { AppText, Button, Dialog, Notice, ProgressCard, screenContent } from '../../../shared/components';
-import { LookAlikesDialog } from '../../../shared/components/LookAlikesDialog';
+import { LookAlikesDialog } from '../../../shared/components/tracks/LookAlikesDialog';
 import type { FileFinding, ReplaceQuestion } from '../hooks/useFileFinding';
 import { describeSong } from '../../../shared/utils/describeSong';
 

@@ -9,7 +9,7 @@ import { spacing } from '../../../shared/constants';
 import { describeReadinessProblem } from '../../../shared/utils/describeReadiness';
 import { cancelDownload, startDownload, useDownload } from '../../../stores/music/downloads';
 import { setLibraryAccess } from '../../../stores/music/libraryAccess';
-import { editOrTell } from '../../../stores/weddings/editOrTell';
+import { editOrToast } from '../../../stores/weddings/editOrToast';
 import { useCanEdit } from '../../../stores/weddings/weddingEdits';
 import type { FileFinding } from '../hooks/useFileFinding';
 import { describeSong } from '../../../shared/utils/describeSong';
@@ -75,7 +75,7 @@ function TrackCard({ problem, finding }: { problem: TrackProblem; finding: FileF
     navigate('AddTracks', { weddingId: moment.weddingId, momentId: moment.id, replacedTrackId: track.id });
   function remove(): void {
     setIsRemoving(false);
-    editOrTell(moment.weddingId, removeTrack(moment.id, track.id));
+    editOrToast(moment.weddingId, removeTrack(moment.id, track.id));
   }
 
   return (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import type { Shortfall } from '../../../domain/wedding/readiness';
+import type { DegradedTrack } from '../../../domain/wedding/readiness';
 import { readinessText } from '../../../i18n/readiness';
 import { Button, ShortageNotice } from '../../../shared/components';
 import { showToast } from '../../../shared/services/toast';
@@ -12,7 +12,7 @@ import { ProblemFrame } from './ProblemFrame';
 
 const text = readinessText.warnings;
 
-function ShortfallCard({ kind, moment, track }: Shortfall): ReactElement {
+function ShortfallCard({ kind, moment, track }: DegradedTrack): ReactElement {
   const [isBusy, setIsBusy] = useState(false);
   async function retry(): Promise<void> {
     setIsBusy(true);

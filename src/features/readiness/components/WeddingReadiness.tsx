@@ -11,7 +11,7 @@ import { weddingFileText } from '../../../i18n/weddingFile';
 import { Button, EmptyState, Notice, screenContent, Section } from '../../../shared/components';
 import { clearDownloadFailures, startDownload } from '../../../stores/music/downloads';
 import { recheckReadiness } from '../../../stores/music/readiness';
-import { useLedger } from '../../../stores/sync/syncState';
+import { useSyncMetadata } from '../../../stores/sync/syncState';
 import { useCanEdit } from '../../../stores/weddings/weddingEdits';
 import { useFileFinding } from '../hooks/useFileFinding';
 import { weddingWarnings } from '../utils/weddingWarnings';
@@ -40,7 +40,7 @@ export function WeddingReadiness({ wedding }: { wedding: Wedding }): ReactElemen
   const { navigate } = useNavigation();
   const isChecked = useIsChecked(wedding.id);
   const canEdit = useCanEdit(wedding.id);
-  const isSyncOn = useLedger(({ isOn }) => isOn);
+  const isSyncOn = useSyncMetadata(({ isOn }) => isOn);
   const problems = weddingProblems(wedding);
   const warnings = useMemo(() => weddingWarnings(wedding), [wedding]);
   const isShort = warnings.some(({ kind }) => kind === 'shortage');

@@ -10,7 +10,7 @@ import {
   type IncomingFile,
   type SongFile,
 } from '../../../music/import';
-import type { LookAlikesQuestion } from '../../../shared/components/LookAlikesDialog';
+import type { LookAlikesQuestion } from '../../../shared/components/tracks/LookAlikesDialog';
 import { useLongWork, type LongWork, type WorkOptions } from '../../../shared/hooks/useLongWork';
 import { useQuestion, type Question } from '../../../shared/hooks/useQuestion';
 import { files, isStorageFull } from '../../../shared/services/files';

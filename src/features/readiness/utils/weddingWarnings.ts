@@ -1,11 +1,11 @@
-import { weddingShortfalls, type Shortfall } from '../../../domain/wedding/readiness';
+import { degradedTracks, type DegradedTrack } from '../../../domain/wedding/readiness';
 import type { Moment, Wedding } from '../../../domain/wedding/schemas';
 import { planMoment } from '../../../playback/plan';
 import { shortagesIn, type Shortage } from '../../../playback/schedule';
 
 /** The wedding plays, but perhaps not as its owner expects. */
 export type Warning =
-  Shortfall | (Shortage & { kind: 'shortage' }) | { kind: 'neverPlay'; moment: Moment; count: number };
+  DegradedTrack | (Shortage & { kind: 'shortage' }) | { kind: 'neverPlay'; moment: Moment; count: number };
 
 export function weddingWarnings(wedding: Wedding): Warning[] {
   const cutShort = wedding.moments.flatMap((moment): Warning[] => {
@@ -16,5 +16,5 @@ export function weddingWarnings(wedding: Wedding): Warning[] {
     ...shortage,
     kind: 'shortage',
   }));
-  return [...shortages, ...cutShort, ...weddingShortfalls(wedding)];
+  return [...shortages, ...cutShort, ...degradedTracks(wedding)];
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { calendarDay, outlooksFrom } from '../../../domain/reminders/attention';
+import { calendarDay, upcomingWeddings } from '../../../domain/reminders/attention';
 import type { Wedding } from '../../../domain/wedding/schemas';
 import { ownWeddings } from '../../../domain/tiers/tiers';
 import { remindersText as text } from '../../../i18n/reminders';
@@ -13,7 +13,7 @@ function findReason(
   today: string,
   permission: ReminderPermission,
 ): keyof typeof text.whyNone {
-  if (outlooksFrom(today, weddings).length > 0) {
+  if (upcomingWeddings(today, weddings).length > 0) {
     return permission === 'askable' || permission === 'blocked' ? 'notAllowed' : 'tooNear';
   }
   if (weddings.length === 0) return 'noWedding';

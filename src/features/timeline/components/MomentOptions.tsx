@@ -8,7 +8,7 @@ import { timelineText as text } from '../../../i18n/timeline';
 import { DeleteMomentButton, MoveActions, Row } from '../../../shared/components';
 import { newId } from '../../../shared/utils/newId';
 import { deleteMoment } from '../../../stores/weddings/deletions';
-import { editOrTell } from '../../../stores/weddings/editOrTell';
+import { editOrToast } from '../../../stores/weddings/editOrToast';
 import { useTimelineActions } from '../hooks/useTimelineActions';
 
 const { copySuffix } = text.options;
@@ -20,7 +20,7 @@ export function MomentOptions({ wedding, moment }: { wedding: Wedding; moment: M
   const { navigate } = useNavigation();
   const { showSheet, startAdding } = useTimelineActions();
   const duplicate = (): void => {
-    if (editOrTell(weddingId, duplicateMoment(momentId, nameOfCopy(name), newId))) showSheet(null);
+    if (editOrToast(weddingId, duplicateMoment(momentId, nameOfCopy(name), newId))) showSheet(null);
   };
   const rehearse = (): void => {
     showSheet(null);
@@ -39,7 +39,7 @@ export function MomentOptions({ wedding, moment }: { wedding: Wedding; moment: M
       <MoveActions
         index={wedding.moments.indexOf(moment)}
         count={wedding.moments.length}
-        onMove={(toIndex) => editOrTell(weddingId, moveMoment(momentId, toIndex))}
+        onMove={(toIndex) => editOrToast(weddingId, moveMoment(momentId, toIndex))}
       />
       <DeleteMomentButton
         name={name}

@@ -6,7 +6,7 @@ import { dayText } from '../../../i18n/day';
 import { timelineText as text } from '../../../i18n/timeline';
 import { startTimes, timingOf } from '../../../playback/schedule';
 import { AppText, ReorderList } from '../../../shared/components';
-import { editOrTell } from '../../../stores/weddings/editOrTell';
+import { editOrToast } from '../../../stores/weddings/editOrToast';
 import { useCanEdit } from '../../../stores/weddings/weddingEdits';
 import { AddedMomentContext } from '../hooks/useTimelineActions';
 import { TimelineRow } from './TimelineRow';
@@ -54,7 +54,7 @@ export function RunningOrder({ wedding, openMomentId, header }: Props): ReactEle
           isLast={index === moments.length - 1}
         />
       )}
-      onMove={({ id }, toIndex) => editOrTell(wedding.id, moveMoment(id, toIndex))}
+      onMove={({ id }, toIndex) => editOrToast(wedding.id, moveMoment(id, toIndex))}
       header={header}
       footer={
         moments.length > 0 && (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { addMoments } from '../../../domain/wedding/changes';
 import { timelineText } from '../../../i18n/timeline';
 import { Row } from '../../../shared/components';
-import { editOrTell } from '../../../stores/weddings/editOrTell';
+import { editOrToast } from '../../../stores/weddings/editOrToast';
 import { useTimelineActions } from '../hooks/useTimelineActions';
 import { typicalMoments, type TypicalOrder } from '../utils/typicalOrders';
 
@@ -11,7 +11,7 @@ const text = timelineText.typical;
 export function TypicalOrders({ weddingId }: { weddingId: string }): ReactElement {
   const { showSheet } = useTimelineActions();
   const choose = (order: TypicalOrder): void => {
-    if (editOrTell(weddingId, addMoments(typicalMoments(order)))) showSheet(null);
+    if (editOrToast(weddingId, addMoments(typicalMoments(order)))) showSheet(null);
   };
   return (
     <>

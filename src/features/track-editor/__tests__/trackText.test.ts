@@ -1,6 +1,6 @@
 import { aMoment, aTrack } from '../../../__tests__/support/fixtures';
 import { firstPassOf } from '../../../playback/plan';
-import { describeEnding, describeStart } from '../utils/describePass';
+import { describeEnding, describeOpening } from '../utils/describePass';
 import { namesFromFile } from '../utils/namesFromFile';
 import { nudged } from '../utils/trimMoves';
 import { parseSeconds, parseTrimEnd } from '../utils/trimText';
@@ -41,7 +41,7 @@ test.each([
 ])('a middle track with %j, in a moment with %j: %s, %s', (fields, settings, start, ending) => {
   const moment = aMoment({ ...settings, tracks: [aTrack(), aTrack(fields), aTrack()] });
   const pass = firstPassOf(moment, 1);
-  expect([describeStart(pass), describeEnding(moment, pass)]).toEqual([start, ending]);
+  expect([describeOpening(pass), describeEnding(moment, pass)]).toEqual([start, ending]);
 });
 
 test.each([

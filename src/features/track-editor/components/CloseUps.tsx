@@ -4,7 +4,7 @@ import { AppText } from '../../../shared/components';
 import { colors, radii, spacing, typography } from '../../../shared/constants';
 import { useWaveHeights } from '../hooks/useWaveHeights';
 import type { TrackDraft } from '../hooks/useTrackDraft';
-import { describeEnding, describeStart, rampOutMs } from '../utils/describePass';
+import { describeEnding, describeOpening, rampOutMs } from '../utils/describePass';
 import { FADE_TONES, PassPicture } from './PassPicture';
 
 /** A close-up shows this much of the song, or more for a long fade. */
@@ -34,7 +34,7 @@ export function CloseUps({ draft: { track, pass, moment } }: { draft: TrackDraft
           tone={fadeMs > 0 ? FADE_TONES[kind] : 'neutral'}
           style={[styles.words, !isStart && styles.ending]}
         >
-          {isStart ? describeStart(pass) : describeEnding(moment, pass)}
+          {isStart ? describeOpening(pass) : describeEnding(moment, pass)}
         </AppText>
       </View>
     );

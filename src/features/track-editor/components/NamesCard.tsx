@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { LIMITS } from '../../../domain/wedding/limits';
 import { trackEditorText } from '../../../i18n/trackEditor';
 import { AppText, Button, Card, Field } from '../../../shared/components';
-import { invalidLook } from '../../../shared/components/FieldFrame';
+import { invalidStyle } from '../../../shared/components/forms/FieldFrame';
 import type { TrackDraft } from '../hooks/useTrackDraft';
 import { namesFromFile } from '../utils/namesFromFile';
 
@@ -21,7 +21,7 @@ export function NamesCard({ draft, disabled }: { draft: TrackDraft; disabled: bo
         placeholder={text.titlePrompt}
         onChangeText={draft.typeTitle}
         onBlur={draft.stopTyping}
-        style={draft.lacksTitle && invalidLook}
+        style={draft.lacksTitle && invalidStyle}
       />
       <Field
         {...field}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { trackEditorText } from '../../../i18n/trackEditor';
 import { Field, IconButton } from '../../../shared/components';
-import { invalidLook } from '../../../shared/components/FieldFrame';
+import { invalidStyle } from '../../../shared/components/forms/FieldFrame';
 import { colors, radii, sizes } from '../../../shared/constants';
 import type { TrackDraft } from '../hooks/useTrackDraft';
 import { nudged, type TrimEdge } from '../utils/trimMoves';
@@ -49,7 +49,7 @@ export function TrimField({ edge, draft, disabled }: Props): ReactElement {
         keyboardType={TIME_KEYBOARD}
         autoCorrect={false}
         selectTextOnFocus
-        style={[styles.input, isInvalid && invalidLook]}
+        style={[styles.input, isInvalid && invalidStyle]}
       />
       {nudge(-1)}
       {nudge(1)}

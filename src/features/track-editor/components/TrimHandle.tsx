@@ -4,7 +4,7 @@ import { trackEditorText } from '../../../i18n/trackEditor';
 import { Slidable } from '../../../shared/components';
 import { colors, radii, sizes, tones } from '../../../shared/constants';
 import type { TrackDraft } from '../hooks/useTrackDraft';
-import { reachOf, TRIM_STEP_MS, withinReach, type TrimEdge } from '../utils/trimMoves';
+import { trimRange, TRIM_STEP_MS, clampTrim, type TrimEdge } from '../utils/trimMoves';
 import { formatTrim } from '../utils/trimText';
 
 /** How far a handle's touch area reaches away from the section, so that two close handles can each be caught. */
@@ -27,9 +27,9 @@ interface Props {
 export function TrimHandle({ draft, edge, x, pointsPerMs, disabled, onTap }: Props): ReactElement {
   const { track } = draft;
   const valueMs = Math.min(track[edge], track.durationMs);
-  const { minMs, maxMs } = reachOf(track, edge);
+  const { minMs, maxMs } = trimRange(track, edge);
   const grabbedAtMs = useRef(valueMs);
-  const moveTo = (ms: number): void => draft.set({ [edge]: withinReach(track, edge, ms) });
+  const moveTo = (ms: number): void => draft.set({ [edge]: clampTrim(track, edge, ms) });
   const dragBy = (distance: number): void => {
     const ms = grabbedAtMs.current + distance / pointsPerMs;
     moveTo(ms >= track.durationMs ? track.durationMs : Math.round(ms / TRIM_STEP_MS) * TRIM_STEP_MS);

@@ -8,7 +8,7 @@ const NOTICEABLE_MS = 300;
 
 export const rampOutMs = (pass: Pass): number => Math.max(pass.closingFadeMs, pass.joinOutMs ?? 0);
 
-export function describeStart({ rampInMs, joinInMs }: Pass): string {
+export function describeOpening({ rampInMs, joinInMs }: Pass): string {
   if (rampInMs === 0) return start.plain;
   return (rampInMs > joinInMs ? start.fade : start.crossfade)(toSeconds(rampInMs));
 }

@@ -1,4 +1,4 @@
-import { trackNames } from '../../../music/import/names';
+import { trackNames } from '../../../music/import/metadata/names';
 
 /** "03 - ", "03. " and "1-03 ", but not the "99 " of "99 Luftballons". */
 const TRACK_NUMBER = /^(?:(?:\d-)?\d{1,3}\s*[.)–-]\s+|(?:\d-\d|0)\d\s+)(?=\S)/;

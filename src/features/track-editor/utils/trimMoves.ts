@@ -8,7 +8,7 @@ type Trimmed = Pick<TrackRef, TrimEdge | 'durationMs'>;
 export const TRIM_STEP_MS = 100;
 
 /** How far one trim can move with the other left where it is. A typed time may lie past the track's end. */
-export function reachOf(track: Trimmed, edge: TrimEdge): { minMs: number; maxMs: number } {
+export function trimRange(track: Trimmed, edge: TrimEdge): { minMs: number; maxMs: number } {
   const { trimStartMs, trimEndMs, durationMs } = track;
   return edge === 'trimStartMs'
     ? { minMs: 0, maxMs: Math.max(0, Math.min(trimEndMs, durationMs) - LIMITS.shortestSectionMs) }
@@ -16,11 +16,11 @@ export function reachOf(track: Trimmed, edge: TrimEdge): { minMs: number; maxMs:
 }
 
 /** Clamps a move to the allowed range. A trim that is already outside it may move back gradually. */
-export function withinReach(track: Trimmed, edge: TrimEdge, ms: number): number {
-  const { minMs, maxMs } = reachOf(track, edge);
+export function clampTrim(track: Trimmed, edge: TrimEdge, ms: number): number {
+  const { minMs, maxMs } = trimRange(track, edge);
   return Math.min(Math.max(maxMs, track[edge]), Math.max(Math.min(minMs, track[edge]), ms));
 }
 
 /** Steps from the time as it is shown, which is rounded down to tenths. */
 export const nudged = (track: Trimmed, edge: TrimEdge, direction: 1 | -1): number =>
-  withinReach(track, edge, (Math.floor(track[edge] / TRIM_STEP_MS) + direction) * TRIM_STEP_MS);
+  clampTrim(track, edge, (Math.floor(track[edge] / TRIM_STEP_MS) + direction) * TRIM_STEP_MS);

@@ -3,7 +3,7 @@ import type { ConfirmCopies, LookAlike } from '../../../domain/audio/sameSong';
 import type { TrackRecord } from '../../../domain/wedding/schemas';
 import { weddingFileText } from '../../../i18n/weddingFile';
 import { ImportError } from '../../../music/import';
-import type { LookAlikesQuestion } from '../../../shared/components/LookAlikesDialog';
+import type { LookAlikesQuestion } from '../../../shared/components/tracks/LookAlikesDialog';
 import { useLongWork, type LongWork, type WorkOptions } from '../../../shared/hooks/useLongWork';
 import { useQuestion, type Question } from '../../../shared/hooks/useQuestion';
 import { pickDocument } from '../../../shared/services/documents';

@@ -3,13 +3,13 @@ import { weddingFileText } from '../../../i18n/weddingFile';
 import { useLongWork } from '../../../shared/hooks/useLongWork';
 import { isStorageFull } from '../../../shared/services/files';
 import { whenImported } from '../../../stores/music/fileImport';
-import { packParcel, planParcel, type Parcel } from '../../../stores/wedding-file/send';
+import { packWeddingFile, planWeddingFile, type WeddingFilePlan } from '../../../stores/wedding-file/send';
 import { getWedding } from '../../../stores/weddings/weddingsStore';
 
 const text = weddingFileText.send;
 
 interface Sending {
-  parcel: Parcel | null;
+  plan: WeddingFilePlan | null;
   fraction: number | null;
   failure: string | null;
   isSent: boolean;
@@ -22,7 +22,7 @@ interface Sending {
  */
 export function useSending(weddingId: string): Sending {
   const { fraction, failure, run } = useLongWork((error) => (isStorageFull(error) ? text.full : text.failed));
-  const [parcel, setPlan] = useState<Parcel | null>(null);
+  const [plan, setPlan] = useState<WeddingFilePlan | null>(null);
   const [share, setShare] = useState<() => Promise<void>>();
 
   const send = (): void =>
@@ -31,10 +31,10 @@ export function useSending(weddingId: string): Sending {
       await whenImported(weddingId);
       const wedding = getWedding(weddingId);
       if (!wedding) throw new Error('The wedding has gone');
-      const planned = parcel ?? (await planParcel(wedding));
+      const planned = plan ?? (await planWeddingFile(wedding));
       setPlan(planned);
-      if (!parcel && planned.leftBehind.length > 0) return;
-      const handOver = await packParcel(planned, options);
+      if (!plan && planned.leftBehind.length > 0) return;
+      const handOver = await packWeddingFile(planned, options);
       if (options.signal.aborted) return;
       setShare(() => handOver);
       await handOver();
@@ -42,5 +42,5 @@ export function useSending(weddingId: string): Sending {
 
   const start = useEffectEvent(send);
   useEffect(() => start(), []);
-  return { parcel, fraction, failure, isSent: share !== undefined, send };
+  return { plan, fraction, failure, isSent: share !== undefined, send };
 }

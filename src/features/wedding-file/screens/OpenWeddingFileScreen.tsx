@@ -5,7 +5,7 @@ import type { TrackRecord } from '../../../domain/wedding/schemas';
 import { weddingFileText } from '../../../i18n/weddingFile';
 import type { ScreenProps } from '../../../navigation/routes';
 import { Button, Dialog, EmptyState, Notice, ProgressCard, Screen } from '../../../shared/components';
-import { LookAlikesDialog } from '../../../shared/components/LookAlikesDialog';
+import { LookAlikesDialog } from '../../../shared/components/tracks/LookAlikesDialog';
 import { showToast } from '../../../shared/services/toast';
 import { getWedding } from '../../../stores/weddings/weddingsStore';
 import { useOpening, type EarlierCopyQuestion } from '../hooks/useOpening';

@@ -14,11 +14,11 @@ const text = weddingFileText.send;
 export function SendWeddingScreen({ route }: ScreenProps<'SendWedding'>): ReactElement {
   const { weddingId } = route.params;
   const navigation = useNavigation();
-  const { parcel, fraction, failure, isSent, send } = useSending(weddingId);
-  const contents = parcel ? text.contents(parcel.songs.length, parcel.bytes) : undefined;
+  const { plan, fraction, failure, isSent, send } = useSending(weddingId);
+  const contents = plan ? text.contents(plan.songs.length, plan.bytes) : undefined;
   const frame = { title: text.title, subtitle: useWedding(weddingId)?.name, back: true };
   const importing = useFileImport(() => importProgressOf(weddingId));
-  const refusedCount = useFileImport(({ account }) => account?.failures.length ?? 0);
+  const refusedCount = useFileImport(({ report }) => report?.failures.length ?? 0);
 
   if (importing) {
     const { index, count } = importing;
@@ -33,11 +33,11 @@ export function SendWeddingScreen({ route }: ScreenProps<'SendWedding'>): ReactE
       </Screen>
     );
   }
-  if (fraction !== null || (!parcel && failure === null)) {
+  if (fraction !== null || (!plan && failure === null)) {
     return (
       <Screen {...frame}>
         <ProgressCard
-          title={parcel ? text.packing : text.checking}
+          title={plan ? text.packing : text.checking}
           detail={contents}
           fraction={fraction ?? 0}
           onCancel={navigation.goBack}
@@ -52,14 +52,14 @@ export function SendWeddingScreen({ route }: ScreenProps<'SendWedding'>): ReactE
       </Screen>
     );
   }
-  if (parcel && !isSent) {
+  if (plan && !isSent) {
     return (
       <Screen
         {...frame}
         scroll={false}
         footer={<Button icon="share-outline" label={text.sendAnyway} onPress={send} />}
       >
-        <LeftBehind tracks={parcel.leftBehind} />
+        <LeftBehind tracks={plan.leftBehind} />
       </Screen>
     );
   }

@@ -5,7 +5,7 @@ import { commonText } from '../../../i18n/common';
 import { weddingsText as text } from '../../../i18n/weddings';
 import { Dialog, Notice, Row, Sheet } from '../../../shared/components';
 import { deleteWedding } from '../../../stores/weddings/deletions';
-import { editOrTell } from '../../../stores/weddings/editOrTell';
+import { editOrToast } from '../../../stores/weddings/editOrToast';
 import { updateSettings } from '../../../stores/persistence/settingsStore';
 import { useSyncStatus } from '../../../stores/sync/syncState';
 import { useCanEdit } from '../../../stores/weddings/weddingEdits';
@@ -69,7 +69,7 @@ export function WeddingOptions({
           detail={wedding.syncEnabled ? text.sync.on : text.sync.off}
           toggle={{
             value: wedding.syncEnabled,
-            onChange: (syncEnabled) => editOrTell(wedding.id, updateWedding({ syncEnabled })),
+            onChange: (syncEnabled) => editOrToast(wedding.id, updateWedding({ syncEnabled })),
           }}
         />
       )}

@@ -79,7 +79,7 @@ export function WeddingFormScreen({ route }: ScreenProps<'WeddingForm'>): ReactE
         ? editWedding(weddingId, updateWedding(changed))
         : createWedding({ ...details, moments: copyMoments(moments, newId) });
     if (!result.ok) return setError('root', { message: result.message });
-    updateSettings({ demoSeen: true });
+    if (mode !== 'rename') updateSettings({ demoSeen: true });
     setSaved(true);
   });
 

@@ -2,8 +2,8 @@ import { files, joinBytes, type OpenedUri } from '../../../shared/services/files
 import { marker } from '../formats/bytes';
 import { readMp3Header, sideInfoBytes, sideInfoStart } from '../formats/mp3Header';
 import type { Frame } from '../formats/types';
-import type { StoredFrames } from '../storedAudio';
-import { mp3Note, notedFrameCount, silentFrame } from './mp3Note';
+import type { StoredFrames } from '../storage/storedAudio';
+import { buildXingFrame, readXingFrameCount, silentFrame } from './xingHeader';
 
 const ENTRY_BYTES = Uint32Array.BYTES_PER_ELEMENT;
 /** The pre-roll: how many samples a decoder needs before its output is correct. */
@@ -47,7 +47,7 @@ async function buildReservoirFrame(
  */
 export async function statesItsLength(path: string, { start, count }: StoredFrames): Promise<boolean> {
   const size = Math.min(start, LARGEST_FRAME_BYTES);
-  const stated = notedFrameCount(await (await files.openBytes(path)).read(start - size, size));
+  const stated = readXingFrameCount(await (await files.openBytes(path)).read(start - size, size));
   return stated !== null && Math.abs(stated - count) <= 1;
 }
 
@@ -79,7 +79,12 @@ export async function openMp3Cut(
   const reservoirOffsets = await readOffsets(Math.max(0, first - MOST_RESERVOIR_FRAMES), first);
   const reservoirFrame = await buildReservoirFrame(paths.audio, frames, format, reservoirOffsets);
   const skip = from - (first - 1) * format.length;
-  const xingFrame = mp3Note(frames.header, [start - reservoirFrame.length, ...offsets], skip, to - from);
+  const xingFrame = buildXingFrame(
+    frames.header,
+    [start - reservoirFrame.length, ...offsets],
+    skip,
+    to - from,
+  );
   return files.openExcerpt(paths.audio, joinBytes([EMPTY_ID3_TAG, xingFrame, reservoirFrame]), {
     start: frames.start + start,
     size: offsets.at(-1)! - start,

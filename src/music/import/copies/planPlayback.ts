@@ -1,9 +1,9 @@
 import type { AudioStream } from '../formats/types';
-import type { Measurement } from '../measure';
+import type { Measurement } from '../measuring/measure';
 import type { Checkpoint } from '../pacing';
-import type { Copy, StoredFrames } from '../storedAudio';
+import type { Copy, StoredFrames } from '../storage/storedAudio';
 import { frameOffsets, mp3GainDbFor, renderMp3Copy } from './mp3Copy';
-import { mp3Note } from './mp3Note';
+import { buildXingFrame } from './xingHeader';
 import { renderWavCopy } from './wavCopy';
 
 /** How a file can be played: from the original, or from a playback copy if it needs one. */
@@ -41,7 +41,7 @@ export function planPlayback(stream: AudioStream, measured: Measurement, gainDb:
   });
   const inPlace =
     plays !== 'never' && start !== null ? { frames: framesAt(start, plays === 'exactly') } : null;
-  const xingFrame = mp3Note(header, offsets, skip, length);
+  const xingFrame = buildXingFrame(header, offsets, skip, length);
   const inCopy = mp3GainDbFor(gainDb);
   return {
     original: inPlace ?? asItIs,

@@ -1,9 +1,9 @@
 import { amplitudeOf } from '../../../domain/audio/gain';
 import { WAV_CODEC, wavFormatChunk, wavHeader } from '../formats/wavHeader';
-import type { Measurement } from '../measure';
+import type { Measurement } from '../measuring/measure';
 import { inSteps, type Checkpoint } from '../pacing';
 import { Refusal } from '../refusal';
-import { toPcm16 } from '../sampleLoops';
+import { toPcm16 } from '../measuring/sampleLoops';
 
 /** Players read a WAV's size as a signed number. */
 const LARGEST_COPY_BYTES = 2 ** 31 - 1024;

@@ -1,6 +1,6 @@
 import type { ByteSource } from '../../../shared/services/files';
 import { Refusal } from '../refusal';
-import { decodeWithSystem, SYSTEM_DECODES_LOSSLESS } from '../systemDecoder';
+import { decodeWithSystem, SYSTEM_DECODES_LOSSLESS } from './systemDecoder';
 import { readSpans, viewOf } from './bytes';
 import { addUp, BitReader, predict, readResiduals, signed, type ResidualCoding } from './losslessCoding';
 import { mp4Slice } from './mp4Slice';

@@ -1,5 +1,5 @@
 import type { ByteSource } from '../../../shared/services/files';
-import { decodeWithSystem } from '../systemDecoder';
+import { decodeWithSystem } from './systemDecoder';
 import type { Frame, Samples } from './types';
 
 /** Reads the frame header at `index`, if there is one. `start` is that index's place in the file. */

@@ -1,6 +1,6 @@
 import type { ByteSource } from '../../../shared/services/files';
 import { Refusal } from '../refusal';
-import { decodeWithSystem } from '../systemDecoder';
+import { decodeWithSystem } from './systemDecoder';
 import { aacPlayingRate, decodeAacPackets } from './aac';
 import { decodeLosslessPackets, readLosslessSettings } from './appleLossless';
 import { markerAt, viewOf } from './bytes';

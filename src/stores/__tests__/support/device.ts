@@ -3,7 +3,7 @@ import { encodeEnvelope } from '../../../domain/formats/storedFormat';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { loadEntitlement } from '../../billing/entitlementStore';
 import { loadSettings } from '../../persistence/settingsStore';
-import { loadLedger } from '../../sync/syncState';
+import { loadSyncMetadata } from '../../sync/syncState';
 import { loadWeddings } from '../../weddings/weddingsStore';
 
 export const DISK_FULL = new Error('ENOSPC: no space left on device');
@@ -55,7 +55,7 @@ export async function reopen(disk: Disk = copyDisk()): Promise<void> {
   await AsyncStorage.multiSet(Object.entries(disk.values));
   localFiles.stored.clear();
   disk.files.forEach((bytes, path) => localFiles.stored.set(path, bytes));
-  await Promise.all([loadSettings(), loadEntitlement(), loadLedger(), loadWeddings()]);
+  await Promise.all([loadSettings(), loadEntitlement(), loadSyncMetadata(), loadWeddings()]);
 }
 
 /** A device that holds only these weddings. */

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { addTracks, removeTrack } from '../../../domain/wedding/changes';
-import { holdingStoredAudio } from '../../../music/import';
+import { withCleanUpPaused } from '../../../music/import';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { tabs } from '../../../shared/services/tabs';
 import { cleanUpAudio } from '../audioCleanUp';
@@ -11,7 +11,7 @@ import { backUpWedding } from '../../persistence/backupFiles';
 import { deleteWedding } from '../../weddings/deletions';
 import { setAside } from '../../persistence/storage';
 import { useHistories } from '../../weddings/editHistory';
-import { takeBack } from '../../weddings/undo';
+import { undoOrRedo } from '../../weddings/undo';
 import { putWedding } from '../../weddings/weddingsStore';
 import { editWedding } from '../../weddings/weddingEdits';
 import { saveNow } from '../../persistence/writeQueue';
@@ -85,7 +85,7 @@ test.each<[string, () => unknown]>([
 
 test('Storage removes nothing while songs come in or another tab is open, and says why', async () => {
   const { unused } = await measureStorage();
-  expect(await holdingStoredAudio(() => removeMusic(unused))).toBe('busy');
+  expect(await withCleanUpPaused(() => removeMusic(unused))).toBe('busy');
   jest.spyOn(tabs, 'isAlone').mockResolvedValueOnce(false);
   expect(await removeMusic(unused)).toBe('otherTab');
   expect(await localFiles.list('audio')).toEqual([USED, UNUSED]);
@@ -93,7 +93,7 @@ test('Storage removes nothing while songs come in or another tab is open, and sa
 
 test('Storage keeps a song that Redo would bring back', async () => {
   editWedding(wedding.id, addTracks(moment.id, [aTrack({ sourceId: UNUSED })]));
-  await takeBack(wedding.id, 'undo');
+  await undoOrRedo(wedding.id, 'undo');
   const { unused } = await measureStorage();
   expect([unused.bytes, await removeMusic(unused)]).toEqual([0, null]);
   expect(await localFiles.list('audio')).toEqual([USED, UNUSED]);

@@ -1,6 +1,6 @@
 import { aWedding } from '../../../__tests__/support/fixtures';
 import { liveRig, moment, tone } from '../../../__tests__/support/liveRig';
-import { currentIndex, playedIndexes, startingFrom } from '../../../playback/liveHistory';
+import { currentIndex, playedIndexes, startingFrom } from '../../../playback/live/history';
 import { carryOn, interruptedWeddingId, savedHistory, saveLive, useSavedRuns } from '../savedLive';
 import { savedRunsSchema } from '../savedRun';
 

@@ -1,7 +1,7 @@
 // Audio as version 1 of the record left it: every variable-rate MP3 beside a WAV copy, and no loudness.
 import { aMoment, aTrack, aWedding } from '../../../__tests__/support/fixtures';
 import { decodeAudioData } from '../../../__tests__/support/nativeDecoder';
-import { weddingShortfalls } from '../../../domain/wedding/readiness';
+import { degradedTracks } from '../../../domain/wedding/readiness';
 import { allTracks } from '../../../domain/wedding/records';
 import {
   encodeMp3,
@@ -134,10 +134,10 @@ test('a quiet file that was too long for a copy is boosted once there is room', 
   localFiles.failWrites(/\.play\./);
   stopWatching = watchReadiness();
   await untilMeasured();
-  expect(weddingShortfalls(getWedding(wedding.id))).toMatchObject([{ kind: 'unboosted' }]);
+  expect(degradedTracks(getWedding(wedding.id))).toMatchObject([{ kind: 'unboosted' }]);
 
   localFiles.failWrites(null);
   await retryCopy(track());
-  expect(weddingShortfalls(getWedding(wedding.id))).toEqual([]);
+  expect(degradedTracks(getWedding(wedding.id))).toEqual([]);
   expect(peakDbfs(await heard(track()))).toBeCloseTo(-3, 1);
 });

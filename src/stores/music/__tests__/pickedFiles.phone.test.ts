@@ -8,7 +8,7 @@ import { localFiles } from '../../../shared/services/files/localFileStore';
 import { copyDisk, openWith, reopen } from '../../__tests__/support/device';
 import { editWedding } from '../../weddings/weddingEdits';
 import { getWedding } from '../../weddings/weddingsStore';
-import { dismissImportAccount, importFiles, loadImportAccount, useFileImport } from '../fileImport';
+import { dismissImportReport, importFiles, loadImportReport, useFileImport } from '../fileImport';
 import { matchFiles } from '../findFiles';
 import { recheckReadiness } from '../readiness';
 
@@ -19,7 +19,7 @@ const wedding = aWedding({ moments: [aMoment()] });
 const target = { weddingId: wedding.id, momentId: wedding.moments[0].id };
 const tracks = () => getWedding(wedding.id).moments[0].tracks;
 const titles = () => tracks().map(({ title }) => title);
-const failures = () => useFileImport.getState().account?.failures ?? [];
+const failures = () => useFileImport.getState().report?.failures ?? [];
 
 const tone = (hz) => Uint8Array.from(wavTone({ title: '', seconds: 1.2, rate: 8000, hz }).buffer);
 const pick = (bytesByName) =>
@@ -128,17 +128,17 @@ test('an app that is closed at file 4 of 9 names the other six at each launch, u
   );
   await choose(Object.fromEntries([1, 2, 3, 4, 5, 6, 7, 8, 9].map((n) => [`${n}.wav`, tone(100 * n)])));
   stopWatching();
-  await loadImportAccount();
+  await loadImportReport();
   expect(failures()).toEqual([]);
 
   await reopen(disk);
-  await loadImportAccount();
-  await loadImportAccount();
+  await loadImportReport();
+  await loadImportReport();
   expect(titles()).toEqual(['1', '2', '3']);
   expect(failures()).toEqual(
     [4, 5, 6, 7, 8, 9].map((n) => `“${n}.wav” was not added to “Entrance”. Choose it again.`),
   );
-  dismissImportAccount();
-  await loadImportAccount();
+  dismissImportReport();
+  await loadImportReport();
   expect(failures()).toEqual([]);
 });

@@ -11,7 +11,7 @@ import {
   updateWedding,
 } from '../../../domain/wedding/changes';
 import { useToast } from '../../../shared/services/toast';
-import { takeBack } from '../../weddings/undo';
+import { undoOrRedo } from '../../weddings/undo';
 import { editWedding } from '../../weddings/weddingEdits';
 import { getWedding } from '../../weddings/weddingsStore';
 import { setSyncOn } from '../syncActions';
@@ -180,7 +180,7 @@ test('a note typed offline stays when another device deletes its moment and undo
   standIn.put(offline);
   await syncNow();
   expect(bothSides(id).map(momentNames)).toEqual(Array(2).fill(['Entrance', 'Exit']));
-  await takeBack(id, 'undo');
+  await undoOrRedo(id, 'undo');
   await syncNow();
   expectFirstMoment(id, { id: moments[0].id, note: 'Typed', tracks: [{ id: moments[0].tracks[0].id }] });
 });

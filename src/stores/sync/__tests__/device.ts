@@ -11,7 +11,7 @@ import { loadSettings } from '../../persistence/settingsStore';
 import { getWedding, loadWeddings, putWedding } from '../../weddings/weddingsStore';
 import { saveNow } from '../../persistence/writeQueue';
 import { setSyncOn } from '../syncActions';
-import { loadLedger, useSyncProgress } from '../syncState';
+import { loadSyncMetadata, useSyncProgress } from '../syncState';
 import { syncNow, watchSync } from '../watchSync';
 
 export let stopSync = () => {};
@@ -30,7 +30,7 @@ export async function relaunch(stored?) {
     await AsyncStorage.clear();
     await AsyncStorage.multiSet(Object.entries(stored));
   }
-  await Promise.all([loadSettings(), loadLedger(), loadWeddings()]);
+  await Promise.all([loadSettings(), loadSyncMetadata(), loadWeddings()]);
   stopSync = watchSync();
   await pass();
 }

@@ -12,7 +12,7 @@ import { editWedding } from '../../weddings/weddingEdits';
 import { getWedding, getWeddings } from '../../weddings/weddingsStore';
 import { saveNow } from '../../persistence/writeQueue';
 import { leaveGroup, removeFromServer, startAgain } from '../syncActions';
-import { useLedger } from '../syncState';
+import { useSyncMetadata } from '../syncState';
 import { syncNow } from '../watchSync';
 import { addSyncedWedding, editElsewhere, momentNames, pass, problem, relaunch } from './device';
 
@@ -193,6 +193,6 @@ describe('removing the weddings from the server', () => {
     await addSyncedWedding();
     standIn.failure = 'network';
     await expect(removeFromServer()).rejects.toMatchObject({ code: 'unreachable' });
-    expect([useLedger.getState().isOn, standIn.stored.size]).toEqual([true, 1]);
+    expect([useSyncMetadata.getState().isOn, standIn.stored.size]).toEqual([true, 1]);
   });
 });

@@ -7,7 +7,7 @@ import { useIsLive } from '../../liveGate';
 import { editWedding } from '../../weddings/weddingEdits';
 import { getWedding } from '../../weddings/weddingsStore';
 import { setSyncOn } from '../syncActions';
-import { syncClosely, syncNow } from '../watchSync';
+import { startFastPolling, syncNow } from '../watchSync';
 import {
   addSyncedWedding,
   addWedding,
@@ -152,7 +152,7 @@ test('a round can be asked for before sync is being watched', async () => {
 test('Go Live fetches as it opens, takes an edit made 3 s before the start, and then stops asking', async () => {
   const { id } = await addSyncedWedding();
   editElsewhere(id, rename('Before'));
-  const stop = syncClosely();
+  const stop = startFastPolling();
   await pass();
   expect(getWedding(id).name).toBe('Before');
   // The other device sends 1.5 s after its edit.

@@ -7,7 +7,7 @@ import { joinBytes } from '../../../shared/services/files';
 import { localFiles } from '../../../shared/services/files/localFileStore';
 import { openWeddingFile } from '../open';
 import { readWeddingFile } from '../read';
-import { packParcel, planParcel } from '../send';
+import { packWeddingFile, planWeddingFile } from '../send';
 
 /** A track whose audio has been imported on this device. */
 export async function importedTrack(tone: Partial<Tone> & { title: string }, fields = {}) {
@@ -26,7 +26,7 @@ export async function sent(wedding: Wedding): Promise<Uint8Array> {
     for await (const piece of pieces) parts.push(piece);
     return async () => undefined;
   });
-  await packParcel(await planParcel(wedding), {});
+  await packWeddingFile(await planWeddingFile(wedding), {});
   return joinBytes(parts);
 }
 

@@ -8,7 +8,7 @@ import { allTracks } from '../../../domain/wedding/records';
 import type { Wedding } from '../../../domain/wedding/schemas';
 import { latestStamp, stampChanges } from '../../../domain/merge/stamps';
 import { isSamePlan } from '../../../domain/merge/compare';
-import { Meter } from '../../../music/import/meter';
+import { Meter } from '../../../music/import/measuring/meter';
 import { storedPathOf } from '../../../music/track-audio';
 import { joinBytes } from '../../../shared/services/files';
 import { localFiles } from '../../../shared/services/files/localFileStore';
@@ -18,11 +18,11 @@ import { findLatestBackup } from '../../backups/restore';
 import { recheckReadiness } from '../../music/readiness';
 import { saveNow } from '../../persistence/writeQueue';
 import { deleteWedding } from '../../weddings/deletions';
-import { takeBack } from '../../weddings/undo';
+import { undoOrRedo } from '../../weddings/undo';
 import { editWedding } from '../../weddings/weddingEdits';
 import { getWedding, getWeddings } from '../../weddings/weddingsStore';
 import { findEditedCopy } from '../open';
-import { planParcel } from '../send';
+import { planWeddingFile } from '../send';
 import { importedTrack, open, read, sent } from './transfer';
 
 // As on Hermes. The preset has already installed Expo's streams.
@@ -173,7 +173,7 @@ test('the tracks that cannot travel are known beforehand', async () => {
     aTrack({ sourceId: 'backups/private.json' }),
   ];
   await localFiles.write('backups/private.json', 'Not music');
-  const plan = await planParcel(aWedding({ moments: [aMoment({ tracks })] }));
+  const plan = await planWeddingFile(aWedding({ moments: [aMoment({ tracks })] }));
   expect(plan).toMatchObject({ songs: [], leftBehind: tracks.map(({ id }) => ({ id })) });
 });
 
@@ -313,9 +313,9 @@ describe('a second opening', () => {
 
   test('is taken back by Undo, with no moment twice', async () => {
     await open(zip, { replaces: true });
-    await takeBack(wedding.id, 'undo');
+    await undoOrRedo(wedding.id, 'undo');
     expect(isSamePlan(getWedding(wedding.id), changed)).toBe(true);
-    await takeBack(wedding.id, 'undo');
+    await undoOrRedo(wedding.id, 'undo');
     expect(getWedding(wedding.id).moments).toMatchObject([{ note: '' }]);
   });
 

@@ -10,7 +10,7 @@ import { newId } from '../../../shared/utils/newId';
 import { failWrites, mendStorage, openWith } from '../../__tests__/support/device';
 import { findLatestBackup } from '../../backups/restore';
 import { useHistories } from '../editHistory';
-import { takeBack } from '../undo';
+import { undoOrRedo } from '../undo';
 import { editWedding } from '../weddingEdits';
 import { getWeddings, putWedding } from '../weddingsStore';
 
@@ -18,8 +18,8 @@ jest.useFakeTimers();
 
 const now = () => getWeddings()[0];
 const edit = (change, options?) => editWedding(now().id, change, options);
-const undo = () => takeBack(now().id, 'undo');
-const redo = () => takeBack(now().id, 'redo');
+const undo = () => undoOrRedo(now().id, 'undo');
+const redo = () => undoOrRedo(now().id, 'redo');
 const moment = (name) => now().moments.find((each) => each.name === name);
 const track = (title) => allTracks(now()).find((each) => each.title === title);
 const only = (title) => ({ momentId: track(title).momentId, trackIds: new Set([track(title).id]) });
@@ -203,7 +203,7 @@ test('edits of one group are one step, whatever arrives between them', async () 
 test("the sync switch and the app's own upkeep are no steps", async () => {
   edit(changes.removeTracks(only('A')));
   edit(changes.updateWedding({ syncEnabled: false }));
-  edit(changes.updateTrack(moment('Prelude').id, track('B').id, { gainDb: -1 }), { kind: 'upkeep' });
+  edit(changes.updateTrack(moment('Prelude').id, track('B').id, { gainDb: -1 }), { kind: 'automatic' });
   await undo();
   expect([titles()[0], now().syncEnabled, track('B').gainDb]).toEqual(['ABCD', false, -1]);
 });
@@ -231,7 +231,7 @@ test('the limits hold for a copy, a duplicate and an undo, and a full wedding ca
 test('an Original that was measured after it was added can still be taken back', async () => {
   edit(changes.addTracks(moment('Exit').id, [aTrack({ title: 'X', peakDbfs: null })]));
   const measured = { ...track('X'), durationMs: 181_000, peakDbfs: -1, gainDb: -2 };
-  edit(replaceAudio(measured, measured), { kind: 'upkeep' });
+  edit(replaceAudio(measured, measured), { kind: 'automatic' });
   await undo();
   expect(titles()[2]).toBe('');
 });
