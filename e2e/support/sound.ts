@@ -50,6 +50,18 @@ export function silencesMs({ samples }: Recording): number[] {
   return silences;
 }
 
+/** How long each stretch lasts in which both tones sound. Frames that hold part of each count in part. */
+export function overlapsMs(first: number[], second: number[]): number[] {
+  const [fullFirst, fullSecond] = [fullLevel(first), fullLevel(second)];
+  const overlaps = [0];
+  first.forEach((level, frame) => {
+    const shared = level / fullFirst + second[frame] / fullSecond - 1;
+    if (shared > 0.1) overlaps[overlaps.length - 1] += Math.min(1, shared) * FRAME_MS;
+    else if (overlaps.at(-1) > 0) overlaps.push(0);
+  });
+  return overlaps;
+}
+
 /** How many times the louder of two tones changes, looking ten times a second. */
 export function countChanges(first: number[], second: number[]): number {
   const stride = 100 / FRAME_MS;

@@ -23,7 +23,6 @@ export class ElementPlayer implements DeckPlayer {
     const { signal } = this.subscriptions;
     this.element.addEventListener('canplay', () => (this.isLoaded = true), { signal });
     for (const event of STATUS_EVENTS) this.element.addEventListener(event, this.report, { signal });
-    lease.channel.setLevel(this.level);
     this.element.src = uri;
     // An iPhone fetches nothing until asked.
     this.element.load();
@@ -82,6 +81,7 @@ export class ElementPlayer implements DeckPlayer {
 
   play(): void {
     this.lease.wake();
+    this.lease.channel.setLevel(this.level);
     this.lease.channel.gate?.expectSound();
     // A refusal leaves the element paused, which the adapter takes for an interruption.
     this.element.play().catch(this.report);

@@ -46,7 +46,8 @@ export function createGainMixer(): Mixer {
     connect(element) {
       const source = sources.get(element) ?? context.createMediaElementSource(element);
       sources.set(element, source);
-      const [gate, node] = [new StartGate(source), new GainNode(context)];
+      // Muted until it plays: a source that is connected again can give one stale block of its last song.
+      const [gate, node] = [new StartGate(source), new GainNode(context, { gain: 0 })];
       source.connect(node).connect(gate.node).connect(context.destination);
       return {
         gate,
