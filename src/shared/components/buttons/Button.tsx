@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, sizes, spacing, tones } from '../../constants';
 import { AppText } from '../display/AppText';
 import { Icon, type IconName } from '../display/Icon';
@@ -34,6 +34,7 @@ interface Props {
 export function Button(props: Props): ReactElement {
   const { label, onPress, variant = 'main', icon, busy, disabled, large, accessibilityLabel, style } = props;
   const { ink, ...surface } = VARIANTS[variant];
+  const iconSize = large ? 24 : 18;
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
@@ -56,7 +57,12 @@ export function Button(props: Props): ReactElement {
       {busy ? (
         <ActivityIndicator color={ink} aria-hidden />
       ) : (
-        icon && <Icon name={icon} color={ink} size={large ? 24 : 18} />
+        icon && (
+          // Holds the icon's place until its font has loaded, so that no button moves under a finger.
+          <View style={{ minWidth: iconSize }}>
+            <Icon name={icon} color={ink} size={iconSize} />
+          </View>
+        )
       )}
       <AppText variant={large ? 'heading' : 'label'} centered style={[styles.label, { color: ink }]}>
         {label}
