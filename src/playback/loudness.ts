@@ -1,7 +1,7 @@
 import { amplitudeOf, heardGainDb } from '../domain/audio/gain';
 import type { Moment, TrackRef } from '../domain/wedding/schemas';
 
-const LARGEST_MATCH_DB = 9;
+export const LARGEST_MATCH_DB = 9;
 
 export type MomentLevels = Pick<Moment, 'tracks'> & Partial<Pick<Moment, 'matchLoudness' | 'volumeDb'>>;
 
