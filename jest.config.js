@@ -31,10 +31,17 @@ const testsThatReadPlatform = readdirSync(join(__dirname, 'src'), { recursive: t
   .filter((path) => READS_PLATFORM.test(readFileSync(join(__dirname, 'src', path), 'utf8')))
   .map((path) => `<rootDir>/src/${path.replaceAll('\\', '/')}`);
 
+const runtime = (platform) => ({
+  testEnvironment: '<rootDir>/scripts/jest/environment.js',
+  transform: { '\\.[jt]sx?$': ['<rootDir>/scripts/jest/transformer.js', { platform }] },
+});
+
 const phoneProject = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch,
+  ...runtime(platform),
+  testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: {
     '^react-native-draggable-flatlist$':
@@ -50,8 +57,8 @@ const phoneProject = (platform, testMatch) => ({
 
 const nodeProject = (displayName, testMatch) => ({
   displayName,
-  testEnvironment: 'node',
   testMatch,
+  ...runtime(),
   transformIgnorePatterns: [`/node_modules/(?!${ESM_ONLY_PACKAGES.join('|')})`],
   testPathIgnorePatterns: ['\\.phone\\.test\\.ts$'],
   setupFilesAfterEnv: [SILENT_CONSOLE],
