@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './fastRendering';
 import './musicSources';
 import './noNetwork';
 import { queryClient } from '../../shared/services/queries';
