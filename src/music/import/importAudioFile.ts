@@ -1,23 +1,9 @@
-import { importText } from '../../i18n/audioImport';
-import { isStorageFull } from '../../shared/services/files';
 import { withCleanUpPaused } from './storage/cleanUpPause';
 import type { ImportOptions } from './pacing';
-import { Refusal, type RefusalReason } from './refusal';
+import { ImportError, refuseAsNotLoaded } from './refusal';
 import type { IdentifiedAudio, ImportedAudio, IncomingFile, SongFile } from './types';
 import { withUnzipped } from './picking/unzip';
 import { withAudioLock } from './storage/audioLock';
-
-/** Its message is for the user: it names the file and the cause. */
-export class ImportError extends Error {
-  readonly reason: RefusalReason;
-
-  constructor(fileName: string, cause: unknown) {
-    const { reason, detail } =
-      cause instanceof Refusal ? cause : new Refusal(isStorageFull(cause) ? 'storageFull' : 'storageFailed');
-    super(importText.refused(fileName, importText.refusals[reason](detail)), { cause });
-    this.reason = reason;
-  }
-}
 
 function withPipeline<Result>(
   file: SongFile,
@@ -26,7 +12,7 @@ function withPipeline<Result>(
 ): Promise<Result> {
   return withCleanUpPaused(async () => {
     try {
-      const pipeline = await import('./pipeline').catch(() => Promise.reject(new Refusal('notLoaded')));
+      const pipeline = await import('./pipeline').catch(refuseAsNotLoaded);
       return await withUnzipped(file, (plain) => run(pipeline, plain), signal);
     } catch (error) {
       throw new ImportError(file.name, error);

@@ -1,5 +1,6 @@
 export { withCleanUpPaused, watchCleanUpPauses } from './storage/cleanUpPause';
-export { identifyAudioFile, importAudioFile, ImportError, readTrackPlace } from './importAudioFile';
+export { identifyAudioFile, importAudioFile, readTrackPlace } from './importAudioFile';
+export { ImportError } from './refusal';
 export { pickAudioFiles } from './picking/picker';
 export {
   openStoredAudio,

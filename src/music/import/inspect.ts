@@ -1,12 +1,11 @@
 // The server's `publish` runs this too, so nothing that it imports may need React Native.
-import { importText } from '../../i18n/audioImport';
 import type { ByteSource } from '../../shared/services/files';
 import { openAudio } from './formats/openAudio';
 import type { AudioStream } from './formats/types';
 import { checkedDurationMs, measure } from './measuring/measure';
 import { trackNames } from './metadata/names';
 import { createCheckpoint } from './pacing';
-import { refuseAsDamaged, DecoderUnavailable, Refusal } from './refusal';
+import { refuseAsDamaged, DecoderUnavailable, ImportError, Refusal } from './refusal';
 import { readTags } from './metadata/tags';
 
 export interface Inspection extends Pick<AudioStream, 'extension' | 'plays'> {
@@ -17,8 +16,7 @@ export interface Inspection extends Pick<AudioStream, 'extension' | 'plays'> {
 }
 
 async function inspect(source: ByteSource, fileName: string): Promise<Inspection> {
-  if (source.size === 0) throw new Refusal('empty');
-  const stream = await openAudio(source).catch(refuseAsDamaged);
+  const stream = await openAudio(source);
   const { extension, plays, length, sampleRate } = stream;
   const durationMs = checkedDurationMs(length, sampleRate);
   await measure(stream, createCheckpoint()).catch(
@@ -32,8 +30,6 @@ async function inspect(source: ByteSource, fileName: string): Promise<Inspection
 /** What an import would make of a file, without storing it. A refusal is an error in the import's own words. */
 export function inspectAudio(source: ByteSource, fileName: string): Promise<Inspection> {
   return inspect(source, fileName).catch((error: unknown) => {
-    throw error instanceof Refusal
-      ? new Error(importText.refused(fileName, importText.refusals[error.reason](error.detail)))
-      : error;
+    throw error instanceof Refusal ? new ImportError(fileName, error) : error;
   });
 }

@@ -11,16 +11,19 @@ export interface ImportOptions {
  * Awaited between steps of long work. It reports progress, throws if the work was cancelled, and lets the screen
  * draw.
  */
-export type Checkpoint = (fraction: number) => Promise<void>;
+export type Checkpoint = (fraction?: number) => Promise<void>;
 
 const YIELD_EVERY_MS = 30;
 const STEP_LENGTH = 131_072;
 
-export function createCheckpoint({ onProgress, signal }: ImportOptions = {}): Checkpoint {
+export function createCheckpoint(
+  { onProgress, signal }: ImportOptions = {},
+  yieldEveryMs = YIELD_EVERY_MS,
+): Checkpoint {
   let lastYieldAt = Date.now();
-  return async (fraction) => {
+  return async (fraction = 0) => {
     if (signal?.aborted) throw new Refusal('stopped');
-    if (Date.now() - lastYieldAt < YIELD_EVERY_MS) return;
+    if (Date.now() - lastYieldAt < yieldEveryMs) return;
     onProgress?.(fraction);
     await new Promise((resolve) => setTimeout(resolve, 0));
     lastYieldAt = Date.now();
@@ -30,7 +33,7 @@ export function createCheckpoint({ onProgress, signal }: ImportOptions = {}): Ch
 /** A checkpoint for one stage of the work, which spans `from` to `to` of the whole. */
 export const stageOf =
   (checkpoint: Checkpoint, from: number, to: number): Checkpoint =>
-  (fraction) =>
+  (fraction = 0) =>
     checkpoint(from + Math.min(1, fraction) * (to - from));
 
 /** Splits decoded audio into steps that a phone can process between two screen frames. */

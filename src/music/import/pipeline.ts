@@ -7,7 +7,7 @@ import { checkedDurationMs } from './measuring/measure';
 import { trackNames } from './metadata/names';
 import { createCheckpoint, stageOf, type Checkpoint, type ImportOptions } from './pacing';
 import { measureIfPossible, prepareForPlayback } from './copies/prepareForPlayback';
-import { refuseAsDamaged, Refusal } from './refusal';
+import { Refusal } from './refusal';
 import { readSentMeasurement } from './measuring/sentMeasurement';
 import {
   sidecarsOf,
@@ -37,7 +37,6 @@ async function openIncoming(file: IncomingFile): Promise<ByteSource> {
   const refuse = (error: unknown): Promise<never> =>
     Promise.reject(new Refusal(isStorageFull(error) ? 'storageFull' : 'unreadable'));
   const { size, read } = await files.openOutsideBytes(file).catch(refuse);
-  if (size === 0) throw new Refusal('empty');
   if (size > LIMITS.audioFileBytes) throw new Refusal('tooLarge');
   return { size, read: (start, length) => read(start, length).catch(refuse) };
 }
@@ -59,9 +58,9 @@ async function measureAndStore(
 
 export async function runImport(file: IncomingFile, options: ImportOptions): Promise<ImportedAudio> {
   const checkpoint = createCheckpoint(options);
-  await checkpoint(0);
+  await checkpoint();
   const source = await openIncoming(file);
-  const stream = await openAudio(source).catch(refuseAsDamaged);
+  const stream = await openAudio(source);
   // A song from a wedding file already has its title and artist.
   const tags = file.sent ? {} : readTags(source, stream.extension);
   const path = originalPathOf(
@@ -95,7 +94,7 @@ export async function runImport(file: IncomingFile, options: ImportOptions): Pro
 
 export async function identify(file: IncomingFile, options: ImportOptions): Promise<IdentifiedAudio> {
   const source = await openIncoming(file);
-  const { extension, length, sampleRate } = await openAudio(source).catch(refuseAsDamaged);
+  const { extension, length, sampleRate } = await openAudio(source);
   return {
     sourceId: originalPathOf(await contentHash(source, createCheckpoint(options)), extension),
     ...trackNames(await readTags(source, extension), file.name),
@@ -111,6 +110,6 @@ export async function readIncomingTags(file: IncomingFile): Promise<Tags> {
 
 export async function remeasure(path: string, options: ImportOptions): Promise<void> {
   const checkpoint = createCheckpoint(options);
-  await checkpoint(0);
+  await checkpoint();
   await measureAndStore(path, await openAudio(await files.openBytes(path)), checkpoint);
 }

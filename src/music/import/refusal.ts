@@ -1,6 +1,7 @@
-import type { importText } from '../../i18n/audioImport';
+import { importText } from '../../i18n/audioImport';
+import { isStorageFull } from '../../shared/services/files/errors';
 
-export type RefusalReason = keyof typeof importText.refusals;
+type RefusalReason = keyof typeof importText.refusals;
 
 /** Why a file cannot be imported. `detail` names a format, for the reasons that mention one. */
 export class Refusal extends Error {
@@ -9,6 +10,18 @@ export class Refusal extends Error {
     readonly detail = '',
   ) {
     super(`${reason} ${detail}`.trim());
+  }
+}
+
+/** Its message is for the user: it names the file and the cause. */
+export class ImportError extends Error {
+  readonly reason: RefusalReason;
+
+  constructor(fileName: string, cause: unknown) {
+    const { reason, detail } =
+      cause instanceof Refusal ? cause : new Refusal(isStorageFull(cause) ? 'storageFull' : 'storageFailed');
+    super(importText.refused(fileName, importText.refusals[reason](detail)), { cause });
+    this.reason = reason;
   }
 }
 
@@ -21,4 +34,9 @@ export class DecoderUnavailable extends Error {}
  */
 export function refuseAsDamaged(error: unknown): never {
   throw error instanceof Refusal ? error : Object.assign(new Refusal('damaged'), { cause: error });
+}
+
+/** For code that loads on first use, which a browser cannot fetch while offline. */
+export function refuseAsNotLoaded(): never {
+  throw new Refusal('notLoaded');
 }

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { catalogueRecordSchema, type CatalogueRecord } from '../../domain/api/api';
 import { soundSchema } from '../../domain/audio/sound';
-import { decodeEnvelope, encodeEnvelope } from '../../domain/formats/storedFormat';
+import { encodeEnvelope } from '../../domain/formats/storedFormat';
 import { withCleanUpPaused, importAudioFile } from '../import';
 import { files } from '../../shared/services/files';
+import { readAudioLink } from '../stored-files';
 import { fetchServed } from './serverAudio';
 import type { FetchOptions } from './types';
 
@@ -23,18 +24,13 @@ export type DownloadedAudio = z.infer<typeof downloadSchema>;
 
 const pathOf = (id: string): string => `${FOLDER}/${id}.json`;
 
-async function readAt(path: string): Promise<DownloadedAudio | null> {
-  if (!(await files.exists(path))) return null;
-  const download = decodeEnvelope(await files.readText(path), downloadSchema);
-  return download.ok && (await files.exists(download.value.path)) ? download.value : null;
-}
-
 /** Null unless the audio is on this device. The id may come from a backup, so it is not trusted as a path. */
 export const readDownload = async (id: string): Promise<DownloadedAudio | null> =>
-  catalogueRecordSchema.shape.id.safeParse(id).success ? readAt(pathOf(id)) : null;
+  catalogueRecordSchema.shape.id.safeParse(id).success ? readAudioLink(pathOf(id), downloadSchema) : null;
 
 export async function listDownloads(): Promise<DownloadedAudio[]> {
-  const downloads = await Promise.all((await files.list(FOLDER)).map(readAt));
+  const paths = await files.list(FOLDER);
+  const downloads = await Promise.all(paths.map((path) => readAudioLink(path, downloadSchema)));
   return downloads.filter((download) => download !== null);
 }
 

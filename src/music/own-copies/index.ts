@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { audioKey, type AudioAddress } from '../../domain/audio/audioKey';
-import { decodeEnvelope, encodeEnvelope } from '../../domain/formats/storedFormat';
+import { encodeEnvelope } from '../../domain/formats/storedFormat';
 import { files } from '../../shared/services/files';
 import type { ImportedAudio } from '../import';
+import { readAudioLink } from '../stored-files';
 
 const FOLDER = 'own-copies';
 /** File systems allow 255 bytes. */
@@ -22,14 +23,8 @@ function recordPathOf(track: AudioAddress): string {
   return `${FOLDER}/${name.slice(-LONGEST_NAME)}.json`;
 }
 
-async function readAt(recordPath: string): Promise<OwnCopy | null> {
-  if (!(await files.exists(recordPath))) return null;
-  const copy = decodeEnvelope(await files.readText(recordPath), ownCopySchema);
-  return copy.ok && (await files.exists(copy.value.path)) ? copy.value : null;
-}
-
 export async function readOwnCopy(track: AudioAddress): Promise<OwnCopy | null> {
-  const copy = await readAt(recordPathOf(track));
+  const copy = await readAudioLink(recordPathOf(track), ownCopySchema);
   return copy?.key === audioKey(track) ? copy : null;
 }
 
@@ -45,6 +40,6 @@ export async function keepOwnCopy(
 /** Drops the records whose audio has been removed. */
 export async function forgetLostCopies(): Promise<void> {
   for (const recordPath of await files.list(FOLDER)) {
-    if (!(await readAt(recordPath))) await files.remove(recordPath);
+    if (!(await readAudioLink(recordPath, ownCopySchema))) await files.remove(recordPath);
   }
 }

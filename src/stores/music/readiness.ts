@@ -6,6 +6,7 @@ import { audioKey } from '../../domain/audio/audioKey';
 import type { AudioState, TrackRecord, TrackRef, Wedding } from '../../domain/wedding/schemas';
 import { reportFailure } from '../../shared/services/crash-reports';
 import { completeStoredAudio, listUnmeasuredAudio } from '../../music/import';
+import { createCheckpoint, type Checkpoint } from '../../music/import/pacing';
 import { checkTrackAudio, findCopyInUse, readTrackSound, storedPathOf } from '../../music/track-audio';
 import { onForeground } from '../../shared/utils/onForeground';
 import { whenNotLive } from '../liveGate';
@@ -20,22 +21,20 @@ const YIELD_EVERY_MS = 8;
  * The latest result for each `audioKey`. Passes can overlap, and a slow one must not overwrite a later one's
  * result.
  */
-const results = new Map<string, { pass: number; state: AudioState }>();
+const results = new Map<string, { pass: Pass; state: AudioState }>();
 let passCount = 0;
-let lastYieldAt = 0;
 
-const isChecked = (pass: number, track: TrackRecord): boolean =>
-  (results.get(audioKey(track))?.pass ?? 0) >= pass;
-
-async function yieldIfDue(): Promise<void> {
-  if (Date.now() - lastYieldAt > YIELD_EVERY_MS) {
-    await new Promise((resolve) => setTimeout(resolve));
-    lastYieldAt = Date.now();
-  }
-  await whenNotLive();
+interface Pass {
+  number: number;
+  checkpoint: Checkpoint;
 }
 
-async function checkTrack(pass: number, track: TrackRecord): Promise<void> {
+const startPass = (): Pass => ({ number: ++passCount, checkpoint: createCheckpoint({}, YIELD_EVERY_MS) });
+
+const isChecked = (pass: Pass, track: TrackRecord): boolean =>
+  (results.get(audioKey(track))?.pass.number ?? 0) >= pass.number;
+
+async function checkTrack(pass: Pass, track: TrackRecord): Promise<void> {
   let state: AudioState = { offlineState: 'missing', sound: null };
   try {
     // An Original from a wedding file is stored as an own copy. It is the same audio, so the track is not labelled as a
@@ -52,10 +51,11 @@ async function checkTrack(pass: number, track: TrackRecord): Promise<void> {
   if (!isChecked(pass, track)) results.set(audioKey(track), { pass, state });
 }
 
-async function checkTracks(pass: number, weddingId: string, tracks: TrackRecord[]): Promise<void> {
+async function checkTracks(pass: Pass, weddingId: string, tracks: TrackRecord[]): Promise<void> {
   for (const track of tracks) {
     if (isChecked(pass, track)) continue;
-    await yieldIfDue();
+    await pass.checkpoint();
+    await whenNotLive();
     if (!getWedding(weddingId)) return;
     await checkTrack(pass, track);
   }
@@ -66,11 +66,6 @@ async function checkTracks(pass: number, weddingId: string, tracks: TrackRecord[
     if (result) states.set(key, result.state);
   }
   putAudioStates(states);
-}
-
-function startPass(): number {
-  lastYieldAt = Date.now();
-  return ++passCount;
 }
 
 /**

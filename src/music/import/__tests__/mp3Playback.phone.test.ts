@@ -89,6 +89,17 @@ test.each([
   expect((await given({ ...mix, trimStartMs: 500 }, 500)).startsAtMs).toBe(500);
 });
 
+test('a long mix behind a tag is cut only if its Xing header miscounts its frames', async () => {
+  const { bytes } = await given({ ...(await importTrack(await song({ peak: 0.25 }))), trimEndMs: 3_600_000 });
+  async function startOf(...parts) {
+    const mix = await importTrack(Buffer.concat([id3({ TIT2: 'Xing' }), ...parts]));
+    expect(mix.gainDb).toBeLessThanOrEqual(0);
+    return (await given({ ...mix, trimEndMs: 3_600_000 }, 40)).startsAtMs;
+  }
+  expect(await startOf(bytes)).toBeUndefined();
+  expect(await startOf(bytes, await song())).toBe(40);
+});
+
 test('a cut ends soon after the end trim', async () => {
   const track = { ...(await importTrack(await song())), trimEndMs: 1500 };
   expect(await heard(track, 500)).toHaveLength(3 * 44100);

@@ -2,8 +2,8 @@ import { files, joinBytes, type OpenedUri } from '../../../shared/services/files
 import { marker } from '../formats/bytes';
 import { readMp3Header, sideInfoBytes, sideInfoStart } from '../formats/mp3Header';
 import type { Frame } from '../formats/types';
+import { buildXingFrame, isRightFrameCount, readVbrHeader, silentFrame } from '../formats/xingHeader';
 import type { StoredFrames } from '../storage/storedAudio';
-import { buildXingFrame, readXingFrameCount, silentFrame } from './xingHeader';
 
 const ENTRY_BYTES = Uint32Array.BYTES_PER_ELEMENT;
 /** The pre-roll: how many samples a decoder needs before its output is correct. */
@@ -47,8 +47,11 @@ async function buildReservoirFrame(
  */
 export async function statesItsLength(path: string, { start, count }: StoredFrames): Promise<boolean> {
   const size = Math.min(start, LARGEST_FRAME_BYTES);
-  const stated = readXingFrameCount(await (await files.openBytes(path)).read(start - size, size));
-  return stated !== null && Math.abs(stated - count) <= 1;
+  const before = await (await files.openBytes(path)).read(start - size, size);
+  // The header's frame is the one that ends where the audio starts.
+  const at = before.findIndex((_, index) => readMp3Header(before, index, 0)?.size === size - index);
+  const header = at < 0 ? null : readVbrHeader(before.subarray(at));
+  return header?.name === 'Xing' && isRightFrameCount(header.frameCount ?? 0, count);
 }
 
 /**

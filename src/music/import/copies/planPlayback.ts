@@ -1,9 +1,9 @@
 import type { AudioStream } from '../formats/types';
+import { buildXingFrame } from '../formats/xingHeader';
 import type { Measurement } from '../measuring/measure';
 import type { Checkpoint } from '../pacing';
 import type { Copy, StoredFrames } from '../storage/storedAudio';
 import { frameOffsets, mp3GainDbFor, renderMp3Copy } from './mp3Copy';
-import { buildXingFrame } from './xingHeader';
 import { renderWavCopy } from './wavCopy';
 
 /** How a file can be played: from the original, or from a playback copy if it needs one. */

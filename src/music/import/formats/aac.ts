@@ -11,10 +11,12 @@ const ADTS_HEADER_BYTES = 7;
 const HIGH_EFFICIENCY_TYPES = [5, 29];
 const HIGHEST_HALVED_RATE = 24000;
 
+const rateIndexOf = ([first = 0, second = 0]: Uint8Array): number => ((first & 7) << 1) | (second >> 7);
+
 /** The rate at which an M4A's AAC plays, from its decoder settings and the rate that its container states. */
 export function aacPlayingRate(settings: Uint8Array, statedRate: number): number {
-  const [first = 0, second = 0, , , extension = 0] = settings;
-  const codedRate = RATES[((first & 7) << 1) | (second >> 7)] ?? statedRate;
+  const [first = 0, , , , extension = 0] = settings;
+  const codedRate = RATES[rateIndexOf(settings)] ?? statedRate;
   const isHalved =
     HIGH_EFFICIENCY_TYPES.includes(first >> 3) || extension >> 7 === 1 || statedRate === codedRate * 2;
   return isHalved && codedRate <= HIGHEST_HALVED_RATE ? codedRate * 2 : codedRate;
@@ -27,8 +29,7 @@ export function decodeAacPackets(
   settings: Uint8Array,
   sampleRate: number,
 ): AsyncIterable<Samples> {
-  const [first = 0, second = 0] = settings;
-  const [rateIndex, channelCount] = [((first & 7) << 1) | (second >> 7), (second >> 3) & 15];
+  const [rateIndex, channelCount] = [rateIndexOf(settings), ((settings[1] ?? 0) >> 3) & 15];
   const format = { sampleRate: RATES[rateIndex] ?? sampleRate, channelCount, length: FRAME_LENGTH };
   const headerFor = (total: number): Uint8Array =>
     Uint8Array.of(

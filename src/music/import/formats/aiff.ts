@@ -1,9 +1,9 @@
 import type { ByteSource } from '../../../shared/services/files';
 import { Refusal } from '../refusal';
-import { markerAt, narrow, readChunks, viewOf } from './bytes';
+import { markerAt, narrow, readChunks, refuseIfCutOff, viewOf } from './bytes';
 import type { AudioStream } from './types';
 import { WAV_CODEC, wavFormatChunk } from './wavHeader';
-import { decodeWavSamples, refuseIfCutOff, swapByteOrder } from './wavSamples';
+import { decodeWavSamples, swapByteOrder } from './wavSamples';
 
 interface Encoding {
   codec: number;

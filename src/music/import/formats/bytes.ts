@@ -1,9 +1,15 @@
 import type { ByteSource } from '../../../shared/services/files';
 import { joinBytes } from '../../../shared/services/files/joinBytes';
+import { Refusal } from '../refusal';
 import type { Span } from './types';
 
 /** A file counts as cut off if it holds this much less audio than its header declares. */
-export const CUT_OFF_SEC = 0.5;
+const CUT_OFF_SEC = 0.5;
+
+/** The amounts may be in bytes or in frames. */
+export function refuseIfCutOff(declared: number, present: number, perSec: number): void {
+  if (declared - present > perSec * CUT_OFF_SEC) throw new Refusal('cutOff');
+}
 
 export const viewOf = (bytes: Uint8Array): DataView =>
   new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);

@@ -1,36 +1,12 @@
 import type { ByteSource } from '../../../shared/services/files';
-import { Refusal } from '../refusal';
-import { CUT_OFF_SEC, markerAt, readSpans, viewOf } from './bytes';
+import { readSpans, refuseIfCutOff } from './bytes';
 import { decodeFrames, findFrames, isSameFormat, keepRange, lengthOf } from './frames';
 import { DECODER_DELAY, HEADER_BYTES, readMp2Header, readMp3Header } from './mp3Header';
 import type { AudioStream, Frame } from './types';
+import { isRightFrameCount, readVbrHeader } from './xingHeader';
 
 /** Allows for tags after the last frame. Players count trailing bytes as audio, so more would make the length wrong. */
 const LONGEST_TRAILER_BYTES = 1024;
-
-interface VbrHeader {
-  frameCount: number | null;
-  /** The silence that the encoder added before and after, in samples. */
-  gap: { before: number; after: number } | null;
-}
-
-/** Reads the Xing, Info or VBRI header that most encoders put in the first frame, in place of audio. */
-function readVbrHeader(frame: Uint8Array): VbrHeader | null {
-  const view = viewOf(frame);
-  if (markerAt(frame, 36) === 'VBRI') return { frameCount: view.getUint32(50), gap: null };
-  const start = [13, 21, 36].find((offset) => ['Xing', 'Info'].includes(markerAt(frame, offset)));
-  if (start === undefined) return null;
-  const flags = view.getUint32(start + 4);
-  const encoder = [4, 4, 100, 4].reduce(
-    (offset, size, bit) => offset + ((flags >> bit) & 1) * size,
-    start + 8,
-  );
-  const gaps = /^(LAME|Lavf|Lavc)/.test(markerAt(frame, encoder)) ? view.getUint32(encoder + 20) : null;
-  return {
-    frameCount: flags & 1 ? view.getUint32(start + 8) : null,
-    gap: gaps === null ? null : { before: (gaps >> 12) & 0xfff, after: gaps & 0xfff },
-  };
-}
 
 const eachFollows = (frames: Frame[], follows: (previous: Frame, frame: Frame) => boolean): boolean =>
   frames.every((frame, index) => index === 0 || follows(frames[index - 1]!, frame));
@@ -44,13 +20,13 @@ export async function openMp3(source: ByteSource, tagBytes = 0): Promise<AudioSt
   const frames = found.slice(vbrHeader ? 1 : 0).filter((frame) => frame.start + frame.size <= source.size);
   const { sampleRate, channelCount, start } = frames[0] ?? first;
 
-  // An edited file may have a stale frame count too, but only a broken download ends in the middle of a frame.
-  const missingFrames = (vbrHeader?.frameCount ?? frames.length) - frames.length;
+  const statedCount = vbrHeader?.frameCount ?? frames.length;
   const last = found[found.length - 1] ?? first;
-  const endsMidFrame = last.start + last.size > source.size;
-  if (endsMidFrame && missingFrames * first.length > sampleRate * CUT_OFF_SEC) throw new Refusal('cutOff');
+  // An edited file may have a stale frame count too, but only a broken download ends in the middle of a frame.
+  if (last.start + last.size > source.size)
+    refuseIfCutOff(statedCount, frames.length, sampleRate / first.length);
 
-  const matchesHeader = Math.abs(missingFrames) <= 1;
+  const matchesHeader = isRightFrameCount(statedCount, frames.length);
   const isBare = first.start === 0 && source.size - (last.start + last.size) <= LONGEST_TRAILER_BYTES;
   const skip = vbrHeader?.gap ? vbrHeader.gap.before + DECODER_DELAY : 0;
   const tail = vbrHeader?.gap && matchesHeader ? Math.max(0, vbrHeader.gap.after - DECODER_DELAY) : 0;

@@ -1,5 +1,5 @@
 import type { ByteSource } from '../../../shared/services/files';
-import { Refusal } from '../refusal';
+import { refuseAsDamaged, Refusal } from '../refusal';
 import { openBareAac } from './aac';
 import { openAiff } from './aiff';
 import { markerAt, narrow } from './bytes';
@@ -73,7 +73,8 @@ export async function guessExtension(file: ByteSource): Promise<AudioStream['ext
 
 /** Finds the audio in a file by its content, or refuses the file with the reason. */
 export async function openAudio(file: ByteSource): Promise<AudioStream> {
-  const stream = await identify(file);
+  if (file.size === 0) throw new Refusal('empty');
+  const stream = await identify(file).catch(refuseAsDamaged);
   const { channelCount, sampleRate, length } = stream;
   if (!(channelCount >= 1 && sampleRate >= 1 && Number.isFinite(length))) throw new Refusal('damaged');
   if (channelCount > LIMITS.channels) throw new Refusal('otherFormat', `${channelCount} channels`);

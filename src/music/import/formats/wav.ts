@@ -1,10 +1,10 @@
 import type { ByteSource } from '../../../shared/services/files';
 import { Refusal } from '../refusal';
-import { markerAt, narrow, readChunks, viewOf } from './bytes';
+import { markerAt, narrow, readChunks, refuseIfCutOff, viewOf } from './bytes';
 import { openMp3 } from './mp3';
 import type { AudioStream, Span } from './types';
 import { WAV_CODEC, wavFormatChunk } from './wavHeader';
-import { decodeWavSamples, refuseIfCutOff, swapByteOrder } from './wavSamples';
+import { decodeWavSamples, swapByteOrder } from './wavSamples';
 
 const EXTENSIBLE = 0xfffe;
 const MP3_IN_WAV = 0x55;

@@ -1,16 +1,10 @@
 import { decoder as createWavDecoder } from '@audio/decode-wav';
 import type { ByteSource } from '../../../shared/services/files';
-import { Refusal } from '../refusal';
-import { CUT_OFF_SEC, viewOf } from './bytes';
+import { viewOf } from './bytes';
 import type { Samples } from './types';
 import { wavHeader } from './wavHeader';
 
 const SLICE_BYTES = 1024 ** 2;
-
-/** Refuses a file that holds clearly less audio than it declares. */
-export function refuseIfCutOff(declaredBytes: number, presentBytes: number, bytesPerSec: number): void {
-  if (declaredBytes - presentBytes > bytesPerSec * CUT_OFF_SEC) throw new Refusal('cutOff');
-}
 
 /** Turns big-endian samples into the little-endian ones of WAV, in place. */
 export function swapByteOrder(bytes: Uint8Array, sampleBytes: number): void {

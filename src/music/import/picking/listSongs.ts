@@ -1,8 +1,7 @@
 import { LIMITS } from '../../../domain/wedding/limits';
 import { files } from '../../../shared/services/files';
-import { ImportError } from '../importAudioFile';
 import { AUDIO_EXTENSION } from '../metadata/names';
-import { Refusal } from '../refusal';
+import { ImportError, refuseAsNotLoaded, Refusal } from '../refusal';
 import type { IncomingFile, SongFile } from '../types';
 
 /** Unsupported music is listed too, so that the user is told that it was refused. */
@@ -13,8 +12,8 @@ const MAC_ATTRIBUTES = /(^|[\\/])\._/;
 async function songsIn(file: IncomingFile): Promise<SongFile[]> {
   // A file that is named as audio is not checked for being a zip, since Android would have to copy it first.
   if (AUDIO_EXTENSION.test(file.name)) return [file];
-  const { readZip, startsAsZip } = await import('../../../shared/services/zip/readZip').catch(() =>
-    Promise.reject(new Refusal('notLoaded')),
+  const { readZip, startsAsZip } = await import('../../../shared/services/zip/readZip').catch(
+    refuseAsNotLoaded,
   );
   const source = await files.openOutsideBytes(file).catch(() => null);
   if (!source || !(await startsAsZip(source))) return [file];

@@ -11,7 +11,7 @@ async function* paced(pieces: AsyncIterable<Uint8Array>, signal?: AbortSignal): 
   const checkpoint = createCheckpoint({ signal });
   try {
     for await (const piece of pieces) {
-      await checkpoint(0);
+      await checkpoint();
       yield piece;
     }
   } catch (error) {

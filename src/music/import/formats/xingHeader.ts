@@ -1,5 +1,5 @@
-import { marker, viewOf } from '../formats/bytes';
-import { DECODER_DELAY, HEADER_BYTES, readMp3Header, sideInfoBytes } from '../formats/mp3Header';
+import { marker, markerAt, viewOf } from './bytes';
+import { DECODER_DELAY, HEADER_BYTES, readMp3Header, sideInfoBytes } from './mp3Header';
 
 /** At this bit rate, a frame of any sample rate has room for a Xing header or a full bit reservoir (511 bytes). */
 const RATE_INDEX = 12;
@@ -19,11 +19,36 @@ function checksumOf(bytes: Uint8Array): number {
   return sum;
 }
 
-/** The frame count in the last Xing header in `bytes`, or null if there is none. */
-export function readXingFrameCount(bytes: Uint8Array): number | null {
-  const at = String.fromCharCode(...bytes).lastIndexOf('Xing', bytes.length - AT.size);
-  return at < 0 ? null : viewOf(bytes).getUint32(at + AT.count);
+interface VbrHeader {
+  name: string;
+  frameCount: number | null;
+  /** The silence that the encoder added before and after, in samples. */
+  gap: { before: number; after: number } | null;
 }
+
+/** Reads the Xing, Info or VBRI header that most encoders put in the first frame, in place of audio. */
+export function readVbrHeader(frame: Uint8Array): VbrHeader | null {
+  const view = viewOf(frame);
+  if (markerAt(frame, 36) === 'VBRI') return { name: 'VBRI', frameCount: view.getUint32(50), gap: null };
+  const start = [13, 21, 36].find((offset) => ['Xing', 'Info'].includes(markerAt(frame, offset)));
+  if (start === undefined) return null;
+  const flags = view.getUint32(start + AT.flags);
+  const encoder = [4, 4, TABLE_ENTRIES, 4].reduce(
+    (offset, size, bit) => offset + ((flags >> bit) & 1) * size,
+    start + AT.count,
+  );
+  const gaps = /^(LAME|Lavf|Lavc)/.test(markerAt(frame, encoder))
+    ? view.getUint32(encoder + AT.gaps - AT.encoder)
+    : null;
+  return {
+    name: markerAt(frame, start),
+    frameCount: flags & 1 ? view.getUint32(start + AT.count) : null,
+    gap: gaps === null ? null : { before: (gaps >> 12) & LONGEST_GAP, after: gaps & LONGEST_GAP },
+  };
+}
+
+/** Encoders differ on whether the header's own frame counts. */
+export const isRightFrameCount = (stated: number, found: number): boolean => Math.abs(stated - found) <= 1;
 
 /** An empty frame in the format of the one that `header` opens. */
 export function silentFrame([sync = 0, kind = 0, speed = 0, mode = 0]: number[]): Uint8Array {
