@@ -90,5 +90,16 @@ export const syncText = {
       'Every device keeps the weddings that it has. Sync stops on all of them, and they are no longer paired.',
     confirmLabel: 'Remove',
   },
+  notRemoved: {
+    title: 'Nothing was removed',
+    message:
+      'The server holds changes that have not reached this device. To keep them, let every wedding sync first.',
+  },
+  removeAnyway: {
+    button: 'Remove anyway',
+    title: 'Remove changes that this device lacks?',
+    message: 'Unless another device still has them, they will be lost for good.',
+    confirmLabel: 'Remove',
+  },
   removed: 'Your weddings were removed from the server',
 };

@@ -1,5 +1,6 @@
 import type { SyncGroup } from '../../domain/api/api';
 import { api, failureCodeOf } from '../../shared/services/api';
+import { readServerCopy } from './serverCopies';
 import { stopTracking, useSyncMetadata } from './syncState';
 import { syncNow } from './watchSync';
 
@@ -23,12 +24,23 @@ export async function startAgain(): Promise<void> {
   await syncNow();
 }
 
-/** Tries a last sync, erases this group's weddings from the server, and turns sync off. */
-export async function removeFromServer(): Promise<void> {
+async function isBehindServer(): Promise<boolean> {
+  const { weddings } = await api.weddings.revisions();
+  for (const [id, revision] of Object.entries(weddings))
+    if ((await readServerCopy(id))?.revision !== revision) return true;
+  return false;
+}
+
+/**
+ * Tries a last sync, erases this group's weddings from the server, and turns sync off. Unless forced, it erases
+ * nothing and resolves false if the server holds edits that this device lacks, since they may exist nowhere else.
+ */
+export async function removeFromServer({ force = false } = {}): Promise<boolean> {
   await syncNow();
   const { isOn, agreed } = useSyncMetadata.getState();
-  setSyncOn(false);
   try {
+    if (!force && (await isBehindServer())) return false;
+    setSyncOn(false);
     await api.syncGroup.erase();
   } catch (error) {
     // `unknown_install` means that another device has already erased the group.
@@ -40,4 +52,5 @@ export async function removeFromServer(): Promise<void> {
   await api.install.forget();
   await Promise.all(Object.keys(agreed).map(stopTracking));
   useSyncMetadata.setState(useSyncMetadata.getInitialState());
+  return true;
 }

@@ -139,3 +139,21 @@ test('a lapse is shown on every tab, and the weddings can still be removed from 
   expect(standIn.stored.size).toBe(0);
   expect(screen.queryByText('Sync paused')).toBeNull();
 });
+
+test('a wedding that this device never received leaves the server only after a second question', async () => {
+  await startWithPlan(PRO, [aWedding()]);
+  act(() => setSyncOn(true));
+  await pass(100);
+  act(() => useEntitlement.setState({ tier: 'free' }));
+  standIn.put(aWedding({ name: 'Theirs' }));
+  await press('Sync paused');
+
+  await press('Remove weddings from the server');
+  await answerDialog('Remove');
+  await screen.findByText('Nothing was removed');
+  expect(standIn.stored.size).toBe(2);
+  await press('Remove anyway');
+  await answerDialog('Remove');
+  await screen.findByText('Your weddings were removed from the server');
+  expect(standIn.stored.size).toBe(0);
+});

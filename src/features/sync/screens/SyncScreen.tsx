@@ -3,17 +3,14 @@ import type { ReactElement } from 'react';
 import { hasFullAccess } from '../../../domain/tiers/tiers';
 import { syncText as text } from '../../../i18n/sync';
 import { AppText, Button, EmptyState, Screen } from '../../../shared/components';
-import { showToast } from '../../../shared/services/toast';
 import { useTier } from '../../../stores/billing/entitlementStore';
-import { removeFromServer, setSyncOn } from '../../../stores/sync/syncActions';
+import { setSyncOn } from '../../../stores/sync/syncActions';
 import { useHasSynced, useSyncStatus } from '../../../stores/sync/syncState';
-import { ConfirmedRequest } from '../components/ConfirmedRequest';
 import { EnterCode } from '../components/EnterCode';
+import { RemoveFromServer } from '../components/RemoveFromServer';
 import { ShowCode } from '../components/ShowCode';
 import { SyncSummary } from '../components/SyncSummary';
 import { Unpair } from '../components/Unpair';
-
-const remove = (): Promise<void> => removeFromServer().then(() => showToast(text.removed, 'success'));
 
 function SyncControls(): ReactElement {
   const { navigate } = useNavigation();
@@ -49,7 +46,7 @@ export function SyncScreen(): ReactElement {
   return (
     <Screen title={text.title} back>
       <SyncControls />
-      {hasSynced && <ConfirmedRequest text={text.remove} request={remove} />}
+      {hasSynced && <RemoveFromServer />}
     </Screen>
   );
 }

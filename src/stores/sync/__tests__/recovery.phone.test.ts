@@ -11,7 +11,7 @@ import { deleteWedding } from '../../weddings/deletions';
 import { editWedding } from '../../weddings/weddingEdits';
 import { getWedding, getWeddings } from '../../weddings/weddingsStore';
 import { saveNow } from '../../persistence/writeQueue';
-import { leaveGroup, removeFromServer, startAgain } from '../syncActions';
+import { leaveGroup, removeFromServer, setSyncOn, startAgain } from '../syncActions';
 import { useSyncMetadata } from '../syncState';
 import { syncNow } from '../watchSync';
 import { addSyncedWedding, editElsewhere, momentNames, pass, problem, relaunch } from './device';
@@ -187,6 +187,20 @@ describe('removing the weddings from the server', () => {
     await pass(120_000);
     expect([standIn.calls().at(-1), standIn.stored.size]).toEqual(['DELETE /sync-group', 0]);
     expect([getWedding(id).name, await localFiles.list('sync')]).toEqual(['Theirs', []]);
+  });
+
+  test.each([
+    ['the last sync fails', () => jest.spyOn(api.weddings, 'read').mockRejectedValue(new Error('Lost'))],
+    ['sync is off', () => setSyncOn(false)],
+    ['that wedding does not sync', (id) => editWedding(id, updateWedding({ syncEnabled: false }))],
+  ])('spares an edit that has not arrived because %s', async (_cause, holdBack) => {
+    const { id } = await addSyncedWedding();
+    holdBack(id);
+    editElsewhere(id, updateWedding({ name: 'Theirs' }));
+    const { isOn } = useSyncMetadata.getState();
+    const isRemoved = await removeFromServer();
+    expect(namesOf(standIn.weddings())).toEqual(['Theirs']);
+    expect([isRemoved, useSyncMetadata.getState().isOn]).toEqual([false, isOn]);
   });
 
   test('changes nothing if the server does not answer', async () => {
