@@ -42,11 +42,17 @@ interface ImportProgress {
   targets: Pick<Request, 'weddingId' | 'momentId'>[];
 }
 
+/** A file that did not come in. */
+interface Failure {
+  weddingId?: string;
+  /** Names the file and the cause. */
+  message: string;
+}
+
 interface ImportReport {
   importIds: string[];
   title: string;
-  /** For each file that did not come in, its name and the cause. */
-  failures: string[];
+  failures: Failure[];
 }
 
 interface Run {
@@ -55,7 +61,7 @@ interface Run {
   stopping: AbortController;
   /** The id of the track that each file became. */
   added: Map<SongFile, string>;
-  failures: string[];
+  failures: Failure[];
   doneCount: number;
 }
 
@@ -79,8 +85,8 @@ function showProgress({ batches, doneCount }: Run, fileName: string, fraction: n
 
 function savePendingFiles({ id, batches, added }: Run): Promise<void> {
   const awaited = batches.flatMap((batch) => {
-    const moment = momentNameOf(batch) ?? '';
-    return batch.songs.flatMap((song) => (added.has(song) ? [] : { name: song.name, moment }));
+    const target = { weddingId: batch.weddingId, moment: momentNameOf(batch) ?? '' };
+    return batch.songs.flatMap((song) => (added.has(song) ? [] : { name: song.name, ...target }));
   });
   return storeAwaitedFiles(id, awaited);
 }
@@ -110,9 +116,10 @@ async function addFile(run: Run, batch: Batch, file: SongFile): Promise<void> {
 
 async function addBatch(run: Run, batch: Batch): Promise<void> {
   const { signal } = run.stopping;
+  const fail = (message: string): void => void run.failures.push({ weddingId: batch.weddingId, message });
   if (!batch.replacedIds && !signal.aborted) {
     const { songs, failures } = await listSongs(batch.picked);
-    run.failures.push(...failures);
+    failures.forEach(fail);
     batch.songs = await inPlayingOrder(songs, (song) =>
       whenNotLive().then(() => readTrackPlace(song, signal)),
     );
@@ -121,7 +128,7 @@ async function addBatch(run: Run, batch: Batch): Promise<void> {
     try {
       if (!signal.aborted) await addFile(run, batch, file);
     } catch (error) {
-      if (!signal.aborted) run.failures.push((error as Error).message);
+      if (!signal.aborted) fail((error as Error).message);
     }
     run.doneCount += 1;
     if (!('zipped' in file)) await files.discardOutside(file).catch(() => undefined);
@@ -199,7 +206,7 @@ export function dismissImportReport(): void {
 export async function loadImportReport(): Promise<void> {
   const imports = await readUnfinishedImports();
   const failures = imports.flatMap(({ awaited }) =>
-    awaited.map(({ name, moment }) => text.notReached(name, moment)),
+    awaited.map(({ name, moment, weddingId }) => ({ weddingId, message: text.notReached(name, moment) })),
   );
   const report = { importIds: imports.map(({ id }) => id), title: text.unfinished, failures };
   useFileImport.setState({ report: failures.length > 0 ? report : null });

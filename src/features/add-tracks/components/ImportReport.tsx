@@ -34,7 +34,7 @@ export function ImportReport({ onDone }: { onDone: () => void }): ReactElement |
         message={text.refused(failures.length)}
         action={{ label: text.done, onPress: onDone }}
       />
-      {failures.map((message, index) => (
+      {failures.map(({ message }, index) => (
         <Notice key={index} tone="error" message={message} />
       ))}
     </>

@@ -9,6 +9,7 @@ import { pass } from '../../../__tests__/support/tiers';
 import { allTracks } from '../../../domain/wedding/records';
 import { navigationRef } from '../../../navigation/navigationRef';
 import { localFiles } from '../../../shared/services/files/localFileStore';
+import { importFiles } from '../../../stores/music/fileImport';
 import { sent } from '../../../stores/wedding-file/__tests__/transfer';
 import { getWeddings } from '../../../stores/weddings/weddingsStore';
 
@@ -45,6 +46,23 @@ test('a wedding goes through the share sheet, and opens from Welcome after a bad
   await pass(1000);
   expect(await screen.findByText('1 problem to fix')).toBeVisible();
   expect(getWeddings().flatMap(allTracks)).toMatchObject([{ title: 'March' }]);
+});
+
+test('sending warns only of the files that did not come into this wedding', async () => {
+  const [ours, other] = ['Ours', 'Other'].map((name) => aWedding({ name, moments: [aMoment()] }));
+  await renderApp(storedApp([ours, other], { tier: 'pro' }));
+  const importText = ({ id, moments }, names) =>
+    importFiles({
+      weddingId: id,
+      momentId: moments[0].id,
+      picked: names.map((name) => ({ name, uri: localFiles.placeOutside(name, Buffer.from('Not a song')) })),
+    });
+  await act(async () => void [importText(other, ['a.mp3', 'b.mp3']), importText(ours, ['c.mp3'])]);
+  await pass(1000);
+  await press('Share');
+  await press('Send with music');
+  expect(await screen.findByText('The wedding file is ready')).toBeVisible();
+  expect(screen.getByText(/did not come in/)).toHaveTextContent('1 file did not come in');
 });
 
 test('each file that another app hands over is opened, with no picker', async () => {

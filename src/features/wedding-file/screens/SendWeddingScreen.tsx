@@ -18,7 +18,9 @@ export function SendWeddingScreen({ route }: ScreenProps<'SendWedding'>): ReactE
   const contents = plan ? text.contents(plan.songs.length, plan.bytes) : undefined;
   const frame = { title: text.title, subtitle: useWedding(weddingId)?.name, back: true };
   const importing = useFileImport(() => importProgressOf(weddingId));
-  const refusedCount = useFileImport(({ report }) => report?.failures.length ?? 0);
+  const refusedCount = useFileImport(
+    ({ report }) => report?.failures.filter((file) => file.weddingId === weddingId).length ?? 0,
+  );
 
   if (importing) {
     const { index, count } = importing;

@@ -19,7 +19,7 @@ const wedding = aWedding({ moments: [aMoment()] });
 const target = { weddingId: wedding.id, momentId: wedding.moments[0].id };
 const tracks = () => getWedding(wedding.id).moments[0].tracks;
 const titles = () => tracks().map(({ title }) => title);
-const failures = () => useFileImport.getState().report?.failures ?? [];
+const failures = () => useFileImport.getState().report?.failures.map(({ message }) => message) ?? [];
 
 const tone = (hz) => Uint8Array.from(wavTone({ title: '', seconds: 1.2, rate: 8000, hz }).buffer);
 const pick = (bytesByName) =>
@@ -138,6 +138,7 @@ test('an app that is closed at file 4 of 9 names the other six at each launch, u
   expect(failures()).toEqual(
     [4, 5, 6, 7, 8, 9].map((n) => `“${n}.wav” was not added to “Entrance”. Choose it again.`),
   );
+  expect(useFileImport.getState().report.failures[0].weddingId).toBe(wedding.id);
   dismissImportReport();
   await loadImportReport();
   expect(failures()).toEqual([]);
