@@ -28,6 +28,7 @@ export { Segmented } from './forms/Segmented';
 export { Sheet } from './overlays/Sheet';
 export { ShortageNotice } from './moments/ShortageNotice';
 export { Slidable } from './forms/Slidable';
+export { SliderBar } from './forms/SliderBar';
 export { StatusStrip } from './feedback/StatusStrip';
 export { StepperSlider } from './forms/StepperSlider';
 export { TapShield } from './buttons/TapShield';

@@ -14,6 +14,7 @@ import {
   relaunchApp,
   renderApp,
 } from '../../../__tests__/support/renderApp';
+import { holdSlider } from '../../../__tests__/support/sliding';
 import { storedApp } from '../../../__tests__/support/stored';
 import { removeTrack, updateMoment } from '../../../domain/wedding/changes';
 import { navigationRef } from '../../../navigation/navigationRef';
@@ -406,6 +407,20 @@ test('a rehearsal is marked, starts at the chosen moment, and leaves no trace', 
   await wait(1100);
   expect([levels(), navigationRef.getCurrentRoute().name]).toEqual([{}, 'TimelineHome']);
   expect(await AsyncStorage.getItem('live')).toBeNull();
+});
+
+test('a rehearsal seeks when the thumb of its seek bar is let go, and not before', async () => {
+  const wedding = aWedding({ moments: [entrance()] });
+  await renderApp(storedApp([wedding]));
+  await act(async () => navigationRef.navigate('Rehearsal', { weddingId: wedding.id }));
+  await wait(1000);
+  await press('Play Entrance');
+  const { release } = await holdSlider('Position in the moment', 0.5);
+  await wait(2000);
+  expect(levels()).toEqual({ Canon: 1 });
+  await release();
+  await wait(1000);
+  expect(levels()).toEqual({ Air: 1 });
 });
 
 test('a call pauses the music and shows Resume, which screen readers hear', async () => {

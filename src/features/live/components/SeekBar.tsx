@@ -1,9 +1,9 @@
-import Slider from '@react-native-community/slider';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatClock } from '../../../domain/text/clockTime';
 import { rehearsalText } from '../../../i18n/live';
-import { colors, sizes, spacing, tones } from '../../../shared/constants';
+import { SliderBar } from '../../../shared/components';
+import { spacing } from '../../../shared/constants';
 
 interface Props {
   seconds: number;
@@ -12,26 +12,21 @@ interface Props {
 }
 
 export function SeekBar({ seconds, lengthSec, onSeek }: Props): ReactElement {
-  // Freezes the value during a drag, so that playback does not move the thumb.
+  // During a drag the thumb follows the finger, not the music.
   const [heldAt, setHeldAt] = useState<number | null>(null);
+  const value = heldAt ?? seconds;
   return (
-    <Slider
-      aria-label={rehearsalText.seek}
-      aria-valuemin={0}
-      aria-valuemax={lengthSec}
-      aria-valuenow={seconds}
-      aria-valuetext={formatClock(seconds * 1000)}
-      value={heldAt ?? seconds}
-      maximumValue={Math.max(1, lengthSec - 1)}
-      tapToSeek
-      onSlidingStart={() => setHeldAt(seconds)}
-      onSlidingComplete={(value) => {
-        onSeek(value);
+    <SliderBar
+      label={rehearsalText.seek}
+      value={value}
+      valueText={formatClock(value * 1000)}
+      min={0}
+      max={Math.max(1, lengthSec - 1)}
+      onChange={setHeldAt}
+      onCommit={(chosen) => {
+        onSeek(chosen);
         setHeldAt(null);
       }}
-      minimumTrackTintColor={colors.accent}
-      maximumTrackTintColor={colors.faint}
-      thumbTintColor={tones.accent.text}
       style={styles.slider}
     />
   );
@@ -39,5 +34,5 @@ export function SeekBar({ seconds, lengthSec, onSeek }: Props): ReactElement {
 
 // The negative margin lets its touch target overlap the text above and below.
 const styles = StyleSheet.create({
-  slider: { height: sizes.target, marginVertical: -spacing.md, zIndex: 1 },
+  slider: { marginVertical: -spacing.md, zIndex: 1 },
 });
