@@ -1,4 +1,5 @@
 import { loadAxios } from '../../shared/services/api/connection';
+import { refuseSignInPage } from '../../shared/services/api/http';
 import type { OutsideFile } from '../../shared/services/files';
 import { fetchFile } from './fetchFile';
 import type { FetchOptions } from './types';
@@ -6,11 +7,11 @@ import type { FetchOptions } from './types';
 const STALL_TIMEOUT_MS = 20_000;
 /** Asks for a 202 after 5 s if the track is still rendering, so that a slow render is not mistaken for a stall. */
 const PREFER_ASYNC = { Prefer: 'respond-async, wait=5' };
-const STATUS = { rendering: 202, notFound: 404, tooManyCalls: 429, serverFault: 500, signInFirst: 511 };
+const STATUS = { rendering: 202, notFound: 404, tooManyCalls: 429, serverFault: 500 };
 
 /** A download failure with a known cause, as opposed to a lost connection. */
 export class NotServed extends Error {
-  constructor(readonly reason: 'stalled' | 'withdrawn' | 'signInPage' | 'serverFault') {
+  constructor(readonly reason: 'stalled' | 'withdrawn' | 'serverFault') {
     super(reason);
   }
 }
@@ -53,9 +54,7 @@ export async function whenServed(url: string, cancel: AbortSignal): Promise<void
   const { status, headers } = await withStallTimeout(cancel, async (signal) =>
     (await loadAxios()).head(url, { signal, headers: PREFER_ASYNC, validateStatus: null }),
   );
-  const isWebPage = String(headers['content-type']).startsWith('text/html');
-  if (status === STATUS.signInFirst || (isWebPage && status < STATUS.serverFault))
-    throw new NotServed('signInPage');
+  refuseSignInPage({ status, headers });
   if (status === STATUS.notFound) throw new NotServed('withdrawn');
   if (status === STATUS.tooManyCalls || status >= STATUS.serverFault) throw new NotServed('serverFault');
   if (status === STATUS.rendering) await whenServed(url, cancel);

@@ -1,4 +1,4 @@
-import type { AxiosInstance, AxiosRequestConfig } from 'axios';
+import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios';
 import type { z } from 'zod';
 import { apiErrorSchema } from '../../../domain/api/api';
 import { loadAxios, serverAddress } from './connection';
@@ -14,6 +14,12 @@ async function openInstance(baseURL: string): Promise<AxiosInstance> {
   return (instance ??= axios.create({ baseURL, timeout: TIMEOUT_MS, validateStatus: null }));
 }
 
+/** A wifi network that wants a sign-in answers 511, or sends its own page as if it were the reply. */
+export function refuseSignInPage({ status, headers }: Pick<AxiosResponse, 'status' | 'headers'>): void {
+  const isWebPage = String(headers['content-type']).startsWith('text/html');
+  if (status === SIGN_IN_FIRST || (status < 300 && isWebPage)) throw new ApiFailure('sign_in_page');
+}
+
 /** One request. Resolves to the validated reply, or rejects with an `ApiFailure`. */
 export async function send<Reply>(request: AxiosRequestConfig, schema: z.ZodType<Reply>): Promise<Reply> {
   const address = serverAddress()?.trim().replace(/\/+$/, '');
@@ -22,8 +28,7 @@ export async function send<Reply>(request: AxiosRequestConfig, schema: z.ZodType
     .then((http) => http.request<unknown>(request))
     .catch(() => Promise.reject(new ApiFailure('unreachable')));
 
-  const isWebPage = String(headers['content-type']).startsWith('text/html');
-  if (status === SIGN_IN_FIRST || (status < 300 && isWebPage)) throw new ApiFailure('sign_in_page');
+  refuseSignInPage({ status, headers });
   if (status >= 300) {
     const refusal = apiErrorSchema.safeParse(data).data;
     if (refusal) throw new ApiFailure(refusal.code, refusal.message);
