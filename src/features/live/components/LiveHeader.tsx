@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { momentNumbers } from '../../../domain/wedding/readiness';
 import { liveText, rehearsalText } from '../../../i18n/live';
 import { colors, spacing, tones } from '../../../shared/constants';
 import { useLive, type Live } from '../../../stores/live/liveStore';
 import { useLiveLayout } from '../hooks/useLiveLayout';
-import { numberOf } from '../utils/liveWords';
 import { LiveButton } from './LiveButton';
 import { LiveText, useFontSize } from './LiveText';
 
@@ -13,11 +13,9 @@ export function LiveHeader({ live }: { live: Live }): ReactElement {
   const { moments, name } = live.wedding;
   const { momentIndex, isRehearsal } = live.state;
   const mayLock = useLive((store) => store.mayLock);
-  const count = numberOf(moments, moments.length);
-  const position =
-    momentIndex < moments.length
-      ? liveText.position(numberOf(moments, momentIndex), count)
-      : liveText.runningOrder.end;
+  const numbers = momentNumbers(moments);
+  const [number, count] = [numbers[momentIndex], numbers.filter(Boolean).length];
+  const position = number ? liveText.position(number, count) : liveText.runningOrder.end;
   // As wide as the longest position, so that the button keeps its size.
   const width = (2.5 + 0.56 * liveText.position(count, count).length) * useFontSize(14);
 

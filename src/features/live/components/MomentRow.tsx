@@ -1,11 +1,9 @@
 import { memo, useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isNoMusic } from '../../../domain/wedding/readiness';
 import type { Moment } from '../../../domain/wedding/schemas';
 import { liveText, rehearsalText } from '../../../i18n/live';
 import { Icon, Touchable } from '../../../shared/components';
 import { colors, radii, spacing, tones } from '../../../shared/constants';
-import { numberOf } from '../utils/liveWords';
 import { LiveText, Zoom } from './LiveText';
 
 const text = liveText.runningOrder;
@@ -13,8 +11,9 @@ const text = liveText.runningOrder;
 export const rowHeight = (zoom: number): number => Math.round(48 * Math.max(1, zoom));
 
 interface Props {
-  moments: Moment[];
+  moment: Moment;
   index: number;
+  number?: number | null;
   isCurrent?: boolean;
   hasPlayed?: boolean;
   onChoose: (index: number) => void;
@@ -23,9 +22,8 @@ interface Props {
 }
 
 export const MomentRow = memo(function MomentRow(props: Props): ReactElement {
-  const { moments, index, isCurrent, hasPlayed, onChoose, onHear } = props;
+  const { moment, index, number, isCurrent, hasPlayed, onChoose, onHear } = props;
   const zoom = useContext(Zoom);
-  const moment = moments[index] as Moment;
   const isEmpty = moment.tracks.length === 0;
   const color = isEmpty || (hasPlayed && !isCurrent) ? colors.textSoft : colors.text;
   const name = [moment.name, isCurrent && text.now, hasPlayed && text.played, isEmpty && text.noMusic];
@@ -47,7 +45,7 @@ export const MomentRow = memo(function MomentRow(props: Props): ReactElement {
             <Icon name="checkmark" size={16 * zoom} color={tones.success.text} />
           ) : (
             <LiveText size={12} color={colors.textSoft}>
-              {!isNoMusic(moment) && numberOf(moments, index)}
+              {number}
             </LiveText>
           )}
         </View>

@@ -1,5 +1,6 @@
 import { useCallback, useContext, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { momentNumbers } from '../../../domain/wedding/readiness';
 import { liveText } from '../../../i18n/live';
 import { CONTROLS, type Control } from '../../../playback/live/controls';
 import { colors, spacing } from '../../../shared/constants';
@@ -21,13 +22,15 @@ export function RunningOrder({ live, hasExcerpts }: { live: Live; hasExcerpts?: 
     (index: number) => (index === session.state.momentIndex ? session.cancel() : press('choose', index)),
     [session, press],
   );
+  const numbers = momentNumbers(wedding.moments);
   return (
     <View aria-disabled={!CONTROLS[state.phase].includes('choose')} style={styles.list}>
       {wedding.moments.map((moment, index) => (
         <MomentRow
           key={moment.id}
-          moments={wedding.moments}
+          moment={moment}
           index={index}
+          number={numbers[index]}
           isCurrent={index === state.momentIndex}
           hasPlayed={state.played.includes(index) && (index !== state.momentIndex || state.phase === 'cued')}
           onChoose={choose}

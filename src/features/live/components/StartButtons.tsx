@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { momentNumbers } from '../../../domain/wedding/readiness';
 import type { Wedding } from '../../../domain/wedding/schemas';
 import { goLiveText as text } from '../../../i18n/live';
 import {
@@ -28,6 +29,7 @@ export function StartButtons({ wedding, onStart }: Props): ReactElement {
   const [isChoosing, setIsChoosing] = useState(false);
   const [isAsking, setIsAsking] = useState(false);
   const { moments } = wedding;
+  const numbers = momentNumbers(moments);
   const history = savedHistory(wedding) ?? NO_HISTORY;
   const offer = carryOn(wedding);
   const reached = (offer && moments[currentIndex(offer.from)]?.name) ?? '';
@@ -61,8 +63,9 @@ export function StartButtons({ wedding, onStart }: Props): ReactElement {
             {moments.map((moment, index) => (
               <MomentRow
                 key={moment.id}
-                moments={moments}
+                moment={moment}
                 index={index}
+                number={numbers[index]}
                 hasPlayed={hasPlayed(history, index)}
                 onChoose={startFrom}
               />

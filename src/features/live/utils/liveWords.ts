@@ -7,10 +7,6 @@ import type { LiveState } from '../../../playback/live/state';
 
 export const oneLine = (note: string): string => note.replace(/\s+/g, ' ');
 
-/** A moment's number, not counting those marked "No music here". */
-export const numberOf = (moments: Moment[], index: number): number =>
-  moments.slice(0, index + 1).filter((moment) => !isNoMusic(moment)).length;
-
 export const sentences = (...parts: (string | false)[]): string => parts.filter(Boolean).join(' ');
 
 export function statusOf({ phase, countdown, isLowered, isUnplayable }: LiveState): string {
