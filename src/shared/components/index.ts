@@ -6,6 +6,7 @@ export { Card } from './layout/Card';
 export { DateField } from './forms/DateField';
 export { DeleteMomentButton } from './moments/DeleteMomentButton';
 export { Dialog } from './overlays/Dialog';
+export { DiscardGuard } from './overlays/DiscardGuard';
 export { DownloadButton } from './tracks/DownloadButton';
 export { DownloadStatus } from './tracks/DownloadStatus';
 export { DragHandle } from './reorder/DragHandle';

@@ -1,11 +1,11 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { updateTrack } from '../../../domain/wedding/changes';
 import type { Moment, TrackRef } from '../../../domain/wedding/schemas';
 import { commonText } from '../../../i18n/common';
 import { trackEditorText } from '../../../i18n/trackEditor';
-import { Button, ButtonRow, Dialog, Notice, Screen } from '../../../shared/components';
+import { Button, ButtonRow, DiscardGuard, Notice, Screen } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
 import { checkEdit, editWedding, useCanEdit } from '../../../stores/weddings/weddingEdits';
@@ -20,9 +20,7 @@ export function TrackEditor({ moment, track }: { moment: Moment; track: TrackRef
   const isWide = useIsWide();
   const draft = useTrackDraft(track, moment);
   const canEdit = useCanEdit(moment.weddingId);
-  const [pendingExit, setPendingExit] = useState<NavigationAction>();
   const [isSaved, setIsSaved] = useState(false);
-  usePreventRemove(draft.isChanged && !isSaved, ({ data }) => setPendingExit(data.action));
   useEffect(() => {
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
@@ -75,14 +73,7 @@ export function TrackEditor({ moment, track }: { moment: Moment; track: TrackRef
           <GainNote track={track} />
         </View>
       </View>
-      {pendingExit && (
-        <Dialog
-          destructive
-          {...trackEditorText.discard}
-          onConfirm={() => navigation.dispatch(pendingExit)}
-          onCancel={() => setPendingExit(undefined)}
-        />
-      )}
+      <DiscardGuard hasChanges={draft.isChanged && !isSaved} {...trackEditorText.discard} />
     </Screen>
   );
 }

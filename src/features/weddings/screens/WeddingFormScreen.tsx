@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -17,7 +17,15 @@ import { shorten } from '../../../domain/text/text';
 import { commonText } from '../../../i18n/common';
 import { weddingsText } from '../../../i18n/weddings';
 import type { RootStackParams, ScreenProps } from '../../../navigation/routes';
-import { Button, ButtonRow, DateField, Dialog, Field, Notice, Screen } from '../../../shared/components';
+import {
+  Button,
+  ButtonRow,
+  DateField,
+  DiscardGuard,
+  Field,
+  Notice,
+  Screen,
+} from '../../../shared/components';
 import { newId } from '../../../shared/utils/newId';
 import { updateSettings } from '../../../stores/persistence/settingsStore';
 import { createWedding, editWedding } from '../../../stores/weddings/weddingEdits';
@@ -52,14 +60,12 @@ export function WeddingFormScreen({ route }: ScreenProps<'WeddingForm'>): ReactE
   const navigation = useNavigation();
   const source = useWedding(weddingId);
   const [saved, setSaved] = useState(false);
-  const [pendingExit, setPendingExit] = useState<NavigationAction>();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: startingDetails(mode, source),
   });
 
-  usePreventRemove(formState.isDirty && !saved, ({ data }) => setPendingExit(data.action));
-  // Leaves only after the render that lifts the guard above.
+  // Leaves only after the render that lifts the DiscardGuard.
   useEffect(() => {
     if (!saved) return;
     if (mode === 'rename') navigation.goBack();
@@ -130,14 +136,7 @@ export function WeddingFormScreen({ route }: ScreenProps<'WeddingForm'>): ReactE
           />
         )}
       />
-      {pendingExit && (
-        <Dialog
-          destructive
-          {...text.discard}
-          onConfirm={() => navigation.dispatch(pendingExit)}
-          onCancel={() => setPendingExit(undefined)}
-        />
-      )}
+      <DiscardGuard hasChanges={formState.isDirty && !saved} {...text.discard} />
     </Screen>
   );
 }
