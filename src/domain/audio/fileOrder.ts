@@ -1,4 +1,4 @@
-import { withoutExtension } from '../text/text';
+import { naturalOrder, withoutExtension } from '../text/text';
 
 interface AlbumPlace {
   disc: number | null;
@@ -7,10 +7,6 @@ interface AlbumPlace {
 
 const areAllDifferent = (values: unknown[]): boolean =>
   !values.includes(undefined) && new Set(values).size === values.length;
-
-/** Natural sort order: "2" before "10", ignoring case and accents. */
-export const naturalOrder = (): Intl.Collator['compare'] =>
-  new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' }).compare;
 
 /**
  * Sorts files by their tags' track numbers if those all differ, and otherwise by folder and name. If every name

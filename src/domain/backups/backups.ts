@@ -7,7 +7,7 @@ import { idSchema, stampSchema, weddingSchema } from '../wedding/schemas';
 import type { WeddingRecord } from '../wedding/schemas';
 import { decodeVersioned, FORMAT_VERSION } from '../formats/storedFormat';
 import type { Decoded } from '../formats/storedFormat';
-import { shorten } from '../text/text';
+import { withSuffix } from '../text/text';
 import { decodeDocument, encodeDocument, type DecodedDocument } from '../formats/weddingDocument';
 
 const FILE_FORMAT = 'wedding-music-playlist-backup';
@@ -61,7 +61,7 @@ export function restoredCopy(
 ): WeddingRecord {
   let plainName = original.name;
   while (plainName.endsWith(suffix)) plainName = plainName.slice(0, -suffix.length);
-  const name = shorten(plainName, LIMITS.weddingName - suffix.length).trimEnd() + suffix;
+  const name = withSuffix(plainName, suffix, LIMITS.weddingName);
   const empty = {
     ...newWedding(newId(), { name, date: original.date }, now),
     syncEnabled: original.syncEnabled,

@@ -8,9 +8,8 @@ import {
   type AssetMetadata,
 } from 'expo-media-library';
 import { Linking } from 'react-native';
-import { naturalOrder } from '../../domain/audio/fileOrder';
 import { LIMITS } from '../../domain/wedding/limits';
-import { matchesSearch } from '../../domain/text/text';
+import { matchesSearch, naturalOrder } from '../../domain/text/text';
 import { trackNames } from '../import/metadata/names';
 import type { LibraryTrack, StreamingLibrary } from './types';
 

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { naturalOrder } from '../../../domain/audio/fileOrder';
+import { naturalOrder } from '../../../domain/text/text';
 import { useWeddings } from '../../../stores/weddings/weddingsStore';
 import type { SourceTrack } from './useAudition';
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { naturalOrder } from '../../../domain/text/text';
 import { BACKUPS_KEPT } from '../../../domain/backups/backupIndex';
 import type { WeddingRecord } from '../../../domain/wedding/schemas';
 import { backupsText } from '../../../i18n/backups';
@@ -48,17 +49,14 @@ export function BackupsScreen(): ReactElement {
   }
   const { problem, restoreFromFile } = useBackupActions(onRestored);
 
+  const compare = naturalOrder();
   const weddings = (data ?? [])
     .map(({ id, name }) => ({
       id,
       name: byId[id]?.name ?? name ?? backupsText.unnamedWedding,
       isDeleted: !byId[id],
     }))
-    .sort(
-      (a, b) =>
-        Number(b.id === activeId) - Number(a.id === activeId) ||
-        a.name.localeCompare(b.name, undefined, { numeric: true }),
-    );
+    .sort((a, b) => Number(b.id === activeId) - Number(a.id === activeId) || compare(a.name, b.name));
 
   const header = (
     <View style={styles.header}>

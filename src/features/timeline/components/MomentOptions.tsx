@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { duplicateMoment, moveMoment } from '../../../domain/wedding/changes';
 import { LIMITS } from '../../../domain/wedding/limits';
 import type { Moment, Wedding } from '../../../domain/wedding/schemas';
-import { shorten } from '../../../domain/text/text';
+import { withSuffix } from '../../../domain/text/text';
 import { timelineText as text } from '../../../i18n/timeline';
 import { DeleteMomentButton, MoveActions, Row } from '../../../shared/components';
 import { newId } from '../../../shared/utils/newId';
@@ -11,16 +11,13 @@ import { deleteMoment } from '../../../stores/weddings/deletions';
 import { editOrToast } from '../../../stores/weddings/editOrToast';
 import { useTimelineActions } from '../hooks/useTimelineActions';
 
-const { copySuffix } = text.options;
-const nameOfCopy = (name: string): string =>
-  shorten(name, LIMITS.momentName - copySuffix.length) + copySuffix;
-
 export function MomentOptions({ wedding, moment }: { wedding: Wedding; moment: Moment }): ReactElement {
   const { id: momentId, weddingId, name } = moment;
   const { navigate } = useNavigation();
   const { showSheet, startAdding } = useTimelineActions();
   const duplicate = (): void => {
-    if (editOrToast(weddingId, duplicateMoment(momentId, nameOfCopy(name), newId))) showSheet(null);
+    const copyName = withSuffix(name, text.options.copySuffix, LIMITS.momentName);
+    if (editOrToast(weddingId, duplicateMoment(momentId, copyName, newId))) showSheet(null);
   };
   const rehearse = (): void => {
     showSheet(null);

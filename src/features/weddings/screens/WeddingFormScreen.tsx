@@ -13,7 +13,7 @@ import {
   type Moment,
   type Wedding,
 } from '../../../domain/wedding/schemas';
-import { shorten } from '../../../domain/text/text';
+import { withSuffix } from '../../../domain/text/text';
 import { commonText } from '../../../i18n/common';
 import { weddingsText } from '../../../i18n/weddings';
 import type { RootStackParams, ScreenProps } from '../../../navigation/routes';
@@ -46,10 +46,7 @@ type Details = z.infer<typeof formSchema>;
 function startingDetails(mode: RootStackParams['WeddingForm']['mode'], source?: Wedding): Details {
   if (!source) return { name: '', date: null };
   if (mode === 'rename') return { name: source.name, date: source.date };
-  return {
-    name: shorten(source.name, LIMITS.weddingName - text.copySuffix.length) + text.copySuffix,
-    date: null,
-  };
+  return { name: withSuffix(source.name, text.copySuffix, LIMITS.weddingName), date: null };
 }
 
 /** A moment that had songs must show as lacking music, even if its "No music here" was left on. */

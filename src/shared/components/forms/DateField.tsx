@@ -1,8 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { calendarDay } from '../../../domain/reminders/attention';
 import { commonText } from '../../../i18n/common';
 import { colors, spacing } from '../../constants';
 import { formatDay } from '../../utils/formatDay';
@@ -20,7 +20,7 @@ export function DateField({ value, onChange, ...words }: DateFieldProps): ReactE
   const picker = {
     mode: 'date',
     value: day ?? new Date(),
-    onValueChange: (_event: unknown, picked: Date) => onChange(format(picked, 'yyyy-MM-dd')),
+    onValueChange: (_event: unknown, picked: Date) => onChange(calendarDay(picked)),
   } as const;
   const togglePicker = (): void => {
     Keyboard.dismiss();
