@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { LiveState } from '../../../playback/live/state';
 import { colors, radii, spacing } from '../../../shared/constants';
-import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { describeIgnoredPress } from '../utils/liveWords';
 import { LiveText } from './LiveText';
 

@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../../constants';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { hideToast, useToast } from '../../services/toast';
 import { Notice } from '../feedback/Notice';
 import { Touchable } from '../buttons/Touchable';
@@ -18,10 +19,9 @@ interface Props {
 export function ToastHost({ isCovered, children }: Props): ReactElement {
   const toast = useToast((state) => (isCovered ? null : state.toast));
   const { top } = useSafeAreaInsets();
+  useAnnouncement(toast?.message ?? '', toast);
   useEffect(() => {
     if (!toast) return undefined;
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, SHOWN_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast]);
