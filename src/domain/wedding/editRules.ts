@@ -3,10 +3,10 @@ import { momentSchema, trackSchema, weddingSchema } from './schemas';
 import type { MomentRecord, TrackRecord, WeddingRecord } from './schemas';
 import { fadeExcessMs, findTrimProblem } from './trims';
 import type { TrimProblem } from './trims';
-import { findExceededLimit } from './weddingLimits';
+import { findExceededLimit, type CountLimit } from './weddingLimits';
 
 export type EditProblem =
-  | { kind: 'tooManyMoments' | 'tooManyTracks' }
+  | { kind: 'overLimit'; limit: CountLimit }
   | { kind: TrimProblem; track: TrackRecord }
   | { kind: 'fadesTooLong'; track: TrackRecord; fadeOutSec: number; edited: 'fadeOut' | 'track' }
   | { kind: 'invalid'; field: string };
@@ -21,7 +21,7 @@ export function findEditProblem(
   isUndo = false,
 ): EditProblem | null {
   const limit = findExceededLimit(after, before);
-  if (limit) return { kind: limit === 'moments' ? 'tooManyMoments' : 'tooManyTracks' };
+  if (limit) return { kind: 'overLimit', limit };
 
   const oldMoments = indexById(before.moments);
   for (const moment of after.moments) {

@@ -4,17 +4,19 @@ import { gainKind } from '../../domain/audio/gain';
 import { FADE_IN_SEC, FADE_OUT_SEC, LIMITS } from '../../domain/wedding/limits';
 import type { TrackRecord, TrackRef } from '../../domain/wedding/schemas';
 import { trimmedMs } from '../../domain/wedding/trims';
+import type { CountLimit } from '../../domain/wedding/weddingLimits';
 import { rulesText } from '../../i18n/rules';
 
 export const describeGain = (track: Pick<TrackRef, 'peakDbfs' | 'gainDb'>): string =>
   rulesText.gain[gainKind(track)](track.gainDb);
 
+export const describeLimit = (limit: CountLimit): string =>
+  (limit === 'moments' ? rulesText.tooManyMoments : rulesText.tooManyTracks)(LIMITS[limit]);
+
 export function describeEditProblem(problem: EditProblem): string {
   switch (problem.kind) {
-    case 'tooManyMoments':
-      return rulesText.tooManyMoments(LIMITS.moments);
-    case 'tooManyTracks':
-      return rulesText.tooManyTracks(LIMITS.tracks);
+    case 'overLimit':
+      return describeLimit(problem.limit);
     case 'trimOrder':
     case 'trimTooShort':
       return rulesText[problem.kind];

@@ -7,7 +7,7 @@ import { findExceededLimit } from '../../domain/wedding/weddingLimits';
 import { weddingFileText as text } from '../../i18n/weddingFile';
 import { withCleanUpPaused } from '../../music/import';
 import { keepOwnCopy } from '../../music/own-copies';
-import { describeLimit } from '../../shared/utils/describeLimit';
+import { describeLimit } from '../../shared/utils/describeRules';
 import { cleanUpAudio, unreadableWeddingIds } from '../backups/audioCleanUp';
 import { recheckReadiness } from '../music/readiness';
 import { serverNow } from '../persistence/serverClock';

@@ -15,7 +15,7 @@ import type { SentAudio } from '../../music/import/types';
 import { decodeText } from '../../shared/services/documents';
 import { files, type OutsideFile } from '../../shared/services/files';
 import type { ZippedFile } from '../../shared/services/zip/readZip';
-import { describeLimit } from '../../shared/utils/describeLimit';
+import { describeLimit } from '../../shared/utils/describeRules';
 
 const text = weddingFileText.refusals;
 

@@ -86,7 +86,10 @@ describe('the rules of an edit', () => {
   });
 
   test('refuse the 101st moment, the 3,001st track and a value out of range', () => {
-    expect(problemOf(withMoments(100), addMoments([aMoment()]))).toEqual({ kind: 'tooManyMoments' });
+    expect(problemOf(withMoments(100), addMoments([aMoment()]))).toEqual({
+      kind: 'overLimit',
+      limit: 'moments',
+    });
     const wedding = short();
     const [{ id }] = wedding.moments;
     expect(
@@ -97,7 +100,7 @@ describe('the rules of an edit', () => {
           Array.from({ length: 3000 }, () => aTrack()),
         ),
       ),
-    ).toEqual({ kind: 'tooManyTracks' });
+    ).toEqual({ kind: 'overLimit', limit: 'tracks' });
     expect(problemOf(wedding, updateMoment(id, { crossfadeSec: 11 }))).toEqual({
       kind: 'invalid',
       field: 'crossfadeSec',

@@ -7,7 +7,7 @@ import type { WeddingRecord } from '../../../domain/wedding/schemas';
 import { SAVED_INDENT, type DecodedDocument } from '../../../domain/formats/weddingDocument';
 import { backupsText } from '../../../i18n/backups';
 import { fileNameFrom, pickTextDocument, saveJsonDocument } from '../../../shared/services/documents';
-import { describeLimit } from '../../../shared/utils/describeLimit';
+import { describeLimit } from '../../../shared/utils/describeRules';
 import { restoreAsCopy } from '../../../stores/backups/restore';
 
 type ReadBackup = () => Promise<DecodedDocument<Backup>>;

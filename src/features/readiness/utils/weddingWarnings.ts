@@ -1,7 +1,6 @@
 import { degradedTracks, type DegradedTrack } from '../../../domain/wedding/readiness';
 import type { Moment, Wedding } from '../../../domain/wedding/schemas';
-import { planMoment } from '../../../playback/plan';
-import { shortagesIn, type Shortage } from '../../../playback/schedule';
+import { shortagesIn, timingOf, type Shortage } from '../../../playback/schedule';
 
 /** The wedding plays, but perhaps not as its owner expects. */
 export type Warning =
@@ -9,7 +8,7 @@ export type Warning =
 
 export function weddingWarnings(wedding: Wedding): Warning[] {
   const cutShort = wedding.moments.flatMap((moment): Warning[] => {
-    const count = planMoment(moment).unreachable.length;
+    const count = timingOf(moment).unreachableCount;
     return count > 0 ? [{ kind: 'neverPlay', moment, count }] : [];
   });
   const shortages = shortagesIn(wedding.moments).map((shortage): Warning => ({
