@@ -34,8 +34,13 @@ function TimelineStack(): ReactElement {
   const weddingId = useSettings(({ activeWeddingId }) => activeWeddingId ?? undefined);
   return (
     <Timeline.Navigator
-      layout={({ state, children }) => (
-        <TimelineFrame openMomentId={state.routes[state.index]?.params?.momentId}>{children}</TimelineFrame>
+      layout={({ state, navigation, children }) => (
+        <TimelineFrame
+          openMomentId={state.routes[state.index]?.params?.momentId}
+          navigate={navigation.navigate}
+        >
+          {children}
+        </TimelineFrame>
       )}
       screenLayout={guardScreen}
       screenOptions={STACK_OPTIONS}

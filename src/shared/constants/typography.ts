@@ -1,6 +1,6 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-export const typography = {
+export const typography = StyleSheet.create({
   display: { fontSize: 34, lineHeight: 40, fontWeight: '700', letterSpacing: -0.5 },
   title: { fontSize: 24, lineHeight: 30, fontWeight: '700', letterSpacing: -0.2 },
   heading: { fontSize: 18, lineHeight: 24, fontWeight: '600' },
@@ -16,4 +16,4 @@ export const typography = {
     textTransform: 'uppercase',
   },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
-} as const satisfies Record<string, TextStyle>;
+});

@@ -1,9 +1,9 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useEffect, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import { Platform } from 'react-native';
 import type { DraggableFlatListProps } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
-import { useAnimatedReaction } from 'react-native-reanimated';
+import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 
 /** Until a card is lifted, the list's pan must lose to scrolling, which starts at about 10 points. */
 const PAN_START = { idle: Platform.OS === 'web' ? 5 : 20, dragging: 5 };
@@ -19,7 +19,8 @@ interface Options<Item> {
   list: RefObject<FlatList<Item> | null>;
   count: number;
   /** The heights of what stands above the first card and below the last. */
-  margins: { header: number; footer: number };
+  headerHeight: SharedValue<number>;
+  footerHeight: SharedValue<number>;
   dragging: boolean;
   setDragging: (dragging: boolean) => void;
   onDrop: (from: number, to: number) => void;
@@ -42,7 +43,9 @@ function edgeScrollOffset(values: DragValues): number | null {
 
 /** The props that make the drag library put a card where it is dropped. */
 export function useReorderDrag<Item>(options: Options<Item>): DragProps<Item> {
-  const { list, count, margins, dragging, setDragging, onDrop } = options;
+  const { list, count, headerHeight, footerHeight, dragging, setDragging, onDrop } = options;
+  // They become state only at the first drag, or every list would render twice as it opens.
+  const libraryValues = useRef<DragValues>(undefined);
   const [values, setValues] = useState<DragValues>();
   const { hoverOffset, activeCellSize, scrollViewSize, spacerIndexAnim, isDraggingCell } = values ?? {};
 
@@ -65,32 +68,33 @@ export function useReorderDrag<Item>(options: Options<Item>): DragProps<Item> {
   useAnimatedReaction(
     () => {
       if (!isDraggingCell?.value || !hoverOffset || !activeCellSize || !scrollViewSize) return null;
-      if (hoverOffset.value <= margins.header) return 0;
-      return hoverOffset.value + activeCellSize.value >= scrollViewSize.value - margins.footer
+      if (hoverOffset.value <= headerHeight.value) return 0;
+      return hoverOffset.value + activeCellSize.value >= scrollViewSize.value - footerHeight.value
         ? count - 1
         : null;
     },
     (index) => {
       if (index !== null && spacerIndexAnim) spacerIndexAnim.set(index);
     },
-    [values, margins, count],
+    [values, headerHeight, footerHeight, count],
   );
 
   // The library shifts only the cards last reported as viewable, and after a reorder the list reports none.
   const letEveryCardMove = (): void => {
-    values?.viewableIndexMin.set(0);
-    values?.viewableIndexMax.set(count);
+    libraryValues.current?.viewableIndexMin.set(0);
+    libraryValues.current?.viewableIndexMax.set(count);
   };
 
   return {
-    onAnimValInit: setValues,
+    onAnimValInit: (given) => (libraryValues.current = given),
     autoscrollThreshold: -1,
     activationDistance: dragging ? PAN_START.dragging : PAN_START.idle,
     animationConfig: DROP_SPRING,
     onViewableItemsChanged: letEveryCardMove,
     onDragBegin() {
+      setValues(libraryValues.current);
       // Clear the distance left over from the last scroll.
-      values?.touchTranslate.set(0);
+      libraryValues.current?.touchTranslate.set(0);
       letEveryCardMove();
       setDragging(true);
       void impactAsync(ImpactFeedbackStyle.Light);

@@ -26,12 +26,14 @@ const MAX_TRACKS_ABOVE_SETTINGS = 8;
 const HEIGHT_PER_TRACK = 125;
 const NO_TRACKS: TrackRef[] = [];
 
+/** Apart, so that a change of the history does not render the tracks again. */
+const Undo = ({ weddingId }: { weddingId: string }): ReactElement => <UndoButtons {...useUndo(weddingId)} />;
+
 export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Moment }): ReactElement {
   const { id: momentId, weddingId, tracks, fadeOutSec, crossfadeSec, loopMode } = moment;
   const { closeGaps, matchLoudness, volumeDb } = moment;
   const { navigate } = useNavigation();
   const editable = useCanEdit(weddingId);
-  const history = useUndo(weddingId);
   const preview = usePreview();
   const plan = useMemo(() => planMoment(moment), [moment]);
   const selection = useTrackSelection(tracks);
@@ -76,7 +78,7 @@ export function MomentEditor({ wedding, moment }: { wedding: Wedding; moment: Mo
       wide
       title={<EditorTitle {...editor} />}
       scroll={false}
-      actions={editable && <UndoButtons {...history} />}
+      actions={editable && <Undo weddingId={weddingId} />}
       buttons={
         <EditorButtons
           {...editor}

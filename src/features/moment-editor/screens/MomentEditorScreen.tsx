@@ -1,5 +1,5 @@
-import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useStopPreviewOnChange } from '../../../stores/music/previewStore';
 import { useMoment, useWedding } from '../../../stores/weddings/weddingsStore';
@@ -8,16 +8,18 @@ import { MomentEditor } from '../components/MomentEditor';
 export function MomentEditorScreen({ route }: ScreenProps<'MomentEditor'>): ReactElement | null {
   const { weddingId, momentId } = route.params;
   const navigation = useNavigation();
-  const focused = useIsFocused();
   const wedding = useWedding(weddingId);
   const moment = useMoment(weddingId, momentId);
   // On a tablet another moment opens in this same screen.
   useStopPreviewOnChange(momentId);
 
   // Leave if the moment is deleted: here, with its wedding, or on another device.
-  useEffect(() => {
-    if (!moment && focused) navigation.dispatch(StackActions.popTo('TimelineHome'));
-  }, [moment, focused, navigation]);
+  const isDeleted = !moment;
+  useFocusEffect(
+    useCallback(() => {
+      if (isDeleted) navigation.dispatch(StackActions.popTo('TimelineHome'));
+    }, [isDeleted, navigation]),
+  );
 
   return wedding && moment ? <MomentEditor key={momentId} wedding={wedding} moment={moment} /> : null;
 }

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { addMoments } from '../../../domain/wedding/changes';
 import { newMoment } from '../../../domain/wedding/records';
 import { timelineText as text } from '../../../i18n/timeline';
+import type { TimelineStackParams } from '../../../navigation/routes';
 import { barButton, Button, Section } from '../../../shared/components';
 import { colors, sizes, spacing } from '../../../shared/constants';
 import { showToast } from '../../../shared/services/toast';
@@ -20,13 +20,14 @@ const SIDEBAR_WIDTH = 390;
 
 interface Props {
   openMomentId: string | undefined;
+  /** The stack's own. Going through the tabs would render every navigator twice. */
+  navigate: (screen: 'MomentEditor', params: TimelineStackParams['MomentEditor']) => void;
   /** The Timeline's screen, or the Moment Editor. */
   children: ReactNode;
 }
 
 /** Keeps the running order beside the open screen on a tablet. The sheets are here so that they outlast a rotation. */
-export function TimelineFrame({ openMomentId, children }: Props): ReactElement {
-  const { navigate } = useNavigation();
+export function TimelineFrame({ openMomentId, navigate, children }: Props): ReactElement {
   const wedding = useActiveWedding();
   const weddingId = wedding?.id ?? '';
   const editable = useCanEdit(weddingId);
@@ -44,8 +45,7 @@ export function TimelineFrame({ openMomentId, children }: Props): ReactElement {
         if (room.ok) showSheet({ kind: 'add', afterId });
         else showToast(room.message, 'warning');
       },
-      openMoment: (momentId: string) =>
-        navigate('Timeline', { screen: 'MomentEditor', params: { weddingId, momentId } }),
+      openMoment: (momentId: string) => navigate('MomentEditor', { weddingId, momentId }),
     }),
     [navigate, weddingId],
   );

@@ -24,6 +24,9 @@ import { DayChart } from './DayChart';
 import { DaySummary } from './DaySummary';
 import { RunningOrder } from './RunningOrder';
 
+/** Apart, so that a change of the history does not render the running order again. */
+const Undo = ({ weddingId }: { weddingId: string }): ReactElement => <UndoButtons {...useUndo(weddingId)} />;
+
 /** The countdown, and under it the running order or, where a tablet has that alongside, the day to scale. */
 export const WeddingOverview = memo(function WeddingOverview({
   wedding,
@@ -33,7 +36,6 @@ export const WeddingOverview = memo(function WeddingOverview({
   const { id: weddingId } = wedding;
   const { showSheet, startAdding } = useTimelineActions();
   const editable = useCanEdit(weddingId);
-  const history = useUndo(weddingId);
   const hasSidebar = useHasSidebar();
   const canAdd = editable && !hasSidebar;
   const isEmpty = wedding.moments.length === 0;
@@ -69,7 +71,7 @@ export const WeddingOverview = memo(function WeddingOverview({
       scroll={hasSidebar}
       actions={
         <>
-          {editable && <UndoButtons {...history} />}
+          {editable && <Undo weddingId={weddingId} />}
           <IconButton
             icon="share-outline"
             label={text.share.title}

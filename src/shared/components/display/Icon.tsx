@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { colors } from '../../constants';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
@@ -11,6 +11,10 @@ interface Props {
 }
 
 /** Decoration only: the control or text beside it carries the name. */
-export function Icon({ name, size = 20, color = colors.textSecondary }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = colors.textSecondary,
+}: Props): ReactElement {
   return <Ionicons name={name} size={size} color={color} aria-hidden />;
-}
+});

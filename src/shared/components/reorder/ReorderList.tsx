@@ -1,7 +1,8 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { spacing } from '../../constants';
 import { useReorderDrag } from '../../hooks/useReorderDrag';
 import { useScrollToItem } from '../../hooks/useScrollToItem';
@@ -33,15 +34,13 @@ export function ReorderList<Item extends { id: string }>(props: Props<Item>): Re
   const { items, renderItem, header, footer } = atDragStart ?? props;
   const list = useRef<FlatList<Item>>(null);
   const { height } = useWindowDimensions();
-  const [margins, setMargins] = useState({ header: 0, footer: 0 });
-  const measure =
-    (part: keyof typeof margins) =>
-    ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
-      setMargins((old) => (old[part] === layout.height ? old : { ...old, [part]: layout.height }));
+  const headerHeight = useSharedValue(0);
+  const footerHeight = useSharedValue(0);
   const dragProps = useReorderDrag({
     list,
     count: items.length,
-    margins,
+    headerHeight,
+    footerHeight,
     dragging: atDragStart !== undefined,
     setDragging: (dragging) => setAtDragStart(dragging ? props : undefined),
     onDrop(from, to) {
@@ -68,12 +67,18 @@ export function ReorderList<Item extends { id: string }>(props: Props<Item>): Re
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
-        <View onLayout={measure('header')} style={[styles.stack, styles.header]}>
+        <View
+          onLayout={({ nativeEvent }) => headerHeight.set(nativeEvent.layout.height)}
+          style={[styles.stack, styles.header]}
+        >
           {header}
         </View>
       }
       ListFooterComponent={
-        <View onLayout={measure('footer')} style={[styles.stack, styles.footer]}>
+        <View
+          onLayout={({ nativeEvent }) => footerHeight.set(nativeEvent.layout.height)}
+          style={[styles.stack, styles.footer]}
+        >
           {footer}
         </View>
       }
