@@ -2,6 +2,10 @@ import { useEffect, useRef, type RefObject } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import type { DraggableFlatListProps } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
+import { useDebouncedCallback } from 'use-debounce';
+
+/** Longer than the pause between two batches of cards, and shorter than the press that lifts one. */
+const SETTLE_MS = 120;
 
 export const isMouse = ({ nativeEvent }: GestureResponderEvent): boolean =>
   'type' in nativeEvent && nativeEvent.type === 'mousedown';
@@ -30,10 +34,12 @@ export function useBrowserDrag<Item>(
     return () => scroller.removeEventListener('touchmove', holdStill);
   }, [list]);
 
+  // A list grows a few cards at a time as it opens, and measuring them all again each time would delay the next tap.
+  const measureWhenSettled = useDebouncedCallback(() => measureCards(list.current), SETTLE_MS);
   const height = useRef(0);
   return {
     onContentSizeChange(_width, newHeight) {
-      if (newHeight !== height.current) measureCards(list.current);
+      if (newHeight !== height.current) measureWhenSettled();
       height.current = newHeight;
     },
     onContainerLayout({ containerRef }) {
