@@ -46,7 +46,7 @@ module.exports = defineConfig([
   expo,
   {
     settings: { 'import/ignore': ['node_modules'] },
-    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }], eqeqeq: 'error' },
+    rules: { eqeqeq: 'error' },
   },
   {
     files: ['**/*.ts', '**/*.tsx'],

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
+import { pickFiles } from './support/picker';
 import {
   addMoment,
   answerDialog,
@@ -31,13 +32,8 @@ async function deleteOpenMoment(page: Page) {
 
 const backupMarked = (page: Page, trigger: string) => page.getByRole('group').filter({ hasText: trigger });
 
-async function restoreFromFile(page: Page, buffer: Buffer) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Restore from a file').click(),
-  ]);
-  await chooser.setFiles({ name: 'backup.txt', mimeType: 'text/plain', buffer });
-}
+const restoreFromFile = (page: Page, buffer: Buffer) =>
+  pickFiles(button(page, 'Restore from a file'), { name: 'backup.txt', buffer });
 
 test('deleting a moment adds a preDeleteMoment backup, which restores as a copy with both moments', async ({
   page,

@@ -1,10 +1,9 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { expectUsable } from './support/access';
+import { axeViolations, expectUsable } from './support/access';
 import { storedAudioPaths, watchPlayers, whatPlays } from './support/importing';
 import { addMoment, answerDialog, button, field, goLive, openTab, shown } from './support/steps';
-import { expect, test } from './support/test';
+import { expect, offlineTest, test } from './support/test';
 
 const demoFiles = (page: Page) => expect.poll(async () => (await storedAudioPaths(page, 'demo')).length);
 
@@ -21,7 +20,7 @@ for (const [width, height] of [
   test(`at ${width}x${height} the walkthrough leads to a Fade Out and hides no control`, async ({ page }) => {
     await page.setViewportSize({ width, height });
     await tryDemo(page);
-    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+    expect(await axeViolations(page)).toEqual([]);
     await button(page, 'Next tip').click();
     await expect(shown(page, /crossfade can last/)).toBeVisible();
     await button(page, 'Next tip').click();
@@ -46,7 +45,7 @@ for (const [width, height] of [
   });
 }
 
-test('once opened, the demo plays at -3 dBFS with the server stopped', async ({ page, server }) => {
+offlineTest('once opened, the demo plays at -3 dBFS with the server stopped', async ({ page, server }) => {
   await watchPlayers(page);
   await tryDemo(page);
   await demoFiles(page).toBe(5);

@@ -73,8 +73,6 @@ const smallestType = (page: Page) =>
       ),
     );
 
-test.use({ serviceWorkers: 'block' });
-
 for (const { width, height, insets, isLarge } of CASES) {
   test(`at ${width}x${height}, ${insets ? 'with a notch, ' : ''}${isLarge ? 'in large text, ' : ''}with the longest words, every state fits and no button moves`, async ({
     page,

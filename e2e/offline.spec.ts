@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { addMoment, button, createWedding, goBack, goLive, importFiles, row } from './support/steps';
-import { expect, test } from './support/test';
+import { expect, offlineTest as test } from './support/test';
 import { mp3Tone } from './support/tones';
 
 const whenStored = (page: Page) => page.waitForFunction(() => navigator.serviceWorker.controller);

@@ -1,9 +1,9 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { aMoment, aTrack, aWedding } from '../src/__tests__/support/fixtures';
 import { sheetOf } from '../src/features/running-order-sheet/utils/sheet';
 import { sheetHtml } from '../src/features/running-order-sheet/utils/sheetHtml';
+import { axeViolations } from './support/access';
 import { openWith } from './support/seed';
 import { button, goBack } from './support/steps';
 import { expect, test } from './support/test';
@@ -103,7 +103,7 @@ test('the sheet is printed in place of the app, with markup as text, until it is
 test('the sheet has no accessibility faults, and is copied as text', async ({ page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openSheet(page, [40]);
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await axeViolations(page)).toEqual([]);
   await button(page, 'Copy as text').click();
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))

@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { axeViolations } from './support/access';
 import { savedTracks, watchPlayers, whatPlays } from './support/importing';
 import { addMoment, button, createWedding, field, importFiles, row } from './support/steps';
 import { expect, test } from './support/test';
@@ -62,7 +62,7 @@ test('the preview plays the unsaved section, and stops at its end', async ({ pag
 
 test('the editor has no accessibility faults', async ({ page }) => {
   await page.getByRole('switch', { name: 'Fade in' }).click();
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await axeViolations(page)).toEqual([]);
 });
 
 test('a click on the waveform plays from there, also where a handle covers it', async ({ page }) => {

@@ -1,6 +1,15 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
+/** Each rule of axe that the page breaks, with the element that breaks it. */
+export async function axeViolations(page: Page, enhancedContrast = false): Promise<string[]> {
+  const rules = { 'color-contrast-enhanced': { enabled: enhancedContrast } };
+  // The default mode opens a second page for each run, which only frames of other origins need.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ rules, resultTypes: ['violations'] });
+  const { violations } = await axe.analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
 /** Fails on an axe violation or a misfit control, and carries on. With SCREENSHOTS set to a folder, saves a picture. */
 export async function expectUsable(
   page: Page,
@@ -8,10 +17,7 @@ export async function expectUsable(
   { enhancedContrast = false } = {},
 ): Promise<void> {
   await test.step(name, async () => {
-    const rules = { 'color-contrast-enhanced': { enabled: enhancedContrast } };
-    const { violations } = await new AxeBuilder({ page }).options({ rules }).analyze();
-    const faults = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-    expect.soft(faults, `axe on ${name}`).toEqual([]);
+    expect.soft(await axeViolations(page, enhancedContrast), `axe on ${name}`).toEqual([]);
 
     const misfits = await page
       .getByRole('button')

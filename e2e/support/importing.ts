@@ -1,16 +1,11 @@
-import type { FileChooser, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { TrackRef } from '../../src/domain/wedding/schemas';
+import { pickFiles, type PickedFiles } from './picker';
 import { button } from './steps';
 
 /** On the Files tab, hands files to the system picker. */
-export async function chooseFiles(page: Page, files: Parameters<FileChooser['setFiles']>[0]): Promise<void> {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Choose files').click(),
-  ]);
-  await chooser.setFiles(files);
-}
+export const chooseFiles = (page: Page, files: PickedFiles) => pickFiles(button(page, 'Choose files'), files);
 
 /** The tracks of the only wedding, as the app has saved them. */
 export function savedTracks(page: Page): Promise<TrackRef[]> {

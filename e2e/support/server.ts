@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -13,6 +13,8 @@ export interface TestServer {
   stop(signal?: NodeJS.Signals): Promise<void>;
   /** Starts again at the same address, on the same data. */
   restart(): Promise<void>;
+  /** Starts again at the same address, with no data. */
+  reset(): Promise<void>;
   /** Stops, and deletes the data. */
   dispose(): Promise<void>;
 }
@@ -57,17 +59,18 @@ export async function startServer(settings: Record<string, string> = {}): Promis
     throw error;
   });
   const { url } = running;
-  return {
-    url,
-    dataDir,
-    stop: (signal) => running.stop(signal),
-    async restart() {
-      await running.stop();
-      running = await launch(dataDir, { ...settings, PORT: new URL(url).port });
-    },
-    async dispose() {
-      await running.stop('SIGKILL');
-      deleteData();
-    },
-  };
+  async function restart() {
+    await running.stop();
+    running = await launch(dataDir, { ...settings, PORT: new URL(url).port });
+  }
+  async function dispose() {
+    await running.stop('SIGKILL');
+    deleteData();
+  }
+  async function reset() {
+    await dispose();
+    mkdirSync(dataDir);
+    await restart();
+  }
+  return { url, dataDir, stop: (signal) => running.stop(signal), restart, reset, dispose };
 }

@@ -1,4 +1,3 @@
-/* eslint no-empty-pattern: off -- Playwright reads a fixture's needs from its first parameter. */
 import { PHONE } from './browser';
 import { openStudio, type Studio } from './recorder';
 import { expect, test as base } from './test';

@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { pickFiles } from './picker';
 import type { ToneFile } from './tones';
 
 /** Screens beneath the top one stay in the page, so only a visible control counts. */
@@ -62,11 +63,7 @@ export async function addMoment(page: Page, name: string): Promise<void> {
 export async function importFiles(page: Page, files: ToneFile[]): Promise<void> {
   await button(page, 'Add Tracks').click();
   await openTab(page, 'Files');
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Choose files').click(),
-  ]);
-  await chooser.setFiles(files);
+  await pickFiles(button(page, 'Choose files'), files);
   await expect(button(page, 'Choose files')).toBeHidden();
   await expect(button(page, 'Add Tracks')).toBeVisible();
 }

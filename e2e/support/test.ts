@@ -1,10 +1,9 @@
-/* eslint no-empty-pattern: off -- Playwright reads a fixture's needs from its first parameter. */
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 
 import { startServer, type TestServer } from './server';
 
 interface Fixtures {
-  /** This test's own server; `page.goto('/')` opens it. */
+  /** The server that `page.goto('/')` opens, for a test that stops or changes it. It is reset afterwards. */
   server: TestServer;
   /** Opens a page in a new browser profile, as a second device would. */
   newDevice: () => Promise<Page>;
@@ -12,16 +11,22 @@ interface Fixtures {
   watchErrors: (context: BrowserContext) => void;
 }
 
-export const test = base.extend<Fixtures>({
-  server: [
+export const test = base.extend<Fixtures, { workerServer: TestServer }>({
+  workerServer: [
     async ({}, provide) => {
       const server = await startServer();
       await provide(server);
       await server.dispose();
     },
-    { timeout: 60_000 },
+    { scope: 'worker' },
   ],
-  baseURL: ({ server }, provide) => provide(server.url),
+  server: async ({ workerServer }, provide) => {
+    await provide(workerServer);
+    await workerServer.reset();
+  },
+  baseURL: ({ workerServer }, provide) => provide(workerServer.url),
+  // Storing the app costs each new profile over a second of CPU.
+  serviceWorkers: 'block',
   watchErrors: async ({}, provide) => {
     const errors: string[] = [];
     await provide((context) => {
@@ -33,10 +38,10 @@ export const test = base.extend<Fixtures>({
     watchErrors(context);
     await provide(context);
   },
-  newDevice: async ({ browser, baseURL, viewport, watchErrors }, provide) => {
+  newDevice: async ({ browser, baseURL, viewport, serviceWorkers, watchErrors }, provide) => {
     const contexts: BrowserContext[] = [];
     await provide(async () => {
-      const context = await browser.newContext({ baseURL, viewport });
+      const context = await browser.newContext({ baseURL, viewport, serviceWorkers });
       contexts.push(context);
       watchErrors(context);
       return context.newPage();
@@ -44,5 +49,8 @@ export const test = base.extend<Fixtures>({
     await Promise.all(contexts.map((context) => context.close()));
   },
 });
+
+/** A test whose profiles store the app for use offline, as a user's does. */
+export const offlineTest = test.extend({ serviceWorkers: 'allow' });
 
 export { expect };

@@ -1,5 +1,6 @@
-import type { FileChooser, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
+import { pickFiles, type PickedFiles } from './picker';
 import { button } from './steps';
 
 /** From the Timeline to the download of the wedding file, where every track can travel. */
@@ -13,13 +14,5 @@ export async function sendWithMusic(page: Page) {
 }
 
 /** From Welcome or Weddings, hands a file to the system picker. */
-export async function openWeddingFile(
-  page: Page,
-  file: Parameters<FileChooser['setFiles']>[0],
-): Promise<void> {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Open a wedding file').click(),
-  ]);
-  await chooser.setFiles(file);
-}
+export const openWeddingFile = (page: Page, file: PickedFiles) =>
+  pickFiles(button(page, 'Open a wedding file'), file);
