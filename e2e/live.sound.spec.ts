@@ -76,7 +76,8 @@ test('"Hear the crossfade" and "Hear the fade" play what Live Mode will', async 
   const hear = (name: string) =>
     studio.record(async () => {
       await button(page, name).click();
-      await page.waitForTimeout(12_000);
+      await button(page, name).waitFor({ state: 'hidden' });
+      await button(page, name).waitFor();
     });
   expectNear(findRamp(levelsOf(await hear('Hear the crossfade'), 2000), 'rise').lengthMs, 4000);
   expectNear(findRamp(levelsOf(await hear('Hear the fade'), 2000), 'fade').lengthMs, 8000);

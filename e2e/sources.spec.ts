@@ -123,7 +123,7 @@ test('each kind of readiness problem has a fix that clears it', async ({ page })
   const trims = { trimStartMs: 2000, trimEndMs: 9000 };
   const tracks = [
     aTrack({ title: 'Lost', offlineState: 'missing', durationMs: 12_000, ...trims }),
-    aTrack({ title: 'Joy', source: 'original', sourceId: 'jesu-joy' }),
+    aTrack({ title: 'Mood', source: 'original', sourceId: 'morning-mood' }),
     aTrack({ title: 'March', source: 'streaming', sourceId: 'sample-library:wedding-march' }),
   ];
   await openWith(page, [aWedding({ moments: [aMoment({ tracks }), aMoment({ name: 'Signing' })] })]);
@@ -132,7 +132,7 @@ test('each kind of readiness problem has a fix that clears it', async ({ page })
 
   await button(page, 'Grant access for March').click();
   await button(page, 'Download March').click();
-  await button(page, 'Download Joy').click();
+  await button(page, 'Download Mood').click();
   await pickFiles(button(page, 'Find file for Lost'), wavTone({ title: 'Lost', seconds: 12 }));
   await answerDialog(page, 'It is the same song');
   await button(page, 'Add tracks to Signing').click();

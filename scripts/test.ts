@@ -21,6 +21,7 @@ async function checkCode(): Promise<void> {
   await check('Lint', 'eslint', '.', '--max-warnings=0');
   await check('Formatting', 'prettier', '--check', '.');
   await check('Unused code', 'knip');
+  await check('Import cycles', 'knip', '--cycles');
   // Without a repository there is nothing to commit a secret to.
   if (existsSync(join(ROOT, '.git'))) await check('Secrets', 'tsx', 'scripts/check-secrets.ts');
 }
@@ -34,7 +35,8 @@ async function buildAndBrowse(): Promise<boolean> {
 async function checkEverything(): Promise<void> {
   const [isBuilt] = await Promise.all([
     buildAndBrowse(),
-    checkCode().then(() => check('Rules, screens and server', 'jest', JEST_WORKERS)),
+    check('Rules, screens and server', 'jest', JEST_WORKERS),
+    checkCode(),
   ]);
   // Recordings are timed, so nothing else runs beside them. A folder of their own keeps the other suite's screenshots.
   if (isBuilt && canRecord)
