@@ -1,8 +1,9 @@
+import { spawnSync } from 'node:child_process';
 import { readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { listScores } from '../originals/catalogue';
 import { readSettings } from '../settings';
+import { installWithScaleAs } from './support/installed';
 import { openApp, runCommand, scratchFolder } from './support/servers';
 
 test('by default the server is reachable from this machine alone, and an empty setting changes nothing', () => {
@@ -37,13 +38,14 @@ test('a port in use is explained', async () => {
   expect([code, stderr]).toEqual([1, expect.stringMatching(/already in use.*Set PORT/)]);
 });
 
-test('render fills the cache of the DATA_DIR that .env names', async () => {
+test('render fills the cache of the DATA_DIR that .env names', () => {
   const folder = scratchFolder();
   writeFileSync(join(folder, '.env'), '\ufeffDATA_DIR="my data"\r\n');
-  const [shortest] = listScores().sort((a, b) => a.durationMs - b.durationMs);
-  expect(await runCommand(['render', shortest.id], {}, folder)).toMatchObject({
-    code: 0,
-    stdout: `1/1 ${shortest.title}\n`,
+  const { command } = installWithScaleAs('scale');
+  const options = { cwd: folder, env: {}, encoding: 'utf8', timeout: 50_000 } as const;
+  expect(spawnSync(process.execPath, [command, 'render', 'scale'], options)).toMatchObject({
+    status: 0,
+    stdout: '1/1 Scale\n',
   });
-  expect(readdirSync(join(folder, 'my data/originals'))).toEqual([expect.stringContaining(shortest.id)]);
+  expect(readdirSync(join(folder, 'my data/originals'))).toEqual([expect.stringContaining('scale')]);
 });

@@ -1,3 +1,5 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { mkdirSync, readdirSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
@@ -10,10 +12,8 @@ import { unpublish } from '../commands/unpublish';
 import { listScores } from '../originals/catalogue';
 import { RenderQueue } from '../services/renderQueue';
 import { onBothDatabases } from './support/databases';
-import { moveClock, openApp, runCommand, scratchFolder, startProcess } from './support/servers';
-
-const SCALE =
-  'X:1\nT:Scale\nC:Traditional\nG:prelude\nN:piano\nM:4/4\nL:1/4\nQ:1/4=120\nK:C\nV:1\n%%MIDI program 0\nCDEF|G4|]\n';
+import { installWithScaleAs, SCALE } from './support/installed';
+import { afterTest, moveClock, openApp, runCommand, scratchFolder, startProcess } from './support/servers';
 
 function scoresNamed(...ids: string[]) {
   const folder = scratchFolder();
@@ -118,12 +118,17 @@ test('rendering ahead starts with the best known, passes over a failure and clea
 });
 
 test('by default a running server renders before it is asked', async () => {
-  const { dataDir } = await startProcess({ RENDER_AHEAD: '' });
+  const { folder, command } = installWithScaleAs('canon-in-d');
+  const dataDir = scratchFolder();
+  const env = { DATA_DIR: dataDir, PORT: '0' };
+  const server = spawn(process.execPath, [command], { cwd: folder, env, stdio: 'ignore' });
+  const closed = once(server, 'close');
+  afterTest(() => server.kill() && closed);
   const rendered = () =>
     readdirSync(dataDir, { recursive: true, encoding: 'utf8' }).filter((name) => name.endsWith('.mp3'));
   while (rendered().length === 0) await setTimeout(200);
   expect(rendered()).toEqual([expect.stringContaining('canon-in-d')]);
-}, 180_000);
+});
 
 const tone = wavTone({ title: 'tone', seconds: 3 }).buffer;
 

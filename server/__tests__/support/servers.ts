@@ -18,10 +18,12 @@ afterEach(async () => {
   for (const cleanUp of cleanUps.splice(0).reverse()) await cleanUp();
 });
 
+export const afterTest = (cleanUp: () => unknown) => cleanUps.push(cleanUp);
+
 /** Hidden, as a DATA_DIR under ~/.local would be. */
 export function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), '.wedding-test-'));
-  cleanUps.push(() => rmSync(folder, { recursive: true, force: true }));
+  afterTest(() => rmSync(folder, { recursive: true, force: true }));
   return folder;
 }
 
@@ -31,7 +33,7 @@ export async function openApp(env: Record<string, string>, { scores = [] as Scor
   const backend = await openBackend(settings, scores);
   const server = createApp(backend, webFolder || scratchFolder()).listen(0, '127.0.0.1');
   await once(server, 'listening');
-  cleanUps.push(async () => {
+  afterTest(async () => {
     server.closeAllConnections();
     server.close();
     await backend.close();
@@ -43,7 +45,7 @@ export async function openApp(env: Record<string, string>, { scores = [] as Scor
 /** The real command, as a process of its own. */
 export async function startProcess(env: Record<string, string>) {
   const server = await startServer(env);
-  cleanUps.push(server.dispose);
+  afterTest(server.dispose);
   return server;
 }
 
