@@ -78,15 +78,12 @@ const history = fc.record({
 
 /** Each value of each record, with its time, as text. */
 const versionsOf = (wedding) =>
-  [wedding, ...childRecords(wedding)].flatMap((record) =>
-    valuesOf(record).map((value) =>
-      JSON.stringify([
-        record.id,
-        timeOf(record, value.name),
-        fieldsOf({ ...record, ...record.crossedTrim }, value),
-      ]),
-    ),
-  );
+  [wedding, ...childRecords(wedding)].flatMap((record) => {
+    const asEdited = { ...record, ...record.crossedTrim };
+    return valuesOf(record).map((value) =>
+      JSON.stringify([record.id, timeOf(record, value.name), fieldsOf(asEdited, value)]),
+    );
+  });
 
 function play({ skews, steps }) {
   let row = rowAfterPut(undefined, { id: first.id, json: viaJson(first) }, 1);
@@ -154,9 +151,18 @@ function play({ skews, steps }) {
 }
 
 const mergeAll = (copies) => copies.reduce((merged, copy) => mergeWeddings(merged, copy));
+
+/** The seed gives every test the same histories, and playing them is most of the work. */
+const outcomes = new Map();
+function outcomeOf(story) {
+  const key = JSON.stringify(story);
+  if (!outcomes.has(key)) outcomes.set(key, play(story));
+  return outcomes.get(key);
+}
+
 const holds = (check) =>
   fc.assert(
-    fc.property(history, fc.gen(), (story, draw) => check(play(story), draw)),
+    fc.property(history, fc.gen(), (story, draw) => check(outcomeOf(story), draw)),
     SETTINGS,
   );
 

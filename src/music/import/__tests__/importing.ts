@@ -10,11 +10,8 @@ export const importBytes = (bytes, name = 'Song.wav', options = {}) =>
 export const importTrack = async (bytes) => aTrack(await importBytes(bytes));
 export const storedPaths = () => [...localFiles.stored.keys()].sort();
 
-// Jest makes each look-up of a global slow.
-const { abs, max } = Math;
-
 export const peakDbfs = (samples) =>
-  20 * Math.log10(samples.reduce((peak, sample) => max(peak, abs(sample)), 0));
+  20 * Math.log10(samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0));
 
 export async function encodeMp3(channels, sampleRate, quality) {
   const encoder = await newMp3Encoder();

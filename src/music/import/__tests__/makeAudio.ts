@@ -26,10 +26,12 @@ export function music({ seconds = 2, peak = 0.5 } = {}) {
 
 function encode(samples, { width, float, order, unsigned }) {
   const bytes = Buffer.alloc(samples.length * width);
+  const write = bytes[`write${!float ? 'Int' : width === 4 ? 'Float' : 'Double'}${order}`].bind(bytes);
+  const fullScale = 2 ** (width * 8 - 1);
   samples.forEach((sample, index) => {
-    if (float) bytes[`write${width === 4 ? 'Float' : 'Double'}${order}`](sample, index * width);
+    if (float) write(sample, index * width);
     else if (unsigned) bytes[index] = Math.round(sample * 128) + 128;
-    else bytes[`writeInt${order}`](Math.round(sample * 2 ** (width * 8 - 1)), index * width, width);
+    else write(Math.round(sample * fullScale), index * width, width);
   });
   return bytes;
 }

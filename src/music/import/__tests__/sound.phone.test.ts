@@ -5,15 +5,13 @@ import { localFiles } from '../../../shared/services/files/localFileStore';
 import { encodeMp3, heard, importBytes, importTrack, peakDbfs } from './importing';
 import { noise, RATE, wav } from './makeAudio';
 
-// Jest makes each look-up of a global slow.
-const { sin, PI } = Math;
 const SILENT = -Infinity;
 
 /** A tone whose level, in dB under its top, is a function of the time in seconds. */
 const tone = (seconds, levelAt, { hz = 440, rate = RATE } = {}) =>
   Float32Array.from(
     { length: seconds * rate },
-    (_, index) => 0.8 * 10 ** (levelAt(index / rate) / 20) * sin((2 * PI * hz * index) / rate),
+    (_, index) => 0.8 * 10 ** (levelAt(index / rate) / 20) * Math.sin((2 * Math.PI * hz * index) / rate),
   );
 const asWav = (samples) => wav(Array.from({ length: samples.length * 2 }, (_, index) => samples[index >> 1]));
 const asMp3 = (samples, rate = RATE) => encodeMp3([samples, samples], rate, { vbrQuality: 4 });
