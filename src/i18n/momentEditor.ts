@@ -149,8 +149,8 @@ export const momentEditorText = {
     placeholder: 'e.g. 45 min',
     unreadable: 'That length was not saved. Enter 1 minute to 24 hours, such as 45 or 1h30.',
   },
-  ambiguous: (typed: string, meanings: string[], saved: string | null): string =>
-    `${quoted(typed)} could be ${meanings.join(' or ')}. ${saved ? `It is saved as ${saved}.` : 'Choose one to save it.'}`,
+  ambiguous: (typed: string, saved: string): string =>
+    `${quoted(typed)} is saved as ${saved}. Which did you mean?`,
   shortage: (amount: string): string => `There is music for ${amount}.`,
   note: {
     label: 'Note for Live Mode',

@@ -1,6 +1,6 @@
 /** What typed text means. */
 export interface Reading<Value> {
-  /** Left out if the text cannot be read, or no meaning is the likelier. */
+  /** Left out if the text cannot be read. Of two meanings, it is the likelier. */
   value?: Value;
   /** Its meanings, where it has more than one. */
   choices?: Value[];
@@ -33,8 +33,8 @@ export function readTimeOfDay(text: string): Reading<string> {
   const [am, pm] = [asTime(hour % 12, minute), asTime((hour % 12) + 12, minute)];
   if (period) return { value: period === 'a' ? am : pm };
   if (digits.startsWith('0')) return { value };
-  // "11:30" is a complete 24-hour time, and "1:30" is not.
-  return hour < 10 ? { choices: [am, pm] } : { value, choices: [am, pm] };
+  // "11:30" is a complete 24-hour time. "1:30" is not, and at a wedding it is the afternoon.
+  return { value: hour < 10 ? pm : value, choices: [am, pm] };
 }
 
 const NUMBER = String.raw`(\d+(?:\.\d+)?)`;

@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from 'react';
 import type { TextInputProps } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { readMinutes, readTimeOfDay, type Reading } from '../../../domain/text/typedTimes';
@@ -6,6 +7,7 @@ import type { Moment } from '../../../domain/wedding/schemas';
 import { dayText } from '../../../i18n/day';
 import { momentEditorText as text } from '../../../i18n/momentEditor';
 import { minutesOfDay } from '../../../playback/schedule';
+import { showToast } from '../../../shared/services/toast';
 import { formatTimeOfDay } from '../../../shared/utils/describeTime';
 import { useTypedValue } from './useTypedValue';
 
@@ -55,10 +57,14 @@ export function useTimeField<Name extends TimeName>(moment: Moment, name: Name):
   const { value, choices = [] } = read(typed ?? '');
   const isClear = value !== undefined && choices.length === 0;
 
-  function message(): string {
-    if (choices.length === 0) return text[name].unreadable;
-    return text.ambiguous(typed?.trim() ?? '', choices.map(show), value === undefined ? null : show(value));
-  }
+  const message =
+    value === undefined ? text[name].unreadable : text.ambiguous(typed?.trim() ?? '', show(value));
+  // The error leaves with the field, perhaps before the pause has let it show.
+  const warnIfUnsaved = useEffectEvent(() => {
+    if (value === undefined) showToast(message, 'error');
+  });
+  useEffect(() => () => warnIfUnsaved(), []);
+
   const answers = choices.map((choice) => ({
     label: show(choice),
     onPress() {
@@ -74,6 +80,6 @@ export function useTimeField<Name extends TimeName>(moment: Moment, name: Name):
       onBlur: () => isClear && finish(),
     },
     isTyping,
-    question: isClear || isTyping ? null : { message: message(), answers },
+    question: isClear || isTyping ? null : { message, answers },
   };
 }
