@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { lazy, Suspense, type ReactElement } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { tutorialsText as text } from '../../../i18n/tutorials';
 import type { ScreenProps } from '../../../navigation/routes';
 import { AppText, EmptyState, ErrorBoundary, Notice, Screen, Section } from '../../../shared/components';
@@ -30,12 +30,7 @@ export function TutorialScreen({ route }: ScreenProps<'Tutorial'>): ReactElement
             </Suspense>
           </ErrorBoundary>
         </View>
-        <View
-          role="group"
-          aria-label={text.captions}
-          tabIndex={Platform.OS === 'web' ? 0 : undefined}
-          style={wide && styles.fill}
-        >
+        <View role="group" aria-label={text.captions} style={wide && styles.fill}>
           <Section title={text.captions}>
             {captions.map((caption, index) => (
               <View key={caption} accessible style={[styles.row, styles.caption]}>

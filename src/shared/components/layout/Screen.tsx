@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonText } from '../../../i18n/common';
 import { colors, sizes, spacing } from '../../constants';
@@ -93,6 +93,8 @@ export function Screen({
         )}
         {scroll ? (
           <ScrollView
+            // So that a keyboard can scroll a page that has no control on it.
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.grow, screenContent]}
           >
@@ -125,11 +127,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.header,
-    paddingTop: spacing.md,
+    paddingVertical: 6,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
   },
-  headerWithBack: { paddingTop: 6, paddingBottom: 6, paddingLeft: spacing.xs },
+  headerWithBack: { paddingLeft: spacing.xs },
   ruled: { borderBottomWidth: 1, borderColor: colors.border },
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   footerRule: { borderTopWidth: 1, borderColor: colors.border },
