@@ -4,7 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { commonText } from '../../../i18n/common';
 import { weddingFileText } from '../../../i18n/weddingFile';
 import { welcomeText as text } from '../../../i18n/welcome';
-import { AppText, Button, ButtonRow, Row, Screen, Touchable } from '../../../shared/components';
+import { AppText, Button, ButtonRow, Screen, Touchable } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
 import { startDemo } from '../../../stores/weddings/demo';
 
@@ -38,30 +38,32 @@ export function WelcomeScreen(): ReactElement {
         </>
       }
     >
-      <View style={styles.page}>
-        <View style={styles.hero}>
-          <Image aria-hidden source={require('../../../../assets/splash.png')} style={styles.mark} />
-          <AppText variant="overline" tone="accent" centered>
-            {commonText.appName}
-          </AppText>
-          <AppText variant="display" role="heading" centered>
-            {text.headline}
-          </AppText>
-          <AppText tone="neutral" centered>
-            {text.noAccount}
-          </AppText>
-        </View>
-        <Row icon="list" {...text.points.plan} />
-        <Row icon="volume-low" {...text.points.fade} />
-        <Row icon="lock-closed" {...text.points.handOver} />
+      <View style={styles.hero}>
+        <Image aria-hidden source={require('../../../../assets/splash.png')} style={styles.mark} />
+        <AppText variant="overline" tone="accent" centered>
+          {commonText.appName}
+        </AppText>
+        <AppText variant="display" role="heading" centered>
+          {text.headline}
+        </AppText>
+        <AppText centered>{text.summary}</AppText>
+        <AppText variant="detail" tone="neutral" centered>
+          {text.noAccount}
+        </AppText>
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
-  hero: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xxl },
+  hero: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    maxWidth: 400,
+  },
   link: { justifyContent: 'center' },
   mark: { width: 112, height: 112 },
 });
