@@ -6,8 +6,6 @@ export const timelineText = {
   noWedding: { title: 'No wedding is open', hint: 'Choose or create a wedding to plan its music.' },
   openWeddings: 'Open Weddings',
   editDetails: 'Change name or date',
-  totals: (moments: number, tracks: number, length: string): string =>
-    `${counted(moments, 'moment')} · ${counted(tracks, 'track')} · ${length} of music`,
   allReady: 'All ready',
   toFix: (problems: number): string => `${problems.toLocaleString('en')} to fix`,
   runShort: (moments: number): string => `${moments} ${moments === 1 ? 'runs' : 'run'} short`,
@@ -80,8 +78,6 @@ export const timelineText = {
     neverPlay: (count: number): string =>
       `${count.toLocaleString('en')} never ${count === 1 ? 'plays' : 'play'}`,
     spokenFor: (length: string): string => `${length}, no music`,
-    keepsGaps: 'Gaps kept',
-    matched: 'Matched',
     lasts: (length: string): string => `Lasts about ${length}`,
     ready: 'Ready',
     noMusic: 'No music',

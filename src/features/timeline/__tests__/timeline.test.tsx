@@ -9,6 +9,7 @@ import {
   typeInto,
 } from '../../../__tests__/support/renderApp';
 import { storedApp } from '../../../__tests__/support/stored';
+import { getWeddings } from '../../../stores/weddings/weddingsStore';
 
 jest.useFakeTimers();
 
@@ -34,7 +35,7 @@ test('moments that are added and reordered keep their order after a restart', as
   expect(order()).toEqual(['Prelude', 'Signing', 'Entrance']);
 });
 
-test('cards and the total count trims and overlaps', async () => {
+test('cards count trims and overlaps', async () => {
   const tracks = [aTrack({ trimStartMs: 60_000 }), aTrack()];
   await openTimeline({
     moments: [
@@ -48,7 +49,6 @@ test('cards and the total count trims and overlaps', async () => {
     'Dancing, 1 track, 1:00:00, Ready, Canon',
     'Signing, 0 tracks, 0:00, No music',
   ]);
-  expect(screen.getByText(/^3 moments · 3 tracks · 1 h 5 min of music/)).toBeVisible();
 });
 
 test('a typical day comes with its crossfades, loops, lengths and spoken moments', async () => {
@@ -56,9 +56,13 @@ test('a typical day comes with its crossfades, loops, lengths and spoken moments
   await press('Use a typical running order');
   await press('Ceremony and reception');
   expect(buttonNames(/^(Entrance|Vows|Dinner)/)).toEqual([
-    'Entrance, 0 tracks, 0:00, No music, Fade 3 s',
+    'Entrance, 0 tracks, 0:00, No music',
     'Vows, No music here, Lasts about 15 min',
-    'Dinner, 0 tracks, 0:00, No music, Crossfade 4 s, Matched, Loops, Lasts about 2 h',
+    'Dinner, 0 tracks, 0:00, No music, Lasts about 2 h',
+  ]);
+  expect(getWeddings()[0].moments.filter(({ name }) => /^(Entrance|Dinner)/.test(name))).toMatchObject([
+    { fadeOutSec: 3, loopMode: 'off' },
+    { crossfadeSec: 4, matchLoudness: true, loopMode: 'moment' },
   ]);
   for (const name of [
     'Undo',

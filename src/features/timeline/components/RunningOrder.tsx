@@ -1,10 +1,9 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { moveMoment } from '../../../domain/wedding/changes';
 import { momentNumbers } from '../../../domain/wedding/readiness';
-import type { Moment, Wedding } from '../../../domain/wedding/schemas';
-import { dayText } from '../../../i18n/day';
+import type { Wedding } from '../../../domain/wedding/schemas';
 import { timelineText as text } from '../../../i18n/timeline';
-import { startTimes, timingOf } from '../../../playback/schedule';
+import { startTimes } from '../../../playback/schedule';
 import { AppText, ReorderList } from '../../../shared/components';
 import { editOrToast } from '../../../stores/weddings/editOrToast';
 import { useCanEdit } from '../../../stores/weddings/weddingEdits';
@@ -18,17 +17,6 @@ interface Props {
 }
 
 const HEIGHT_PER_CARD = 125;
-
-function describeTotals(moments: Moment[]): string {
-  const sum = (of: (moment: Moment) => number): number =>
-    moments.reduce((total, moment) => total + of(moment), 0);
-  const musicMs = sum((moment) => timingOf(moment).musicMs);
-  return text.totals(
-    moments.length,
-    sum(({ tracks }) => tracks.length),
-    dayText.length(musicMs),
-  );
-}
 
 export function RunningOrder({ wedding, openMomentId, header }: Props): ReactElement {
   const { moments } = wedding;
@@ -57,10 +45,10 @@ export function RunningOrder({ wedding, openMomentId, header }: Props): ReactEle
       onMove={({ id }, toIndex) => editOrToast(wedding.id, moveMoment(id, toIndex))}
       header={header}
       footer={
-        moments.length > 0 && (
+        editable &&
+        moments.length > 1 && (
           <AppText variant="detail" tone="neutral" centered>
-            {describeTotals(moments)}
-            {editable && moments.length > 1 && `\n${text.dragHint[hasTimes ? 'timed' : 'numbered']}`}
+            {text.dragHint[hasTimes ? 'timed' : 'numbered']}
           </AppText>
         )
       }

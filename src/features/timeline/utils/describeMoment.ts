@@ -19,14 +19,13 @@ interface Description {
   badges: BadgeProps[];
   songs: string;
   loop: string;
-  /** Only those that differ from a new moment's. */
+  /** The fades and the volume, where they differ from a new moment's. */
   settings: string[];
 }
 
 export const warningBadge = (label: string): BadgeProps => ({ label, tone: 'warning', icon: 'warning' });
 
 function readinessBadges(moment: Moment): BadgeProps[] {
-  if (moment.tracks.length === 0) return [warningBadge(text.noMusic)];
   const { shortage, unreachableCount } = timingOf(moment);
   const problems = momentProblems(moment).length;
   const badges: BadgeProps[] = [];
@@ -39,17 +38,18 @@ function readinessBadges(moment: Moment): BadgeProps[] {
 export function describeMoment(moment: Moment): Description {
   const { tracks, fadeOutSec, crossfadeSec, volumeDb } = moment;
   const { musicMs, loops, playCount } = timingOf(moment);
+  const size = [text.tracks(tracks.length), formatClock(musicMs)];
+  if (tracks.length === 0)
+    return { size, badges: [warningBadge(text.noMusic)], songs: '', loop: '', settings: [] };
   const titles = tracks.slice(0, SONGS_NAMED).map(({ title }) => title);
   return {
-    size: [text.tracks(tracks.length), formatClock(musicMs)],
+    size,
     badges: readinessBadges(moment),
     songs: text.songs(titles, tracks.length - titles.length),
     loop: loops || moment.loopMode !== 'off' ? dayText.loops(playCount) : '',
     settings: [
       fadeOutSec !== FADE_OUT_SEC.initial && text.fade(fadeOutSec),
       crossfadeSec > 0 && text.crossfade(crossfadeSec),
-      crossfadeSec > 0 && !moment.closeGaps && text.keepsGaps,
-      moment.matchLoudness && text.matched,
       volumeDb < 0 && text.volume(volumeDb),
     ].filter((setting) => setting !== false),
   };

@@ -94,12 +94,24 @@ test('a duplicate without music keeps the day, and asks for songs where there we
   ];
   await openWeddings([aWedding({ moments })], { tier: 'pro' });
   for (const name of ['Options for Our Day', 'Duplicate without music', 'Save']) await press(name);
-  for (const name of [
-    'Entrance, 0 tracks, 0:00, No music, Fade 8 s, Lasts about 3 min',
-    'Vows, No music here',
-  ])
+  for (const name of ['Entrance, 0 tracks, 0:00, No music, Lasts about 3 min', 'Vows, No music here'])
     expect(await screen.findByRole('button', { name })).toBeVisible();
+  await press(/^Entrance/);
+  expect(await screen.findByText('Silent after 8 s')).toBeVisible();
 });
+
+test.each([
+  ['free', 1, 0],
+  ['pro', 2, 1],
+])(
+  'on the %s tier with %d weddings, "Active" and "Duplicate without music" show %d times',
+  async (tier, count, shown) => {
+    await openWeddings([aWedding(), aWedding({ name: 'Second' })].slice(0, count), { tier });
+    expect(screen.queryAllByText('Active')).toHaveLength(shown);
+    await press('Options for Our Day');
+    expect(buttonNames('Duplicate without music')).toHaveLength(shown);
+  },
+);
 
 test('deleting asks first', async () => {
   await openWeddings([aWedding()]);

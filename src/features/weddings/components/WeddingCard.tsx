@@ -12,6 +12,7 @@ import { spacing } from '../../../shared/constants';
 import { formatDay } from '../../../shared/utils/formatDay';
 import { useSettings } from '../../../stores/persistence/settingsStore';
 import { useCanEdit } from '../../../stores/weddings/weddingEdits';
+import { useWeddings } from '../../../stores/weddings/weddingsStore';
 
 interface Props {
   wedding: Wedding;
@@ -22,6 +23,7 @@ interface Props {
 
 export function WeddingCard({ wedding, today, onOpen, onOptions }: Props): ReactElement {
   const active = useSettings((settings) => settings.activeWeddingId === wedding.id);
+  const hasOthers = useWeddings(({ byId }) => Object.keys(byId).length > 1);
   const editable = useCanEdit(wedding.id);
   const days = daysUntil(wedding.date, today);
   const countdown = rulesText.countdown(days);
@@ -56,7 +58,7 @@ export function WeddingCard({ wedding, today, onOpen, onOptions }: Props): React
             label={countdown}
           />
           {toFix && <Badge icon="warning" tone="warning" label={toFix} />}
-          {active && <Badge icon="checkmark" tone="success" label={text.active} />}
+          {active && hasOthers && <Badge icon="checkmark" tone="success" label={text.active} />}
           {wedding.isDemo && <Badge tone="info" label={text.demo} />}
           {!editable && <Badge icon="lock-closed" tone="warning" label={text.readOnly} />}
         </View>

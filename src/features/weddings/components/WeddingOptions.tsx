@@ -8,7 +8,7 @@ import { deleteWedding } from '../../../stores/weddings/deletions';
 import { editOrToast } from '../../../stores/weddings/editOrToast';
 import { updateSettings } from '../../../stores/persistence/settingsStore';
 import { useSyncStatus } from '../../../stores/sync/syncState';
-import { useCanEdit } from '../../../stores/weddings/weddingEdits';
+import { useCanAddWedding, useCanEdit } from '../../../stores/weddings/weddingEdits';
 import { useOpenWeddingForm } from '../hooks/useOpenWeddingForm';
 
 export function WeddingOptions({
@@ -19,6 +19,7 @@ export function WeddingOptions({
   onClose: () => void;
 }): ReactElement {
   const editable = useCanEdit(wedding.id);
+  const canAdd = useCanAddWedding();
   const canSync = useSyncStatus() !== 'locked';
   const openForm = useOpenWeddingForm();
   const [step, setStep] = useState<'options' | 'confirming' | 'deleting'>('options');
@@ -55,12 +56,14 @@ export function WeddingOptions({
         detail={text.duplicateDetail}
         onPress={() => edit('duplicate')}
       />
-      <Row
-        icon="copy-outline"
-        tone="info"
-        {...text.duplicateWithoutMusic}
-        onPress={() => edit('duplicate', true)}
-      />
+      {canAdd && (
+        <Row
+          icon="copy-outline"
+          tone="info"
+          {...text.duplicateWithoutMusic}
+          onPress={() => edit('duplicate', true)}
+        />
+      )}
       {editable && canSync && (
         <Row
           icon="sync"
