@@ -88,6 +88,24 @@ test('a moment with No music here is nothing to fix', async () => {
   ]);
 });
 
+test.each([
+  [0, []],
+  [1, ['Moment settings', 'Play moment', 'Rehearse']],
+  [2, ['Moment settings', 'Play moment', 'Rehearse', 'Match loudness']],
+])('a moment of %d tracks offers only what can act on them', async (length, offered) => {
+  await openDinner({ tracks: Array.from({ length }, () => aTrack()) });
+  await screen.findByText('Volume');
+  const controls = {
+    'Moment settings': 'tab',
+    'Play moment': 'button',
+    Rehearse: 'button',
+    'Match loudness': 'switch',
+  };
+  expect(Object.keys(controls).filter((name) => screen.queryByRole(controls[name], { name }))).toEqual(
+    offered,
+  );
+});
+
 test('Shorten sets fading end trims on the longer tracks, as one step of Undo', async () => {
   const tracks = [aTrack(), aTrack({ trimStartMs: 10_000 }), aTrack({ title: 'Bell', durationMs: 90_000 })];
   const ends = () => saved().tracks.map(({ trimEndMs, fadeAtEnd }) => `${trimEndMs / 1000} ${fadeAtEnd}`);

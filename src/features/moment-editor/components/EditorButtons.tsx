@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { isNoMusic } from '../../../domain/wedding/readiness';
 import { momentEditorText as text } from '../../../i18n/momentEditor';
 import { wholeMoment } from '../../../playback/excerpts';
 import { barButton, Button } from '../../../shared/components';
@@ -33,10 +34,9 @@ export function EditorButtons({
   const isNarrow = useIsNarrow();
   const address = { weddingId: moment.weddingId, momentId: moment.id };
   const trackIds = selection.ids;
-  const look = { disabled: (trackIds?.size ?? moment.tracks.length) === 0, style: barButton };
 
   if (trackIds) {
-    const narrow = { ...look, style: [barButton, styles.narrow] };
+    const narrow = { disabled: trackIds.size === 0, style: [barButton, styles.narrow] };
     const remove = (): void => {
       removeWithToast(moment, trackIds);
       selection.select(null);
@@ -58,21 +58,25 @@ export function EditorButtons({
   }
   return (
     <>
-      <PreviewButton
-        {...look}
-        {...text.play}
-        hidesIcon={isNarrow}
-        style={[barButton, { minWidth: PLAY_WIDTH[isNarrow ? 'narrow' : 'usual'] }]}
-        preview={preview}
-        excerpt={() => wholeMoment(moment)}
-      />
+      {moment.tracks.length > 0 && (
+        <>
+          <PreviewButton
+            {...text.play}
+            hidesIcon={isNarrow}
+            style={[barButton, { minWidth: PLAY_WIDTH[isNarrow ? 'narrow' : 'usual'] }]}
+            preview={preview}
+            excerpt={() => wholeMoment(moment)}
+          />
+          <Button
+            variant="quiet"
+            label={text.rehearse}
+            onPress={() => navigate('Rehearsal', address)}
+            style={barButton}
+          />
+        </>
+      )}
       <Button
-        {...look}
-        variant="quiet"
-        label={text.rehearse}
-        onPress={() => navigate('Rehearsal', address)}
-      />
-      <Button
+        variant={isNoMusic(moment) ? 'quiet' : 'main'}
         label={text.addTracks}
         disabled={!editable}
         onPress={() => {

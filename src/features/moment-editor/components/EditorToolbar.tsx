@@ -58,7 +58,14 @@ function ViewTabs({ view, onView }: Required<Pick<Props, 'view' | 'onView'>>): R
 }
 
 /** Pinned above the tracks, so that the settings and Select are one tap from anywhere in a long list. */
-export function EditorToolbar({ moment, editable, selection, view, onView, onShuffle }: Props): ReactElement {
+export function EditorToolbar({
+  moment,
+  editable,
+  selection,
+  view,
+  onView,
+  onShuffle,
+}: Props): ReactElement | null {
   const { ids, select } = selection;
   const { tracks } = moment;
   const isNarrow = useIsNarrow();
@@ -79,6 +86,7 @@ export function EditorToolbar({ moment, editable, selection, view, onView, onShu
       </View>
     );
   }
+  if (tracks.length === 0 && view === 'tracks') return null;
   return (
     <View style={styles.bar}>
       {onView ? (
@@ -93,7 +101,7 @@ export function EditorToolbar({ moment, editable, selection, view, onView, onShu
           {tracks.length > 1 && (
             <Action icon={isNarrow ? undefined : 'shuffle'} label={text.shuffle} onPress={onShuffle} />
           )}
-          {tracks.length > 0 && <Action label={text.selection.start} onPress={() => select([])} />}
+          <Action label={text.selection.start} onPress={() => select([])} />
         </View>
       )}
     </View>
@@ -104,6 +112,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: 45,

@@ -31,18 +31,20 @@ export function VolumeCard({ moment, editable }: EditorProps): ReactElement {
           {text.meaning(slider.value)}
         </AppText>
       </Card>
-      <Row
-        label={match.label}
-        detail={isSuggested ? match.suggestion : match.meaning}
-        icon={isSuggested ? 'bulb' : 'stats-chart'}
-        tone={isSuggested ? 'warning' : 'accent'}
-        disabled={!editable}
-        toggle={{
-          value: moment.matchLoudness,
-          onChange: (matchLoudness) =>
-            editOrToast(moment.weddingId, updateMoment(moment.id, { matchLoudness })),
-        }}
-      />
+      {moment.tracks.length > 1 && (
+        <Row
+          label={match.label}
+          detail={isSuggested ? match.suggestion : match.meaning}
+          icon={isSuggested ? 'bulb' : 'stats-chart'}
+          tone={isSuggested ? 'warning' : 'accent'}
+          disabled={!editable}
+          toggle={{
+            value: moment.matchLoudness,
+            onChange: (matchLoudness) =>
+              editOrToast(moment.weddingId, updateMoment(moment.id, { matchLoudness })),
+          }}
+        />
+      )}
     </>
   );
 }
