@@ -170,10 +170,8 @@ export const goLiveText = {
   checklist: {
     quiet: 'Do Not Disturb or airplane mode is on',
     otherApps: 'Other music apps are closed',
-    volume: 'The volume is turned up',
-    speaker: 'The speaker is connected, by cable if you can',
-    autoOff: 'The speaker’s auto-off is turned off',
-    battery: 'The battery is charged or plugged in',
+    cables: 'Speaker and charger are plugged in',
+    speaker: 'Volume is up, and the speaker’s auto-off is turned off',
   },
   soundCheck: 'Sound check',
   stopSoundCheck: 'Stop sound check',

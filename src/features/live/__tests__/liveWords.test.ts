@@ -1,6 +1,7 @@
 import { liveRig, moment, tone } from '../../../__tests__/support/liveRig';
 import { rulesText } from '../../../i18n/rules';
 import { isAvailable } from '../../../playback/live/state';
+import { dialogWords } from '../utils/dialogWords';
 import { describeIgnoredPress, closingWords, troubleOf } from '../utils/liveWords';
 
 test.each([
@@ -17,6 +18,23 @@ test('a false start, Restart and Next Moment do not end in "All moments played"'
   const rig = await liveRig([moment('Entrance', [tone('A', 20)])]);
   for (const control of ['playPause', 'restart', 'next'] as const) await rig.tap(control, 3000);
   expect(closingWords(rig.wedding.moments, rig.session.state).note).toMatch(/^Not played: “Entrance”/);
+});
+
+test('in a swap, only a moment that would be left out is said not to have played', async () => {
+  const rig = await liveRig(['Signing', 'Exit', 'Drinks'].map((name) => moment(name, [tone(name, 60)])));
+  async function choose(momentIndex: number) {
+    rig.session.press('choose', { momentIndex });
+    const { message } = dialogWords('choose', rig.wedding.moments, rig.session.state);
+    await rig.wait(1100);
+    rig.session.confirm();
+    await rig.wait(1100);
+    return message;
+  }
+  expect(await choose(1)).toMatch(/^“Signing” has not played yet/);
+  for (const control of ['playPause', 'fadeOut'] as const) await rig.tap(control, 12_000);
+  expect(await choose(0)).toBe(
+    '“Signing” will be cued and wait for Play. Then “Drinks” is next, from its start.',
+  );
 });
 
 test('in every state, a press on each dimmed button is answered', async () => {

@@ -12,10 +12,8 @@ import { usePreview } from '../../../stores/music/previewStore';
 const ITEMS: [IconName, string][] = [
   ['moon', goLiveText.checklist.quiet],
   ['apps', goLiveText.checklist.otherApps],
-  ['volume-high', goLiveText.checklist.volume],
-  ['radio', goLiveText.checklist.speaker],
-  ['power', goLiveText.checklist.autoOff],
-  ['battery-charging', goLiveText.checklist.battery],
+  ['battery-charging', goLiveText.checklist.cables],
+  ['volume-high', goLiveText.checklist.speaker],
 ];
 
 /** The things to check before going live that the app cannot detect. */

@@ -41,7 +41,8 @@ export function dialogWords(control: ConfirmedControl, moments: Moment[], state:
   function leaving(after = history): string | false {
     if (phase === 'playing') return dialogs.willFade(state.fadeSec);
     if (momentIndex in after.waiting) return dialogs.keepsPlace(name);
-    return !isFinished && !state.isUnplayable && !played.includes(momentIndex) && dialogs.hasNotPlayed(name);
+    const isLeftOut = !played.includes(momentIndex) && nextIndex(after, moments) !== momentIndex;
+    return !isFinished && !state.isUnplayable && isLeftOut && dialogs.hasNotPlayed(name);
   }
   function afterwards(after: History): string {
     const next = nextIndex(after, moments);
