@@ -4,7 +4,7 @@ import { quoted } from './names';
 export const backupsText = {
   title: 'Backups',
   about: (kept: number): string =>
-    `Made every day, after changes and before every delete. The latest ${kept} of each wedding are kept. A saved backup holds the running order alone; for the music too, use Share on the Timeline.`,
+    `Backups are automatic, and the latest ${kept} are kept. They hold no music: for that, use Share on the Timeline.`,
   loading: 'Loading backups',
   none: 'No backups yet',
   noneHint: 'The first is made a minute after you change a wedding.',

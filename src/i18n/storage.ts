@@ -10,8 +10,7 @@ export const storageText = {
   failed: 'The storage could not be measured.',
   tryAgain: 'Try again',
   total: (bytes: number): string => `${formatBytes(bytes)} of music and backups`,
-  about:
-    'A song is stored once, however many weddings play it. A deleted wedding keeps its music until you remove it here. A song that Undo could bring back stays until the app is next started.',
+  about: 'Music that a backup or Undo could bring back is kept.',
   songs: (count: number, bytes: number): string => `${counted(count, 'song')}, ${formatBytes(bytes)}`,
   backups: (count: number, bytes: number): string => `${counted(count, 'backup')}, ${formatBytes(bytes)}`,
   actionOn: (action: string, name: string): string => `${action} of ${name}`,

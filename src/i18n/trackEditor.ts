@@ -35,15 +35,11 @@ export const trackEditorText = {
     crossfade: (seconds: number): string => `Blends out over ${seconds} s`,
   },
   passedOver: {
-    silentOpening: (seconds: number): string =>
-      `We leave out the ${seconds} s of silence at its start, so Play is heard at once.`,
-    quietOpening: (seconds: number): string =>
-      `We leave out its first ${seconds} s, so there is no lull after the song before.`,
-    silentEnding: (seconds: number): string =>
-      `Its last ${seconds} s are silent, and nobody has to wait for them.`,
-    quietEnding: (seconds: number): string =>
-      `Its last ${seconds} s give way to the next song, to keep the music going.`,
-    toKeep: 'Move a handle to choose for yourself.',
+    silentOpening: (seconds: number): string => `The ${seconds} s of silence at its start are left out.`,
+    quietOpening: (seconds: number): string => `Its first ${seconds} s are left out, to close the gap.`,
+    silentEnding: (seconds: number): string => `The ${seconds} s of silence at its end are left out.`,
+    quietEnding: (seconds: number): string => `Its last ${seconds} s give way to the next song.`,
+    toKeep: 'A trim overrules this.',
   },
   arrive: {
     here: 'Arrive here',

@@ -23,8 +23,7 @@ export const weddingFileText = {
     sendAnyway: 'Send without them',
     packing: 'Making the wedding file',
     ready: 'The wedding file is ready',
-    howToOpen:
-      'Pass it to the other device, and choose “Open a wedding file” there. It needs no network and no purchase. Unzipped, it is also a plain folder of the music, in order.',
+    howToOpen: 'Pass it to the other device, and choose “Open a wedding file” there.',
     again: 'Send it again',
     done: 'Done',
     retry: 'Try again',

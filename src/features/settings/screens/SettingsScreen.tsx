@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { settingsText as text } from '../../../i18n/settings';
 import { purchaseText } from '../../../i18n/purchase';
-import { Row, Screen, Section } from '../../../shared/components';
+import { Row, Screen } from '../../../shared/components';
+import { spacing } from '../../../shared/constants';
 import { restorePurchase, useTier } from '../../../stores/billing/entitlementStore';
 import { updateSettings, useSettings } from '../../../stores/persistence/settingsStore';
 import { startDemo } from '../../../stores/weddings/demo';
@@ -18,21 +20,26 @@ export function SettingsScreen(): ReactElement {
   };
   return (
     <Screen title={text.title}>
-      <Section title={text.sections.live}>
+      <View style={styles.group}>
         <Row
           icon="hand-left"
           label={text.askBeforeFading}
           detail={asks ? text.askBeforeFadingOn : text.askBeforeFadingOff}
           toggle={{ value: asks, onChange: (askBeforeFading) => updateSettings({ askBeforeFading }) }}
         />
-      </Section>
-      <Section title={text.sections.weddings}>
-        <Row icon="time" tone="success" {...text.backups} onPress={() => navigate('Backups')} />
-        <Row icon="server" tone="info" {...text.storage} onPress={() => navigate('Storage')} />
-        <Row icon="notifications" tone="warning" {...text.reminders} onPress={() => navigate('Reminders')} />
+      </View>
+      <View style={styles.group}>
+        <Row icon="time" tone="success" label={text.backups} onPress={() => navigate('Backups')} />
+        <Row icon="server" tone="info" label={text.storage} onPress={() => navigate('Storage')} />
+        <Row
+          icon="notifications"
+          tone="warning"
+          label={text.reminders}
+          onPress={() => navigate('Reminders')}
+        />
         <SyncRows />
-      </Section>
-      <Section title={text.sections.plan}>
+      </View>
+      <View style={styles.group}>
         <Row
           icon="diamond"
           label={text.purchase}
@@ -45,11 +52,13 @@ export function SettingsScreen(): ReactElement {
           chevron={false}
           onPress={() => void restorePurchase()}
         />
-      </Section>
-      <Section title={text.sections.help}>
-        <Row icon="play-circle" tone="info" {...text.tutorials} onPress={() => navigate('Tutorials')} />
-        <Row icon="sparkles" {...text.demo} onPress={openDemo} />
-      </Section>
+      </View>
+      <View style={styles.group}>
+        <Row icon="play-circle" tone="info" label={text.tutorials} onPress={() => navigate('Tutorials')} />
+        <Row icon="sparkles" label={text.demo} onPress={openDemo} />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ group: { gap: spacing.xs } });
