@@ -5,6 +5,9 @@ import { rehearsalText } from '../../../i18n/live';
 import { SliderBar } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
 
+/** At most this many presses of an arrow key cross the bar, however long the moment. */
+const STEPS = 200;
+
 interface Props {
   seconds: number;
   lengthSec: number;
@@ -15,13 +18,15 @@ export function SeekBar({ seconds, lengthSec, onSeek }: Props): ReactElement {
   // During a drag the thumb follows the finger, not the music.
   const [heldAt, setHeldAt] = useState<number | null>(null);
   const value = heldAt ?? seconds;
+  const max = Math.max(1, lengthSec - 1);
   return (
     <SliderBar
       label={rehearsalText.seek}
       value={value}
       valueText={formatClock(value * 1000)}
       min={0}
-      max={Math.max(1, lengthSec - 1)}
+      max={max}
+      step={Math.ceil(max / STEPS)}
       onChange={setHeldAt}
       onCommit={(chosen) => {
         onSeek(chosen);
