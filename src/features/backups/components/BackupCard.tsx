@@ -5,8 +5,8 @@ import type { WeddingRecord } from '../../../domain/wedding/schemas';
 import { backupsText } from '../../../i18n/backups';
 import { AppText, Badge, Button, ButtonRow, Card, Notice } from '../../../shared/components';
 import { spacing } from '../../../shared/constants';
+import { formatDayAndTime } from '../../../shared/utils/formatDay';
 import { readBackup } from '../../../stores/persistence/backupFiles';
-import { formatBackupTime } from '../formatBackupTime';
 import { useBackupActions } from '../hooks/useBackupActions';
 
 interface Props {
@@ -19,7 +19,7 @@ export function BackupCard({ weddingId, entry, onRestored }: Props): ReactElemen
   const { problem, restore, save } = useBackupActions(onRestored);
   const { createdAt, trigger, contents } = entry;
   const read = (): ReturnType<typeof readBackup> => readBackup(weddingId, entry);
-  const time = formatBackupTime(createdAt);
+  const time = formatDayAndTime(createdAt);
   const details = [backupsText.triggers[trigger]];
   if (contents) details.push(backupsText.contents(contents.moments, contents.tracks));
 

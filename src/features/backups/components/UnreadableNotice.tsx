@@ -4,12 +4,12 @@ import type { Unreadable } from '../../../domain/formats/storedFormat';
 import { backupsText } from '../../../i18n/backups';
 import { Button, ButtonRow, Notice } from '../../../shared/components';
 import { showToast } from '../../../shared/services/toast';
+import { formatDayAndTime } from '../../../shared/utils/formatDay';
 import { findLatestBackup, restoreAsCopy } from '../../../stores/backups/restore';
 import { setAside } from '../../../stores/persistence/storage';
 import { carryOnWith } from '../../../stores/weddings/editableWedding';
 import { getWedding, putWedding, useWedding, weddingIdOf } from '../../../stores/weddings/weddingsStore';
 import { saveNow } from '../../../stores/persistence/writeQueue';
-import { formatBackupTime } from '../formatBackupTime';
 import { useStoredQuery } from '../hooks/useStoredQuery';
 
 const text = backupsText.storage;
@@ -53,7 +53,7 @@ export function UnreadableNotice({ storageKey, reason, onDismiss }: Props): Reac
     return <Notice tone="error" title={text.wedding(openCopy.name)} message={message} action={action} />;
   }
 
-  const weddingAdvice = backup ? text.latestBackup(formatBackupTime(backup.createdAt)) : text.noBackup;
+  const weddingAdvice = backup ? text.latestBackup(formatDayAndTime(backup.createdAt)) : text.noBackup;
   return (
     <>
       <Notice

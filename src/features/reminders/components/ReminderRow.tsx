@@ -1,10 +1,10 @@
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import type { ReminderKind } from '../../../domain/reminders/reminders';
 import { remindersText as text } from '../../../i18n/reminders';
 import { Row, type IconName } from '../../../shared/components';
 import type { Tone } from '../../../shared/constants';
 import type { Reminder } from '../../../shared/services/reminders';
+import { formatDayAndTime } from '../../../shared/utils/formatDay';
 import { openReminder } from '../../../stores/reminders/reminderTaps';
 
 const LOOKS: Record<ReminderKind, { icon: IconName; tone: Tone }> = {
@@ -23,7 +23,7 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement 
       {...LOOKS[kind]}
       namedWithDetail
       label={title}
-      detail={`${body}\n${format(fireAt, 'EEE d MMM yyyy, HH:mm')} · ${text.kinds[kind]}`}
+      detail={`${body}\n${formatDayAndTime(fireAt)} · ${text.kinds[kind]}`}
       onPress={() => void openReminder(weddingId)}
     />
   );
