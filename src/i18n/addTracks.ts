@@ -1,7 +1,8 @@
 import { counted } from './common';
 import { isolated, quoted } from './names';
 
-const added = (count: number): string => `Added ${counted(count, 'track')}`;
+const added = (count: number): string =>
+  count === 0 ? 'Nothing was added' : `Added ${counted(count, 'track')}`;
 
 export const addTracksText = {
   title: 'Add Tracks',
