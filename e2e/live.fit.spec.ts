@@ -30,6 +30,9 @@ const KEEP_LAST_DECK = `{
   };
 }`;
 
+/** The header then shows a warning. */
+const REFUSE_WAKE_LOCK = `navigator.wakeLock.request = () => Promise.reject(new DOMException('', 'NotAllowedError'))`;
+
 const music = (title: string, seconds = 60) => [wavTone({ title, seconds, rate: 8000 })];
 
 /** A browser has no system text size, and react-native-web always reports 1. This reports a phone's largest. */
@@ -43,7 +46,7 @@ async function useLargeText(page: Page) {
   });
 }
 
-/** The texts that are off the screen or cut off from below. The next moment may give up lines, behind an ellipsis. */
+/** The texts that are off the screen or cut off. The next moment and the header's warning may end in an ellipsis. */
 const clippedTexts = (page: Page) =>
   page.getByRole('main').evaluate((main) =>
     [...main.querySelectorAll('[dir=auto]')]
@@ -56,7 +59,7 @@ const clippedTexts = (page: Page) =>
         }
         const hasLostLines =
           getComputedStyle(text).overflowY !== 'visible' && text.scrollHeight > text.clientHeight + 8;
-        const isShortened = hasLostLines && !text.closest('[data-testid=next], button');
+        const isShortened = hasLostLines && !text.closest('[data-testid=next], [role=alert], button');
         return bottom > limit + 1 || right > innerWidth || isShortened;
       })
       .map((text) => text.textContent),
@@ -78,6 +81,7 @@ for (const { width, height, insets, isLarge } of CASES) {
     page,
   }, info) => {
     await page.addInitScript(KEEP_LAST_DECK);
+    await page.addInitScript(REFUSE_WAKE_LOCK);
     if (isLarge) await useLargeText(page);
     await buildWedding(page, [
       {

@@ -6,7 +6,7 @@ import { colors, spacing, tones } from '../../../shared/constants';
 import { useLive, type Live } from '../../../stores/live/liveStore';
 import { useLiveLayout } from '../hooks/useLiveLayout';
 import { LiveButton } from './LiveButton';
-import { LiveText, useFontSize } from './LiveText';
+import { LiveText, useFontSize, Zoom } from './LiveText';
 
 export function LiveHeader({ live }: { live: Live }): ReactElement {
   const { showsRunningOrder } = useLiveLayout();
@@ -28,15 +28,18 @@ export function LiveHeader({ live }: { live: Live }): ReactElement {
             {rehearsalText.mark}
           </LiveText>
         ) : mayLock ? (
-          <LiveText
-            role="alert"
-            size={12}
-            color={tones.warning.text}
-            numberOfLines={2}
-            style={styles.warning}
-          >
-            {liveText.mayLock}
-          </LiveText>
+          // Not enlarged, or its two lines would push the buttons down.
+          <Zoom value={1}>
+            <LiveText
+              role="alert"
+              size={12}
+              color={tones.warning.text}
+              numberOfLines={2}
+              style={styles.warning}
+            >
+              {liveText.mayLock}
+            </LiveText>
+          </Zoom>
         ) : (
           <LiveText size={13} color={colors.textSoft} style={styles.name}>
             {name}
