@@ -4,6 +4,7 @@ import { aMoment, aTrack, aWedding } from '../src/__tests__/support/fixtures';
 import { centre } from './support/dragging';
 import { doubleTap, swipe, TOUCH_PHONE } from './support/finger';
 import { savedTracks } from './support/importing';
+import { buildWedding } from './support/liveSteps';
 import { openSource, publish } from './support/originals';
 import { openWith } from './support/seed';
 import { addMoment, button, createWedding, field, importFiles, row } from './support/steps';
@@ -102,6 +103,20 @@ for (const [name, before, after] of [
     await expect(control).toHaveAttribute('aria-valuenow', after);
   });
 }
+
+test('a rehearsal’s seek bar ignores a scroll, and follows a slide', async ({ page }) => {
+  await buildWedding(page, [
+    { name: 'Entrance', files: [wavTone({ title: 'Canon', seconds: 300, rate: 8000 })] },
+  ]);
+  await button(page, 'Rehearse').first().click();
+  await button(page, 'Play Entrance').click();
+  const bar = slider(page, 'Position in the moment');
+  await swipe(page, bar, { x: 3, y: -120 });
+  await page.waitForTimeout(500);
+  await expect(page.getByTestId('elapsed')).toHaveText(/^0:/);
+  await swipe(page, bar, { x: 60, y: 0 });
+  await expect(page.getByTestId('elapsed')).toHaveText(/^3:/);
+});
 
 test('a tap on a slider sets it', async ({ page }) => {
   await openTrack(page);
