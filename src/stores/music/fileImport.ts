@@ -44,7 +44,7 @@ interface ImportProgress {
 
 /** A file that did not come in. */
 interface Failure {
-  weddingId?: string;
+  weddingId: string;
   /** Names the file and the cause. */
   message: string;
 }

@@ -5,10 +5,8 @@ import { tabs } from '../../shared/services/tabs';
 
 const KEY_PREFIX = 'import:';
 
-/** Files that were picked but not yet imported, each with its moment's name. Older records have no `weddingId`. */
-const awaitedSchema = z.array(
-  z.object({ name: z.string(), moment: z.string(), weddingId: z.string().optional() }),
-);
+/** Files that were picked but not yet imported, each with its moment's name. */
+const awaitedSchema = z.array(z.object({ name: z.string(), moment: z.string(), weddingId: z.string() }));
 export type AwaitedFiles = z.infer<typeof awaitedSchema>;
 
 /** Stores what an import has yet to bring in, in case the app is closed. A failure here must not stop the import. */
