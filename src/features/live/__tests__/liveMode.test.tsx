@@ -286,10 +286,13 @@ test('moments with no music stand above the cued one or at the end, and are not 
   shows(/2:30\sPM/);
   await press('Fade Out');
   await wait(10_000);
-  for (const words of ['After Vows', 'Ends with the kiss', '2 of 2']) shows(words);
+  for (const words of ['After Vows', 'Ends with the kiss', '2 of 2', /2:30\sPM/]) shows(words);
   await press('Play Signing');
   await wait(4000);
   for (const words of ['All moments played', 'Still to come: Photos', 'On the lawn']) shows(words);
+  await press('Running order');
+  shows('Vows');
+  expect(screen.queryByRole('button', { name: /^Vows/ })).toBeNull();
 });
 
 test('any moment is three taps away, and the list ticks what has played', async () => {

@@ -18,6 +18,7 @@ import { NoMusicMoments } from './NoMusicMoments';
 import { NowPlaying } from './NowPlaying';
 import { Stopwatch } from './RehearsalTools';
 import { StageNotice } from './StageNotice';
+import { StartsAt } from './StartsAt';
 import { UpNext } from './UpNext';
 
 const SMALLEST_RING = 96;
@@ -98,7 +99,11 @@ export function LiveStage({ live }: { live: Live }): ReactElement {
                 <LiveText aria-live="polite" size={14} weight="700" color={color} style={styles.fill}>
                   {status}
                 </LiveText>
-                {state.stopwatch !== null && <Stopwatch seconds={state.stopwatch} />}
+                {state.stopwatch !== null ? (
+                  <Stopwatch seconds={state.stopwatch} />
+                ) : (
+                  phase === 'cued' && !isCounting && <StartsAt moments={moments} index={index} />
+                )}
               </View>
               {phase === 'cued' && (
                 <NoMusicMoments moments={noMusic} titleOf={(other) => liveText.after([other])} />

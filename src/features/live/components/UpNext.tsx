@@ -1,16 +1,15 @@
-import { useContext, useMemo, type ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isNoMusic } from '../../../domain/wedding/readiness';
 import type { Moment } from '../../../domain/wedding/schemas';
 import { liveText } from '../../../i18n/live';
 import { hasMusic } from '../../../playback/live/history';
 import { emptyBefore } from '../../../playback/live/state';
-import { startTimes } from '../../../playback/schedule';
 import { Icon } from '../../../shared/components';
 import { colors, spacing } from '../../../shared/constants';
-import { describeStart } from '../../../shared/utils/describeTime';
 import { oneLine } from '../utils/liveWords';
 import { LiveText, Zoom } from './LiveText';
+import { StartsAt } from './StartsAt';
 
 interface Props {
   moments: Moment[];
@@ -30,7 +29,6 @@ function whyNothingFollows(later: Moment[]): string {
 
 export function UpNext({ moments, index, nextIndex, lines, padding }: Props): ReactElement {
   const zoom = useContext(Zoom);
-  const start = useMemo(() => startTimes(moments), [moments])[nextIndex];
   const moment = moments[nextIndex];
   const song = moment?.tracks[0]?.title;
   const before = emptyBefore(moments, nextIndex).filter(isNoMusic);
@@ -47,11 +45,7 @@ export function UpNext({ moments, index, nextIndex, lines, padding }: Props): Re
         <LiveText size={17} weight="800" color={colors.onFill} numberOfLines={isWhole ? 0 : 1}>
           {moment ? liveText.upNext(moment.name) : whyNothingFollows(moments.slice(index + 1))}
         </LiveText>
-        {start && (
-          <LiveText size={14} weight="700" style={styles.time}>
-            {describeStart(start)}
-          </LiveText>
-        )}
+        <StartsAt moments={moments} index={nextIndex} />
       </View>
       {moment && before.length > 0 && lines > 1 && (
         <LiveText size={14} weight="700" numberOfLines={isWhole ? 0 : 1}>
@@ -76,6 +70,5 @@ export function UpNext({ moments, index, nextIndex, lines, padding }: Props): Re
 const styles = StyleSheet.create({
   next: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.page },
   heading: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: spacing.sm },
-  time: { flexShrink: 0 },
   song: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });
