@@ -35,8 +35,8 @@ test('an empty moment is reminded of only after the upgrade', async ({ page }) =
   await goBack(page);
   await upgrade(page);
   await runReminderCheck(page);
-  await expect(shown(page, /09:00 · Music check/)).toHaveCount(7);
-  await expect(shown(page, /18:00 · Day-before summary/)).toHaveCount(1);
+  await expect(shown(page, /9:00 AM · Music check/)).toHaveCount(7);
+  await expect(shown(page, /6:00 PM · Day-before summary/)).toHaveCount(1);
 
   await row(page, 'Our Day').click();
   await expect(button(page, 'Add moment')).toBeVisible();
@@ -65,11 +65,11 @@ test.describe('in New York, as the clocks go forward', () => {
     await upgrade(page);
     await runReminderCheck(page);
     await expect(shown(page, / · /)).toHaveText([
-      /Tue 9 Mar 2027, 09:00 · Countdown/,
-      ...[9, 10, 11, 12, 13, 14].map((day) => new RegExp(` ${day} Mar 2027, 09:00 · Music check`)),
-      /Mon 15 Mar 2027, 09:00 · Countdown/,
-      /Mon 15 Mar 2027, 09:00 · Music check/,
-      /Mon 15 Mar 2027, 18:00 · Day-before summary/,
+      /Tue 9 Mar 2027, 9:00 AM · Countdown/,
+      ...[9, 10, 11, 12, 13, 14].map((day) => new RegExp(` ${day} Mar 2027, 9:00 AM · Music check`)),
+      /Mon 15 Mar 2027, 9:00 AM · Countdown/,
+      /Mon 15 Mar 2027, 9:00 AM · Music check/,
+      /Mon 15 Mar 2027, 6:00 PM · Day-before summary/,
     ]);
   });
 });
