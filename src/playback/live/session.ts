@@ -51,7 +51,7 @@ export class LiveSession {
     this.history = options.from;
     this.view = new LiveView(options, (state) => options.onChange(state, this.afterFade ?? this.history));
     this.sound = new LiveSound(options.output, options.latency, {
-      onProgress: () => this.view.needsUpdate(this.sound.read()) && this.show({}),
+      onProgress: () => (this.view.needsUpdate(this.sound.read()) ? this.show({}) : this.view.tick()),
       onInterrupted: () => this.interrupt(),
       onRemotePlay: () => this.state.phase === 'interrupted' && this.play(),
       onEnd: (ending) => this.ended(ending),

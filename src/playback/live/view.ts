@@ -47,10 +47,14 @@ export class LiveView {
   /** Most of the engine's ticks change nothing on screen. */
   needsUpdate(reading: Partial<LiveState>): boolean {
     const { state } = this;
-    // Engine ticks must also end cooldowns, since a locked phone's timers may not run.
-    let differs = state.isRehearsal || state.coolingDown.length > 0;
+    let differs = false;
     for (const key in reading) differs ||= reading[key as keyof LiveState] !== state[key as keyof LiveState];
     return differs;
+  }
+
+  /** Engine ticks run the stopwatch and end cooldowns, since a locked phone's timers may not run. */
+  tick(): void {
+    if (this.state.isRehearsal || this.state.coolingDown.length > 0) this.show({});
   }
 
   /** Shows for a few seconds why a press did nothing. */
