@@ -8,8 +8,6 @@ import { decodeMp3, encodeMp3, given, heard, importTrack, peakDbfs, storedPaths 
 import { id3, noise } from './makeAudio';
 
 const SECONDS = 4;
-// Jest makes each look-up of a global slow.
-const { floor, sin, PI } = Math;
 const VARIABLE = { vbrQuality: 2 };
 
 /** A glide that never repeats, with hiss in every other second, so that the bit rate swings. */
@@ -18,8 +16,8 @@ function song({ rate = 44100, channels = 2, peak = 0.85 } = {}) {
   const channel = (hz) =>
     Float32Array.from({ length: rate * SECONDS }, (_, index) => {
       const time = index / rate;
-      const rough = (floor(time) % 2) * (hiss[index % rate] / 255 - 0.5) * 0.2;
-      return peak * (0.9 * sin(2 * PI * (hz + 20 * time) * time) + rough);
+      const rough = (Math.floor(time) % 2) * (hiss[index % rate] / 255 - 0.5) * 0.2;
+      return peak * (0.9 * Math.sin(2 * Math.PI * (hz + 20 * time) * time) + rough);
     });
   return encodeMp3([330, 440].slice(0, channels).map(channel), rate, VARIABLE);
 }
@@ -69,7 +67,7 @@ test.each([
 });
 
 test('a loud constant-rate MP3 needs no copy, even in mono, and is cut unless that would be long or needless', async () => {
-  const tone = Float32Array.from({ length: 80_000 }, (_, index) => 0.9 * sin(index / 9));
+  const tone = Float32Array.from({ length: 80_000 }, (_, index) => 0.9 * Math.sin(index / 9));
   const bytes = await encodeMp3([tone], 8000, { bitrate: 16 });
   const mix = await importTrack(Buffer.concat(Array(91).fill(bytes)));
   const startOf = async (fromMs, trimEndMs) => (await given({ ...mix, trimEndMs }, fromMs)).startsAtMs;
