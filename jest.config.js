@@ -64,9 +64,6 @@ const nodeProject = (displayName, testMatch) => ({
   setupFilesAfterEnv: [SILENT_CONSOLE],
 });
 
-// The workers inherit this. With more room for new objects they collect garbage less often.
-process.execArgv.push('--max-semi-space-size=64');
-
 module.exports = {
   testTimeout: 60_000,
   projects: [

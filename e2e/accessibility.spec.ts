@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { addDays, format } from 'date-fns';
 
 import { aMoment, aTrack, aWedding } from '../src/__tests__/support/fixtures';
-import { expectUsable } from './support/access';
+import { axeViolations, expectUsable } from './support/access';
 import { PHONE, TABLET } from './support/browser';
 import { openWith } from './support/seed';
 import { answerDialog, button, field, goBack, importFiles, openTab, row, shown } from './support/steps';
@@ -180,6 +180,11 @@ async function workAsACelebrant(page: Page) {
   await button(page, 'Sync paused').waitFor();
   await check('sync paused');
 }
+
+test('axe reports a fault that is put in the page', async ({ page }) => {
+  await page.setContent('<button></button>');
+  expect(await axeViolations(page)).toContain('button-name: <button></button>');
+});
 
 for (const viewport of [PHONE, TABLET]) {
   test.describe(`at ${viewport.width} points, axe passes and every control fits`, () => {

@@ -79,7 +79,7 @@ const smallestType = (page: Page) =>
 for (const { width, height, insets, isLarge } of CASES) {
   test(`at ${width}x${height}, ${insets ? 'with a notch, ' : ''}${isLarge ? 'in large text, ' : ''}with the longest words, every state fits and no button moves`, async ({
     page,
-  }, info) => {
+  }) => {
     await page.addInitScript(KEEP_LAST_DECK);
     await page.addInitScript(REFUSE_WAKE_LOCK);
     if (isLarge) await useLargeText(page);
@@ -113,7 +113,10 @@ for (const { width, height, insets, isLarge } of CASES) {
     if (width === 320)
       await expect(page.getByText('Restart')).toHaveCSS('font-size', isLarge ? '16px' : '14px');
     async function check(state: string) {
-      await page.screenshot({ path: info.outputPath(`${state}.png`) });
+      if (process.env.SCREENSHOTS)
+        await page.screenshot({
+          path: `${process.env.SCREENSHOTS}/${width}/live${isLarge ? ' large' : ''} ${state}.png`,
+        });
       expect.soft(await clippedTexts(page), state).toEqual([]);
       await expect.poll(boxes, state).toEqual(atFirst);
       if (Math.min(width, height) >= 390) expect(await smallestType(page), state).toBeGreaterThanOrEqual(16);

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { constants, setPriority } from 'node:os';
 import { join } from 'node:path';
 
 import { check, JEST_WORKERS, reportChecks } from './support/checks';
@@ -16,14 +17,15 @@ const leftOut = [
   !findPostgres() && 'the server suite on PostgreSQL: install it (apt install postgresql)',
 ].filter(Boolean);
 
-async function checkCode(): Promise<void> {
-  await check('Types', 'tsc', '--noEmit');
-  await check('Lint', 'eslint', '.', '--max-warnings=0');
-  await check('Formatting', 'prettier', '--check', '.');
-  await check('Unused code', 'knip');
-  await check('Import cycles', 'knip', '--cycles');
-  // Without a repository there is nothing to commit a secret to.
-  if (existsSync(join(ROOT, '.git'))) await check('Secrets', 'tsx', 'scripts/check-secrets.ts');
+function checkCode(): Promise<unknown> {
+  return Promise.all([
+    check('Types', 'tsc', '--noEmit'),
+    check('Lint', 'eslint', '.', '--max-warnings=0'),
+    check('Formatting', 'prettier', '--check', '.'),
+    check('Unused code', 'knip').then(() => check('Import cycles', 'knip', '--cycles')),
+    // Without a repository there is nothing to commit a secret to.
+    existsSync(join(ROOT, '.git')) && check('Secrets', 'tsx', 'scripts/check-secrets.ts'),
+  ]);
 }
 
 async function buildAndBrowse(): Promise<boolean> {
@@ -36,11 +38,15 @@ async function checkEverything(): Promise<void> {
   const [isBuilt] = await Promise.all([
     buildAndBrowse(),
     check('Rules, screens and server', 'jest', JEST_WORKERS),
-    checkCode(),
   ]);
-  // Recordings are timed, so nothing else runs beside them. A folder of their own keeps the other suite's screenshots.
-  if (isBuilt && canRecord)
-    await check('Sound', 'playwright', 'test', '--project=sound', '--output=test-results/sound');
+  // A folder of their own keeps the other suite's screenshots.
+  const recordings =
+    isBuilt &&
+    canRecord &&
+    check('Sound', 'playwright', 'test', '--project=sound', '--output=test-results/sound');
+  // Recordings are timed, so what starts after them gets only the CPU time that they leave.
+  setPriority(constants.priority.PRIORITY_LOW);
+  await Promise.all([recordings, checkCode()]);
 
   for (const suite of leftOut) console.log(`Left out ${suite}.`);
   reportChecks(process.env.CI === 'true' && leftOut.length > 0 ? ['suites left out under CI=true'] : []);

@@ -1,13 +1,14 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
+import axe from 'axe-core';
 
 /** Each rule of axe that the page breaks, with the element that breaks it. */
 export async function axeViolations(page: Page, enhancedContrast = false): Promise<string[]> {
   const rules = { 'color-contrast-enhanced': { enabled: enhancedContrast } };
-  // The default mode opens a second page for each run, which only frames of other origins need.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ rules, resultTypes: ['violations'] });
-  const { violations } = await axe.analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  return page.evaluate(async (rules) => {
+    const { violations } = await window['axe'].run({ rules, resultTypes: ['violations'] });
+    return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  }, rules);
 }
 
 /** Fails on an axe violation or a misfit control, and carries on. With SCREENSHOTS set to a folder, saves a picture. */

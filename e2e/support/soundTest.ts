@@ -6,16 +6,20 @@ import { expect, test as base } from './test';
 export const SLACK_MS = 250;
 
 /** A test whose page plays into a recorder. */
-export const test = base.extend<{ studio: Studio }>({
-  studio: async ({}, provide) => {
-    const studio = await openStudio();
-    await provide(studio);
-    await studio.close();
-  },
+export const test = base.extend<object, { studio: Studio }>({
+  studio: [
+    async ({}, provide) => {
+      const studio = await openStudio();
+      await provide(studio);
+      await studio.close();
+    },
+    { scope: 'worker' },
+  ],
   page: async ({ studio, baseURL, watchErrors }, provide) => {
     const page = await studio.browser.newPage({ baseURL, viewport: PHONE });
     watchErrors(page.context());
     await provide(page);
+    await page.context().close();
   },
 });
 

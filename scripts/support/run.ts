@@ -16,6 +16,8 @@ export const TOOL_OPTIONS = {
   env: {
     ...process.env,
     ...OFFLINE_EXPO,
+    // With more room for new objects, the compilers and Jest collect garbage less often.
+    NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`,
     PATH: [join(ROOT, 'node_modules/.bin'), process.env.PATH].join(delimiter),
   },
   // npm's commands are batch files on Windows.
