@@ -370,6 +370,16 @@ describe('Go Live', () => {
     shows('Repeats until you fade it');
   });
 
+  test('names three moments that are short of music, and leaves the rest to Readiness', async () => {
+    const moments = Array.from({ length: 5 }, () => ({ ...dinner(), lastsMin: 120 }));
+    await renderApp(storedApp([aWedding({ moments })]));
+    await act(async () => navigationRef.navigate('GoLive'));
+    expect(buttonNames(/^Repeat the music/)).toHaveLength(3);
+    shows('And 2 more.');
+    await press('Open Readiness');
+    await screen.findByText('5 warnings to check');
+  });
+
   test('offers no carrying on where nothing had happened, and starts from any moment', async () => {
     await goLive({ moments: [entrance(), signing(), dinner()] });
     await exitAndReturn();

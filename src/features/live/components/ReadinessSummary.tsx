@@ -9,6 +9,7 @@ import { repeatMusic } from '../../../stores/weddings/repeatMusic';
 import { useCanEdit } from '../../../stores/weddings/weddingEdits';
 
 const PROBLEMS_SHOWN = 4;
+const SHORTAGES_SHOWN = 3;
 
 export function ReadinessSummary({
   wedding,
@@ -23,6 +24,7 @@ export function ReadinessSummary({
   const shortages = shortagesIn(wedding.moments);
   if (problems.length + shortages.length === 0) return <Notice tone="success" message={goLiveText.ready} />;
 
+  const openReadiness = { label: goLiveText.openReadiness, onPress: onOpen };
   const lines = problems.slice(0, PROBLEMS_SHOWN).map(describeReadinessProblem);
   if (problems.length > PROBLEMS_SHOWN) lines.push(goLiveText.moreProblems(problems.length - PROBLEMS_SHOWN));
   return (
@@ -32,16 +34,23 @@ export function ReadinessSummary({
           tone="warning"
           title={goLiveText.problems(problems.length)}
           message={[...lines, goLiveText.stillAllowed].join('\n')}
-          action={{ label: goLiveText.openReadiness, onPress: onOpen }}
+          action={openReadiness}
         />
       )}
-      {shortages.map((shortage) => (
+      {shortages.slice(0, SHORTAGES_SHOWN).map((shortage) => (
         <ShortageNotice
           key={shortage.moment.id}
           shortage={shortage}
           onRepeat={isEditable ? repeatMusic : undefined}
         />
       ))}
+      {shortages.length > SHORTAGES_SHOWN && (
+        <Notice
+          tone="warning"
+          message={goLiveText.moreProblems(shortages.length - SHORTAGES_SHOWN)}
+          action={openReadiness}
+        />
+      )}
     </>
   );
 }
