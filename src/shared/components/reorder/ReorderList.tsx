@@ -62,7 +62,7 @@ export function ReorderList<Item extends { id: string }>(props: Props<Item>): Re
         renderItem(item, getIndex() ?? 0, { isLifted: isActive, onDrag: drag })
       }
       initialNumToRender={Math.ceil(height / cardHeight)}
-      windowSize={4}
+      windowSize={3}
       maxToRenderPerBatch={4}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
